@@ -1,0 +1,44 @@
+import type { PlanLayout } from "./layout";
+import type { ElementType, PlanElement } from "./planSchema";
+
+export const ELEMENT_TYPE_NAMES: Record<ElementType, string> = {
+  wall: "Wall",
+  corner: "Corner",
+  door: "Door",
+  window: "Window",
+};
+
+export function getRegionElements<Element extends PlanElement>(
+  elements: readonly Element[],
+  roomId: string | null,
+  type?: ElementType,
+): Element[] {
+  return elements.filter(
+    (element) => element.roomId === roomId && (type === undefined || element.type === type),
+  );
+}
+
+/** Numbers `element` among those of its type in its region, such as "Door 2". */
+export function getDefaultElementName(
+  element: PlanElement,
+  elements: readonly PlanElement[],
+): string {
+  const siblings = getRegionElements(elements, element.roomId, element.type);
+  const index = siblings.findIndex(({ id }) => id === element.id);
+  return `${ELEMENT_TYPE_NAMES[element.type]} ${index + 1}`;
+}
+
+export function getElementName(element: PlanElement, elements: readonly PlanElement[]): string {
+  return element.label ?? getDefaultElementName(element, elements);
+}
+
+export function setElementLabel(
+  layout: PlanLayout,
+  elementId: string,
+  label: string | null,
+): PlanLayout {
+  const elements = layout.elements.map((element) =>
+    element.id === elementId ? { ...element, label } : element,
+  );
+  return { ...layout, elements };
+}

@@ -1,0 +1,32 @@
+import { ORIGIN, type Point } from "../geometry/point";
+import { getPolygonCentroid, type Polygon } from "../geometry/polygon";
+import { convertPixelToPlan, getImagePlacement } from "./imagePlacement";
+import type { FloorPlan } from "./planSchema";
+
+/** The whole plan (`roomId` null) or one of its rooms. Both are read by the same rules. */
+export type Region = Pick<FloorPlan, "outline" | "centre" | "isCentreManual">;
+
+export function getRegion(plan: FloorPlan, roomId: string | null): Region {
+  if (roomId === null) return plan;
+  const room = plan.rooms.find(({ id }) => id === roomId);
+  if (!room) throw new Error(`roomId ${roomId} does not exist in plan ${plan.id}`);
+  return room;
+}
+
+export function updateRegion(
+  plan: FloorPlan,
+  roomId: string | null,
+  changes: Partial<Region>,
+): FloorPlan {
+  if (roomId === null) return { ...plan, ...changes };
+  const rooms = plan.rooms.map((room) => (room.id === roomId ? { ...room, ...changes } : room));
+  return { ...plan, rooms };
+}
+
+/** The area centroid of `outline`, or the centre of the plan's image when `outline` is empty. */
+export function getDefaultCentre(plan: FloorPlan, outline: Polygon): Point {
+  if (outline.length > 0) return getPolygonCentroid(outline);
+  const placement = getImagePlacement(plan);
+  if (!placement) return ORIGIN;
+  return convertPixelToPlan({ x: placement.widthPx / 2, y: placement.heightPx / 2 }, placement);
+}
