@@ -1,0 +1,39 @@
+import type { LabelLanguage } from "../settings/settingsSchema";
+import mountainData from "./mountainData.json";
+import type { FiveElement } from "./trigrams";
+
+export interface Mountain {
+  /** 0 (Zi, centred on north) to 23, clockwise. */
+  readonly index: number;
+  /** Pinyin without tone marks, such as "Zi". */
+  readonly name: string;
+  /** Identical in traditional and simplified script. */
+  readonly character: string;
+  readonly pinyin: string;
+  /** The compass code, such as "N2". */
+  readonly code: string;
+  readonly trigramGroup: string;
+  /** The range is [startDeg, endDeg), and wraps past north for Zi. */
+  readonly startDeg: number;
+  readonly endDeg: number;
+  readonly kind: "stem" | "branch" | "trigram";
+  /** The mountain's own element, which can differ from its trigram's. */
+  readonly element: FiveElement;
+  /** The position within the trigram, clockwise: earth, heaven, human. */
+  readonly dragon: "earth" | "heaven" | "human";
+  /** Xuan Kong polarity. San He polarity is a different system. */
+  readonly polarity: "yin" | "yang";
+  readonly zodiacAnimal: string | null;
+  /** The star that seeds a replacement Flying Star chart, from the Shen table. */
+  readonly replacementStar: number;
+  readonly isPremium: boolean;
+}
+
+// TypeScript widens the string unions of imported JSON; mountains.test.ts validates the values.
+export const MOUNTAINS = mountainData as readonly Mountain[];
+
+export function getMountainLabel(mountainIndex: number, labelLanguage: LabelLanguage): string {
+  const mountain = MOUNTAINS[mountainIndex];
+  if (labelLanguage === "pinyin") return mountain.name;
+  return labelLanguage === "code" ? mountain.code : mountain.character;
+}
