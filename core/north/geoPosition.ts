@@ -1,0 +1,5 @@
+/** In degrees, north and east positive. Held in memory only: never stored or sent. */
+export interface GeoPosition {
+  readonly latitude: number;
+  readonly longitude: number;
+}
