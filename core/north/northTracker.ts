@@ -40,7 +40,7 @@ export class NorthTracker {
   addSensorSample(sample: SensorSample): void {
     if (this.options.poseSource === "sensors") {
       const halfStep = this.orientation ? (sample.timestampMs - this.timestampMs) / 2000 : 0;
-      const [x, y, z] = vec3.scale([], sample.rotationRate, halfStep);
+      const [x, y, z] = vec3.scale([], sample.rotationRate ?? [0, 0, 0], halfStep);
       const turned = toUnitQuaternion(
         quat.multiply([], this.orientation ?? [0, 0, 0, 1], [x, y, z, 1]),
       );

@@ -6,8 +6,8 @@ export interface SensorSample {
   readonly timestampMs: number;
   /** In µT. Null when the device has no magnetometer, or before its first reading. */
   readonly magneticField: Vector3 | null;
-  /** In m/s², including gravity. Points up at rest. */
+  /** In m/s², pointing up at rest. Only its direction is used, so fused gravity also serves. */
   readonly acceleration: Vector3;
-  /** In rad/s, right-handed about each axis. */
-  readonly rotationRate: Vector3;
+  /** In rad/s, right-handed about each axis. Null when the device has no gyroscope. */
+  readonly rotationRate: Vector3 | null;
 }
