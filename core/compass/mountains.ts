@@ -1,4 +1,6 @@
+import type { ElementType } from "../plan/planSchema";
 import type { LabelLanguage } from "../settings/settingsSchema";
+import { getDirection, MOUNTAIN_COUNT } from "./bearing";
 import mountainData from "./mountainData.json";
 import type { FiveElement } from "./trigrams";
 
@@ -26,7 +28,13 @@ export interface Mountain {
   readonly zodiacAnimal: string | null;
   /** The star that seeds a replacement Flying Star chart, from the Shen table. */
   readonly replacementStar: number;
+  /** When true, the text below is part of the subscriber's full reading. */
   readonly isPremium: boolean;
+  readonly summary: string;
+  readonly favourable: readonly string[];
+  readonly unfavourable: readonly string[];
+  /** One line for each type of element that faces this mountain. */
+  readonly facingAdvice: Readonly<Record<ElementType, string>>;
 }
 
 // TypeScript widens the string unions of imported JSON; mountains.test.ts validates the values.
@@ -36,4 +44,13 @@ export function getMountainLabel(mountainIndex: number, labelLanguage: LabelLang
   const mountain = MOUNTAINS[mountainIndex];
   if (labelLanguage === "pinyin") return mountain.name;
   return labelLanguage === "code" ? mountain.code : mountain.character;
+}
+
+export function getMountainAtBearing(bearingDeg: number): Mountain {
+  return MOUNTAINS[getDirection(bearingDeg).mountainIndex];
+}
+
+/** The mountain `offset` steps clockwise from `mountainIndex`. `offset` is from -24 upwards. */
+export function getOffsetMountain(mountainIndex: number, offset: number): Mountain {
+  return MOUNTAINS[(mountainIndex + offset + MOUNTAIN_COUNT) % MOUNTAIN_COUNT];
 }
