@@ -1,0 +1,64 @@
+import {
+  FENJIN_SPAN_DEG,
+  getDirection,
+  MOUNTAIN_COUNT,
+  MOUNTAIN_SPAN_DEG,
+  type Direction,
+} from "../compass/bearing";
+import { getOffsetMountain, type Mountain } from "../compass/mountains";
+import type { ReadingNote } from "./readingTypes";
+import { formatList, formatMountain } from "./wording";
+
+const MAX_LISTED_MOUNTAINS = 4;
+/** From this accuracy, the two ends of the range can meet in one mountain. */
+const FULL_CIRCLE_ACCURACY_DEG = 180 - MOUNTAIN_SPAN_DEG;
+
+/** Rounds up to a tenth, so that the text never claims more than was measured. */
+export function formatAccuracy(accuracyDeg: number): string {
+  return `±${Math.ceil(Number((accuracyDeg * 10).toFixed(6))) / 10}°`;
+}
+
+/** The mountains from `first` to `last` inclusive, clockwise. */
+function getMountainsBetween(first: Direction, last: Direction): Mountain[] {
+  const stepCount = (last.mountainIndex - first.mountainIndex + MOUNTAIN_COUNT) % MOUNTAIN_COUNT;
+  return Array.from({ length: stepCount + 1 }, (_, offset) =>
+    getOffsetMountain(first.mountainIndex, offset),
+  );
+}
+
+function describeMountainRange(direction: Direction, accuracyDeg: number): string {
+  if (accuracyDeg >= FULL_CIRCLE_ACCURACY_DEG) return "This could be almost any mountain.";
+  const mountains = getMountainsBetween(
+    getDirection(direction.bearingDeg - accuracyDeg),
+    getDirection(direction.bearingDeg + accuracyDeg),
+  );
+  const names = mountains
+    .filter(({ index }) => index !== direction.mountainIndex)
+    .map(formatMountain);
+  if (names.length === 0) return "The mountain is the same across that range.";
+  if (names.length <= MAX_LISTED_MOUNTAINS) return `This could also be ${formatList(names, "or")}.`;
+  return `This could be any mountain from ${names[0]} to ${names[names.length - 1]}.`;
+}
+
+function describeDivisionRange(direction: Direction, accuracyDeg: number): string {
+  if (2 * accuracyDeg > FENJIN_SPAN_DEG) {
+    return `The measurement is too coarse to settle a ${FENJIN_SPAN_DEG}° fine division.`;
+  }
+  const neighbour = [-accuracyDeg, accuracyDeg]
+    .map((errorDeg) => getDirection(direction.bearingDeg + errorDeg))
+    .find(({ fenjinIndex }) => fenjinIndex !== direction.fenjinIndex);
+  return neighbour
+    ? `The fine division could be ${neighbour.fenjinIndex} instead.`
+    : "So is the fine division.";
+}
+
+export function getAccuracyNote(direction: Direction, accuracyDeg: number): ReadingNote {
+  return {
+    kind: "accuracy",
+    title: `North is known to ${formatAccuracy(accuracyDeg)}`,
+    text: [
+      describeMountainRange(direction, accuracyDeg),
+      describeDivisionRange(direction, accuracyDeg),
+    ].join(" "),
+  };
+}

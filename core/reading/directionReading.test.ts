@@ -1,0 +1,93 @@
+import type { CompassMark } from "../space/documentSchema";
+import { createTestDocument } from "../testing/planFixtures";
+import { getDirectionReading } from "./directionReading";
+import type { ReadingNote, ReadyReading } from "./readingTypes";
+
+function readBearing(facingBearingDeg: number, mark: Partial<CompassMark> = {}, x = 1) {
+  return getDirectionReading({
+    name: "Bed",
+    caption: "Bed · head to",
+    facingBearingDeg,
+    position: { x, y: 0 },
+    centre: { x: 0, y: 0 },
+    mark: { ...createTestDocument().compassMark, ...mark },
+  }) as ReadyReading;
+}
+
+function findNote(reading: ReadyReading, kind: ReadingNote["kind"]) {
+  return reading.details.notes.find((note) => note.kind === kind);
+}
+
+describe("boundary note", () => {
+  test("352.4° is Ren and names Zi as its neighbour", () => {
+    const reading = readBearing(352.4);
+    expect(reading.mountain.name).toBe("Ren");
+    expect(reading.boundaryNote).toBe("near boundary: 0.1° from the line between Ren 壬 and Zi 子");
+  });
+
+  test("a bearing that rounds onto the line reads as the clockwise mountain", () => {
+    expect(readBearing(352.46)).toMatchObject({
+      bearingText: "352.5°",
+      mountain: { name: "Zi" },
+      boundaryNote: expect.stringContaining("exactly on the line"),
+    });
+  });
+
+  test("there is none beyond 1°", () => {
+    expect(readBearing(351.4).boundaryNote).toBeNull();
+  });
+});
+
+describe("fine division", () => {
+  test.each([
+    [144, "prefers 147°"],
+    [156, "prefers 153°"],
+  ])("the outer division at %d° names the closest usable one", (bearingDeg, expected) => {
+    expect(readBearing(bearingDeg).details.division?.text).toContain(expected);
+  });
+
+  test("the centre says that schools differ", () => {
+    expect(readBearing(0).details.division?.text).toMatch(/Schools differ.*357° or 3°/);
+  });
+});
+
+test.each([
+  [22, "Major void line"],
+  [8, "Minor void line"],
+  [15, undefined],
+])("the void line note at %d° is %s", (bearingDeg, expected) => {
+  expect(findNote(readBearing(bearingDeg), "voidLine")?.title).toBe(expected);
+});
+
+describe("accuracy", () => {
+  test.each([
+    [90, 1, "The mountain is the same across that range. So is the fine division."],
+    [91, 1, "The fine division could be 3 instead."],
+    [90, 1.6, "too coarse to settle a 3° fine division"],
+    [355, 4, "This could also be Ren 壬."],
+    [0, 10, "This could also be Ren 壬 or Gui 癸."],
+    [0, 45, "any mountain from Qian 乾 to Gen 艮"],
+    [0, 180, "almost any mountain"],
+  ])("%d° ± %d° says: %s", (bearingDeg, accuracyDeg, expected) => {
+    const note = findNote(readBearing(bearingDeg, { accuracyDeg }), "accuracy");
+    expect(note?.text).toContain(expected);
+  });
+
+  test("north set by hand claims no accuracy", () => {
+    const reading = readBearing(90);
+    expect(reading.accuracyText).toBeNull();
+    expect(findNote(reading, "accuracy")).toBeUndefined();
+  });
+});
+
+test.each([
+  [-5, "Magnetic luopan: 10.0° · Gui 癸"],
+  [13, "Magnetic luopan: 352.0° · Ren 壬"],
+  [null, undefined],
+])("true 5° with declination %s gives %s", (declinationDeg, expected) => {
+  expect(findNote(readBearing(5, { declinationDeg }), "magnetic")?.title).toBe(expected);
+});
+
+test("a position at the centre lies in no mountain", () => {
+  expect(readBearing(90, {}, 0).details.location).toBeNull();
+});

@@ -1,0 +1,56 @@
+import { formatBearing, roundBearing } from "../compass/bearing";
+import { getMountainAtBearing } from "../compass/mountains";
+import { getElementPosition, isReflexCorner } from "../plan/elementGeometry";
+import { ELEMENT_TYPE_NAMES, getElementName } from "../plan/elements";
+import { getRegion } from "../plan/regions";
+import type { SpaceDocument, SpaceElement } from "../space/documentSchema";
+import { getBlockedReading, getDirectionReading } from "./directionReading";
+import type { MountainReference, Reading, ReadingSubject } from "./readingTypes";
+import { getSectorReading } from "./sectorReading";
+import { getSubjectElement } from "./subjects";
+import { formatMountain } from "./wording";
+
+function getCornerAim(corner: SpaceElement): MountainReference {
+  const bearingDeg = roundBearing(corner.facingBearingDeg + 180);
+  const mountain = getMountainAtBearing(bearingDeg);
+  const text =
+    `Juts into the room, pointing to ${formatMountain(mountain)} at ` +
+    `${formatBearing(bearingDeg)}. Tradition keeps beds and seats off that line.`;
+  return { mountain, bearingDeg, text };
+}
+
+/** Null when the default name, such as "Wall 2", already says as much. */
+function getTypeName(element: SpaceElement): string | null {
+  if (element.isMainDoor) return "Main door";
+  return element.label === null ? null : ELEMENT_TYPE_NAMES[element.type];
+}
+
+function getElementReading(document: SpaceDocument, element: SpaceElement): Reading {
+  const name = getElementName(element, document.elements);
+  const reading = getDirectionReading({
+    name,
+    caption: [name, getTypeName(element), "faces"].filter((part) => part !== null).join(" · "),
+    facingBearingDeg: element.facingBearingDeg,
+    position: getElementPosition(element),
+    centre: getRegion(document.plan, element.roomId).centre,
+    mark: document.compassMark,
+  });
+  if (reading.status === "blocked") return reading;
+  return {
+    ...reading,
+    details: {
+      ...reading.details,
+      advice: reading.mountain.facingAdvice[element.type],
+      cornerAim: isReflexCorner(element) ? getCornerAim(element) : null,
+    },
+  };
+}
+
+/** The reading that the sheet, the live view and the report all display. */
+export function getReading(document: SpaceDocument, subject: ReadingSubject): Reading {
+  if (subject.kind === "element") {
+    return getElementReading(document, getSubjectElement(document, subject.elementId));
+  }
+  const reading = getSectorReading(subject.mountainIndex);
+  return getBlockedReading(reading.name, document.compassMark) ?? reading;
+}
