@@ -1,0 +1,72 @@
+import { getPolygonArea, getPolygonEdges, isPointInPolygon } from "../../geometry/polygon";
+import { createEmptyLayout, type PlanLayout } from "../../plan/layout";
+import { addRoom, setRegionOutline } from "../../plan/outline";
+import { addCapturedOpenings, getCapturedOpenings } from "./capturedOpenings";
+import { parseCapturedRoom, type InvalidCapture } from "./capturedRoom";
+import { findRegions } from "./findRegions";
+import { getUncoveredParts } from "./floorGaps";
+import { identifyRooms } from "./identifyRooms";
+import { getTotalLength } from "./lines";
+import { recogniseFurniture } from "./recogniseFurniture";
+import { getFloorHeight, getFloorPoint, getWallSegments } from "./surfaceGeometry";
+
+const MIN_AREA_M2 = 0.5;
+/** Two adjacent walls of a rectangle cover 0.5 of its perimeter, and three cover more. */
+const MIN_WALL_COVERAGE = 0.55;
+/** Straight walls, chords of curved walls and floor edges together. */
+const MAX_SEGMENT_COUNT = 1000;
+
+export type RoomPlanResult =
+  | {
+      /** A "partial" plan is usable, but so much of it is assumed that the user should be asked. */
+      readonly status: "complete" | "partial";
+      /** In AR floor coordinates (x, −z), with `meshPath` unset. */
+      readonly layout: PlanLayout;
+      /** The share of the outline, from 0 to 1, that runs along captured walls. */
+      readonly wallCoverage: number;
+      /** The world y of the floor. */
+      readonly floorHeight: number;
+    }
+  /** The walls span no area, so there is no plan. */
+  | { readonly status: "insufficient" }
+  | InvalidCapture;
+
+/** Converts RoomPlan's JSON to a plan with its rooms, openings and furniture. */
+export function convertRoomPlan(json: string): RoomPlanResult {
+  const parsed = parseCapturedRoom(json);
+  if (parsed.status === "invalid") return parsed;
+  const { room } = parsed;
+
+  const walls = room.walls.flatMap(getWallSegments);
+  const floors = room.floors.map((floor) =>
+    floor.polygonCorners.map((corner) => getFloorPoint(floor, corner)),
+  );
+  const segmentCount = walls.length + floors.flat().length;
+  if (segmentCount > MAX_SEGMENT_COUNT) {
+    return { status: "invalid", reason: `${segmentCount} segments exceed ${MAX_SEGMENT_COUNT}` };
+  }
+
+  const openings = getCapturedOpenings(room);
+  const openingSegments = openings.map(({ segment }) => segment);
+  const regions = findRegions(walls, floors, openingSegments);
+  if (!regions || getPolygonArea(regions.outline) < MIN_AREA_M2) return { status: "insufficient" };
+  const { outline } = regions;
+
+  const layout = identifyRooms(regions, room.sections, openings).reduce(
+    (current, namedRoom) => addRoom(current, namedRoom.name, namedRoom.outline),
+    setRegionOutline(createEmptyLayout({ kind: "mesh3d" }), null, outline),
+  );
+  const furniture = recogniseFurniture(room.objects).filter(({ centre }) =>
+    isPointInPolygon(centre, outline),
+  );
+
+  const edges = getPolygonEdges(outline);
+  const assumedWalls = edges.flatMap((edge) => getUncoveredParts(edge, walls));
+  const wallCoverage = 1 - getTotalLength(assumedWalls) / getTotalLength(edges);
+  return {
+    status: wallCoverage >= MIN_WALL_COVERAGE ? "complete" : "partial",
+    layout: { ...addCapturedOpenings(layout, openings), furniture },
+    wallCoverage,
+    floorHeight: getFloorHeight(room.walls),
+  };
+}
