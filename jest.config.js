@@ -3,6 +3,7 @@ const transform = { "\\.(m?js|jsx|tsx?)$": ["babel-jest", { presets: ["babel-pre
 /** Packages that publish only ES modules, which Jest has to transpile. */
 const ES_MODULE_PACKAGES = [
   "d3-.*",
+  "image-meta",
   "internmap",
   "polyclip-ts",
   "splaytree-ts",
