@@ -1,0 +1,36 @@
+import { normalizeAngle, rotatePoint } from "../geometry/angle";
+import { scalePoint } from "../geometry/point";
+import { getPolygonEdges } from "../geometry/polygon";
+import type { PlanLayout } from "../plan/layout";
+import { transformLayout } from "../plan/transformLayout";
+import { convertFloorToPlan, type PlanAnchor } from "./floor";
+import { getDominantAxis } from "./wallAxis";
+
+/** A finished scan, in floor coordinates. */
+export interface FloorScan {
+  readonly layout: PlanLayout;
+  readonly floorHeight: number;
+}
+
+interface AlignedScan {
+  readonly layout: PlanLayout;
+  readonly planNorthAngleDeg: number;
+  readonly anchor: PlanAnchor;
+}
+
+/**
+ * Centres the scan on the origin and rotates it, with north, so that its walls sit square on the
+ * screen. Of the four such rotations, it takes the one that leaves north closest to the top.
+ */
+export function alignScan({ layout, floorHeight }: FloorScan, northAngleDeg: number): AlignedScan {
+  const axisDeg = getDominantAxis(getPolygonEdges(layout.plan.outline));
+  const quarterTurns = Math.round((northAngleDeg - axisDeg) / 90);
+  const rotationDeg = normalizeAngle(-axisDeg - 90 * quarterTurns);
+  const offset = scalePoint(rotatePoint(layout.plan.centre, rotationDeg), -1);
+  const anchor = { rotationDeg, offset, floorHeight };
+  return {
+    layout: transformLayout(layout, (point) => convertFloorToPlan(point, anchor)),
+    planNorthAngleDeg: normalizeAngle(northAngleDeg + rotationDeg),
+    anchor,
+  };
+}

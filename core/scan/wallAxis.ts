@@ -1,0 +1,47 @@
+import { getAngleDifference, getPlanAngle } from "../geometry/angle";
+import { findMinimum } from "../geometry/scalar";
+import { getSegmentDirection, getSegmentLength, type Segment } from "../geometry/segment";
+
+/** A wall of any length counts as square within this angle. */
+const SQUARE_TOLERANCE_DEG = 5;
+/** A short wall's angle is less certain: it also counts when its ends would move this little. */
+const CORNER_TOLERANCE_M = 0.08;
+const SHORT_WALL_TOLERANCE_DEG = 15;
+
+function getWallAngle(wall: Segment): number {
+  return getPlanAngle(getSegmentDirection(wall));
+}
+
+/** The clockwise angle to `wall` from the closest of the four directions of `axisDeg`. */
+export function getAxisDeviation(wall: Segment, axisDeg: number): number {
+  return getAngleDifference(4 * axisDeg, 4 * getWallAngle(wall)) / 4;
+}
+
+export function isNearAxis(wall: Segment, axisDeg: number): boolean {
+  const deviationDeg = Math.abs(getAxisDeviation(wall, axisDeg));
+  const cornerToleranceDeg = getPlanAngle({ x: CORNER_TOLERANCE_M, y: getSegmentLength(wall) / 2 });
+  return (
+    deviationDeg <= SQUARE_TOLERANCE_DEG ||
+    deviationDeg <= Math.min(cornerToleranceDeg, SHORT_WALL_TOLERANCE_DEG)
+  );
+}
+
+/** With equal error at every corner, the variance of a wall's angle falls with its length squared. */
+function sumWeighted(walls: readonly Segment[], getValue: (wall: Segment) => number): number {
+  return walls.reduce((sum, wall) => sum + getSegmentLength(wall) ** 2 * getValue(wall), 0);
+}
+
+/**
+ * The plan angle, modulo 90°, that most of the walls are parallel or perpendicular to.
+ * Diagonal walls do not affect it. Returns 0 when `walls` is empty.
+ */
+export function getDominantAxis(walls: readonly Segment[]): number {
+  const candidates = walls.map(getWallAngle).map((axisDeg) => {
+    const inliers = walls.filter((wall) => isNearAxis(wall, axisDeg));
+    return { axisDeg, inliers, weight: sumWeighted(inliers, () => 1) };
+  });
+  const best = findMinimum(candidates, ({ weight }) => -weight);
+  if (!best) return 0;
+  const deviationSum = sumWeighted(best.inliers, (wall) => getAxisDeviation(wall, best.axisDeg));
+  return best.axisDeg + deviationSum / best.weight;
+}
