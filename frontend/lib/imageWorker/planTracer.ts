@@ -1,0 +1,61 @@
+import type { Point } from "@roomrose/core/geometry/point";
+import type { Polygon } from "@roomrose/core/geometry/polygon";
+import type { Segment } from "@roomrose/core/geometry/segment";
+import {
+  convertPixelToPlan,
+  convertPlanToPixel,
+  type ImagePlacement,
+} from "@roomrose/core/plan/imagePlacement";
+import type { SuggestedOpening } from "@roomrose/core/tracing/types";
+import type { MethodName, MethodParams, MethodResult, PlanTrace } from "./protocol";
+import type { JobOptions, WorkerFile, WorkerQueue } from "./WorkerQueue";
+
+/**
+ * Traces one plan image in the hidden page. Arguments and results are in plan coordinates.
+ * Each method rejects with a `WorkerError` when the page fails, and can then be called again.
+ */
+export interface PlanTracer {
+  tracePlan(): Promise<PlanTrace>;
+  /** The room around `tap`, or null when no walls enclose it. */
+  traceRoom(tap: Point): Promise<Polygon | null>;
+  suggestOpenings(polygon: Polygon): Promise<SuggestedOpening[]>;
+}
+
+export function createPlanTracer(
+  queue: WorkerQueue,
+  image: WorkerFile,
+  placement: ImagePlacement,
+  options?: JobOptions,
+): PlanTracer {
+  const toPixel = (point: Point): Point => convertPlanToPixel(point, placement);
+  const toPlan = (pixel: Point): Point => convertPixelToPlan(pixel, placement);
+  const toPlanSegment = ([start, end]: Segment): Segment => [toPlan(start), toPlan(end)];
+  const sendRequest = <Name extends MethodName>(
+    method: Name,
+    params: MethodParams<Name>,
+  ): Promise<MethodResult<Name>> =>
+    queue.enqueue({
+      ...options,
+      slot: "plan",
+      file: image,
+      run: (session) => session.request(method, params),
+    });
+
+  return {
+    async tracePlan() {
+      const { outline, wallLines } = await sendRequest("tracePlan", null);
+      return {
+        outline: { ...outline, polygon: outline.polygon?.map(toPlan) ?? null },
+        wallLines: wallLines.map(toPlanSegment),
+      };
+    },
+    async traceRoom(tap) {
+      const room = await sendRequest("traceRoom", toPixel(tap));
+      return room?.map(toPlan) ?? null;
+    },
+    async suggestOpenings(polygon) {
+      const openings = await sendRequest("suggestOpenings", polygon.map(toPixel));
+      return openings.map((opening) => ({ ...opening, segment: toPlanSegment(opening.segment) }));
+    },
+  };
+}

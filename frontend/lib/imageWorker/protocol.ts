@@ -1,0 +1,65 @@
+import type { Point } from "@roomrose/core/geometry/point";
+import type { Polygon } from "@roomrose/core/geometry/polygon";
+import type { Segment } from "@roomrose/core/geometry/segment";
+import type { Framing } from "@roomrose/core/imaging/framing";
+import type { Quad } from "@roomrose/core/imaging/quad";
+import type { Size } from "@roomrose/core/tracing/raster/raster";
+import type { SuggestedOpening, TracedOutline } from "@roomrose/core/tracing/types";
+import type { WorkerErrorCode } from "./WorkerError";
+
+/** A WebView copies each message several times, so a whole file in one can exhaust a phone. */
+export const CHUNK_BYTES = 192 * 1024;
+
+/** The page holds one file in each slot: the picked file, and the plan image being traced. */
+export type FileSlot = "source" | "plan";
+
+export interface PlanTrace {
+  readonly outline: TracedOutline;
+  /** The faces of the detected walls. */
+  readonly wallLines: readonly Segment[];
+}
+
+interface PageParams {
+  /** One-based for a PDF, and null for a photo. */
+  readonly pageNumber: number | null;
+}
+
+interface RenderParams extends PageParams {
+  readonly framing: Framing;
+}
+
+/** The methods of the hidden page. Parameters and results are JSON. */
+interface WorkerMethods {
+  writeChunk: { params: { slot: FileSlot; offset: number; base64: string }; result: null };
+  countPages: { params: null; result: number };
+  measureSource: { params: PageParams; result: Size };
+  /** Returns a data URI. */
+  renderThumbnail: { params: { pageNumber: number }; result: string };
+  /** Returns a data URI. */
+  renderPreview: { params: RenderParams; result: string };
+  /** Returns the byte length of a JPEG, which `readChunk` then reads. */
+  renderPlan: { params: RenderParams; result: number };
+  /** Returns base64. */
+  readChunk: { params: { offset: number }; result: string };
+  detectSlant: { params: PageParams; result: Quad | null };
+  tracePlan: { params: null; result: PlanTrace };
+  traceRoom: { params: Point; result: Polygon | null };
+  suggestOpenings: { params: Polygon; result: SuggestedOpening[] };
+}
+
+export type MethodName = keyof WorkerMethods;
+export type MethodParams<Name extends MethodName> = WorkerMethods[Name]["params"];
+export type MethodResult<Name extends MethodName> = WorkerMethods[Name]["result"];
+
+/** At most one request is in flight, so requests have no ids. */
+export interface WorkerRequest<Name extends MethodName = MethodName> {
+  readonly method: Name;
+  readonly params: MethodParams<Name>;
+}
+
+export type WorkerMessage =
+  | { readonly type: "ready" }
+  /** Sent during long work, to reset the timeout. */
+  | { readonly type: "heartbeat" }
+  | { readonly type: "result"; readonly result: unknown }
+  | { readonly type: "error"; readonly code: WorkerErrorCode; readonly message: string };

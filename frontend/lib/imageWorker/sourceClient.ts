@@ -1,0 +1,55 @@
+import type { Framing } from "@roomrose/core/imaging/framing";
+import type { Quad } from "@roomrose/core/imaging/quad";
+import type { Size } from "@roomrose/core/tracing/raster/raster";
+import { toByteArray } from "base64-js";
+import { CHUNK_BYTES } from "./protocol";
+import type { JobOptions, WorkerFile, WorkerQueue } from "./WorkerQueue";
+import type { WorkerSession } from "./WorkerSession";
+
+/** The hidden page's operations on a picked file. `pageNumber` is one-based, or null for a photo. */
+export interface SourceClient {
+  countPages(): Promise<number>;
+  measure(pageNumber: number | null): Promise<Size>;
+  detectSlant(pageNumber: number | null): Promise<Quad | null>;
+  /** Returns a data URI. */
+  renderThumbnail(pageNumber: number): Promise<string>;
+  /** Returns a data URI. It resamples the page's raster, so it is faster than `renderPlan`. */
+  renderPreview(pageNumber: number | null, framing: Framing): Promise<string>;
+  /** Returns a JPEG that is upright, on white, and has none of the source's metadata. */
+  renderPlan(pageNumber: number | null, framing: Framing): Promise<Uint8Array<ArrayBuffer>>;
+}
+
+async function downloadOutput(
+  session: WorkerSession,
+  byteLength: number,
+): Promise<Uint8Array<ArrayBuffer>> {
+  const bytes = new Uint8Array(byteLength);
+  for (let offset = 0; offset < byteLength; offset += CHUNK_BYTES) {
+    bytes.set(toByteArray(await session.request("readChunk", { offset })), offset);
+  }
+  return bytes;
+}
+
+export function createSourceClient(
+  queue: WorkerQueue,
+  file: WorkerFile,
+  options?: JobOptions,
+): SourceClient {
+  const enqueue = <Result>(run: (session: WorkerSession) => Promise<Result>): Promise<Result> =>
+    queue.enqueue({ ...options, slot: "source", file, run });
+
+  return {
+    countPages: () => enqueue((session) => session.request("countPages", null)),
+    measure: (pageNumber) => enqueue((session) => session.request("measureSource", { pageNumber })),
+    detectSlant: (pageNumber) =>
+      enqueue((session) => session.request("detectSlant", { pageNumber })),
+    renderThumbnail: (pageNumber) =>
+      enqueue((session) => session.request("renderThumbnail", { pageNumber })),
+    renderPreview: (pageNumber, framing) =>
+      enqueue((session) => session.request("renderPreview", { pageNumber, framing })),
+    renderPlan: (pageNumber, framing) =>
+      enqueue(async (session) =>
+        downloadOutput(session, await session.request("renderPlan", { pageNumber, framing })),
+      ),
+  };
+}

@@ -1,0 +1,91 @@
+import { detectSlant } from "@roomrose/core/imaging/detectSlant";
+import { scaleToLongSide } from "@roomrose/core/imaging/framing";
+import {
+  analyzePicture,
+  getWallLines,
+  suggestOpenings,
+  traceOutline,
+  traceRoom,
+  type PlanAnalysis,
+} from "@roomrose/core/tracing/tracer";
+import { byteLength, toByteArray } from "base64-js";
+import {
+  CHUNK_BYTES,
+  type FileSlot,
+  type MethodName,
+  type MethodParams,
+  type MethodResult,
+  type WorkerRequest,
+} from "../lib/imageWorker/protocol";
+import { convertToJpeg, drawFraming, readPixels, releaseRaster } from "./canvas";
+import { decodePicture, Source } from "./Source";
+
+type Handlers = {
+  [Name in MethodName]: (params: MethodParams<Name>) => Promise<MethodResult<Name>>;
+};
+
+const THUMBNAIL_SIDE_PX = 480;
+const SLANT_DETECTION_SIDE_PX = 1000;
+
+const uploads: Record<FileSlot, BlobPart[]> = { source: [], plan: [] };
+let source: Source | null = null;
+let analysis: PlanAnalysis | null = null;
+let outputBase64 = "";
+
+function getSource(): Source {
+  return (source ??= new Source(new Blob(uploads.source.splice(0))));
+}
+
+async function getAnalysis(): Promise<PlanAnalysis> {
+  if (analysis) return analysis;
+  const picture = await decodePicture(new Blob(uploads.plan));
+  const pixels = readPixels(picture, picture);
+  releaseRaster(picture);
+  analysis = analyzePicture(pixels);
+  return analysis;
+}
+
+const handlers: Handlers = {
+  async writeChunk({ slot, offset, base64 }) {
+    if (offset === 0) uploads[slot] = [];
+    uploads[slot].push(toByteArray(base64) as Uint8Array<ArrayBuffer>);
+    if (slot === "plan") {
+      analysis = null;
+    } else {
+      await source?.dispose();
+      source = null;
+    }
+    return null;
+  },
+  countPages: () => getSource().countPages(),
+  measureSource: ({ pageNumber }) => getSource().measure(pageNumber),
+  renderThumbnail: async ({ pageNumber }) =>
+    convertToJpeg(await getSource().renderThumbnail(pageNumber, THUMBNAIL_SIDE_PX)),
+  renderPreview: async ({ pageNumber, framing }) =>
+    convertToJpeg(drawFraming(await getSource().getRaster(pageNumber), framing).canvas),
+  async renderPlan({ pageNumber, framing }) {
+    const dataUri = convertToJpeg(await getSource().renderFraming(pageNumber, framing));
+    outputBase64 = dataUri.slice(dataUri.indexOf(",") + 1);
+    return byteLength(outputBase64);
+  },
+  // CHUNK_BYTES is a multiple of 3, and base64 encodes each 3 bytes as 4 characters.
+  readChunk: async ({ offset }) =>
+    outputBase64.slice((offset / 3) * 4, ((offset + CHUNK_BYTES) / 3) * 4),
+  async detectSlant({ pageNumber }) {
+    const raster = await getSource().getRaster(pageNumber);
+    return detectSlant(readPixels(raster, scaleToLongSide(raster, SLANT_DETECTION_SIDE_PX)));
+  },
+  async tracePlan() {
+    const planAnalysis = await getAnalysis();
+    return { outline: traceOutline(planAnalysis), wallLines: getWallLines(planAnalysis) };
+  },
+  traceRoom: async (tap) => traceRoom(await getAnalysis(), tap),
+  suggestOpenings: async (polygon) => suggestOpenings(await getAnalysis(), polygon),
+};
+
+export function handleRequest<Name extends MethodName>({
+  method,
+  params,
+}: WorkerRequest<Name>): Promise<MethodResult<Name>> {
+  return handlers[method](params);
+}
