@@ -8,7 +8,7 @@ import { getUncoveredParts } from "./floorGaps";
 import { identifyRooms } from "./identifyRooms";
 import { getTotalLength } from "./lines";
 import { recogniseFurniture } from "./recogniseFurniture";
-import { getFloorHeight, getFloorPoint, getWallSegments } from "./surfaceGeometry";
+import { getFloorHeight, getFloorPolygon, getWallSegments } from "./surfaceGeometry";
 
 const MIN_AREA_M2 = 0.5;
 /** Two adjacent walls of a rectangle cover 0.5 of its perimeter, and three cover more. */
@@ -38,9 +38,7 @@ export function convertRoomPlan(json: string): RoomPlanResult {
   const { room } = parsed;
 
   const walls = room.walls.flatMap(getWallSegments);
-  const floors = room.floors.map((floor) =>
-    floor.polygonCorners.map((corner) => getFloorPoint(floor, corner)),
-  );
+  const floors = room.floors.map(getFloorPolygon);
   const segmentCount = walls.length + floors.flat().length;
   if (segmentCount > MAX_SEGMENT_COUNT) {
     return { status: "invalid", reason: `${segmentCount} segments exceed ${MAX_SEGMENT_COUNT}` };

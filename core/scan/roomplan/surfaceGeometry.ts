@@ -25,6 +25,10 @@ export function getFloorPoint(box: CapturedBox, local: Vector3 = [0, 0, 0]): Poi
   return projectToFloor(transformToWorld(box, local));
 }
 
+export function getFloorPolygon(floor: CapturedSurface): Point[] {
+  return floor.polygonCorners.map((corner) => getFloorPoint(floor, corner));
+}
+
 /** World y of the lower and upper edges of an upright surface. */
 export function getVerticalExtent(surface: CapturedSurface): { bottom: number; top: number } {
   const [, centre] = transformToWorld(surface, [0, 0, 0]);
