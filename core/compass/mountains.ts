@@ -54,3 +54,7 @@ export function getMountainAtBearing(bearingDeg: number): Mountain {
 export function getOffsetMountain(mountainIndex: number, offset: number): Mountain {
   return MOUNTAINS[(mountainIndex + offset + MOUNTAIN_COUNT) % MOUNTAIN_COUNT];
 }
+
+export function getOppositeMountain(mountainIndex: number): Mountain {
+  return getOffsetMountain(mountainIndex, MOUNTAIN_COUNT / 2);
+}
