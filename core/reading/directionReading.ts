@@ -71,6 +71,7 @@ export function getDirectionReading(input: DirectionReadingInput): Reading {
     ...sector,
     name,
     caption,
+    bearingDeg: direction.bearingDeg,
     bearingText: formatBearing(direction.bearingDeg),
     accuracyText: mark.accuracyDeg === null ? null : formatAccuracy(mark.accuracyDeg),
     boundaryNote: getBoundaryNote(direction.bearingDeg),

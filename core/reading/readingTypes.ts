@@ -57,6 +57,8 @@ export interface ReadyReading {
   /** Such as "Door 1 · faces" or "Porch · Main door · faces". */
   readonly caption: string;
   readonly mountain: Mountain;
+  /** The facing. Null for a sector. */
+  readonly bearingDeg: number | null;
   /** Such as "156.0°", or "142.5°–157.5°" for a sector. */
   readonly bearingText: string;
   /** Such as "±2°". Null when north has no measured accuracy. */

@@ -20,6 +20,7 @@ export function getSectorReading(mountainIndex: number): ReadyReading {
     name,
     caption: `${name} · spans`,
     mountain,
+    bearingDeg: null,
     bearingText: formatBearingRange(mountain),
     accuracyText: null,
     boundaryNote: null,

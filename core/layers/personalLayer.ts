@@ -1,0 +1,69 @@
+import { getLuoShuTrigram, getMountainTrigram, TRIGRAMS, type Trigram } from "../compass/trigrams";
+import { capitalizeText, formatList } from "../reading/wording";
+import { getKuaGroup, getMansion } from "./eightMansions";
+import type { HouseholdMember } from "./householdSchema";
+import type { Layer, LayerEntry, LayerSquare } from "./layerTypes";
+import { CENTRE_PALACE } from "./luoShu";
+
+const CONVENTIONS =
+  "Follows the Eight Mansions school. The birth year turns at Li Chun, about 4 February, " +
+  "where some use the lunar new year. Kua 5 counts as 2 for a man and 8 for a woman.";
+
+function getEntry(kua: number, trigram: Trigram, titlePrefix = ""): LayerEntry {
+  const { name, meaning, score, advice } = getMansion(kua, trigram);
+  return {
+    tone: score > 0 ? "favourable" : "unfavourable",
+    title: `${capitalizeText(titlePrefix + trigram.directionName)}: ${meaning} (${name})`,
+    text: advice,
+  };
+}
+
+function getSquares(kua: number): LayerSquare[] {
+  const directionSquares = TRIGRAMS.map((trigram) => {
+    const { name, meaning } = getMansion(kua, trigram);
+    return { palace: trigram, rows: [meaning, name], entry: getEntry(kua, trigram) };
+  });
+  const centreEntry: LayerEntry = {
+    tone: "neutral",
+    title: `Centre: Kua ${kua}`,
+    text: `Everyone in the ${getKuaGroup(kua)} group has the same four favourable directions, each in their own order.`,
+  };
+  return [...directionSquares, { palace: CENTRE_PALACE, rows: [`Kua ${kua}`], entry: centreEntry }];
+}
+
+function getHighlights(kua: number): LayerEntry[] {
+  const names = [...TRIGRAMS]
+    .sort((a, b) => getMansion(kua, b).score - getMansion(kua, a).score)
+    .map(({ directionName }) => directionName);
+  return [
+    {
+      tone: "favourable",
+      title: "Favourable, best first",
+      text: `${capitalizeText(formatList(names.slice(0, 4), "and"))}.`,
+    },
+    {
+      tone: "unfavourable",
+      title: "Unfavourable, mildest first",
+      text: `${capitalizeText(formatList(names.slice(4), "and"))}.`,
+    },
+  ];
+}
+
+/** Takes only the name and the Kua number, so birth details cannot reach an export. */
+export function createPersonalLayer({ name, kua }: Pick<HouseholdMember, "name" | "kua">): Layer {
+  const group = capitalizeText(getKuaGroup(kua));
+  return {
+    kind: "personal",
+    title: `For ${name}`,
+    subtitle: `Kua ${kua} · ${getLuoShuTrigram(kua).name} trigram · ${group} group`,
+    highlights: getHighlights(kua),
+    squares: getSquares(kua),
+    markers: [],
+    conventions: CONVENTIONS,
+    getEntries: ({ facing, location }) =>
+      [
+        facing && getEntry(kua, getMountainTrigram(facing.index), "faces "),
+        location && getEntry(kua, getMountainTrigram(location.index), "lies in the "),
+      ].filter((entry) => entry !== null),
+  };
+}
