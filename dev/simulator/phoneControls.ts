@@ -1,0 +1,39 @@
+import { getPlanAngle } from "@roomrose/core/geometry/angle";
+import { getRightNormal } from "@roomrose/core/geometry/segment";
+import { SimulatedArSession, type ArSessionOptions } from "./phone/SimulatedArSession";
+import { SimulatedPhone } from "./phone/SimulatedPhone";
+import { AIM_TARGETS } from "./phone/tours";
+import { ROOM_NORTH_ANGLE_DEG, ROOM_WALLS } from "./room/roomLayout";
+
+const TRACKING_JUMP_DEG = 12;
+
+/** The one phone that the simulated scanner, compass and dev panel share. */
+export const phone = new SimulatedPhone();
+
+let latestSession: SimulatedArSession | null = null;
+
+export function createArSession(options: ArSessionOptions): SimulatedArSession {
+  latestSession = new SimulatedArSession(phone, options);
+  return latestSession;
+}
+
+export function jumpTracking(): void {
+  latestSession?.jumpTracking(TRACKING_JUMP_DEG);
+}
+
+/** `targetName` is a key of `AIM_TARGETS`, such as "Corner 1" or "Door left". */
+export function aimAt(targetName: string): void {
+  if (!(targetName in AIM_TARGETS)) throw new Error(`Unknown targetName "${targetName}"`);
+  phone.steer(() => AIM_TARGETS[targetName]);
+}
+
+/** Turns the phone to a true bearing, upright unless `pitchDeg` says otherwise. */
+export function faceBearing(bearingDeg: number, pitchDeg = -15): void {
+  phone.steer(({ body }) => ({ body, yawDeg: bearingDeg + ROOM_NORTH_ANGLE_DEG, pitchDeg }));
+}
+
+/** Walls are numbered from 1, clockwise from the top, as the app numbers them. */
+export function faceWall(wallNumber: number): void {
+  const inwardAngleDeg = getPlanAngle(getRightNormal(ROOM_WALLS[wallNumber - 1].segment));
+  faceBearing(inwardAngleDeg + 180 - ROOM_NORTH_ANGLE_DEG);
+}
