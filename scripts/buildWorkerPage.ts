@@ -19,27 +19,33 @@ const CONTENT_SECURITY_POLICY = [
   "script-src 'unsafe-inline' 'wasm-unsafe-eval'",
   "style-src 'unsafe-inline'",
   "font-src data:",
+  "worker-src blob:",
 ].join("; ");
 
-async function bundleScript(): Promise<string> {
+async function bundleScript(entryPath: string): Promise<string> {
   const { outputFiles } = await build({
-    entryPoints: [path.join(FRONTEND_DIRECTORY, "webview/index.ts")],
+    entryPoints: [entryPath],
     bundle: true,
     minify: true,
     write: false,
-    format: "esm",
+    // A page with an opaque origin, such as a file, cannot start a module worker.
+    format: "iife",
     target: ["safari16.4", "chrome110"],
   });
   return outputFiles[0].text;
 }
 
-async function createDataBlocks(): Promise<string[]> {
+function createDataBlock(fileName: string, text: string): string {
+  return `<script type="text/plain" id="${fileName}">${text}</script>`;
+}
+
+async function inlineResources(): Promise<string[]> {
   const blocks: string[] = [];
   for (const { directory, pattern } of PDFJS_RESOURCES) {
     const fileNames = await readdir(path.join(PDFJS_DIRECTORY, directory));
     for (const fileName of fileNames.filter((name) => pattern.test(name))) {
       const base64 = await readFile(path.join(PDFJS_DIRECTORY, directory, fileName), "base64");
-      blocks.push(`<script type="text/plain" id="${fileName}">${base64}</script>`);
+      blocks.push(createDataBlock(fileName, base64));
     }
   }
   return blocks;
@@ -47,13 +53,18 @@ async function createDataBlocks(): Promise<string[]> {
 
 /** Builds frontend/webview into one self-contained HTML asset. */
 export async function buildWorkerPage(): Promise<void> {
-  const [script, dataBlocks] = await Promise.all([bundleScript(), createDataBlocks()]);
+  const [pageScript, parserScript, resourceBlocks] = await Promise.all([
+    bundleScript(path.join(FRONTEND_DIRECTORY, "webview/index.ts")),
+    bundleScript(path.join(PDFJS_DIRECTORY, "legacy/build/pdf.worker.mjs")),
+    inlineResources(),
+  ]);
   const html = [
     "<!doctype html>",
     '<meta charset="utf-8">',
     `<meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">`,
-    ...dataBlocks,
-    `<script type="module">${script}</script>`,
+    ...resourceBlocks,
+    createDataBlock("pdf.worker.js", parserScript),
+    `<script>${pageScript}</script>`,
   ].join("\n");
   await mkdir(path.dirname(OUTPUT_PATH), { recursive: true });
   await writeFile(OUTPUT_PATH, html);

@@ -16,7 +16,7 @@ export interface Adjustment {
 export const NO_ADJUSTMENT: Adjustment = { corners: null, quarterTurns: 0, crop: UNIT_BOUNDS };
 
 /** The shortest side of a crop or of the straightening corners, as a share of the image. */
-const MIN_SIDE = 0.04;
+const MIN_SIDE = 0.02;
 
 /** Turns the image a quarter turn clockwise. The crop stays on the same part of the drawing. */
 export function turnAdjustment({ corners, quarterTurns, crop }: Adjustment): Adjustment {

@@ -1,6 +1,6 @@
 import { mat3, type ReadonlyMat3 } from "gl-matrix";
-import { getCrossProduct, subtractPoints, type Point } from "../geometry/point";
-import { getQuadSkew, type Quad } from "./quad";
+import { addPoints, getCrossProduct, subtractPoints, type Point } from "../geometry/point";
+import type { Quad } from "./quad";
 
 /** A projective transform of the plane, as a column-major 3×3 matrix. */
 export type Homography = ReadonlyMat3;
@@ -10,7 +10,8 @@ export function createQuadHomography(quad: Quad): Homography {
   const [topLeft, topRight, bottomRight, bottomLeft] = quad;
   const rightEdge = subtractPoints(topRight, bottomRight);
   const bottomEdge = subtractPoints(bottomLeft, bottomRight);
-  const skew = getQuadSkew(quad);
+  // Zero for a parallelogram, whose homography is affine.
+  const skew = subtractPoints(addPoints(topLeft, bottomRight), addPoints(topRight, bottomLeft));
   const determinant = getCrossProduct(rightEdge, bottomEdge);
   const getColumn = (corner: Point, perspective: number): [number, number, number] => [
     corner.x * (1 + perspective) - topLeft.x,

@@ -1,11 +1,4 @@
-import {
-  addPoints,
-  getCrossProduct,
-  getDistance,
-  ORIGIN,
-  subtractPoints,
-  type Point,
-} from "../geometry/point";
+import { getCrossProduct, ORIGIN, type Point } from "../geometry/point";
 import { getPolygonEdges, type Bounds } from "../geometry/polygon";
 import { getSegmentDirection } from "../geometry/segment";
 import type { Size } from "../tracing/raster/raster";
@@ -21,7 +14,7 @@ export type Quad = readonly [
 /** The whole of an image in normalised coordinates, which run from 0 to 1 along each side. */
 export const UNIT_BOUNDS: Bounds = { min: ORIGIN, max: { x: 1, y: 1 } };
 
-const PARALLELOGRAM_TOLERANCE = 1e-9;
+const AXIS_TOLERANCE = 1e-9;
 /** The sine of 15°. A sharper or flatter corner makes the homography ill-conditioned. */
 const MIN_CORNER_SINE = 0.26;
 
@@ -48,13 +41,11 @@ export function denormalizeQuad(quad: Quad, size: Size): Quad {
   return mapQuad(quad, (corner) => denormalizePoint(corner, size));
 }
 
-/** Twice the vector between the midpoints of the diagonals: zero for a parallelogram. */
-export function getQuadSkew([topLeft, topRight, bottomRight, bottomLeft]: Quad): Point {
-  return subtractPoints(addPoints(topLeft, bottomRight), addPoints(topRight, bottomLeft));
-}
-
-export function isParallelogram(quad: Quad): boolean {
-  return getDistance(ORIGIN, getQuadSkew(quad)) < PARALLELOGRAM_TOLERANCE;
+/** True for a crop or a quarter turn, which needs no perspective warp. */
+export function isAxisAligned(quad: Quad): boolean {
+  return getPolygonEdges(quad)
+    .map(getSegmentDirection)
+    .every(({ x, y }) => Math.abs(x * y) < AXIS_TOLERANCE);
 }
 
 /** True when `quad` is clockwise and every interior angle is between 15° and 165°. */

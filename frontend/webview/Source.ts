@@ -1,6 +1,6 @@
 import { scaleToLongSide, type Framing } from "@roomrose/core/imaging/framing";
 import { MAX_PLAN_SIDE_PX } from "@roomrose/core/imaging/limits";
-import { isParallelogram, UNIT_QUAD } from "@roomrose/core/imaging/quad";
+import { isAxisAligned, UNIT_QUAD } from "@roomrose/core/imaging/quad";
 import { getPolygonArea } from "@roomrose/core/geometry/polygon";
 import type { Size } from "@roomrose/core/tracing/raster/raster";
 import type { PDFDocumentProxy, PDFPageProxy } from "pdfjs-dist/legacy/build/pdf.mjs";
@@ -52,7 +52,7 @@ export class Source {
   /** A cropped region of a PDF is rendered again from its vectors, so it gains detail. */
   async renderFraming(pageNumber: number | null, framing: Framing): Promise<HTMLCanvasElement> {
     const isCropped = getPolygonArea(framing.quad) < 1;
-    if (pageNumber !== null && isCropped && isParallelogram(framing.quad)) {
+    if (pageNumber !== null && isCropped && isAxisAligned(framing.quad)) {
       return renderPage(await this.getPage(pageNumber), framing);
     }
     return drawFraming(await this.getRaster(pageNumber), framing).canvas;

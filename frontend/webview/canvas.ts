@@ -1,6 +1,6 @@
 import type { Framing } from "@roomrose/core/imaging/framing";
 import { createQuadHomography } from "@roomrose/core/imaging/homography";
-import { denormalizeQuad, isParallelogram, UNIT_QUAD } from "@roomrose/core/imaging/quad";
+import { denormalizeQuad, isAxisAligned, UNIT_QUAD } from "@roomrose/core/imaging/quad";
 import { warpPicture } from "@roomrose/core/imaging/warpPicture";
 import { getPolygonArea } from "@roomrose/core/geometry/polygon";
 import type { Size } from "@roomrose/core/tracing/raster/raster";
@@ -26,7 +26,7 @@ export function releaseRaster(raster: Raster): void {
   else Object.assign(raster, { width: 0, height: 0 });
 }
 
-/** Maps a source of `sourceSize` to the pixels of `framing`, whose quad is a parallelogram. */
+/** Maps a source of `sourceSize` to the pixels of `framing`, whose quad is axis-aligned. */
 export function getAffineTransform(sourceSize: Size, { quad, size }: Framing): DOMMatrix {
   const [a, b, , c, d, , e, f] = createQuadHomography(denormalizeQuad(quad, sourceSize));
   const sourceToUnitSquare = new DOMMatrix([a, b, c, d, e, f]).inverse();
@@ -55,7 +55,7 @@ function warpRaster(raster: Raster, framing: Framing): ImageData {
 
 export function drawFraming(raster: Raster, framing: Framing): CanvasRenderingContext2D {
   const context = createContext(framing.size);
-  if (isParallelogram(framing.quad)) {
+  if (isAxisAligned(framing.quad)) {
     context.imageSmoothingQuality = "high";
     context.setTransform(getAffineTransform(raster, framing));
     context.drawImage(raster, 0, 0);
