@@ -1,0 +1,92 @@
+import { v5 as createNameBasedUuid, version as getUuidVersion } from "uuid";
+import type { SpaceDocument } from "../space/documentSchema";
+import { MAX_NAME_LENGTH } from "../space/name";
+import { trimHistory } from "../space/revision";
+import { isTombstone, type LocalRecord } from "./localRecord";
+import { syncedDocumentSchema } from "./recordSchema";
+
+/** Part of the protocol: every device must derive the same ids. */
+const DERIVED_ID_NAMESPACE = "6f1d3c52-8a47-4b9e-9c20-5e7b1a4d8f63";
+const COPY_SUFFIX = " (copy)";
+
+export interface Resolution {
+  readonly record: LocalRecord;
+  /** The losing version under a new id, or null when it holds nothing that would be lost. */
+  readonly copy: SpaceDocument | null;
+}
+
+function deriveId(...parts: string[]): string {
+  return createNameBasedUuid(parts.join("/"), DERIVED_ID_NAMESPACE);
+}
+
+/** Ids and revs that come from a user's action are random (version 4). */
+function isDerivedId(id: string): boolean {
+  return getUuidVersion(id) === 5;
+}
+
+/** True for a conflict copy that has not been edited since it was made. */
+export function isConflictCopy({ space, history }: LocalRecord): boolean {
+  return isDerivedId(space.id) && history.length === 1;
+}
+
+/** The rev that saved the content of `record`. A merge lists it just before its own derived rev. */
+function getContentRev({ rev, history }: LocalRecord): string {
+  return isDerivedId(rev) ? (history.at(-2) ?? rev) : rev;
+}
+
+function hasSeenContent(record: LocalRecord, other: LocalRecord): boolean {
+  return record.history.includes(getContentRev(other));
+}
+
+/** The thumbnail is omitted because it is drawn from the rest. */
+function serializeContent(document: SpaceDocument): string {
+  const { rev, history, space, ...content } = syncedDocumentSchema.parse(document);
+  return JSON.stringify({ ...content, name: space.name });
+}
+
+function isWinner(record: LocalRecord, other: LocalRecord): boolean {
+  if (record.space.deleted !== other.space.deleted) return record.space.deleted;
+  const hasSeenOther = hasSeenContent(record, other);
+  if (hasSeenOther !== hasSeenContent(other, record)) return hasSeenOther;
+  const leadMs = Date.parse(record.space.updatedAt) - Date.parse(other.space.updatedAt);
+  return leadMs === 0 ? record.rev > other.rev : leadMs > 0;
+}
+
+export function markConflict(document: SpaceDocument): SpaceDocument {
+  return { ...document, space: { ...document.space, syncState: "conflict" } };
+}
+
+function getCopyName(name: string): string {
+  const characters = [...name].slice(0, MAX_NAME_LENGTH - COPY_SUFFIX.length);
+  return characters.join("").trimEnd() + COPY_SUFFIX;
+}
+
+function createCopy(loser: SpaceDocument): SpaceDocument {
+  const id = deriveId("copy", loser.space.id, getContentRev(loser));
+  const rev = deriveId("rev", id);
+  return markConflict({
+    ...loser,
+    rev,
+    history: [rev],
+    space: { ...loser.space, id, name: getCopyName(loser.space.name) },
+    plan: { ...loser.plan, spaceId: id },
+    compassMark: { ...loser.compassMark, spaceId: id },
+  });
+}
+
+/**
+ * Merges two versions of a space when neither descends from the other. The winner, its rev and the
+ * copy do not depend on the order of the arguments, so two devices reach the same result.
+ */
+export function resolveConflict(local: LocalRecord, remote: LocalRecord): Resolution {
+  const [winner, loser] = isWinner(local, remote) ? [local, remote] : [remote, local];
+  const rev = deriveId("merge", winner.rev, loser.rev);
+  const ancestors = new Set([...remote.history, ...local.history]);
+  const history = trimHistory([...ancestors, getContentRev(winner), rev], remote.rev);
+  const record = { ...winner, rev, history };
+
+  if (isTombstone(loser) || hasSeenContent(winner, loser)) return { record, copy: null };
+  if (isTombstone(record)) return { record, copy: createCopy(loser) };
+  if (serializeContent(record) === serializeContent(loser)) return { record, copy: null };
+  return { record: markConflict(record), copy: createCopy(loser) };
+}

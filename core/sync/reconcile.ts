@@ -1,0 +1,32 @@
+import { trimHistory } from "../space/revision";
+import { isConflictCopy, markConflict, resolveConflict, type Resolution } from "./conflict";
+import { isTombstone, toLocalRecord, type LocalRecord } from "./localRecord";
+import type { SpaceRecord } from "./recordSchema";
+
+export interface LocalVersion {
+  readonly record: LocalRecord;
+  /** The rev that the server last reported in its current epoch, or null. */
+  readonly serverRev: string | null;
+}
+
+/**
+ * Within an epoch the server accepts only descendants, so a rev that it once held is an ancestor
+ * of `remote` even after being trimmed from `remote.history`.
+ */
+function isAncestor({ record, serverRev }: LocalVersion, remote: SpaceRecord): boolean {
+  if (remote.history.includes(record.rev)) return true;
+  const wouldBeTrimmed = trimHistory([record.rev, ...remote.history], null)[0] !== record.rev;
+  return wouldBeTrimmed && record.rev === serverRev;
+}
+
+/** What a device stores on learning that the server holds `remote`. */
+export function reconcile(local: LocalVersion | null, remote: SpaceRecord): Resolution {
+  const incoming = toLocalRecord(remote, local?.record ?? null);
+  if (!local) {
+    const needsExplanation = !isTombstone(incoming) && isConflictCopy(incoming);
+    return { record: needsExplanation ? markConflict(incoming) : incoming, copy: null };
+  }
+  if (local.record.history.includes(remote.rev)) return { record: local.record, copy: null };
+  if (isAncestor(local, remote)) return { record: incoming, copy: null };
+  return resolveConflict(local.record, incoming);
+}
