@@ -1,0 +1,14 @@
+export interface Account {
+  readonly id: string;
+  /** Replaced after a restore from backup, which invalidates every cursor of the account. */
+  readonly epoch: string;
+  /** The number of space writes so far. */
+  readonly changeCounter: number;
+  readonly usedBytes: number;
+}
+
+export interface Session {
+  readonly id: string;
+  /** As of the start of the request. */
+  readonly account: Account;
+}

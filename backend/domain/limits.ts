@@ -1,0 +1,32 @@
+import type { Account } from "./account";
+import { DomainError } from "./errors";
+
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
+
+export interface Limits {
+  /** Documents and files together. */
+  readonly accountQuotaBytes: number;
+  /** Per client address, counted in each process. */
+  readonly requestsPerMinute: number;
+  /** Counted across processes. */
+  readonly codesPerEmailPerHour: number;
+  /** Code requests and code attempts per client address, counted across processes. */
+  readonly signInsPerClientPerHour: number;
+}
+
+export const DEFAULT_LIMITS: Limits = {
+  accountQuotaBytes: 2048 * BYTES_PER_MEGABYTE,
+  requestsPerMinute: 3000,
+  codesPerEmailPerHour: 10,
+  signInsPerClientPerHour: 100,
+};
+
+/** A write that adds nothing is always allowed, so a full account can still free storage. */
+export function assertWithinQuota(account: Account, addedBytes: number, limits: Limits): void {
+  if (addedBytes > 0 && account.usedBytes + addedBytes > limits.accountQuotaBytes) {
+    throw new DomainError(
+      "storage_full",
+      `Adding ${addedBytes} bytes exceeds the account quota of ${limits.accountQuotaBytes} bytes`,
+    );
+  }
+}

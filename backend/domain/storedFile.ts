@@ -1,0 +1,9 @@
+export interface StoredFile {
+  readonly id: string;
+  /** Null until the upload is complete and its hash has been verified. */
+  readonly name: string | null;
+  /** During an upload, the size reserved against the account's quota. */
+  readonly byteCount: number;
+  /** Null once a space has named the file. */
+  readonly expiresAt: Date | null;
+}

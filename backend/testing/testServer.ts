@@ -1,0 +1,86 @@
+import {
+  challengeSchema,
+  tokenPairSchema,
+  type CodeAnswer,
+  type TokenPair,
+} from "@roomrose/core/sync/authSchema";
+import type { Mail } from "../application/mailer";
+import { DEFAULT_LIMITS, type Limits } from "../domain/limits";
+import type { Clock } from "../domain/time";
+import { startServer } from "../startServer";
+import { extractCode } from "./extractCode";
+import { TestClient } from "./testClient";
+
+export const UNLIMITED_RATES: Limits = {
+  ...DEFAULT_LIMITS,
+  requestsPerMinute: 1e9,
+  codesPerEmailPerHour: 1e9,
+  signInsPerClientPerHour: 1e9,
+};
+
+export interface TestServer {
+  readonly origin: string;
+  readonly anonymousClient: TestClient;
+  readonly logLines: string[];
+  readonly clock: Clock;
+  advanceClock(durationMs: number): void;
+  getLatestCode(email: string): string;
+  requestCode(email: string): Promise<CodeAnswer>;
+  issueTokens(email: string): Promise<TokenPair>;
+  signIn(email: string): Promise<TestClient>;
+  close(): Promise<void>;
+}
+
+/** The real server on a free loopback port, with its mail, log and clock exposed. */
+export async function startTestServer(
+  databaseUrl: string,
+  limits: Partial<Limits> = {},
+): Promise<TestServer> {
+  const latestMails = new Map<string, Mail>();
+  const logLines: string[] = [];
+  let clockOffsetMs = 0;
+  const clock: Clock = { now: () => new Date(Date.now() + clockOffsetMs) };
+  const server = await startServer({
+    databaseUrl,
+    host: "127.0.0.1",
+    port: 0,
+    clock,
+    limits: { ...UNLIMITED_RATES, ...limits },
+    mailer: { sendMail: async (mail) => void latestMails.set(mail.to, mail) },
+    log: { level: "info", stream: { write: (line) => void logLines.push(line) } },
+  });
+  const origin = server.listeningOrigin;
+  const anonymousClient = new TestClient(origin);
+
+  async function postSession(body: unknown): Promise<unknown> {
+    return (await anonymousClient.sendJson("POST", "/auth/session", body)).json();
+  }
+
+  function getLatestCode(email: string): string {
+    return extractCode(latestMails.get(email)?.text ?? "");
+  }
+
+  async function requestCode(email: string): Promise<CodeAnswer> {
+    const { challenge } = challengeSchema.parse(await postSession({ email }));
+    return { challenge, code: getLatestCode(email) };
+  }
+
+  async function issueTokens(email: string): Promise<TokenPair> {
+    return tokenPairSchema.parse(await postSession(await requestCode(email)));
+  }
+
+  return {
+    origin,
+    anonymousClient,
+    logLines,
+    clock,
+    advanceClock(durationMs) {
+      clockOffsetMs += durationMs;
+    },
+    getLatestCode,
+    requestCode,
+    issueTokens,
+    signIn: async (email) => new TestClient(origin, (await issueTokens(email)).accessToken),
+    close: () => server.close(),
+  };
+}
