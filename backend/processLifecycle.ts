@@ -1,13 +1,12 @@
 import type { FastifyInstance } from "fastify";
-import { setTimeout } from "node:timers";
 
 const SHUTDOWN_GRACE_MS = 10_000;
 
 /** Lets requests in progress finish, then closes the connections that remain. */
 export function closeOnSignals(server: FastifyInstance): void {
   const closeServer = (): void => {
-    setTimeout(() => server.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
-    void server.close();
+    const timer = setTimeout(() => server.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+    void server.close().finally(() => clearTimeout(timer));
   };
   process.once("SIGINT", closeServer).once("SIGTERM", closeServer);
 }

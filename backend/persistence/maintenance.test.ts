@@ -1,21 +1,18 @@
 import { DAY_MS, getExpiry, HOUR_MS } from "../domain/time";
 import { createTestEmail, createTestRecord } from "../testing/recordFixtures";
 import { createTestFile } from "../testing/testClient";
-import { createTestDatabase } from "../testing/testDatabase";
 import { startTestServer } from "../testing/testServer";
 import { openDatabase } from "./database";
 import { deleteExpiredRows, rotateEpochs } from "./maintenance";
 import { challenges, rateCounters, sessions } from "./schema";
 
-let testDatabase;
 let database;
 let server;
 let client;
 
 beforeAll(async () => {
-  testDatabase = await createTestDatabase();
-  database = openDatabase(testDatabase.url);
-  server = await startTestServer(testDatabase.url);
+  server = await startTestServer();
+  database = openDatabase(server.databaseUrl);
 });
 
 beforeEach(async () => {
@@ -23,8 +20,8 @@ beforeEach(async () => {
 });
 
 afterAll(async () => {
-  await Promise.all([server.close(), database.$client.end()]);
-  await testDatabase.drop();
+  await database.$client.end();
+  await server.close();
 });
 
 const runCleanupAfter = (durationMs) =>

@@ -1,6 +1,6 @@
 import { readError } from "../testing/readError";
 import { createTestEmail } from "../testing/recordFixtures";
-import { createTestDatabase, runStatement } from "../testing/testDatabase";
+import { runStatement } from "../testing/testDatabase";
 import { startTestServer } from "../testing/testServer";
 
 const PUBLIC_ROUTES = ["GET /health", "POST /auth/session", "POST /auth/refresh"];
@@ -16,18 +16,13 @@ const PRIVATE_ROUTES = [
   "PUT /files/{id}",
 ];
 
-let database;
 let server;
 
 beforeAll(async () => {
-  database = await createTestDatabase();
-  server = await startTestServer(database.url);
+  server = await startTestServer();
 });
 
-afterAll(async () => {
-  await server.close();
-  await database.drop();
-});
+afterAll(() => server.close());
 
 test("the OpenAPI document lists every route", async () => {
   const { paths } = await (await server.anonymousClient.send("/docs/json")).json();
@@ -47,7 +42,7 @@ test("an unknown route gets 404", async () => {
 });
 
 test("requests beyond the rate limit get 429, before authentication", async () => {
-  const limitedServer = await startTestServer(database.url, { requestsPerMinute: 2 });
+  const limitedServer = await startTestServer({ limits: { requestsPerMinute: 2 } });
   const statuses = [];
   for (let index = 0; index < 3; index++) {
     statuses.push((await limitedServer.anonymousClient.send("/spaces")).status);
@@ -72,7 +67,7 @@ test("request logs hold no token, code or address", async () => {
 
 test("a database error reveals its parameters to neither the client nor the log", async () => {
   const email = "refused@example.com";
-  await runStatement(database.url, `ALTER TABLE challenges ADD CHECK (email <> '${email}')`);
+  await runStatement(server.databaseUrl, `ALTER TABLE challenges ADD CHECK (email <> '${email}')`);
   const response = await server.anonymousClient.sendJson("POST", "/auth/session", { email });
 
   expect(await response.json()).toEqual({

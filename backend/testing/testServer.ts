@@ -10,6 +10,7 @@ import type { Clock } from "../domain/time";
 import { startServer } from "../startServer";
 import { extractCode } from "./extractCode";
 import { TestClient } from "./testClient";
+import { createTestDatabase } from "./testDatabase";
 
 export const UNLIMITED_RATES: Limits = {
   ...DEFAULT_LIMITS,
@@ -20,6 +21,7 @@ export const UNLIMITED_RATES: Limits = {
 
 export interface TestServer {
   readonly origin: string;
+  readonly databaseUrl: string;
   readonly anonymousClient: TestClient;
   readonly logLines: string[];
   readonly clock: Clock;
@@ -31,11 +33,22 @@ export interface TestServer {
   close(): Promise<void>;
 }
 
+interface TestServerOptions {
+  readonly limits?: Partial<Limits>;
+  /** By default the server gets a database of its own, which `close` drops. */
+  readonly databaseUrl?: string;
+}
+
 /** The real server on a free loopback port, with its mail, log and clock exposed. */
-export async function startTestServer(
-  databaseUrl: string,
-  limits: Partial<Limits> = {},
-): Promise<TestServer> {
+export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
+  const { limits, databaseUrl } = options;
+  if (databaseUrl) return startOnDatabase(databaseUrl, limits);
+  const database = await createTestDatabase();
+  const server = await startOnDatabase(database.url, limits);
+  return { ...server, close: () => server.close().then(database.drop) };
+}
+
+async function startOnDatabase(databaseUrl: string, limits?: Partial<Limits>): Promise<TestServer> {
   const latestMails = new Map<string, Mail>();
   const logLines: string[] = [];
   let clockOffsetMs = 0;
@@ -71,6 +84,7 @@ export async function startTestServer(
 
   return {
     origin,
+    databaseUrl,
     anonymousClient,
     logLines,
     clock,

@@ -6,23 +6,18 @@ import {
   reviseRecord,
 } from "../../testing/recordFixtures";
 import { createTestFile, TestClient } from "../../testing/testClient";
-import { createTestDatabase, runStatement } from "../../testing/testDatabase";
+import { runStatement } from "../../testing/testDatabase";
 import { startTestServer } from "../../testing/testServer";
 
 const QUOTA_BYTES = 20_000;
 
-let database;
 let server;
 
 beforeAll(async () => {
-  database = await createTestDatabase();
-  server = await startTestServer(database.url, { accountQuotaBytes: QUOTA_BYTES });
+  server = await startTestServer({ limits: { accountQuotaBytes: QUOTA_BYTES } });
 });
 
-afterAll(async () => {
-  await server.close();
-  await database.drop();
-});
+afterAll(() => server.close());
 
 const file = createTestFile("floor plan");
 let email;
@@ -30,7 +25,7 @@ let owner;
 let record;
 
 beforeEach(async () => {
-  await runStatement(database.url, "DELETE FROM accounts");
+  await runStatement(server.databaseUrl, "DELETE FROM accounts");
   email = createTestEmail();
   owner = await server.signIn(email);
   record = createTestRecord(file.name);
@@ -52,7 +47,7 @@ test("signing out revokes the tokens of that device only", async () => {
 test("deleting an account leaves none of its rows", async () => {
   expect((await owner.send("/account", { method: "DELETE" })).status).toBe(204);
   for (const table of ["accounts", "sessions", "tokens", "spaces", "files", "file_chunks"]) {
-    expect(await runStatement(database.url, `SELECT * FROM ${table}`)).toEqual([]);
+    expect(await runStatement(server.databaseUrl, `SELECT * FROM ${table}`)).toEqual([]);
   }
 });
 

@@ -8,21 +8,15 @@ import {
   reviseRecord,
 } from "../../testing/recordFixtures";
 import { createTestFile } from "../../testing/testClient";
-import { createTestDatabase } from "../../testing/testDatabase";
 import { startTestServer } from "../../testing/testServer";
 
-let database;
 let server;
 
 beforeAll(async () => {
-  database = await createTestDatabase();
-  server = await startTestServer(database.url);
+  server = await startTestServer();
 });
 
-afterAll(async () => {
-  await server.close();
-  await database.drop();
-});
+afterAll(() => server.close());
 
 const file = createTestFile("<svg/>", "svg");
 let client;

@@ -2,21 +2,16 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../domain/time";
 import { readError } from "../../testing/readError";
 import { createTestEmail, createTestRecord } from "../../testing/recordFixtures";
 import { TestClient } from "../../testing/testClient";
-import { createTestDatabase, runStatement } from "../../testing/testDatabase";
+import { runStatement } from "../../testing/testDatabase";
 import { startTestServer } from "../../testing/testServer";
 
-let database;
 let server;
 
 beforeAll(async () => {
-  database = await createTestDatabase();
-  server = await startTestServer(database.url);
+  server = await startTestServer();
 });
 
-afterAll(async () => {
-  await server.close();
-  await database.drop();
-});
+afterAll(() => server.close());
 
 const postSession = (body, target = server) =>
   target.anonymousClient.sendJson("POST", "/auth/session", body);
@@ -77,7 +72,7 @@ describe("codes", () => {
   test("the database holds no code, challenge or token", async () => {
     const answer = await server.requestCode(createTestEmail());
     const tokens = await server.issueTokens(createTestEmail());
-    const rows = await runStatement(database.url, "SELECT * FROM challenges, tokens");
+    const rows = await runStatement(server.databaseUrl, "SELECT * FROM challenges, tokens");
     for (const secret of [...Object.values(answer), ...Object.values(tokens)]) {
       expect(JSON.stringify(rows)).not.toContain(secret);
     }
@@ -91,8 +86,10 @@ describe.each([
   let servers;
 
   beforeEach(async () => {
-    await runStatement(database.url, "DELETE FROM rate_counters");
-    servers = await Promise.all([1, 2].map(() => startTestServer(database.url, limits)));
+    await runStatement(server.databaseUrl, "DELETE FROM rate_counters");
+    servers = await Promise.all(
+      [1, 2].map(() => startTestServer({ databaseUrl: server.databaseUrl, limits })),
+    );
     for (const target of servers) await target.requestCode(getEmail());
   });
 

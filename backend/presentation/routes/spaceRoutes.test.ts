@@ -7,21 +7,16 @@ import {
   createTestTombstone,
   reviseRecord,
 } from "../../testing/recordFixtures";
-import { createTestDatabase, runStatement } from "../../testing/testDatabase";
+import { runStatement } from "../../testing/testDatabase";
 import { startTestServer } from "../../testing/testServer";
 
-let database;
 let server;
 
 beforeAll(async () => {
-  database = await createTestDatabase();
-  server = await startTestServer(database.url);
+  server = await startTestServer();
 });
 
-afterAll(async () => {
-  await server.close();
-  await database.drop();
-});
+afterAll(() => server.close());
 
 let client;
 let record;
@@ -78,7 +73,7 @@ describe("writing", () => {
 
   test("a write in an older format than the stored one is refused", async () => {
     const statement = `UPDATE spaces SET format_version = 99 WHERE id = '${record.space.id}'`;
-    await runStatement(database.url, statement);
+    await runStatement(server.databaseUrl, statement);
     expect(await readError(client.writeRecord(reviseRecord(record)))).toBe("426 outdated_format");
   });
 });
