@@ -1,4 +1,4 @@
-import { getDistance, type Point } from "../../geometry/point";
+import { interpolatePoints, type Point } from "../../geometry/point";
 import { doSegmentsCross, getSegmentLength, type Segment } from "../../geometry/segment";
 import { JOIN_DISTANCE_M, PARALLEL_TOLERANCE_DEG } from "./joinWalls";
 import {
@@ -7,15 +7,28 @@ import {
   getOffsetAlongLine,
   getPathSegments,
   getPointAlongLine,
+  getTotalLength,
   intersectLines,
   isNearSegment,
 } from "./lines";
 import { VERTEX_TOLERANCE_M } from "./planarGraph";
+import { castRay } from "./rays";
 
 /** Walls that meet at less than this would form a spike if both were extended. */
 const MIN_CORNER_ANGLE_DEG = 40;
-/** Each free end is tried against this many of its nearest. */
-const MAX_PARTNER_COUNT = 4;
+/** A wall that stops farther than this from the wall ahead may be a free-standing partition. */
+const MAX_EXTENSION_M = 0.6;
+
+interface Bridge {
+  readonly ends: readonly Segment[];
+  readonly path: Segment[];
+  /** Metres of assumed wall per free end that it closes. */
+  readonly cost: number;
+}
+
+function createBridge(ends: readonly Segment[], path: Segment[]): Bridge {
+  return { ends, path, cost: getTotalLength(path) / ends.length };
+}
 
 /** Each wall that ends without meeting another, directed towards that end. */
 function findFreeEnds(walls: readonly Segment[]): Segment[] {
@@ -49,24 +62,31 @@ function getBridgePath(a: Segment, b: Segment): Point[] {
   return [a[1], getPointAlongLine(getOffsetAlongLine(longer[1], shorter), shorter), b[1]];
 }
 
-/** Connects free wall ends that face each other with no wall between. One path per pair. */
+/**
+ * Connects each free wall end to another that it faces, or to the wall ahead of it, shortest
+ * first. Returns one path per connection.
+ */
 export function bridgeFreeEnds(walls: readonly Segment[]): Segment[][] {
   const freeEnds = findFreeEnds(walls);
-  const partners = freeEnds.map((wall) =>
-    freeEnds
-      .filter((other) => !wall.includes(other[1]))
-      .sort((a, b) => getDistance(wall[1], a[1]) - getDistance(wall[1], b[1]))
-      .slice(0, MAX_PARTNER_COUNT),
+  const pairs = freeEnds.flatMap((a, index) =>
+    freeEnds.slice(0, index).map((b) => createBridge([a, b], getPathSegments(getBridgePath(a, b)))),
   );
+  const extensions = freeEnds.map((wall) => {
+    const ray: Segment = [wall[1], interpolatePoints(wall[0], wall[1], 2)];
+    return createBridge([wall], castRay(ray, walls));
+  });
+  const candidates = [...pairs, ...extensions.filter(({ cost }) => cost <= MAX_EXTENSION_M)]
+    .filter(({ path }) => path.length > 0)
+    .sort((a, b) => a.cost - b.cost);
   const isUnobstructed = (segment: Segment): boolean =>
     !walls.some((wall) => areBoundsWithin(segment, wall, 0) && doSegmentsCross(segment, wall));
 
-  return freeEnds
-    .flatMap((a, indexA) =>
-      freeEnds
-        .slice(0, indexA)
-        .filter((b, indexB) => partners[indexA].includes(b) || partners[indexB].includes(a))
-        .map((b) => getPathSegments(getBridgePath(a, b))),
-    )
-    .filter((bridge) => bridge.length > 0 && bridge.every(isUnobstructed));
+  const remainingEnds = new Set(freeEnds);
+  const paths: Segment[][] = [];
+  for (const { ends, path } of candidates) {
+    if (!ends.every((end) => remainingEnds.has(end)) || !path.every(isUnobstructed)) continue;
+    ends.forEach((end) => remainingEnds.delete(end));
+    paths.push(path);
+  }
+  return paths;
 }

@@ -1,17 +1,10 @@
-import { rotatePoint } from "../../geometry/angle";
 import { getPolygonEdges, isPointInPolygon } from "../../geometry/polygon";
 import { findMinimum } from "../../geometry/scalar";
-import { getClosestPointOnSegment, getSegmentMidpoint, type Segment } from "../../geometry/segment";
-import { JOIN_DISTANCE_M, MAX_WALL_THICKNESS_M, PARALLEL_TOLERANCE_DEG } from "./joinWalls";
-import {
-  areParallel,
-  getOffsetAlongLine,
-  getPathSegments,
-  getTotalLength,
-  intersectLines,
-  isNearSegment,
-} from "./lines";
+import { getSegmentMidpoint, type Segment } from "../../geometry/segment";
+import { MAX_WALL_THICKNESS_M } from "./joinWalls";
+import { getTotalLength, isNearSegment } from "./lines";
 import { findEnclosures, splitAtJunctions, VERTEX_TOLERANCE_M } from "./planarGraph";
+import { findClosures } from "./rays";
 
 /** Each metre of assumed wall has to bring this many metres of captured wall into the plan. */
 const ASSUMED_WALL_COST = 0.4;
@@ -20,34 +13,6 @@ const OPENING_BONUS_M = 3;
 /** Each candidate rebuilds the graph, so these two limits bound the run time. */
 const MAX_CANDIDATE_COUNT = 12;
 const MAX_CLOSURE_COUNT = 12;
-
-/** The path from the start of `ray` to the first segment that it hits or narrowly misses. */
-function castRay(ray: Segment, segments: readonly Segment[]): Segment[] {
-  const paths = segments.flatMap((segment) => {
-    if (areParallel(ray, segment, PARALLEL_TOLERANCE_DEG)) return [];
-    const hit = intersectLines(ray, segment);
-    if (getOffsetAlongLine(hit, ray) <= VERTEX_TOLERANCE_M) return [];
-    if (!isNearSegment(hit, segment, JOIN_DISTANCE_M)) return [];
-    return [getPathSegments([ray[0], hit, getClosestPointOnSegment(hit, segment)])];
-  });
-  return findMinimum(paths, getTotalLength) ?? [];
-}
-
-/** Paths straight on, left and right from each end of `wall`, except along an existing segment. */
-function findClosures([start, end]: Segment, segments: readonly Segment[]): Segment[][] {
-  const isDuplicate = (closure: Segment): boolean =>
-    segments.some(
-      (segment) =>
-        isNearSegment(getSegmentMidpoint(closure), segment, MAX_WALL_THICKNESS_M) &&
-        areParallel(closure, segment, PARALLEL_TOLERANCE_DEG),
-    );
-  return [90, 180, 270]
-    .flatMap((angleDeg) => [
-      castRay([start, rotatePoint(end, angleDeg, start)], segments),
-      castRay([end, rotatePoint(start, angleDeg, end)], segments),
-    ])
-    .filter((path) => path.length > 0 && !isDuplicate(path[0]));
-}
 
 /**
  * Finds the extra segments that turn walls which still bound no area into rooms, such as the

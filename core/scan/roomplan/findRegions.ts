@@ -1,27 +1,22 @@
-import { polygonHull } from "d3-polygon";
 import {
-  getPolygonArea,
   getPolygonEdges,
-  isPointInPolygon,
   isSimplePolygon,
   toCounterClockwise,
   type Polygon,
 } from "../../geometry/polygon";
-import { findMinimum } from "../../geometry/scalar";
-import { getDistanceToSegment, getSegmentMidpoint, type Segment } from "../../geometry/segment";
+import { getDistanceToSegment, type Segment } from "../../geometry/segment";
 import { bridgeFreeEnds } from "./bridgeFreeEnds";
 import { encloseOpenWalls } from "./encloseOpenWalls";
+import { findBoundary, selectContainedWalls } from "./findBoundary";
 import { findFloorGaps } from "./floorGaps";
-import { joinWalls, MAX_WALL_THICKNESS_M } from "./joinWalls";
-import { getTotalLength, isNearSegment } from "./lines";
+import { joinWalls } from "./joinWalls";
+import { getTotalLength } from "./lines";
 import { findEnclosures } from "./planarGraph";
 
 /** A vertex this close to the line between its neighbours is not a corner. */
 const MIN_CORNER_DEPTH_M = 0.03;
 /** A gap up to this wide in an inner wall still separates two rooms. */
 const MAX_DOORWAY_WIDTH_M = 1.3;
-/** An outline has to contain this share of the total wall length. */
-const MIN_CONTAINED_RATIO = 0.7;
 
 export interface Regions {
   /** Simple and counter-clockwise. */
@@ -42,27 +37,6 @@ function removeCollinearVertices(polygon: Polygon): Polygon {
     vertices.splice(depths.indexOf(minDepth), 1);
   }
   return vertices;
-}
-
-function selectContainedWalls(walls: readonly Segment[], boundary: Polygon): Segment[] {
-  const edges = getPolygonEdges(boundary);
-  return walls.filter((wall) => {
-    const midpoint = getSegmentMidpoint(wall);
-    return (
-      edges.some((edge) => isNearSegment(midpoint, edge, MAX_WALL_THICKNESS_M)) ||
-      isPointInPolygon(midpoint, boundary)
-    );
-  });
-}
-
-/** The largest enclosure, or the convex hull when the walls are too scattered to have one. */
-function findBoundary(walls: readonly Segment[], assumedWalls: readonly Segment[]): Polygon {
-  const { boundaries } = findEnclosures([...walls, ...assumedWalls]);
-  const largest = findMinimum(boundaries, (boundary) => -getPolygonArea(boundary)) ?? [];
-  const containedLength = getTotalLength(selectContainedWalls(walls, largest));
-  if (containedLength >= MIN_CONTAINED_RATIO * getTotalLength(walls)) return largest;
-  const hull = polygonHull(walls.flat().map(({ x, y }) => [x, y])) ?? [];
-  return hull.map(([x, y]) => ({ x, y }));
 }
 
 /** Closes the gaps between `capturedWalls`. Returns null when they span no area. */

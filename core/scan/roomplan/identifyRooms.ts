@@ -1,12 +1,21 @@
-import { getPolygonArea, isPointInPolygon, type Polygon } from "../../geometry/polygon";
+import {
+  getPolygonArea,
+  getPolygonEdges,
+  isPointInPolygon,
+  type Polygon,
+} from "../../geometry/polygon";
 import { MAX_ROOMS } from "../../plan/planSchema";
+import { toFloorPoint } from "../floor";
 import { findHostEdge, type CapturedOpening } from "./capturedOpenings";
 import type { CapturedSection } from "./capturedRoom";
+import { MIN_ROOM_AREA_M2 } from "./findBoundary";
 import type { Regions } from "./findRegions";
-import { projectToFloor } from "./surfaceGeometry";
+import { getTotalLength } from "./lines";
 
-const MIN_ROOM_AREA_M2 = 1.5;
 const MIN_ALCOVE_AREA_M2 = 0.3;
+/** Squared perimeter over area: 16 for a square, 21 for a rectangle of 3 by 1. */
+const MIN_HALLWAY_ELONGATION = 21;
+const MAX_HALLWAY_WIDTH_M = 1.3;
 /** A room that fills this share of the outline is the whole plan. */
 const WHOLE_PLAN_RATIO = 0.98;
 
@@ -23,6 +32,13 @@ interface NamedRoom {
   readonly outline: Polygon;
 }
 
+function isNarrow(face: Polygon): boolean {
+  const perimeter = getTotalLength(getPolygonEdges(face));
+  const area = getPolygonArea(face);
+  const meanWidth = (2 * area) / perimeter;
+  return perimeter ** 2 / area >= MIN_HALLWAY_ELONGATION && meanWidth <= MAX_HALLWAY_WIDTH_M;
+}
+
 /** Returns null for a small face with no way in, such as a pillar or a duct. */
 function getFaceName(
   face: Polygon,
@@ -30,7 +46,7 @@ function getFaceName(
   openings: readonly CapturedOpening[],
 ): string | null {
   const labels = sections
-    .filter(({ center }) => isPointInPolygon(projectToFloor(center), face))
+    .filter(({ center }) => isPointInPolygon(toFloorPoint(center), face))
     .map(({ label }) => label);
   const [firstName, secondName] = Object.entries(ROOM_NAMES_BY_LABEL)
     .filter(([label]) => labels.includes(label))
@@ -39,7 +55,7 @@ function getFaceName(
   if (firstName) return firstName;
 
   const area = getPolygonArea(face);
-  if (area >= MIN_ROOM_AREA_M2) return "Room";
+  if (area >= MIN_ROOM_AREA_M2) return isNarrow(face) ? "Hallway" : "Room";
   const hasOpening = openings.some((opening) => findHostEdge(opening, face));
   return area >= MIN_ALCOVE_AREA_M2 && hasOpening ? "Alcove" : null;
 }

@@ -1,13 +1,6 @@
-import type { Segment } from "../../geometry/segment";
+import type { Surface } from "../surfaces";
 import { parseCapturedRoom, type CapturedSurface } from "./capturedRoom";
 import { getFloorHeight, getVerticalExtent, getWallSegments } from "./surfaceGeometry";
-
-interface Surface {
-  readonly kind: "wall" | "door" | "window" | "opening";
-  readonly segment: Segment;
-  readonly bottom: number;
-  readonly top: number;
-}
 
 export interface LiveRoom {
   readonly surfaces: readonly Surface[];

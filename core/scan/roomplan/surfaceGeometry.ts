@@ -3,6 +3,7 @@ import { toRadians } from "../../geometry/angle";
 import { getDistance, type Point } from "../../geometry/point";
 import { findMinimum } from "../../geometry/scalar";
 import type { Segment } from "../../geometry/segment";
+import { toFloorPoint } from "../floor";
 import type { Vector3 } from "../frame";
 import type { CapturedBox, CapturedSurface } from "./capturedRoom";
 import { getPathSegments } from "./lines";
@@ -16,13 +17,8 @@ function transformToWorld({ transform }: CapturedBox, local: Vector3): Vector3 {
   return [x, y, z];
 }
 
-/** Seen from above, AR's −z is the plan's +y. Using +z would mirror the plan. */
-export function projectToFloor([x, , z]: Vector3): Point {
-  return { x, y: -z };
-}
-
 export function getFloorPoint(box: CapturedBox, local: Vector3 = [0, 0, 0]): Point {
-  return projectToFloor(transformToWorld(box, local));
+  return toFloorPoint(transformToWorld(box, local));
 }
 
 export function getFloorPolygon(floor: CapturedSurface): Point[] {
