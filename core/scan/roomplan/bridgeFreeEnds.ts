@@ -62,11 +62,7 @@ function getBridgePath(a: Segment, b: Segment): Point[] {
   return [a[1], getPointAlongLine(getOffsetAlongLine(longer[1], shorter), shorter), b[1]];
 }
 
-/**
- * Connects each free wall end to another that it faces, or to the wall ahead of it, shortest
- * first. Returns one path per connection.
- */
-export function bridgeFreeEnds(walls: readonly Segment[]): Segment[][] {
+function selectBridges(walls: readonly Segment[], maxCost: number): Segment[][] {
   const freeEnds = findFreeEnds(walls);
   const pairs = freeEnds.flatMap((a, index) =>
     freeEnds.slice(0, index).map((b) => createBridge([a, b], getPathSegments(getBridgePath(a, b)))),
@@ -76,7 +72,7 @@ export function bridgeFreeEnds(walls: readonly Segment[]): Segment[][] {
     return createBridge([wall], castRay(ray, walls));
   });
   const candidates = [...pairs, ...extensions.filter(({ cost }) => cost <= MAX_EXTENSION_M)]
-    .filter(({ path }) => path.length > 0)
+    .filter(({ path, cost }) => path.length > 0 && cost <= maxCost)
     .sort((a, b) => a.cost - b.cost);
   const isUnobstructed = (segment: Segment): boolean =>
     !walls.some((wall) => areBoundsWithin(segment, wall, 0) && doSegmentsCross(segment, wall));
@@ -87,6 +83,19 @@ export function bridgeFreeEnds(walls: readonly Segment[]): Segment[][] {
     if (!ends.every((end) => remainingEnds.has(end)) || !path.every(isUnobstructed)) continue;
     ends.forEach((end) => remainingEnds.delete(end));
     paths.push(path);
+  }
+  return paths;
+}
+
+/**
+ * Connects each free wall end to another that it faces, or to the wall ahead of it, shortest
+ * first. Returns one path per connection.
+ */
+export function bridgeFreeEnds(walls: readonly Segment[]): Segment[][] {
+  const paths: Segment[][] = [];
+  // Where three walls stop short of a junction, the second pass joins the third to the first two.
+  for (const maxCost of [MAX_EXTENSION_M, MAX_EXTENSION_M, Infinity]) {
+    paths.push(...selectBridges([...walls, ...paths.flat()], maxCost));
   }
   return paths;
 }

@@ -80,6 +80,18 @@ describe("status", () => {
   });
 });
 
+test("a capture with too many crossing walls is invalid", () => {
+  const offsets = Array.from({ length: 25 }, (_, index) => index + 1);
+  const crossingWalls = offsets.flatMap((offset) => [
+    createCapturedSurface(0, offset, 26, offset),
+    createCapturedSurface(offset, 0, offset, 26),
+  ]);
+  expect(convertCapture({ walls: crossingWalls })).toEqual({
+    status: "invalid",
+    reason: "625 crossings exceed 600",
+  });
+});
+
 describe("openings", () => {
   const surface = createCapturedSurface(0.5, 3, 1.5, 3);
 

@@ -1,4 +1,5 @@
 import { getPolygonArea, getPolygonEdges, isPointInPolygon } from "../../geometry/polygon";
+import { doSegmentsCross, type Segment } from "../../geometry/segment";
 import { createEmptyLayout, type PlanLayout } from "../../plan/layout";
 import { addRoom, setRegionOutline } from "../../plan/outline";
 import { addCapturedOpenings, getCapturedOpenings } from "./capturedOpenings";
@@ -6,15 +7,17 @@ import { parseCapturedRoom, type InvalidCapture } from "./capturedRoom";
 import { findRegions } from "./findRegions";
 import { getUncoveredParts } from "./floorGaps";
 import { identifyRooms } from "./identifyRooms";
-import { getTotalLength } from "./lines";
+import { areBoundsWithin, getTotalLength } from "./lines";
 import { recogniseFurniture } from "./recogniseFurniture";
 import { getFloorHeight, getFloorPolygon, getWallSegments } from "./surfaceGeometry";
 
 const MIN_AREA_M2 = 0.5;
-/** Two adjacent walls of a rectangle cover 0.5 of its perimeter, and three cover more. */
-const MIN_WALL_COVERAGE = 0.55;
+const MIN_WALL_COUNT = 3;
+const MIN_WALL_COVERAGE = 0.6;
 /** Straight walls, chords of curved walls and floor edges together. */
 const MAX_SEGMENT_COUNT = 1000;
+/** Each crossing adds a face. Real walls cross only where they overshoot a corner. */
+const MAX_CROSSING_COUNT = 600;
 
 export type RoomPlanResult =
   | {
@@ -31,6 +34,17 @@ export type RoomPlanResult =
   | { readonly status: "insufficient" }
   | InvalidCapture;
 
+function findExceededLimit(segments: readonly Segment[]): string | null {
+  if (segments.length > MAX_SEGMENT_COUNT) {
+    return `${segments.length} segments exceed ${MAX_SEGMENT_COUNT}`;
+  }
+  const crossings = segments.flatMap((a, index) =>
+    segments.slice(0, index).filter((b) => areBoundsWithin(a, b, 0) && doSegmentsCross(a, b)),
+  );
+  if (crossings.length <= MAX_CROSSING_COUNT) return null;
+  return `${crossings.length} crossings exceed ${MAX_CROSSING_COUNT}`;
+}
+
 /** Converts RoomPlan's JSON to a plan with its rooms, openings and furniture. */
 export function convertRoomPlan(json: string): RoomPlanResult {
   const parsed = parseCapturedRoom(json);
@@ -39,10 +53,8 @@ export function convertRoomPlan(json: string): RoomPlanResult {
 
   const walls = room.walls.flatMap(getWallSegments);
   const floors = room.floors.map(getFloorPolygon);
-  const segmentCount = walls.length + floors.flat().length;
-  if (segmentCount > MAX_SEGMENT_COUNT) {
-    return { status: "invalid", reason: `${segmentCount} segments exceed ${MAX_SEGMENT_COUNT}` };
-  }
+  const reason = findExceededLimit([...walls, ...floors.flatMap(getPolygonEdges)]);
+  if (reason) return { status: "invalid", reason };
 
   const openings = getCapturedOpenings(room);
   const openingSegments = openings.map(({ segment }) => segment);
@@ -61,8 +73,9 @@ export function convertRoomPlan(json: string): RoomPlanResult {
   const edges = getPolygonEdges(outline);
   const assumedWalls = edges.flatMap((edge) => getUncoveredParts(edge, walls));
   const wallCoverage = 1 - getTotalLength(assumedWalls) / getTotalLength(edges);
+  const isComplete = walls.length >= MIN_WALL_COUNT && wallCoverage >= MIN_WALL_COVERAGE;
   return {
-    status: wallCoverage >= MIN_WALL_COVERAGE ? "complete" : "partial",
+    status: isComplete ? "complete" : "partial",
     layout: { ...addCapturedOpenings(layout, openings), furniture },
     wallCoverage,
     floorHeight: getFloorHeight(room.walls),

@@ -40,12 +40,20 @@ export function splitAtJunctions(segments: readonly Segment[]): Segment[] {
 }
 
 function buildGraph(segments: readonly Segment[]): Vertex[] {
+  // A vertex is listed under each 1 m column that a matching point could fall in.
+  const verticesByColumn = new Map<number, Vertex[]>();
   const vertices: Vertex[] = [];
   const getVertex = (point: Point): Vertex => {
-    const existing = vertices.find((item) => getDistance(item.point, point) <= VERTEX_TOLERANCE_M);
+    const existing = verticesByColumn
+      .get(Math.floor(point.x))
+      ?.find((item) => getDistance(item.point, point) <= VERTEX_TOLERANCE_M);
     if (existing) return existing;
     const vertex: Vertex = { point, neighbours: [], visitedNeighbours: new Set() };
     vertices.push(vertex);
+    const columns = [point.x - VERTEX_TOLERANCE_M, point.x + VERTEX_TOLERANCE_M].map(Math.floor);
+    for (const column of new Set(columns)) {
+      verticesByColumn.set(column, [...(verticesByColumn.get(column) ?? []), vertex]);
+    }
     return vertex;
   };
 
