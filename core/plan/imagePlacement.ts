@@ -1,4 +1,5 @@
-import type { Point } from "../geometry/point";
+import { ORIGIN, type Point } from "../geometry/point";
+import type { Bounds } from "../geometry/polygon";
 import type { FloorPlan } from "./planSchema";
 
 /** The length assigned to the longer side of an image that has no scale. */
@@ -31,4 +32,11 @@ export function convertPixelToPlan(pixel: Point, { heightPx, pxPerM }: ImagePlac
 
 export function convertPlanToPixel(point: Point, { heightPx, pxPerM }: ImagePlacement): Point {
   return { x: point.x * pxPerM, y: heightPx - point.y * pxPerM };
+}
+
+/** The plan area that the image covers, or null when `plan` has no image. */
+export function getImageBounds(plan: FloorPlan): Bounds | null {
+  const placement = getImagePlacement(plan);
+  if (!placement) return null;
+  return { min: ORIGIN, max: convertPixelToPlan({ x: placement.widthPx, y: 0 }, placement) };
 }

@@ -1,0 +1,82 @@
+import { MOUNTAIN_SPAN_DEG } from "../compass/bearing";
+import { getMountainLabel, MOUNTAINS } from "../compass/mountains";
+import { ORIGIN, type Point } from "../geometry/point";
+import type { Bounds } from "../geometry/polygon";
+import type { LabelLanguage } from "../settings/settingsSchema";
+import { isChineseLabelLanguage } from "./drawRingLabels";
+import { createCirclePath, getPolarPoint } from "./paths";
+import { getBandMidRadius, getRingPoint, type RingGeometry } from "./ringGeometry";
+import { createPathShape, type Shape } from "./shapes";
+import { expandBounds, isPointInBounds, type DrawingView } from "./viewport";
+
+const BADGE_RADIUS = 15;
+/** Closer to the centre than this, badges that are 15° apart overlap. */
+const MIN_BADGE_DISTANCE = BADGE_RADIUS * 7;
+
+/** The distances at which a ray enters and leaves `bounds`, or null when it misses them. */
+function intersectRay(
+  start: Point,
+  angleDeg: number,
+  bounds: Bounds,
+): { entry: number; exit: number } | null {
+  const direction = getPolarPoint(ORIGIN, 1, angleDeg);
+  const [xRange, yRange] = (["x", "y"] as const).map((axis) =>
+    [bounds.min[axis], bounds.max[axis]].map((edge) => (edge - start[axis]) / direction[axis]),
+  );
+  const entry = Math.max(0, Math.min(...xRange), Math.min(...yRange));
+  const exit = Math.min(Math.max(...xRange), Math.max(...yRange));
+  return exit > entry ? { entry, exit } : null;
+}
+
+/** Null when the label on the ring is in view, or when no part of the sector is. */
+function getBadgePosition(
+  ring: RingGeometry,
+  bearingDeg: number,
+  { visibleBounds, controlBounds }: DrawingView,
+): Point | null {
+  const labelRadius = getBandMidRadius(ring.mountainBand);
+  if (isPointInBounds(getRingPoint(ring, labelRadius, bearingDeg), visibleBounds)) return null;
+
+  const angleDeg = bearingDeg + ring.northAngleDeg;
+  const visibleRange = intersectRay(
+    ring.centre,
+    angleDeg,
+    expandBounds(visibleBounds, -BADGE_RADIUS),
+  );
+  if (!visibleRange) return null;
+  const controlRange =
+    controlBounds && intersectRay(ring.centre, angleDeg, expandBounds(controlBounds, BADGE_RADIUS));
+  const distance = Math.min(visibleRange.exit, controlRange?.entry ?? Infinity);
+  if (distance < MIN_BADGE_DISTANCE || distance > labelRadius) return null;
+  return getRingPoint(ring, distance, bearingDeg);
+}
+
+/** Labels, at the edge of the view, each mountain whose label on the ring is out of view. */
+export function drawEdgeLabels(
+  ring: RingGeometry,
+  view: DrawingView,
+  labelLanguage: LabelLanguage,
+  selectedMountainIndex?: number,
+): Shape[] {
+  const isChinese = isChineseLabelLanguage(labelLanguage);
+  return MOUNTAINS.flatMap(({ index }): Shape[] => {
+    const position = getBadgePosition(ring, index * MOUNTAIN_SPAN_DEG, view);
+    if (!position) return [];
+    const fill = index === selectedMountainIndex ? "selectedSector" : "ringBand";
+    return [
+      createPathShape(createCirclePath(position, BADGE_RADIUS), {
+        fill,
+        stroke: "brass",
+        strokeWidth: 1,
+      }),
+      {
+        kind: "text",
+        text: getMountainLabel(index, labelLanguage),
+        position,
+        font: isChinese ? "serif" : "sansBold",
+        size: isChinese ? 16 : 10,
+        fill: "ringText",
+      },
+    ];
+  });
+}

@@ -1,0 +1,47 @@
+import { getDistance, getDotProduct, subtractPoints, type Point } from "../geometry/point";
+import { findMinimum } from "../geometry/scalar";
+import { getDistanceToSegment } from "../geometry/segment";
+import { getElementPosition, getElementSegment, getFacingVector } from "./elementGeometry";
+import type { PlanElement } from "./planSchema";
+
+// Corners and openings lie on walls. Each ratio, times the tolerance, is subtracted from their
+// distance so that they can be hit at all.
+const CORNER_BIAS_RATIO = 0.5;
+const OPENING_BIAS_RATIO = 0.2;
+/** Breaks the tie between the two sides of a shared wall in favour of the side that was tapped. */
+const INTERIOR_BIAS_RATIO = 0.01;
+
+function getDistanceToElement(point: Point, element: PlanElement): number {
+  return element.type === "corner"
+    ? getDistance(point, getElementPosition(element))
+    : getDistanceToSegment(point, getElementSegment(element));
+}
+
+function getTypeBias({ type, geometry }: PlanElement, tolerance: number): number {
+  if (type === "wall") return 0;
+  if (type !== "corner") return tolerance * OPENING_BIAS_RATIO;
+  // The cap leaves the middle half of a short wall to the wall.
+  const shorterWall = Math.min(
+    getDistance(geometry[0], geometry[1]),
+    getDistance(geometry[1], geometry[2]),
+  );
+  return Math.min(tolerance * CORNER_BIAS_RATIO, shorterWall / 4);
+}
+
+/** The element that a tap at `point` selects, among those within `tolerance` metres. */
+export function findElementAt<Element extends PlanElement>(
+  elements: readonly Element[],
+  point: Point,
+  tolerance: number,
+): Element | undefined {
+  const candidates = elements.filter(
+    (element) => getDistanceToElement(point, element) <= tolerance,
+  );
+  return findMinimum(candidates, (element) => {
+    const offset = subtractPoints(point, getElementPosition(element));
+    const isInterior = getDotProduct(offset, getFacingVector(element)) <= 0;
+    const bias =
+      getTypeBias(element, tolerance) + (isInterior ? tolerance * INTERIOR_BIAS_RATIO : 0);
+    return getDistanceToElement(point, element) - bias;
+  });
+}
