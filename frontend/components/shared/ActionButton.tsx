@@ -1,0 +1,45 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { createThemedStyles, RADII, SIZES, SPACING } from "../../styles/theme";
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
+import { Touchable } from "./Touchable";
+
+interface Props {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  isDisabled?: boolean;
+}
+
+/** An icon disc above a caption, for a toolbar row. */
+export function ActionButton({
+  icon,
+  label,
+  onPress,
+  isDisabled = false,
+}: Readonly<Props>): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable disabled={isDisabled} onPress={() => onPress()} style={styles.button}>
+      <View style={styles.disc}>
+        <Icon name={icon} />
+      </View>
+      <AppText variant="captionBold" isCentred>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  button: { flexGrow: 1, alignItems: "center", gap: SPACING.xs },
+  disc: {
+    width: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADII.round,
+    backgroundColor: colors.actionTint,
+  },
+}));

@@ -1,0 +1,55 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { RADII, SPACING, useTheme } from "../../styles/theme";
+import { AppText } from "./AppText";
+import { FadeIn } from "./FadeIn";
+import { Icon, type IconName } from "./Icon";
+import { TONE_COLORS, type Tone } from "./tones";
+
+interface Props {
+  tone: Tone;
+  title?: string;
+  message?: string;
+  icon?: IconName;
+  /** A control at the trailing edge. */
+  children?: ReactNode;
+}
+
+const TONE_ICONS: Record<Tone, IconName> = {
+  neutral: "information-outline",
+  info: "information",
+  success: "check-circle",
+  warning: "alert",
+  error: "alert-circle",
+};
+
+export function Banner({ tone, title, message, icon, children }: Readonly<Props>): ReactNode {
+  const { colors } = useTheme();
+  const { foreground, background } = TONE_COLORS[tone];
+  return (
+    <FadeIn style={[styles.banner, { backgroundColor: colors[background] }]}>
+      <Icon name={icon ?? TONE_ICONS[tone]} color={foreground} />
+      <View role="alert" aria-live="polite" style={styles.text}>
+        {title !== undefined && (
+          <AppText variant="label" color={foreground}>
+            {title}
+          </AppText>
+        )}
+        {message !== undefined && <AppText>{message}</AppText>}
+      </View>
+      {children}
+    </FadeIn>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    alignSelf: "stretch",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.control,
+  },
+  text: { flex: 1, paddingVertical: SPACING.md },
+});

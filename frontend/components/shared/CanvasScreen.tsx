@@ -1,0 +1,76 @@
+import { createContext, use, useMemo, useState, type ReactNode } from "react";
+import { View, useWindowDimensions } from "react-native";
+import { useSafeAreaInsets, type EdgeInsets } from "react-native-safe-area-context";
+import { useIsWideLayout } from "../../hooks/useIsWideLayout";
+import { createThemedStyles, SIZES } from "../../styles/theme";
+import { createSizeListener } from "./createSizeListener";
+
+interface CanvasScreenLayout {
+  /** The edges of the screen that the header, the panel and the safe area cover. */
+  readonly coveredEdges: EdgeInsets;
+  /** False until the header and the panel have been laid out. */
+  readonly isMeasured: boolean;
+  readonly sidePanelWidth: number;
+  readonly setBottomPanelHeight: (height: number) => void;
+}
+
+const MAX_SIDE_PANEL_RATIO = 0.44;
+
+const CanvasScreenContext = createContext<CanvasScreenLayout | null>(null);
+
+export function useCanvasScreenLayout(): CanvasScreenLayout {
+  const layout = use(CanvasScreenContext);
+  if (!layout) throw new Error("useCanvasScreenLayout requires a CanvasScreen ancestor");
+  return layout;
+}
+
+interface Props {
+  header: ReactNode;
+  /** The canvas, followed by one `Panel` or `Sheet`. */
+  children: ReactNode;
+}
+
+/** A full-screen canvas under a floating header and a bottom or side panel. */
+export function CanvasScreen({ header, children }: Readonly<Props>): ReactNode {
+  const styles = useStyles();
+  const safeArea = useSafeAreaInsets();
+  const isWide = useIsWideLayout();
+  const { width } = useWindowDimensions();
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [bottomPanelHeight, setBottomPanelHeight] = useState(0);
+
+  const layout = useMemo((): CanvasScreenLayout => {
+    const sidePanelWidth =
+      Math.min(SIZES.sidePanelWidth, width * MAX_SIDE_PANEL_RATIO) + safeArea.right;
+    return {
+      coveredEdges: {
+        top: headerHeight,
+        left: safeArea.left,
+        right: isWide ? sidePanelWidth : safeArea.right,
+        bottom: isWide ? safeArea.bottom : bottomPanelHeight,
+      },
+      isMeasured: headerHeight > 0 && (isWide || bottomPanelHeight > 0),
+      sidePanelWidth,
+      setBottomPanelHeight,
+    };
+  }, [headerHeight, bottomPanelHeight, isWide, safeArea, width]);
+
+  return (
+    <CanvasScreenContext value={layout}>
+      <View style={styles.screen}>
+        <View
+          style={[styles.header, { right: layout.coveredEdges.right - safeArea.right }]}
+          onLayout={createSizeListener(({ height }) => setHeaderHeight(height))}
+        >
+          {header}
+        </View>
+        {children}
+      </View>
+    </CanvasScreenContext>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, overflow: "hidden", backgroundColor: colors.page },
+  header: { position: "absolute", top: 0, left: 0, zIndex: 1, pointerEvents: "box-none" },
+}));

@@ -1,0 +1,69 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactNode } from "react";
+import { useForm } from "react-hook-form";
+import { z } from "zod";
+import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { Button } from "./Button";
+import { Dialog } from "./Dialog";
+import { FormTextField } from "./FormTextField";
+import { SaveFailedBanner } from "./SaveFailedBanner";
+import type { TextFieldProps } from "./TextField";
+
+interface Props<Value> {
+  title: string;
+  message?: string;
+  field: TextFieldProps;
+  /** Validates the text and converts it to the submitted value. */
+  schema: z.ZodType<Value, string>;
+  initialText?: string;
+  submitLabel?: string;
+  /** When it rejects, the dialog reports a failed save and keeps the text. */
+  onSubmit: (value: Value) => unknown;
+  onCancel: () => void;
+  children?: ReactNode;
+}
+
+/** A dialog with one validated field: a name, a label, an angle or a length. */
+export function InputDialog<Value>({
+  title,
+  message,
+  field,
+  schema,
+  initialText = "",
+  submitLabel = "Save",
+  onSubmit,
+  onCancel,
+  children,
+}: Readonly<Props<Value>>): ReactNode {
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: zodResolver(z.object({ value: schema })),
+    defaultValues: { value: initialText },
+  });
+  const { runAction: submitForm } = useAsyncAction(
+    handleSubmit(async ({ value }) => {
+      try {
+        await onSubmit(value);
+      } catch (error) {
+        console.warn("onSubmit failed", error);
+        setError("root", { type: "saveFailed" });
+      }
+    }),
+  );
+
+  return (
+    <Dialog title={title} message={message} onClose={onCancel}>
+      <FormTextField
+        control={control}
+        name="value"
+        autoFocus
+        selectTextOnFocus
+        returnKeyType="done"
+        onSubmitEditing={() => submitForm()}
+        {...field}
+      />
+      {children}
+      {formState.errors.root && <SaveFailedBanner />}
+      <Button label={submitLabel} onPress={submitForm} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { SIZES, SPACING } from "../../styles/theme";
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
+import { Touchable } from "./Touchable";
+
+interface Props {
+  label: string;
+  detail?: string;
+  icon?: IconName;
+  trailing?: ReactNode;
+  onPress: () => void;
+}
+
+export function ListRow({ label, detail, icon, trailing, onPress }: Readonly<Props>): ReactNode {
+  return (
+    <Touchable onPress={() => onPress()} style={styles.row}>
+      {icon && <Icon name={icon} />}
+      <View style={styles.text}>
+        <AppText variant="subtitle">{label}</AppText>
+        {detail !== undefined && (
+          <AppText variant="caption" color="secondary">
+            {detail}
+          </AppText>
+        )}
+      </View>
+      {trailing}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: SIZES.control,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+  text: { flex: 1 },
+});

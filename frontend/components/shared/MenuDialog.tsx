@@ -1,0 +1,30 @@
+import type { ComponentProps, ReactNode } from "react";
+import { View } from "react-native";
+import { Dialog } from "./Dialog";
+import { ListRow } from "./ListRow";
+
+export type MenuItem = ComponentProps<typeof ListRow>;
+
+interface Props {
+  title: string;
+  items: readonly MenuItem[];
+  onClose: () => void;
+}
+
+export function MenuDialog({ title, items, onClose }: Readonly<Props>): ReactNode {
+  function selectItem(item: MenuItem): void {
+    onClose();
+    // iOS cannot present a modal in the frame that dismisses another, and items often open one.
+    requestAnimationFrame(() => item.onPress());
+  }
+
+  return (
+    <Dialog title={title} onClose={onClose}>
+      <View>
+        {items.map((item, index) => (
+          <ListRow key={index} {...item} onPress={() => selectItem(item)} />
+        ))}
+      </View>
+    </Dialog>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import { useIsWideLayout } from "../../hooks/useIsWideLayout";
+import { useScreenPadding } from "../../hooks/useScreenPadding";
+import { createThemedStyles, RADII, SHADOWS, SIZES, SPACING } from "../../styles/theme";
+import { useCanvasScreenLayout } from "./CanvasScreen";
+import { createSizeListener } from "./createSizeListener";
+import { SidePanel } from "./SidePanel";
+
+interface Props {
+  /** Stays visible below the scrolling content: the main action. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The controls of a `CanvasScreen`, sized to their content. Text input belongs in a `Dialog`. */
+export function Panel({ footer, children }: Readonly<Props>): ReactNode {
+  const styles = useStyles();
+  const { paddingBottom } = useScreenPadding();
+  const { setBottomPanelHeight } = useCanvasScreenLayout();
+  const isWide = useIsWideLayout();
+
+  if (isWide) return <SidePanel footer={footer}>{children}</SidePanel>;
+  return (
+    <View
+      style={[styles.panel, { paddingBottom }]}
+      onLayout={createSizeListener(({ height }) => setBottomPanelHeight(height))}
+    >
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+      {footer !== undefined && <View style={styles.content}>{footer}</View>}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  panel: {
+    position: "absolute",
+    bottom: 0,
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: SIZES.readableWidth,
+    maxHeight: "52%",
+    gap: SPACING.md,
+    paddingTop: SPACING.lg,
+    borderTopLeftRadius: RADII.dialog,
+    borderTopRightRadius: RADII.dialog,
+    backgroundColor: colors.surface,
+    ...SHADOWS.sheet,
+  },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+}));

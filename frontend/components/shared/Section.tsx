@@ -1,0 +1,53 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import type { ColorName } from "../../styles/colors";
+import { createThemedStyles, RADII, SPACING } from "../../styles/theme";
+import { AppText } from "./AppText";
+
+interface Props {
+  title?: string;
+  titleColor?: ColorName;
+  /** `inset` goes inside a sheet or dialog; `card` goes on a page. */
+  variant?: "inset" | "card";
+  children: ReactNode;
+}
+
+export function Section({
+  title,
+  titleColor,
+  variant = "inset",
+  children,
+}: Readonly<Props>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles[variant]}>
+      {title !== undefined && (
+        <AppText
+          role="heading"
+          variant={variant === "card" ? "subtitle" : "label"}
+          color={titleColor}
+        >
+          {title}
+        </AppText>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  inset: {
+    gap: SPACING.sm,
+    padding: SPACING.md,
+    borderRadius: RADII.control,
+    backgroundColor: colors.inset,
+  },
+  card: {
+    gap: SPACING.md,
+    padding: SPACING.lg,
+    borderRadius: RADII.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));
