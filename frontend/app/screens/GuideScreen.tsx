@@ -1,0 +1,7 @@
+import type { ReactNode } from "react";
+import { Page } from "../../components/shared/Page";
+import { ScreenHeader } from "../../components/shared/ScreenHeader";
+
+export function GuideScreen(): ReactNode {
+  return <Page header={<ScreenHeader title="Guide" />}>{null}</Page>;
+}

@@ -1,0 +1,111 @@
+import { expandBounds, isPointInBounds, toScreenPoint } from "@roomrose/core/drawing/viewport";
+import type { Point } from "@roomrose/core/geometry/point";
+import type { Bounds } from "@roomrose/core/geometry/polygon";
+import type { FloorPlan } from "@roomrose/core/plan/planSchema";
+import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import { SPACING } from "../../styles/theme";
+import { useCanvasScreenLayout } from "../shared/CanvasScreen";
+import { createSizeListener, type Size } from "../shared/createSizeListener";
+import { CanvasContext } from "./canvasContext";
+import { useCanvasGesture, type CanvasHandlers } from "./useCanvasGesture";
+import { usePlanPalette } from "./usePlanPalette";
+import { useViewport } from "./useViewport";
+import { useWheelZoom } from "./useWheelZoom";
+import { ViewportTransform } from "./ViewportTransform";
+import { getZoomButtonBounds, ZoomButtons } from "./ZoomButtons";
+
+interface Props extends CanvasHandlers {
+  plan: FloorPlan;
+  /** The plan area to fit between the header and the panel. */
+  bounds: Bounds;
+  /** A plan point to bring into view when it changes, such as the selected element. */
+  focusPoint?: Point;
+  accessibilityLabel: string;
+  /** Layers, which read the view from `useCanvas`. */
+  children: ReactNode;
+}
+
+/** A zoomable plan in a `CanvasScreen`. Gestures transform the layers, which redraw afterwards. */
+export function PlanCanvas(props: Readonly<Props>): ReactNode {
+  const [size, setSize] = useState<Size | null>(null);
+  const { isMeasured } = useCanvasScreenLayout();
+  return (
+    <View style={styles.canvas} onLayout={createSizeListener(setSize)}>
+      {size && isMeasured && <MeasuredCanvas size={size} {...props} />}
+    </View>
+  );
+}
+
+function MeasuredCanvas({
+  size,
+  plan,
+  bounds: { min, max },
+  focusPoint,
+  accessibilityLabel,
+  children,
+  ...handlers
+}: Readonly<Props & { size: Size }>): ReactNode {
+  const { top, right, bottom, left } = useCanvasScreenLayout().coveredEdges;
+  const palette = usePlanPalette(plan);
+  const planBounds = useMemo(
+    () => ({ min: { x: min.x, y: min.y }, max: { x: max.x, y: max.y } }),
+    [min.x, min.y, max.x, max.y],
+  );
+  const visibleBounds = useMemo(() => {
+    const uncovered = {
+      min: { x: left, y: top },
+      max: { x: size.width - right, y: size.height - bottom },
+    };
+    return expandBounds(uncovered, -SPACING.xs);
+  }, [top, right, bottom, left, size]);
+
+  const controller = useViewport(planBounds, visibleBounds);
+  const { drawnViewport, displayedViewport, zoom } = controller;
+  const gesture = useCanvasGesture(controller, handlers);
+  const wheelProps = useWheelZoom(controller);
+
+  const revealFocusPoint = useEffectEvent(() => {
+    if (!zoom || !focusPoint) return;
+    const innerBounds = expandBounds(visibleBounds, -SPACING.xxl);
+    if (!isPointInBounds(toScreenPoint(focusPoint, drawnViewport), innerBounds)) {
+      controller.setZoom({ ...zoom, centre: focusPoint });
+    }
+  });
+  useEffect(() => revealFocusPoint(), [focusPoint?.x, focusPoint?.y, visibleBounds]);
+
+  const canvas = useMemo(
+    () => ({
+      view: {
+        viewport: drawnViewport,
+        visibleBounds,
+        controlBounds: getZoomButtonBounds(visibleBounds),
+      },
+      size,
+      palette,
+    }),
+    [drawnViewport, visibleBounds, size, palette],
+  );
+  return (
+    <CanvasContext value={canvas}>
+      <GestureDetector gesture={gesture}>
+        <View
+          role="img"
+          accessible
+          aria-label={accessibilityLabel}
+          collapsable={false}
+          style={styles.canvas}
+          {...wheelProps}
+        >
+          <ViewportTransform drawnViewport={drawnViewport} displayedViewport={displayedViewport}>
+            {children}
+          </ViewportTransform>
+        </View>
+      </GestureDetector>
+      <ZoomButtons controller={controller} visibleBounds={visibleBounds} />
+    </CanvasContext>
+  );
+}
+
+const styles = StyleSheet.create({ canvas: { flex: 1, overflow: "hidden" } });

@@ -1,0 +1,19 @@
+import type { DrawingPalette } from "@roomrose/core/drawing/shapes";
+import type { DrawingView } from "@roomrose/core/drawing/viewport";
+import { createContext, use } from "react";
+import type { Size } from "../shared/createSizeListener";
+
+interface CanvasState {
+  /** Changes when a gesture ends, never during one. */
+  readonly view: DrawingView;
+  readonly size: Size;
+  readonly palette: DrawingPalette;
+}
+
+export const CanvasContext = createContext<CanvasState | null>(null);
+
+export function useCanvas(): CanvasState {
+  const canvas = use(CanvasContext);
+  if (!canvas) throw new Error("useCanvas requires a PlanCanvas ancestor");
+  return canvas;
+}

@@ -1,0 +1,119 @@
+import { formatBearing, MOUNTAIN_SPAN_DEG } from "@roomrose/core/compass/bearing";
+import { MOUNTAINS, type Mountain } from "@roomrose/core/compass/mountains";
+import { getRegionName } from "@roomrose/core/plan/describeRegion";
+import { getElementName } from "@roomrose/core/plan/elements";
+import type { ElementType } from "@roomrose/core/plan/planSchema";
+import type { ReadingSubject } from "@roomrose/core/reading/readingTypes";
+import { getElementsInReadingOrder } from "@roomrose/core/reading/subjects";
+import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { createThemedStyles, SIZES, SPACING } from "../../styles/theme";
+import { FONT_FAMILIES } from "../../styles/typography";
+import { AppText } from "../shared/AppText";
+import { Button } from "../shared/Button";
+import { Icon, type IconName } from "../shared/Icon";
+import { Touchable } from "../shared/Touchable";
+
+const PAGE_SIZE = 30;
+
+const ELEMENT_ICONS: Record<ElementType, IconName> = {
+  wall: "wall",
+  corner: "angle-right",
+  door: "door",
+  window: "window-closed-variant",
+};
+
+interface Entry {
+  readonly subject: ReadingSubject;
+  readonly icon: IconName;
+  readonly name: string;
+  readonly bearingDeg: number;
+  readonly mountain: Mountain;
+}
+
+const SECTOR_ENTRIES = MOUNTAINS.map((mountain): Entry => ({
+  subject: { kind: "sector", mountainIndex: mountain.index },
+  icon: "circle-slice-1",
+  name: `Sector ${mountain.code}`,
+  bearingDeg: mountain.index * MOUNTAIN_SPAN_DEG,
+  mountain,
+}));
+
+/** The whole plan lists its rooms' elements too. A plan with no elements lists the sectors. */
+function getEntries(document: SpaceDocument, roomId: string | null): Entry[] {
+  const { plan, elements } = document;
+  if (elements.length === 0) return SECTOR_ENTRIES;
+  const regionIds = roomId === null ? [null, ...plan.rooms.map(({ id }) => id)] : [roomId];
+  return regionIds.flatMap((regionId) =>
+    getElementsInReadingOrder(document, regionId).map((element): Entry => {
+      const name = getElementName(element, elements);
+      return {
+        subject: { kind: "element", elementId: element.id },
+        icon: ELEMENT_ICONS[element.type],
+        name: regionId === roomId ? name : `${getRegionName(plan, regionId)} · ${name}`,
+        bearingDeg: element.facingBearingDeg,
+        mountain: MOUNTAINS[element.mountainIndex],
+      };
+    }),
+  );
+}
+
+interface Props {
+  document: SpaceDocument;
+  roomId: string | null;
+  onSelect: (subject: ReadingSubject) => void;
+}
+
+export function ElementList({ document, roomId, onSelect }: Readonly<Props>): ReactNode {
+  const styles = useStyles();
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const entries = getEntries(document, roomId);
+  const hasBearings = document.compassMark.source !== "magnetic";
+  return (
+    <View>
+      {entries
+        .slice(0, visibleCount)
+        .map(({ subject, icon, name, bearingDeg, mountain }, index) => (
+          <Touchable key={index} onPress={() => onSelect(subject)} style={styles.row}>
+            <Icon name={icon} size={20} color="secondary" />
+            <AppText variant="label" style={styles.name}>
+              {name}
+            </AppText>
+            {hasBearings && (
+              <AppText
+                color="secondary"
+                style={styles.bearing}
+              >{`${formatBearing(bearingDeg)} · ${mountain.name}`}</AppText>
+            )}
+            {hasBearings && (
+              <AppText aria-hidden color="action" style={styles.character}>
+                {mountain.character}
+              </AppText>
+            )}
+          </Touchable>
+        ))}
+      {entries.length > visibleCount && (
+        <Button
+          label={`Show all ${entries.length}`}
+          variant="text"
+          onPress={() => setVisibleCount(entries.length)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    minHeight: SIZES.control,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  name: { flex: 1 },
+  bearing: { flexShrink: 1, fontVariant: ["tabular-nums"] },
+  character: { fontFamily: FONT_FAMILIES.serif, fontSize: 20, lineHeight: 28 },
+}));

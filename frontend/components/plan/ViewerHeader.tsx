@@ -1,0 +1,29 @@
+import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { Row } from "../shared/Row";
+import { ScreenHeader } from "../shared/ScreenHeader";
+import { NorthSourceBadge } from "./NorthSourceBadge";
+import { RoomPicker } from "./RoomPicker";
+import { ViewerMenu } from "./ViewerMenu";
+
+interface Props {
+  document: SpaceDocument;
+  roomId: string | null;
+  onRoomChange: (roomId: string | null) => void;
+}
+
+export function ViewerHeader({ document, roomId, onRoomChange }: Readonly<Props>): ReactNode {
+  return (
+    <ScreenHeader title={document.space.name} actions={<ViewerMenu space={document.space} />}>
+      <Row canWrap style={styles.status}>
+        <NorthSourceBadge north={document.compassMark} />
+        <RoomPicker layout={document} roomId={roomId} onChange={onRoomChange} />
+      </Row>
+    </ScreenHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { minHeight: 36, maxWidth: "100%", alignContent: "center", justifyContent: "center" },
+});

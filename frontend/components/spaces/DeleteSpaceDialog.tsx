@@ -1,0 +1,30 @@
+import type { Space } from "@roomrose/core/space/documentSchema";
+import type { ReactNode } from "react";
+import { useRuntime } from "../../hooks/useRuntime";
+import { ConfirmDialog } from "../shared/ConfirmDialog";
+
+interface Props {
+  space: Pick<Space, "id" | "name">;
+  onDeleted: () => void;
+  onCancel: () => void;
+}
+
+export function DeleteSpaceDialog({ space, onDeleted, onCancel }: Readonly<Props>): ReactNode {
+  const { library } = useRuntime();
+
+  async function deleteSpace(): Promise<void> {
+    await library.deleteSpace(space.id);
+    onDeleted();
+  }
+
+  return (
+    <ConfirmDialog
+      title="Delete this space?"
+      message={`“${space.name}” will be removed from this device and from your backup. This can't be undone.`}
+      confirmLabel="Delete"
+      failureMessage="Couldn't delete it. Nothing has changed."
+      onConfirm={deleteSpace}
+      onCancel={onCancel}
+    />
+  );
+}

@@ -1,0 +1,78 @@
+import { FlashList } from "@shopify/flash-list";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useScreenPadding } from "../../hooks/useScreenPadding";
+import type { SpaceSummary } from "../../lib/storage/spaceRepository";
+import { SPACING } from "../../styles/theme";
+import { AppText } from "../shared/AppText";
+import { Button } from "../shared/Button";
+import { StatusView } from "../shared/StatusView";
+import { TextField } from "../shared/TextField";
+import { filterSummaries } from "./filterSummaries";
+import { SpaceCard, type SpaceAction } from "./SpaceCard";
+
+const MIN_SEARCHABLE_COUNT = 7;
+const MIN_COLUMN_WIDTH = 360;
+const CELL_PADDING = 6;
+
+interface Props {
+  summaries: readonly SpaceSummary[];
+  onAction: (action: SpaceAction, summary: SpaceSummary) => void;
+}
+
+export function SpaceGrid({ summaries, onAction }: Readonly<Props>): ReactNode {
+  const { width } = useWindowDimensions();
+  const { paddingLeft, paddingRight } = useScreenPadding();
+  const [query, setQuery] = useState("");
+  const isSearchable = summaries.length >= MIN_SEARCHABLE_COUNT || query !== "";
+
+  return (
+    <FlashList
+      data={filterSummaries(summaries, query)}
+      keyExtractor={({ id }) => id}
+      numColumns={Math.max(1, Math.floor(width / MIN_COLUMN_WIDTH))}
+      // An opened space moves to the top; the default would scroll it out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{
+        paddingLeft: paddingLeft - CELL_PADDING,
+        paddingRight: paddingRight - CELL_PADDING,
+      }}
+      ListHeaderComponent={
+        <View style={styles.cell}>
+          <AppText role="heading" variant="display">
+            Your spaces
+          </AppText>
+          {isSearchable && (
+            <TextField
+              label="Search"
+              placeholder="Name of a space"
+              returnKeyType="search"
+              clearButtonMode="always"
+              autoCorrect={false}
+              value={query}
+              onChangeText={setQuery}
+            />
+          )}
+        </View>
+      }
+      ListEmptyComponent={
+        <StatusView
+          icon="magnify"
+          title="No match"
+          message={`No space has “${query.trim()}” in its name.`}
+        >
+          <Button label="Clear search" variant="secondary" onPress={() => setQuery("")} />
+        </StatusView>
+      }
+      renderItem={({ item }) => (
+        <View style={styles.cell}>
+          <SpaceCard summary={item} onAction={onAction} />
+        </View>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ cell: { gap: SPACING.sm, padding: CELL_PADDING } });

@@ -1,0 +1,95 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { useStore } from "zustand";
+import type { AppNavigation } from "../../app/navigation/routes";
+import { useRuntime } from "../../hooks/useRuntime";
+import { useScreenPadding } from "../../hooks/useScreenPadding";
+import type { SpaceSummary } from "../../lib/storage/spaceRepository";
+import { createThemedStyles, SIZES, SPACING } from "../../styles/theme";
+import { AppText } from "../shared/AppText";
+import { IconButton } from "../shared/IconButton";
+import { MenuDialog } from "../shared/MenuDialog";
+import { Row } from "../shared/Row";
+import { DeleteSpaceDialog } from "./DeleteSpaceDialog";
+import { EmptySpaceList } from "./EmptySpaceList";
+import { NewSpaceButtons } from "./NewSpaceButtons";
+import { RenameSpaceDialog } from "./RenameSpaceDialog";
+import type { SpaceAction } from "./SpaceCard";
+import { SpaceGrid } from "./SpaceGrid";
+
+export function SpaceList({ onOpenMenu }: Readonly<{ onOpenMenu: () => void }>): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation<AppNavigation>();
+  const padding = useScreenPadding();
+  const summaries = useStore(useRuntime().library.store, (state) => state.summaries);
+  const [dialog, setDialog] = useState<{ action: SpaceAction; space: SpaceSummary } | null>(null);
+  const closeDialog = (): void => setDialog(null);
+
+  function handleAction(action: SpaceAction, space: SpaceSummary): void {
+    if (action === "open") navigation.navigate("Viewer", { spaceId: space.id });
+    else setDialog({ action, space });
+  }
+
+  return (
+    <View style={styles.screen}>
+      <Row style={[padding, styles.header]}>
+        <IconButton icon="menu" label="Menu" onPress={onOpenMenu} />
+        <AppText variant="brand">Roomrose</AppText>
+        <IconButton
+          icon="cog-outline"
+          label="Scan settings"
+          onPress={() => navigation.navigate("Settings")}
+        />
+      </Row>
+
+      {summaries.length === 0 ? (
+        <EmptySpaceList />
+      ) : (
+        <>
+          <SpaceGrid summaries={summaries} onAction={handleAction} />
+          <Row canWrap style={[padding, styles.footer]}>
+            <NewSpaceButtons spaceCount={summaries.length} />
+          </Row>
+        </>
+      )}
+
+      {dialog?.action === "menu" && (
+        <MenuDialog
+          title={dialog.space.name}
+          items={[
+            {
+              label: "Rename",
+              icon: "pencil-outline",
+              onPress: () => handleAction("rename", dialog.space),
+            },
+            {
+              label: "Delete",
+              icon: "delete-outline",
+              onPress: () => handleAction("delete", dialog.space),
+            },
+          ]}
+          onClose={closeDialog}
+        />
+      )}
+      {dialog?.action === "rename" && (
+        <RenameSpaceDialog space={dialog.space} onClose={closeDialog} />
+      )}
+      {dialog?.action === "delete" && (
+        <DeleteSpaceDialog space={dialog.space} onDeleted={closeDialog} onCancel={closeDialog} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  header: { justifyContent: "space-between", paddingBottom: SPACING.md },
+  footer: {
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: SIZES.readableWidth,
+    rowGap: SPACING.sm,
+    paddingTop: SPACING.md,
+  },
+}));

@@ -1,0 +1,69 @@
+import { useNavigation } from "@react-navigation/native";
+import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
+import { UnreadableDocumentError } from "@roomrose/core/space/parseDocument";
+import { useEffect, useState, type ReactNode } from "react";
+import { useStore } from "zustand";
+import type { AppNavigation } from "../../app/navigation/routes";
+import { useRuntime } from "../../hooks/useRuntime";
+import { Button } from "../shared/Button";
+import { LoadingView } from "../shared/LoadingView";
+import { Page } from "../shared/Page";
+import { StatusView } from "../shared/StatusView";
+
+const PROBLEMS = {
+  missing: {
+    icon: "delete-outline",
+    title: "This space is gone",
+    message: "It has been deleted, here or on another of your devices.",
+  },
+  newerFormat: {
+    icon: "update",
+    title: "Update to open this space",
+    message: "A newer version of Roomrose saved it. It is kept unchanged until you update.",
+  },
+  corrupt: {
+    icon: "file-alert-outline",
+    title: "Couldn't read this space",
+    message:
+      "Its saved data is damaged. Roomrose has kept it as it is, and your other spaces are not affected.",
+  },
+  storage: {
+    icon: "database-alert-outline",
+    title: "Couldn't open this space",
+    message: "This device's storage didn't answer. Go back and try again.",
+  },
+} as const;
+
+interface Props {
+  spaceId: string;
+  children: (document: SpaceDocument) => ReactNode;
+}
+
+/** Renders `children` with the space's current document, or a full-screen loading or error state. */
+export function SpaceLoader({ spaceId, children }: Readonly<Props>): ReactNode {
+  const navigation = useNavigation<AppNavigation>();
+  const { library } = useRuntime();
+  const document = useStore(library.store, ({ documents }) => documents[spaceId]);
+  const [failure, setFailure] = useState<keyof typeof PROBLEMS | null>(null);
+
+  useEffect(() => {
+    library.openSpace(spaceId).catch((error: unknown) => {
+      console.warn(`Failed to open space ${spaceId}`, error);
+      setFailure(error instanceof UnreadableDocumentError ? error.reason : "storage");
+    });
+  }, [library, spaceId]);
+
+  if (document) return children(document);
+  const problem = document === null ? "missing" : failure;
+  return (
+    <Page>
+      {problem === null ? (
+        <LoadingView label="Opening space" />
+      ) : (
+        <StatusView {...PROBLEMS[problem]}>
+          <Button label="Back to your spaces" onPress={() => navigation.popToTop()} />
+        </StatusView>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,32 @@
+import { skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import type { Billing, SubscriptionPlan } from "../../lib/billing/billing";
+import { useRuntime, useServices } from "../useRuntime";
+
+export function usePlansQuery(): UseQueryResult<SubscriptionPlan[]> {
+  const { billing } = useServices();
+  return useQuery({
+    queryKey: ["plans"],
+    queryFn: async () => (billing ? billing.getPlans() : []),
+    // A price must come from the store each time that it is offered.
+    gcTime: 0,
+  });
+}
+
+/** Refreshes the stored entitlement at start-up and on foreground. A failure keeps the last one. */
+export function useEntitlementRefresh(): void {
+  const {
+    services: { billing },
+    entitlement,
+  } = useRuntime();
+
+  async function refreshEntitlement(store: Billing): Promise<null> {
+    await entitlement.saveValue(await store.getEntitlement());
+    return null;
+  }
+
+  useQuery({
+    queryKey: ["entitlement"],
+    queryFn: billing ? () => refreshEntitlement(billing) : skipToken,
+    notifyOnChangeProps: [],
+  });
+}

@@ -1,0 +1,15 @@
+import { openDatabaseAsync } from "expo-sqlite";
+import { expoCompass } from "./compass/expoCompass";
+import { expoPermissions } from "./compass/expoPermissions";
+import { createPhoneScanner } from "./scanner/phoneScanner";
+import type { Services } from "./services";
+import { expoFileStore } from "./storage/expoFileStore";
+
+export const phoneServices: Services = {
+  openDatabase: () => openDatabaseAsync("roomrose.db"),
+  files: expoFileStore,
+  billing: null,
+  scanner: createPhoneScanner(),
+  compass: expoCompass,
+  permissions: expoPermissions,
+};

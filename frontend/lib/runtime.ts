@@ -1,0 +1,52 @@
+import {
+  DEFAULT_SETTINGS,
+  settingsSchema,
+  type Settings,
+} from "@roomrose/core/settings/settingsSchema";
+import { entitlementSchema, type Entitlement } from "@roomrose/core/space/tiers";
+import { getLocales } from "expo-localization";
+import type { Services } from "./services";
+import { migrateDatabase } from "./storage/database";
+import { loadPersistedValue, type PersistedValue } from "./storage/persistedValue";
+import { SpaceLibrary } from "./storage/spaceLibrary";
+import { SpaceRepository } from "./storage/spaceRepository";
+
+/** The services plus the stored state, loaded once at start-up. */
+export interface Runtime {
+  readonly services: Services;
+  readonly library: SpaceLibrary;
+  readonly settings: PersistedValue<Settings>;
+  /** The last entitlement that the store reported. */
+  readonly entitlement: PersistedValue<Entitlement | null>;
+}
+
+async function loadLibrary({ openDatabase, files }: Services): Promise<SpaceLibrary> {
+  const [connection, existingFileNames] = await Promise.all([openDatabase(), files.listFiles()]);
+  await migrateDatabase(connection);
+  const library = new SpaceLibrary({
+    repository: new SpaceRepository(connection),
+    files,
+  });
+  await library.loadSummaries();
+  // Removes what an interrupted import or scan left. Files written from now on are not listed.
+  void library.deleteUnreferencedFiles(existingFileNames);
+  return library;
+}
+
+function loadSettings(): Promise<PersistedValue<Settings>> {
+  const [{ measurementSystem, regionCode }] = getLocales();
+  const usesFeet = measurementSystem === null ? regionCode === "US" : measurementSystem === "us";
+  const defaults: Settings = { ...DEFAULT_SETTINGS, unit: usesFeet ? "ft" : "m" };
+  // Saved values overlay the defaults, so adding a setting needs no migration.
+  const schema = settingsSchema.partial().transform((saved) => ({ ...defaults, ...saved }));
+  return loadPersistedValue("settings", schema, defaults);
+}
+
+export async function createRuntime(services: Services): Promise<Runtime> {
+  const [library, settings, entitlement] = await Promise.all([
+    loadLibrary(services),
+    loadSettings(),
+    loadPersistedValue("entitlement", entitlementSchema.nullable(), null),
+  ]);
+  return { services, library, settings, entitlement };
+}

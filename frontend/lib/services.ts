@@ -1,0 +1,17 @@
+import type { Billing } from "./billing/billing";
+import type { Compass } from "./compass/compass";
+import type { Permissions } from "./compass/permissions";
+import type { Scanner } from "./scanner/scanner";
+import type { SqlConnection } from "./storage/database";
+import type { FileStore } from "./storage/fileStore";
+
+/** Everything that depends on the device. An entry point builds these and passes them to `App`. */
+export interface Services {
+  readonly openDatabase: () => Promise<SqlConnection>;
+  readonly files: FileStore;
+  /** Null when the build has no store. */
+  readonly billing: Billing | null;
+  readonly scanner: Scanner;
+  readonly compass: Compass;
+  readonly permissions: Permissions;
+}
