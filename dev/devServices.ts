@@ -1,0 +1,26 @@
+import { phoneServices } from "@roomrose/frontend/lib/phoneServices";
+import type { Services } from "@roomrose/frontend/lib/services";
+import { localBilling } from "./billing/localBilling";
+import { browserFileStore } from "./browser/browserFileStore";
+import { simulatedCompass } from "./simulator/simulatedCompass";
+import { simulatedPermissions } from "./simulator/simulatedPermissions";
+import { simulatedScanner } from "./simulator/simulatedScanner";
+import { openDevDatabase } from "./storage/devDatabase";
+import { addStorageFaults } from "./storage/storageFaults";
+
+/** The phone's real services, with a local store. */
+export function createDevPhoneServices(): Services {
+  return { ...phoneServices, files: addStorageFaults(phoneServices.files), billing: localBilling };
+}
+
+/** A browser implementation or a simulation of everything that only a phone has. */
+export function createBrowserServices(): Services {
+  return {
+    openDatabase: () => openDevDatabase(browserFileStore),
+    files: addStorageFaults(browserFileStore),
+    billing: localBilling,
+    scanner: simulatedScanner,
+    compass: simulatedCompass,
+    permissions: simulatedPermissions,
+  };
+}

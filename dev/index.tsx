@@ -1,0 +1,27 @@
+import "@expo/metro-runtime";
+import { App } from "@roomrose/frontend/app/App";
+import { registerRootComponent } from "expo";
+import type { ReactNode } from "react";
+import { Platform } from "react-native";
+import { BillingSection } from "./billing/BillingSection";
+import { SingleTabGuard } from "./browser/SingleTabGuard";
+import { createBrowserServices, createDevPhoneServices } from "./devServices";
+import { DevPanel } from "./panel/DevPanel";
+import { StorageSection } from "./storage/StorageSection";
+
+const isBrowser = Platform.OS === "web";
+const services = isBrowser ? createBrowserServices() : createDevPhoneServices();
+
+function DevApp(): ReactNode {
+  const app = (
+    <App services={services}>
+      <DevPanel>
+        <BillingSection />
+        <StorageSection />
+      </DevPanel>
+    </App>
+  );
+  return isBrowser ? <SingleTabGuard>{app}</SingleTabGuard> : app;
+}
+
+registerRootComponent(DevApp);

@@ -1,0 +1,27 @@
+import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
+import { migrateDatabase, type SqlConnection } from "@roomrose/frontend/lib/storage/database";
+import type { FileStore } from "@roomrose/frontend/lib/storage/fileStore";
+import { renderThumbnail } from "@roomrose/frontend/lib/storage/renderThumbnail";
+import { SpaceRepository } from "@roomrose/frontend/lib/storage/spaceRepository";
+import { openDatabaseAsync } from "expo-sqlite";
+
+declare global {
+  /** Installed by browser tests. It returns the documents on the first call only. */
+  var takeSeedDocuments: (() => Promise<SpaceDocument[]>) | undefined;
+}
+
+export async function openDevDatabase(files: FileStore): Promise<SqlConnection> {
+  const connection = await openDatabaseAsync("roomrose.db");
+  const documents = (await globalThis.takeSeedDocuments?.()) ?? [];
+  if (documents.length === 0) return connection;
+
+  await migrateDatabase(connection);
+  const repository = new SpaceRepository(connection);
+  await connection.withTransactionAsync(async () => {
+    for (const document of documents) {
+      const thumbnailPath = await files.saveFile(renderThumbnail(document), "svg");
+      await repository.putDocument({ ...document, space: { ...document.space, thumbnailPath } });
+    }
+  });
+  return connection;
+}

@@ -1,0 +1,1 @@
+export { startAppServer as default } from "./appServer";

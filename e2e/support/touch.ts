@@ -1,0 +1,31 @@
+import type { Page } from "@playwright/test";
+import { getPolarPoint } from "@roomrose/core/drawing/paths";
+import { interpolatePoints, type Point } from "@roomrose/core/geometry/point";
+
+/** Sends real touch events. `getFingers` maps progress, from 0 to 1, to screen positions. */
+export async function performGesture(
+  page: Page,
+  getFingers: (progress: number) => Point[],
+  stepCount = 20,
+): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  for (let step = 0; step <= stepCount; step++) {
+    await session.send("Input.dispatchTouchEvent", {
+      type: step === 0 ? "touchStart" : "touchMove",
+      touchPoints: getFingers(step / stepCount).map(({ x, y }, id) => ({ x, y, id })),
+    });
+  }
+  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+  await session.detach();
+}
+
+export function dragFinger(page: Page, start: Point, end: Point): Promise<void> {
+  return performGesture(page, (progress) => [interpolatePoints(start, end, progress)]);
+}
+
+/** Two fingers on opposite sides of `centre`. */
+export function getFingerPair(centre: Point, radius: number, angleDeg: number): Point[] {
+  return [angleDeg + 90, angleDeg + 270].map((fingerDeg) =>
+    getPolarPoint(centre, radius, fingerDeg),
+  );
+}
