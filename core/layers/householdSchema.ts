@@ -2,8 +2,6 @@ import { z } from "zod";
 import { nameSchema } from "../space/name";
 import { KUA_NUMBERS } from "./eightMansions";
 
-export const MAX_HOUSEHOLD_MEMBERS = 50;
-
 const birthSchema = z.object({
   /** The calendar date at the place of birth. */
   date: z.iso.date(),
@@ -24,6 +22,7 @@ const memberSchema = z.object({
 
 /** Stored on the device only. It is no part of a space document, so it is never synced. */
 export const householdSchema = z.object({
+  formatVersion: z.literal(1),
   members: z.array(memberSchema),
   selectedMemberId: z.uuid().nullable(),
 });

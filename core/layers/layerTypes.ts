@@ -17,6 +17,7 @@ export interface LayerSquare {
   readonly palace: Palace;
   /** The text in the square, row by row. The first row is the most prominent. */
   readonly rows: readonly string[];
+  readonly role?: "facing" | "sitting";
   readonly entry: LayerEntry;
 }
 
@@ -41,6 +42,8 @@ export interface Layer {
   readonly highlights: readonly LayerEntry[];
   /** In the order of `PALACES`. */
   readonly squares: readonly LayerSquare[];
+  /** Explains the rows of `squares`. */
+  readonly legend: string;
   readonly markers: readonly MountainMarker[];
   /** The conventions followed where schools differ. */
   readonly conventions: string;

@@ -27,9 +27,9 @@ describe("personal layer", () => {
   const layer = createPersonalLayer({ name: "Mei", kua: 1 });
 
   test("it ranks four favourable and four unfavourable directions", () => {
-    expect(layer.highlights.map(({ text }) => text)).toEqual([
-      "South-east, east, south and north.",
-      "West, north-west, north-east and south-west.",
+    expect(getTitles(layer.highlights)).toEqual([
+      "Favourable: SE, E, S, N",
+      "Unfavourable: W, NW, NE, SW",
     ]);
   });
 
@@ -38,7 +38,7 @@ describe("personal layer", () => {
     const innerWall = document.elements.filter(({ type }) => type === "wall")[3];
     const reading = getReading(document, { kind: "element", elementId: innerWall.id });
     expect(getTitles(getLayerEntries(layer, reading as ReadyReading))).toEqual([
-      "Faces east: Restoration (Tian Yi)",
+      "Faces east: Renewal (Tian Yi)",
       "Lies in the south-east: Vitality (Sheng Qi)",
     ]);
   });

@@ -19,13 +19,6 @@ export const CENTRE_PALACE: Palace = {
 /** Clockwise from north, so that a trigram's index is also its palace's, and then the centre. */
 export const PALACES: readonly Palace[] = [...TRIGRAMS, CENTRE_PALACE];
 
-/** Indexes into `PALACES` for the rows of the traditional chart, which has south at the top. */
-export const CHART_ROWS: readonly (readonly number[])[] = [
-  [3, 4, 5],
-  [2, 8, 6],
-  [1, 0, 7],
-];
-
 /** A sequence of stars along the flight path: centre, NW, W, NE, S, N, SW, E, SE. */
 export interface Flight {
   readonly centreStar: number;

@@ -1,5 +1,5 @@
 import { getLuoShuTrigram, getMountainTrigram, TRIGRAMS, type Trigram } from "../compass/trigrams";
-import { capitalizeText, formatList } from "../reading/wording";
+import { capitalizeText } from "../reading/wording";
 import { getKuaGroup, getMansion } from "./eightMansions";
 import type { HouseholdMember } from "./householdSchema";
 import type { Layer, LayerEntry, LayerSquare } from "./layerTypes";
@@ -32,32 +32,38 @@ function getSquares(kua: number): LayerSquare[] {
 }
 
 function getHighlights(kua: number): LayerEntry[] {
-  const names = [...TRIGRAMS]
+  const codes = [...TRIGRAMS]
     .sort((a, b) => getMansion(kua, b).score - getMansion(kua, a).score)
-    .map(({ directionName }) => directionName);
+    .map(({ code }) => code);
   return [
     {
       tone: "favourable",
-      title: "Favourable, best first",
-      text: `${capitalizeText(formatList(names.slice(0, 4), "and"))}.`,
+      title: `Favourable: ${codes.slice(0, 4).join(", ")}`,
+      text: "Best first. Face one of these at a desk, and point the head of the bed to one.",
     },
     {
       tone: "unfavourable",
-      title: "Unfavourable, mildest first",
-      text: `${capitalizeText(formatList(names.slice(4), "and"))}.`,
+      title: `Unfavourable: ${codes.slice(4).join(", ")}`,
+      text: "Mildest first. A wall behind you and a view of the door count for more than these.",
     },
   ];
 }
 
+/** Such as "Kua 9 · Li trigram · East group". */
+function describeKua(kua: number): string {
+  const group = capitalizeText(getKuaGroup(kua));
+  return `Kua ${kua} · ${getLuoShuTrigram(kua).name} trigram · ${group} group`;
+}
+
 /** Takes only the name and the Kua number, so birth details cannot reach an export. */
 export function createPersonalLayer({ name, kua }: Pick<HouseholdMember, "name" | "kua">): Layer {
-  const group = capitalizeText(getKuaGroup(kua));
   return {
     kind: "personal",
     title: `For ${name}`,
-    subtitle: `Kua ${kua} · ${getLuoShuTrigram(kua).name} trigram · ${group} group`,
+    subtitle: describeKua(kua),
     highlights: getHighlights(kua),
     squares: getSquares(kua),
+    legend: "Each square gives a direction’s meaning and its Chinese name.",
     markers: [],
     conventions: CONVENTIONS,
     getEntries: ({ facing, location }) =>

@@ -4,8 +4,9 @@ import { capitalizeText, formatMountain } from "../reading/wording";
 import type { SpaceDocument } from "../space/documentSchema";
 import { getChartHighlights } from "./chartHighlights";
 import { selectChart } from "./chartSelection";
-import { getPeriod, getStarChart, type PalaceStars } from "./flyingStars";
+import { getPeriod, getStarChart, type PalaceStars, type StarChart } from "./flyingStars";
 import type { Layer, LayerSquare, LayerTone } from "./layerTypes";
+import type { Palace } from "./luoShu";
 import { describeStar, getStarTone } from "./starMeanings";
 
 const CONVENTIONS =
@@ -32,13 +33,19 @@ const PALACE_USES: Record<LayerTone, Record<LayerTone, readonly [LayerTone, stri
   },
 };
 
-function getSquare(stars: PalaceStars, currentPeriod: number): LayerSquare {
+function getRole({ facing, sitting }: StarChart, palace: Palace): LayerSquare["role"] {
+  if (palace === getMountainTrigram(facing.index)) return "facing";
+  return palace === getMountainTrigram(sitting.index) ? "sitting" : undefined;
+}
+
+function getSquare(chart: StarChart, stars: PalaceStars, currentPeriod: number): LayerSquare {
   const { palace, mountainStar, waterStar, periodStar } = stars;
   const mountainTone = getStarTone(mountainStar, currentPeriod);
   const [tone, use] = PALACE_USES[mountainTone][getStarTone(waterStar, currentPeriod)];
   return {
     palace,
     rows: [`${mountainStar} · ${waterStar}`, String(periodStar)],
+    role: getRole(chart, palace),
     entry: {
       tone,
       title: `${capitalizeText(palace.directionName)}: ${use}`,
@@ -57,7 +64,7 @@ export function createStarsLayer(document: SpaceDocument, solarYear: number): La
 
   const { accuracyDeg } = document.compassMark;
   const chart = getStarChart(getPeriod(builtYear), selectChart(facingDeg));
-  const squares = chart.palaces.map((stars) => getSquare(stars, getPeriod(solarYear)));
+  const squares = chart.palaces.map((stars) => getSquare(chart, stars, getPeriod(solarYear)));
   return {
     kind: "stars",
     title: `Period ${chart.period} Flying Stars`,
@@ -66,6 +73,8 @@ export function createStarsLayer(document: SpaceDocument, solarYear: number): La
       `${formatBearing(facingDeg)} · built ${builtYear}`,
     highlights: getChartHighlights(chart, { facingDeg, accuracyDeg, builtYear }),
     squares,
+    legend:
+      "The mountain star is on the left, the water star on the right and the period star below.",
     markers: [],
     conventions: CONVENTIONS,
     getEntries: ({ location }) =>

@@ -75,6 +75,7 @@ export function createYearLayer(solarYear: number): Layer {
       `February ${solarYear} to February ${solarYear + 1}`,
     highlights: [...afflictions.map(getAfflictionEntry), fiveYellowSquare.entry],
     squares,
+    legend: "Each number is the star that visits that palace for the year.",
     markers: MOUNTAINS.map((mountain) => ({
       mountain,
       names: getAfflictionsAt(mountain).map(({ name }) => name),

@@ -26,9 +26,13 @@ export interface DirectionReadingInput {
   readonly mark: CompassMark;
 }
 
-/** Null when `mark` gives true north, which every reading requires. */
+/** Every reading requires true north, whether measured or set manually. */
+export function isReadingBlocked(mark: CompassMark): boolean {
+  return mark.source === "magnetic";
+}
+
 export function getBlockedReading(name: string, mark: CompassMark): BlockedReading | null {
-  if (mark.source !== "magnetic") return null;
+  if (!isReadingBlocked(mark)) return null;
   return {
     status: "blocked",
     name,

@@ -25,14 +25,23 @@ function getTypeName(element: SpaceElement): string | null {
   return element.label === null ? null : ELEMENT_TYPE_NAMES[element.type];
 }
 
-function getElementReading(document: SpaceDocument, element: SpaceElement): Reading {
-  const name = getElementName(element, document.elements);
+export function getElementCaption(document: SpaceDocument, element: SpaceElement): string {
+  return [getElementName(element, document.elements), getTypeName(element), "faces"]
+    .filter((part) => part !== null)
+    .join(" · ");
+}
+
+function getElementReading(
+  document: SpaceDocument,
+  element: SpaceElement,
+  ringRoomId: string | null = element.roomId,
+): Reading {
   const reading = getDirectionReading({
-    name,
-    caption: [name, getTypeName(element), "faces"].filter((part) => part !== null).join(" · "),
+    name: getElementName(element, document.elements),
+    caption: getElementCaption(document, element),
     facingBearingDeg: element.facingBearingDeg,
     position: getElementPosition(element),
-    centre: getRegion(document.plan, element.roomId).centre,
+    centre: getRegion(document.plan, ringRoomId).centre,
     mark: document.compassMark,
   });
   if (reading.status === "blocked") return reading;
@@ -46,10 +55,17 @@ function getElementReading(document: SpaceDocument, element: SpaceElement): Read
   };
 }
 
-/** The reading that the sheet, the live view and the report all display. */
-export function getReading(document: SpaceDocument, subject: ReadingSubject): Reading {
+/**
+ * The reading that the sheet, the live view and the report all display. An element's location is
+ * measured from the centre of region `ringRoomId`, which defaults to its own.
+ */
+export function getReading(
+  document: SpaceDocument,
+  subject: ReadingSubject,
+  ringRoomId?: string | null,
+): Reading {
   if (subject.kind === "element") {
-    return getElementReading(document, getSubjectElement(document, subject.elementId));
+    return getElementReading(document, getSubjectElement(document, subject.elementId), ringRoomId);
   }
   const reading = getSectorReading(subject.mountainIndex);
   return getBlockedReading(reading.name, document.compassMark) ?? reading;
