@@ -1,3 +1,5 @@
+import { EMPTY_HOUSEHOLD } from "@roomrose/core/layers/household";
+import { householdSchema, type Household } from "@roomrose/core/layers/householdSchema";
 import {
   DEFAULT_SETTINGS,
   settingsSchema,
@@ -18,6 +20,7 @@ export interface Runtime {
   readonly settings: PersistedValue<Settings>;
   /** The last entitlement that the store reported. */
   readonly entitlement: PersistedValue<Entitlement | null>;
+  readonly household: PersistedValue<Household>;
 }
 
 async function loadLibrary({ openDatabase, files }: Services): Promise<SpaceLibrary> {
@@ -43,10 +46,11 @@ function loadSettings(): Promise<PersistedValue<Settings>> {
 }
 
 export async function createRuntime(services: Services): Promise<Runtime> {
-  const [library, settings, entitlement] = await Promise.all([
+  const [library, settings, entitlement, household] = await Promise.all([
     loadLibrary(services),
     loadSettings(),
     loadPersistedValue("entitlement", entitlementSchema.nullable(), null),
+    loadPersistedValue("household", householdSchema, EMPTY_HOUSEHOLD),
   ]);
-  return { services, library, settings, entitlement };
+  return { services, library, settings, entitlement, household };
 }

@@ -3,6 +3,7 @@ import type {
   NativeStackScreenProps,
 } from "@react-navigation/native-stack";
 import type { PaidFeature } from "@roomrose/core/space/tiers";
+import type { GuideTopicId } from "../../components/guide/guideTopics";
 
 interface SpaceParams {
   spaceId: string;
@@ -33,7 +34,7 @@ export type RouteParams = {
   SignIn: undefined;
   Account: undefined;
   Household: undefined;
-  Guide: { topic: string } | undefined;
+  Guide: { topic: GuideTopicId } | undefined;
 };
 
 export type ScreenProps<Name extends keyof RouteParams> = Readonly<

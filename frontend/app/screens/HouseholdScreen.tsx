@@ -1,7 +1,12 @@
 import type { ReactNode } from "react";
+import { MemberList } from "../../components/household/MemberList";
 import { Page } from "../../components/shared/Page";
 import { ScreenHeader } from "../../components/shared/ScreenHeader";
 
 export function HouseholdScreen(): ReactNode {
-  return <Page header={<ScreenHeader title="Household" />}>{null}</Page>;
+  return (
+    <Page header={<ScreenHeader title="Household" />}>
+      <MemberList />
+    </Page>
+  );
 }

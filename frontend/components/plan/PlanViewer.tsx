@@ -2,6 +2,7 @@ import type { SceneOverlay } from "@roomrose/core/drawing/drawScene";
 import { drawSelectedElement, drawSelectedSector } from "@roomrose/core/drawing/drawSelection";
 import { getRingBounds, getRingPlacement } from "@roomrose/core/drawing/ringGeometry";
 import type { Point } from "@roomrose/core/geometry/point";
+import { drawLayer } from "@roomrose/core/layers/drawLayer";
 import { getElementPosition } from "@roomrose/core/plan/elementGeometry";
 import { findSubjectAt } from "@roomrose/core/reading/findSubjectAt";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
@@ -10,21 +11,29 @@ import type { ReactNode } from "react";
 import { useScene } from "../../hooks/useScene";
 import { PlanCanvas } from "../canvas/PlanCanvas";
 import { SceneLayer } from "../canvas/SceneLayer";
+import { useLayerChoice } from "../layers/useLayerChoice";
 import { ReadingSheet } from "../reading/ReadingSheet";
 import { CanvasScreen } from "../shared/CanvasScreen";
-import { OverviewPanel } from "./OverviewPanel";
 import { useViewerSelection } from "./useViewerSelection";
 import { ViewerHeader } from "./ViewerHeader";
+import { ViewerPanel } from "./ViewerPanel";
 
 export function PlanViewer({ document }: Readonly<{ document: SpaceDocument }>): ReactNode {
   const { roomId, subject, element, mountainIndex, selectRoom, selectSubject } =
     useViewerSelection(document);
   const scene = useScene(document, roomId, mountainIndex);
+  const layerChoice = useLayerChoice(document);
+  const { layer } = layerChoice;
 
   const drawSelection: SceneOverlay = (ring, { viewport }) => {
     if (element) return drawSelectedElement(element, viewport);
     return mountainIndex === undefined ? [] : drawSelectedSector(ring, mountainIndex);
   };
+
+  const drawOverlay: SceneOverlay = (ring, view) => [
+    ...(layer ? drawLayer(layer, ring) : []),
+    ...drawSelection(ring, view),
+  ];
 
   function handleTap(point: Point, tolerance: number): void {
     const tappedSubject = findSubjectAt(document, roomId, point, tolerance);
@@ -43,17 +52,24 @@ export function PlanViewer({ document }: Readonly<{ document: SpaceDocument }>):
         accessibilityLabel="Floor plan in the 24-mountain ring"
         onTap={handleTap}
       >
-        <SceneLayer scene={scene} overlay={drawSelection} />
+        <SceneLayer scene={scene} overlay={drawOverlay} />
       </PlanCanvas>
       {subject ? (
         <ReadingSheet
           document={document}
           subject={subject}
+          roomId={roomId}
+          layer={layer}
           onSelect={selectSubject}
           onClose={() => selectSubject(null)}
         />
       ) : (
-        <OverviewPanel document={document} roomId={roomId} onSelect={selectSubject} />
+        <ViewerPanel
+          document={document}
+          roomId={roomId}
+          choice={layerChoice}
+          onSelect={selectSubject}
+        />
       )}
     </CanvasScreen>
   );

@@ -1,22 +1,99 @@
+import type { Layer } from "@roomrose/core/layers/layerTypes";
 import { getReading } from "@roomrose/core/reading/reading";
 import type { ReadingSubject } from "@roomrose/core/reading/readingTypes";
+import { getAdjacentSubject } from "@roomrose/core/reading/subjects";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import type { ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "../shared/AppText";
+import { IconButton } from "../shared/IconButton";
 import { Sheet } from "../shared/Sheet";
+import { ElementLabelButton } from "./ElementLabelButton";
+import { ReadingBody } from "./ReadingBody";
+import { ReadingHeadline } from "./ReadingHeadline";
+
+/** In a window shorter than this, in text-scaled points, the headline scrolls with the body. */
+const MIN_PINNED_HEADLINE_HEIGHT = 600;
 
 interface Props {
   document: SpaceDocument;
   subject: ReadingSubject;
+  /** The room that the ring is centred on. Defaults to the whole plan. */
+  roomId?: string | null;
+  /** The layer displayed on the plan. Its entries lead the reading. */
+  layer?: Layer | null;
   onSelect: (subject: ReadingSubject) => void;
   onClose: () => void;
+  /** Extra content for every tier, displayed above the details. */
+  children?: ReactNode;
 }
 
-export function ReadingSheet({ document, subject, onClose }: Readonly<Props>): ReactNode {
-  const reading = getReading(document, subject);
+/** The reading of an element or a ring sector. Requires a `CanvasScreen` ancestor. */
+export function ReadingSheet({
+  document,
+  subject,
+  roomId = null,
+  layer,
+  onSelect,
+  onClose,
+  children,
+}: Readonly<Props>): ReactNode {
+  const { height, fontScale } = useWindowDimensions();
+  const isHeadlinePinned = height / fontScale >= MIN_PINNED_HEADLINE_HEIGHT;
+  const reading = getReading(document, subject, roomId);
+  const caption = reading.status === "ready" ? reading.caption : reading.name;
+  const headline = reading.status === "ready" && <ReadingHeadline reading={reading} />;
+
+  const header = (
+    <>
+      <View style={styles.toolbar}>
+        <View style={styles.caption}>
+          {subject.kind === "element" ? (
+            <ElementLabelButton
+              document={document}
+              elementId={subject.elementId}
+              caption={caption}
+            />
+          ) : (
+            <AppText variant="label" color="secondary">
+              {caption}
+            </AppText>
+          )}
+        </View>
+        <IconButton
+          icon="chevron-left"
+          label="Previous"
+          variant="plain"
+          onPress={() => onSelect(getAdjacentSubject(document, subject, -1))}
+        />
+        <IconButton
+          icon="chevron-right"
+          label="Next"
+          variant="plain"
+          onPress={() => onSelect(getAdjacentSubject(document, subject, 1))}
+        />
+        <IconButton icon="close" label="Close reading" variant="filled" onPress={onClose} />
+      </View>
+      {isHeadlinePinned && headline}
+    </>
+  );
+
   return (
-    <Sheet header={<AppText variant="title">{reading.name}</AppText>} onClose={onClose}>
-      {reading.status === "ready" && <AppText>{reading.bearingText}</AppText>}
+    <Sheet header={header} onClose={onClose}>
+      {!isHeadlinePinned && headline}
+      <ReadingBody
+        reading={reading}
+        spaceId={document.space.id}
+        layer={layer}
+        onSelectMountain={(mountainIndex) => onSelect({ kind: "sector", mountainIndex })}
+      >
+        {children}
+      </ReadingBody>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: "row", alignItems: "center" },
+  caption: { flex: 1 },
+});

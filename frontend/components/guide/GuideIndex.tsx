@@ -1,0 +1,55 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { createThemedStyles, RADII, SPACING } from "../../styles/theme";
+import { AppText } from "../shared/AppText";
+import { Icon } from "../shared/Icon";
+import { Touchable } from "../shared/Touchable";
+import { GUIDE_TOPIC_IDS, GUIDE_TOPICS, type GuideTopicId } from "./guideTopics";
+
+interface Props {
+  onOpenTopic: (topicId: GuideTopicId) => void;
+}
+
+export function GuideIndex({ onOpenTopic }: Readonly<Props>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.list}>
+      <AppText role="heading" variant="display">
+        Reading a room
+      </AppText>
+      {GUIDE_TOPIC_IDS.map((topicId) => {
+        const { icon, title, summary } = GUIDE_TOPICS[topicId];
+        return (
+          <Touchable key={topicId} onPress={() => onOpenTopic(topicId)} style={styles.card}>
+            <View style={styles.tile}>
+              <Icon name={icon} size={28} color="onLacquer" />
+            </View>
+            <View style={styles.text}>
+              <AppText variant="subtitle">{title}</AppText>
+              <AppText variant="caption" color="secondary">
+                {summary}
+              </AppText>
+            </View>
+            <Icon name="chevron-right" color="secondary" />
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  list: { gap: SPACING.sm },
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    padding: SPACING.md,
+    borderRadius: RADII.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  tile: { padding: SPACING.md, borderRadius: RADII.control, backgroundColor: colors.lacquer },
+  text: { flex: 1 },
+}));

@@ -1,0 +1,59 @@
+import { getLuoShuTrigram, getTrigramCharacter } from "@roomrose/core/compass/trigrams";
+import type { HouseholdMember } from "@roomrose/core/layers/householdSchema";
+import { createPersonalLayer } from "@roomrose/core/layers/personalLayer";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSettings } from "../../hooks/useSettings";
+import { SPACING } from "../../styles/theme";
+import { HighlightBadges } from "../layers/HighlightBadges";
+import { CharacterTile } from "../reading/CharacterTile";
+import { AppText } from "../shared/AppText";
+import { IconButton } from "../shared/IconButton";
+import { Section } from "../shared/Section";
+
+interface Props {
+  member: HouseholdMember;
+  onEdit: () => void;
+  onRemove: () => void;
+}
+
+export function MemberCard({ member, onEdit, onRemove }: Readonly<Props>): ReactNode {
+  const { labelLanguage } = useSettings();
+  const layer = createPersonalLayer(member);
+  return (
+    <Section variant="card">
+      <View style={styles.row}>
+        <CharacterTile
+          character={getTrigramCharacter(getLuoShuTrigram(member.kua), labelLanguage)}
+          size={48}
+        />
+        <View style={styles.text}>
+          <AppText role="heading" variant="subtitle">
+            {member.name}
+          </AppText>
+          <AppText variant="caption" color="secondary">
+            {layer.subtitle}
+          </AppText>
+        </View>
+        <IconButton
+          icon="pencil-outline"
+          label={`Edit ${member.name}`}
+          variant="plain"
+          onPress={onEdit}
+        />
+        <IconButton
+          icon="delete-outline"
+          label={`Remove ${member.name}`}
+          variant="plain"
+          onPress={onRemove}
+        />
+      </View>
+      <HighlightBadges layer={layer} />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center" },
+  text: { flex: 1, marginLeft: SPACING.md },
+});

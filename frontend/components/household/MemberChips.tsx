@@ -1,0 +1,36 @@
+import type { ReactNode } from "react";
+import { ScrollView } from "react-native";
+import { useHousehold, useSelectedMember, useUpdateHousehold } from "../../hooks/useHousehold";
+import { showToast } from "../../hooks/useToast";
+import { Chip } from "../shared/Chip";
+import { Row } from "../shared/Row";
+
+export function MemberChips(): ReactNode {
+  const { members } = useHousehold();
+  const selectedMember = useSelectedMember();
+  const updateHousehold = useUpdateHousehold();
+
+  async function selectMember(selectedMemberId: string): Promise<void> {
+    try {
+      await updateHousehold((household) => ({ ...household, selectedMemberId }));
+    } catch (error) {
+      console.warn("Failed to save selectedMemberId", error);
+      showToast("Couldn't save that choice. Try again.");
+    }
+  }
+
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+      <Row role="radiogroup" aria-label="Person">
+        {members.map(({ id, name }) => (
+          <Chip
+            key={id}
+            label={name}
+            isSelected={id === selectedMember?.id}
+            onPress={() => selectMember(id)}
+          />
+        ))}
+      </Row>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,98 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { KUA_NUMBERS } from "@roomrose/core/layers/eightMansions";
+import { upsertMember } from "@roomrose/core/layers/household";
+import type { HouseholdMember } from "@roomrose/core/layers/householdSchema";
+import {
+  createMemberFormSchema,
+  EMPTY_MEMBER_FORM,
+  toMemberFormValues,
+  type MemberDetails,
+} from "@roomrose/core/layers/memberForm";
+import { createId } from "@roomrose/core/space/createId";
+import { useState, type ReactNode } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import { useUpdateHousehold } from "../../hooks/useHousehold";
+import { Button } from "../shared/Button";
+import { Dialog } from "../shared/Dialog";
+import { FormTextField } from "../shared/FormTextField";
+import { SaveFailedBanner } from "../shared/SaveFailedBanner";
+import { BirthFields } from "./BirthFields";
+import { ChoiceField } from "./ChoiceField";
+
+const METHOD_OPTIONS = [
+  { value: "birthDate", label: "Birth date" },
+  { value: "kua", label: "Kua number" },
+];
+const KUA_OPTIONS = KUA_NUMBERS.map((kua) => ({ value: kua, label: String(kua) }));
+
+interface Props {
+  /** Undefined adds a new member. */
+  member?: HouseholdMember;
+  onClose: () => void;
+}
+
+export function MemberDialog({ member, onClose }: Readonly<Props>): ReactNode {
+  const updateHousehold = useUpdateHousehold();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: zodResolver(createMemberFormSchema(new Date())),
+    defaultValues: member ? toMemberFormValues(member) : EMPTY_MEMBER_FORM,
+  });
+  const { isDirty, errors } = formState;
+  const method = useWatch({ control, name: "method" });
+
+  async function saveMember(details: MemberDetails): Promise<void> {
+    try {
+      await updateHousehold((household) =>
+        upsertMember(household, { id: member?.id ?? createId(), ...details }),
+      );
+      onClose();
+    } catch (error) {
+      console.warn("Failed to save the household member", error);
+      setError("root", { type: "saveFailed" });
+    }
+  }
+
+  // Both states share one Dialog, because iOS cannot present a modal while dismissing another.
+  if (isConfirmingDiscard) {
+    return (
+      <Dialog
+        title="Discard changes?"
+        message="What you entered has not been saved."
+        onClose={() => setIsConfirmingDiscard(false)}
+      >
+        <Button label="Keep editing" onPress={() => setIsConfirmingDiscard(false)} />
+        <Button label="Discard" variant="text" onPress={onClose} />
+      </Dialog>
+    );
+  }
+  return (
+    <Dialog
+      title={member ? "Edit person" : "Add a person"}
+      message="These details stay on this device."
+      onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <ChoiceField control={control} name="method" label="Work from" options={METHOD_OPTIONS} />
+      {method === "kua" ? (
+        <ChoiceField
+          control={control}
+          name="kua"
+          label="Their Kua number"
+          options={KUA_OPTIONS}
+          hint="For a 5, choose 2 for a man or 8 for a woman."
+        />
+      ) : (
+        <BirthFields control={control} />
+      )}
+      {errors.root && <SaveFailedBanner />}
+      <Button label="Save" onPress={handleSubmit(saveMember)} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,57 @@
+import { isPointInPolygon } from "@roomrose/core/geometry/polygon";
+import { describeRegion } from "@roomrose/core/plan/describeRegion";
+import { getRegion } from "@roomrose/core/plan/regions";
+import type { ReadingSubject } from "@roomrose/core/reading/readingTypes";
+import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
+import type { ReactNode } from "react";
+import { useIsWideLayout } from "../../hooks/useIsWideLayout";
+import { useSettings } from "../../hooks/useSettings";
+import { Banner } from "../shared/Banner";
+import { IconButton } from "../shared/IconButton";
+import { PanelTitle } from "../shared/PanelTitle";
+import { ElementList } from "./ElementList";
+import { ViewerActions } from "./ViewerActions";
+
+interface Props {
+  document: SpaceDocument;
+  roomId: string | null;
+  onSelect: (subject: ReadingSubject) => void;
+  onOpenList: () => void;
+}
+
+/** Shown while nothing is selected. A wide window has room for the element list as well. */
+export function Overview({ document, roomId, onSelect, onOpenList }: Readonly<Props>): ReactNode {
+  const { unit } = useSettings();
+  const isWide = useIsWideLayout();
+  const { outline, centre } = getRegion(document.plan, roomId);
+  const hasOutline = outline.length > 0;
+  return (
+    <>
+      <PanelTitle
+        title={hasOutline ? "Tap anything to read it" : "Tap a sector to read it"}
+        subtitle={
+          hasOutline
+            ? describeRegion(document, roomId, unit)
+            : "Trace the outline in Edit to read walls and doors."
+        }
+      >
+        {!isWide && (
+          <IconButton
+            icon="format-list-bulleted"
+            label="All readings"
+            variant="filled"
+            onPress={onOpenList}
+          />
+        )}
+      </PanelTitle>
+      {hasOutline && !isPointInPolygon(centre, outline) && (
+        <Banner
+          tone="info"
+          message="The centre falls outside the outline. You can move it in Edit."
+        />
+      )}
+      <ViewerActions space={document.space} roomId={roomId} />
+      {isWide && <ElementList document={document} roomId={roomId} onSelect={onSelect} />}
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import type { ReadingSubject } from "@roomrose/core/reading/readingTypes";
+import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
+import { useState, type ReactNode } from "react";
+import { useIsWideLayout } from "../../hooks/useIsWideLayout";
+import { LAYER_DESCRIPTIONS, LAYER_KINDS } from "../layers/layerDescriptions";
+import { LayerSheet } from "../layers/LayerSheet";
+import { LayerSummary } from "../layers/LayerSummary";
+import type { LayerChoice } from "../layers/useLayerChoice";
+import { IconButton } from "../shared/IconButton";
+import { Panel } from "../shared/Panel";
+import { PanelTitle } from "../shared/PanelTitle";
+import { SegmentedControl } from "../shared/SegmentedControl";
+import { Sheet } from "../shared/Sheet";
+import { ElementList } from "./ElementList";
+import { Overview } from "./Overview";
+
+const LAYER_OPTIONS = [
+  { value: null, label: "Mountains" },
+  ...LAYER_KINDS.map((kind) => ({ value: kind, label: LAYER_DESCRIPTIONS[kind].label })),
+];
+
+interface Props {
+  document: SpaceDocument;
+  roomId: string | null;
+  choice: LayerChoice;
+  onSelect: (subject: ReadingSubject) => void;
+}
+
+/** What accompanies the plan while nothing is selected. */
+export function ViewerPanel({ document, roomId, choice, onSelect }: Readonly<Props>): ReactNode {
+  const isWide = useIsWideLayout();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const expandPanel = (): void => setIsExpanded(true);
+  const collapsePanel = (): void => setIsExpanded(false);
+
+  if (isExpanded && choice.layer)
+    return <LayerSheet layer={choice.layer} onClose={collapsePanel} />;
+  if (isExpanded) {
+    const header = (
+      <PanelTitle title="All readings">
+        <IconButton icon="close" label="Close" variant="filled" onPress={collapsePanel} />
+      </PanelTitle>
+    );
+    return (
+      <Sheet header={header} onClose={collapsePanel}>
+        <ElementList document={document} roomId={roomId} onSelect={onSelect} />
+      </Sheet>
+    );
+  }
+
+  // The switch is at the panel's fixed edge, so it does not move when the content resizes.
+  const layerSwitch = (
+    <SegmentedControl
+      label="Layer"
+      options={LAYER_OPTIONS}
+      value={choice.kind}
+      onChange={choice.setKind}
+    />
+  );
+  return (
+    <Panel footer={isWide ? undefined : layerSwitch}>
+      {isWide && layerSwitch}
+      {choice.kind === null ? (
+        <Overview
+          document={document}
+          roomId={roomId}
+          onSelect={onSelect}
+          onOpenList={expandPanel}
+        />
+      ) : (
+        <LayerSummary
+          document={document}
+          kind={choice.kind}
+          choice={choice}
+          onOpenDetails={expandPanel}
+        />
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,113 @@
+import type { FenjinReading } from "@roomrose/core/reading/readingTypes";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { createThemedStyles, RADII, SIZES, SPACING } from "../../styles/theme";
+import { FONT_FAMILIES } from "../../styles/typography";
+import { AppText } from "../shared/AppText";
+import { Row } from "../shared/Row";
+import { Section } from "../shared/Section";
+import { Touchable } from "../shared/Touchable";
+
+const MIDDLE_DIVISION_INDEX = 2;
+/** Five cells share one row, so their text cannot grow as far as body text. */
+const MAX_CELL_FONT_SCALE = 1.3;
+
+interface Props {
+  divisions: readonly FenjinReading[];
+  /** The division that holds the bearing. Undefined for a whole mountain. */
+  currentIndex?: number;
+}
+
+/** The five fine divisions of a mountain. Pressing one explains it. */
+export function DivisionCard({ divisions, currentIndex }: Readonly<Props>): ReactNode {
+  const styles = useStyles();
+  const [explainedIndex, setExplainedIndex] = useState(currentIndex ?? MIDDLE_DIVISION_INDEX);
+  const explained = divisions[explainedIndex];
+  return (
+    <Section>
+      <Row canWrap style={styles.titleRow}>
+        <AppText role="heading" variant="label">
+          {explained.title}
+        </AppText>
+        <AppText variant="caption" color="secondary">
+          {explained.rangeText}
+        </AppText>
+      </Row>
+      <View role="radiogroup" aria-label="Fine divisions" style={styles.strip}>
+        {divisions.map((division) => (
+          <DivisionCell
+            key={division.index}
+            division={division}
+            isCurrent={division.index === currentIndex}
+            isExplained={division === explained}
+            onPress={() => setExplainedIndex(division.index)}
+          />
+        ))}
+      </View>
+      <AppText variant="caption" color="secondary">
+        {explained.text}
+      </AppText>
+    </Section>
+  );
+}
+
+interface CellProps {
+  division: FenjinReading;
+  isCurrent: boolean;
+  isExplained: boolean;
+  onPress: () => void;
+}
+
+function DivisionCell({
+  division,
+  isCurrent,
+  isExplained,
+  onPress,
+}: Readonly<CellProps>): ReactNode {
+  const styles = useStyles();
+  const { index, name, characters, isUsable } = division;
+  const restingColor = isUsable ? "onBrass" : "secondary";
+  const color = isCurrent ? "onSelection" : restingColor;
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isExplained}
+      aria-label={[`${index} ${name}`, isUsable && "preferred", isCurrent && "this bearing"]
+        .filter(Boolean)
+        .join(", ")}
+      onPress={onPress}
+      style={[
+        styles.cell,
+        isUsable && styles.usable,
+        isCurrent && styles.current,
+        isExplained && styles.explained,
+      ]}
+    >
+      <AppText variant="captionBold" color={color} maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}>
+        {isUsable ? `${index} ✓` : index}
+      </AppText>
+      <AppText color={color} maxFontSizeMultiplier={MAX_CELL_FONT_SCALE} style={styles.characters}>
+        {characters}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  titleRow: { justifyContent: "space-between" },
+  strip: { flexDirection: "row", gap: SPACING.xs },
+  cell: {
+    flex: 1,
+    minHeight: SIZES.touchTarget,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADII.inset,
+    borderWidth: 2,
+    borderColor: colors.chip,
+    backgroundColor: colors.chip,
+  },
+  usable: { borderColor: colors.brassLight, backgroundColor: colors.brassLight },
+  current: { borderColor: colors.selection, backgroundColor: colors.selection },
+  explained: { borderColor: colors.selection },
+  characters: { fontFamily: FONT_FAMILIES.serif, fontSize: 15 },
+}));

@@ -1,0 +1,30 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import type { ColorName } from "../../styles/colors";
+import { SPACING } from "../../styles/theme";
+import { AppText } from "../shared/AppText";
+import { Icon, type IconName } from "../shared/Icon";
+
+interface Props {
+  icon: IconName;
+  color: ColorName;
+  title?: string;
+  text: string;
+}
+
+export function IconLine({ icon, color, title, text }: Readonly<Props>): ReactNode {
+  return (
+    <View style={styles.line}>
+      <Icon name={icon} size={19} color={color} />
+      <View style={styles.text}>
+        {title !== undefined && <AppText variant="label">{title}</AppText>}
+        <AppText color={title === undefined ? "text" : "secondary"}>{text}</AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: "row", gap: SPACING.sm },
+  text: { flex: 1 },
+});

@@ -1,0 +1,104 @@
+import { getLayerEntries } from "@roomrose/core/layers/layerEntries";
+import type { Layer } from "@roomrose/core/layers/layerTypes";
+import type { ReadingNote, ReadyReading } from "@roomrose/core/reading/readingTypes";
+import type { TermId } from "@roomrose/core/reading/terms";
+import { formatMountain } from "@roomrose/core/reading/wording";
+import type { ReactNode } from "react";
+import { usePersonalLayer } from "../../hooks/useHousehold";
+import { EntryList } from "../layers/EntryList";
+import { AppText } from "../shared/AppText";
+import { Banner } from "../shared/Banner";
+import type { IconName } from "../shared/Icon";
+import { Section } from "../shared/Section";
+import { DivisionCard } from "./DivisionCard";
+import { IconLine } from "./IconLine";
+import { LocationRow } from "./LocationRow";
+import { PointList } from "./PointList";
+import { TermLinks } from "./TermLinks";
+import { UnlockCard } from "./UnlockCard";
+import { useIsUnlocked } from "./useIsUnlocked";
+
+const FREE_TERM_IDS: readonly TermId[] = ["mountain", "trueNorth"];
+const TERM_IDS: readonly TermId[] = [
+  "mountain",
+  "trigram",
+  "fineDivision",
+  "voidLine",
+  "facing",
+  "trueNorth",
+];
+
+const NOTE_ICONS: Record<ReadingNote["kind"], IconName> = {
+  voidLine: "vector-line",
+  accuracy: "plus-minus-variant",
+  magnetic: "magnet",
+};
+
+interface Props {
+  reading: ReadyReading;
+  layer: Layer | null;
+  onSelectMountain: (mountainIndex: number) => void;
+}
+
+export function ReadingDetails({ reading, layer, onSelectMountain }: Readonly<Props>): ReactNode {
+  const { mountain, bearingText, details } = reading;
+  const isUnlocked = useIsUnlocked(mountain);
+  const personalLayer = usePersonalLayer();
+
+  if (!isUnlocked) {
+    const benefits = [
+      `Favourable and unfavourable points for ${mountain.name}`,
+      "Its trigram, fine divisions and void lines",
+      "Your own directions, Flying Stars and the year",
+    ];
+    return (
+      <>
+        <UnlockCard benefits={benefits} />
+        <TermLinks termIds={FREE_TERM_IDS} />
+      </>
+    );
+  }
+
+  return (
+    <>
+      {details.cornerAim && (
+        <Banner tone="warning" icon="arrow-top-left" message={details.cornerAim.text} />
+      )}
+      {layer && <EntryList title={layer.title} entries={getLayerEntries(layer, reading)} />}
+      <AppText>{details.advice ?? details.summary}</AppText>
+      <DivisionCard
+        key={bearingText}
+        divisions={details.divisions}
+        currentIndex={details.division?.index}
+      />
+      <PointList tone="favourable" points={details.favourable} />
+      <PointList tone="unfavourable" points={details.unfavourable} />
+      {details.location && (
+        <LocationRow location={details.location} onSelectMountain={onSelectMountain} />
+      )}
+      {personalLayer && layer?.kind !== "personal" && (
+        <EntryList title={personalLayer.title} entries={getLayerEntries(personalLayer, reading)} />
+      )}
+      {details.notes.length > 0 && (
+        <Section>
+          {details.notes.map(({ kind, title, text }) => (
+            <IconLine
+              key={kind}
+              icon={NOTE_ICONS[kind]}
+              color="secondary"
+              title={title}
+              text={text}
+            />
+          ))}
+        </Section>
+      )}
+      <Section title={`About ${formatMountain(mountain)}`}>
+        {details.advice !== null && <AppText>{details.summary}</AppText>}
+        <AppText variant="caption" color="secondary">
+          {details.attributesText}
+        </AppText>
+      </Section>
+      <TermLinks termIds={TERM_IDS} />
+    </>
+  );
+}

@@ -1,0 +1,11 @@
+import { READING_FOOTER } from "@roomrose/core/reading/wording";
+import type { ReactNode } from "react";
+import { AppText } from "../shared/AppText";
+
+export function ReadingFooter(): ReactNode {
+  return (
+    <AppText variant="caption" color="secondary" isCentred>
+      {READING_FOOTER}
+    </AppText>
+  );
+}

@@ -1,0 +1,16 @@
+import type { LayerTone } from "@roomrose/core/layers/layerTypes";
+import type { ColorName } from "../../styles/colors";
+import type { IconName } from "../shared/Icon";
+import type { Tone } from "../shared/tones";
+
+export const TONE_ICONS: Record<LayerTone, { icon: IconName; color: ColorName }> = {
+  favourable: { icon: "check-circle", color: "favourable" },
+  neutral: { icon: "information-outline", color: "secondary" },
+  unfavourable: { icon: "alert", color: "unfavourable" },
+};
+
+export const STATUS_TONES: Record<LayerTone, Tone> = {
+  favourable: "success",
+  neutral: "neutral",
+  unfavourable: "warning",
+};

@@ -1,0 +1,7 @@
+import type { Mountain } from "@roomrose/core/compass/mountains";
+import { useCanUseFeature } from "../../hooks/useTier";
+
+/** True when the user may see the details of a reading of `mountain`. */
+export function useIsUnlocked(mountain: Mountain): boolean {
+  return useCanUseFeature("fullReading") || !mountain.isPremium;
+}

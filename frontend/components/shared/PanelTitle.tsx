@@ -1,0 +1,28 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "./AppText";
+import { Row } from "./Row";
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  /** A control at the trailing edge. */
+  children?: ReactNode;
+}
+
+/** The heading of a `Panel` or a `Sheet`. */
+export function PanelTitle({ title, subtitle, children }: Readonly<Props>): ReactNode {
+  return (
+    <Row>
+      <View style={styles.text}>
+        <AppText role="heading" variant="title" numberOfLines={2}>
+          {title}
+        </AppText>
+        {subtitle !== undefined && <AppText color="secondary">{subtitle}</AppText>}
+      </View>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ text: { flex: 1 } });
