@@ -10,9 +10,10 @@ import { findClosures } from "./rays";
 const ASSUMED_WALL_COST = 0.4;
 /** A door or window adds this to the worth of its wall, because it is lost along with the wall. */
 const OPENING_BONUS_M = 3;
-/** Each candidate rebuilds the graph, so these two limits bound the run time. */
+/** Each candidate rebuilds the graph by comparing all segments, so these bound the run time. */
 const MAX_CANDIDATE_COUNT = 12;
 const MAX_CLOSURE_COUNT = 12;
+const MAX_SEGMENT_PAIR_COUNT = 200_000;
 
 /**
  * Finds the extra segments that turn walls which still bound no area into rooms, such as the
@@ -41,7 +42,9 @@ export function encloseOpenWalls(
 
   const closures: Segment[] = [];
   let openWalls = selectOpenWalls(splitAtJunctions(walls), [...walls, ...bridges]);
-  for (let count = 0; count < MAX_CLOSURE_COUNT; count++) {
+  const pairCount = (walls.length + bridges.length) ** 2;
+  const closureLimit = Math.min(MAX_CLOSURE_COUNT, Math.floor(MAX_SEGMENT_PAIR_COUNT / pairCount));
+  for (let count = 0; count < closureLimit; count++) {
     const segments = [...walls, ...bridges, ...closures];
     const candidates = openWalls
       .flatMap((wall) => findClosures(wall, segments))
