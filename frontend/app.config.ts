@@ -3,6 +3,9 @@ import type { ExpoConfig } from "expo/config";
 // The dev workspace re-exports this file, and paths resolve from the active workspace.
 const ASSETS = "../frontend/assets";
 const CAMERA_PERMISSION = "Roomrose uses the camera to scan rooms and photograph floor plans.";
+const PHOTOS_PERMISSION = "Roomrose opens the floor plan that you choose from your photos.";
+const LOCATION_PERMISSION =
+  "Roomrose uses your location only to find true north. It never leaves this device.";
 
 const config: ExpoConfig = {
   name: "Roomrose",
@@ -16,7 +19,15 @@ const config: ExpoConfig = {
     package: "app.roomrose",
     adaptiveIcon: { foregroundImage: `${ASSETS}/adaptive-icon.png`, backgroundColor: "#9A2B25" },
     permissions: ["android.permission.HIGH_SAMPLING_RATE_SENSORS"],
-    blockedPermissions: ["android.permission.ACTIVITY_RECOGNITION"],
+    // Expo's template and libraries declare these for features that the app does not use.
+    blockedPermissions: [
+      "android.permission.ACCESS_WIFI_STATE",
+      "android.permission.ACTIVITY_RECOGNITION",
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.USE_BIOMETRIC",
+      "android.permission.USE_FINGERPRINT",
+    ],
   },
   plugins: [
     [
@@ -36,6 +47,24 @@ const config: ExpoConfig = {
         recordAudioAndroid: false,
       },
     ],
+    [
+      "expo-image-picker",
+      {
+        cameraPermission: CAMERA_PERMISSION,
+        photosPermission: PHOTOS_PERMISSION,
+        microphonePermission: false,
+      },
+    ],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission: LOCATION_PERMISSION,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ["expo-secure-store", { faceIDPermission: false }],
     ["expo-sensors", { motionPermission: false }],
   ],
 };
