@@ -1,7 +1,27 @@
+import { StackActions } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { Page } from "../../components/shared/Page";
-import { ScreenHeader } from "../../components/shared/ScreenHeader";
+import { Benefits } from "../../components/paywall/Benefits";
+import { PaywallLayout } from "../../components/paywall/PaywallLayout";
+import { SubscriptionOffer } from "../../components/paywall/SubscriptionOffer";
+import type { ScreenProps } from "../navigation/routes";
 
-export function PaywallScreen(): ReactNode {
-  return <Page header={<ScreenHeader title="Paywall" />}>{null}</Page>;
+export function PaywallScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<"Paywall">): ReactNode {
+  function resumeTask(): void {
+    // A slow purchase can finish after the user has closed this screen.
+    if (!navigation.isFocused()) return;
+    const destination = params?.destination;
+    if (destination)
+      navigation.dispatch(StackActions.replace(destination.name, destination.params));
+    else navigation.goBack();
+  }
+
+  return (
+    <PaywallLayout onClose={navigation.goBack}>
+      <Benefits requestedFeature={params?.feature ?? null} />
+      <SubscriptionOffer onSubscribed={resumeTask} />
+    </PaywallLayout>
+  );
 }

@@ -1,0 +1,55 @@
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { usePlansQuery } from "../../hooks/queries/billingQueries";
+import { SPACING } from "../../styles/theme";
+import { AppText } from "../shared/AppText";
+import { Banner } from "../shared/Banner";
+import { Button } from "../shared/Button";
+import { LoadingView } from "../shared/LoadingView";
+import { PlanOption } from "./PlanOption";
+
+interface Props {
+  onSubscribe: (productId: string) => Promise<void>;
+}
+
+export function PlanPicker({ onSubscribe }: Readonly<Props>): ReactNode {
+  const { data: plans = [], isPending, refetch } = usePlansQuery();
+  const [productId, setProductId] = useState<string | null>(null);
+
+  if (isPending) return <LoadingView label="Loading plans" />;
+  if (plans.length === 0) {
+    return (
+      <>
+        <Banner
+          tone="warning"
+          icon="store-off-outline"
+          title="Store unavailable, try later"
+          message="Your spaces and free readings work as usual."
+        />
+        <Button label="Try again" variant="secondary" onPress={refetch} />
+      </>
+    );
+  }
+
+  const selectedPlan = plans.find((plan) => plan.productId === productId) ?? plans[0];
+  return (
+    <>
+      <View role="radiogroup" aria-label="Plans" style={styles.plans}>
+        {plans.map((plan) => (
+          <PlanOption
+            key={plan.productId}
+            plan={plan}
+            isSelected={plan === selectedPlan}
+            onPress={() => setProductId(plan.productId)}
+          />
+        ))}
+      </View>
+      <Button label="Subscribe" onPress={() => onSubscribe(selectedPlan.productId)} />
+      <AppText variant="caption" color="secondary" isCentred>
+        {`Renews every ${selectedPlan.period} until you cancel. Your spaces stay viewable if you do.`}
+      </AppText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ plans: { gap: SPACING.sm } });
