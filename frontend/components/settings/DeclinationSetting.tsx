@@ -1,0 +1,56 @@
+import { declinationField, formatDeclination } from "@roomrose/core/units/angleField";
+import { useState, type ReactNode } from "react";
+import { AppText } from "../shared/AppText";
+import { Button } from "../shared/Button";
+import { InputDialog } from "../shared/InputDialog";
+import { ListRow } from "../shared/ListRow";
+import { MEASUREMENT_INPUT_PROPS } from "../shared/TextField";
+
+interface Props {
+  declinationDeg: number | null;
+  onChange: (declinationDeg: number | null) => void;
+}
+
+export function DeclinationSetting({ declinationDeg, onChange }: Readonly<Props>): ReactNode {
+  const [isEditing, setIsEditing] = useState(false);
+  const text = declinationDeg === null ? "" : formatDeclination(declinationDeg);
+
+  function submitValue(value: number | null): void {
+    onChange(value);
+    setIsEditing(false);
+  }
+
+  return (
+    <>
+      <ListRow
+        label="Declination override"
+        detail="Applies only when this device can't supply the declination, such as with location turned off."
+        trailing={
+          <AppText variant="subtitle" color="action">
+            {text || "Not set"}
+          </AppText>
+        }
+        onPress={() => setIsEditing(true)}
+      />
+      {isEditing && (
+        <InputDialog
+          title="Declination override"
+          message="Declination is how far magnetic north lies east or west of true north where you are. Saved spaces keep their north."
+          field={{
+            label: "Declination",
+            hint: "For example 4.5 W, -4.5 or 2.1 E.",
+            ...MEASUREMENT_INPUT_PROPS,
+          }}
+          schema={declinationField}
+          initialText={text}
+          onSubmit={submitValue}
+          onCancel={() => setIsEditing(false)}
+        >
+          {declinationDeg !== null && (
+            <Button label="Remove override" variant="secondary" onPress={() => submitValue(null)} />
+          )}
+        </InputDialog>
+      )}
+    </>
+  );
+}

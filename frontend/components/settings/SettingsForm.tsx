@@ -1,0 +1,95 @@
+import type { LabelLanguage, LengthUnit, Settings } from "@roomrose/core/settings/settingsSchema";
+import type { ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useRuntime } from "../../hooks/useRuntime";
+import { useSettings } from "../../hooks/useSettings";
+import { showToast } from "../../hooks/useToast";
+import { SPACING } from "../../styles/theme";
+import { RingIllustration } from "../canvas/RingIllustration";
+import { AppText } from "../shared/AppText";
+import { Section } from "../shared/Section";
+import { SegmentedControl, type SegmentOption } from "../shared/SegmentedControl";
+import { SwitchRow } from "../shared/SwitchRow";
+import { DeclinationSetting } from "./DeclinationSetting";
+
+const MAX_PREVIEW_SIZE = 280;
+
+const LANGUAGE_OPTIONS: SegmentOption<LabelLanguage>[] = [
+  { value: "traditional", label: "Traditional" },
+  { value: "simplified", label: "Simplified" },
+  { value: "pinyin", label: "Pinyin" },
+  { value: "code", label: "Codes" },
+];
+
+const LANGUAGE_DESCRIPTIONS: Record<LabelLanguage, string> = {
+  traditional: "Traditional Chinese characters, as on a luopan.",
+  simplified:
+    "Simplified Chinese. The mountains are written the same; the trigrams 离 and 兑 differ.",
+  pinyin: "Each mountain's name in Latin letters.",
+  code: "Compass codes: N1, N2 and N3 are the three mountains of the north.",
+};
+
+const UNIT_OPTIONS: SegmentOption<LengthUnit>[] = [
+  { value: "m", label: "Metres (m)" },
+  { value: "ft", label: "Feet (ft)" },
+];
+
+/** Each change applies and is saved at once. */
+export function SettingsForm(): ReactNode {
+  const { saveValue } = useRuntime().settings;
+  const settings = useSettings();
+  const { width } = useWindowDimensions();
+
+  function updateSettings(changes: Partial<Settings>): void {
+    saveValue({ ...settings, ...changes }).catch(() =>
+      showToast("Couldn't save this setting. It applies until you close the app."),
+    );
+  }
+
+  return (
+    <>
+      <Section variant="card" title="Sector labels">
+        <View style={styles.preview}>
+          <RingIllustration size={Math.min(MAX_PREVIEW_SIZE, width - SPACING.lg * 4)} />
+        </View>
+        <SegmentedControl
+          label="Sector labels"
+          options={LANGUAGE_OPTIONS}
+          value={settings.labelLanguage}
+          onChange={(labelLanguage) => updateSettings({ labelLanguage })}
+        />
+        <AppText variant="caption" color="secondary">
+          {LANGUAGE_DESCRIPTIONS[settings.labelLanguage]}
+        </AppText>
+        <SwitchRow
+          label="Fine division lines"
+          detail="A faint ray every 3° across the plan."
+          value={settings.showFenjin}
+          onChange={(showFenjin) => updateSettings({ showFenjin })}
+        />
+      </Section>
+      <Section variant="card" title="Unit">
+        <SegmentedControl
+          label="Unit"
+          options={UNIT_OPTIONS}
+          value={settings.unit}
+          onChange={(unit) => updateSettings({ unit })}
+        />
+      </Section>
+      <Section variant="card">
+        <SwitchRow
+          label="Drift auto-repair"
+          detail="Realigns the ring when tracking slips, and restarts a frozen camera."
+          value={settings.driftRepair}
+          onChange={(driftRepair) => updateSettings({ driftRepair })}
+        />
+        <DeclinationSetting
+          declinationDeg={settings.declinationOverrideDeg}
+          onChange={(declinationOverrideDeg) => updateSettings({ declinationOverrideDeg })}
+        />
+      </Section>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ preview: { alignItems: "center" } });
