@@ -1,6 +1,7 @@
 import { phoneServices } from "@roomrose/frontend/lib/phoneServices";
 import type { Services } from "@roomrose/frontend/lib/services";
 import { localBilling } from "./billing/localBilling";
+import { browserExporter } from "./browser/browserExporter";
 import { browserFileStore } from "./browser/browserFileStore";
 import { simulatedCompass } from "./simulator/simulatedCompass";
 import { simulatedPermissions } from "./simulator/simulatedPermissions";
@@ -19,6 +20,7 @@ export function createBrowserServices(): Services {
     openDatabase: () => openDevDatabase(browserFileStore),
     files: addStorageFaults(browserFileStore),
     billing: localBilling,
+    exporter: browserExporter,
     scanner: simulatedScanner,
     compass: simulatedCompass,
     permissions: simulatedPermissions,

@@ -48,6 +48,8 @@ export interface TextShape {
   readonly text: string;
   /** The centre of the text, on both axes. */
   readonly position: Point;
+  /** With "start", `position.x` is the left edge instead. */
+  readonly anchor?: "start";
   readonly size: number;
   readonly font: DrawingFont;
   readonly fill: DrawingColor;

@@ -38,6 +38,6 @@ export function getTextAttributes(
     fill: palette[shape.fill],
     fontFamily: fontFamilies[shape.font],
     fontSize: Number(shape.size.toFixed(2)),
-    textAnchor: "middle",
+    textAnchor: shape.anchor ?? "middle",
   };
 }

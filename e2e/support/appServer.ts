@@ -4,6 +4,7 @@ import { createServer, type Server } from "node:http";
 import type { AddressInfo } from "node:net";
 import path from "node:path";
 import sirv from "sirv";
+import { createPrintServer } from "../../dev/print/printServer";
 import { ROOT_DIRECTORY } from "../../scripts/paths";
 import { runExpo } from "../../scripts/runExpo";
 
@@ -13,7 +14,8 @@ async function listenOnFreePort(server: Server): Promise<string> {
 }
 
 /**
- * Serves an optimised build of the dev app, sets APP_URL, and returns a function that stops it.
+ * Serves an optimised build of the dev app at APP_URL, and the print server at PRINT_URL.
+ * Returns a function that stops both.
  * SKIP_BUILD=1 reuses the previous build.
  */
 export async function startAppServer(): Promise<() => void> {
@@ -23,7 +25,10 @@ export async function startAppServer(): Promise<() => void> {
   }
   const server = createServer(sirv(path.join(ROOT_DIRECTORY, "dev/dist"), { dotfiles: true }));
   process.env.APP_URL = await listenOnFreePort(server);
+  const printServer = createPrintServer();
+  process.env.PRINT_URL = await listenOnFreePort(printServer);
   return () => {
+    printServer.close();
     server.close();
   };
 }

@@ -1,6 +1,7 @@
 import { openDatabaseAsync } from "expo-sqlite";
 import { expoCompass } from "./compass/expoCompass";
 import { expoPermissions } from "./compass/expoPermissions";
+import { expoExporter } from "./export/expoExporter";
 import { createPhoneScanner } from "./scanner/phoneScanner";
 import type { Services } from "./services";
 import { expoFileStore } from "./storage/expoFileStore";
@@ -9,6 +10,7 @@ export const phoneServices: Services = {
   openDatabase: () => openDatabaseAsync("roomrose.db"),
   files: expoFileStore,
   billing: null,
+  exporter: expoExporter,
   scanner: createPhoneScanner(),
   compass: expoCompass,
   permissions: expoPermissions,

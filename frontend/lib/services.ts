@@ -1,6 +1,7 @@
 import type { Billing } from "./billing/billing";
 import type { Compass } from "./compass/compass";
 import type { Permissions } from "./compass/permissions";
+import type { Exporter } from "./export/exporter";
 import type { Scanner } from "./scanner/scanner";
 import type { SqlConnection } from "./storage/database";
 import type { FileStore } from "./storage/fileStore";
@@ -11,6 +12,7 @@ export interface Services {
   readonly files: FileStore;
   /** Null when the build has no store. */
   readonly billing: Billing | null;
+  readonly exporter: Exporter;
   readonly scanner: Scanner;
   readonly compass: Compass;
   readonly permissions: Permissions;

@@ -1,7 +1,22 @@
+import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import type { ReactNode } from "react";
-import { Page } from "../../components/shared/Page";
-import { ScreenHeader } from "../../components/shared/ScreenHeader";
+import { NorthRequiredPage } from "../../components/export/NorthRequiredPage";
+import { SpaceExport } from "../../components/export/SpaceExport";
+import { SpaceLoader } from "../../components/spaces/SpaceLoader";
+import type { ScreenProps } from "../navigation/routes";
 
-export function ExportScreen(): ReactNode {
-  return <Page header={<ScreenHeader title="Export" />}>{null}</Page>;
+export function ExportScreen({ navigation, route }: ScreenProps<"Export">): ReactNode {
+  const { spaceId, roomId } = route.params;
+
+  function renderExport(document: SpaceDocument): ReactNode {
+    if (document.compassMark.source === "magnetic") {
+      return (
+        <NorthRequiredPage onSetNorth={() => navigation.navigate("Recalibrate", { spaceId })} />
+      );
+    }
+    const hasRoom = document.plan.rooms.some(({ id }) => id === roomId);
+    return <SpaceExport document={document} roomId={hasRoom ? roomId : null} />;
+  }
+
+  return <SpaceLoader spaceId={spaceId}>{renderExport}</SpaceLoader>;
 }

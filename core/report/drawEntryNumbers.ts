@@ -1,0 +1,89 @@
+import { createCirclePath, createLinePath, getPolarPoint } from "../drawing/paths";
+import { createPathShape, type DrawingColor, type Shape } from "../drawing/shapes";
+import { toScreenPoint, type Viewport } from "../drawing/viewport";
+import { getPlanAngle } from "../geometry/angle";
+import { getDistance, interpolatePoints, type Point } from "../geometry/point";
+import { findMinimum } from "../geometry/scalar";
+import { getDistanceToSegment } from "../geometry/segment";
+import {
+  getElementPosition,
+  getElementSegment,
+  getFacingVector,
+  isOpening,
+} from "../plan/elementGeometry";
+import type { ElementType, PlanElement } from "../plan/planSchema";
+import type { ReportEntry } from "./reportEntries";
+
+const BADGE_RADIUS = 8;
+const MIN_BADGE_SPACING = BADGE_RADIUS * 2 + 1;
+/** Distances along the element's facing, in order of preference. Negative is inside the room. */
+const BADGE_OFFSETS = [15, -15, 33, -33];
+const WALL_ANCHOR_RATIOS = [0.5, 0.3, 0.7, 0.15, 0.85];
+const OPENING_CLEARANCE = 10;
+
+const BADGE_COLORS: Record<ElementType, DrawingColor> = {
+  wall: "wall",
+  corner: "secondary",
+  door: "door",
+  window: "window",
+};
+
+export function drawNumberBadge({ number, element }: ReportEntry, position: Point): Shape[] {
+  return [
+    createPathShape(createCirclePath(position, BADGE_RADIUS), {
+      fill: BADGE_COLORS[element.type],
+      stroke: "face",
+      strokeWidth: 1,
+    }),
+    {
+      kind: "text",
+      text: String(number),
+      position,
+      size: number < 100 ? 9 : 7,
+      font: "sansBold",
+      fill: "face",
+    },
+  ];
+}
+
+/** A wall's number goes on a solid part of it, so that it is not mistaken for an opening's. */
+function getAnchor(
+  element: PlanElement,
+  openings: readonly PlanElement[],
+  viewport: Viewport,
+): Point {
+  if (element.type !== "wall") return getElementPosition(element);
+  const candidates = WALL_ANCHOR_RATIOS.map((ratio) =>
+    interpolatePoints(...getElementSegment(element), ratio),
+  );
+  const isSolid = (point: Point): boolean =>
+    openings.every(
+      (opening) =>
+        getDistanceToSegment(point, getElementSegment(opening)) * viewport.scale >
+        OPENING_CLEARANCE,
+    );
+  return candidates.find(isSolid) ?? candidates[0];
+}
+
+/** A numbered badge beside each element, placed to overlap as few others as possible. */
+export function drawEntryNumbers(entries: readonly ReportEntry[], viewport: Viewport): Shape[] {
+  const openings = entries.map(({ element }) => element).filter(isOpening);
+  const positions: Point[] = [];
+  const leaderPaths: string[] = [];
+  const countOverlaps = (point: Point): number =>
+    positions.filter((other) => getDistance(point, other) < MIN_BADGE_SPACING).length;
+
+  for (const { element } of entries) {
+    const anchor = toScreenPoint(getAnchor(element, openings, viewport), viewport);
+    // Corners are closest to the ring, so their badges go inside first.
+    const angleDeg = getPlanAngle(getFacingVector(element)) + (element.type === "corner" ? 180 : 0);
+    const candidates = BADGE_OFFSETS.map((offset) => getPolarPoint(anchor, offset, angleDeg));
+    const position = findMinimum(candidates, countOverlaps) ?? anchor;
+    positions.push(position);
+    leaderPaths.push(createLinePath([anchor, position]));
+  }
+  return [
+    createPathShape(leaderPaths, { stroke: "secondary", strokeWidth: 0.8 }),
+    ...entries.flatMap((entry, index) => drawNumberBadge(entry, positions[index])),
+  ];
+}

@@ -1,0 +1,70 @@
+import { MOUNTAINS } from "../compass/mountains";
+import { ELEMENT_TYPE_NAMES } from "../plan/elements";
+import { getSectorReading } from "../reading/sectorReading";
+import { html, type Html } from "./html";
+import { renderNumberBadge } from "./renderReadingTable";
+import type { ReportEntry } from "./reportEntries";
+
+function getRemarks({ element, reading }: ReportEntry): string[] {
+  const { advice, division, notes, cornerAim } = reading.details;
+  return [
+    advice && `${ELEMENT_TYPE_NAMES[element.type]}: ${advice}`,
+    cornerAim?.text,
+    reading.boundaryNote,
+    division && `${division.title}. ${division.text}`,
+    ...notes.map(({ title, text }) => `${title}. ${text}`),
+  ].filter((remark) => typeof remark === "string");
+}
+
+/** Each distinct remark once, beside the numbers of the elements that it applies to. */
+function renderRemarks(entries: readonly ReportEntry[]): Html[] {
+  const entriesByRemark = new Map<string, ReportEntry[]>();
+  for (const entry of entries) {
+    for (const remark of getRemarks(entry)) {
+      entriesByRemark.set(remark, [...(entriesByRemark.get(remark) ?? []), entry]);
+    }
+  }
+  return [...entriesByRemark].map(
+    ([remark, matches]) =>
+      html`<div class="remark">
+        <div>${matches.map(renderNumberBadge)}</div>
+        <p>${remark}</p>
+      </div>`,
+  );
+}
+
+function renderPoints(title: "Favourable" | "Unfavourable", points: readonly string[]): Html {
+  return html`<div class="${title.toLowerCase()}">
+    <h4>${title}</h4>
+    <ul>
+      ${points.map((point) => html`<li>${point}</li>`)}
+    </ul>
+  </div>`;
+}
+
+function renderCard(mountainIndex: number, entries: readonly ReportEntry[]): Html {
+  const { mountain, bearingText, details } = getSectorReading(mountainIndex);
+  return html`<article class="card">
+    <header>
+      <span class="character">${mountain.character}</span>
+      <div>
+        <h3>${mountain.name} <small>${bearingText} · ${details.trigramText}</small></h3>
+        <p>${details.summary}</p>
+      </div>
+    </header>
+    <div class="columns">
+      ${renderPoints("Favourable", details.favourable)}${renderPoints("Unfavourable", details.unfavourable)}
+    </div>
+    ${renderRemarks(entries)}
+  </article>`;
+}
+
+/** One card for each mountain that an entry faces. With no entries, one for each of the 24. */
+export function renderMountainCards(entries: readonly ReportEntry[]): Html[] {
+  return MOUNTAINS.flatMap(({ index }) => {
+    const facingEntries = entries.filter(({ element }) => element.mountainIndex === index);
+    return facingEntries.length > 0 || entries.length === 0
+      ? [renderCard(index, facingEntries)]
+      : [];
+  });
+}

@@ -1,0 +1,95 @@
+import type { DrawingTheme } from "../drawing/svgAttributes";
+import { ORIGIN } from "../geometry/point";
+import { describeRegion } from "../plan/describeRegion";
+import { READING_FOOTER } from "../reading/wording";
+import { createCoverFigure } from "./coverFigure";
+import type { ExportRequest } from "./exportRequest";
+import { html, type Html } from "./html";
+import { drawPlanInArea } from "./planFigure";
+import { renderFigure, renderImageDefinition } from "./renderFigure";
+import { renderMountainCards } from "./renderMountainCards";
+import { renderReadingTable } from "./renderReadingTable";
+import { getReportRegions, type ReportRegion } from "./reportEntries";
+import { createReportCss } from "./reportStyles";
+
+const ROOM_FIGURE_SIZE = 520;
+
+export interface ReportResources {
+  readonly theme: DrawingTheme;
+  /** `@font-face` rules with inlined data, since the print view cannot load app files. */
+  readonly fontCss: string;
+  readonly imageDataUri: string | null;
+}
+
+const GLOSSARY = html`<article class="card">
+  <h3>Reading this report</h3>
+  <div class="columns">
+    <p>
+      <b>Mountain.</b> The compass is cut into 24 sectors of 15°, three to each of the eight
+      trigrams.
+    </p>
+    <p>
+      <b>Fine division.</b> Each mountain has five, of 3° each, numbered 0 to 4. Tradition counts 1
+      and 3 as usable.
+    </p>
+    <p>
+      <b>Faces, lies in.</b> An element faces straight out of the room. It lies in the sector where
+      it stands, seen from the centre.
+    </p>
+  </div>
+</article>`;
+
+function renderRoomFigure(
+  request: ExportRequest,
+  { roomId, entries }: ReportRegion,
+  theme: DrawingTheme,
+): Html {
+  const area = { min: ORIGIN, max: { x: ROOM_FIGURE_SIZE, y: ROOM_FIGURE_SIZE } };
+  const drawing = drawPlanInArea({ ...request, roomId, overlay: undefined }, entries, area);
+  return renderFigure(
+    { width: ROOM_FIGURE_SIZE, height: ROOM_FIGURE_SIZE, ...drawing },
+    `room-${roomId}`,
+    theme,
+  );
+}
+
+function renderRegion(request: ExportRequest, region: ReportRegion, theme: DrawingTheme): Html {
+  const isOnCover = region.roomId === request.roomId;
+  return html`<section>
+    <h2>${region.name}</h2>
+    <p>${describeRegion(request.document, region.roomId, request.settings.unit)}</p>
+    ${isOnCover ? null : renderRoomFigure(request, region, theme)}
+    ${renderReadingTable(region.entries)} ${isOnCover ? GLOSSARY : null}
+  </section>`;
+}
+
+/** A self-contained page for printing. */
+export function renderReport(
+  request: ExportRequest,
+  { theme, fontCss, imageDataUri }: ReportResources,
+): string {
+  const regions = getReportRegions(request.document, request.roomId).filter(
+    ({ entries }) => entries.length > 0,
+  );
+  const styleSheet: Html = { markup: `<style>${fontCss}${createReportCss(theme)}</style>` };
+  return html`<!doctype html>
+    <html lang="en">
+      <head>
+        <meta charset="utf-8" />
+        <title>${request.document.space.name}</title>
+        ${styleSheet}
+      </head>
+      <body>
+        ${imageDataUri && renderImageDefinition(imageDataUri)}
+        ${renderFigure(createCoverFigure(request), "cover", theme)}
+        ${regions.map((region) => renderRegion(request, region, theme))}
+        <section>
+          <h2>Favourable and unfavourable points</h2>
+          <p>By mountain, clockwise from north. Numbers mark the elements that face each one.</p>
+          ${renderMountainCards(regions.flatMap(({ entries }) => entries))}
+        </section>
+        ${request.extraSections ?? null}
+        <footer>${READING_FOOTER}</footer>
+      </body>
+    </html>`.markup;
+}

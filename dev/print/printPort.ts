@@ -1,0 +1,1 @@
+export const PRINT_PORT = 8082;

@@ -1,0 +1,51 @@
+import type { ExportFormat, ExportRequest } from "@roomrose/core/report/exportRequest";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { AppText } from "../shared/AppText";
+import { SegmentedControl, type SegmentOption } from "../shared/SegmentedControl";
+import { SwitchRow } from "../shared/SwitchRow";
+
+export type ExportOptions = Pick<ExportRequest, "format" | "includeRing" | "includeLabels">;
+
+const FORMAT_OPTIONS: SegmentOption<ExportFormat>[] = [
+  { value: "pdf", label: "PDF", icon: "file-document-outline" },
+  { value: "png", label: "PNG", icon: "image-outline" },
+];
+
+const FORMAT_DESCRIPTIONS: Record<ExportFormat, string> = {
+  pdf: "A report: this page, then a table of readings and each element's points.",
+  png: "This page alone, as one sharp picture for a message or a slide.",
+};
+
+interface Props {
+  options: ExportOptions;
+  onChange: (options: ExportOptions) => void;
+}
+
+export function ExportOptionsForm({ options, onChange }: Readonly<Props>): ReactNode {
+  return (
+    <>
+      <SegmentedControl
+        label="Format"
+        options={FORMAT_OPTIONS}
+        value={options.format}
+        onChange={(format) => onChange({ ...options, format })}
+      />
+      <AppText variant="caption" color="secondary">
+        {FORMAT_DESCRIPTIONS[options.format]}
+      </AppText>
+      <View>
+        <SwitchRow
+          label="Sector ring"
+          value={options.includeRing}
+          onChange={(includeRing) => onChange({ ...options, includeRing })}
+        />
+        <SwitchRow
+          label="Labels"
+          value={options.includeLabels}
+          onChange={(includeLabels) => onChange({ ...options, includeLabels })}
+        />
+      </View>
+    </>
+  );
+}
