@@ -45,3 +45,13 @@ export function findElementAt<Element extends PlanElement>(
     return getDistanceToElement(point, element) - bias;
   });
 }
+
+/** The index of the closest of `points` within `tolerance` metres of `point`, or null. */
+export function findPointIndexAt(
+  points: readonly Point[],
+  point: Point,
+  tolerance: number,
+): number | null {
+  const closest = findMinimum(points, (candidate) => getDistance(candidate, point));
+  return closest && getDistance(closest, point) <= tolerance ? points.indexOf(closest) : null;
+}

@@ -1,0 +1,22 @@
+import { expandBounds } from "../drawing/viewport";
+import { getDistance } from "../geometry/point";
+import { getBounds, type Bounds } from "../geometry/polygon";
+import { getImageBounds } from "./imagePlacement";
+import type { FloorPlan } from "./planSchema";
+
+// Margins are shares of the diagonal. An image usually has a blank border of its own.
+const IMAGE_MARGIN_RATIO = 0.03;
+const OUTLINE_MARGIN_RATIO = 0.12;
+const EMPTY_PLAN_MARGIN_M = 5;
+
+/** The area to show for editing: the image and every outline, with a margin for the handles. */
+export function getPlanBounds(plan: FloorPlan): Bounds {
+  const imageBounds = getImageBounds(plan);
+  const bounds = getBounds([
+    ...(imageBounds ? [imageBounds.min, imageBounds.max] : []),
+    ...[plan, ...plan.rooms].flatMap(({ outline, centre }) => [...outline, centre]),
+  ]);
+  const diagonal = getDistance(bounds.min, bounds.max);
+  const marginRatio = imageBounds ? IMAGE_MARGIN_RATIO : OUTLINE_MARGIN_RATIO;
+  return expandBounds(bounds, diagonal > 0 ? diagonal * marginRatio : EMPTY_PLAN_MARGIN_M);
+}

@@ -1,0 +1,46 @@
+import { getDotProduct, subtractPoints, type Point } from "../geometry/point";
+import { getPolygonEdges, type Bounds } from "../geometry/polygon";
+import { getRightNormal, type Segment } from "../geometry/segment";
+import { getRegionName } from "./describeRegion";
+import { getElementSegment } from "./elementGeometry";
+import { getElementName } from "./elements";
+import { getImageBounds } from "./imagePlacement";
+import type { PlanLayout } from "./layout";
+
+/** A line whose bearing or length the user knows. It faces along its right normal. */
+export interface ReferenceLine {
+  readonly segment: Segment;
+  /** Null for a line that the user drew. */
+  readonly name: string | null;
+}
+
+const IMAGE_EDGE_NAMES = ["Top of plan", "Left of plan", "Bottom of plan", "Right of plan"];
+
+/** Counter-clockwise from the top right. */
+export function getBoundsCorners({ min, max }: Bounds): Point[] {
+  return [max, { x: min.x, y: max.y }, min, { x: max.x, y: min.y }];
+}
+
+/** Every wall or, when nothing has been traced, the four edges of the image. */
+export function getReferenceLines({ plan, elements }: PlanLayout): ReferenceLine[] {
+  const walls = elements.filter(({ type }) => type === "wall");
+  const imageBounds = getImageBounds(plan);
+  if (walls.length === 0 && imageBounds) {
+    const edges = getPolygonEdges(getBoundsCorners(imageBounds));
+    return edges.map((segment, index) => ({ segment, name: IMAGE_EDGE_NAMES[index] }));
+  }
+  return walls.map((wall) => {
+    const roomPrefix = wall.roomId === null ? "" : `${getRegionName(plan, wall.roomId)} · `;
+    return { segment: getElementSegment(wall), name: roomPrefix + getElementName(wall, walls) };
+  });
+}
+
+export function reverseSegment([start, end]: Segment): Segment {
+  return [end, start];
+}
+
+/** Orders the ends of `segment` so that it faces away from `centre`, as an outer wall does. */
+export function orientOutward(segment: Segment, centre: Point): Segment {
+  const isOutward = getDotProduct(getRightNormal(segment), subtractPoints(segment[0], centre)) >= 0;
+  return isOutward ? segment : reverseSegment(segment);
+}

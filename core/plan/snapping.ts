@@ -1,0 +1,76 @@
+import { getUnitVector } from "../geometry/angle";
+import { addPoints, getDistance, interpolatePoints, type Point } from "../geometry/point";
+import {
+  getDistanceToSegment,
+  getProjectionRatio,
+  getSegmentLength,
+  type Segment,
+} from "../geometry/segment";
+import { areParallel, getDistanceToLine, intersectLines } from "../scan/roomplan/lines";
+import { getDominantAxis } from "../scan/wallAxis";
+
+/** Lines that meet at less than this angle give an unstable intersection. */
+const MIN_CORNER_ANGLE_DEG = 20;
+/** Detected walls often stop short of a corner. This multiple of the radius extends them. */
+const WALL_REACH_RATIO = 2;
+/** A wall within this share of the radius of an anchor passes through it. */
+const ANCHOR_CONTACT_RATIO = 0.05;
+/** `getDominantAxis` is quadratic, and short walls barely affect it. */
+const MAX_AXIS_WALL_COUNT = 32;
+
+export interface SnapTargets {
+  /** Points that the snapped point is joined to. Square guides pass through them. */
+  readonly anchors: readonly Point[];
+  /** The plan angle of the plan's square directions, modulo 90°. */
+  readonly axisDeg: number;
+  readonly wallLines: readonly Segment[];
+}
+
+export interface SnapResult {
+  readonly point: Point;
+  /** The lines that `point` was snapped to. */
+  readonly guides: readonly Segment[];
+}
+
+export function getSquareAxis(walls: readonly Segment[]): number {
+  const longestFirst = [...walls].sort((a, b) => getSegmentLength(b) - getSegmentLength(a));
+  return getDominantAxis(longestFirst.slice(0, MAX_AXIS_WALL_COUNT));
+}
+
+/**
+ * Lines within `radius`, best first. A wall through an anchor comes first, which keeps its true
+ * angle. Square guides precede other walls, or an edge could join opposite faces of a thick wall.
+ */
+function findNearbyLines(point: Point, targets: SnapTargets, radius: number): Segment[] {
+  const { anchors, axisDeg, wallLines } = targets;
+  const walls = wallLines.filter(
+    (wall) => getDistanceToSegment(point, wall) < radius * WALL_REACH_RATIO,
+  );
+  const anchoredWalls = walls.filter((wall) =>
+    anchors.some((anchor) => getDistanceToLine(anchor, wall) < radius * ANCHOR_CONTACT_RATIO),
+  );
+  const squareGuides = anchors.flatMap((anchor) =>
+    [axisDeg, axisDeg + 90].map((angleDeg): Segment => [
+      anchor,
+      addPoints(anchor, getUnitVector(angleDeg)),
+    ]),
+  );
+  return [anchoredWalls, squareGuides, walls].flatMap((lines) =>
+    lines
+      .filter((line) => getDistanceToLine(point, line) < radius)
+      .sort((a, b) => getDistanceToLine(point, a) - getDistanceToLine(point, b)),
+  );
+}
+
+/** Moves `point` onto a line within `radius`, or to where two such lines meet. */
+export function snapPoint(point: Point, targets: SnapTargets, radius: number): SnapResult {
+  const [line, ...otherLines] = findNearbyLines(point, targets, radius);
+  if (!line) return { point, guides: [] };
+  const crossLine = otherLines.find(
+    (other) =>
+      !areParallel(line, other, MIN_CORNER_ANGLE_DEG) &&
+      getDistance(point, intersectLines(line, other)) < radius * Math.SQRT2,
+  );
+  if (crossLine) return { point: intersectLines(line, crossLine), guides: [line, crossLine] };
+  return { point: interpolatePoints(...line, getProjectionRatio(point, line)), guides: [line] };
+}

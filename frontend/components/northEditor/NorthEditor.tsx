@@ -1,0 +1,56 @@
+import type { PlanLayout } from "@roomrose/core/plan/layout";
+import type { NorthMeasurement } from "@roomrose/core/space/document";
+import { useState, type ReactNode } from "react";
+import { useEditHistory } from "../../hooks/useEditHistory";
+import { UndoButtons } from "../editor/UndoButtons";
+import { KnownWallNorth } from "./KnownWallNorth";
+import type { NorthMethod } from "./northMethod";
+import { PrintedArrowNorth } from "./PrintedArrowNorth";
+import { RingNorth } from "./RingNorth";
+
+const METHODS: readonly NorthMethod[] = [
+  { label: "North arrow", icon: "arrow-top-right", Screen: PrintedArrowNorth },
+  { label: "Known wall", icon: "wall", Screen: KnownWallNorth },
+];
+
+interface Props {
+  layout: PlanLayout;
+  /** The starting value, read on mount. Null when north is unset. */
+  north: NorthMeasurement | null;
+  /** Called for each finished change. Undoing the first one can make north null again. */
+  onChange?: (north: NorthMeasurement | null) => void;
+  onConfirm: (north: NorthMeasurement) => unknown;
+  renderHeader: (actions: ReactNode) => ReactNode;
+}
+
+/** A full screen that sets north. Every method returns to the ring, where the user confirms. */
+export function NorthEditor({
+  layout,
+  north,
+  onChange,
+  onConfirm,
+  renderHeader,
+}: Readonly<Props>): ReactNode {
+  const history = useEditHistory(north, { onChange: (value) => onChange?.(value) });
+  const [method, setMethod] = useState<NorthMethod | null>(null);
+
+  function setNorth(measurement: NorthMeasurement): void {
+    history.updateValue(() => measurement);
+    setMethod(null);
+  }
+
+  if (method) {
+    return <method.Screen layout={layout} onMeasured={setNorth} onCancel={() => setMethod(null)} />;
+  }
+  return (
+    <RingNorth
+      header={renderHeader(<UndoButtons history={history} />)}
+      layout={layout}
+      north={history.value}
+      methods={METHODS}
+      onChange={setNorth}
+      onSelectMethod={setMethod}
+      onConfirm={onConfirm}
+    />
+  );
+}

@@ -1,0 +1,78 @@
+import type { PlanLayout } from "@roomrose/core/plan/layout";
+import { createManualNorth } from "@roomrose/core/plan/manualNorth";
+import type { NorthMeasurement } from "@roomrose/core/space/document";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { AppText } from "../shared/AppText";
+import { Button } from "../shared/Button";
+import { CanvasScreen } from "../shared/CanvasScreen";
+import { Chip } from "../shared/Chip";
+import { Panel } from "../shared/Panel";
+import { Row } from "../shared/Row";
+import { AngleControls } from "./AngleControls";
+import type { NorthMethod } from "./northMethod";
+import { RingCanvas } from "./RingCanvas";
+import { useRingRotation } from "./useRingRotation";
+
+interface Props {
+  header: ReactNode;
+  layout: PlanLayout;
+  north: NorthMeasurement | null;
+  methods: readonly NorthMethod[];
+  onChange: (north: NorthMeasurement) => void;
+  onSelectMethod: (method: NorthMethod) => void;
+  onConfirm: (north: NorthMeasurement) => unknown;
+}
+
+/** The plan under a ring that the user turns. */
+export function RingNorth({
+  header,
+  layout,
+  north,
+  methods,
+  onChange,
+  onSelectMethod,
+  onConfirm,
+}: Readonly<Props>): ReactNode {
+  const angleDeg = north?.planNorthAngleDeg ?? null;
+  const setAngle = (nextAngleDeg: number): void => onChange(createManualNorth(nextAngleDeg));
+  const rotation = useRingRotation(angleDeg ?? 0, setAngle);
+
+  const footer = (
+    <Row>
+      {!north && <Button label="North is up" variant="secondary" onPress={() => setAngle(0)} />}
+      <Button
+        label="Use this north"
+        isDisabled={!north}
+        onPress={() => north && onConfirm(north)}
+        style={styles.confirm}
+      />
+    </Row>
+  );
+  return (
+    <CanvasScreen header={header}>
+      <RingCanvas layout={layout} angleDeg={angleDeg ?? 0} rotation={rotation} />
+      <Panel footer={footer}>
+        <AppText variant="caption" color="secondary" isCentred>
+          Turn the ring until N matches the plan.
+        </AppText>
+        <AngleControls angleDeg={angleDeg} rotation={rotation} onChange={setAngle} />
+        <Row canWrap style={styles.methods}>
+          {methods.map((method) => (
+            <Chip
+              key={method.label}
+              label={method.label}
+              icon={method.icon}
+              onPress={() => onSelectMethod(method)}
+            />
+          ))}
+        </Row>
+      </Panel>
+    </CanvasScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  methods: { justifyContent: "center" },
+  confirm: { flex: 1 },
+});
