@@ -1,0 +1,160 @@
+import { getAngleDifference, rotatePoint, toDegrees, toRadians } from "../geometry/angle";
+import {
+  addPoints,
+  interpolatePoints,
+  scalePoint,
+  subtractPoints,
+  type Point,
+} from "../geometry/point";
+import { toFloorPoint } from "../scan/floor";
+import type { DevicePose, Quaternion } from "../scan/frame";
+import { DRIFT_DURATION_MS, DRIFT_THRESHOLD_DEG, type Drift } from "./drift";
+import {
+  getFloorAngle,
+  getRotationVector,
+  integrateRotationRate,
+  rotateVector,
+} from "./orientation";
+import type { SensorStep } from "./sensorSample";
+import { getSum } from "./statistics";
+import { fitStep, type AngleSample } from "./stepFit";
+
+/** A disagreement this large between two consecutive poses is examined as a possible jump. */
+const MIN_CANDIDATE_DEG = 3;
+/** Poses this close to a candidate are left out, since a jump can span several frames. */
+const TRANSITION_MS = 100;
+/** The time on each side of a candidate that its height is measured over. */
+const WINDOW_MS = 800;
+/** A larger residual means that a sensor was unsteady around the candidate. */
+const MAX_RESIDUAL_DEG = 1.5;
+/** A gyroscope that disagrees faster than this is stuck, not biased. */
+const MAX_BIAS_DEG_PER_S = 10;
+const MAX_TILT_CHANGE_DEG = 15;
+/** The longest loss of tracking that the gyroscope bridges. */
+export const MAX_OUTAGE_MS = 3000;
+const HISTORY_MS = WINDOW_MS + MAX_OUTAGE_MS + DRIFT_DURATION_MS;
+
+interface YawRecord {
+  readonly timeMs: number;
+  readonly position: Point;
+  /** The running total of the tracked clockwise turn minus the gyroscope's. */
+  readonly disagreementDeg: number;
+  /** The floor angle of the magnetic field. */
+  readonly fieldAngleDeg: number | null;
+  readonly turnRateDegPerS: number;
+}
+
+type Candidate = readonly [before: YawRecord, after: YawRecord];
+
+function getHeight([before, after]: Candidate): number {
+  return after.disagreementDeg - before.disagreementDeg;
+}
+
+/** The clockwise turn from `predicted` to `tracked`, or null when they also differ in tilt. */
+function getYawChange(predicted: Quaternion, tracked: Quaternion): number | null {
+  const [x, y, z] = getRotationVector(predicted, tracked).map(toDegrees);
+  return Math.hypot(x, z) > Math.max(MAX_TILT_CHANGE_DEG, Math.abs(y) / 2) ? null : -y;
+}
+
+/** The centre of the clockwise rotation by `rotationDeg` that explains the jump in position. */
+function getPivot([before, after]: Candidate, rotationDeg: number): Point {
+  // Across an outage the user may have walked, so the change of position says nothing.
+  if (after.timeMs - before.timeMs > TRANSITION_MS) return after.position;
+  const normal = rotatePoint(subtractPoints(after.position, before.position), 90);
+  const offset = scalePoint(normal, 0.5 / Math.tan(toRadians(rotationDeg) / 2));
+  return addPoints(interpolatePoints(before.position, after.position, 0.5), offset);
+}
+
+/** Finds lasting turns of the tracked pose that the gyroscope did not measure. */
+export class JumpDetector {
+  private records: YawRecord[] = [];
+  private candidates: Candidate[] = [];
+  /** The last tracked orientation, carried forward by the gyroscope. */
+  private predicted: Quaternion | null = null;
+
+  /** `pose` is null without a new, valid frame. */
+  addStep(step: SensorStep, pose: DevicePose | null, timeMs: number): void {
+    const { sample, meanRotationRate, durationMs } = step;
+    const predicted =
+      this.predicted &&
+      meanRotationRate &&
+      integrateRotationRate(this.predicted, meanRotationRate, durationMs);
+    this.predicted = pose?.orientation ?? predicted;
+    if (!pose || !predicted || !sample.rotationRate) return;
+
+    const previous = this.records.at(-1);
+    const changeDeg = getYawChange(predicted, pose.orientation);
+    if (changeDeg === null) {
+      // Gravity pins the tilt, so this is a faulty pose and no change of coordinates.
+      this.records = [];
+      return;
+    }
+    const record = {
+      timeMs,
+      position: toFloorPoint(pose.position),
+      disagreementDeg: (previous?.disagreementDeg ?? 0) + changeDeg,
+      fieldAngleDeg:
+        sample.magneticField && getFloorAngle(rotateVector(sample.magneticField, pose.orientation)),
+      turnRateDegPerS: -toDegrees(rotateVector(sample.rotationRate, pose.orientation)[1]),
+    };
+    this.records.push(record);
+    while (this.records[0].timeMs < timeMs - HISTORY_MS) this.records.shift();
+
+    const isCandidate =
+      previous !== undefined &&
+      timeMs - previous.timeMs <= MAX_OUTAGE_MS &&
+      Math.abs(changeDeg) > MIN_CANDIDATE_DEG;
+    if (isCandidate) this.candidates.push([previous, record]);
+  }
+
+  /** Examines the oldest candidate once it has lasted `DRIFT_DURATION_MS`. */
+  takeJump(timeMs: number): Drift | null {
+    const candidate = this.candidates.at(0);
+    if (!candidate || timeMs - candidate[1].timeMs < DRIFT_DURATION_MS) return null;
+    const startMs = candidate[1].timeMs;
+    const rotationDeg = this.measureJump(candidate);
+    this.candidates.shift();
+    if (rotationDeg === null) return null;
+
+    this.candidates = this.candidates.filter(([, after]) => after.timeMs > startMs + TRANSITION_MS);
+    const remainingDeg = rotationDeg + getSum(this.candidates.map(getHeight));
+    if (Math.abs(remainingDeg) <= DRIFT_THRESHOLD_DEG) {
+      // Tracking jumped back by itself.
+      this.candidates = [];
+      return null;
+    }
+    return { startMs, rotationDeg, pivot: getPivot(candidate, rotationDeg) };
+  }
+
+  private measureJump(candidate: Candidate): number | null {
+    const gyroscope = fitStep(this.getSamples(candidate, (record) => record.disagreementDeg));
+    if (!gyroscope || gyroscope.residualDeg > MAX_RESIDUAL_DEG) return null;
+    if (Math.abs(gyroscope.biasDegPerS) > MAX_BIAS_DEG_PER_S) return null;
+    const heightDeg = Math.abs(gyroscope.stepDeg);
+    if (heightDeg <= DRIFT_THRESHOLD_DEG) return null;
+
+    // A jump turns the field too. When a steady compass shows none, the gyroscope is at fault.
+    const startDeg = (candidate[0].fieldAngleDeg ?? 0) + gyroscope.stepDeg / 2;
+    const compass = fitStep(
+      this.getSamples(candidate, ({ fieldAngleDeg }) =>
+        fieldAngleDeg === null ? null : getAngleDifference(startDeg, fieldAngleDeg),
+      ),
+    );
+    const isContradicted =
+      compass && Math.abs(compass.stepDeg) + 2 * compass.residualDeg < heightDeg / 2;
+    return isContradicted ? null : gyroscope.stepDeg;
+  }
+
+  private getSamples(
+    [before, after]: Candidate,
+    getAngle: (record: YawRecord) => number | null,
+  ): AngleSample[] {
+    return this.records.flatMap((record) => {
+      const { timeMs, turnRateDegPerS } = record;
+      const distanceMs = Math.max(before.timeMs - timeMs, timeMs - after.timeMs);
+      const angleDeg = getAngle(record);
+      if (angleDeg === null || distanceMs < TRANSITION_MS || distanceMs > WINDOW_MS) return [];
+      return [{ offsetMs: timeMs - after.timeMs, angleDeg, turnRateDegPerS }];
+    });
+  }
+}
