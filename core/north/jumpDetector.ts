@@ -29,7 +29,6 @@ const WINDOW_MS = 800;
 const MAX_RESIDUAL_DEG = 1.5;
 /** A gyroscope that disagrees faster than this is stuck, not biased. */
 const MAX_BIAS_DEG_PER_S = 10;
-const MAX_TILT_CHANGE_DEG = 15;
 /** The longest loss of tracking that the gyroscope bridges. */
 export const MAX_OUTAGE_MS = 3000;
 const HISTORY_MS = WINDOW_MS + MAX_OUTAGE_MS + DRIFT_DURATION_MS;
@@ -48,12 +47,6 @@ type Candidate = readonly [before: YawRecord, after: YawRecord];
 
 function getHeight([before, after]: Candidate): number {
   return after.disagreementDeg - before.disagreementDeg;
-}
-
-/** The clockwise turn from `predicted` to `tracked`, or null when they also differ in tilt. */
-function getYawChange(predicted: Quaternion, tracked: Quaternion): number | null {
-  const [x, y, z] = getRotationVector(predicted, tracked).map(toDegrees);
-  return Math.hypot(x, z) > Math.max(MAX_TILT_CHANGE_DEG, Math.abs(y) / 2) ? null : -y;
 }
 
 /** The centre of the clockwise rotation by `rotationDeg` that explains the jump in position. */
@@ -83,16 +76,11 @@ export class JumpDetector {
     if (!pose || !predicted || !sample.rotationRate) return;
 
     const previous = this.records.at(-1);
-    const changeDeg = getYawChange(predicted, pose.orientation);
-    if (changeDeg === null) {
-      // Gravity pins the tilt, so this is a faulty pose and no change of coordinates.
-      this.records = [];
-      return;
-    }
+    const [errorX, errorY, errorZ] = getRotationVector(predicted, pose.orientation).map(toDegrees);
     const record = {
       timeMs,
       position: toFloorPoint(pose.position),
-      disagreementDeg: (previous?.disagreementDeg ?? 0) + changeDeg,
+      disagreementDeg: (previous?.disagreementDeg ?? 0) - errorY,
       fieldAngleDeg:
         sample.magneticField && getFloorAngle(rotateVector(sample.magneticField, pose.orientation)),
       turnRateDegPerS: -toDegrees(rotateVector(sample.rotationRate, pose.orientation)[1]),
@@ -100,11 +88,11 @@ export class JumpDetector {
     this.records.push(record);
     while (this.records[0].timeMs < timeMs - HISTORY_MS) this.records.shift();
 
-    const isCandidate =
-      previous !== undefined &&
-      timeMs - previous.timeMs <= MAX_OUTAGE_MS &&
-      Math.abs(changeDeg) > MIN_CANDIDATE_DEG;
-    if (isCandidate) this.candidates.push([previous, record]);
+    // Gravity pins the tilt of the coordinates, so a disagreement in tilt is a sensor fault.
+    const isCandidate = Math.abs(errorY) > Math.max(MIN_CANDIDATE_DEG, 2 * Math.hypot(errorX, errorZ));
+    if (isCandidate && previous && timeMs - previous.timeMs <= MAX_OUTAGE_MS) {
+      this.candidates.push([previous, record]);
+    }
   }
 
   /** Examines the oldest candidate once it has lasted `DRIFT_DURATION_MS`. */

@@ -25,10 +25,14 @@ export function rotateVector(vector: Vector3, rotation: Quaternion): Vector3 {
   return toVector3(vec3.transformQuat([], vector, rotation));
 }
 
-/** The rotation `first`, followed by `second`. Neither needs to be normalised. */
-export function composeRotations(first: Readonly<quat>, second: Readonly<quat>): Quaternion {
-  const [x, y, z, w] = quat.normalize([], quat.multiply([], second, first));
+export function toUnitQuaternion(value: quat): Quaternion {
+  const [x, y, z, w] = quat.normalize([], value);
   return [x, y, z, w];
+}
+
+/** The rotation `first`, followed by `second`. */
+export function composeRotations(first: Readonly<quat>, second: Readonly<quat>): Quaternion {
+  return toUnitQuaternion(quat.multiply([], second, first));
 }
 
 /** A rotation about the vertical, clockwise as seen from above. */
