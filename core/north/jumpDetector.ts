@@ -89,7 +89,8 @@ export class JumpDetector {
     while (this.records[0].timeMs < timeMs - HISTORY_MS) this.records.shift();
 
     // Gravity pins the tilt of the coordinates, so a disagreement in tilt is a sensor fault.
-    const isCandidate = Math.abs(errorY) > Math.max(MIN_CANDIDATE_DEG, 2 * Math.hypot(errorX, errorZ));
+    const isCandidate =
+      Math.abs(errorY) > Math.max(MIN_CANDIDATE_DEG, 2 * Math.hypot(errorX, errorZ));
     if (isCandidate && previous && timeMs - previous.timeMs <= MAX_OUTAGE_MS) {
       this.candidates.push([previous, record]);
     }
