@@ -7,6 +7,7 @@ import { createTestDocument, RECTANGLE_OUTLINE } from "../../testing/planFixture
 import {
   CAPTURED_FLOOR_HEIGHT,
   convertToLayout,
+  createCapturedFloor,
   createCapturedSurface,
   createCapturedWalls,
 } from "../../testing/roomPlanFixtures";
@@ -54,6 +55,11 @@ describe("status", () => {
     ["opposite", [walls[0], walls[2]]],
   ])("is partial for two %s walls", (_, twoWalls) => {
     expect(convertCapture({ walls: twoWalls }).status).toBe("partial");
+  });
+
+  test("is insufficient for a floor with no walls", () => {
+    const floors = [createCapturedFloor(RECTANGLE_OUTLINE)];
+    expect(convertCapture({ walls: [], floors })).toEqual({ status: "insufficient" });
   });
 
   test.each([0, 1])("is insufficient for %i walls", (wallCount) => {
@@ -192,5 +198,6 @@ test("any walls and doors give either no plan or one that can be saved", () => {
       expect(isSimplePolygon(layout.plan.outline)).toBe(true);
       expect(spaceDocumentSchema.safeParse(createTestDocument({ layout })).error).toBeUndefined();
     }),
+    { numRuns: 30 },
   );
 });

@@ -50,6 +50,7 @@ export function convertRoomPlan(json: string): RoomPlanResult {
   const parsed = parseCapturedRoom(json);
   if (parsed.status === "invalid") return parsed;
   const { room } = parsed;
+  if (room.walls.length === 0) return { status: "insufficient" };
 
   const walls = room.walls.flatMap(getWallSegments);
   const floors = room.floors.map(getFloorPolygon);
