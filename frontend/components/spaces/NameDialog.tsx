@@ -7,6 +7,7 @@ interface Props {
   initialName: string;
   onSubmit: (name: string) => unknown;
   onCancel: () => void;
+  children?: ReactNode;
 }
 
 export function NameDialog({ initialName, ...dialogProps }: Readonly<Props>): ReactNode {
