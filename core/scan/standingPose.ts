@@ -1,4 +1,3 @@
-import { vec3 } from "gl-matrix";
 import {
   getDotProduct,
   interpolatePoints,
@@ -8,6 +7,7 @@ import {
   type Point,
 } from "../geometry/point";
 import type { Segment } from "../geometry/segment";
+import { rotateVector } from "../north/orientation";
 import { toFloorPoint, toWorldPoint } from "./floor";
 import type { DevicePose, Quaternion } from "./frame";
 
@@ -27,8 +27,8 @@ function getPhonePosition(aimedDirection: Point): Point {
 
 /** The pose of a phone without position tracking, whose user stands at the origin and turns. */
 export function createStandingPose(orientation: Quaternion): DevicePose {
-  const [x, y, z] = vec3.transformQuat([], [0, 0, -1], orientation);
-  return { orientation, position: toWorldPoint(getPhonePosition(toFloorPoint([x, y, z])), 0) };
+  const aimedDirection = toFloorPoint(rotateVector([0, 0, -1], orientation));
+  return { orientation, position: toWorldPoint(getPhonePosition(aimedDirection), 0) };
 }
 
 /** Where `floorPoint` lies if the phone was `heightRatio` times as high as assumed. */

@@ -88,7 +88,7 @@ export class SimulatedArSession implements ArCameraHandle {
     return this.roomJson;
   }
 
-  async saveWorldMap(): Promise<Uint8Array> {
+  async saveWorldMap(): Promise<Uint8Array<ArrayBuffer>> {
     return new TextEncoder().encode(JSON.stringify(this.anchor));
   }
 

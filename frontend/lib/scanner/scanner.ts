@@ -28,7 +28,7 @@ export interface ArCameraHandle {
   /** Ends room capture, keeps tracking, and resolves to RoomPlan's JSON, unmodified. */
   finishRoom(): Promise<string>;
   /** The archived world map. Rejects when there is none. */
-  saveWorldMap(): Promise<Uint8Array>;
+  saveWorldMap(): Promise<Uint8Array<ArrayBuffer>>;
   /**
    * Restarts the camera without resetting world coordinates. In `room` mode, also starts a new
    * capture if the last one ended through `finishRoom` or an error.

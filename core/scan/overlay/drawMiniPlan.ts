@@ -1,0 +1,59 @@
+import { createCirclePath, createLinePath, createSectorPath } from "../../drawing/paths";
+import { createPathShape, type Shape } from "../../drawing/shapes";
+import { createSquareView, expandBounds, toScreenPoint, toScreenPoints } from "../../drawing/viewport";
+import type { Point } from "../../geometry/point";
+import { getBounds } from "../../geometry/polygon";
+import type { Segment } from "../../geometry/segment";
+import type { Surface } from "../surfaces";
+import type { TrackedView } from "../trackedView";
+import { SURFACE_COLORS } from "./drawSurfaces";
+
+export interface MiniPlanContent {
+  readonly surfaces: readonly Pick<Surface, "kind" | "segment">[];
+  readonly user?: Pick<TrackedView, "position" | "pointingDeg"> | null;
+  readonly selectedWall?: Segment;
+  readonly selectedCorner?: Point;
+}
+
+const MARGIN_M = 0.9;
+const VIEW_CONE_HALF_ANGLE_DEG = 28;
+
+/** A small plan that fits `content` in a square with sides of `size` points. */
+export function drawMiniPlan(content: MiniPlanContent, size: number): Shape[] {
+  const { surfaces, user, selectedWall, selectedCorner } = content;
+  const points = [...surfaces.flatMap(({ segment }) => segment), ...(user ? [user.position] : [])];
+  if (points.length === 0) return [];
+  const { viewport } = createSquareView(expandBounds(getBounds(points), MARGIN_M), size);
+  const toPath = (segment: Segment): string => createLinePath(toScreenPoints(segment, viewport));
+
+  const shapes = SURFACE_COLORS.map(([kind, stroke]) =>
+    createPathShape(
+      surfaces.filter((surface) => surface.kind === kind).map(({ segment }) => toPath(segment)),
+      kind === "wall" ? { stroke, strokeWidth: 2.5, lineCap: "round" } : { stroke, strokeWidth: 3.5 },
+    ),
+  );
+  if (selectedWall) {
+    const style = { stroke: "selection", strokeWidth: 6, lineCap: "round" } as const;
+    shapes.push(createPathShape(toPath(selectedWall), style));
+  }
+  if (selectedCorner) {
+    const centre = toScreenPoint(selectedCorner, viewport);
+    shapes.push(
+      createPathShape(createCirclePath(centre, 10), { fill: "selection", fillOpacity: 0.3 }),
+      createPathShape(createCirclePath(centre, 5), { fill: "selection" }),
+    );
+  }
+  if (user) {
+    const centre = toScreenPoint(user.position, viewport);
+    const cone = createSectorPath(
+      centre,
+      [0, size / 4],
+      [user.pointingDeg - VIEW_CONE_HALF_ANGLE_DEG, user.pointingDeg + VIEW_CONE_HALF_ANGLE_DEG],
+    );
+    shapes.push(
+      createPathShape(cone, { fill: "selection", fillOpacity: 0.25 }),
+      createPathShape(createCirclePath(centre, 3.5), { fill: "selection" }),
+    );
+  }
+  return shapes;
+}

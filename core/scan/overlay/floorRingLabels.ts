@@ -1,0 +1,76 @@
+import { MOUNTAIN_SPAN_DEG } from "../../compass/bearing";
+import { getMountainLabel, MOUNTAINS } from "../../compass/mountains";
+import { TRIGRAM_SPAN_DEG, TRIGRAMS } from "../../compass/trigrams";
+import { isChineseLabelLanguage } from "../../drawing/drawRingLabels";
+import { getBandMidRadius, type Band } from "../../drawing/ringGeometry";
+import type { TextShape } from "../../drawing/shapes";
+import { addPoints } from "../../geometry/point";
+import type { LabelLanguage } from "../../settings/settingsSchema";
+import type { CameraView } from "../camera";
+import { toWorldPoint } from "../floor";
+import { projectPoint } from "../projection";
+import { DIRECTION_BAND, getFloorRingPoint, MOUNTAIN_BAND } from "./drawFloorRing";
+
+/** Text lying on the floor. */
+export interface FloorLabel extends Pick<TextShape, "text" | "font" | "fill"> {
+  /** An SVG matrix that places text of size `FLOOR_LABEL_SIZE`, centred on the origin. */
+  readonly matrix: [number, number, number, number, number, number];
+}
+
+export const FLOOR_LABEL_SIZE = 20;
+
+/** Like road markings, labels are elongated away from the viewer to offset foreshortening. */
+const ELONGATION = 1.25;
+/** Labels this far outside the view are omitted. */
+const VIEW_MARGIN = 80;
+
+/** The labels that are in view, upright for a viewer who faces `viewerBearingDeg`. */
+export function getFloorRingLabels(
+  ringView: CameraView,
+  viewerBearingDeg: number,
+  labelLanguage: LabelLanguage,
+): FloorLabel[] {
+  function placeLabel(
+    label: Omit<FloorLabel, "matrix">,
+    band: Band,
+    bearingDeg: number,
+    size: number,
+  ): FloorLabel[] {
+    const centre = getFloorRingPoint(getBandMidRadius(band), bearingDeg);
+    const unit = size / FLOOR_LABEL_SIZE;
+    const [origin, right, down] = [
+      centre,
+      addPoints(centre, getFloorRingPoint(unit, viewerBearingDeg + 90)),
+      addPoints(centre, getFloorRingPoint(unit * ELONGATION, viewerBearingDeg + 180)),
+    ].map((point) => projectPoint(ringView, toWorldPoint(point, 0)));
+    if (!origin || !right || !down) return [];
+
+    const { x, y } = origin;
+    const overflow = Math.max(-x, -y, x - ringView.width, y - ringView.height);
+    if (overflow > VIEW_MARGIN) return [];
+    return [{ ...label, matrix: [right.x - x, right.y - y, down.x - x, down.y - y, x, y] }];
+  }
+
+  const isChinese = isChineseLabelLanguage(labelLanguage);
+  const mountainLabels = MOUNTAINS.flatMap(({ index }) =>
+    placeLabel(
+      {
+        text: getMountainLabel(index, labelLanguage),
+        font: isChinese ? "serif" : "sansBold",
+        fill: "ringText",
+      },
+      MOUNTAIN_BAND,
+      index * MOUNTAIN_SPAN_DEG,
+      isChinese ? 0.135 : 0.076,
+    ),
+  );
+  const directionLabels = TRIGRAMS.flatMap(({ index, code }) =>
+    placeLabel(
+      { text: code, font: "sansBold", fill: code === "N" ? "ringBand" : "directionText" },
+      DIRECTION_BAND,
+      index * TRIGRAM_SPAN_DEG,
+      code.length === 1 ? 0.1 : 0.07,
+    ),
+  );
+  return [...mountainLabels, ...directionLabels];
+}
