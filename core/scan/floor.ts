@@ -26,3 +26,10 @@ export function convertFloorToPlan(floorPoint: Point, anchor: PlanAnchor): Point
 export function convertPlanToFloor(planPoint: Point, anchor: PlanAnchor): Point {
   return rotatePoint(subtractPoints(planPoint, anchor.offset), -anchor.rotationDeg);
 }
+
+/** The same anchor after floor coordinates have turned clockwise about the floor point `pivot`. */
+export function rotateAnchor(anchor: PlanAnchor, clockwiseDeg: number, pivot: Point): PlanAnchor {
+  const rotationDeg = anchor.rotationDeg - clockwiseDeg;
+  const offset = subtractPoints(convertFloorToPlan(pivot, anchor), rotatePoint(pivot, rotationDeg));
+  return { ...anchor, rotationDeg, offset };
+}

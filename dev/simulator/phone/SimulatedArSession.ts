@@ -1,4 +1,3 @@
-import { rotatePoint } from "@roomrose/core/geometry/angle";
 import { addPoints } from "@roomrose/core/geometry/point";
 import {
   createViewProjection,
@@ -7,7 +6,7 @@ import {
   intersectFloor,
   type ViewSize,
 } from "@roomrose/core/scan/camera";
-import { convertPlanToFloor, toWorldPoint, type PlanAnchor } from "@roomrose/core/scan/floor";
+import { convertPlanToFloor, rotateAnchor, toWorldPoint, type PlanAnchor } from "@roomrose/core/scan/floor";
 import type { ArFrame, TrackingState, Vector3 } from "@roomrose/core/scan/frame";
 import { createSurface, findSurfaceHit } from "@roomrose/core/scan/surfaces";
 import type { ArCameraHandle, ArCameraProps } from "@roomrose/frontend/lib/scanner/scanner";
@@ -56,11 +55,8 @@ export class SimulatedArSession implements ArCameraHandle {
 
   /** Rotates the world clockwise about the user, with no real motion. */
   jumpTracking(rotationDeg: number): void {
-    this.anchor = {
-      ...this.anchor,
-      rotationDeg: this.anchor.rotationDeg - rotationDeg,
-      offset: rotatePoint(this.anchor.offset, -rotationDeg, this.phone.stance.body),
-    };
+    const pivot = convertPlanToFloor(this.phone.stance.body, this.anchor);
+    this.anchor = rotateAnchor(this.anchor, rotationDeg, pivot);
   }
 
   async raycast(x: number, y: number): Promise<Vector3 | null> {

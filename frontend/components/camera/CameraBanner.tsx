@@ -1,0 +1,59 @@
+import { isHeadingUnstable } from "@roomrose/core/north/northEstimate";
+import type { ReactNode } from "react";
+import { useStore } from "zustand";
+import type { CameraSession, CameraState } from "../../lib/scanner/CameraSession";
+import type { ScannerErrorCode } from "../../lib/scanner/scanner";
+import { Banner } from "../shared/Banner";
+import { Button } from "../shared/Button";
+import type { Tone } from "../shared/tones";
+
+interface Props {
+  session: CameraSession;
+  /** False where north is a saved value, which the compass's accuracy does not affect. */
+  isMeasuringNorth: boolean;
+}
+
+type BannerName = ScannerErrorCode | NonNullable<CameraState["stall" | "notice"]> | "unstable";
+
+interface BannerContent {
+  readonly tone: Tone;
+  readonly title: string;
+  readonly message?: string;
+  readonly canRestart?: boolean;
+}
+
+function describeError(title: string, message: string): BannerContent {
+  return { tone: "error", title, message, canRestart: true };
+}
+
+const BANNERS: Record<BannerName, BannerContent> = {
+  cameraUnavailable: describeError("Couldn't use the camera", "Close other apps that use it."),
+  deviceTooHot: describeError("This device is too warm", "Finish now, or let it cool and go on."),
+  sceneTooLarge: describeError("The scan reached its size limit", "Finish now, or restart to add more."),
+  trackingFailed: describeError("Tracking stopped", "Your work is kept."),
+  unknown: describeError("The camera stopped", "Your work is kept."),
+  interrupted: { tone: "info", title: "Camera paused", message: "Your work is kept." },
+  frozen: { tone: "warning", title: "The picture has frozen", canRestart: true },
+  restored: { tone: "success", title: "Tracking restored" },
+  drifted: {
+    tone: "warning",
+    title: "Tracking has drifted",
+    message: "Drift auto-repair is off in Scan Settings.",
+  },
+  unstable: { tone: "warning", title: "Heading unstable – move device in a figure-eight" },
+};
+
+/** The session's most pressing message, if it has one. */
+export function CameraBanner({ session, isMeasuringNorth }: Readonly<Props>): ReactNode {
+  const name = useStore(session.store, ({ error, stall, notice, estimate }): BannerName | null => {
+    const isUnstable = isMeasuringNorth && estimate !== null && isHeadingUnstable(estimate);
+    return error ?? stall ?? notice ?? (isUnstable ? "unstable" : null);
+  });
+  if (!name) return null;
+  const { canRestart, ...content } = BANNERS[name];
+  return (
+    <Banner key={name} {...content}>
+      {canRestart && <Button label="Restart" variant="text" onPress={() => session.restartCamera()} />}
+    </Banner>
+  );
+}

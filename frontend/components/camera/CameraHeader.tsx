@@ -1,0 +1,60 @@
+import { useNavigation } from "@react-navigation/native";
+import type { TrackingState } from "@roomrose/core/scan/frame";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useStore } from "zustand";
+import { useScreenPadding } from "../../hooks/useScreenPadding";
+import type { CameraSession } from "../../lib/scanner/CameraSession";
+import { createThemedStyles, SIZES, SPACING } from "../../styles/theme";
+import { AppText } from "../shared/AppText";
+import { IconButton } from "../shared/IconButton";
+
+interface Props {
+  session: CameraSession;
+  hint: string;
+  children: ReactNode;
+}
+
+const TRACKING_HINTS: Record<TrackingState, string | null> = {
+  normal: null,
+  initializing: "Move the phone slowly to start",
+  relocalizing: "Point at a part of the room you scanned",
+  excessiveMotion: "Move more slowly",
+  insufficientFeatures: "Point at something with more detail",
+  insufficientLight: "Turn on more lights",
+  unavailable: "Waiting for the camera",
+};
+
+export function CameraHeader({ session, hint, children }: Readonly<Props>): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { paddingTop, paddingLeft, paddingRight } = useScreenPadding();
+  const trackingHint = useStore(session.store, ({ tracking }) => TRACKING_HINTS[tracking]);
+  return (
+    <View style={[styles.header, { paddingTop, paddingLeft, paddingRight }]}>
+      <View style={styles.row}>
+        <IconButton icon="close" label="Close camera" onPress={navigation.goBack} />
+        <View role="status" aria-live="polite" style={styles.band}>
+          <AppText variant="label" color="onOverlay" maxFontSizeMultiplier={1.5}>
+            {trackingHint ?? hint}
+          </AppText>
+        </View>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  header: { alignItems: "center", gap: SPACING.sm, pointerEvents: "box-none" },
+  row: { alignSelf: "stretch", flexDirection: "row", gap: 10 },
+  band: {
+    flex: 1,
+    minHeight: SIZES.touchTarget,
+    justifyContent: "center",
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+    borderRadius: SIZES.touchTarget / 2,
+    backgroundColor: colors.overlay,
+  },
+}));

@@ -1,0 +1,29 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useKeepAwake } from "expo-keep-awake";
+import { StatusBar } from "expo-status-bar";
+import type { ReactNode } from "react";
+import { CanvasScreen } from "../shared/CanvasScreen";
+import { CameraFeed, type CameraFeedProps } from "./CameraFeed";
+import { CameraHeader } from "./CameraHeader";
+
+interface Props extends CameraFeedProps {
+  /** What to do next. A tracking hint replaces it while the pose is unknown. */
+  hint: string;
+  /** Below the hint: a badge and banners. */
+  status: ReactNode;
+  /** A `CameraOverlay`, followed by one `Panel` or `Sheet`. */
+  children: ReactNode;
+}
+
+/** A `CanvasScreen` whose canvas is the camera's picture. */
+export function CameraScreen({ hint, status, children, ...feedProps }: Readonly<Props>): ReactNode {
+  const isFocused = useIsFocused();
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return (
+    <CanvasScreen header={<CameraHeader session={feedProps.session} hint={hint}>{status}</CameraHeader>}>
+      {isFocused && <StatusBar style="light" />}
+      <CameraFeed {...feedProps} />
+      {children}
+    </CanvasScreen>
+  );
+}

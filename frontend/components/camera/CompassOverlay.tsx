@@ -1,0 +1,30 @@
+import { resolveNorth, type Declination } from "@roomrose/core/north/declination";
+import { placeRingAhead } from "@roomrose/core/scan/overlay/floorRing";
+import type { ComponentProps, ReactNode } from "react";
+import { RETICLE_RADIUS } from "../../lib/scanner/aiming";
+import { useCanvasScreenLayout } from "../shared/CanvasScreen";
+import { CameraOverlay } from "./CameraOverlay";
+
+interface Props extends Omit<ComponentProps<typeof CameraOverlay>, "getRing"> {
+  declination: Declination | null;
+}
+
+/** Where the panel leaves less than this, the ring's near side goes under it. */
+const MIN_RING_HEIGHT = 190;
+
+/** An overlay whose ring lies ahead of the user, turned to the north that is being measured. */
+export function CompassOverlay({ declination, ...overlayProps }: Readonly<Props>): ReactNode {
+  const { coveredEdges } = useCanvasScreenLayout();
+  return (
+    <CameraOverlay
+      {...overlayProps}
+      getRing={(view, estimate) => {
+        if (!estimate) return null;
+        const top = view.height / 2 + RETICLE_RADIUS;
+        const bottom = Math.max(view.height - coveredEdges.bottom, top + MIN_RING_HEIGHT);
+        const { planNorthAngleDeg } = resolveNorth(estimate, declination);
+        return placeRingAhead(view, [top, bottom], planNorthAngleDeg);
+      }}
+    />
+  );
+}

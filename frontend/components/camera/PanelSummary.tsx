@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { SPACING } from "../../styles/theme";
+import { AppText } from "../shared/AppText";
+import { Row } from "../shared/Row";
+
+interface Props {
+  picture: ReactNode;
+  title: string;
+  detail: string;
+  /** A control at the trailing edge. */
+  children?: ReactNode;
+}
+
+export function PanelSummary({ picture, title, detail, children }: Readonly<Props>): ReactNode {
+  return (
+    <Row style={styles.row}>
+      {picture}
+      <View style={styles.text}>
+        <AppText role="heading" variant="subtitle">{title}</AppText>
+        <AppText variant="caption" color="secondary">{detail}</AppText>
+      </View>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { columnGap: SPACING.md },
+  text: { flex: 1 },
+});

@@ -1,0 +1,93 @@
+import type { Point } from "@roomrose/core/geometry/point";
+import { drawSurfaces } from "@roomrose/core/scan/overlay/drawSurfaces";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { useStore } from "zustand";
+import { showToast } from "../../hooks/useToast";
+import { SPACING } from "../../styles/theme";
+import { CameraScreen } from "../camera/CameraScreen";
+import { CompassOverlay } from "../camera/CompassOverlay";
+import { PanelSummary } from "../camera/PanelSummary";
+import { TrackedMiniPlan } from "../camera/TrackedMiniPlan";
+import { useCameraSession } from "../camera/useCameraSession";
+import { Button } from "../shared/Button";
+import { Dialog } from "../shared/Dialog";
+import { DiscardGuard } from "../shared/DiscardGuard";
+import { Panel } from "../shared/Panel";
+import { getDepthScanHint } from "./depthScanHint";
+import { describeSurfaces } from "./describeSurfaces";
+import { describeTappedSurface } from "./describeTappedSurface";
+import { NoTrackingPanel } from "./NoTrackingPanel";
+import { SaveScanDialog, type ScanDestination } from "./SaveScanDialog";
+import { ScanStatus } from "./ScanStatus";
+import { useDepthScan } from "./useDepthScan";
+
+interface Props extends ScanDestination {
+  onUseSensors: () => void;
+}
+
+/** The scan in which the depth sensor finds walls, doors and windows by itself. */
+export function DepthScanView({ declination, rescanSpaceId, onUseSensors }: Readonly<Props>): ReactNode {
+  const session = useCameraSession("camera");
+  const instruction = useStore(session.store, (state) => state.instruction);
+  const hasTimedOut = useStore(session.store, (state) => state.hasTimedOut);
+  const { surfaces, step, addRoomUpdate, requestFinish, finishScan, resumeScan } = useDepthScan(session);
+
+  function showQuickReading(screenPoint: Point): void {
+    const text = describeTappedSurface(session.store.getState(), screenPoint, surfaces, declination);
+    if (text) showToast(text);
+  }
+
+  return (
+    <CameraScreen
+      session={session}
+      hint={getDepthScanHint(instruction, surfaces)}
+      status={<ScanStatus session={session} declination={declination} />}
+      onRoom={addRoomUpdate}
+      onTap={showQuickReading}
+    >
+      <CompassOverlay session={session} declination={declination} drawShapes={(view) => drawSurfaces(view, surfaces)} />
+      {hasTimedOut && surfaces.length === 0 ? (
+        <NoTrackingPanel onUseSensors={onUseSensors} />
+      ) : (
+        <Panel>
+          <PanelSummary
+            picture={<TrackedMiniPlan session={session} surfaces={surfaces} />}
+            title={describeSurfaces(surfaces)}
+            detail="North steadies as you walk"
+          >
+            <Button label="Finish" onPress={requestFinish} style={styles.finishButton} />
+          </PanelSummary>
+        </Panel>
+      )}
+
+      {step.name === "insufficient" && (
+        <Dialog
+          title="Too little captured"
+          message="A plan needs at least two walls that meet. Turn slowly until every wall has an outline."
+          onClose={resumeScan}
+        >
+          <Button label="Keep scanning" onPress={resumeScan} />
+        </Dialog>
+      )}
+      {step.name === "partial" && (
+        <Dialog
+          title="Some walls are missing"
+          message="Much of the outline would be a guess. Scan the rest of the room, or finish now and correct the plan afterwards."
+          onClose={resumeScan}
+        >
+          <Button label="Keep scanning" onPress={resumeScan} />
+          <Button label="Finish anyway" variant="text" onPress={finishScan} />
+        </Dialog>
+      )}
+      {step.name === "saving" && (
+        <SaveScanDialog scan={step.scan} declination={declination} rescanSpaceId={rescanSpaceId} onCancel={resumeScan} />
+      )}
+      <DiscardGuard hasUnsavedWork={surfaces.length > 0} message="The walls scanned so far will be lost." />
+    </CameraScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  finishButton: { paddingHorizontal: SPACING.lg },
+});

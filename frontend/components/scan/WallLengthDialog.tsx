@@ -1,0 +1,55 @@
+import { getSegmentLength } from "@roomrose/core/geometry/segment";
+import { getGuidedSurfaces, getGuidedWalls, type GuidedScan } from "@roomrose/core/scan/guidedScan";
+import { solveHeightRatio } from "@roomrose/core/scan/standingPose";
+import { formatLength } from "@roomrose/core/units/length";
+import { createLengthField } from "@roomrose/core/units/lengthField";
+import { useState, type ReactNode } from "react";
+import { z } from "zod";
+import { useSettings } from "../../hooks/useSettings";
+import { MiniPlan } from "../camera/MiniPlan";
+import { Button } from "../shared/Button";
+import { InputDialog } from "../shared/InputDialog";
+import { Row } from "../shared/Row";
+import { StyleSheet, View } from "react-native";
+
+interface Props {
+  scan: GuidedScan;
+  /** Receives the phone's real height over its assumed height. */
+  onSubmit: (heightRatio: number) => void;
+  onCancel: () => void;
+}
+
+/** Asks for one measured wall, which fixes the scale of a scan made without AR. */
+export function WallLengthDialog({ scan, onSubmit, onCancel }: Readonly<Props>): ReactNode {
+  const { unit } = useSettings();
+  const walls = getGuidedWalls(scan);
+  const lengths = walls.map(getSegmentLength);
+  const [wallIndex, setWallIndex] = useState(lengths.indexOf(Math.max(...lengths)));
+
+  const estimate = formatLength(lengths[wallIndex], unit);
+  const schema = createLengthField(unit)
+    .transform((lengthM) => solveHeightRatio(walls[wallIndex], lengthM))
+    .pipe(z.number(`That is far from the ${estimate} scanned. Check the wall and the unit.`));
+
+  return (
+    <InputDialog
+      title="How long is this wall?"
+      message={`The highlighted wall scanned as about ${estimate}. Its real length sets the scale of the plan.`}
+      field={{ label: "Wall length", placeholder: estimate, keyboardType: "numbers-and-punctuation" }}
+      schema={schema}
+      submitLabel="Use this length"
+      onSubmit={onSubmit}
+      onCancel={onCancel}
+    >
+      <Row>
+        <MiniPlan size={104} surfaces={getGuidedSurfaces(scan, 0)} selectedWall={walls[wallIndex]} />
+        <View style={styles.choices}>
+          <Button label="Another wall" variant="text" onPress={() => setWallIndex((wallIndex + 1) % walls.length)} />
+          <Button label="Keep the estimate" variant="text" onPress={() => onSubmit(1)} />
+        </View>
+      </Row>
+    </InputDialog>
+  );
+}
+
+const styles = StyleSheet.create({ choices: { flex: 1 } });
