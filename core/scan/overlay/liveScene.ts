@@ -23,6 +23,8 @@ import type { FloorRing } from "./floorRing";
 
 /** A saved plan and its ring, in floor coordinates. It does not change from frame to frame. */
 export interface LiveScene {
+  readonly roomId: string | null;
+  readonly anchor: PlanAnchor;
   readonly ring: FloorRing;
   readonly surfaces: readonly Surface[];
   /** The mountains' boundaries, from the ring to the walls. */
@@ -59,6 +61,8 @@ export function createLiveScene(
   }
 
   return {
+    roomId,
+    anchor,
     ring: { centre, radius, floorHeight: anchor.floorHeight, northAngleDeg },
     surfaces,
     rays: MOUNTAIN_BOUNDARIES_DEG.map(createRay),

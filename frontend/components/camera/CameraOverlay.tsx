@@ -13,7 +13,7 @@ import { FloorRingView } from "./FloorRingView";
 
 interface Props {
   session: CameraSession;
-  getRing: (view: TrackedView, estimate: NorthEstimate | null) => FloorRing | null;
+  getRing?: (view: TrackedView, estimate: NorthEstimate | null) => FloorRing | null;
   /** Drawn over the ring. */
   drawShapes?: (view: TrackedView) => Shape[];
 }
@@ -22,7 +22,7 @@ interface Props {
 export function CameraOverlay({ session, getRing, drawShapes }: Readonly<Props>): ReactNode {
   const { view, estimate } = useStore(session.store);
   if (!view) return null;
-  const ring = getRing(view, estimate);
+  const ring = getRing?.(view, estimate);
   return (
     <View aria-hidden testID="camera-overlay" style={styles.overlay}>
       <Svg width={view.width} height={view.height}>

@@ -2,17 +2,14 @@ import { getPolygonArea } from "@roomrose/core/geometry/polygon";
 import { getSegmentLength } from "@roomrose/core/geometry/segment";
 import { getGuidedSurfaces, getGuidedWalls, type OpeningType } from "@roomrose/core/scan/guidedScan";
 import { formatArea, formatLength } from "@roomrose/core/units/length";
-import type { ComponentProps, ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import type { ReactNode } from "react";
 import { useSettings } from "../../hooks/useSettings";
 import type { CameraSession } from "../../lib/scanner/CameraSession";
-import { SPACING } from "../../styles/theme";
+import { PanelActions, type PanelAction } from "../camera/PanelActions";
 import { PanelSummary } from "../camera/PanelSummary";
 import { TrackedMiniPlan } from "../camera/TrackedMiniPlan";
-import { Button } from "../shared/Button";
 import { IconButton } from "../shared/IconButton";
 import { Panel } from "../shared/Panel";
-import { Row } from "../shared/Row";
 import { describeSurfaces, formatCount } from "./describeSurfaces";
 import type { GuidedScanControls } from "./useGuidedScan";
 
@@ -22,14 +19,12 @@ interface Props {
   onFinish: () => void;
 }
 
-type Action = ComponentProps<typeof Button>;
-
 const GUIDANCE = {
   camera: "Walk along each wall and tap its corners, in order.",
   sensors: "Stand where you see every corner, and turn on the spot.",
 };
 
-function getActions({ scan, openingType, dispatch, markPoint }: GuidedScanControls, onFinish: () => void): Action[] {
+function getActions({ scan, openingType, dispatch, markPoint }: GuidedScanControls, onFinish: () => void): PanelAction[] {
   const setOpeningType = (type: OpeningType | null): void => dispatch({ type: "setOpeningType", openingType: type });
   if (!scan.isClosed) {
     return [
@@ -64,13 +59,7 @@ export function GuidedScanPanel({ session, controls, onFinish }: Readonly<Props>
 
   return (
     <Panel
-      footer={
-        <Row canWrap style={styles.actions}>
-          {getActions(controls, onFinish).map((action) => (
-            <Button key={action.label} {...action} style={styles.action} />
-          ))}
-        </Row>
-      }
+      footer={<PanelActions actions={getActions(controls, onFinish)} />}
     >
       <PanelSummary
         picture={<TrackedMiniPlan session={session} surfaces={surfaces} />}
@@ -82,8 +71,3 @@ export function GuidedScanPanel({ session, controls, onFinish }: Readonly<Props>
     </Panel>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { rowGap: SPACING.sm },
-  action: { flexGrow: 1, paddingHorizontal: SPACING.sm },
-});

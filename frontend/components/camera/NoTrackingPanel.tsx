@@ -9,14 +9,14 @@ interface Props {
   onUseSensors?: () => void;
 }
 
-/** Replaces a scan's panel when tracking has not started. The scan begins if it starts later. */
+/** Replaces a camera screen's panel for as long as tracking has not started. */
 export function NoTrackingPanel({ onUseSensors }: Readonly<Props>): ReactNode {
   const navigation = useNavigation();
   return (
     <Panel
       footer={
         onUseSensors ? (
-          <Button label="Scan from one spot" onPress={onUseSensors} />
+          <Button label="Work from one spot" onPress={onUseSensors} />
         ) : (
           <Button label="Go back" onPress={navigation.goBack} />
         )
@@ -25,8 +25,8 @@ export function NoTrackingPanel({ onUseSensors }: Readonly<Props>): ReactNode {
       <AppText role="heading" variant="title">{"Tracking hasn't started"}</AppText>
       <AppText color="secondary">
         {onUseSensors
-          ? "Turn on the lights, point at furniture or a rug, and move slowly. Or stand still and aim at each corner instead."
-          : "This device's motion sensors aren't answering. You can import a plan of the room instead."}
+          ? "Turn on the lights, point at furniture or a rug, and move slowly. Or stand still and aim at the corners instead."
+          : "This device's motion sensors aren't answering. Saved and imported plans work without them."}
       </AppText>
     </Panel>
   );

@@ -1,0 +1,56 @@
+import { getElementSegment } from "@roomrose/core/plan/elementGeometry";
+import type { PlanLayout } from "@roomrose/core/plan/layout";
+import type { ReactNode } from "react";
+import { MiniPlan } from "../camera/MiniPlan";
+import { PanelActions } from "../camera/PanelActions";
+import { PanelSummary } from "../camera/PanelSummary";
+import { Button } from "../shared/Button";
+import { Panel } from "../shared/Panel";
+import type { LiveAnchor } from "./useLiveAnchor";
+
+interface Props {
+  layout: PlanLayout;
+  liveAnchor: LiveAnchor;
+  /** Given while the camera is looking for the saved world. */
+  onUseCorners?: () => void;
+}
+
+const PLAN_SIZE = 96;
+
+/** The panel that is shown until the saved plan is anchored in the room. */
+export function AnchorPanel({ layout, liveAnchor, onUseCorners }: Readonly<Props>): ReactNode {
+  const { wall, leftCorner, markCorner, chooseNextWall } = liveAnchor;
+  const surfaces = layout.elements.flatMap((element) =>
+    element.type === "corner" ? [] : { kind: element.type, segment: getElementSegment(element) },
+  );
+
+  if (onUseCorners) {
+    return (
+      <Panel footer={<Button label="Mark two corners instead" variant="secondary" onPress={onUseCorners} />}>
+        <PanelSummary
+          picture={<MiniPlan size={PLAN_SIZE} surfaces={surfaces} />}
+          title="Finding your place"
+          detail="Look slowly round the room until the phone recognises it."
+        />
+      </Panel>
+    );
+  }
+  return (
+    <Panel
+      footer={
+        <PanelActions
+          actions={[
+            { label: "Another wall", variant: "secondary", onPress: chooseNextWall },
+            { label: "Mark corner", icon: "plus", onPress: () => markCorner() },
+          ]}
+        />
+      }
+    >
+      <PanelSummary
+        picture={<MiniPlan size={PLAN_SIZE} surfaces={surfaces} selectedWall={wall} selectedCorner={wall[leftCorner ? 1 : 0]} />}
+        title={leftCorner ? "Now its right corner" : "Face the highlighted wall"}
+        detail="Its two floor corners line the saved plan up with the room."
+      />
+    </Panel>
+  );
+}

@@ -1,0 +1,29 @@
+import type { PlanElement } from "@roomrose/core/plan/planSchema";
+import { getElementSurface } from "@roomrose/core/scan/elementSurfaces";
+import { drawSelectedSurface } from "@roomrose/core/scan/overlay/drawSurfaces";
+import { drawLiveScene, type LiveScene } from "@roomrose/core/scan/overlay/liveScene";
+import type { ReactNode } from "react";
+import { useSettings } from "../../hooks/useSettings";
+import type { CameraSession } from "../../lib/scanner/CameraSession";
+import { CameraOverlay } from "../camera/CameraOverlay";
+
+interface Props {
+  session: CameraSession;
+  scene: LiveScene;
+  selectedElement?: PlanElement;
+}
+
+export function LiveOverlay({ session, scene, selectedElement }: Readonly<Props>): ReactNode {
+  const { labelLanguage } = useSettings();
+  const selectedSurface = selectedElement && getElementSurface(selectedElement, scene.anchor);
+  return (
+    <CameraOverlay
+      session={session}
+      getRing={() => scene.ring}
+      drawShapes={(view) => [
+        ...drawLiveScene(view, scene, labelLanguage),
+        ...(selectedSurface ? drawSelectedSurface(view, selectedSurface) : []),
+      ]}
+    />
+  );
+}

@@ -1,0 +1,127 @@
+import type { Point } from "@roomrose/core/geometry/point";
+import { getRegionElements } from "@roomrose/core/plan/elements";
+import type { ReadingSubject } from "@roomrose/core/reading/readingTypes";
+import { getViewCentre, getViewRay } from "@roomrose/core/scan/camera";
+import { findElementOnRay } from "@roomrose/core/scan/elementSurfaces";
+import { drawCornerMarkers } from "@roomrose/core/scan/overlay/drawGuidedScan";
+import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
+import { selectionAsync } from "expo-haptics";
+import { useEffect, useState, type ReactNode } from "react";
+import { useStore } from "zustand";
+import { showToast } from "../../hooks/useToast";
+import type { PoseSource } from "../../lib/scanner/CameraSession";
+import { BearingBadge } from "../camera/BearingBadge";
+import { CameraBanner } from "../camera/CameraBanner";
+import { CameraOverlay } from "../camera/CameraOverlay";
+import { CameraScreen } from "../camera/CameraScreen";
+import { MARKING_MESSAGES } from "../camera/markingMessages";
+import { NoTrackingPanel } from "../camera/NoTrackingPanel";
+import { PanelActions } from "../camera/PanelActions";
+import { PanelSummary } from "../camera/PanelSummary";
+import { Reticle } from "../camera/Reticle";
+import { TrackedMiniPlan } from "../camera/TrackedMiniPlan";
+import { useCameraSession } from "../camera/useCameraSession";
+import { ReadingSheet } from "../reading/ReadingSheet";
+import { Banner } from "../shared/Banner";
+import { Panel } from "../shared/Panel";
+import { AnchorPanel } from "./AnchorPanel";
+import { LiveOverlay } from "./LiveOverlay";
+import { useLiveAnchor } from "./useLiveAnchor";
+import { useLiveScene } from "./useLiveScene";
+
+interface Props {
+  document: SpaceDocument;
+  poseSource: PoseSource;
+  /** When given, the plan is anchored by finding the saved world. */
+  worldMapUri?: string;
+  /** Moves to the next way of anchoring: from the saved world to corners, then to the sensors. */
+  onFallBack?: () => void;
+}
+
+/** The saved plan and ring over the camera's picture. It never writes to the compass mark. */
+export function LiveView({ document, poseSource, worldMapUri, onFallBack }: Readonly<Props>): ReactNode {
+  const { compassMark, elements } = document;
+  const session = useCameraSession(poseSource);
+  const hasFailed = useStore(session.store, ({ hasTimedOut, error }) => hasTimedOut || error === "trackingFailed");
+  const liveAnchor = useLiveAnchor(session, document, worldMapUri ? compassMark.worldAnchor : null);
+  const { anchor, leftCorner, error } = liveAnchor;
+  const scene = useLiveScene(session, document, anchor);
+  const [subject, setSubject] = useState<ReadingSubject | null>(null);
+
+  const isSearching = worldMapUri !== undefined && !anchor;
+  useEffect(() => {
+    if (isSearching && hasFailed) onFallBack?.();
+  }, [isSearching, hasFailed, onFallBack]);
+
+  function openReading(tapPoint?: Point): void {
+    const { view } = session.store.getState();
+    if (!view || !scene) return;
+    const ray = getViewRay(view, tapPoint ?? getViewCentre(view));
+    const element = findElementOnRay(ray, getRegionElements(elements, scene.roomId), scene.anchor);
+    setSubject(element ? { kind: "element", elementId: element.id } : null);
+    if (element) void selectionAsync();
+    else if (!tapPoint) showToast("Aim the circle at a wall, corner, door or window.");
+  }
+
+  function getHint(): string {
+    if (scene) return "Tap a wall, corner, door or window";
+    if (isSearching) return "Point at a part of the room you scanned";
+    return `Aim at the wall's ${leftCorner ? "right" : "left"} floor corner`;
+  }
+
+  function renderPanel(): ReactNode {
+    if (!scene) {
+      if (hasFailed && !isSearching) return <NoTrackingPanel onUseSensors={onFallBack} />;
+      return <AnchorPanel layout={document} liveAnchor={liveAnchor} onUseCorners={isSearching ? onFallBack : undefined} />;
+    }
+    if (subject) {
+      return <ReadingSheet document={document} subject={subject} onSelect={setSubject} onClose={() => setSubject(null)} />;
+    }
+    const realignPlan = worldMapUri && onFallBack ? onFallBack : liveAnchor.clearAnchor;
+    return (
+      <Panel
+        footer={
+          <PanelActions
+            actions={[
+              { label: "Line up again", variant: "secondary", onPress: realignPlan },
+              { label: "Read this", icon: "crosshairs-gps", onPress: () => openReading() },
+            ]}
+          />
+        }
+      >
+        <PanelSummary
+          picture={<TrackedMiniPlan session={session} surfaces={scene.surfaces} />}
+          title={document.space.name}
+          detail={poseSource === "camera" ? "Shown with its saved north." : "Shown with its saved north. Stay on this spot."}
+        />
+      </Panel>
+    );
+  }
+
+  return (
+    <CameraScreen
+      session={session}
+      worldMapUri={worldMapUri}
+      hint={getHint()}
+      status={
+        <>
+          {scene && <BearingBadge session={session} getNorth={() => ({ ...compassMark, planNorthAngleDeg: scene.ring.northAngleDeg })} />}
+          <CameraBanner session={session} isMeasuringNorth={false} />
+          {error && <Banner tone="info" message={MARKING_MESSAGES[error]} />}
+        </>
+      }
+      onTap={scene || isSearching ? openReading : liveAnchor.markCorner}
+    >
+      {scene && (
+        <LiveOverlay
+          session={session}
+          scene={scene}
+          selectedElement={elements.find(({ id }) => subject?.kind === "element" && id === subject.elementId)}
+        />
+      )}
+      {leftCorner && <CameraOverlay session={session} drawShapes={(view) => [drawCornerMarkers(view, [leftCorner])]} />}
+      {!isSearching && !subject && <Reticle />}
+      {renderPanel()}
+    </CameraScreen>
+  );
+}
