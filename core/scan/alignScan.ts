@@ -1,7 +1,10 @@
 import { normalizeAngle, rotatePoint } from "../geometry/angle";
 import { scalePoint } from "../geometry/point";
 import { getPolygonEdges } from "../geometry/polygon";
+import { isOpening } from "../plan/elementGeometry";
 import type { PlanLayout } from "../plan/layout";
+import { createOutlineElements } from "../plan/outlineElements";
+import { getRegion } from "../plan/regions";
 import { transformLayout } from "../plan/transformLayout";
 import { convertFloorToPlan, type PlanAnchor } from "./floor";
 import { getDominantAxis } from "./wallAxis";
@@ -18,6 +21,15 @@ interface AlignedScan {
   readonly anchor: PlanAnchor;
 }
 
+/** Walls and corners are numbered from the top left, which a rotation moves. */
+function renumberElements(layout: PlanLayout): PlanLayout {
+  const { plan } = layout;
+  const outlineElements = [null, ...plan.rooms.map(({ id }) => id)].flatMap((roomId) =>
+    createOutlineElements(getRegion(plan, roomId).outline, { planId: plan.id, roomId }),
+  );
+  return { ...layout, elements: [...outlineElements, ...layout.elements.filter(isOpening)] };
+}
+
 /**
  * Centres the scan on the origin and rotates it, with north, so that its walls sit square on the
  * screen. Of the four such rotations, it takes the one that leaves north closest to the top.
@@ -29,7 +41,7 @@ export function alignScan({ layout, floorHeight }: FloorScan, northAngleDeg: num
   const offset = scalePoint(rotatePoint(layout.plan.centre, rotationDeg), -1);
   const anchor = { rotationDeg, offset, floorHeight };
   return {
-    layout: transformLayout(layout, (point) => convertFloorToPlan(point, anchor)),
+    layout: renumberElements(transformLayout(layout, (point) => convertFloorToPlan(point, anchor))),
     planNorthAngleDeg: normalizeAngle(northAngleDeg + rotationDeg),
     anchor,
   };
