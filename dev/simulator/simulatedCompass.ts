@@ -21,9 +21,11 @@ function isLocationGranted(): boolean {
 
 function watchSensors(listener: (sample: SensorSample) => void): Unsubscribe {
   const noise = createNoiseSource(24);
-  return phone.watchSteps("sensors", (step) =>
-    listener(createSensorSample(step, simulatorSettings.getState().hasInterference, noise)),
-  );
+  return phone.watchSteps("sensors", (step) => {
+    const { cameraFault, hasInterference } = simulatorSettings.getState();
+    // An app in the background receives no samples.
+    if (cameraFault !== "interrupted") listener(createSensorSample(step, hasInterference, noise));
+  });
 }
 
 function watchDeclination(listener: (declinationDeg: number) => void): Unsubscribe {
