@@ -31,7 +31,7 @@ export interface Placement {
 
 /** Lights `hexColour` from above and from the windows, which face room +x and +y. */
 export function shadeColour(hexColour: string, [x, y, z]: Vector3): string {
-  const brightness = 0.88 + 0.035 * x + 0.14 * y - 0.085 * z;
+  const brightness = 0.91 + 0.02 * x + 0.11 * y - 0.075 * z;
   const channels = [1, 3, 5].map((index) =>
     Math.round(parseInt(hexColour.slice(index, index + 2), 16) * brightness),
   );

@@ -17,7 +17,7 @@ interface Decal {
   readonly colour: string;
 }
 
-const PLASTER = "#F1E8DA";
+const PLASTER = "#F3E7D4";
 const FEATURE_WALL = "#A3B1A0";
 const WOODWORK = "#F7F3EB";
 /** Stacked strips of this colour darken the edges of a wall gradually. */
