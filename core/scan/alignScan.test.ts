@@ -22,7 +22,9 @@ describe("alignScan", () => {
     fc.assert(
       fc.property(angleArbitrary, angleArbitrary, (roomAngleDeg, northAngleDeg) => {
         const { outline } = alignOutline(rotateRoom(roomAngleDeg), northAngleDeg).layout.plan;
-        getPolygonEdges(outline).forEach((wall) => expect(getAxisDeviation(wall, 0)).toBeCloseTo(0));
+        getPolygonEdges(outline).forEach((wall) =>
+          expect(getAxisDeviation(wall, 0)).toBeCloseTo(0),
+        );
       }),
     );
   });

@@ -60,11 +60,16 @@ describe("intersectFloor", () => {
   it("finds the floor point that projects back onto the tap", () => {
     const tapArbitrary = fc.record({ x: fc.nat(390), y: fc.nat(844) });
     fc.assert(
-      fc.property(angleArbitrary, fc.integer({ min: -90, max: -45 }), tapArbitrary, (yawDeg, pitchDeg, tap) => {
-        const view = createTestView(yawDeg, pitchDeg, { x: 2, y: -7 });
-        const floorPoint = intersectFloor(getViewRay(view, tap), 0)!;
-        expect(getDistance(projectPoint(view, toWorldPoint(floorPoint, 0))!, tap)).toBeCloseTo(0);
-      }),
+      fc.property(
+        angleArbitrary,
+        fc.integer({ min: -90, max: -45 }),
+        tapArbitrary,
+        (yawDeg, pitchDeg, tap) => {
+          const view = createTestView(yawDeg, pitchDeg, { x: 2, y: -7 });
+          const floorPoint = intersectFloor(getViewRay(view, tap), 0)!;
+          expect(getDistance(projectPoint(view, toWorldPoint(floorPoint, 0))!, tap)).toBeCloseTo(0);
+        },
+      ),
     );
   });
 
@@ -75,11 +80,18 @@ describe("intersectFloor", () => {
 });
 
 describe("createStandingView", () => {
-  it.each([90, -90, 0])("keeps the floor at the bottom of a landscape view rolled by %d°", (rollDeg) => {
-    const orientation = quat.rotateZ([], createTestFrame(0, 0).orientation, (rollDeg * Math.PI) / 180);
-    const view = createStandingView(toUnitQuaternion(orientation), { width: 844, height: 390 });
-    const { x, y } = projectPoint(view, toWorldPoint({ x: 0, y: 6 }, view.floorHeight))!;
-    expect(x).toBeCloseTo(422);
-    expect(y).toBeGreaterThan(195);
-  });
+  it.each([90, -90, 0])(
+    "keeps the floor at the bottom of a landscape view rolled by %d°",
+    (rollDeg) => {
+      const orientation = quat.rotateZ(
+        [],
+        createTestFrame(0, 0).orientation,
+        (rollDeg * Math.PI) / 180,
+      );
+      const view = createStandingView(toUnitQuaternion(orientation), { width: 844, height: 390 });
+      const { x, y } = projectPoint(view, toWorldPoint({ x: 0, y: 6 }, view.floorHeight))!;
+      expect(x).toBeCloseTo(422);
+      expect(y).toBeGreaterThan(195);
+    },
+  );
 });

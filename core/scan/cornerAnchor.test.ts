@@ -17,7 +17,9 @@ const anchorArbitrary = angleArbitrary.map((rotationDeg) => ({
 function expectSamePlacement(actual, expected) {
   expect(actual.floorHeight).toBeCloseTo(expected.floorHeight);
   for (const corner of L_SHAPED_OUTLINE) {
-    expect(getDistance(convertPlanToFloor(corner, actual), convertPlanToFloor(corner, expected))).toBeCloseTo(0);
+    expect(
+      getDistance(convertPlanToFloor(corner, actual), convertPlanToFloor(corner, expected)),
+    ).toBeCloseTo(0);
   }
 }
 
@@ -41,7 +43,10 @@ describe("anchorByStandingCorners", () => {
     fc.assert(
       fc.property(anchorArbitrary, (expected) => {
         const marked = WALL.map((corner) =>
-          correctForHeight(convertPlanToFloor(corner, expected), STANDING_FLOOR_HEIGHT / expected.floorHeight),
+          correctForHeight(
+            convertPlanToFloor(corner, expected),
+            STANDING_FLOOR_HEIGHT / expected.floorHeight,
+          ),
         );
         expectSamePlacement(anchorByStandingCorners(WALL, marked), expected);
       }),

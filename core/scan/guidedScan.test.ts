@@ -1,5 +1,11 @@
 import { RECTANGLE_OUTLINE, toPoints } from "../testing/planFixtures";
-import { addCorner, addOpeningSide, closeLoop, createGuidedLayout, EMPTY_GUIDED_SCAN } from "./guidedScan";
+import {
+  addCorner,
+  addOpeningSide,
+  closeLoop,
+  createGuidedLayout,
+  EMPTY_GUIDED_SCAN,
+} from "./guidedScan";
 
 const OPEN_RECTANGLE = { ...EMPTY_GUIDED_SCAN, corners: RECTANGLE_OUTLINE };
 const CLOSED_RECTANGLE = { ...OPEN_RECTANGLE, isClosed: true };
@@ -42,13 +48,21 @@ describe("addOpeningSide", () => {
 
   it("puts an opening between the two sides on the plan", () => {
     const layout = createGuidedLayout(addOpeningSide(scan, "window", { x: 3, y: 0 }).scan, false);
-    expect(layout.elements.at(-1)).toMatchObject({ type: "window", geometry: [{ x: 1, y: 0 }, { x: 3, y: 0 }] });
+    expect(layout.elements.at(-1)).toMatchObject({
+      type: "window",
+      geometry: [
+        { x: 1, y: 0 },
+        { x: 3, y: 0 },
+      ],
+    });
   });
 });
 
 describe("createGuidedLayout", () => {
   it("keeps the tapped corners when squaring is off", () => {
     const corners = [...RECTANGLE_OUTLINE.slice(0, 3), { x: 0.1, y: 3 }];
-    expect(createGuidedLayout({ ...CLOSED_RECTANGLE, corners }, false).plan.outline).toEqual(corners);
+    expect(createGuidedLayout({ ...CLOSED_RECTANGLE, corners }, false).plan.outline).toEqual(
+      corners,
+    );
   });
 });

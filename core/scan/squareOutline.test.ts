@@ -15,7 +15,9 @@ const cornerErrorsArbitrary = fc.array(fc.record({ x: errorArbitrary, y: errorAr
 const tappedRoomArbitrary = fc
   .tuple(angleArbitrary, cornerErrorsArbitrary)
   .map(([angleDeg, errors]) =>
-    L_SHAPED_OUTLINE.map((corner, index) => rotatePoint(addPoints(corner, errors[index]), angleDeg)),
+    L_SHAPED_OUTLINE.map((corner, index) =>
+      rotatePoint(addPoints(corner, errors[index]), angleDeg),
+    ),
   );
 
 describe("squareOutline", () => {

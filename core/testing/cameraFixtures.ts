@@ -10,7 +10,11 @@ import { createArView, type TrackedView } from "../scan/trackedView";
 export const TEST_VIEW_SIZE = { width: 390, height: 844 };
 
 /** An upright phone 1.5 m above a floor at height 0. `yawDeg` is clockwise from floor +y. */
-export function createTestFrame(yawDeg: number, pitchDeg: number, position: Point = ORIGIN): ArFrame {
+export function createTestFrame(
+  yawDeg: number,
+  pitchDeg: number,
+  position: Point = ORIGIN,
+): ArFrame {
   const yaw = quat.rotateY([], [0, 0, 0, 1], -toRadians(yawDeg));
   const pose = {
     position: toWorldPoint(position, 1.5),

@@ -4,6 +4,7 @@ import { SimulatedArSession, type ArSessionOptions } from "./phone/SimulatedArSe
 import { SimulatedPhone } from "./phone/SimulatedPhone";
 import { AIM_TARGETS } from "./phone/tours";
 import { ROOM_NORTH_ANGLE_DEG, ROOM_WALLS } from "./room/roomLayout";
+import { simulatorSettings } from "./simulatorSettings";
 
 const TRACKING_JUMP_DEG = 12;
 
@@ -37,3 +38,12 @@ export function faceWall(wallNumber: number): void {
   const inwardAngleDeg = getPlanAngle(getRightNormal(ROOM_WALLS[wallNumber - 1].segment));
   faceBearing(inwardAngleDeg + 180 - ROOM_NORTH_ANGLE_DEG);
 }
+
+const controls = { phone, settings: simulatorSettings, aimAt, faceBearing, faceWall, jumpTracking };
+
+declare global {
+  /** For browser tests and the browser's console. */
+  var roomSimulator: typeof controls;
+}
+
+globalThis.roomSimulator = controls;

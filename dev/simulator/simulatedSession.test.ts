@@ -13,6 +13,10 @@ import { ROOM_NORTH_ANGLE_DEG } from "./room/roomLayout";
 import { simulatedCompass } from "./simulatedCompass";
 import { simulatorSettings } from "./simulatorSettings";
 
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+
 const cleanups: (() => void)[] = [];
 
 function startSession({ poseSource = "camera", isAutoRepairEnabled = true } = {}) {
@@ -42,7 +46,9 @@ function advanceSeconds(seconds: number, settings = {}) {
 /** The session's magnetic bearing of the camera, against the simulated truth. */
 function getBearingError({ view, estimate }) {
   const expectedDeg = phone.stance.yawDeg - ROOM_NORTH_ANGLE_DEG - DECLINATION_DEG;
-  return Math.abs(getAngleDifference(expectedDeg, view.pointingDeg - estimate.magneticNorthAngleDeg));
+  return Math.abs(
+    getAngleDifference(expectedDeg, view.pointingDeg - estimate.magneticNorthAngleDeg),
+  );
 }
 
 beforeEach(() => {
@@ -64,16 +70,22 @@ describe("a camera session in the simulated room", () => {
     expect(getBearingError(getState())).toBeLessThan(1);
   });
 
-  it.each(["camera", "sensors"])("keeps north after leaving and returning, with the %s", (poseSource) => {
-    const { getState } = startSession({ poseSource });
-    advanceSeconds(10);
-    const northBeforeDeg = getState().estimate!.magneticNorthAngleDeg;
-    advanceSeconds(8, { cameraFault: "interrupted" });
-    advanceSeconds(6, { cameraFault: "none" });
-    const shiftDeg = getAngleDifference(northBeforeDeg, getState().estimate!.magneticNorthAngleDeg);
-    expect(Math.abs(shiftDeg)).toBeLessThan(1);
-    expect(getBearingError(getState())).toBeLessThan(1);
-  });
+  it.each(["camera", "sensors"])(
+    "keeps north after leaving and returning, with the %s",
+    (poseSource) => {
+      const { getState } = startSession({ poseSource });
+      advanceSeconds(10);
+      const northBeforeDeg = getState().estimate!.magneticNorthAngleDeg;
+      advanceSeconds(8, { cameraFault: "interrupted" });
+      advanceSeconds(6, { cameraFault: "none" });
+      const shiftDeg = getAngleDifference(
+        northBeforeDeg,
+        getState().estimate!.magneticNorthAngleDeg,
+      );
+      expect(Math.abs(shiftDeg)).toBeLessThan(1);
+      expect(getBearingError(getState())).toBeLessThan(1);
+    },
+  );
 
   it("reports an unstable heading under interference", () => {
     const { getState } = startSession();
@@ -160,7 +172,9 @@ describe("a room recorder in the simulated room", () => {
     const { status, layout } = convertRoomPlan(await recorder.finishCapture(session.camera));
     expect(status).toBe("complete");
     expect(layout.plan.outline).toHaveLength(6);
-    expect(layout.furniture.map(({ kind }) => kind)).toEqual(expect.arrayContaining(["bed", "sofa", "desk"]));
+    expect(layout.furniture.map(({ kind }) => kind)).toEqual(
+      expect.arrayContaining(["bed", "sofa", "desk"]),
+    );
   });
 
   it("keeps the walls when scanning goes on after Finish", async () => {
@@ -170,6 +184,8 @@ describe("a room recorder in the simulated room", () => {
     await session.restartCamera();
     advanceSeconds(2);
     expect(convertRoomPlan(recorder.json!).layout.plan.outline).toHaveLength(6);
-    expect(parseLiveRoom(recorder.json!)!.surfaces.filter(({ kind }) => kind === "window")).toHaveLength(2);
+    expect(
+      parseLiveRoom(recorder.json!)!.surfaces.filter(({ kind }) => kind === "window"),
+    ).toHaveLength(2);
   });
 });

@@ -1,21 +1,29 @@
-import { createStore } from "zustand/vanilla";
+import { createDevStore } from "../createDevStore";
 
+export const DEVICES = ["depth", "ar", "sensors"] as const;
 /** The first two have not been asked for yet, and say how the system prompt will be answered. */
-export type PermissionSetting = "willAllow" | "willRefuse" | "granted" | "blocked";
+export const PERMISSION_SETTINGS = ["willAllow", "willRefuse", "granted", "blocked"] as const;
+export const CAMERA_FAULTS = [
+  "none",
+  "frozen",
+  "interrupted",
+  "noTracking",
+  "worldNotFound",
+] as const;
 
 export interface SimulatorSettings {
-  readonly device: "depth" | "ar" | "sensors";
-  readonly camera: PermissionSetting;
-  readonly location: PermissionSetting;
+  readonly device: (typeof DEVICES)[number];
+  readonly camera: (typeof PERMISSION_SETTINGS)[number];
+  readonly location: (typeof PERMISSION_SETTINGS)[number];
   readonly hasInterference: boolean;
-  readonly cameraFault: "none" | "frozen" | "interrupted" | "noTracking" | "worldNotFound";
-  /** While a camera is mounted, the phone follows a tour of the room. */
+  readonly cameraFault: (typeof CAMERA_FAULTS)[number];
+  /** While a camera is mounted, the phone tours the room until it is steered. */
   readonly isTouring: boolean;
   /** Simulated seconds per real second. */
   readonly speed: number;
 }
 
-export const simulatorSettings = createStore<SimulatorSettings>(() => ({
+export const simulatorSettings = createDevStore<SimulatorSettings>("simulator", {
   device: "depth",
   camera: "willAllow",
   location: "willAllow",
@@ -23,4 +31,4 @@ export const simulatorSettings = createStore<SimulatorSettings>(() => ({
   cameraFault: "none",
   isTouring: true,
   speed: 1,
-}));
+});

@@ -5,7 +5,13 @@ import type { LengthUnit } from "../../settings/settingsSchema";
 import { formatLength } from "../../units/length";
 import { getViewCentre, getViewRay, intersectFloor } from "../camera";
 import { toWorldPoint } from "../floor";
-import { getGuidedSurfaces, getGuidedWalls, isClosingPoint, type GuidedScan, type OpeningType } from "../guidedScan";
+import {
+  getGuidedSurfaces,
+  getGuidedWalls,
+  isClosingPoint,
+  type GuidedScan,
+  type OpeningType,
+} from "../guidedScan";
 import { projectPoint } from "../projection";
 import { createSurface, findSurfaceHit, type Surface } from "../surfaces";
 import type { TrackedView } from "../trackedView";
@@ -46,7 +52,10 @@ function drawNextWall(view: TrackedView, scan: GuidedScan, unit: LengthUnit): Sh
   const aimedPoint = intersectFloor(getViewRay(view, getViewCentre(view)), view.floorHeight);
   if (!aimedPoint || view.isFloorPending) return [];
   const end = isClosingPoint(scan, aimedPoint) ? scan.corners[0] : aimedPoint;
-  const uprightEdge = drawSelectedSurface(view, createSurface("wall", [end, end], view.floorHeight));
+  const uprightEdge = drawSelectedSurface(
+    view,
+    createSurface("wall", [end, end], view.floorHeight),
+  );
   const start = scan.corners.at(-1);
   if (!start) return uprightEdge;
   return [

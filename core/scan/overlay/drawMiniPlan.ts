@@ -1,6 +1,11 @@
 import { createCirclePath, createLinePath, createSectorPath } from "../../drawing/paths";
 import { createPathShape, type Shape } from "../../drawing/shapes";
-import { createSquareView, expandBounds, toScreenPoint, toScreenPoints } from "../../drawing/viewport";
+import {
+  createSquareView,
+  expandBounds,
+  toScreenPoint,
+  toScreenPoints,
+} from "../../drawing/viewport";
 import type { Point } from "../../geometry/point";
 import { getBounds } from "../../geometry/polygon";
 import type { Segment } from "../../geometry/segment";
@@ -29,7 +34,9 @@ export function drawMiniPlan(content: MiniPlanContent, size: number): Shape[] {
   const shapes = SURFACE_COLORS.map(([kind, stroke]) =>
     createPathShape(
       surfaces.filter((surface) => surface.kind === kind).map(({ segment }) => toPath(segment)),
-      kind === "wall" ? { stroke, strokeWidth: 2.5, lineCap: "round" } : { stroke, strokeWidth: 3.5 },
+      kind === "wall"
+        ? { stroke, strokeWidth: 2.5, lineCap: "round" }
+        : { stroke, strokeWidth: 3.5 },
     ),
   );
   if (selectedWall) {

@@ -8,7 +8,11 @@ import { projectPolygon, projectSegment } from "../projection";
 
 // These functions take points on the floor and return SVG path data in screen coordinates.
 
-export function createFloorLinePath(view: CameraView, [start, end]: Segment, height: number): string {
+export function createFloorLinePath(
+  view: CameraView,
+  [start, end]: Segment,
+  height: number,
+): string {
   return createLinePath(
     projectSegment(view, toWorldPoint(start, height), toWorldPoint(end, height)) ?? [],
   );

@@ -13,7 +13,11 @@ import { getFloorRingLabels } from "./floorRingLabels";
 const ROWS = [444, 700] as const;
 
 function getLabels(view, ring) {
-  return getFloorRingLabels(toRingView(view, ring), view.pointingDeg - ring.northAngleDeg, "pinyin");
+  return getFloorRingLabels(
+    toRingView(view, ring),
+    view.pointingDeg - ring.northAngleDeg,
+    "pinyin",
+  );
 }
 
 describe("the floor ring", () => {
@@ -22,9 +26,14 @@ describe("the floor ring", () => {
       fc.property(angleArbitrary, angleArbitrary, (yawDeg, northAngleDeg) => {
         const view = createTestView(yawDeg, -30, { x: 3, y: 1 });
         const ring = placeRingAhead(view, ROWS, northAngleDeg);
-        const northPoint = addPoints(ring.centre, scalePoint(getUnitVector(northAngleDeg), ring.radius));
+        const northPoint = addPoints(
+          ring.centre,
+          scalePoint(getUnitVector(northAngleDeg), ring.radius),
+        );
         const actual = projectPoint(toRingView(view, ring), toWorldPoint({ x: 0, y: 1 }, 0))!;
-        expect(getDistance(actual, projectPoint(view, toWorldPoint(northPoint, 0))!)).toBeCloseTo(0);
+        expect(getDistance(actual, projectPoint(view, toWorldPoint(northPoint, 0))!)).toBeCloseTo(
+          0,
+        );
       }),
     );
   });

@@ -50,7 +50,11 @@ export function placeRingAhead(
  * floor +y. The ring's geometry is then constant, and each frame only projects it.
  */
 export function toRingView(view: CameraView, ring: FloorRing): CameraView {
-  const matrix = mat4.translate([], view.viewProjection, toWorldPoint(ring.centre, ring.floorHeight));
+  const matrix = mat4.translate(
+    [],
+    view.viewProjection,
+    toWorldPoint(ring.centre, ring.floorHeight),
+  );
   mat4.rotateY(matrix, matrix, -toRadians(ring.northAngleDeg));
   mat4.scale(matrix, matrix, [ring.radius, 1, ring.radius]);
   return { width: view.width, height: view.height, viewProjection: Array.from(matrix) };

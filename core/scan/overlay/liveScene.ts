@@ -46,7 +46,9 @@ export function createLiveScene(
     .filter(({ type }) => type !== "corner")
     .map((element) => getElementSurface(element, anchor));
   const centre = convertPlanToFloor(getRegion(plan, roomId).centre, anchor);
-  const clearance = Math.min(...surfaces.map(({ segment }) => getDistanceToSegment(centre, segment)));
+  const clearance = Math.min(
+    ...surfaces.map(({ segment }) => getDistanceToSegment(centre, segment)),
+  );
   const radius = clampNumber(0.8 * clearance, MIN_RING_RADIUS_M, MAX_RING_RADIUS_M);
   const northAngleDeg = compassMark.planNorthAngleDeg - anchor.rotationDeg;
 

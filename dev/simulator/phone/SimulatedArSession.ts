@@ -6,7 +6,12 @@ import {
   intersectFloor,
   type ViewSize,
 } from "@roomrose/core/scan/camera";
-import { convertPlanToFloor, rotateAnchor, toWorldPoint, type PlanAnchor } from "@roomrose/core/scan/floor";
+import {
+  convertPlanToFloor,
+  rotateAnchor,
+  toWorldPoint,
+  type PlanAnchor,
+} from "@roomrose/core/scan/floor";
 import type { ArFrame, TrackingState, Vector3 } from "@roomrose/core/scan/frame";
 import { createSurface, findSurfaceHit } from "@roomrose/core/scan/surfaces";
 import type { ArCameraHandle, ArCameraProps } from "@roomrose/frontend/lib/scanner/scanner";

@@ -22,6 +22,7 @@ export class SimulatedPhone {
   private tour: readonly Waypoint[] = [];
   private waypointIndex = 0;
   private pausedMs = 0;
+  private isSteered = false;
   private timer: ReturnType<typeof setInterval> | undefined;
   private readonly listeners = {
     camera: new Set<StepListener>(),
@@ -46,11 +47,16 @@ export class SimulatedPhone {
     this.tour = tour;
     this.waypointIndex = 0;
     this.pausedMs = 0;
+    this.resumeTour();
   }
 
-  /** Ends the tour and moves to the stance that `getTarget` derives from the previous target. */
+  resumeTour(): void {
+    this.isSteered = false;
+  }
+
+  /** Pauses the tour and moves to the stance that `getTarget` derives from the previous target. */
   steer(getTarget: (previousTarget: Stance) => Stance): void {
-    simulatorSettings.setState({ isTouring: false });
+    this.isSteered = true;
     this.target = getTarget(this.target);
     if (!this.timer) this.stance = this.target;
   }
@@ -74,7 +80,8 @@ export class SimulatedPhone {
 
   private runStep(): void {
     const previousStance = this.stance;
-    if (simulatorSettings.getState().isTouring && this.tour.length > 0) this.followTour();
+    const isTouring = simulatorSettings.getState().isTouring && !this.isSteered;
+    if (isTouring && this.tour.length > 0) this.followTour();
     else this.stance = moveTowards(this.stance, this.target, STEP_MS / 1000);
     this.timeMs += STEP_MS;
 

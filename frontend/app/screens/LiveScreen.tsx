@@ -1,7 +1,20 @@
 import type { ReactNode } from "react";
-import { Page } from "../../components/shared/Page";
-import { ScreenHeader } from "../../components/shared/ScreenHeader";
+import { ScannerLoader } from "../../components/camera/ScannerLoader";
+import { LiveFlow } from "../../components/live/LiveFlow";
+import { PermissionGate } from "../../components/permissions/PermissionGate";
+import { SpaceLoader } from "../../components/spaces/SpaceLoader";
+import type { ScreenProps } from "../navigation/routes";
 
-export function LiveScreen(): ReactNode {
-  return <Page header={<ScreenHeader title="Live" />}>{null}</Page>;
+export function LiveScreen({ route }: ScreenProps<"Live">): ReactNode {
+  return (
+    <SpaceLoader spaceId={route.params.spaceId}>
+      {(document) => (
+        <PermissionGate>
+          <ScannerLoader>
+            {(capabilities) => <LiveFlow document={document} capabilities={capabilities} />}
+          </ScannerLoader>
+        </PermissionGate>
+      )}
+    </SpaceLoader>
+  );
 }

@@ -1,6 +1,6 @@
 import { getDirection } from "@roomrose/core/compass/bearing";
 import { MOUNTAINS } from "@roomrose/core/compass/mountains";
-import { formatAccuracy } from "@roomrose/core/reading/accuracyNote";
+import { describeNorthSource } from "@roomrose/core/space/describeNorthSource";
 import type { NorthMeasurement } from "@roomrose/core/space/document";
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
@@ -13,18 +13,14 @@ interface Props {
   getNorth: (state: CameraState) => NorthMeasurement | null;
 }
 
-const SOURCE_LABELS = { true: "True north", manual: "Manual north", magnetic: "Magnetic – not true north" };
-
 function describeBearing({ view }: CameraState, north: NorthMeasurement | null): string {
   if (!north) return "Finding north";
-  const parts = [SOURCE_LABELS[north.source]];
-  if (view) {
-    // Whole degrees: tenths would flicker in the hand.
-    const { bearingDeg, mountainIndex } = getDirection(Math.round(view.pointingDeg - north.planNorthAngleDeg));
-    parts.push(`${bearingDeg}° ${MOUNTAINS[mountainIndex].name}`);
-  }
-  if (north.accuracyDeg) parts.push(formatAccuracy(north.accuracyDeg));
-  return parts.join(" · ");
+  if (!view) return describeNorthSource(north);
+  // Whole degrees: tenths would flicker in the hand.
+  const { bearingDeg, mountainIndex } = getDirection(
+    Math.round(view.pointingDeg - north.planNorthAngleDeg),
+  );
+  return `${bearingDeg}° ${MOUNTAINS[mountainIndex].name} · ${describeNorthSource(north)}`;
 }
 
 /** The source of north, the bearing and mountain that the camera faces, and the accuracy. */
@@ -32,5 +28,7 @@ export function BearingBadge({ session, getNorth }: Readonly<Props>): ReactNode 
   const label = useStore(session.store, (state) => describeBearing(state, getNorth(state)));
   const source = useStore(session.store, (state) => getNorth(state)?.source);
   if (!source) return <Badge label={label} icon="compass-outline" tone="neutral" />;
-  return <Badge label={label} icon="compass" tone={source === "magnetic" ? "warning" : "success"} />;
+  return (
+    <Badge label={label} icon="compass" tone={source === "magnetic" ? "warning" : "success"} />
+  );
 }

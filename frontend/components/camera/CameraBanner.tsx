@@ -29,7 +29,10 @@ function describeError(title: string, message: string): BannerContent {
 const BANNERS: Record<BannerName, BannerContent> = {
   cameraUnavailable: describeError("Couldn't use the camera", "Close other apps that use it."),
   deviceTooHot: describeError("This device is too warm", "Finish now, or let it cool and go on."),
-  sceneTooLarge: describeError("The scan reached its size limit", "Finish now, or restart to add more."),
+  sceneTooLarge: describeError(
+    "The scan reached its size limit",
+    "Finish now, or restart to add more.",
+  ),
   trackingFailed: describeError("Tracking stopped", "Your work is kept."),
   unknown: describeError("The camera stopped", "Your work is kept."),
   interrupted: { tone: "info", title: "Camera paused", message: "Your work is kept." },
@@ -53,7 +56,9 @@ export function CameraBanner({ session, isMeasuringNorth }: Readonly<Props>): Re
   const { canRestart, ...content } = BANNERS[name];
   return (
     <Banner key={name} {...content}>
-      {canRestart && <Button label="Restart" variant="text" onPress={() => session.restartCamera()} />}
+      {canRestart && (
+        <Button label="Restart" variant="text" onPress={() => session.restartCamera()} />
+      )}
     </Banner>
   );
 }

@@ -17,10 +17,18 @@ export interface CameraFeedProps extends Pick<ArCameraProps, "worldMapUri"> {
 }
 
 /** The one camera of `session`, under a layer that reports taps. */
-export function CameraFeed({ session, worldMapUri, onRoom, onTap }: Readonly<CameraFeedProps>): ReactNode {
+export function CameraFeed({
+  session,
+  worldMapUri,
+  onRoom,
+  onTap,
+}: Readonly<CameraFeedProps>): ReactNode {
   const { ArCamera, PlainCamera } = useServices().scanner;
   const hasError = useStore(session.store, ({ error }) => error !== null);
-  const setCamera = useCallback((camera: ArCameraHandle | null) => session.setCamera(camera), [session]);
+  const setCamera = useCallback(
+    (camera: ArCameraHandle | null) => session.setCamera(camera),
+    [session],
+  );
   const tap = Gesture.Tap()
     .maxDistance(10)
     .runOnJS(true)
@@ -40,10 +48,18 @@ export function CameraFeed({ session, worldMapUri, onRoom, onTap }: Readonly<Cam
       )}
       {/* Clearing the error remounts the plain camera, which is how it restarts. */}
       {session.poseSource === "sensors" && !hasError && (
-        <PlainCamera onError={() => session.handleStatus({ type: "error", code: "cameraUnavailable" })} />
+        <PlainCamera
+          onError={() => session.handleStatus({ type: "error", code: "cameraUnavailable" })}
+        />
       )}
       <GestureDetector gesture={tap}>
-        <View accessible role="img" aria-label="Camera view" collapsable={false} style={StyleSheet.absoluteFill} />
+        <View
+          accessible
+          role="img"
+          aria-label="Camera view"
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+        />
       </GestureDetector>
     </View>
   );

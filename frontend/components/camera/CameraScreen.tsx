@@ -20,7 +20,13 @@ export function CameraScreen({ hint, status, children, ...feedProps }: Readonly<
   const isFocused = useIsFocused();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return (
-    <CanvasScreen header={<CameraHeader session={feedProps.session} hint={hint}>{status}</CameraHeader>}>
+    <CanvasScreen
+      header={
+        <CameraHeader session={feedProps.session} hint={hint}>
+          {status}
+        </CameraHeader>
+      }
+    >
       {isFocused && <StatusBar style="light" />}
       <CameraFeed {...feedProps} />
       {children}

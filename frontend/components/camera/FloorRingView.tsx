@@ -24,20 +24,25 @@ export function FloorRingView({ view, ring }: Readonly<Props>): ReactNode {
   const { mountainIndex } = getDirection(Math.round(bearingDeg));
   return (
     <>
-      <ShapeList shapes={drawFloorRing(ringView, mountainIndex, showFenjin)} palette={CAMERA_PALETTE} />
-      {getFloorRingLabels(ringView, bearingDeg, labelLanguage).map(({ text, font, fill, matrix }) => (
-        <Text
-          key={text}
-          transform={matrix}
-          dy={FLOOR_LABEL_SIZE * BASELINE_OFFSET_EM}
-          fill={CAMERA_PALETTE[fill]}
-          fontFamily={FONT_FAMILIES[font]}
-          fontSize={FLOOR_LABEL_SIZE}
-          textAnchor="middle"
-        >
-          {text}
-        </Text>
-      ))}
+      <ShapeList
+        shapes={drawFloorRing(ringView, mountainIndex, showFenjin)}
+        palette={CAMERA_PALETTE}
+      />
+      {getFloorRingLabels(ringView, bearingDeg, labelLanguage).map(
+        ({ text, font, fill, matrix }) => (
+          <Text
+            key={text}
+            transform={matrix}
+            dy={FLOOR_LABEL_SIZE * BASELINE_OFFSET_EM}
+            fill={CAMERA_PALETTE[fill]}
+            fontFamily={FONT_FAMILIES[font]}
+            fontSize={FLOOR_LABEL_SIZE}
+            textAnchor="middle"
+          >
+            {text}
+          </Text>
+        ),
+      )}
     </>
   );
 }

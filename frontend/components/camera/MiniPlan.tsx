@@ -22,5 +22,10 @@ export function MiniPlan({ size, ...content }: Readonly<Props>): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  tile: { alignSelf: "center", overflow: "hidden", borderRadius: RADII.control, backgroundColor: colors.inset },
+  tile: {
+    alignSelf: "center",
+    overflow: "hidden",
+    borderRadius: RADII.control,
+    backgroundColor: colors.inset,
+  },
 }));

@@ -22,7 +22,9 @@ export function NoTrackingPanel({ onUseSensors }: Readonly<Props>): ReactNode {
         )
       }
     >
-      <AppText role="heading" variant="title">{"Tracking hasn't started"}</AppText>
+      <AppText role="heading" variant="title">
+        {"Tracking hasn't started"}
+      </AppText>
       <AppText color="secondary">
         {onUseSensors
           ? "Turn on the lights, point at furniture or a rug, and move slowly. Or stand still and aim at the corners instead."

@@ -7,7 +7,9 @@ import { Row } from "../shared/Row";
 export type PanelAction = ComponentProps<typeof Button>;
 
 /** Buttons that share one row, and wrap when text is large. */
-export function PanelActions({ actions }: Readonly<{ actions: readonly PanelAction[] }>): ReactNode {
+export function PanelActions({
+  actions,
+}: Readonly<{ actions: readonly PanelAction[] }>): ReactNode {
   return (
     <Row canWrap style={styles.row}>
       {actions.map((action) => (

@@ -17,8 +17,12 @@ export function PanelSummary({ picture, title, detail, children }: Readonly<Prop
     <Row style={styles.row}>
       {picture}
       <View style={styles.text}>
-        <AppText role="heading" variant="subtitle">{title}</AppText>
-        <AppText variant="caption" color="secondary">{detail}</AppText>
+        <AppText role="heading" variant="subtitle">
+          {title}
+        </AppText>
+        <AppText variant="caption" color="secondary">
+          {detail}
+        </AppText>
       </View>
       {children}
     </Row>

@@ -4,13 +4,18 @@ import type { ScannerCapabilities } from "../../lib/scanner/scanner";
 import { Button } from "../shared/Button";
 import { LoadingView } from "../shared/LoadingView";
 import { Page } from "../shared/Page";
+import { ScreenHeader } from "../shared/ScreenHeader";
 import { StatusView } from "../shared/StatusView";
 
 interface Props {
   children: (capabilities: ScannerCapabilities) => ReactNode;
 }
 
-const SENSORS_ONLY: ScannerCapabilities = { ar: "unavailable", hasRoomCapture: false, hasWorldMaps: false };
+const SENSORS_ONLY: ScannerCapabilities = {
+  ar: "unavailable",
+  hasRoomCapture: false,
+  hasWorldMaps: false,
+};
 
 /** Renders `children` with what the device can do, after offering to install AR where it can be. */
 export function ScannerLoader({ children }: Readonly<Props>): ReactNode {
@@ -31,7 +36,7 @@ export function ScannerLoader({ children }: Readonly<Props>): ReactNode {
 
   if (capabilities && capabilities.ar !== "installable") return children(capabilities);
   return (
-    <Page title="Camera">
+    <Page header={<ScreenHeader title="Camera" />}>
       {capabilities ? (
         <StatusView
           icon="cube-scan"
@@ -39,7 +44,11 @@ export function ScannerLoader({ children }: Readonly<Props>): ReactNode {
           message="With Google Play Services for AR, this phone can follow you round the room. Without it, you measure from one spot."
         >
           <Button label="Install" onPress={installAr} />
-          <Button label="Continue without it" variant="text" onPress={() => setCapabilities(SENSORS_ONLY)} />
+          <Button
+            label="Continue without it"
+            variant="text"
+            onPress={() => setCapabilities(SENSORS_ONLY)}
+          />
         </StatusView>
       ) : (
         <LoadingView label="Starting the camera" />

@@ -26,7 +26,11 @@ export function AnchorPanel({ layout, liveAnchor, onUseCorners }: Readonly<Props
 
   if (onUseCorners) {
     return (
-      <Panel footer={<Button label="Mark two corners instead" variant="secondary" onPress={onUseCorners} />}>
+      <Panel
+        footer={
+          <Button label="Mark two corners instead" variant="secondary" onPress={onUseCorners} />
+        }
+      >
         <PanelSummary
           picture={<MiniPlan size={PLAN_SIZE} surfaces={surfaces} />}
           title="Finding your place"
@@ -47,7 +51,14 @@ export function AnchorPanel({ layout, liveAnchor, onUseCorners }: Readonly<Props
       }
     >
       <PanelSummary
-        picture={<MiniPlan size={PLAN_SIZE} surfaces={surfaces} selectedWall={wall} selectedCorner={wall[leftCorner ? 1 : 0]} />}
+        picture={
+          <MiniPlan
+            size={PLAN_SIZE}
+            surfaces={surfaces}
+            selectedWall={wall}
+            selectedCorner={wall[leftCorner ? 1 : 0]}
+          />
+        }
         title={leftCorner ? "Now its right corner" : "Face the highlighted wall"}
         detail="Its two floor corners line the saved plan up with the room."
       />

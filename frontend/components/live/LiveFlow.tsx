@@ -5,6 +5,7 @@ import type { ScannerCapabilities } from "../../lib/scanner/scanner";
 import { useWorldMapUri } from "../camera/useWorldMapUri";
 import { Button } from "../shared/Button";
 import { Page } from "../shared/Page";
+import { ScreenHeader } from "../shared/ScreenHeader";
 import { StatusView } from "../shared/StatusView";
 import { LiveView } from "./LiveView";
 
@@ -22,8 +23,12 @@ export function LiveFlow({ document, capabilities }: Readonly<Props>): ReactNode
 
   if (document.elements.length === 0) {
     return (
-      <Page title="Live">
-        <StatusView icon="floor-plan" title="No walls to show" message="Live needs an outline. Draw one in Edit, or scan the room again.">
+      <Page header={<ScreenHeader title="Live" />}>
+        <StatusView
+          icon="floor-plan"
+          title="No walls to show"
+          message="Live needs an outline. Draw one in Edit, or scan the room again."
+        >
           <Button label="Back to the plan" onPress={navigation.goBack} />
         </StatusView>
       </Page>
@@ -34,7 +39,22 @@ export function LiveFlow({ document, capabilities }: Readonly<Props>): ReactNode
   // Each key gives its way of anchoring a new camera session.
   if (!isUsingAr) return <LiveView key="sensors" document={document} poseSource="sensors" />;
   if (isUsingWorldMap && worldMapUri) {
-    return <LiveView key={worldMapUri} document={document} poseSource="camera" worldMapUri={worldMapUri} onFallBack={() => setIsUsingWorldMap(false)} />;
+    return (
+      <LiveView
+        key={worldMapUri}
+        document={document}
+        poseSource="camera"
+        worldMapUri={worldMapUri}
+        onFallBack={() => setIsUsingWorldMap(false)}
+      />
+    );
   }
-  return <LiveView key="corners" document={document} poseSource="camera" onFallBack={() => setIsUsingAr(false)} />;
+  return (
+    <LiveView
+      key="corners"
+      document={document}
+      poseSource="camera"
+      onFallBack={() => setIsUsingAr(false)}
+    />
+  );
 }

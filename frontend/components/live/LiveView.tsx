@@ -39,10 +39,18 @@ interface Props {
 }
 
 /** The saved plan and ring over the camera's picture. It never writes to the compass mark. */
-export function LiveView({ document, poseSource, worldMapUri, onFallBack }: Readonly<Props>): ReactNode {
+export function LiveView({
+  document,
+  poseSource,
+  worldMapUri,
+  onFallBack,
+}: Readonly<Props>): ReactNode {
   const { compassMark, elements } = document;
   const session = useCameraSession(poseSource);
-  const hasFailed = useStore(session.store, ({ hasTimedOut, error }) => hasTimedOut || error === "trackingFailed");
+  const hasFailed = useStore(
+    session.store,
+    ({ hasTimedOut, error }) => hasTimedOut || error === "trackingFailed",
+  );
   const liveAnchor = useLiveAnchor(session, document, worldMapUri ? compassMark.worldAnchor : null);
   const { anchor, leftCorner, error } = liveAnchor;
   const scene = useLiveScene(session, document, anchor);
@@ -72,10 +80,23 @@ export function LiveView({ document, poseSource, worldMapUri, onFallBack }: Read
   function renderPanel(): ReactNode {
     if (!scene) {
       if (hasFailed && !isSearching) return <NoTrackingPanel onUseSensors={onFallBack} />;
-      return <AnchorPanel layout={document} liveAnchor={liveAnchor} onUseCorners={isSearching ? onFallBack : undefined} />;
+      return (
+        <AnchorPanel
+          layout={document}
+          liveAnchor={liveAnchor}
+          onUseCorners={isSearching ? onFallBack : undefined}
+        />
+      );
     }
     if (subject) {
-      return <ReadingSheet document={document} subject={subject} onSelect={setSubject} onClose={() => setSubject(null)} />;
+      return (
+        <ReadingSheet
+          document={document}
+          subject={subject}
+          onSelect={setSubject}
+          onClose={() => setSubject(null)}
+        />
+      );
     }
     const realignPlan = worldMapUri && onFallBack ? onFallBack : liveAnchor.clearAnchor;
     return (
@@ -92,7 +113,11 @@ export function LiveView({ document, poseSource, worldMapUri, onFallBack }: Read
         <PanelSummary
           picture={<TrackedMiniPlan session={session} surfaces={scene.surfaces} />}
           title={document.space.name}
-          detail={poseSource === "camera" ? "Shown with its saved north." : "Shown with its saved north. Stay on this spot."}
+          detail={
+            poseSource === "camera"
+              ? "Shown with its saved north."
+              : "Shown with its saved north. Stay on this spot."
+          }
         />
       </Panel>
     );
@@ -105,7 +130,12 @@ export function LiveView({ document, poseSource, worldMapUri, onFallBack }: Read
       hint={getHint()}
       status={
         <>
-          {scene && <BearingBadge session={session} getNorth={() => ({ ...compassMark, planNorthAngleDeg: scene.ring.northAngleDeg })} />}
+          {scene && (
+            <BearingBadge
+              session={session}
+              getNorth={() => ({ ...compassMark, planNorthAngleDeg: scene.ring.northAngleDeg })}
+            />
+          )}
           <CameraBanner session={session} isMeasuringNorth={false} />
           {error && <Banner tone="info" message={MARKING_MESSAGES[error]} />}
         </>
@@ -116,10 +146,17 @@ export function LiveView({ document, poseSource, worldMapUri, onFallBack }: Read
         <LiveOverlay
           session={session}
           scene={scene}
-          selectedElement={elements.find(({ id }) => subject?.kind === "element" && id === subject.elementId)}
+          selectedElement={elements.find(
+            ({ id }) => subject?.kind === "element" && id === subject.elementId,
+          )}
         />
       )}
-      {leftCorner && <CameraOverlay session={session} drawShapes={(view) => [drawCornerMarkers(view, [leftCorner])]} />}
+      {leftCorner && (
+        <CameraOverlay
+          session={session}
+          drawShapes={(view) => [drawCornerMarkers(view, [leftCorner])]}
+        />
+      )}
       {!isSearching && !subject && <Reticle />}
       {renderPanel()}
     </CameraScreen>

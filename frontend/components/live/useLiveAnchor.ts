@@ -37,7 +37,11 @@ function getAnchorWalls({ plan, elements }: PlanLayout): Segment[] {
 }
 
 /** Places the saved plan in the session's world: by `savedAnchor` once it tracks, or by corners. */
-export function useLiveAnchor(session: CameraSession, layout: PlanLayout, savedAnchor: PlanAnchor | null): LiveAnchor {
+export function useLiveAnchor(
+  session: CameraSession,
+  layout: PlanLayout,
+  savedAnchor: PlanAnchor | null,
+): LiveAnchor {
   const [progress, setProgress] = useState(NO_PROGRESS);
   const [wallIndex, setWallIndex] = useState(0);
   const walls = getAnchorWalls(layout);
@@ -83,5 +87,11 @@ export function useLiveAnchor(session: CameraSession, layout: PlanLayout, savedA
     setProgress(NO_PROGRESS);
   }
 
-  return { ...progress, wall, markCorner, chooseNextWall, clearAnchor: () => setProgress(NO_PROGRESS) };
+  return {
+    ...progress,
+    wall,
+    markCorner,
+    chooseNextWall,
+    clearAnchor: () => setProgress(NO_PROGRESS),
+  };
 }

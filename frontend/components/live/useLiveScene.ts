@@ -7,11 +7,20 @@ import { useStore } from "zustand";
 import type { CameraSession } from "../../lib/scanner/CameraSession";
 
 /** The scene of the room that the user stands in, or else of the whole plan. */
-export function useLiveScene(session: CameraSession, document: SpaceDocument, anchor: PlanAnchor | null): LiveScene | null {
+export function useLiveScene(
+  session: CameraSession,
+  document: SpaceDocument,
+  anchor: PlanAnchor | null,
+): LiveScene | null {
   const roomId = useStore(session.store, ({ view }) => {
     if (!view || !anchor) return null;
     const position = convertFloorToPlan(view.position, anchor);
-    return document.plan.rooms.find(({ outline }) => isPointInPolygon(position, outline))?.id ?? null;
+    return (
+      document.plan.rooms.find(({ outline }) => isPointInPolygon(position, outline))?.id ?? null
+    );
   });
-  return useMemo(() => anchor && createLiveScene(document, roomId, anchor), [document, roomId, anchor]);
+  return useMemo(
+    () => anchor && createLiveScene(document, roomId, anchor),
+    [document, roomId, anchor],
+  );
 }

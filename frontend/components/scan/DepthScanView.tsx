@@ -27,14 +27,24 @@ interface Props extends ScanDestination {
 }
 
 /** The scan in which the depth sensor finds walls, doors and windows by itself. */
-export function DepthScanView({ declination, rescanSpaceId, onUseSensors }: Readonly<Props>): ReactNode {
+export function DepthScanView({
+  declination,
+  replacedDocument,
+  onUseSensors,
+}: Readonly<Props>): ReactNode {
   const session = useCameraSession("camera");
   const instruction = useStore(session.store, (state) => state.instruction);
   const hasTimedOut = useStore(session.store, (state) => state.hasTimedOut);
-  const { surfaces, step, addRoomUpdate, requestFinish, finishScan, resumeScan } = useDepthScan(session);
+  const { surfaces, step, addRoomUpdate, requestFinish, finishScan, resumeScan } =
+    useDepthScan(session);
 
   function showQuickReading(screenPoint: Point): void {
-    const text = describeTappedSurface(session.store.getState(), screenPoint, surfaces, declination);
+    const text = describeTappedSurface(
+      session.store.getState(),
+      screenPoint,
+      surfaces,
+      declination,
+    );
     if (text) showToast(text);
   }
 
@@ -46,7 +56,11 @@ export function DepthScanView({ declination, rescanSpaceId, onUseSensors }: Read
       onRoom={addRoomUpdate}
       onTap={showQuickReading}
     >
-      <CompassOverlay session={session} declination={declination} drawShapes={(view) => drawSurfaces(view, surfaces)} />
+      <CompassOverlay
+        session={session}
+        declination={declination}
+        drawShapes={(view) => drawSurfaces(view, surfaces)}
+      />
       {hasTimedOut && surfaces.length === 0 ? (
         <NoTrackingPanel onUseSensors={onUseSensors} />
       ) : (
@@ -81,9 +95,17 @@ export function DepthScanView({ declination, rescanSpaceId, onUseSensors }: Read
         </Dialog>
       )}
       {step.name === "saving" && (
-        <SaveScanDialog scan={step.scan} declination={declination} rescanSpaceId={rescanSpaceId} onCancel={resumeScan} />
+        <SaveScanDialog
+          scan={step.scan}
+          declination={declination}
+          replacedDocument={replacedDocument}
+          onCancel={resumeScan}
+        />
       )}
-      <DiscardGuard hasUnsavedWork={surfaces.length > 0} message="The walls scanned so far will be lost." />
+      <DiscardGuard
+        hasUnsavedWork={surfaces.length > 0}
+        message="The walls scanned so far will be lost."
+      />
     </CameraScreen>
   );
 }

@@ -1,4 +1,8 @@
-import { createGuidedLayout, transformGuidedScan, type GuidedScan } from "@roomrose/core/scan/guidedScan";
+import {
+  createGuidedLayout,
+  transformGuidedScan,
+  type GuidedScan,
+} from "@roomrose/core/scan/guidedScan";
 import { correctForHeight } from "@roomrose/core/scan/standingPose";
 import { useState, type ReactNode } from "react";
 import type { SessionSnapshot } from "../../lib/scanner/saveScan";
@@ -19,21 +23,38 @@ interface Props extends ScanDestination {
 }
 
 /** The dialogs between Finish and the saved space. */
-export function FinishGuidedScan({ snapshot, needsScale, ...dialogProps }: Readonly<Props>): ReactNode {
+export function FinishGuidedScan({
+  snapshot,
+  needsScale,
+  ...dialogProps
+}: Readonly<Props>): ReactNode {
   const [scaledScan, setScaledScan] = useState(needsScale ? null : snapshot.scan);
   const [shouldSquare, setShouldSquare] = useState(true);
 
   function applyHeightRatio(heightRatio: number): void {
-    setScaledScan(transformGuidedScan(snapshot.scan, (point) => correctForHeight(point, heightRatio)));
+    setScaledScan(
+      transformGuidedScan(snapshot.scan, (point) => correctForHeight(point, heightRatio)),
+    );
   }
 
   if (!scaledScan) {
-    return <WallLengthDialog scan={snapshot.scan} onSubmit={applyHeightRatio} onCancel={dialogProps.onCancel} />;
+    return (
+      <WallLengthDialog
+        scan={snapshot.scan}
+        onSubmit={applyHeightRatio}
+        onCancel={dialogProps.onCancel}
+      />
+    );
   }
   const layout = createGuidedLayout(scaledScan, shouldSquare);
   return (
     <SaveScanDialog scan={{ ...snapshot, layout }} {...dialogProps}>
-      <SwitchRow label="Square the corners" detail="Makes near-right angles exact." value={shouldSquare} onChange={setShouldSquare} />
+      <SwitchRow
+        label="Square the corners"
+        detail="Makes near-right angles exact."
+        value={shouldSquare}
+        onChange={setShouldSquare}
+      />
     </SaveScanDialog>
   );
 }

@@ -1,6 +1,11 @@
 import { getPolygonArea } from "@roomrose/core/geometry/polygon";
 import { getSegmentLength } from "@roomrose/core/geometry/segment";
-import { getGuidedSurfaces, getGuidedWalls, type OpeningType } from "@roomrose/core/scan/guidedScan";
+import { formatCount } from "@roomrose/core/plan/describeRegion";
+import {
+  getGuidedSurfaces,
+  getGuidedWalls,
+  type OpeningType,
+} from "@roomrose/core/scan/guidedScan";
 import { formatArea, formatLength } from "@roomrose/core/units/length";
 import type { ReactNode } from "react";
 import { useSettings } from "../../hooks/useSettings";
@@ -10,7 +15,7 @@ import { PanelSummary } from "../camera/PanelSummary";
 import { TrackedMiniPlan } from "../camera/TrackedMiniPlan";
 import { IconButton } from "../shared/IconButton";
 import { Panel } from "../shared/Panel";
-import { describeSurfaces, formatCount } from "./describeSurfaces";
+import { describeSurfaces } from "./describeSurfaces";
 import type { GuidedScanControls } from "./useGuidedScan";
 
 interface Props {
@@ -24,11 +29,20 @@ const GUIDANCE = {
   sensors: "Stand where you see every corner, and turn on the spot.",
 };
 
-function getActions({ scan, openingType, dispatch, markPoint }: GuidedScanControls, onFinish: () => void): PanelAction[] {
-  const setOpeningType = (type: OpeningType | null): void => dispatch({ type: "setOpeningType", openingType: type });
+function getActions(
+  { scan, openingType, dispatch, markPoint }: GuidedScanControls,
+  onFinish: () => void,
+): PanelAction[] {
+  const setOpeningType = (type: OpeningType | null): void =>
+    dispatch({ type: "setOpeningType", openingType: type });
   if (!scan.isClosed) {
     return [
-      { label: "Close room", variant: "secondary", isDisabled: scan.corners.length < 3, onPress: () => dispatch({ type: "closeLoop" }) },
+      {
+        label: "Close room",
+        variant: "secondary",
+        isDisabled: scan.corners.length < 3,
+        onPress: () => dispatch({ type: "closeLoop" }),
+      },
       { label: "Add corner", icon: "plus", onPress: () => markPoint() },
     ];
   }
@@ -40,7 +54,12 @@ function getActions({ scan, openingType, dispatch, markPoint }: GuidedScanContro
   }
   return [
     { label: "Door", icon: "door", variant: "secondary", onPress: () => setOpeningType("door") },
-    { label: "Window", icon: "window-closed-variant", variant: "secondary", onPress: () => setOpeningType("window") },
+    {
+      label: "Window",
+      icon: "window-closed-variant",
+      variant: "secondary",
+      onPress: () => setOpeningType("window"),
+    },
     { label: "Finish", onPress: onFinish },
   ];
 }
@@ -58,15 +77,21 @@ export function GuidedScanPanel({ session, controls, onFinish }: Readonly<Props>
   }
 
   return (
-    <Panel
-      footer={<PanelActions actions={getActions(controls, onFinish)} />}
-    >
+    <Panel footer={<PanelActions actions={getActions(controls, onFinish)} />}>
       <PanelSummary
         picture={<TrackedMiniPlan session={session} surfaces={surfaces} />}
-        title={scan.isClosed ? describeSurfaces(surfaces) : formatCount(scan.corners.length, "corner")}
+        title={
+          scan.isClosed ? describeSurfaces(surfaces) : formatCount(scan.corners.length, "corner")
+        }
         detail={getDetail()}
       >
-        <IconButton icon="undo" label="Undo" variant="filled" isDisabled={history.length === 0} onPress={() => dispatch({ type: "undo" })} />
+        <IconButton
+          icon="undo"
+          label="Undo"
+          variant="filled"
+          isDisabled={history.length === 0}
+          onPress={() => dispatch({ type: "undo" })}
+        />
       </PanelSummary>
     </Panel>
   );

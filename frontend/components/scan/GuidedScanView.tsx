@@ -29,14 +29,22 @@ interface Props extends ScanDestination {
 }
 
 function getHint({ scan, openingType }: GuidedScanState): string {
-  if (openingType) return `Aim at ${scan.pendingSide ? "the other" : "one"} side of the ${openingType}`;
+  if (openingType)
+    return `Aim at ${scan.pendingSide ? "the other" : "one"} side of the ${openingType}`;
   if (scan.isClosed) return "Mark doors and windows, then finish";
   if (scan.corners.length === 0) return "Aim at a floor corner and tap it";
-  return scan.corners.length < 3 ? "Follow the wall to the next corner" : "Tap the next corner, or close the room";
+  return scan.corners.length < 3
+    ? "Follow the wall to the next corner"
+    : "Tap the next corner, or close the room";
 }
 
 /** The scan in which the user marks each corner: walking with AR, or from one spot without. */
-export function GuidedScanView({ poseSource, declination, rescanSpaceId, onUseSensors }: Readonly<Props>): ReactNode {
+export function GuidedScanView({
+  poseSource,
+  declination,
+  replacedDocument,
+  onUseSensors,
+}: Readonly<Props>): ReactNode {
   const session = useCameraSession(poseSource);
   const hasTimedOut = useStore(session.store, (state) => state.hasTimedOut);
   const isFloorPending = useStore(session.store, ({ view }) => view?.isFloorPending);
@@ -48,7 +56,12 @@ export function GuidedScanView({ poseSource, declination, rescanSpaceId, onUseSe
 
   function showQuickReading(screenPoint: Point): void {
     const surfaces = getGuidedSurfaces(scan, session.floorHeight);
-    const text = describeTappedSurface(session.store.getState(), screenPoint, surfaces, declination);
+    const text = describeTappedSurface(
+      session.store.getState(),
+      screenPoint,
+      surfaces,
+      declination,
+    );
     if (text) showToast(text);
   }
 
@@ -85,11 +98,14 @@ export function GuidedScanView({ poseSource, declination, rescanSpaceId, onUseSe
           snapshot={snapshot}
           needsScale={poseSource === "sensors"}
           declination={declination}
-          rescanSpaceId={rescanSpaceId}
+          replacedDocument={replacedDocument}
           onCancel={() => setSnapshot(null)}
         />
       )}
-      <DiscardGuard hasUnsavedWork={scan.corners.length > 0} message="The corners marked so far will be lost." />
+      <DiscardGuard
+        hasUnsavedWork={scan.corners.length > 0}
+        message="The corners marked so far will be lost."
+      />
     </CameraScreen>
   );
 }

@@ -1,18 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Declination } from "@roomrose/core/north/declination";
-import { nameSchema } from "@roomrose/core/space/name";
+import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import type { ReactNode } from "react";
 import type { AppNavigation } from "../../app/navigation/routes";
 import { useRuntime } from "../../hooks/useRuntime";
 import { createScannedSpace, replaceWithScan, type FinishedScan } from "../../lib/scanner/saveScan";
 import { Button } from "../shared/Button";
 import { Dialog } from "../shared/Dialog";
-import { InputDialog } from "../shared/InputDialog";
+import { NameDialog } from "../spaces/NameDialog";
 
 export interface ScanDestination {
   declination: Declination | null;
   /** The space whose plan the scan replaces. Without it, the scan becomes a new space. */
-  rescanSpaceId?: string;
+  replacedDocument?: SpaceDocument;
 }
 
 interface Props extends ScanDestination {
@@ -22,7 +22,13 @@ interface Props extends ScanDestination {
   children?: ReactNode;
 }
 
-export function SaveScanDialog({ scan, declination, rescanSpaceId, onCancel, children }: Readonly<Props>): ReactNode {
+export function SaveScanDialog({
+  scan,
+  declination,
+  replacedDocument,
+  onCancel,
+  children,
+}: Readonly<Props>): ReactNode {
   const navigation = useNavigation<AppNavigation>();
   const runtime = useRuntime();
 
@@ -31,12 +37,12 @@ export function SaveScanDialog({ scan, declination, rescanSpaceId, onCancel, chi
     navigation.replace("Viewer", { spaceId });
   }
 
-  async function replacePlan(spaceId: string): Promise<void> {
-    await replaceWithScan(runtime, spaceId, scan, declination);
-    navigation.popTo("Viewer", { spaceId });
+  async function replacePlan(document: SpaceDocument): Promise<void> {
+    await replaceWithScan(runtime, document, scan, declination);
+    navigation.popTo("Viewer", { spaceId: document.space.id });
   }
 
-  if (rescanSpaceId !== undefined) {
+  if (replacedDocument) {
     return (
       <Dialog
         title="Replace the saved plan?"
@@ -44,20 +50,14 @@ export function SaveScanDialog({ scan, declination, rescanSpaceId, onCancel, chi
         onClose={onCancel}
       >
         {children}
-        <Button label="Replace plan" onPress={() => replacePlan(rescanSpaceId)} />
+        <Button label="Replace plan" onPress={() => replacePlan(replacedDocument)} />
         <Button label="Keep scanning" variant="text" onPress={onCancel} />
       </Dialog>
     );
   }
   return (
-    <InputDialog
-      title="Name this space"
-      field={{ label: "Name", placeholder: "Main bedroom", autoCapitalize: "sentences" }}
-      schema={nameSchema}
-      onSubmit={createSpace}
-      onCancel={onCancel}
-    >
+    <NameDialog title="Name this space" onSubmit={createSpace} onCancel={onCancel}>
       {children}
-    </InputDialog>
+    </NameDialog>
   );
 }

@@ -1,3 +1,4 @@
+import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import { useState, type ReactNode } from "react";
 import { useDeclination } from "../../hooks/useDeclination";
 import type { ScannerCapabilities } from "../../lib/scanner/scanner";
@@ -6,14 +7,17 @@ import { GuidedScanView } from "./GuidedScanView";
 
 interface Props {
   capabilities: ScannerCapabilities;
-  rescanSpaceId?: string;
+  /** The space to rescan, if any. */
+  document?: SpaceDocument;
 }
 
 /** Starts the best scan that the device supports, and falls back to the sensors on request. */
-export function ScanFlow({ capabilities, rescanSpaceId }: Readonly<Props>): ReactNode {
+export function ScanFlow({ capabilities, document }: Readonly<Props>): ReactNode {
   const declination = useDeclination();
   const [isUsingAr, setIsUsingAr] = useState(capabilities.ar === "available");
-  const scanProps = { declination, rescanSpaceId };
+  // Saving over the revision that the scan started from lets sync detect an edit made meanwhile.
+  const [replacedDocument] = useState(document);
+  const scanProps = { declination, replacedDocument };
 
   if (!isUsingAr) return <GuidedScanView key="sensors" poseSource="sensors" {...scanProps} />;
   const onUseSensors = (): void => setIsUsingAr(false);

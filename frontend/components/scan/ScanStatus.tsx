@@ -12,7 +12,10 @@ interface Props {
 export function ScanStatus({ session, declination }: Readonly<Props>): ReactNode {
   return (
     <>
-      <BearingBadge session={session} getNorth={({ estimate }) => estimate && resolveNorth(estimate, declination)} />
+      <BearingBadge
+        session={session}
+        getNorth={({ estimate }) => estimate && resolveNorth(estimate, declination)}
+      />
       <CameraBanner session={session} isMeasuringNorth />
     </>
   );

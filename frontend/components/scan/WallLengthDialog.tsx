@@ -35,16 +35,28 @@ export function WallLengthDialog({ scan, onSubmit, onCancel }: Readonly<Props>):
     <InputDialog
       title="How long is this wall?"
       message={`The highlighted wall scanned as about ${estimate}. Its real length sets the scale of the plan.`}
-      field={{ label: "Wall length", placeholder: estimate, keyboardType: "numbers-and-punctuation" }}
+      field={{
+        label: "Wall length",
+        placeholder: estimate,
+        keyboardType: "numbers-and-punctuation",
+      }}
       schema={schema}
       submitLabel="Use this length"
       onSubmit={onSubmit}
       onCancel={onCancel}
     >
       <Row>
-        <MiniPlan size={104} surfaces={getGuidedSurfaces(scan, 0)} selectedWall={walls[wallIndex]} />
+        <MiniPlan
+          size={104}
+          surfaces={getGuidedSurfaces(scan, 0)}
+          selectedWall={walls[wallIndex]}
+        />
         <View style={styles.choices}>
-          <Button label="Another wall" variant="text" onPress={() => setWallIndex((wallIndex + 1) % walls.length)} />
+          <Button
+            label="Another wall"
+            variant="text"
+            onPress={() => setWallIndex((wallIndex + 1) % walls.length)}
+          />
           <Button label="Keep the estimate" variant="text" onPress={() => onSubmit(1)} />
         </View>
       </Row>

@@ -16,12 +16,17 @@ const JOINT_DISTANCE_M = 0.3;
 function areWallsJoined(walls: readonly Surface[]): boolean {
   return walls.every((wall) =>
     wall.segment.every((end) =>
-      walls.some((other) => other !== wall && getDistanceToSegment(end, other.segment) <= JOINT_DISTANCE_M),
+      walls.some(
+        (other) => other !== wall && getDistanceToSegment(end, other.segment) <= JOINT_DISTANCE_M,
+      ),
     ),
   );
 }
 
-export function getDepthScanHint(instruction: CaptureInstruction, surfaces: readonly Surface[]): string {
+export function getDepthScanHint(
+  instruction: CaptureInstruction,
+  surfaces: readonly Surface[],
+): string {
   const instructionHint = INSTRUCTION_HINTS[instruction];
   if (instructionHint) return instructionHint;
   const walls = surfaces.filter(({ kind }) => kind === "wall");

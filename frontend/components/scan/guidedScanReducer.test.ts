@@ -1,7 +1,10 @@
 import { RECTANGLE_OUTLINE } from "@roomrose/core/testing/planFixtures";
 import { INITIAL_GUIDED_STATE, reduceGuidedScan, type GuidedScanAction } from "./guidedScanReducer";
 
-const MARK_CORNERS = RECTANGLE_OUTLINE.map((point): GuidedScanAction => ({ type: "addCorner", point }));
+const MARK_CORNERS = RECTANGLE_OUTLINE.map((point): GuidedScanAction => ({
+  type: "addCorner",
+  point,
+}));
 const START_DOOR: GuidedScanAction[] = [
   ...MARK_CORNERS,
   { type: "closeLoop" },
@@ -20,7 +23,11 @@ describe("reduceGuidedScan", () => {
   });
 
   it("undoes both sides of a door in one step", () => {
-    const { scan } = applyActions(...START_DOOR, { type: "addOpeningSide", point: { x: 2, y: 0 } }, { type: "undo" });
+    const { scan } = applyActions(
+      ...START_DOOR,
+      { type: "addOpeningSide", point: { x: 2, y: 0 } },
+      { type: "undo" },
+    );
     expect(scan).toMatchObject({ isClosed: true, openings: [], pendingSide: null });
   });
 

@@ -44,20 +44,34 @@ function applyResult(state: GuidedScanState, result: GuidedScanResult): GuidedSc
   return { ...INITIAL_GUIDED_STATE, scan: result.scan, history };
 }
 
-export function reduceGuidedScan(state: GuidedScanState, action: GuidedScanAction): GuidedScanState {
+export function reduceGuidedScan(
+  state: GuidedScanState,
+  action: GuidedScanAction,
+): GuidedScanState {
   const { scan, history, openingType } = state;
   switch (action.type) {
     case "addCorner":
       // A raycast can resolve after an earlier tap has closed the loop.
       return scan.isClosed ? state : applyResult(state, addCorner(scan, action.point));
     case "addOpeningSide":
-      return openingType ? applyResult(state, addOpeningSide(scan, openingType, action.point)) : state;
+      return openingType
+        ? applyResult(state, addOpeningSide(scan, openingType, action.point))
+        : state;
     case "closeLoop":
       return applyResult(state, closeLoop(scan));
     case "undo":
-      return { ...INITIAL_GUIDED_STATE, scan: history.at(-1) ?? scan, history: history.slice(0, -1) };
+      return {
+        ...INITIAL_GUIDED_STATE,
+        scan: history.at(-1) ?? scan,
+        history: history.slice(0, -1),
+      };
     case "setOpeningType":
-      return { history, scan: { ...scan, pendingSide: null }, openingType: action.openingType, error: null };
+      return {
+        history,
+        scan: { ...scan, pendingSide: null },
+        openingType: action.openingType,
+        error: null,
+      };
     case "reject":
       return { ...state, error: action.error };
     case "repairDrift": {

@@ -23,7 +23,10 @@ export function useGuidedScan(session: CameraSession): GuidedScanControls {
   const [state, dispatch] = useReducer(reduceGuidedScan, INITIAL_GUIDED_STATE);
 
   useEffect(
-    () => session.watchDrift((rotationDeg, pivot) => dispatch({ type: "repairDrift", rotationDeg, pivot })),
+    () =>
+      session.watchDrift((rotationDeg, pivot) =>
+        dispatch({ type: "repairDrift", rotationDeg, pivot }),
+      ),
     [session],
   );
 

@@ -9,10 +9,19 @@ import type { SensorSample } from "@roomrose/core/north/sensorSample";
 import type { ViewSize } from "@roomrose/core/scan/camera";
 import type { ArFrame, TrackingState } from "@roomrose/core/scan/frame";
 import { STANDING_FLOOR_HEIGHT } from "@roomrose/core/scan/standingPose";
-import { createArView, createStandingView, type TrackedView } from "@roomrose/core/scan/trackedView";
+import {
+  createArView,
+  createStandingView,
+  type TrackedView,
+} from "@roomrose/core/scan/trackedView";
 import { createStore } from "zustand/vanilla";
 import type { Compass } from "../compass/compass";
-import type { ArCameraHandle, CaptureInstruction, ScannerErrorCode, ScannerStatus } from "./scanner";
+import type {
+  ArCameraHandle,
+  CaptureInstruction,
+  ScannerErrorCode,
+  ScannerStatus,
+} from "./scanner";
 
 export type PoseSource = NorthTrackerOptions["poseSource"];
 

@@ -6,7 +6,8 @@ import type { CameraSession } from "./CameraSession";
 
 export type AimError = "notTracking" | "outsideReticle" | "notOnFloor";
 
-type Aim = { readonly view: TrackedView; readonly screenPoint: Point } | { readonly error: AimError };
+type Aim =
+  { readonly view: TrackedView; readonly screenPoint: Point } | { readonly error: AimError };
 type FloorPointResult = { readonly point: Point } | { readonly error: AimError };
 
 export const RETICLE_RADIUS = 22;
@@ -20,12 +21,16 @@ export function resolveAim(session: CameraSession, tapPoint?: Point): Aim {
   const centre = getViewCentre(view);
   if (session.poseSource === "camera") return { view, screenPoint: tapPoint ?? centre };
   // Without AR the field of view is only assumed, so only the centre of the picture is exact.
-  if (tapPoint && getDistance(tapPoint, centre) > RETICLE_RADIUS) return { error: "outsideReticle" };
+  if (tapPoint && getDistance(tapPoint, centre) > RETICLE_RADIUS)
+    return { error: "outsideReticle" };
   return { view, screenPoint: centre };
 }
 
 /** Prefers the platform's measured hit. The floor plane also reaches corners behind furniture. */
-export async function findFloorPoint(session: CameraSession, tapPoint?: Point): Promise<FloorPointResult> {
+export async function findFloorPoint(
+  session: CameraSession,
+  tapPoint?: Point,
+): Promise<FloorPointResult> {
   const aim = resolveAim(session, tapPoint);
   if ("error" in aim) return aim;
   const { view, screenPoint } = aim;

@@ -7,6 +7,7 @@ import {
   type NewSpace,
   type NorthMeasurement,
 } from "@roomrose/core/space/document";
+import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import type { Runtime } from "../runtime";
 import type { FileBytes, FileStore } from "../storage/fileStore";
 import type { CameraSession } from "./CameraSession";
@@ -42,7 +43,10 @@ async function storeScan(
     ? await files.saveFile(new TextEncoder().encode(scan.meshJson), "json")
     : null;
   const worldMap = await scan.worldMap;
-  const worldAnchor = worldMap && { ...anchor, fileName: await files.saveFile(worldMap, "worldmap") };
+  const worldAnchor = worldMap && {
+    ...anchor,
+    fileName: await files.saveFile(worldMap, "worldmap"),
+  };
   return {
     layout: { ...layout, plan: { ...layout.plan, meshPath } },
     north: { ...north, planNorthAngleDeg, worldAnchor },
@@ -62,13 +66,11 @@ export async function createScannedSpace(
 
 export async function replaceWithScan(
   { library, services }: Runtime,
-  spaceId: string,
+  document: SpaceDocument,
   scan: FinishedScan,
   declination: Declination | null,
 ): Promise<void> {
   const { layout, north } = await storeScan(services.files, scan, declination);
-  await library.updateSpace(spaceId, (document) => {
-    const scanned = { ...document, space: { ...document.space, source: "scan" as const } };
-    return applyNorth(applyLayout(scanned, layout), north, new Date());
-  });
+  const scanned: SpaceDocument = { ...document, space: { ...document.space, source: "scan" } };
+  await library.saveDraft(applyNorth(applyLayout(scanned, layout), north, new Date()));
 }
