@@ -56,7 +56,7 @@ export function SaveScanDialog({
     );
   }
   return (
-    <NameDialog title="Name this space" onSubmit={createSpace} onCancel={onCancel}>
+    <NameDialog title="Name this space" initialName="My room" onSubmit={createSpace} onCancel={onCancel}>
       {children}
     </NameDialog>
   );

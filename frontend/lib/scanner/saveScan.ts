@@ -71,6 +71,5 @@ export async function replaceWithScan(
   declination: Declination | null,
 ): Promise<void> {
   const { layout, north } = await storeScan(services.files, scan, declination);
-  const scanned: SpaceDocument = { ...document, space: { ...document.space, source: "scan" } };
-  await library.saveDraft(applyNorth(applyLayout(scanned, layout), north, new Date()));
+  await library.saveDraft(applyNorth(applyLayout(document, layout), north, new Date()));
 }

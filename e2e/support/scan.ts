@@ -1,0 +1,40 @@
+import { expect, type Page } from "@playwright/test";
+import { getVisibleText, tapButton } from "./app";
+import { aimAt, setSimulator } from "./simulator";
+
+export async function waitForCompass(page: Page): Promise<void> {
+  await expect(getVisibleText(page, /^\d+° \w+ · /)).toBeVisible();
+}
+
+export async function startScan(page: Page): Promise<void> {
+  await tapButton(page, "Scan room");
+  await waitForCompass(page);
+}
+
+/** Tours the simulated room until a depth scan has found all of it. */
+export async function captureWholeRoom(page: Page): Promise<void> {
+  await setSimulator(page, { isTouring: true });
+  await expect(page.getByText("The walls meet")).toBeVisible({ timeout: 90_000 });
+  await setSimulator(page, { isTouring: false });
+}
+
+export async function markCorners(page: Page, cornerNumbers: readonly number[], button = "Add corner"): Promise<void> {
+  for (const cornerNumber of cornerNumbers) {
+    await aimAt(page, `Corner ${cornerNumber}`);
+    await tapButton(page, button);
+  }
+}
+
+export async function markOpening(page: Page, button: "Door" | "Window", targetName: string): Promise<void> {
+  await tapButton(page, button);
+  for (const side of ["left", "right"]) {
+    await aimAt(page, `${targetName} ${side}`);
+    await tapButton(page, "Mark side");
+  }
+}
+
+export async function saveScan(page: Page, name: string): Promise<void> {
+  await page.getByRole("textbox", { name: "Name" }).fill(name);
+  await tapButton(page, "Save");
+  await expect(page.getByRole("img", { name: "Floor plan" })).toBeVisible();
+}
