@@ -9,7 +9,7 @@ export function LiveScreen({ route }: ScreenProps<"Live">): ReactNode {
   return (
     <SpaceLoader spaceId={route.params.spaceId}>
       {(document) => (
-        <PermissionGate>
+        <PermissionGate alternative={null}>
           <ScannerLoader>
             {(capabilities) => <LiveFlow document={document} capabilities={capabilities} />}
           </ScannerLoader>

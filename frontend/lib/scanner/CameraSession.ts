@@ -2,7 +2,6 @@ import type { Point } from "@roomrose/core/geometry/point";
 import type { NorthEstimate } from "@roomrose/core/north/northEstimate";
 import {
   NorthTracker,
-  type NorthTrackerOptions,
   type TrackingFault,
 } from "@roomrose/core/north/northTracker";
 import type { SensorSample } from "@roomrose/core/north/sensorSample";
@@ -23,7 +22,7 @@ import type {
   ScannerStatus,
 } from "./scanner";
 
-export type PoseSource = NorthTrackerOptions["poseSource"];
+export type PoseSource = "camera" | "sensors";
 
 /** Floor coordinates have turned clockwise about `pivot`; stored floor points must follow. */
 type DriftListener = (rotationDeg: number, pivot: Point) => void;
