@@ -7,7 +7,7 @@ import type { ReactNode } from "react";
 import { useStore } from "zustand";
 import { DevChoice } from "../panel/DevChoice";
 import { AIM_TARGETS } from "./phone/tours";
-import { aimAt, faceWall, jumpTracking, phone } from "./phoneControls";
+import { aimAt, faceWall, jumpTracking, phone, setFlat } from "./phoneControls";
 import { ROOM_WALLS } from "./room/roomLayout";
 import {
   CAMERA_FAULTS,
@@ -62,6 +62,8 @@ export function SimulatorSection(): ReactNode {
       <Row canWrap>
         <Chip label="Tracking jump" icon="flash" onPress={jumpTracking} />
         <Chip label="Resume walking" icon="walk" onPress={() => phone.resumeTour()} />
+        <Chip label="Lay flat" onPress={() => setFlat(true)} />
+        <Chip label="Hold upright" onPress={() => setFlat(false)} />
       </Row>
       <AppText variant="caption" color="secondary">
         Point the phone at

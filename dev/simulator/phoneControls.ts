@@ -7,6 +7,8 @@ import { ROOM_NORTH_ANGLE_DEG, ROOM_WALLS } from "./room/roomLayout";
 import { simulatorSettings } from "./simulatorSettings";
 
 const TRACKING_JUMP_DEG = 12;
+const UPRIGHT_PITCH_DEG = -15;
+const FLAT_PITCH_DEG = -90;
 
 /** The one phone that the simulated scanner, compass and dev panel share. */
 export const phone = new SimulatedPhone();
@@ -29,14 +31,22 @@ export function aimAt(targetName: string): void {
 }
 
 /** Turns the phone to a true bearing, upright unless `pitchDeg` says otherwise. */
-export function faceBearing(bearingDeg: number, pitchDeg = -15): void {
+export function faceBearing(bearingDeg: number, pitchDeg = UPRIGHT_PITCH_DEG): void {
   phone.steer(({ body }) => ({ body, yawDeg: bearingDeg + ROOM_NORTH_ANGLE_DEG, pitchDeg }));
 }
 
 /** Walls are numbered from 1, clockwise from the top, as the app numbers them. */
 export function faceWall(wallNumber: number): void {
   const inwardAngleDeg = getPlanAngle(getRightNormal(ROOM_WALLS[wallNumber - 1].segment));
-  faceBearing(inwardAngleDeg + 180 - ROOM_NORTH_ANGLE_DEG);
+  const isFlat = phone.stance.pitchDeg === FLAT_PITCH_DEG;
+  faceBearing(
+    inwardAngleDeg + 180 - ROOM_NORTH_ANGLE_DEG,
+    isFlat ? FLAT_PITCH_DEG : UPRIGHT_PITCH_DEG,
+  );
+}
+
+export function setFlat(isFlat: boolean): void {
+  phone.steer((stance) => ({ ...stance, pitchDeg: isFlat ? FLAT_PITCH_DEG : UPRIGHT_PITCH_DEG }));
 }
 
 const controls = { phone, settings: simulatorSettings, aimAt, faceBearing, faceWall, jumpTracking };

@@ -1,6 +1,12 @@
 import { createBedroomLayout, createTestDocument } from "@roomrose/core/testing/planFixtures";
 import { openSpace, tapButton } from "../support/app";
-import { captureWholeRoom, markCorners, saveScan, startScan, waitForCompass } from "../support/scan";
+import {
+  captureWholeRoom,
+  markCorners,
+  saveScan,
+  startScan,
+  waitForCompass,
+} from "../support/scan";
 import { defineScreenshots } from "../support/screenshots";
 import { aimAt, faceBearing, openAppInRoom, setSimulator } from "../support/simulator";
 import { expect } from "../support/test";
@@ -47,7 +53,11 @@ defineScreenshots("guided scan", async (page, capture) => {
 });
 
 defineScreenshots("scan problems", async (page, capture) => {
-  await openAppInRoom(page, { device: "ar", cameraFault: "noTracking" }, { settings: { labelLanguage: "pinyin", driftRepair: false } });
+  await openAppInRoom(
+    page,
+    { device: "ar", cameraFault: "noTracking" },
+    { settings: { labelLanguage: "pinyin", driftRepair: false } },
+  );
   await tapButton(page, "Scan room");
   await expect(page.getByText("Tracking hasn't started")).toBeVisible();
   await capture("scan-no-tracking");
@@ -61,7 +71,11 @@ defineScreenshots("scan problems", async (page, capture) => {
 
 defineScreenshots("live", async (page, capture) => {
   const north = { planNorthAngleDeg: 32, source: "true", accuracyDeg: 2 } as const;
-  const bedroom = createTestDocument({ name: "Main bedroom", layout: createBedroomLayout(), north });
+  const bedroom = createTestDocument({
+    name: "Main bedroom",
+    layout: createBedroomLayout(),
+    north,
+  });
   await openAppInRoom(page, { device: "ar" }, { documents: [bedroom], isSubscriber: true });
   await openSpace(page, "Main bedroom");
   await tapButton(page, "Live");
@@ -71,7 +85,9 @@ defineScreenshots("live", async (page, capture) => {
   await capture("live-corners");
   await tapButton(page, "Mark corner");
   await waitForCompass(page);
-  await page.evaluate(() => roomSimulator.phone.steer((stance) => ({ ...stance, body: { x: 1, y: 1.2 } })));
+  await page.evaluate(() =>
+    roomSimulator.phone.steer((stance) => ({ ...stance, body: { x: 1, y: 1.2 } })),
+  );
   await faceBearing(page, 10, -28);
   await capture("live");
   await aimAt(page, "Door left");

@@ -18,14 +18,22 @@ export async function captureWholeRoom(page: Page): Promise<void> {
   await setSimulator(page, { isTouring: false });
 }
 
-export async function markCorners(page: Page, cornerNumbers: readonly number[], button = "Add corner"): Promise<void> {
+export async function markCorners(
+  page: Page,
+  cornerNumbers: readonly number[],
+  button = "Add corner",
+): Promise<void> {
   for (const cornerNumber of cornerNumbers) {
     await aimAt(page, `Corner ${cornerNumber}`);
     await tapButton(page, button);
   }
 }
 
-export async function markOpening(page: Page, button: "Door" | "Window", targetName: string): Promise<void> {
+export async function markOpening(
+  page: Page,
+  button: "Door" | "Window",
+  targetName: string,
+): Promise<void> {
   await tapButton(page, button);
   for (const side of ["left", "right"]) {
     await aimAt(page, `${targetName} ${side}`);

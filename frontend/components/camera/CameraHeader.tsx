@@ -12,6 +12,7 @@ import { IconButton } from "../shared/IconButton";
 interface Props {
   session: CameraSession;
   hint: string;
+  onClose?: () => void;
   children: ReactNode;
 }
 
@@ -25,7 +26,7 @@ const TRACKING_HINTS: Record<TrackingState, string | null> = {
   unavailable: "Waiting for the camera",
 };
 
-export function CameraHeader({ session, hint, children }: Readonly<Props>): ReactNode {
+export function CameraHeader({ session, hint, onClose, children }: Readonly<Props>): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const { paddingTop, paddingLeft, paddingRight } = useScreenPadding();
@@ -33,7 +34,7 @@ export function CameraHeader({ session, hint, children }: Readonly<Props>): Reac
   return (
     <View style={[styles.header, { paddingTop, paddingLeft, paddingRight }]}>
       <View style={styles.row}>
-        <IconButton icon="close" label="Close camera" onPress={navigation.goBack} />
+        <IconButton icon="close" label="Close camera" onPress={onClose ?? navigation.goBack} />
         <View role="status" aria-live="polite" style={styles.band}>
           <AppText variant="label" color="onOverlay" maxFontSizeMultiplier={1.5}>
             {trackingHint ?? hint}

@@ -11,18 +11,26 @@ interface Props extends CameraFeedProps {
   hint: string;
   /** Below the hint: a badge and banners. */
   status: ReactNode;
+  /** Defaults to navigating back. */
+  onClose?: () => void;
   /** A `CameraOverlay`, followed by one `Panel` or `Sheet`. */
   children: ReactNode;
 }
 
 /** A `CanvasScreen` whose canvas is the camera's picture. */
-export function CameraScreen({ hint, status, children, ...feedProps }: Readonly<Props>): ReactNode {
+export function CameraScreen({
+  hint,
+  status,
+  onClose,
+  children,
+  ...feedProps
+}: Readonly<Props>): ReactNode {
   const isFocused = useIsFocused();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return (
     <CanvasScreen
       header={
-        <CameraHeader session={feedProps.session} hint={hint}>
+        <CameraHeader session={feedProps.session} hint={hint} onClose={onClose}>
           {status}
         </CameraHeader>
       }

@@ -7,10 +7,12 @@ import { Panel } from "../shared/Panel";
 interface Props {
   /** Omitted when it is the sensors that did not start. */
   onUseSensors?: () => void;
+  /** Defaults to navigating back. */
+  onBack?: () => void;
 }
 
 /** Replaces a camera screen's panel for as long as tracking has not started. */
-export function NoTrackingPanel({ onUseSensors }: Readonly<Props>): ReactNode {
+export function NoTrackingPanel({ onUseSensors, onBack }: Readonly<Props>): ReactNode {
   const navigation = useNavigation();
   return (
     <Panel
@@ -18,7 +20,7 @@ export function NoTrackingPanel({ onUseSensors }: Readonly<Props>): ReactNode {
         onUseSensors ? (
           <Button label="Work from one spot" onPress={onUseSensors} />
         ) : (
-          <Button label="Go back" onPress={navigation.goBack} />
+          <Button label="Go back" onPress={onBack ?? navigation.goBack} />
         )
       }
     >

@@ -8,6 +8,8 @@ import { ScreenHeader } from "../shared/ScreenHeader";
 import { StatusView } from "../shared/StatusView";
 
 interface Props {
+  /** Defaults to navigating back. */
+  onBack?: () => void;
   children: (capabilities: ScannerCapabilities) => ReactNode;
 }
 
@@ -18,7 +20,7 @@ const SENSORS_ONLY: ScannerCapabilities = {
 };
 
 /** Renders `children` with what the device can do, after offering to install AR where it can be. */
-export function ScannerLoader({ children }: Readonly<Props>): ReactNode {
+export function ScannerLoader({ onBack, children }: Readonly<Props>): ReactNode {
   const { scanner } = useServices();
   const [capabilities, setCapabilities] = useState<ScannerCapabilities | null>(null);
 
@@ -36,7 +38,7 @@ export function ScannerLoader({ children }: Readonly<Props>): ReactNode {
 
   if (capabilities && capabilities.ar !== "installable") return children(capabilities);
   return (
-    <Page header={<ScreenHeader title="Camera" />}>
+    <Page header={<ScreenHeader title="Camera" onBack={onBack} />}>
       {capabilities ? (
         <StatusView
           icon="cube-scan"

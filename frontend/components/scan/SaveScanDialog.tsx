@@ -56,7 +56,12 @@ export function SaveScanDialog({
     );
   }
   return (
-    <NameDialog title="Name this space" initialName="My room" onSubmit={createSpace} onCancel={onCancel}>
+    <NameDialog
+      title="Name this space"
+      initialName="My room"
+      onSubmit={createSpace}
+      onCancel={onCancel}
+    >
       {children}
     </NameDialog>
   );

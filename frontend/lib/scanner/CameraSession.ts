@@ -1,9 +1,6 @@
 import type { Point } from "@roomrose/core/geometry/point";
 import type { NorthEstimate } from "@roomrose/core/north/northEstimate";
-import {
-  NorthTracker,
-  type TrackingFault,
-} from "@roomrose/core/north/northTracker";
+import { NorthTracker, type TrackingFault } from "@roomrose/core/north/northTracker";
 import type { SensorSample } from "@roomrose/core/north/sensorSample";
 import type { ViewSize } from "@roomrose/core/scan/camera";
 import type { ArFrame, TrackingState } from "@roomrose/core/scan/frame";
