@@ -5,6 +5,7 @@ const ES_MODULE_PACKAGES = [
   "d3-.*",
   "image-meta",
   "internmap",
+  "uuid",
   "polyclip-ts",
   "splaytree-ts",
   "react-error-boundary",

@@ -7,6 +7,7 @@ import { BillingSection } from "./billing/BillingSection";
 import { SingleTabGuard } from "./browser/SingleTabGuard";
 import { createBrowserServices, createDevPhoneServices } from "./devServices";
 import { DevPanel } from "./panel/DevPanel";
+import { SimulatorSection } from "./simulator/SimulatorSection";
 import { StorageSection } from "./storage/StorageSection";
 
 const isBrowser = Platform.OS === "web";
@@ -17,6 +18,7 @@ function DevApp(): ReactNode {
     <App services={services}>
       <DevPanel>
         <BillingSection />
+        {isBrowser && <SimulatorSection />}
         <StorageSection />
       </DevPanel>
     </App>
