@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
-import { render, screen } from "@testing-library/react-native";
+import { render, screen, userEvent } from "@testing-library/react-native";
 import { App } from "../app/App";
 import { phoneServices } from "../lib/phoneServices";
 import type { Services } from "../lib/services";
@@ -30,4 +30,8 @@ export async function renderApp({ documents = [], services }: AppSetup = {}) {
   );
   await screen.findByRole("button", { name: "Import plan" }, { timeout: 30_000 });
   return { connection, repository, files };
+}
+
+export async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole("button", { name }));
 }

@@ -1,0 +1,93 @@
+import { addRoom } from "../plan/outline";
+import { setElementLabel } from "../plan/elements";
+import { MOUNTAINS } from "../compass/mountains";
+import { DEFAULT_SETTINGS } from "../settings/settingsSchema";
+import {
+  createTestDocument,
+  createTestLayout,
+  L_SHAPED_OUTLINE,
+  RECTANGLE_OUTLINE,
+} from "../testing/planFixtures";
+import { createCoverFigure } from "./coverFigure";
+import { html } from "./html";
+import { renderReport } from "./renderReport";
+import { getReportRegions } from "./reportEntries";
+
+const resources = { theme: { palette: {}, fontFamilies: {} }, fontCss: "", imageDataUri: null };
+
+function createRequest(document, overrides = {}) {
+  const options = { format: "pdf", includeRing: true, includeLabels: true, ...overrides };
+  return {
+    document,
+    roomId: null,
+    settings: DEFAULT_SETTINGS,
+    dateText: "8 January 2027",
+    ...options,
+  };
+}
+
+function getCoverTexts(overrides) {
+  return createCoverFigure(createRequest(createTestDocument(), overrides)).shapes.map(
+    ({ text }) => text,
+  );
+}
+
+describe("renderReport", () => {
+  test("escapes the space name, room names and labels", () => {
+    const text = '<script>&"/臥室🛏';
+    const layout = addRoom(createTestLayout(), text, RECTANGLE_OUTLINE);
+    const document = createTestDocument({
+      name: text,
+      layout: setElementLabel(layout, layout.elements[0].id, text),
+    });
+    const report = renderReport(createRequest(document), resources);
+    expect(report).toContain("&lt;script&gt;&amp;&quot;/臥室🛏");
+    expect(report).not.toContain("<script>");
+  });
+
+  test("includes the points and advice of every element", () => {
+    const document = createTestDocument();
+    const report = renderReport(createRequest(document), resources);
+    for (const { mountainIndex, type } of document.elements) {
+      const { favourable, unfavourable, facingAdvice } = MOUNTAINS[mountainIndex];
+      for (const line of [...favourable, ...unfavourable, facingAdvice[type]]) {
+        expect(report).toContain(html`${line}`.markup);
+      }
+    }
+  });
+
+  test("covers all 24 mountains when the plan has no outline", () => {
+    const report = renderReport(
+      createRequest(createTestDocument({ layout: createTestLayout([]) })),
+      resources,
+    );
+    expect(report.match(/class="character"/g)).toHaveLength(24);
+  });
+
+  test("throws for magnetic north", () => {
+    const document = createTestDocument({ north: { planNorthAngleDeg: 0, source: "magnetic" } });
+    expect(() => renderReport(createRequest(document), resources)).toThrow("magnetic");
+  });
+});
+
+test("element numbers continue from one region to the next", () => {
+  const layout = addRoom(createTestLayout(L_SHAPED_OUTLINE), "Study", RECTANGLE_OUTLINE);
+  const regions = getReportRegions(createTestDocument({ layout }), null);
+  expect(regions.map(({ entries }) => entries[0].number)).toEqual([1, 13]);
+});
+
+describe("createCoverFigure", () => {
+  test("uses the label language from the settings", () => {
+    expect(getCoverTexts({ settings: { ...DEFAULT_SETTINGS, labelLanguage: "code" } })).toContain(
+      "N2",
+    );
+  });
+
+  test("omits sector labels when includeLabels is false", () => {
+    expect(getCoverTexts({ includeLabels: false })).not.toContain("子");
+  });
+
+  test("a PNG has a key to its numbers", () => {
+    expect(getCoverTexts({ format: "png" })).toContain("Wall 2 · 90.0° Mao 卯");
+  });
+});
