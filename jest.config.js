@@ -48,6 +48,7 @@ module.exports = {
       [...ES_MODULE_PACKAGES, ...REACT_NATIVE_PACKAGES],
       {
         preset: "jest-expo",
+        transform: { "\\.mjs$": "babel-jest" },
         resolver: "react-native-worklets/jest/resolver",
         setupFiles: ["<rootDir>/frontend/testing/mockNativeLibraries.ts"],
       },
