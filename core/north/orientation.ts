@@ -66,6 +66,11 @@ export function getFloorAngle(worldVector: Vector3): number {
   return getPlanAngle(toFloorPoint(worldVector));
 }
 
+/** True when the device lies screen up, so that it points along its top edge. */
+export function isLyingFlat(orientation: Quaternion): boolean {
+  return -rotateVector(CAMERA_AXIS, orientation)[1] > Math.cos(toRadians(FLAT_TILT_DEG));
+}
+
 /** The floor angle that the user faces: a quarter turn from the edge that is on their right. */
 function getEdgeAngle(orientation: Quaternion): number {
   const right = rotateVector([1, 0, 0], orientation);
