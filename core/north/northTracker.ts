@@ -22,6 +22,8 @@ export type TrackingFault =
       readonly type: "drift";
       readonly rotationDeg: number;
       readonly pivot: Point;
+      /** The time since the turn. Points marked within it are already in the new coordinates. */
+      readonly ageMs: number;
     };
 
 interface NorthTrackerOptions {
@@ -116,7 +118,7 @@ export class NorthTracker {
       this.compassDriftDetector.restart();
       this.updateFit();
     }
-    this.options.onFault?.({ type: "drift", rotationDeg, pivot });
+    this.options.onFault?.({ type: "drift", rotationDeg, pivot, ageMs: this.timeMs - startMs });
   }
 
   private updateFit(): void {

@@ -15,14 +15,20 @@ export interface PlanAlignment {
 
 /** `pointingDeg` is the floor angle of a device that faces `wall` squarely from inside. */
 export function alignByWall(wall: Segment, pointingDeg: number): PlanAlignment {
-  return { rotationDeg: getPlanAngle(getRightNormal(wall)) - pointingDeg, accuracyDeg: WALL_ACCURACY_DEG };
+  return {
+    rotationDeg: getPlanAngle(getRightNormal(wall)) - pointingDeg,
+    accuracyDeg: WALL_ACCURACY_DEG,
+  };
 }
 
 export function alignBySavedWorld({ rotationDeg }: PlanAnchor): PlanAlignment {
   return { rotationDeg, accuracyDeg: SAVED_WORLD_ACCURACY_DEG };
 }
 
-export function convertNorthToPlan(floorNorth: NorthMeasurement, alignment: PlanAlignment): NorthMeasurement {
+export function convertNorthToPlan(
+  floorNorth: NorthMeasurement,
+  alignment: PlanAlignment,
+): NorthMeasurement {
   return {
     ...floorNorth,
     planNorthAngleDeg: normalizeAngle(floorNorth.planNorthAngleDeg + alignment.rotationDeg),

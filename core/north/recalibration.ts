@@ -15,7 +15,11 @@ export interface NorthComparison {
 }
 
 /** Replaces the mark. The site and the plan are the same, so their saved facts carry over. */
-export function replaceNorth(document: SpaceDocument, north: NorthMeasurement, now: Date): SpaceDocument {
+export function replaceNorth(
+  document: SpaceDocument,
+  north: NorthMeasurement,
+  now: Date,
+): SpaceDocument {
   const saved = document.compassMark;
   const mergedNorth = {
     ...north,
@@ -27,7 +31,10 @@ export function replaceNorth(document: SpaceDocument, north: NorthMeasurement, n
 }
 
 /** Null unless `mark` is magnetic, so that no mark has declination applied twice. */
-export function applyDeclinationOverride(mark: CompassMark, overrideDeg: number): NorthMeasurement | null {
+export function applyDeclinationOverride(
+  mark: CompassMark,
+  overrideDeg: number,
+): NorthMeasurement | null {
   const { source, planNorthAngleDeg, accuracyDeg } = mark;
   if (source !== "magnetic") return null;
   const north = resolveNorth(
@@ -37,7 +44,11 @@ export function applyDeclinationOverride(mark: CompassMark, overrideDeg: number)
   return { ...north, accuracyDeg };
 }
 
-function getVerdict(changeDeg: number, savedAccuracyDeg: number | null, newAccuracyDeg: number | null): NorthComparison["verdict"] {
+function getVerdict(
+  changeDeg: number,
+  savedAccuracyDeg: number | null,
+  newAccuracyDeg: number | null,
+): NorthComparison["verdict"] {
   if (savedAccuracyDeg === null || newAccuracyDeg === null) return null;
   if (Math.abs(changeDeg) > Math.hypot(savedAccuracyDeg, newAccuracyDeg)) return "disagree";
   return newAccuracyDeg > savedAccuracyDeg ? "lessAccurate" : "agree";
@@ -47,7 +58,9 @@ export function compareNorth(document: SpaceDocument, north: NorthMeasurement): 
   const { compassMark, elements } = document;
   const changeDeg = getAngleDifference(compassMark.planNorthAngleDeg, north.planNorthAngleDeg);
   const changedElements = elements.filter(
-    (element) => getVectorDirection(getFacingVector(element), north.planNorthAngleDeg).mountainIndex !== element.mountainIndex,
+    (element) =>
+      getVectorDirection(getFacingVector(element), north.planNorthAngleDeg).mountainIndex !==
+      element.mountainIndex,
   );
   return {
     changeDeg,

@@ -41,7 +41,10 @@ export function getSunVisibility({ altitudeDeg }: SunPosition): "down" | "usable
 }
 
 /** True north in floor coordinates, with its accuracy at `now`. No magnetic value is involved. */
-export function resolveSunSighting({ target, pointingDeg, position, date }: SunSighting, now: Date): NorthMeasurement {
+export function resolveSunSighting(
+  { target, pointingDeg, position, date }: SunSighting,
+  now: Date,
+): NorthMeasurement {
   const { azimuthDeg, altitudeDeg } = getSunPosition(position, date);
   const bearingDeg = target === "sun" ? azimuthDeg : azimuthDeg + 180;
   return {

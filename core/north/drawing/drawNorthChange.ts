@@ -4,8 +4,14 @@ import { createPathShape, type Shape } from "../../drawing/shapes";
 
 /** The saved north, dashed, and the turn of `changeDeg` from it to the ring's north. */
 export function drawNorthChange(ring: RingGeometry, changeDeg: number): Shape[] {
-  const createRay = (bearingDeg: number): string => createLinePath([ring.centre, getRingPoint(ring, ring.faceRadius, bearingDeg)]);
-  const wedge = createRingSectorPath(ring, [0, ring.faceRadius], -changeDeg / 2, Math.abs(changeDeg));
+  const createRay = (bearingDeg: number): string =>
+    createLinePath([ring.centre, getRingPoint(ring, ring.faceRadius, bearingDeg)]);
+  const wedge = createRingSectorPath(
+    ring,
+    [0, ring.faceRadius],
+    -changeDeg / 2,
+    Math.abs(changeDeg),
+  );
   return [
     createPathShape(wedge, { fill: "northMarker", fillOpacity: 0.16 }),
     createPathShape(createRay(-changeDeg), { stroke: "secondary", strokeWidth: 2.5, dash: "6 5" }),

@@ -12,7 +12,11 @@ import { toVector3 } from "../orientation";
 export function drawWallGuide(view: TrackedView): Shape[] {
   const centre = getRayPoint(getViewRay(view, getViewCentre(view)), 1);
   const right = toWorldPoint(getUnitVector(view.pointingDeg + 90), 0);
-  const segment = projectSegment(view, toVector3(vec3.subtract([], centre, right)), toVector3(vec3.add([], centre, right)));
+  const segment = projectSegment(
+    view,
+    toVector3(vec3.subtract([], centre, right)),
+    toVector3(vec3.add([], centre, right)),
+  );
   const path = createLinePath(segment ?? []);
   return [
     createPathShape(path, { stroke: "wall", strokeWidth: 6 }),
