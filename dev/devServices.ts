@@ -1,5 +1,7 @@
 import { phoneServices } from "@roomrose/frontend/lib/phoneServices";
 import type { Services } from "@roomrose/frontend/lib/services";
+import { browserSecretStore } from "./account/browserSecretStore";
+import { DEV_API_URL } from "./account/devApiUrl";
 import { localBilling } from "./billing/localBilling";
 import { browserExporter } from "./browser/browserExporter";
 import { browserFileStore } from "./browser/browserFileStore";
@@ -11,7 +13,12 @@ import { addStorageFaults } from "./storage/storageFaults";
 
 /** The phone's real services, with a local store. */
 export function createDevPhoneServices(): Services {
-  return { ...phoneServices, files: addStorageFaults(phoneServices.files), billing: localBilling };
+  return {
+    ...phoneServices,
+    files: addStorageFaults(phoneServices.files),
+    apiUrl: DEV_API_URL,
+    billing: localBilling,
+  };
 }
 
 /** A browser implementation or a simulation of everything that only a phone has. */
@@ -19,6 +26,8 @@ export function createBrowserServices(): Services {
   return {
     openDatabase: () => openDevDatabase(browserFileStore),
     files: addStorageFaults(browserFileStore),
+    secrets: browserSecretStore,
+    apiUrl: DEV_API_URL,
     billing: localBilling,
     exporter: browserExporter,
     scanner: simulatedScanner,

@@ -3,6 +3,7 @@ import { App } from "@roomrose/frontend/app/App";
 import { registerRootComponent } from "expo";
 import type { ReactNode } from "react";
 import { Platform } from "react-native";
+import { OutboxSection } from "./account/OutboxSection";
 import { BillingSection } from "./billing/BillingSection";
 import { SingleTabGuard } from "./browser/SingleTabGuard";
 import { createBrowserServices, createDevPhoneServices } from "./devServices";
@@ -19,6 +20,7 @@ function DevApp(): ReactNode {
       <DevPanel>
         <BillingSection />
         {isBrowser && <SimulatorSection />}
+        <OutboxSection />
         <StorageSection />
       </DevPanel>
     </App>

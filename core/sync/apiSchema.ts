@@ -28,7 +28,6 @@ export type ErrorCode = keyof typeof ERROR_STATUS_CODES;
 
 /** A record written by a later release. This release must not open or overwrite it. */
 const newerRecordSchema = z.object({ formatVersion: z.int().gt(FORMAT_VERSION) });
-const receivedRecordSchema = z.union([spaceRecordSchema, newerRecordSchema]);
 
 export const errorSchema = z.object({
   /** An `ErrorCode`. Typed as a string because a later server may add codes. */
@@ -36,10 +35,10 @@ export const errorSchema = z.object({
   message: z.string(),
 });
 
-export const conflictSchema = errorSchema.extend({ record: receivedRecordSchema });
+export const conflictSchema = errorSchema.extend({ record: spaceRecordSchema });
 
 export const changePageSchema = z.object({
-  records: z.array(receivedRecordSchema),
+  records: z.array(z.union([spaceRecordSchema, newerRecordSchema])),
   cursor: z.string().describe("Pass as `since` in the next request."),
   hasMore: z.boolean(),
   isReset: z
@@ -51,6 +50,5 @@ export const acknowledgementSchema = z.object({ rev: z.uuid() });
 export const fileListSchema = z.object({ fileNames: z.array(fileNameSchema) });
 export const storageUsageSchema = z.object({ usedBytes: z.int(), quotaBytes: z.int() });
 
-export type ReceivedRecord = z.infer<typeof receivedRecordSchema>;
 export type ChangePage = z.infer<typeof changePageSchema>;
 export type StorageUsage = z.infer<typeof storageUsageSchema>;

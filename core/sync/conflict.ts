@@ -24,9 +24,9 @@ function isDerivedId(id: string): boolean {
   return getUuidVersion(id) === 5;
 }
 
-/** True for a conflict copy that has not been edited since it was made. */
+/** True for a space that began as a copy and has had no conflict of its own. */
 export function isConflictCopy({ space, history }: LocalRecord): boolean {
-  return isDerivedId(space.id) && history.length === 1;
+  return isDerivedId(space.id) && !history.slice(1).some(isDerivedId);
 }
 
 /** The rev that saved the content of `record`. A merge lists it just before its own derived rev. */

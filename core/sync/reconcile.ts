@@ -23,8 +23,9 @@ function isAncestor({ record, serverRev }: LocalVersion, remote: SpaceRecord): b
 export function reconcile(local: LocalVersion | null, remote: SpaceRecord): Resolution {
   const incoming = toLocalRecord(remote, local?.record ?? null);
   if (!local) {
-    const needsExplanation = !isTombstone(incoming) && isConflictCopy(incoming);
-    return { record: needsExplanation ? markConflict(incoming) : incoming, copy: null };
+    const isNewCopy =
+      !isTombstone(incoming) && isConflictCopy(incoming) && remote.history.length === 1;
+    return { record: isNewCopy ? markConflict(incoming) : incoming, copy: null };
   }
   if (local.record.history.includes(remote.rev)) return { record: local.record, copy: null };
   if (isAncestor(local, remote)) return { record: incoming, copy: null };

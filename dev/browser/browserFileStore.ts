@@ -5,6 +5,11 @@ import { del, get, keys, set } from "idb-keyval";
 
 const objectUrls = new Map<string, string>();
 
+async function getBlob(fileName: string): Promise<Blob | null> {
+  const bytes = await get<FileBytes>(fileName);
+  return bytes ? new Blob([bytes], { type: getMimeType(fileName) }) : null;
+}
+
 /** Keeps files in IndexedDB, since expo-file-system has no browser implementation. */
 export const browserFileStore: FileStore = {
   async saveFile(bytes, extension) {
@@ -20,12 +25,13 @@ export const browserFileStore: FileStore = {
   async getFileUri(fileName) {
     const cachedUrl = objectUrls.get(fileName);
     if (cachedUrl) return cachedUrl;
-    const bytes = await get<FileBytes>(fileName);
-    if (!bytes) return null;
-    const url = URL.createObjectURL(new Blob([bytes], { type: getMimeType(fileName) }));
+    const blob = await getBlob(fileName);
+    if (!blob) return null;
+    const url = URL.createObjectURL(blob);
     objectUrls.set(fileName, url);
     return url;
   },
+  getBlob,
   listFiles: () => keys<string>(),
   async deleteFile(fileName) {
     // The URL is not revoked: as on a phone, it must work again if the same content is saved.

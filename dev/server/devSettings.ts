@@ -2,10 +2,10 @@ import cors from "@fastify/cors";
 import { DEFAULT_LIMITS } from "@roomrose/backend/domain/limits";
 import type { ServerSettings } from "@roomrose/backend/presentation/buildServer";
 import { Outbox } from "./outbox";
-import { OUTBOX_PATH } from "./outboxEntry";
+import { DEV_API_PORT, OUTBOX_PATH } from "./devApi";
 
 /** All interfaces, like Metro, so that a phone on the same network can connect. */
-export const DEV_ADDRESS = { host: "0.0.0.0", port: 8080 };
+export const DEV_ADDRESS = { host: "0.0.0.0", port: DEV_API_PORT };
 
 /** The browser build, served from this machine or from a private network address. */
 const LOCAL_ORIGIN = /^http:\/\/(localhost|(127|10|192\.168|172\.(1[6-9]|2\d|3[01]))(\.\d+)+):\d+$/;

@@ -1,6 +1,6 @@
 import type { Mail, Mailer } from "@roomrose/backend/application/mailer";
 import { extractCode } from "@roomrose/backend/testing/extractCode";
-import type { OutboxEntry } from "./outboxEntry";
+import type { OutboxEntry } from "./devApi";
 
 const MAX_ENTRIES = 50;
 

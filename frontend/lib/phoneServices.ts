@@ -1,3 +1,4 @@
+import * as SecureStore from "expo-secure-store";
 import { openDatabaseAsync } from "expo-sqlite";
 import { expoCompass } from "./compass/expoCompass";
 import { expoPermissions } from "./compass/expoPermissions";
@@ -9,6 +10,8 @@ import { expoFileStore } from "./storage/expoFileStore";
 export const phoneServices: Services = {
   openDatabase: () => openDatabaseAsync("roomrose.db"),
   files: expoFileStore,
+  secrets: SecureStore,
+  apiUrl: process.env.EXPO_PUBLIC_API_URL || null,
   billing: null,
   exporter: expoExporter,
   scanner: createPhoneScanner(),

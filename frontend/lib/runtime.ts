@@ -7,14 +7,16 @@ import {
 } from "@roomrose/core/settings/settingsSchema";
 import { entitlementSchema, type Entitlement } from "@roomrose/core/space/tiers";
 import { getLocales } from "expo-localization";
+import type { AccountRuntime } from "./account/accountRuntime";
+import { loadAccountRuntime } from "./account/loadAccountRuntime";
 import type { Services } from "./services";
 import { migrateDatabase } from "./storage/database";
 import { loadPersistedValue, type PersistedValue } from "./storage/persistedValue";
 import { SpaceLibrary } from "./storage/spaceLibrary";
-import { SpaceRepository } from "./storage/spaceRepository";
+import { addDownloads } from "./sync/addDownloads";
 
 /** The services plus the stored state, loaded once at start-up. */
-export interface Runtime {
+export interface Runtime extends AccountRuntime {
   readonly services: Services;
   readonly library: SpaceLibrary;
   readonly settings: PersistedValue<Settings>;
@@ -26,11 +28,7 @@ export interface Runtime {
 async function loadLibrary({ openDatabase, files }: Services): Promise<SpaceLibrary> {
   const [connection, existingFileNames] = await Promise.all([openDatabase(), files.listFiles()]);
   await migrateDatabase(connection);
-  const library = new SpaceLibrary({
-    repository: new SpaceRepository(connection),
-    files,
-  });
-  await library.loadSummaries();
+  const library = new SpaceLibrary({ connection, files, getNow: () => new Date() });
   // Removes what an interrupted import or scan left. Files written from now on are not listed.
   void library.deleteUnreferencedFiles(existingFileNames);
   return library;
@@ -52,5 +50,14 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     loadPersistedValue("entitlement", entitlementSchema.nullable(), null),
     loadPersistedValue("household", householdSchema, EMPTY_HOUSEHOLD),
   ]);
-  return { services, library, settings, entitlement, household };
+  const accountRuntime = await loadAccountRuntime(services, library);
+  const files = addDownloads(services.files, accountRuntime.sync);
+  return {
+    ...accountRuntime,
+    services: { ...services, files },
+    library,
+    settings,
+    entitlement,
+    household,
+  };
 }

@@ -1,3 +1,4 @@
+import type { SecretStore } from "./account/secretStore";
 import type { Billing } from "./billing/billing";
 import type { Compass } from "./compass/compass";
 import type { Permissions } from "./compass/permissions";
@@ -10,6 +11,9 @@ import type { FileStore } from "./storage/fileStore";
 export interface Services {
   readonly openDatabase: () => Promise<SqlConnection>;
   readonly files: FileStore;
+  readonly secrets: SecretStore;
+  /** The address of the sync server. Null when the build has none. */
+  readonly apiUrl: string | null;
   /** Null when the build has no store. */
   readonly billing: Billing | null;
   readonly exporter: Exporter;

@@ -15,6 +15,10 @@ export function createMemoryFileStore(): FileStore {
       return bytes;
     },
     getFileUri: async (fileName) => (contents.has(fileName) ? `file:///${fileName}` : null),
+    async getBlob(fileName) {
+      const bytes = contents.get(fileName);
+      return bytes ? new Blob([bytes]) : null;
+    },
     listFiles: async () => [...contents.keys()],
     async deleteFile(fileName) {
       contents.delete(fileName);

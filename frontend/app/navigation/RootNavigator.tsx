@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useMemo, type ReactNode } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { useEntitlementRefresh } from "../../hooks/queries/billingQueries";
+import { useSyncSchedule } from "../../hooks/useSyncSchedule";
 import { useTheme } from "../../styles/theme";
 import { AccountScreen } from "../screens/AccountScreen";
 import { EditorScreen } from "../screens/EditorScreen";
@@ -27,6 +28,7 @@ export function RootNavigator(): ReactNode {
   const { isDark, colors } = useTheme();
   const animation = useReducedMotion() ? "fade" : "default";
   useEntitlementRefresh();
+  useSyncSchedule();
 
   const navigationTheme = useMemo(() => {
     const base = isDark ? DarkTheme : DefaultTheme;

@@ -1,7 +1,57 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
+import { CodeStep } from "../../components/account/CodeStep";
+import { EmailStep } from "../../components/account/EmailStep";
+import { Button } from "../../components/shared/Button";
 import { Page } from "../../components/shared/Page";
 import { ScreenHeader } from "../../components/shared/ScreenHeader";
+import { StatusView } from "../../components/shared/StatusView";
+import { useServices } from "../../hooks/useRuntime";
+import { useSession } from "../../hooks/useSession";
+import { showToast } from "../../hooks/useToast";
+import type { PendingSignIn } from "../../lib/account/accountManager";
+import type { ScreenProps } from "../navigation/routes";
 
-export function SignInScreen(): ReactNode {
-  return <Page header={<ScreenHeader title="SignIn" />}>{null}</Page>;
+export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactNode {
+  const { apiUrl } = useServices();
+  const [email, setEmail] = useState(useSession()?.email ?? "");
+  const [challenge, setChallenge] = useState<string | null>(null);
+
+  function handleCodeSent(signIn: PendingSignIn): void {
+    setEmail(signIn.email);
+    setChallenge(signIn.challenge);
+  }
+
+  function handleSignedIn(): void {
+    showToast(`Signed in as ${email}`);
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  if (apiUrl === null) {
+    return (
+      <Page header={<ScreenHeader title="Sign in" />}>
+        <StatusView
+          icon="cloud-off-outline"
+          title="Backup isn't available"
+          message="This version of Roomrose has no server to back up to. Your spaces are kept on this device."
+        >
+          <Button label="Back to your spaces" onPress={navigation.goBack} />
+        </StatusView>
+      </Page>
+    );
+  }
+
+  return (
+    <Page header={<ScreenHeader title="Sign in" detail={`Step ${challenge ? 2 : 1} of 2`} />}>
+      {challenge === null ? (
+        <EmailStep initialEmail={email} onCodeSent={handleCodeSent} onSkip={navigation.goBack} />
+      ) : (
+        <CodeStep
+          signIn={{ email, challenge }}
+          onCodeSent={handleCodeSent}
+          onChangeEmail={() => setChallenge(null)}
+          onSignedIn={handleSignedIn}
+        />
+      )}
+    </Page>
+  );
 }

@@ -1,6 +1,8 @@
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { ConflictBanner } from "../account/ConflictBanner";
+import { PictureStatusBadge } from "../account/PictureStatusBadge";
 import { Row } from "../shared/Row";
 import { ScreenHeader } from "../shared/ScreenHeader";
 import { NorthSourceBadge } from "./NorthSourceBadge";
@@ -19,7 +21,9 @@ export function ViewerHeader({ document, roomId, onRoomChange }: Readonly<Props>
       <Row canWrap style={styles.status}>
         <NorthSourceBadge north={document.compassMark} />
         <RoomPicker layout={document} roomId={roomId} onChange={onRoomChange} />
+        {document.plan.imagePath && <PictureStatusBadge fileName={document.plan.imagePath} />}
       </Row>
+      <ConflictBanner document={document} />
     </ScreenHeader>
   );
 }

@@ -7,11 +7,12 @@ import type { SpaceSummary } from "../../lib/storage/spaceRepository";
 import { createThemedStyles, RADII, SPACING } from "../../styles/theme";
 import { ActionButton } from "../shared/ActionButton";
 import { AppText } from "../shared/AppText";
+import { Badge } from "../shared/Badge";
 import { IconButton } from "../shared/IconButton";
 import { Row } from "../shared/Row";
 import { Touchable } from "../shared/Touchable";
 import { SpaceThumbnail } from "./SpaceThumbnail";
-import { SyncBadge } from "./SyncBadge";
+import { useSyncBadge } from "./useSyncBadge";
 
 export type SpaceAction = "open" | "menu" | "rename" | "delete";
 
@@ -24,6 +25,7 @@ interface Props {
 
 export function SpaceCard({ summary, onAction }: Readonly<Props>): ReactNode {
   const styles = useStyles();
+  const badge = useSyncBadge(summary);
   const swipeable = useRef<SwipeableMethods>(null);
   // The list recycles cards, so the swipe resets when this one is given another space.
   const [isSwiped, setIsSwiped] = useRecyclingState(false, [summary.id]);
@@ -66,7 +68,7 @@ export function SpaceCard({ summary, onAction }: Readonly<Props>): ReactNode {
     >
       <View style={styles.card}>
         <Touchable
-          aria-label={`Open ${summary.name}, ${detail}`}
+          aria-label={`Open ${summary.name}, ${detail}, ${badge.label}`}
           onPress={() => !isSwiped && onAction("open", summary)}
           style={styles.content}
         >
@@ -79,7 +81,7 @@ export function SpaceCard({ summary, onAction }: Readonly<Props>): ReactNode {
               {detail}
             </AppText>
             <Row style={styles.badge}>
-              <SyncBadge summary={summary} />
+              <Badge {...badge} />
             </Row>
           </View>
         </Touchable>

@@ -7,6 +7,7 @@ import { useRuntime } from "../../hooks/useRuntime";
 import { useScreenPadding } from "../../hooks/useScreenPadding";
 import type { SpaceSummary } from "../../lib/storage/spaceRepository";
 import { createThemedStyles, SIZES, SPACING } from "../../styles/theme";
+import { SyncBanner } from "../account/SyncBanner";
 import { AppText } from "../shared/AppText";
 import { IconButton } from "../shared/IconButton";
 import { MenuDialog } from "../shared/MenuDialog";
@@ -42,6 +43,7 @@ export function SpaceList({ onOpenMenu }: Readonly<{ onOpenMenu: () => void }>):
           onPress={() => navigation.navigate("Settings")}
         />
       </Row>
+      <SyncBanner />
 
       {summaries.length === 0 ? (
         <EmptySpaceList />

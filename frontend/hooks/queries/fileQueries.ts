@@ -1,12 +1,21 @@
-import { skipToken, useQuery } from "@tanstack/react-query";
+import { skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useServices } from "../useRuntime";
 
-/** Null while loading, and when `fileName` is null or not on this device. */
-export function useFileUri(fileName: string | null): string | null {
+const RETRY_DELAY_MS = 5000;
+
+/** Downloads the file if it is only on the server. The data is null when it is in neither place. */
+export function useFileUriQuery(fileName: string | null): UseQueryResult<string | null> {
   const { files } = useServices();
-  const { data } = useQuery({
+  return useQuery({
     queryKey: ["fileUri", fileName],
     queryFn: fileName === null ? skipToken : () => files.getFileUri(fileName),
+    // The connection, the session or the file itself can come back while the screen is open.
+    refetchInterval: ({ state: { data, dataUpdateCount } }) =>
+      !data && RETRY_DELAY_MS * 2 ** dataUpdateCount,
   });
-  return data ?? null;
+}
+
+/** Null while loading, and when `fileName` is null or not available. */
+export function useFileUri(fileName: string | null): string | null {
+  return useFileUriQuery(fileName).data ?? null;
 }

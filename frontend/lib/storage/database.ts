@@ -12,15 +12,23 @@ export interface SqlConnection {
 const MIGRATIONS: readonly string[] = [
   // `document` is last, so that listing spaces does not read its overflow pages.
   `CREATE TABLE spaces (
-    id TEXT PRIMARY KEY,
-    name TEXT NOT NULL,
-    source TEXT NOT NULL,
-    last_opened_at TEXT NOT NULL,
+    owner TEXT NOT NULL,
+    id TEXT NOT NULL,
+    rev TEXT NOT NULL,
+    server_rev TEXT,
+    acknowledged_rev TEXT,
+    is_deleted INTEGER NOT NULL,
+    has_conflict INTEGER NOT NULL,
+    name TEXT,
+    source TEXT,
+    last_opened_at TEXT,
     thumbnail_path TEXT,
     untraced_image_path TEXT,
     file_names TEXT NOT NULL,
-    document TEXT NOT NULL
-  )`,
+    document TEXT NOT NULL,
+    PRIMARY KEY (owner, id)
+  );
+  CREATE INDEX pending_spaces ON spaces (owner) WHERE rev IS NOT server_rev`,
 ];
 
 export async function migrateDatabase(connection: SqlConnection): Promise<void> {

@@ -32,6 +32,10 @@ export const expoFileStore: FileStore = {
     const file = getFile(fileName);
     return file.exists ? file.uri : null;
   },
+  async getBlob(fileName) {
+    const file = getFile(fileName);
+    return file.exists ? file : null;
+  },
   async listFiles() {
     return getDirectory()
       .list()

@@ -11,6 +11,8 @@ export interface FileStore {
   readFile(fileName: string): Promise<FileBytes>;
   /** A URI that is valid until the app exits, or null when the file does not exist. */
   getFileUri(fileName: string): Promise<string | null>;
+  /** The file as a `FormData` part, or null when it does not exist. */
+  getBlob(fileName: string): Promise<Blob | null>;
   listFiles(): Promise<string[]>;
   /** Succeeds when the file does not exist. */
   deleteFile(fileName: string): Promise<void>;

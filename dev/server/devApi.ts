@@ -1,3 +1,4 @@
+export const DEV_API_PORT = 8080;
 export const OUTBOX_PATH = "/dev/outbox";
 
 /** `GET /dev/outbox` returns these, newest first. */

@@ -1,0 +1,70 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { useStorageUsage } from "../../hooks/queries/accountQueries";
+import { useRuntime } from "../../hooks/useRuntime";
+import { useLastSyncedAt, usePendingCount, useSyncStatus } from "../../hooks/useSyncStatus";
+import { showToast } from "../../hooks/useToast";
+import { formatRelativeTime } from "../../lib/formatRelativeTime";
+import { AppText } from "../shared/AppText";
+import { Banner } from "../shared/Banner";
+import { Button } from "../shared/Button";
+import { Row } from "../shared/Row";
+import { Section } from "../shared/Section";
+import { SYNC_STATUS_TEXT } from "./syncStatusText";
+
+function formatSize(byteCount: number): string {
+  const megabytes = byteCount / 1024 ** 2;
+  const [value, unit] = megabytes >= 1024 ? [megabytes / 1024, "GB"] : [megabytes, "MB"];
+  return `${Math.ceil(value * 10) / 10} ${unit}`;
+}
+
+function FactRow({ label, value }: Readonly<{ label: string; value: string }>): ReactNode {
+  return (
+    <Row canWrap accessible style={styles.fact}>
+      <AppText color="secondary">{label}</AppText>
+      <AppText variant="label">{value}</AppText>
+    </Row>
+  );
+}
+
+interface Props {
+  email: string;
+  onSignIn: () => void;
+}
+
+export function BackupSection({ email, onSignIn }: Readonly<Props>): ReactNode {
+  const { sync } = useRuntime();
+  const status = useSyncStatus();
+  const lastSyncedAt = useLastSyncedAt();
+  const pendingCount = usePendingCount();
+  const usage = useStorageUsage(email);
+
+  async function syncNow(): Promise<void> {
+    sync.clearRefusals();
+    await sync.runSync().catch(() => showToast("Couldn't sync. Roomrose will keep trying."));
+  }
+
+  return (
+    <Section title="Backup and sync" variant="card">
+      <Banner {...SYNC_STATUS_TEXT[status]} />
+      <FactRow
+        label="Last sync"
+        value={lastSyncedAt ? formatRelativeTime(new Date(lastSyncedAt), new Date()) : "not yet"}
+      />
+      {pendingCount > 0 && <FactRow label="Spaces waiting" value={String(pendingCount)} />}
+      {usage && (
+        <FactRow
+          label="Storage used"
+          value={`${formatSize(usage.usedBytes)} of ${formatSize(usage.quotaBytes)}`}
+        />
+      )}
+      {status === "expired" ? (
+        <Button label="Sign in" icon="login" onPress={onSignIn} />
+      ) : (
+        <Button label="Sync now" icon="sync" variant="secondary" onPress={syncNow} />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ fact: { justifyContent: "space-between" } });

@@ -1,0 +1,46 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import type { AppNavigation } from "../../app/navigation/routes";
+import { useScreenPadding } from "../../hooks/useScreenPadding";
+import { useSyncStatus, type SyncStatus } from "../../hooks/useSyncStatus";
+import { SIZES, SPACING } from "../../styles/theme";
+import { Banner } from "../shared/Banner";
+import { Button } from "../shared/Button";
+import { SYNC_STATUS_TEXT } from "./syncStatusText";
+
+/** The badges on the cards already say enough about the other statuses. */
+const ANNOUNCED_STATUSES: readonly SyncStatus[] = [
+  "firstSync",
+  "expired",
+  "storageFull",
+  "updateRequired",
+  "rejected",
+  "deviceStorage",
+];
+
+/** Shown above the space list when sync needs the user's attention. */
+export function SyncBanner(): ReactNode {
+  const navigation = useNavigation<AppNavigation>();
+  const { paddingLeft, paddingRight } = useScreenPadding();
+  const status = useSyncStatus();
+  if (!ANNOUNCED_STATUSES.includes(status)) return null;
+  return (
+    <View style={[styles.container, { paddingLeft, paddingRight }]}>
+      <Banner {...SYNC_STATUS_TEXT[status]}>
+        {status === "expired" && (
+          <Button label="Sign in" onPress={() => navigation.navigate("SignIn")} />
+        )}
+      </Banner>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: SIZES.readableWidth,
+    paddingBottom: SPACING.sm,
+  },
+});

@@ -1,0 +1,93 @@
+import { createId } from "@roomrose/core/space/createId";
+import { createDocument, type NewSpace } from "@roomrose/core/space/document";
+import { FORMAT_VERSION, type SpaceDocument } from "@roomrose/core/space/documentSchema";
+import { UnreadableDocumentError } from "@roomrose/core/space/parseDocument";
+import { addRevision, trimHistory } from "@roomrose/core/space/revision";
+import { resolveConflict } from "@roomrose/core/sync/conflict";
+import { isTombstone } from "@roomrose/core/sync/localRecord";
+import type { FileStore } from "./fileStore";
+import { renderThumbnail } from "./renderThumbnail";
+import type { SpaceTransaction } from "./spaceTransaction";
+
+export type SpaceEdit = (document: SpaceDocument) => SpaceDocument;
+
+/** Turns the user's edits into stored revisions. */
+export class RevisionWriter {
+  /** The revs saved on this device since the app started. */
+  private readonly ownRevs = new Set<string>();
+
+  constructor(
+    private readonly files: FileStore,
+    private readonly getNow: () => Date,
+  ) {}
+
+  async writeNewSpace(transaction: SpaceTransaction, newSpace: NewSpace): Promise<void> {
+    await transaction.putRecord(await this.addThumbnail(createDocument(newSpace, this.getNow())));
+  }
+
+  async writeEdit(transaction: SpaceTransaction, spaceId: string, edit: SpaceEdit): Promise<void> {
+    const document = await transaction.repository.getDocument(spaceId);
+    if (!document) throw new Error(`Cannot update space ${spaceId}: it does not exist`);
+    await transaction.putRecord(await this.createRevision(transaction, edit(document)));
+  }
+
+  /** If another device changed or deleted the space after `draft.rev`, both versions are kept. */
+  async writeDraft(transaction: SpaceTransaction, draft: SpaceDocument): Promise<void> {
+    const spaceId = draft.space.id;
+    const stored = await transaction.repository.getRecord(spaceId);
+    const laterRevs = stored?.history.slice(stored.history.indexOf(draft.rev) + 1) ?? [];
+    if (stored && (isTombstone(stored) || laterRevs.some((rev) => !this.ownRevs.has(rev)))) {
+      const revision = await this.createRevision(transaction, draft);
+      await transaction.putResolution(resolveConflict(revision, stored));
+      return;
+    }
+    await this.writeEdit(
+      transaction,
+      spaceId,
+      ({ history, space: { lastOpenedAt, syncState } }) => ({
+        ...draft,
+        history,
+        space: { ...draft.space, lastOpenedAt, syncState },
+      }),
+    );
+  }
+
+  async writeDeletion(transaction: SpaceTransaction, spaceId: string): Promise<void> {
+    const { repository } = transaction;
+    const revisions = await repository.revisions.getRevisions(spaceId);
+    if (!revisions || revisions.isDeleted) return;
+    const { serverRev } = revisions;
+    const record = await repository.getRecord(spaceId).catch((error: unknown) => {
+      if (error instanceof UnreadableDocumentError) return null;
+      throw error;
+    });
+    const ancestors = record?.history ?? [serverRev, revisions.rev].filter((rev) => rev !== null);
+    const rev = createId();
+    await transaction.putRecord({
+      formatVersion: FORMAT_VERSION,
+      rev,
+      history: trimHistory([...ancestors, rev], serverRev),
+      space: { id: spaceId, updatedAt: this.getNow().toISOString(), deleted: true },
+    });
+  }
+
+  private async createRevision(
+    { repository }: SpaceTransaction,
+    document: SpaceDocument,
+  ): Promise<SpaceDocument> {
+    const revisions = await repository.revisions.getRevisions(document.space.id);
+    const rev = createId();
+    this.ownRevs.add(rev);
+    const revision = {
+      rev,
+      now: this.getNow(),
+      acknowledgedRev: revisions?.acknowledgedRev ?? null,
+    };
+    return this.addThumbnail(addRevision(document, revision));
+  }
+
+  private async addThumbnail(document: SpaceDocument): Promise<SpaceDocument> {
+    const thumbnailPath = await this.files.saveFile(renderThumbnail(document), "svg");
+    return { ...document, space: { ...document.space, thumbnailPath } };
+  }
+}
