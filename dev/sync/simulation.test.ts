@@ -1,0 +1,9 @@
+import { simulateSeeds } from "./simulateSeeds";
+
+test("random histories with faults violate no sync guarantee", async () => {
+  const { violations, eventCounts } = await simulateSeeds(1, 15);
+  expect(violations).toEqual([]);
+  expect(Object.keys(eventCounts)).toEqual(
+    expect.arrayContaining(["lostResponse", "crash", "restore", "survivingCopy"]),
+  );
+}, 600_000);

@@ -1,0 +1,185 @@
+import { createTestEmail } from "@roomrose/backend/testing/recordFixtures";
+import { runStatement } from "@roomrose/backend/testing/testDatabase";
+import { startTestServer } from "@roomrose/backend/testing/testServer";
+import { renameSpace } from "@roomrose/core/space/document";
+import { addDownloads } from "@roomrose/frontend/lib/sync/addDownloads";
+import { ServerDatabase } from "./serverDatabase";
+import { addSpace, saveName } from "./spaceFixtures";
+import { TestDevice } from "./testDevice";
+
+let server;
+let email;
+let phone;
+let tablet;
+let spaceId;
+
+beforeAll(async () => {
+  server = await startTestServer({ limits: { accountQuotaBytes: 200_000 } });
+});
+
+afterAll(() => server.close());
+
+async function syncInTurn(...devices) {
+  for (const device of devices) await device.app.sync.runSync();
+}
+
+async function openSpace(device) {
+  await device.app.library.openSpace(spaceId);
+  return device.app.library.store.getState().documents[spaceId];
+}
+
+async function readPicture(device) {
+  const { imagePath } = (await openSpace(device)).plan;
+  const files = addDownloads(device.disk.files, device.app.sync);
+  return Buffer.from(await files.readFile(imagePath)).toString();
+}
+
+beforeEach(async () => {
+  email = createTestEmail();
+  [phone, tablet] = [
+    await TestDevice.create(server.origin),
+    await TestDevice.create(server.origin),
+  ];
+  await phone.signIn(email, server.getLatestCode);
+  await tablet.signIn(email, server.getLatestCode);
+  tablet.disk.clockMs += 60_000;
+  spaceId = await addSpace(phone, "Study");
+  await syncInTurn(phone, tablet);
+});
+
+test("a pull keeps this device's location and anchor, which the other never received", async () => {
+  const { compassMark } = await openSpace(phone);
+  await saveName(tablet, spaceId, "Library");
+  await syncInTurn(tablet, phone);
+  expect(await openSpace(phone)).toMatchObject({ space: { name: "Library" }, compassMark });
+  expect((await openSpace(tablet)).compassMark).toMatchObject({
+    latitude: null,
+    worldAnchor: null,
+  });
+});
+
+test("400 offline edits sync without a copy", async () => {
+  for (let index = 1; index <= 400; index++) await saveName(phone, spaceId, `Edit ${index}`);
+  await syncInTurn(phone, tablet);
+  expect(tablet.describeCards()).toEqual(["Edit 400: synced"]);
+});
+
+describe("files", () => {
+  test("are not downloaded before they are needed", async () => {
+    expect(await tablet.disk.files.listFiles()).toEqual([]);
+  });
+
+  test("stay available offline once read", async () => {
+    await readPicture(tablet);
+    await tablet.restartApp({ fetch: () => Promise.reject(new Error("offline")) });
+    expect(await readPicture(tablet)).toBe("Picture of Study");
+  });
+
+  test("leave every device when their space is deleted", async () => {
+    await readPicture(tablet);
+    await tablet.app.library.deleteSpace(spaceId);
+    await syncInTurn(tablet, phone);
+    expect([await phone.disk.files.listFiles(), await tablet.disk.files.listFiles()]).toEqual([
+      [],
+      [],
+    ]);
+  });
+
+  test("survive a restore when the first device to sync never downloaded them", async () => {
+    const database = new ServerDatabase(server.databaseUrl);
+    await database.takeBackup();
+    spaceId = await addSpace(phone, "Loft");
+    await syncInTurn(phone, tablet);
+    await database.restoreBackup().finally(() => database.close());
+
+    await syncInTurn(tablet, phone, tablet);
+    expect(tablet.describeCards()).toEqual(["Loft: synced", "Study: synced"]);
+    expect(await readPicture(tablet)).toBe("Picture of Loft");
+  });
+});
+
+describe("conflicts", () => {
+  test("the badge stays until the explanation is dismissed, which is not an edit", async () => {
+    await saveName(phone, spaceId, "Older");
+    await saveName(tablet, spaceId, "Newer");
+    await syncInTurn(tablet, phone);
+    expect(phone.describeCards()).toEqual(["Newer: conflict", "Older (copy): conflict"]);
+
+    await phone.app.library.dismissConflict(spaceId);
+    expect(phone.describeCards()).toContain("Newer: synced");
+  });
+
+  test("an edit survives a deletion that took its picture from the server", async () => {
+    await saveName(tablet, spaceId, "Library");
+    await phone.app.library.deleteSpace(spaceId);
+    await syncInTurn(phone, tablet, phone);
+    expect(phone.describeCards()).toEqual(["Library (copy): conflict"]);
+  });
+
+  test("a draft does not overwrite a change that arrived while it was open", async () => {
+    const draft = await openSpace(tablet);
+    await saveName(phone, spaceId, "Arrived");
+    await syncInTurn(phone, tablet);
+    await tablet.app.library.saveDraft(renameSpace(draft, "Draft"));
+    expect(tablet.describeCards()).toEqual(["Arrived (copy): conflict", "Draft: conflict"]);
+  });
+});
+
+describe("a space that cannot be sent", () => {
+  test("does not block the others when it exceeds the quota", async () => {
+    await addSpace(phone, "Large", "x".repeat(300_000));
+    await addSpace(phone, "Small");
+    await syncInTurn(phone);
+    expect(phone.describeCards()).toEqual(["Large: local", "Small: synced", "Study: synced"]);
+    expect(phone.app.sync.problemStore.getState()).toBe("storageFull");
+  });
+
+  test("is sent once a deletion makes room", async () => {
+    const firstId = await addSpace(phone, "First", "x".repeat(120_000));
+    await addSpace(phone, "Second", "y".repeat(120_000));
+    await syncInTurn(phone);
+    await phone.app.library.deleteSpace(firstId);
+    await syncInTurn(phone, phone);
+    expect(phone.describeCards()).toEqual(["Second: synced", "Study: synced"]);
+  });
+
+  test("does not block the others when its request always fails", async () => {
+    const failingId = await addSpace(phone, "Failing");
+    await addSpace(phone, "Small");
+    await phone.restartApp({
+      fetch: (url, init) =>
+        url.includes(failingId) ? Promise.reject(new Error()) : fetch(url, init),
+    });
+    await expect(syncInTurn(phone)).rejects.toThrow();
+    await expect(syncInTurn(phone)).rejects.toThrow();
+    expect(phone.describeCards()).toEqual(["Failing: local", "Small: synced", "Study: synced"]);
+  });
+});
+
+describe("a space that a newer release saved", () => {
+  const readStoredRows = () =>
+    runStatement(server.databaseUrl, `SELECT * FROM spaces WHERE id = '${spaceId}'`);
+
+  beforeEach(async () => {
+    await saveName(phone, spaceId, "Newer format");
+    await syncInTurn(phone);
+    await runStatement(
+      server.databaseUrl,
+      `UPDATE spaces SET format_version = 99, record_json = '{"formatVersion":99}'
+       WHERE id = '${spaceId}'`,
+    );
+  });
+
+  test("makes the app ask for an update", async () => {
+    await syncInTurn(tablet, tablet);
+    expect(tablet.app.sync.problemStore.getState()).toBe("updateRequired");
+  });
+
+  test("is never overwritten, and the local edit waits", async () => {
+    const storedRows = await readStoredRows();
+    await saveName(tablet, spaceId, "Older format");
+    await syncInTurn(tablet);
+    expect(await readStoredRows()).toEqual(storedRows);
+    expect(tablet.describeCards()).toEqual(["Older format: local"]);
+  });
+});
