@@ -1,3 +1,4 @@
+import { drawFurniture } from "../furniture/drawing/drawFurniture";
 import type { PlanLayout } from "../plan/layout";
 import type { LabelLanguage } from "../settings/settingsSchema";
 import { drawEdgeLabels } from "./drawEdgeLabels";
@@ -38,6 +39,7 @@ export function drawScene(scene: Scene, view: DrawingView): Shape[] {
   const ring = getSceneRing(scene, viewport);
   const shapes = [
     ...drawRays(ring, scene.showFenjin),
+    ...drawFurniture(layout.furniture, layout.plan, viewport),
     ...drawPlan(layout, viewport),
     ...drawCentreMark(ring.centre),
     ...drawRing(ring, selectedMountainIndex),

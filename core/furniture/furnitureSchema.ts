@@ -12,9 +12,15 @@ export const furnitureItemSchema = z.object({
   width: z.number().positive(),
   /** Back to front, in metres. */
   depth: z.number().positive(),
-  /** The plan angle of the back-to-front axis: headboard to foot, or backrest to knees. */
+  /**
+   * The plan angle of the back-to-front axis: headboard to foot, or backrest to knees.
+   * The front of a desk is the side where one sits.
+   */
   rotationDeg: z.number().min(0).lt(360),
   label: nameSchema.nullable(),
+  /** True for a round or oval dining table, which has no corners. */
+  isRound: z.boolean().optional(),
 });
 
 export type FurnitureItem = z.infer<typeof furnitureItemSchema>;
+export type FurnitureKind = FurnitureItem["kind"];

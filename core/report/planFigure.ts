@@ -9,6 +9,7 @@ import {
 import { getRingBounds, getRingPlacement } from "../drawing/ringGeometry";
 import { createPathShape, type Shape } from "../drawing/shapes";
 import { expandBounds, fitViewport, toScreenRect } from "../drawing/viewport";
+import { drawFurniture } from "../furniture/drawing/drawFurniture";
 import { getBounds, isPointInPolygon, type Bounds } from "../geometry/polygon";
 import { getImageBounds } from "../plan/imagePlacement";
 import type { PlanLayout } from "../plan/layout";
@@ -95,6 +96,7 @@ export function drawPlanInArea(
   const sceneShapes = includeRing
     ? drawScene(scene, view)
     : [
+        ...drawFurniture(layout.furniture, plan, viewport),
         ...drawPlan(layout, viewport),
         ...drawRoomNames(includeLabels ? plan.rooms : [], viewport),
         ...drawNorthArrow(area, scene.northAngleDeg),
