@@ -5,6 +5,7 @@ import { DEV_API_URL } from "./account/devApiUrl";
 import { localBilling } from "./billing/localBilling";
 import { browserExporter } from "./browser/browserExporter";
 import { browserFileStore } from "./browser/browserFileStore";
+import { createBrowserImportServices } from "./import/browserImportServices";
 import { simulatedCompass } from "./simulator/simulatedCompass";
 import { simulatedPermissions } from "./simulator/simulatedPermissions";
 import { simulatedScanner } from "./simulator/simulatedScanner";
@@ -30,6 +31,7 @@ export function createBrowserServices(): Services {
     apiUrl: DEV_API_URL,
     billing: localBilling,
     exporter: browserExporter,
+    importer: createBrowserImportServices(),
     scanner: simulatedScanner,
     compass: simulatedCompass,
     permissions: simulatedPermissions,

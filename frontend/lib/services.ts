@@ -3,6 +3,7 @@ import type { Billing } from "./billing/billing";
 import type { Compass } from "./compass/compass";
 import type { Permissions } from "./compass/permissions";
 import type { Exporter } from "./export/exporter";
+import type { ImportServices } from "./import/importServices";
 import type { Scanner } from "./scanner/scanner";
 import type { SqlConnection } from "./storage/database";
 import type { FileStore } from "./storage/fileStore";
@@ -17,6 +18,7 @@ export interface Services {
   /** Null when the build has no store. */
   readonly billing: Billing | null;
   readonly exporter: Exporter;
+  readonly importer: ImportServices;
   readonly scanner: Scanner;
   readonly compass: Compass;
   readonly permissions: Permissions;

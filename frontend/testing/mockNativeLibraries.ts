@@ -20,3 +20,5 @@ jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
+// react-native-webview ships no mock, and throws on import without its native module.
+jest.mock("react-native-webview", () => ({ WebView: () => null }));

@@ -13,3 +13,8 @@ declare module "*.html" {
   const moduleId: number;
   export default moduleId;
 }
+
+declare module "*.pdf" {
+  const moduleId: number;
+  export default moduleId;
+}

@@ -17,7 +17,7 @@ import {
   type MethodResult,
   type WorkerRequest,
 } from "../lib/imageWorker/protocol";
-import { convertToJpeg, drawFraming, readPixels, releaseRaster } from "./canvas";
+import { convertToJpeg, readPixels, releaseRaster } from "./canvas";
 import { decodePicture, Source } from "./Source";
 
 type Handlers = {
@@ -61,8 +61,6 @@ const handlers: Handlers = {
   measureSource: ({ pageNumber }) => getSource().measure(pageNumber),
   renderThumbnail: async ({ pageNumber }) =>
     convertToJpeg(await getSource().renderThumbnail(pageNumber, THUMBNAIL_SIDE_PX)),
-  renderPreview: async ({ pageNumber, framing }) =>
-    convertToJpeg(drawFraming(await getSource().getRaster(pageNumber), framing).canvas),
   async renderPlan({ pageNumber, framing }) {
     const dataUri = convertToJpeg(await getSource().renderFraming(pageNumber, framing));
     outputBase64 = dataUri.slice(dataUri.indexOf(",") + 1);

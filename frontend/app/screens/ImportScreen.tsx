@@ -1,7 +1,11 @@
 import type { ReactNode } from "react";
-import { Page } from "../../components/shared/Page";
-import { ScreenHeader } from "../../components/shared/ScreenHeader";
+import { ImageWorkerProvider } from "../../components/import/ImageWorkerProvider";
+import { ImportFlow } from "../../components/import/ImportFlow";
 
 export function ImportScreen(): ReactNode {
-  return <Page header={<ScreenHeader title="Import" />}>{null}</Page>;
+  return (
+    <ImageWorkerProvider>
+      <ImportFlow />
+    </ImageWorkerProvider>
+  );
 }

@@ -15,6 +15,8 @@ export interface WorkerFile {
 export interface JobOptions {
   /** Aborting a running job restarts the page, which cannot be interrupted in any other way. */
   readonly signal?: AbortSignal;
+  /** When true, `signal` only skips a job that has not started, so the page keeps its files. */
+  readonly runsToCompletion?: boolean;
   /** Receives the share of the file that has crossed to the page, from 0 to 1. */
   readonly onUploadProgress?: (ratio: number) => void;
 }
@@ -61,7 +63,7 @@ export class WorkerQueue {
     if (job.signal?.aborted) throw CANCELLED_ERROR;
     const session = this.start();
     const abortJob = (): void => session.close(CANCELLED_ERROR);
-    job.signal?.addEventListener("abort", abortJob);
+    if (!job.runsToCompletion) job.signal?.addEventListener("abort", abortJob);
     try {
       if (this.uploadedFileIds[job.slot] !== job.file.id) await this.uploadFile(session, job);
       return await job.run(session);

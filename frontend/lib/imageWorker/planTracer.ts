@@ -4,11 +4,13 @@ import type { Segment } from "@roomrose/core/geometry/segment";
 import {
   convertPixelToPlan,
   convertPlanToPixel,
-  type ImagePlacement,
+  getImagePlacement,
 } from "@roomrose/core/plan/imagePlacement";
+import type { FloorPlan } from "@roomrose/core/plan/planSchema";
 import type { SuggestedOpening } from "@roomrose/core/tracing/types";
+import type { FileStore } from "../storage/fileStore";
 import type { MethodName, MethodParams, MethodResult, PlanTrace } from "./protocol";
-import type { JobOptions, WorkerFile, WorkerQueue } from "./WorkerQueue";
+import type { WorkerQueue } from "./WorkerQueue";
 
 /**
  * Traces one plan image in the hidden page. Arguments and results are in plan coordinates.
@@ -21,12 +23,21 @@ export interface PlanTracer {
   suggestOpenings(polygon: Polygon): Promise<SuggestedOpening[]>;
 }
 
+interface Dependencies {
+  readonly queue: WorkerQueue;
+  readonly files: FileStore;
+  readonly signal?: AbortSignal;
+}
+
+/** Returns null when `plan` has no image. */
 export function createPlanTracer(
-  queue: WorkerQueue,
-  image: WorkerFile,
-  placement: ImagePlacement,
-  options?: JobOptions,
-): PlanTracer {
+  { queue, files, signal }: Dependencies,
+  plan: FloorPlan,
+): PlanTracer | null {
+  const { imagePath } = plan;
+  const placement = getImagePlacement(plan);
+  if (!imagePath || !placement) return null;
+  const file = { id: imagePath, readBytes: () => files.readFile(imagePath) };
   const toPixel = (point: Point): Point => convertPlanToPixel(point, placement);
   const toPlan = (pixel: Point): Point => convertPixelToPlan(pixel, placement);
   const toPlanSegment = ([start, end]: Segment): Segment => [toPlan(start), toPlan(end)];
@@ -35,9 +46,9 @@ export function createPlanTracer(
     params: MethodParams<Name>,
   ): Promise<MethodResult<Name>> =>
     queue.enqueue({
-      ...options,
+      signal,
       slot: "plan",
-      file: image,
+      file,
       run: (session) => session.request(method, params),
     });
 

@@ -24,10 +24,6 @@ interface PageParams {
   readonly pageNumber: number | null;
 }
 
-interface RenderParams extends PageParams {
-  readonly framing: Framing;
-}
-
 /** The methods of the hidden page. Parameters and results are JSON. */
 interface WorkerMethods {
   writeChunk: { params: { slot: FileSlot; offset: number; base64: string }; result: null };
@@ -35,10 +31,8 @@ interface WorkerMethods {
   measureSource: { params: PageParams; result: Size };
   /** Returns a data URI. */
   renderThumbnail: { params: { pageNumber: number }; result: string };
-  /** Returns a data URI. */
-  renderPreview: { params: RenderParams; result: string };
   /** Returns the byte length of a JPEG, which `readChunk` then reads. */
-  renderPlan: { params: RenderParams; result: number };
+  renderPlan: { params: PageParams & { framing: Framing }; result: number };
   /** Returns base64. */
   readChunk: { params: { offset: number }; result: string };
   detectSlant: { params: PageParams; result: Quad | null };

@@ -2,6 +2,7 @@ import type { Framing } from "@roomrose/core/imaging/framing";
 import type { Quad } from "@roomrose/core/imaging/quad";
 import type { Size } from "@roomrose/core/tracing/raster/raster";
 import { toByteArray } from "base64-js";
+import type { FileBytes } from "../storage/fileStore";
 import { CHUNK_BYTES } from "./protocol";
 import type { JobOptions, WorkerFile, WorkerQueue } from "./WorkerQueue";
 import type { WorkerSession } from "./WorkerSession";
@@ -13,16 +14,11 @@ export interface SourceClient {
   detectSlant(pageNumber: number | null): Promise<Quad | null>;
   /** Returns a data URI. */
   renderThumbnail(pageNumber: number): Promise<string>;
-  /** Returns a data URI. It resamples the page's raster, so it is faster than `renderPlan`. */
-  renderPreview(pageNumber: number | null, framing: Framing): Promise<string>;
   /** Returns a JPEG that is upright, on white, and has none of the source's metadata. */
-  renderPlan(pageNumber: number | null, framing: Framing): Promise<Uint8Array<ArrayBuffer>>;
+  renderPlan(pageNumber: number | null, framing: Framing): Promise<FileBytes>;
 }
 
-async function downloadOutput(
-  session: WorkerSession,
-  byteLength: number,
-): Promise<Uint8Array<ArrayBuffer>> {
+async function downloadOutput(session: WorkerSession, byteLength: number): Promise<FileBytes> {
   const bytes = new Uint8Array(byteLength);
   for (let offset = 0; offset < byteLength; offset += CHUNK_BYTES) {
     bytes.set(toByteArray(await session.request("readChunk", { offset })), offset);
@@ -45,8 +41,6 @@ export function createSourceClient(
       enqueue((session) => session.request("detectSlant", { pageNumber })),
     renderThumbnail: (pageNumber) =>
       enqueue((session) => session.request("renderThumbnail", { pageNumber })),
-    renderPreview: (pageNumber, framing) =>
-      enqueue((session) => session.request("renderPreview", { pageNumber, framing })),
     renderPlan: (pageNumber, framing) =>
       enqueue(async (session) =>
         downloadOutput(session, await session.request("renderPlan", { pageNumber, framing })),

@@ -1,0 +1,36 @@
+import { createCirclePath, createLinePath, createPolygonPath } from "../drawing/paths";
+import { createPathShape, type Shape } from "../drawing/shapes";
+import { applyHomography, createQuadHomography } from "./homography";
+import type { Quad } from "./quad";
+
+const HANDLE_RADIUS = 11;
+const GRID_RATIOS = [0.25, 0.5, 0.75];
+
+/** In perspective, so the lines run along the walls when the corners are right. */
+function createGridPaths(corners: Quad): string[] {
+  const homography = createQuadHomography(corners);
+  return GRID_RATIOS.flatMap((ratio) => [
+    createLinePath([0, 1].map((x) => applyHomography(homography, { x, y: ratio }))),
+    createLinePath([0, 1].map((y) => applyHomography(homography, { x: ratio, y }))),
+  ]);
+}
+
+/** The frame, grid and handles of a crop or a straightening. Both quads are in screen points. */
+export function drawCorners(corners: Quad, imageCorners: Quad, selectedIndex: number): Shape[] {
+  const framePath = createPolygonPath(corners);
+  const handlePaths = corners.map((corner) => createCirclePath(corner, HANDLE_RADIUS));
+  // The opposite winding makes the frame a hole.
+  const outsidePaths = [createPolygonPath([...imageCorners].reverse()), framePath];
+  return [
+    createPathShape(outsidePaths, { fill: "wall", fillOpacity: 0.45 }),
+    createPathShape(createGridPaths(corners), {
+      stroke: "selection",
+      strokeWidth: 1,
+      strokeOpacity: 0.45,
+    }),
+    createPathShape([framePath, ...handlePaths], { stroke: "face", strokeWidth: 5 }),
+    createPathShape(handlePaths, { fill: "face", fillOpacity: 0.5 }),
+    createPathShape(handlePaths[selectedIndex], { fill: "selection", fillOpacity: 0.6 }),
+    createPathShape([framePath, ...handlePaths], { stroke: "selection", strokeWidth: 2.5 }),
+  ];
+}

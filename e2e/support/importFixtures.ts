@@ -1,0 +1,75 @@
+import { createPhoto, projectSheet } from "@roomrose/core/testing/photoFixtures";
+import { readFileSync } from "node:fs";
+import path from "node:path";
+import sharp from "sharp";
+
+export interface TestFile {
+  readonly name: string;
+  readonly mimeType: string;
+  readonly buffer: Buffer;
+}
+
+const ASSET_DIRECTORY = path.join(__dirname, "../../frontend/assets");
+
+/** A PDF content stream: a 440 by 300 point home with two rooms, in the middle of an A4 page. */
+export const TWO_ROOM_DRAWING = "12 w 200 150 440 300 re S 450 150 m 450 450 l S";
+
+/** Hashes that match no password, the empty one included. */
+const ENCRYPTION_ENTRIES = `/ID [<00> <00>] /Encrypt << /Filter /Standard /V 1 /R 2 /P -4
+  /O <${"ab".repeat(32)}> /U <${"cd".repeat(32)}> >>`;
+
+export function toPdfFile(buffer: Buffer): TestFile {
+  return { name: "Harbour Road.pdf", mimeType: "application/pdf", buffer };
+}
+
+/** A landscape A4 PDF with one page for each content stream in `drawings`. */
+export function createPdf(drawings: readonly string[], { needsPassword = false } = {}): TestFile {
+  const pageReferences = drawings.map((_, index) => `${3 + index * 2} 0 R`).join(" ");
+  const objects = [
+    "<< /Type /Catalog /Pages 2 0 R >>",
+    `<< /Type /Pages /MediaBox [0 0 842 595] /Count ${drawings.length} /Kids [${pageReferences}] >>`,
+    ...drawings.flatMap((drawing, index) => [
+      `<< /Type /Page /Parent 2 0 R /Contents ${4 + index * 2} 0 R >>`,
+      `<< /Length ${drawing.length} >>\nstream\n${drawing}\nendstream`,
+    ]),
+  ];
+  let body = "%PDF-1.4\n";
+  let xref = `xref\n0 ${objects.length + 1}\n0000000000 65535 f \n`;
+  objects.forEach((object, index) => {
+    xref += `${String(body.length).padStart(10, "0")} 00000 n \n`;
+    body += `${index + 1} 0 obj\n${object}\nendobj\n`;
+  });
+  const trailer = `/Root 1 0 R /Size ${objects.length + 1} ${needsPassword ? ENCRYPTION_ENTRIES : ""}`;
+  return toPdfFile(
+    Buffer.from(`${body}${xref}trailer\n<< ${trailer} >>\nstartxref\n${body.length}\n%%EOF`),
+  );
+}
+
+export function readSamplePdf(): Buffer {
+  return readFileSync(path.join(ASSET_DIRECTORY, "samplePlan.pdf"));
+}
+
+export function rasterizeSample(widthPx: number): sharp.Sharp {
+  return sharp(path.join(ASSET_DIRECTORY, "samplePlan.svg")).resize(widthPx);
+}
+
+export async function toPhotoFile(
+  picture: sharp.Sharp,
+  format: "jpeg" | "png" | "tiff" = "jpeg",
+): Promise<TestFile> {
+  const flattened = format === "jpeg" ? picture.flatten({ background: "white" }) : picture;
+  const buffer = await flattened.toFormat(format).toBuffer();
+  return { name: `IMG_0412.${format}`, mimeType: `image/${format}`, buffer };
+}
+
+/** The sample flat, photographed with the camera tilted by 25°. */
+export async function createSlantedPhoto(): Promise<TestFile> {
+  const { data, info } = await rasterizeSample(1000)
+    .flatten({ background: "#ddd" })
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const sheetCorners = projectSheet(info, { tiltDeg: 25, tiltAxisDeg: 30, rollDeg: 4 });
+  const { data: pixels, width, height } = createPhoto({ ...info, data }, sheetCorners);
+  return toPhotoFile(sharp(pixels, { raw: { width, height, channels: 4 } }));
+}

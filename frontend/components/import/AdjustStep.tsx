@@ -1,0 +1,115 @@
+import {
+  moveCropCorner,
+  NO_ADJUSTMENT,
+  turnAdjustment,
+  type Adjustment,
+} from "@roomrose/core/imaging/adjustment";
+import { convertBoundsToQuad, UNIT_BOUNDS, type Quad } from "@roomrose/core/imaging/quad";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useUncroppedPicture } from "../../hooks/queries/importQueries";
+import type { ImportDraft } from "../../lib/import/importDraft";
+import { describeImportError } from "../../lib/import/importErrors";
+import { ActionButton } from "../shared/ActionButton";
+import { AppText } from "../shared/AppText";
+import { Banner } from "../shared/Banner";
+import { Button } from "../shared/Button";
+import { CanvasScreen, useCanvasScreenLayout } from "../shared/CanvasScreen";
+import { LoadingView } from "../shared/LoadingView";
+import { Panel } from "../shared/Panel";
+import { Row } from "../shared/Row";
+import { CornerCanvas } from "./CornerCanvas";
+import { CornerControls, type CornerEditing } from "./CornerControls";
+import { StraightenStep } from "./StraightenStep";
+
+interface Props {
+  header: ReactNode;
+  draft: ImportDraft;
+  initialAdjustment: Adjustment;
+  onApply: (adjustment: Adjustment) => void;
+}
+
+export function AdjustStep({
+  header,
+  draft,
+  initialAdjustment,
+  onApply,
+}: Readonly<Props>): ReactNode {
+  const [adjustment, setAdjustment] = useState(initialAdjustment);
+  const [selectedIndex, setSelectedIndex] = useState(0);
+  const [isStraightening, setIsStraightening] = useState(false);
+  const picture = useUncroppedPicture(draft, adjustment);
+
+  function finishStraightening(corners: Quad | null): void {
+    if (corners !== adjustment.corners)
+      setAdjustment({ ...adjustment, corners, crop: UNIT_BOUNDS });
+    setIsStraightening(false);
+  }
+
+  if (isStraightening) {
+    return (
+      <StraightenStep
+        header={header}
+        draft={draft}
+        initialCorners={adjustment.corners}
+        onDone={finishStraightening}
+      />
+    );
+  }
+
+  const editing: CornerEditing = {
+    corners: convertBoundsToQuad(adjustment.crop),
+    selectedIndex,
+    onSelect: setSelectedIndex,
+    onMove: (index, target) =>
+      setAdjustment((current) => ({
+        ...current,
+        crop: moveCropCorner(current.crop, index, target),
+      })),
+  };
+  return (
+    <CanvasScreen header={header}>
+      {picture.isFetching && <PicturePlaceholder />}
+      {picture.isSuccess && <CornerCanvas picture={picture.data} {...editing} />}
+      <Panel footer={<Button label="Done" onPress={() => onApply(adjustment)} />}>
+        {picture.isError ? (
+          <Banner tone="error" message={describeImportError(picture.error)}>
+            <Button label="Try again" variant="text" onPress={() => picture.refetch()} />
+          </Banner>
+        ) : (
+          <AppText color="secondary" isCentred>
+            Drag the corners to crop to your home.
+          </AppText>
+        )}
+        <CornerControls stepRatio={0.01} {...editing} />
+        <Row canWrap>
+          <ActionButton
+            icon="rotate-right"
+            label="Turn"
+            onPress={() => setAdjustment(turnAdjustment)}
+          />
+          <ActionButton
+            icon="perspective-less"
+            label="Straighten"
+            onPress={() => setIsStraightening(true)}
+          />
+          <ActionButton
+            icon="restore"
+            label="Reset"
+            isDisabled={adjustment === NO_ADJUSTMENT}
+            onPress={() => setAdjustment(NO_ADJUSTMENT)}
+          />
+        </Row>
+      </Panel>
+    </CanvasScreen>
+  );
+}
+
+function PicturePlaceholder(): ReactNode {
+  const { coveredEdges } = useCanvasScreenLayout();
+  return (
+    <View style={[StyleSheet.absoluteFill, coveredEdges]}>
+      <LoadingView label="Preparing the picture…" />
+    </View>
+  );
+}

@@ -1,0 +1,68 @@
+import { addPoints, scalePoint, type Point } from "@roomrose/core/geometry/point";
+import type { Quad } from "@roomrose/core/imaging/quad";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { Chip } from "../shared/Chip";
+import { IconButton } from "../shared/IconButton";
+import { Row } from "../shared/Row";
+
+const CORNER_NAMES = ["Top left", "Top right", "Bottom right", "Bottom left"];
+
+const DIRECTIONS = [
+  { name: "left", vector: { x: -1, y: 0 } },
+  { name: "up", vector: { x: 0, y: -1 } },
+  { name: "down", vector: { x: 0, y: 1 } },
+  { name: "right", vector: { x: 1, y: 0 } },
+] as const;
+
+export interface CornerEditing {
+  /** Normalised to the picture. */
+  corners: Quad;
+  selectedIndex: number;
+  onSelect: (cornerIndex: number) => void;
+  onMove: (cornerIndex: number, target: Point) => void;
+}
+
+interface Props extends CornerEditing {
+  /** How far one press moves the corner, as a share of the picture. */
+  stepRatio: number;
+}
+
+/** The buttons that do what dragging a corner does. */
+export function CornerControls({
+  corners,
+  selectedIndex,
+  stepRatio,
+  onSelect,
+  onMove,
+}: Readonly<Props>): ReactNode {
+  const cornerName = CORNER_NAMES[selectedIndex];
+  return (
+    <Row canWrap style={styles.row}>
+      <Chip
+        label={cornerName}
+        icon="unfold-more-horizontal"
+        accessibilityLabel={`${cornerName} corner. Select the next`}
+        onPress={() => onSelect((selectedIndex + 1) % corners.length)}
+      />
+      <Row>
+        {DIRECTIONS.map(({ name, vector }) => (
+          <IconButton
+            key={name}
+            icon={`arrow-${name}`}
+            label={`Move corner ${name}`}
+            variant="filled"
+            onPress={() =>
+              onMove(
+                selectedIndex,
+                addPoints(corners[selectedIndex], scalePoint(vector, stepRatio)),
+              )
+            }
+          />
+        ))}
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ row: { justifyContent: "space-between" } });

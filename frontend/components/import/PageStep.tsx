@@ -1,0 +1,37 @@
+import { FlashList } from "@shopify/flash-list";
+import type { ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useScreenPadding } from "../../hooks/useScreenPadding";
+import type { PlanSource } from "../../lib/import/loadSource";
+import { SPACING } from "../../styles/theme";
+import { PageCard } from "./PageCard";
+
+const MAX_CARD_WIDTH = 280;
+
+interface Props {
+  header: ReactNode;
+  source: PlanSource;
+  onSelect: (pageNumber: number) => void;
+}
+
+export function PageStep({ header, source, onSelect }: Readonly<Props>): ReactNode {
+  const { width } = useWindowDimensions();
+  const padding = useScreenPadding();
+  const pageNumbers = Array.from({ length: source.pageCount ?? 0 }, (_, index) => index + 1);
+  return (
+    <View style={styles.screen}>
+      {header}
+      <FlashList
+        data={pageNumbers}
+        keyExtractor={String}
+        numColumns={Math.ceil(width / MAX_CARD_WIDTH)}
+        contentContainerStyle={{ ...padding, paddingTop: SPACING.md }}
+        renderItem={({ item }) => (
+          <PageCard source={source} pageNumber={item} onPress={() => onSelect(item)} />
+        )}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

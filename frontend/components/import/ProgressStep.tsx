@@ -1,0 +1,51 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Bar } from "react-native-progress";
+import type { ImportProgress } from "../../lib/import/importTask";
+import { useTheme } from "../../styles/theme";
+import { Button } from "../shared/Button";
+import { Page } from "../shared/Page";
+import { StatusView } from "../shared/StatusView";
+
+const STAGE_LABELS: Record<ImportProgress["stage"], string> = {
+  reading: "Reading the file…",
+  rendering: "Preparing the picture…",
+  tracing: "Finding the walls…",
+};
+
+interface Props {
+  header: ReactNode;
+  progress: ImportProgress;
+  onCancel: () => void;
+}
+
+export function ProgressStep({
+  header,
+  progress: { stage, ratio },
+  onCancel,
+}: Readonly<Props>): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Page header={header}>
+      <StatusView icon="floor-plan" title="Opening your plan" message={STAGE_LABELS[stage]}>
+        <View
+          accessible
+          role="progressbar"
+          aria-label={STAGE_LABELS[stage]}
+          aria-valuenow={ratio === undefined ? undefined : Math.round(ratio * 100)}
+        >
+          <Bar
+            progress={ratio}
+            indeterminate={ratio === undefined}
+            width={null}
+            borderWidth={0}
+            color={colors.action}
+            unfilledColor={colors.border}
+            useNativeDriver
+          />
+        </View>
+        <Button label="Cancel" variant="text" onPress={onCancel} />
+      </StatusView>
+    </Page>
+  );
+}

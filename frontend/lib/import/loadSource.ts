@@ -1,0 +1,77 @@
+import { MAX_PDF_PAGES, MAX_PHOTO_PIXELS, MAX_SOURCE_SIDE_PX } from "@roomrose/core/imaging/limits";
+import { createId } from "@roomrose/core/space/createId";
+import { MAX_FILE_BYTES } from "@roomrose/core/space/fileName";
+import type { WorkerFile } from "../imageWorker/WorkerQueue";
+import { hasPdfSignature, readPhotoHeader, type PhotoHeader } from "./fileHeader";
+import { DAMAGED_FILE_CAUSE, ImportError } from "./importErrors";
+import { createTaskClient, type ImportTask } from "./importTask";
+import type { PickedFile } from "./pickFile";
+
+/** A picked file that is within the limits, in a format that the hidden page reads. */
+export interface PlanSource {
+  readonly file: WorkerFile;
+  readonly fileName: string;
+  /** Null for a photo. */
+  readonly pageCount: number | null;
+}
+
+/** The formats that every WebView decodes. */
+const WEB_FORMATS = ["JPEG", "PNG", "WEBP", "GIF", "BMP"];
+
+function createWorkerFile(bytes: Uint8Array): WorkerFile {
+  return { id: createId(), readBytes: async () => bytes };
+}
+
+async function readPickedFile({ importer }: ImportTask, uri: string): Promise<Uint8Array> {
+  const file = await importer.openFile(uri);
+  if (file.size === 0) throw new ImportError("The file is empty. Download or export it again.");
+  if (file.size > MAX_FILE_BYTES) {
+    throw new ImportError(
+      `It is larger than ${MAX_FILE_BYTES / 2 ** 20} MB. Import a smaller copy, or a screenshot of the plan.`,
+    );
+  }
+  return new Uint8Array(await file.arrayBuffer());
+}
+
+/** Returns null when the hidden page can take the photo as it is. */
+async function convertPhotoIfNeeded(
+  { importer }: ImportTask,
+  uri: string,
+  header: PhotoHeader,
+): Promise<Uint8Array | null> {
+  const { format, width, height } = header;
+  if (width * height > MAX_PHOTO_PIXELS) {
+    throw new ImportError(
+      `The picture has more than ${MAX_PHOTO_PIXELS / 1e6} megapixels. Import a smaller copy.`,
+    );
+  }
+  const isWebFormat = WEB_FORMATS.includes(format);
+  if (isWebFormat && Math.max(width, height) <= MAX_SOURCE_SIDE_PX) return null;
+  try {
+    return await importer.convertPhoto(uri, header);
+  } catch (cause) {
+    const formatCause = `This device can't read this ${format} picture. Save it as a JPEG or PNG first.`;
+    throw new ImportError(isWebFormat ? DAMAGED_FILE_CAUSE : formatCause, { cause });
+  }
+}
+
+export async function loadSource(task: ImportTask, { uri, name }: PickedFile): Promise<PlanSource> {
+  const bytes = await readPickedFile(task, uri);
+  const header = readPhotoHeader(bytes);
+  if (header) {
+    const converted = await convertPhotoIfNeeded(task, uri, header);
+    return { file: createWorkerFile(converted ?? bytes), fileName: name, pageCount: null };
+  }
+  if (!hasPdfSignature(bytes)) {
+    throw new ImportError("It isn't a picture or a PDF. Export the plan as a PDF, JPEG or PNG.");
+  }
+
+  const file = createWorkerFile(bytes);
+  const pageCount = await createTaskClient(task, file).countPages();
+  if (pageCount > MAX_PDF_PAGES) {
+    throw new ImportError(
+      `This PDF has more than ${MAX_PDF_PAGES} pages. Export the page with the plan on its own.`,
+    );
+  }
+  return { file, fileName: name, pageCount };
+}

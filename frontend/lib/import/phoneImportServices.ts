@@ -1,0 +1,35 @@
+import { MAX_SOURCE_SIDE_PX } from "@roomrose/core/imaging/limits";
+import { File } from "expo-file-system";
+import { Image } from "expo-image";
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import type { FileBytes } from "../storage/fileStore";
+import { canBeTransparent, type PhotoHeader } from "./fileHeader";
+import type { ImportServices } from "./importServices";
+import { WebViewWorkerPage } from "./WebViewWorkerPage";
+
+async function convertPhoto(uri: string, header: PhotoHeader): Promise<FileBytes> {
+  // expo-image scales while it decodes. The manipulator alone would first hold the whole bitmap,
+  // which is 800 MB for a 200-megapixel photo.
+  const decoded = await Image.loadAsync(uri, {
+    maxWidth: MAX_SOURCE_SIDE_PX,
+    maxHeight: MAX_SOURCE_SIDE_PX,
+  });
+  const context = ImageManipulator.manipulate(decoded);
+  const rendered = await context.renderAsync();
+  const saved = await rendered.saveAsync({
+    format: canBeTransparent(header) ? SaveFormat.PNG : SaveFormat.JPEG,
+    compress: 0.92,
+  });
+  for (const nativeObject of [rendered, context, decoded]) nativeObject.release();
+
+  const file = new File(saved.uri);
+  const bytes = await file.bytes();
+  file.delete();
+  return bytes;
+}
+
+export const phoneImportServices: ImportServices = {
+  WorkerPage: WebViewWorkerPage,
+  openFile: async (uri) => new File(uri),
+  convertPhoto,
+};

@@ -1,0 +1,24 @@
+import { suggestSpaceName } from "./suggestSpaceName";
+
+test.each([
+  ["harbour_road-flat 2B.PDF", "Harbour road flat 2B"],
+  ["户型图.jpg", "户型图"],
+  ["Scandinavian house.pdf", "Scandinavian house"],
+  ["12B.pdf", "12B"],
+])("names %s as %s", (fileName, expected) => {
+  expect(suggestSpaceName(fileName)).toBe(expected);
+});
+
+test.each([
+  "",
+  "IMG_0412.HEIC",
+  "1000004821.jpg",
+  "Screenshot 2027-01-08.png",
+  "7f1c2a9e-55b0-4c1d-9a77-0c3e5d2b8f10.jpeg",
+])("replaces the generated name %j", (fileName) => {
+  expect(suggestSpaceName(fileName)).toBe("Floor plan");
+});
+
+test("cuts a long name to 60 characters without splitting one", () => {
+  expect(suggestSpaceName(`${"🛏".repeat(70)}.png`)).toBe("🛏".repeat(60));
+});
