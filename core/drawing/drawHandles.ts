@@ -1,9 +1,10 @@
 import type { Point } from "../geometry/point";
 import { createCirclePath, createLinePath } from "./paths";
 import { createPathShape, type DrawingColor, type Shape } from "./shapes";
-import { toScreenPoints, type Viewport } from "./viewport";
+import { toScreenPoint, toScreenPoints, type Viewport } from "./viewport";
 
 const HANDLE_RADIUS = 6;
+const HALO_RADIUS = 17;
 
 /** Discs on the plan points that can be dragged. */
 export function drawHandles(
@@ -25,5 +26,21 @@ export function drawEditablePath(points: readonly Point[], viewport: Viewport): 
     createPathShape(path, { stroke: "face", strokeWidth: 5, strokeOpacity: 0.8, lineCap: "round" }),
     createPathShape(path, { stroke: "selection", strokeWidth: 3, lineCap: "round" }),
     drawHandles(points, viewport),
+  ];
+}
+
+/** The handle that the next drag or nudge moves. */
+export function drawActiveHandle(point: Point, viewport: Viewport): Shape[] {
+  const centre = toScreenPoint(point, viewport);
+  return [
+    createPathShape(createCirclePath(centre, HALO_RADIUS), {
+      fill: "selection",
+      fillOpacity: 0.22,
+    }),
+    createPathShape(createCirclePath(centre, HANDLE_RADIUS + 1), {
+      fill: "selection",
+      stroke: "face",
+      strokeWidth: 2,
+    }),
   ];
 }

@@ -32,13 +32,21 @@ export function getElementName(element: PlanElement, elements: readonly PlanElem
   return element.label ?? getDefaultElementName(element, elements);
 }
 
+export function updateElement(
+  layout: PlanLayout,
+  elementId: string,
+  changes: Partial<PlanElement>,
+): PlanLayout {
+  const elements = layout.elements.map((element) =>
+    element.id === elementId ? { ...element, ...changes } : element,
+  );
+  return { ...layout, elements };
+}
+
 export function setElementLabel(
   layout: PlanLayout,
   elementId: string,
   label: string | null,
 ): PlanLayout {
-  const elements = layout.elements.map((element) =>
-    element.id === elementId ? { ...element, label } : element,
-  );
-  return { ...layout, elements };
+  return updateElement(layout, elementId, { label });
 }

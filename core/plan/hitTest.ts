@@ -1,7 +1,12 @@
 import { getDistance, getDotProduct, subtractPoints, type Point } from "../geometry/point";
 import { findMinimum } from "../geometry/scalar";
 import { getDistanceToSegment } from "../geometry/segment";
-import { getElementPosition, getElementSegment, getFacingVector } from "./elementGeometry";
+import {
+  getElementPosition,
+  getElementSegment,
+  getFacingVector,
+  isOpening,
+} from "./elementGeometry";
 import type { PlanElement } from "./planSchema";
 
 // Corners and openings lie on walls. Each ratio, times the tolerance, is subtracted from their
@@ -37,13 +42,18 @@ export function findElementAt<Element extends PlanElement>(
   const candidates = elements.filter(
     (element) => getDistanceToElement(point, element) <= tolerance,
   );
-  return findMinimum(candidates, (element) => {
+  const best = findMinimum(candidates, (element) => {
     const offset = subtractPoints(point, getElementPosition(element));
     const isInterior = getDotProduct(offset, getFacingVector(element)) <= 0;
     const bias =
       getTypeBias(element, tolerance) + (isInterior ? tolerance * INTERIOR_BIAS_RATIO : 0);
     return getDistanceToElement(point, element) - bias;
   });
+  if (best?.type !== "corner") return best;
+  // The corner's bias would otherwise cover the whole of a narrow opening beside it.
+  return findMinimum([best, ...candidates.filter(isOpening)], (element) =>
+    getDistance(point, getElementPosition(element)),
+  );
 }
 
 /** The index of the closest of `points` within `tolerance` metres of `point`, or null. */

@@ -1,37 +1,59 @@
-import { getPolygonCentroid, isSimplePolygon, type Polygon } from "../geometry/polygon";
-import { getProjectionRatio, getSegmentLength } from "../geometry/segment";
+import { getDistance, getDotProduct } from "../geometry/point";
+import {
+  getBounds,
+  getPolygonCentroid,
+  getPolygonEdges,
+  isSimplePolygon,
+  toCounterClockwise,
+  type Polygon,
+} from "../geometry/polygon";
+import { findMinimum } from "../geometry/scalar";
+import { getDistanceToSegment, getRightNormal, type Segment } from "../geometry/segment";
 import { createId } from "../space/createId";
-import { getElementPosition, getElementSegment, isOpening } from "./elementGeometry";
+import { getElementPosition, getFacingVector, isOpening } from "./elementGeometry";
 import { getRegionElements } from "./elements";
 import type { PlanLayout } from "./layout";
-import { fitOpeningToWall, getClosestWall } from "./openings";
-import { createOutlineElements, preserveIdentities } from "./outlineElements";
+import { createIdentity, writeOutlineNodes, type OutlineNode } from "./outlineNodes";
 import type { PlanElement, Room } from "./planSchema";
-import { getDefaultCentre, getRegion, updateRegion } from "./regions";
+import { updateRegion } from "./regions";
 
-/** `opening` follows its wall when walls only moved; otherwise it goes to the closest wall. */
-function reattachOpening(
-  opening: PlanElement,
-  previousWalls: readonly PlanElement[],
-  walls: readonly PlanElement[],
-): PlanElement {
-  const position = getElementPosition(opening);
-  const previousWallId = getClosestWall(previousWalls, position).id;
-  const movedWall =
-    walls.length === previousWalls.length
-      ? walls.find(({ id }) => id === previousWallId)
-      : undefined;
-  const wall = getElementSegment(movedWall ?? getClosestWall(walls, position));
-  const width = getSegmentLength(getElementSegment(opening));
-  return {
-    ...opening,
-    geometry: fitOpeningToWall(wall, getProjectionRatio(position, wall), width),
-  };
+/** A share of the outline's diagonal: more than a wall's thickness, less than a room's width. */
+const MAX_MATCH_DISTANCE_RATIO = 0.06;
+const MIN_MATCH_COSINE = 0.7;
+
+/** A corner is matched to the edge that starts at it. */
+function getMatchDistance(element: PlanElement, edge: Segment): number {
+  const position = getElementPosition(element);
+  if (element.type === "corner") return getDistance(position, edge[0]);
+  const cosine = getDotProduct(getFacingVector(element), getRightNormal(edge));
+  return cosine < MIN_MATCH_COSINE ? Infinity : getDistanceToSegment(position, edge);
+}
+
+/** Gives each edge of `outline` the previous corner, wall and openings that it retraces. */
+function matchOutlineNodes(outline: Polygon, previous: readonly PlanElement[]): OutlineNode[] {
+  const edges = getPolygonEdges(toCounterClockwise(outline));
+  const { min, max } = getBounds(outline);
+  const maxDistance = getDistance(min, max) * MAX_MATCH_DISTANCE_RATIO;
+  const closestEdges = previous.map((element) =>
+    findMinimum(edges, (edge) => getMatchDistance(element, edge)),
+  );
+
+  return edges.map((edge) => {
+    const matches = previous.filter(
+      (element, index) =>
+        closestEdges[index] === edge && getMatchDistance(element, edge) <= maxDistance,
+    );
+    const [corner, wall] = ["corner", "wall"].map((type) => {
+      const candidates = matches.filter((element) => element.type === type);
+      return candidates.find(({ label }) => label !== null) ?? candidates[0] ?? createIdentity();
+    });
+    return { point: edge[0], corner, wall, openings: matches.filter(isOpening) };
+  });
 }
 
 /**
- * Replaces the outline of the plan (`roomId` null) or of a room, and rebuilds its centre, walls,
- * corners and openings. An empty `outline` removes them. Throws for a non-simple polygon.
+ * Replaces the outline of the plan (`roomId` null) or of a room. Elements that `outline` retraces
+ * keep their ids and labels, and the others are removed. Throws for a non-simple polygon.
  */
 export function setRegionOutline(
   layout: PlanLayout,
@@ -41,26 +63,9 @@ export function setRegionOutline(
   if (outline.length > 0 && !isSimplePolygon(outline)) {
     throw new Error(`outline with ${outline.length} vertices is not a simple polygon`);
   }
-  const previousElements = getRegionElements(layout.elements, roomId);
-  const outlineElements = preserveIdentities(
-    createOutlineElements(outline, { planId: layout.plan.id, roomId }),
-    previousElements.filter((element) => !isOpening(element)),
-  );
-  const previousWalls = getRegionElements(previousElements, roomId, "wall");
-  const walls = getRegionElements(outlineElements, roomId, "wall");
-  const openings = walls.length > 0 ? previousElements.filter(isOpening) : [];
-
-  const region = getRegion(layout.plan, roomId);
-  const centre = region.isCentreManual ? region.centre : getDefaultCentre(layout.plan, outline);
-  return {
-    ...layout,
-    plan: updateRegion(layout.plan, roomId, { outline: [...outline], centre }),
-    elements: [
-      ...layout.elements.filter((element) => element.roomId !== roomId),
-      ...outlineElements,
-      ...openings.map((opening) => reattachOpening(opening, previousWalls, walls)),
-    ],
-  };
+  const nodes = matchOutlineNodes(outline, getRegionElements(layout.elements, roomId));
+  const rebuilt = writeOutlineNodes(layout, roomId, nodes);
+  return { ...rebuilt, plan: updateRegion(rebuilt.plan, roomId, { outline: [...outline] }) };
 }
 
 /** Appends the room to `layout.plan.rooms`. */
@@ -69,4 +74,17 @@ export function addRoom(layout: PlanLayout, name: string, outline: Polygon): Pla
   const room: Room = { id: createId(), name, outline: [], centre, isCentreManual: false };
   const plan = { ...layout.plan, rooms: [...layout.plan.rooms, room] };
   return setRegionOutline({ ...layout, plan }, room.id, outline);
+}
+
+export function renameRoom(layout: PlanLayout, roomId: string, name: string): PlanLayout {
+  const rooms = layout.plan.rooms.map((room) => (room.id === roomId ? { ...room, name } : room));
+  return { ...layout, plan: { ...layout.plan, rooms } };
+}
+
+export function deleteRoom(layout: PlanLayout, roomId: string): PlanLayout {
+  return {
+    ...layout,
+    plan: { ...layout.plan, rooms: layout.plan.rooms.filter(({ id }) => id !== roomId) },
+    elements: layout.elements.filter((element) => element.roomId !== roomId),
+  };
 }

@@ -49,6 +49,8 @@ export const planElementSchema = z.object({
   isMainDoor: z.boolean().optional(),
   /** True for a doorway that has no leaf. */
   isOpenPassage: z.boolean().optional(),
+  /** True for a door that leads only into a cupboard. The furniture rules ignore its line. */
+  isCupboardDoor: z.boolean().optional(),
 });
 
 export type Room = z.infer<typeof roomSchema>;

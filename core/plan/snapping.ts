@@ -1,9 +1,20 @@
 import { getUnitVector } from "../geometry/angle";
-import { addPoints, getDistance, interpolatePoints, type Point } from "../geometry/point";
 import {
+  addPoints,
+  getDistance,
+  getDotProduct,
+  interpolatePoints,
+  subtractPoints,
+  type Point,
+} from "../geometry/point";
+import { findMinimum } from "../geometry/scalar";
+import {
+  getDistanceBetweenSegments,
   getDistanceToSegment,
   getProjectionRatio,
+  getRightNormal,
   getSegmentLength,
+  getSegmentMidpoint,
   type Segment,
 } from "../geometry/segment";
 import { areParallel, getDistanceToLine, intersectLines } from "../scan/roomplan/lines";
@@ -15,6 +26,7 @@ const MIN_CORNER_ANGLE_DEG = 20;
 const WALL_REACH_RATIO = 2;
 /** A wall within this share of the radius of an anchor passes through it. */
 const ANCHOR_CONTACT_RATIO = 0.05;
+const PARALLEL_TOLERANCE_DEG = 2;
 /** `getDominantAxis` is quadratic, and short walls barely affect it. */
 const MAX_AXIS_WALL_COUNT = 32;
 
@@ -73,4 +85,31 @@ export function snapPoint(point: Point, targets: SnapTargets, radius: number): S
   );
   if (crossLine) return { point: intersectLines(line, crossLine), guides: [line, crossLine] };
   return { point: interpolatePoints(...line, getProjectionRatio(point, line)), guides: [line] };
+}
+
+/** Snaps the outward `distance` of a dragged `wall` to an anchor, or else to a parallel wall. */
+export function snapWallDistance(
+  wall: Segment,
+  distance: number,
+  { anchors, wallLines }: Omit<SnapTargets, "axisDeg">,
+  radius: number,
+): number {
+  const normal = getRightNormal(wall);
+  const findSnappedDistance = (points: readonly Point[]): number | undefined =>
+    findMinimum(
+      points
+        .map((point) => getDotProduct(subtractPoints(point, wall[0]), normal))
+        .filter((candidate) => Math.abs(candidate - distance) < radius),
+      (candidate) => Math.abs(candidate - distance),
+    );
+  const parallelWalls = wallLines.filter(
+    (line) =>
+      areParallel(line, wall, PARALLEL_TOLERANCE_DEG) &&
+      getDistanceBetweenSegments(line, wall) < Math.abs(distance) + radius,
+  );
+  return (
+    findSnappedDistance(anchors) ??
+    findSnappedDistance(parallelWalls.map(getSegmentMidpoint)) ??
+    distance
+  );
 }

@@ -1,10 +1,8 @@
 import { normalizeAngle, rotatePoint } from "../geometry/angle";
 import { scalePoint } from "../geometry/point";
 import { getPolygonEdges } from "../geometry/polygon";
-import { isOpening } from "../plan/elementGeometry";
 import type { PlanLayout } from "../plan/layout";
-import { createOutlineElements } from "../plan/outlineElements";
-import { getRegion } from "../plan/regions";
+import { renumberElements } from "../plan/outlineNodes";
 import { transformLayout } from "../plan/transformLayout";
 import { convertFloorToPlan, type PlanAnchor } from "./floor";
 import { getDominantAxis } from "./wallAxis";
@@ -19,15 +17,6 @@ interface AlignedScan {
   readonly layout: PlanLayout;
   readonly planNorthAngleDeg: number;
   readonly anchor: PlanAnchor;
-}
-
-/** Walls and corners are numbered from the top left, which a rotation moves. */
-function renumberElements(layout: PlanLayout): PlanLayout {
-  const { plan } = layout;
-  const outlineElements = [null, ...plan.rooms.map(({ id }) => id)].flatMap((roomId) =>
-    createOutlineElements(getRegion(plan, roomId).outline, { planId: plan.id, roomId }),
-  );
-  return { ...layout, elements: [...outlineElements, ...layout.elements.filter(isOpening)] };
 }
 
 /**

@@ -1,0 +1,46 @@
+import { getSegmentMidpoint } from "../geometry/segment";
+import type { SuggestedOpening } from "../tracing/types";
+import { createSegmentsPath } from "./dragPreview";
+import { createCirclePath } from "./paths";
+import { createPathShape, type Shape } from "./shapes";
+import { toScreenPoint, type Viewport } from "./viewport";
+
+const BADGE_RADIUS = 7;
+const BADGE_LETTERS = { door: "D", window: "W" };
+
+function drawSuggestion(
+  { kind, segment }: SuggestedOpening,
+  isSelected: boolean,
+  viewport: Viewport,
+): Shape[] {
+  const color = isSelected ? "selection" : kind;
+  const path = createSegmentsPath([segment], viewport);
+  const position = toScreenPoint(getSegmentMidpoint(segment), viewport);
+  const haloStyle = { strokeWidth: 30, strokeOpacity: 0.25, lineCap: "round" } as const;
+  return [
+    createPathShape(isSelected ? path : "", { stroke: color, ...haloStyle }),
+    createPathShape(path, { stroke: color, strokeWidth: 10, strokeOpacity: 0.4 }),
+    createPathShape(createCirclePath(position, BADGE_RADIUS), {
+      fill: color,
+      stroke: "face",
+      strokeWidth: 1.5,
+    }),
+    {
+      kind: "text",
+      text: BADGE_LETTERS[kind],
+      position,
+      size: 8.5,
+      font: "sansBold",
+      fill: "face",
+    },
+  ];
+}
+
+/** Suggestions are translucent and lettered, which tells them from openings that were added. */
+export function drawSuggestions(
+  suggestions: readonly SuggestedOpening[],
+  selected: SuggestedOpening | undefined,
+  viewport: Viewport,
+): Shape[] {
+  return suggestions.flatMap((item) => drawSuggestion(item, item === selected, viewport));
+}
