@@ -25,6 +25,8 @@ interface Props extends CanvasHandlers {
   accessibilityLabel: string;
   /** Layers, which read the view from `useCanvas`. */
   children: ReactNode;
+  /** A layer above the others that stays in place while they pan and zoom. */
+  fixedLayer?: ReactNode;
 }
 
 /** A zoomable plan in a `CanvasScreen`. Gestures transform the layers, which redraw afterwards. */
@@ -45,6 +47,7 @@ function MeasuredCanvas({
   focusPoint,
   accessibilityLabel,
   children,
+  fixedLayer,
   ...handlers
 }: Readonly<Props & { size: Size }>): ReactNode {
   const { top, right, bottom, left } = useCanvasScreenLayout().coveredEdges;
@@ -63,7 +66,6 @@ function MeasuredCanvas({
 
   const controller = useViewport(planBounds, visibleBounds);
   const { drawnViewport, displayedViewport, zoom } = controller;
-  const gesture = useCanvasGesture(controller, handlers);
   const wheelProps = useWheelZoom(controller);
 
   const revealFocusPoint = useEffectEvent(() => {
@@ -87,6 +89,7 @@ function MeasuredCanvas({
     }),
     [drawnViewport, visibleBounds, size, palette],
   );
+  const gesture = useCanvasGesture(controller, canvas.view, handlers);
   return (
     <CanvasContext value={canvas}>
       <GestureDetector gesture={gesture}>
@@ -101,6 +104,7 @@ function MeasuredCanvas({
           <ViewportTransform drawnViewport={drawnViewport} displayedViewport={displayedViewport}>
             {children}
           </ViewportTransform>
+          {fixedLayer}
         </View>
       </GestureDetector>
       <ZoomButtons controller={controller} visibleBounds={visibleBounds} />

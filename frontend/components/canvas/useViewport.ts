@@ -63,6 +63,7 @@ export function useViewport(planBounds: Bounds, visibleBounds: Bounds): Viewport
       );
     },
     commitGesture() {
+      if (gestureViewport.current === drawnViewport) return;
       setState({ zoom: constrainViewport(gestureViewport.current, planBounds, visibleBounds) });
     },
   };

@@ -93,6 +93,7 @@ export function LineCanvas({
         dragLayer.current?.showPreview(null);
         finishLine(draggedSegment, tolerance);
       },
+      onCancel: () => dragLayer.current?.showPreview(null),
     };
   }
 

@@ -1,10 +1,11 @@
 import { drawPlan } from "@roomrose/core/drawing/drawPlan";
-import { getDialPlacement } from "@roomrose/core/drawing/northDial";
+import { getDialPlacement, getDialRing } from "@roomrose/core/drawing/northDial";
 import {
   getRingBounds,
   getRingGeometry,
   type RingPlacement,
 } from "@roomrose/core/drawing/ringGeometry";
+import { toPlanPoint, type DrawingView } from "@roomrose/core/drawing/viewport";
 import { getAngleDifference, getPlanAngle, toDegrees } from "@roomrose/core/geometry/angle";
 import { getDistance, subtractPoints, type Point } from "@roomrose/core/geometry/point";
 import type { PlanLayout } from "@roomrose/core/plan/layout";
@@ -26,9 +27,11 @@ interface Props {
 export function RingCanvas({ layout, angleDeg, rotation }: Readonly<Props>): ReactNode {
   const placement = useMemo(() => getDialPlacement(layout.plan), [layout.plan]);
 
-  function startTurn(start: Point): CanvasDrag | null {
-    const pivot = placement.centre;
-    if (getDistance(start, pivot) < placement.radius) return null;
+  /** A drag that starts on the rim turns the ring. One that starts inside it pans the plan. */
+  function startTurn(start: Point, tolerance: number, view: DrawingView): CanvasDrag | null {
+    const ring = getDialRing(placement, angleDeg, view);
+    const pivot = toPlanPoint(ring.centre, view.viewport);
+    if (getDistance(start, pivot) < ring.faceRadius / view.viewport.scale - tolerance) return null;
     let previousAngleDeg = getPlanAngle(subtractPoints(start, pivot));
     return {
       onMove(point) {
@@ -48,13 +51,15 @@ export function RingCanvas({ layout, angleDeg, rotation }: Readonly<Props>): Rea
       onDragStart={startTurn}
       onRotate={(changeRad) => rotation.turnBy(toDegrees(changeRad))}
       onRotateEnd={rotation.commitTurn}
+      fixedLayer={
+        <NorthDial
+          placement={placement}
+          angleDeg={angleDeg}
+          displayedAngleDeg={rotation.displayedAngleDeg}
+        />
+      }
     >
       <PlanLayers layout={layout} placement={placement} />
-      <NorthDial
-        placement={placement}
-        angleDeg={angleDeg}
-        displayedAngleDeg={rotation.displayedAngleDeg}
-      />
     </PlanCanvas>
   );
 }
