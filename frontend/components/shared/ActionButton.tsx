@@ -10,6 +10,9 @@ interface Props {
   label: string;
   onPress: () => void;
   isDisabled?: boolean;
+  /** When defined, the button is a switch. */
+  isOn?: boolean;
+  accessibilityLabel?: string;
 }
 
 /** An icon disc above a caption, for a toolbar row. */
@@ -18,12 +21,21 @@ export function ActionButton({
   label,
   onPress,
   isDisabled = false,
+  isOn,
+  accessibilityLabel,
 }: Readonly<Props>): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable disabled={isDisabled} onPress={() => onPress()} style={styles.button}>
-      <View style={styles.disc}>
-        <Icon name={icon} />
+    <Touchable
+      role={isOn === undefined ? "button" : "switch"}
+      aria-checked={isOn}
+      aria-label={accessibilityLabel}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.button}
+    >
+      <View style={[styles.disc, isOn && styles.discOn]}>
+        <Icon name={icon} color={isOn ? "onSelection" : "action"} />
       </View>
       <AppText variant="captionBold" isCentred>
         {label}
@@ -42,4 +54,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.round,
     backgroundColor: colors.actionTint,
   },
+  discOn: { backgroundColor: colors.selection },
 }));
