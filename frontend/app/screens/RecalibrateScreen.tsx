@@ -1,7 +1,12 @@
 import type { ReactNode } from "react";
-import { Page } from "../../components/shared/Page";
-import { ScreenHeader } from "../../components/shared/ScreenHeader";
+import { RecalibrateFlow } from "../../components/recalibrate/RecalibrateFlow";
+import { SpaceLoader } from "../../components/spaces/SpaceLoader";
+import type { ScreenProps } from "../navigation/routes";
 
-export function RecalibrateScreen(): ReactNode {
-  return <Page header={<ScreenHeader title="Recalibrate" />}>{null}</Page>;
+export function RecalibrateScreen({ route }: ScreenProps<"Recalibrate">): ReactNode {
+  return (
+    <SpaceLoader spaceId={route.params.spaceId}>
+      {(document) => <RecalibrateFlow document={document} />}
+    </SpaceLoader>
+  );
 }

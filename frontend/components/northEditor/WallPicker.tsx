@@ -1,0 +1,86 @@
+import { drawFacingArrow } from "@roomrose/core/drawing/drawSelection";
+import type { Shape } from "@roomrose/core/drawing/shapes";
+import { toScreenPoint, type Viewport } from "@roomrose/core/drawing/viewport";
+import { getPlanAngle } from "@roomrose/core/geometry/angle";
+import { getRightNormal, getSegmentMidpoint, type Segment } from "@roomrose/core/geometry/segment";
+import type { PlanLayout } from "@roomrose/core/plan/layout";
+import {
+  getReferenceLines,
+  orientOutward,
+  reverseSegment,
+  type ReferenceLine,
+} from "@roomrose/core/plan/referenceLines";
+import { useMemo, useState, type ReactNode } from "react";
+import { ButtonRow } from "../editor/ButtonRow";
+import { LineCanvas } from "../editor/LineCanvas";
+import { PanelHeading } from "../editor/PanelHeading";
+import { StepButtons } from "../editor/StepButtons";
+import { CanvasScreen } from "../shared/CanvasScreen";
+import { Panel } from "../shared/Panel";
+
+interface Props {
+  header: ReactNode;
+  layout: PlanLayout;
+  isPreselected?: boolean;
+  getHint: (hasSelection: boolean) => string;
+  confirmLabel: string;
+  /** `wall` faces along its right normal. */
+  onConfirm: (wall: Segment) => void;
+}
+
+function drawWallFacing(wall: Segment, viewport: Viewport): Shape[] {
+  const midpoint = toScreenPoint(getSegmentMidpoint(wall), viewport);
+  return drawFacingArrow(midpoint, getPlanAngle(getRightNormal(wall)));
+}
+
+/** A full screen on which the user chooses one wall, which need not have been traced. */
+export function WallPicker({
+  header,
+  layout,
+  isPreselected = false,
+  getHint,
+  confirmLabel,
+  onConfirm,
+}: Readonly<Props>): ReactNode {
+  const walls = useMemo(() => getReferenceLines(layout), [layout]);
+  const [wall, setWall] = useState(isPreselected ? walls.at(0) : undefined);
+
+  function selectLine(line: ReferenceLine): void {
+    const isDrawn = line.name === null;
+    setWall(isDrawn ? { ...line, segment: orientOutward(line.segment, layout.plan.centre) } : line);
+  }
+
+  function flipSide(): void {
+    setWall(wall && { ...wall, segment: reverseSegment(wall.segment) });
+  }
+
+  const buttons = [
+    { label: "Flip side", isDisabled: !wall, onPress: flipSide },
+    { label: confirmLabel, isDisabled: !wall, onPress: () => wall && onConfirm(wall.segment) },
+  ];
+
+  return (
+    <CanvasScreen header={header}>
+      <LineCanvas
+        layout={layout}
+        options={walls}
+        segment={wall?.segment}
+        onChange={selectLine}
+        drawDecoration={drawWallFacing}
+      />
+      <Panel footer={<ButtonRow buttons={buttons} />}>
+        <PanelHeading
+          title={wall ? (wall.name ?? "Your wall") : "Choose a wall"}
+          hint={getHint(wall !== undefined)}
+        >
+          <StepButtons
+            noun="wall"
+            items={walls}
+            index={walls.findIndex((option) => option === wall)}
+            onSelect={setWall}
+          />
+        </PanelHeading>
+      </Panel>
+    </CanvasScreen>
+  );
+}

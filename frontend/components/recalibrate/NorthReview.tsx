@@ -1,0 +1,82 @@
+import { useNavigation } from "@react-navigation/native";
+import { getRingBounds, getRingPlacement } from "@roomrose/core/drawing/ringGeometry";
+import { drawNorthChange } from "@roomrose/core/north/drawing/drawNorthChange";
+import { compareNorth, replaceNorth } from "@roomrose/core/north/recalibration";
+import type { NorthMeasurement } from "@roomrose/core/space/document";
+import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
+import { useMemo, useState, type ReactNode } from "react";
+import { useRuntime } from "../../hooks/useRuntime";
+import { useScene } from "../../hooks/useScene";
+import { showToast } from "../../hooks/useToast";
+import { PlanCanvas } from "../canvas/PlanCanvas";
+import { SceneLayer } from "../canvas/SceneLayer";
+import { ButtonRow } from "../editor/ButtonRow";
+import { AppText } from "../shared/AppText";
+import { Banner } from "../shared/Banner";
+import { CanvasScreen } from "../shared/CanvasScreen";
+import { Panel } from "../shared/Panel";
+import { Row } from "../shared/Row";
+import { SaveFailedBanner } from "../shared/SaveFailedBanner";
+import { ScreenHeader } from "../shared/ScreenHeader";
+import { describeEffect, describeTurn, VERDICT_BANNERS } from "./describeComparison";
+import { NorthTile } from "./NorthTile";
+
+interface Props {
+  document: SpaceDocument;
+  north: NorthMeasurement;
+  onBack: () => void;
+}
+
+/** Shows the saved and the new north together, and replaces the saved one on request. */
+export function NorthReview({ document, north, onBack }: Readonly<Props>): ReactNode {
+  const navigation = useNavigation();
+  const { library } = useRuntime();
+  // A copy, so that the figures hold still while the screen closes after a save.
+  const [saved] = useState(document);
+  const [hasSaveFailed, setHasSaveFailed] = useState(false);
+  const savedScene = useScene(saved, null);
+  const scene = useMemo(
+    () => ({ ...savedScene, northAngleDeg: north.planNorthAngleDeg }),
+    [savedScene, north],
+  );
+  const comparison = compareNorth(saved, north);
+
+  async function saveNorth(): Promise<void> {
+    try {
+      await library.updateSpace(saved.space.id, (latest) =>
+        replaceNorth(latest, north, new Date()),
+      );
+      showToast("North replaced. Bearings are updated.");
+      navigation.goBack();
+    } catch (error) {
+      console.warn("Failed to save the compass mark", error);
+      setHasSaveFailed(true);
+    }
+  }
+
+  const buttons = [
+    { label: "Keep saved", onPress: navigation.goBack },
+    { label: "Replace", onPress: saveNorth },
+  ];
+
+  return (
+    <CanvasScreen header={<ScreenHeader title="Replace saved north?" onBack={onBack} />}>
+      <PlanCanvas
+        plan={saved.plan}
+        bounds={getRingBounds(getRingPlacement(saved.plan, null))}
+        accessibilityLabel="The saved north and the new north on the plan"
+      >
+        <SceneLayer scene={scene} overlay={(ring) => drawNorthChange(ring, comparison.changeDeg)} />
+      </PlanCanvas>
+      <Panel footer={<ButtonRow buttons={buttons} />}>
+        {hasSaveFailed && <SaveFailedBanner />}
+        <Row>
+          <NorthTile kind="saved" north={saved.compassMark} />
+          <NorthTile kind="new" north={north} />
+        </Row>
+        <AppText>{`${describeTurn(comparison)}. ${describeEffect(comparison)}`}</AppText>
+        {comparison.verdict && <Banner {...VERDICT_BANNERS[comparison.verdict]} />}
+      </Panel>
+    </CanvasScreen>
+  );
+}

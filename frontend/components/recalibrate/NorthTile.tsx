@@ -1,0 +1,49 @@
+import { formatBearing } from "@roomrose/core/compass/bearing";
+import { describeNorthSource } from "@roomrose/core/space/describeNorthSource";
+import type { NorthMeasurement } from "@roomrose/core/space/document";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { createThemedStyles, RADII, SPACING } from "../../styles/theme";
+import { AppText } from "../shared/AppText";
+import { Icon } from "../shared/Icon";
+import { Row } from "../shared/Row";
+
+/** The icons are the key to the dashed and solid lines on the plan. */
+const APPEARANCES = {
+  saved: { label: "Saved", icon: "dots-horizontal", color: "secondary" },
+  new: { label: "New", icon: "minus-thick", color: "action" },
+} as const;
+
+interface Props {
+  kind: keyof typeof APPEARANCES;
+  north: NorthMeasurement;
+}
+
+export function NorthTile({ kind, north }: Readonly<Props>): ReactNode {
+  const styles = useStyles();
+  const { label, icon, color } = APPEARANCES[kind];
+  return (
+    <View accessible style={styles.tile}>
+      <Row>
+        <Icon name={icon} color={color} size={18} />
+        <AppText variant="label" color={color}>
+          {label}
+        </AppText>
+      </Row>
+      <AppText variant="headline">{formatBearing(north.planNorthAngleDeg)}</AppText>
+      <AppText variant="caption" color="secondary">
+        {describeNorthSource(north)}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  tile: {
+    flex: 1,
+    alignSelf: "stretch",
+    padding: SPACING.md,
+    borderRadius: RADII.control,
+    backgroundColor: colors.inset,
+  },
+}));

@@ -1,0 +1,96 @@
+import { getSunPosition, getSunVisibility } from "@roomrose/core/north/sunSighting";
+import { useState, type ReactNode } from "react";
+import { usePermissionsQuery, usePositionQuery } from "../../../hooks/queries/compassQueries";
+import { useServices } from "../../../hooks/useRuntime";
+import type { NorthMethodProps } from "../../northEditor/northMethod";
+import { Button } from "../../shared/Button";
+import { LoadingView } from "../../shared/LoadingView";
+import { Page } from "../../shared/Page";
+import { ScreenHeader } from "../../shared/ScreenHeader";
+import { StatusView } from "../../shared/StatusView";
+import { WallStep } from "../WallStep";
+import { SightingView } from "./SightingView";
+
+const OBSTACLES = {
+  permission: {
+    icon: "map-marker-outline",
+    title: "Where is the sun?",
+    message:
+      "Roomrose works that out from the time and your location. Your location never leaves this device.",
+  },
+  position: {
+    icon: "map-marker-question-outline",
+    title: "Couldn't find your location",
+    message: "Check that location is turned on for this device, or move nearer a window.",
+  },
+  down: {
+    icon: "weather-night",
+    title: "The sun is down",
+    message: "Try again in daylight. Morning and late afternoon give the longest shadows.",
+  },
+  overhead: {
+    icon: "weather-sunny-alert",
+    title: "The sun is too high",
+    message: "Shadows are too short to follow just now. Try again later in the afternoon.",
+  },
+} as const;
+
+/** Finds true north from the sun's position, once that is known and the sun can be sighted. */
+export function SunNorth({ layout, onMeasured, onCancel }: Readonly<NorthMethodProps>): ReactNode {
+  const { permissions } = useServices();
+  const { data: statuses, refetch: refetchStatuses } = usePermissionsQuery();
+  const { data: position, refetch: refetchPosition } = usePositionQuery(
+    statuses?.location === "granted",
+  );
+  const [openedAt] = useState(() => new Date());
+  const visibility = position && getSunVisibility(getSunPosition(position, openedAt));
+
+  if (position && visibility === "usable") {
+    return (
+      <WallStep layout={layout} onCancel={onCancel}>
+        {(wall, clearWall) => (
+          <SightingView
+            wall={wall}
+            position={position}
+            onMeasured={onMeasured}
+            onBack={clearWall}
+          />
+        )}
+      </WallStep>
+    );
+  }
+
+  function renderObstacle(name: keyof typeof OBSTACLES, action?: ReactNode): ReactNode {
+    return (
+      <StatusView {...OBSTACLES[name]}>
+        {action}
+        <Button label="Choose another way" variant="secondary" onPress={onCancel} />
+      </StatusView>
+    );
+  }
+
+  function renderStatus(): ReactNode {
+    if (statuses?.location === "blocked") {
+      return renderObstacle(
+        "permission",
+        <Button label="Open Settings" onPress={() => permissions.openSettings()} />,
+      );
+    }
+    if (statuses && statuses.location !== "granted") {
+      const requestLocation = (): Promise<unknown> =>
+        permissions.request("location").then(() => refetchStatuses());
+      return renderObstacle("permission", <Button label="Continue" onPress={requestLocation} />);
+    }
+    if (position === null)
+      return renderObstacle(
+        "position",
+        <Button label="Try again" onPress={() => refetchPosition()} />,
+      );
+    if (visibility === "down" || visibility === "overhead") return renderObstacle(visibility);
+    return <LoadingView label="Finding the sun" />;
+  }
+
+  return (
+    <Page header={<ScreenHeader title="Sun or shadow" onBack={onCancel} />}>{renderStatus()}</Page>
+  );
+}
