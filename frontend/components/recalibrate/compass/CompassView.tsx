@@ -96,7 +96,11 @@ export function CompassView({
     if (wall) {
       return [
         STAGES.facing,
-        { label: "I'm facing it", isDisabled: !isTracking || !hasSettled, onPress: () => alignToWall(wall) },
+        {
+          label: "I'm facing it",
+          isDisabled: !isTracking || !hasSettled,
+          onPress: () => alignToWall(wall),
+        },
       ];
     }
     return [STAGES.searching, { label: "Face a wall", onPress: () => onFallBack?.() }];

@@ -60,7 +60,9 @@ interface Props {
 /** Takes two directions, the sun's and the wall's. The gyroscope measures the turn between them. */
 export function SightingView({ wall, position, onMeasured, onBack }: Readonly<Props>): ReactNode {
   const [target, setTarget] = useState<SightingTarget>("shadow");
-  const [lastSighting, setSighting] = useState<(SunSighting & { isLandscape: boolean }) | null>(null);
+  const [lastSighting, setSighting] = useState<(SunSighting & { isLandscape: boolean }) | null>(
+    null,
+  );
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
   // While the interface is rotated, the arrow points to another edge of the device.

@@ -1,0 +1,49 @@
+import { expect, type Page } from "@playwright/test";
+import { getSunPosition } from "@roomrose/core/north/sunSighting";
+import type { NorthMeasurement } from "@roomrose/core/space/document";
+import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
+import { createBedroomLayout, createTestDocument } from "@roomrose/core/testing/planFixtures";
+import { getVisibleText, openSpace, tapButton } from "./app";
+import { faceBearing, faceWall, setSimulator } from "./simulator";
+
+/** At 15:00 UTC the simulated room stands on the prime meridian. */
+const AFTERNOON = new Date("2027-01-09T15:00:00Z");
+const ROOM_POSITION = { latitude: 22.3, longitude: 0 };
+
+/** The simulated room, whose true north is at 32°, saved with `north`. */
+export function createSavedRoom(
+  north: NorthMeasurement = { planNorthAngleDeg: 12, source: "true", accuracyDeg: 9 },
+): SpaceDocument {
+  return createTestDocument({ name: "Bedroom", layout: createBedroomLayout(), north });
+}
+
+export async function openRecalibrate(page: Page): Promise<void> {
+  await openSpace(page, "Bedroom");
+  await tapButton(page, "Recalibrate");
+}
+
+/** Walks round the room until north is known to better than ±4°. */
+export async function walkUntilSteady(page: Page): Promise<void> {
+  await setSimulator(page, { isTouring: true });
+  await expect(getVisibleText(page, /^\d+° \w+ · .*±[1-3](\.\d)?°$/)).toBeVisible({
+    timeout: 90_000,
+  });
+  await setSimulator(page, { isTouring: false });
+}
+
+export async function measureByCompass(page: Page, wallNumber: number): Promise<void> {
+  await tapButton(page, "Use this wall");
+  await faceWall(page, wallNumber);
+  await tapButton(page, "I'm facing it");
+  await walkUntilSteady(page);
+  await tapButton(page, "Done");
+}
+
+/** Call it before the app opens. */
+export function setAfternoon(page: Page): Promise<void> {
+  return page.clock.setSystemTime(AFTERNOON);
+}
+
+export function layAlongShadow(page: Page): Promise<void> {
+  return faceBearing(page, getSunPosition(ROOM_POSITION, AFTERNOON).azimuthDeg + 180, -90);
+}
