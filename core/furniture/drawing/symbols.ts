@@ -1,5 +1,6 @@
 import { clampNumber } from "../../geometry/scalar";
 import type { FurnitureItem, FurnitureKind } from "../furnitureSchema";
+import { MIN_DOUBLE_BED_WIDTH_M } from "../thresholds";
 import type { SymbolPen } from "./symbolPen";
 
 // The numbers in this file are the proportions of the drawings, in metres.
@@ -34,7 +35,7 @@ export function createOutlinePath(item: FurnitureItem, pen: SymbolPen): string {
 const createBedSymbol: SymbolFactory = ({ width, depth }, pen) => {
   const [x, y] = [width / 2, depth / 2];
   const getY = (ratio: number): number => -y + depth * ratio;
-  const pillows = splitRange(x * 0.84, width < 1.2 ? 1 : 2, 0.1).map((xRange) =>
+  const pillows = splitRange(x * 0.84, width < MIN_DOUBLE_BED_WIDTH_M ? 1 : 2, 0.1).map((xRange) =>
     pen.createRectangle(xRange, [getY(0.09), getY(0.26)], 0.09),
   );
   const foldedSheet = pen.createRectangle([-x, x], [getY(0.32), getY(0.42)], 0.02);

@@ -59,14 +59,20 @@ export function getBoxExtent({ front, halfWidth, halfDepth }: Box, axis: Point):
   );
 }
 
-function hasSeparatingAxis(box: Box, other: Box): boolean {
-  const { x, y } = toLocalPoint(box, other.centre);
-  return (
-    Math.abs(y) >= box.halfDepth + getBoxExtent(other, box.front) ||
-    Math.abs(x) >= box.halfWidth + getBoxExtent(other, { x: box.front.y, y: -box.front.x })
-  );
-}
-
+/** The separating axis test. It is the innermost loop of a search, so it does not allocate. */
 export function doBoxesOverlap(a: Box, b: Box): boolean {
   return !hasSeparatingAxis(a, b) && !hasSeparatingAxis(b, a);
+}
+
+function hasSeparatingAxis({ centre, front, halfWidth, halfDepth }: Box, other: Box): boolean {
+  const offsetX = other.centre.x - centre.x;
+  const offsetY = other.centre.y - centre.y;
+  const cosine = Math.abs(front.x * other.front.x + front.y * other.front.y);
+  const sine = Math.abs(front.x * other.front.y - front.y * other.front.x);
+  return (
+    Math.abs(offsetX * front.y - offsetY * front.x) >=
+      halfWidth + other.halfWidth * cosine + other.halfDepth * sine ||
+    Math.abs(offsetX * front.x + offsetY * front.y) >=
+      halfDepth + other.halfWidth * sine + other.halfDepth * cosine
+  );
 }

@@ -1,0 +1,116 @@
+import { getElementName } from "../plan/elements";
+import type { PlanLayout } from "../plan/layout";
+import type { PlanElement } from "../plan/planSchema";
+import { capitalizeText } from "../reading/wording";
+import type { LengthUnit } from "../settings/settingsSchema";
+import { formatLength } from "../units/length";
+import { getKindNoun } from "./catalogue";
+import type { FurnitureKind } from "./furnitureSchema";
+import type { AlignmentFinding, CornerFinding, Finding } from "./rules/finding";
+
+export interface FindingText {
+  readonly text: string;
+  /** Null for a favourable finding. */
+  readonly remedy: string | null;
+}
+
+const SEAT_NAMES: Record<FurnitureKind, string> = {
+  bed: "the bed",
+  desk: "the desk chair",
+  sofa: "the sofa",
+  chair: "the chair",
+  diningTable: "a dining chair",
+  stove: "the stove",
+};
+
+/** "the door" when its region has only one; otherwise its name, such as "Door 2". */
+function getOpeningName(opening: PlanElement, { elements }: PlanLayout): string {
+  const hasSiblings = elements.some(
+    ({ id, type, roomId, isCupboardDoor }) =>
+      id !== opening.id && type === opening.type && roomId === opening.roomId && !isCupboardDoor,
+  );
+  return hasSiblings || opening.label !== null
+    ? getElementName(opening, elements)
+    : `the ${opening.type}`;
+}
+
+function describeCorner({ item, table, line }: CornerFinding, unit: LengthUnit): FindingText {
+  const distance = formatLength(Math.max(0.1, Number(line.length.toFixed(1))), unit);
+  const aim = `points at ${SEAT_NAMES[item.kind]}, ${distance} away.`;
+  if (!table) {
+    return {
+      text: `A sharp corner ${aim}`,
+      remedy: `Move the ${getKindNoun(item.kind)} aside, or soften the corner with a tall plant.`,
+    };
+  }
+  const article = table.kind === item.kind ? "another" : "the";
+  return {
+    text: `A corner of ${article} ${getKindNoun(table.kind)} ${aim}`,
+    remedy: "Shift either piece a little, or cover the corner with a cloth.",
+  };
+}
+
+function describeAlignment({ door, opposite }: AlignmentFinding, layout: PlanLayout): FindingText {
+  return {
+    text: `${capitalizeText(getOpeningName(door, layout))} is in line with ${getOpeningName(opposite, layout)}.`,
+    remedy:
+      opposite.type === "window"
+        ? "Hang a curtain or a blind, or stand a screen or a plant between them."
+        : "Keep one of them closed, or stand a screen or a plant between them.",
+  };
+}
+
+/** One sentence that explains `finding`, and a practical remedy for a drawback. */
+export function describeFinding(
+  finding: Finding,
+  layout: PlanLayout,
+  unit: LengthUnit,
+): FindingText {
+  if (finding.type === "alignedOpenings") return describeAlignment(finding, layout);
+  const { kind } = finding.item;
+  const noun = getKindNoun(kind);
+  const back = kind === "bed" ? "the headboard" : SEAT_NAMES[kind];
+
+  switch (finding.type) {
+    case "sharpCorner":
+      return describeCorner(finding, unit);
+    case "doorLine":
+      return {
+        text: `The ${noun} is in line with ${getOpeningName(finding.door, layout)}.`,
+        remedy: "Move it to one side, or stand a screen between them.",
+      };
+    case "doorBehind":
+      return {
+        text: `Your back is to ${getOpeningName(finding.door, layout)}.`,
+        remedy: `Turn the ${noun} to face the room, or stand a screen behind you.`,
+      };
+    case "doorHidden":
+      return {
+        text: `You can’t see ${getOpeningName(finding.door, layout)} from the ${noun}.`,
+        remedy: "Turn it towards the door, or hang a mirror that shows the door.",
+      };
+    case "windowBehind":
+      return {
+        text: `A window is behind ${back}.`,
+        remedy:
+          kind === "stove"
+            ? "Move it to a solid wall, or keep that window shut while you cook."
+            : `Move the ${noun} to a solid wall, or hang a heavy curtain.`,
+      };
+    case "noBacking":
+      return {
+        text: `There is no solid wall behind ${back}.`,
+        remedy:
+          kind === "stove"
+            ? "Move it to a wall, or fit a raised splashback behind it."
+            : "Back it onto a wall, or stand a solid cabinet behind it.",
+      };
+    case "solidBacking":
+      return { text: `Solid wall behind ${back}.`, remedy: null };
+    case "commanding":
+      return {
+        text: `Commanding position: you see ${getOpeningName(finding.door, layout)} without being in its line.`,
+        remedy: null,
+      };
+  }
+}

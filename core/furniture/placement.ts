@@ -1,0 +1,57 @@
+import { addPoints, scalePoint } from "../geometry/point";
+import type { PlanLayout } from "../plan/layout";
+import { getKindNoun } from "./catalogue";
+import { getFootprint } from "./footprint";
+import type { FurnitureItem } from "./furnitureSchema";
+import { doBoxesOverlap, expandBox, type Box } from "./geometry/box";
+import { doesRayHitBox, getInwardNormal } from "./geometry/ray";
+import { getSurroundings, type RoomModel } from "./room/roomModel";
+import { CUPBOARD_CLEARANCE_M, DOOR_CLEARANCE_M } from "./thresholds";
+
+/** The gap between a piece and the wall that it stands against: a skirting board. */
+export const WALL_GAP_M = 0.03;
+/** Scanned pieces overlap walls and each other by up to this much. */
+export const OVERLAP_TOLERANCE_M = 0.1;
+
+/** False on a plan that has no outline, where a piece may stand anywhere. */
+export function isOutsideRoom({ centre }: FurnitureItem, room: RoomModel): boolean {
+  return room.outline.length > 0 && !room.containsPoint(centre);
+}
+
+function getDoorClearances({ openings }: RoomModel): Box[] {
+  return openings
+    .filter(({ element }) => element.type === "door")
+    .map(({ element, span, centre }) => {
+      const front = getInwardNormal(span);
+      const halfDepth = (element.isCupboardDoor ? CUPBOARD_CLEARANCE_M : DOOR_CLEARANCE_M) / 2;
+      return {
+        centre: addPoints(centre, scalePoint(front, halfDepth)),
+        front,
+        halfWidth: span.length / 2,
+        halfDepth,
+      };
+    });
+}
+
+/** Returns a test for whether a box is inside `room` and clear of its furniture and doors. */
+export function createFitTest(room: RoomModel): (box: Box) => boolean {
+  const obstacles = [...room.pieces.map(({ envelope }) => envelope), ...getDoorClearances(room)];
+  return (box) =>
+    !room.walls.some((wall) => doesRayHitBox(wall, box)) &&
+    !obstacles.some((obstacle) => doBoxesOverlap(obstacle, box)) &&
+    room.containsPoint(box.centre);
+}
+
+/** Says why `item` could not physically stand where it is, or returns null when it could. */
+export function describePlacementProblem(layout: PlanLayout, item: FurnitureItem): string | null {
+  const room = getSurroundings(layout, item);
+  const subject = `The ${getKindNoun(item.kind)}`;
+  if (isOutsideRoom(item, room)) return `${subject} is outside the room.`;
+
+  const box = expandBox(getFootprint(item), -OVERLAP_TOLERANCE_M);
+  if (room.walls.some((wall) => doesRayHitBox(wall, box))) return `${subject} goes through a wall.`;
+  const other = room.pieces.find(({ footprint }) => doBoxesOverlap(footprint, box));
+  if (!other) return null;
+  const article = other.item.kind === item.kind ? "another" : "the";
+  return `${subject} overlaps ${article} ${getKindNoun(other.item.kind)}.`;
+}

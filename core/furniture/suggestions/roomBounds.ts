@@ -1,0 +1,17 @@
+import { getBoundsCentre } from "../../drawing/viewport";
+import { getUnitVector, rotatePoint } from "../../geometry/angle";
+import { getBounds, getPolygonEdges, type Polygon } from "../../geometry/polygon";
+import { getSquareAxis } from "../../plan/snapping";
+import type { Box } from "../geometry/box";
+
+/** The box around `outline` that is square to its walls, however the plan is turned. */
+export function getRoomBounds(outline: Polygon): Box {
+  const axisDeg = getSquareAxis(getPolygonEdges(outline));
+  const bounds = getBounds(outline.map((point) => rotatePoint(point, -axisDeg)));
+  return {
+    centre: rotatePoint(getBoundsCentre(bounds), axisDeg),
+    front: getUnitVector(axisDeg),
+    halfWidth: (bounds.max.x - bounds.min.x) / 2,
+    halfDepth: (bounds.max.y - bounds.min.y) / 2,
+  };
+}
