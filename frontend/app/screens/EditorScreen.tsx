@@ -1,7 +1,21 @@
 import type { ReactNode } from "react";
-import { Page } from "../../components/shared/Page";
-import { ScreenHeader } from "../../components/shared/ScreenHeader";
+import { SavedPlanEditor } from "../../components/editor/SavedPlanEditor";
+import { ImageWorkerProvider } from "../../components/import/ImageWorkerProvider";
+import { SpaceLoader } from "../../components/spaces/SpaceLoader";
+import type { ScreenProps } from "../navigation/routes";
 
-export function EditorScreen(): ReactNode {
-  return <Page header={<ScreenHeader title="Editor" />}>{null}</Page>;
+export function EditorScreen({ route, navigation }: ScreenProps<"Editor">): ReactNode {
+  const { spaceId } = route.params;
+  return (
+    <ImageWorkerProvider>
+      <SpaceLoader spaceId={spaceId}>
+        {(document) => (
+          <SavedPlanEditor
+            document={document}
+            onSaved={() => navigation.popTo("Viewer", { spaceId })}
+          />
+        )}
+      </SpaceLoader>
+    </ImageWorkerProvider>
+  );
 }

@@ -1,19 +1,11 @@
-import { drawPlan } from "@roomrose/core/drawing/drawPlan";
-import { describeRegion } from "@roomrose/core/plan/describeRegion";
 import type { PlanLayout } from "@roomrose/core/plan/layout";
-import { getPlanBounds } from "@roomrose/core/plan/planBounds";
 import { useState, type ReactNode } from "react";
-import { useEditHistory } from "../../hooks/useEditHistory";
-import { useSettings } from "../../hooks/useSettings";
-import { DrawingLayer } from "../canvas/DrawingLayer";
-import { PaperLayer } from "../canvas/PaperLayer";
-import { PlanCanvas } from "../canvas/PlanCanvas";
 import { CanvasScreen } from "../shared/CanvasScreen";
-import { Panel } from "../shared/Panel";
-import { ButtonRow } from "./ButtonRow";
-import { PanelHeading } from "./PanelHeading";
+import { EditorCanvas } from "./EditorCanvas";
+import { ModePanel } from "./panels/ModePanel";
 import { ScaleEditor } from "./ScaleEditor";
 import { UndoButtons } from "./UndoButtons";
+import { usePlanEditor } from "./usePlanEditor";
 
 interface Props {
   /** The starting layout, read on mount. */
@@ -25,6 +17,7 @@ interface Props {
   renderHeader: (actions: ReactNode) => ReactNode;
 }
 
+/** A full screen that edits a plan. It requires an `ImageWorkerProvider` ancestor. */
 export function PlanEditor({
   layout: initialLayout,
   onChange,
@@ -32,37 +25,30 @@ export function PlanEditor({
   confirmLabel,
   renderHeader,
 }: Readonly<Props>): ReactNode {
-  const { unit } = useSettings();
-  const history = useEditHistory(initialLayout, { onChange });
-  const [isScaling, setIsScaling] = useState(false);
-  const layout = history.value;
+  const editor = usePlanEditor(initialLayout, onChange);
+  const [isSettingScale, setIsSettingScale] = useState(false);
+  const { layout } = editor.state;
 
-  function applyScale(scaledLayout: PlanLayout): void {
-    history.updateValue(() => scaledLayout);
-    setIsScaling(false);
-  }
-
-  if (isScaling)
+  if (isSettingScale) {
     return (
-      <ScaleEditor layout={layout} onConfirm={applyScale} onCancel={() => setIsScaling(false)} />
+      <ScaleEditor
+        layout={layout}
+        onConfirm={(scaledLayout) => {
+          editor.commitLayout(scaledLayout);
+          setIsSettingScale(false);
+        }}
+        onCancel={() => setIsSettingScale(false)}
+      />
     );
-  const buttons = [
-    { label: "Scale", onPress: () => setIsScaling(true) },
-    { label: confirmLabel, onPress: () => onConfirm(layout) },
-  ];
+  }
   return (
-    <CanvasScreen header={renderHeader(<UndoButtons history={history} />)}>
-      <PlanCanvas
-        plan={layout.plan}
-        bounds={getPlanBounds(layout.plan)}
-        accessibilityLabel="Floor plan to edit"
-      >
-        <PaperLayer plan={layout.plan} />
-        <DrawingLayer draw={({ viewport }) => drawPlan(layout, viewport)} />
-      </PlanCanvas>
-      <Panel footer={<ButtonRow buttons={buttons} />}>
-        <PanelHeading title="Whole plan" hint={describeRegion(layout, null, unit)} />
-      </Panel>
+    <CanvasScreen header={renderHeader(<UndoButtons history={editor.history} />)}>
+      <EditorCanvas editor={editor} />
+      <ModePanel
+        editor={editor}
+        confirmButton={{ label: confirmLabel, onPress: () => onConfirm(layout) }}
+        onSetScale={() => setIsSettingScale(true)}
+      />
     </CanvasScreen>
   );
 }

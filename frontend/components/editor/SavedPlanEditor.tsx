@@ -1,0 +1,49 @@
+import type { PlanLayout } from "@roomrose/core/plan/layout";
+import { applyLayout } from "@roomrose/core/space/document";
+import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
+import { useState, type ReactNode } from "react";
+import { useRuntime } from "../../hooks/useRuntime";
+import { DiscardGuard } from "../shared/DiscardGuard";
+import { SaveFailedBanner } from "../shared/SaveFailedBanner";
+import { ScreenHeader } from "../shared/ScreenHeader";
+import { PlanEditor } from "./PlanEditor";
+
+interface Props {
+  document: SpaceDocument;
+  onSaved: () => void;
+}
+
+export function SavedPlanEditor({ document, onSaved }: Readonly<Props>): ReactNode {
+  const { library } = useRuntime();
+  // Sync can replace `document`. Saving from the original lets it detect that as a conflict.
+  const [originalDocument] = useState(document);
+  const [hasChanges, setHasChanges] = useState(false);
+  const [hasSaveFailed, setHasSaveFailed] = useState(false);
+
+  async function saveLayout(layout: PlanLayout): Promise<void> {
+    try {
+      if (hasChanges) await library.saveDraft(applyLayout(originalDocument, layout));
+      onSaved();
+    } catch (error) {
+      console.warn(`Failed to save space ${document.space.id}`, error);
+      setHasSaveFailed(true);
+    }
+  }
+
+  return (
+    <>
+      <PlanEditor
+        layout={originalDocument}
+        onChange={(layout) => setHasChanges(layout !== originalDocument)}
+        onConfirm={saveLayout}
+        confirmLabel="Save"
+        renderHeader={(actions) => (
+          <ScreenHeader title="Edit plan" actions={actions}>
+            {hasSaveFailed && <SaveFailedBanner />}
+          </ScreenHeader>
+        )}
+      />
+      <DiscardGuard hasUnsavedWork={hasChanges} message="Your changes to this plan will be lost." />
+    </>
+  );
+}

@@ -1,0 +1,92 @@
+import { hasOpenings } from "@roomrose/core/plan/editor/editorState";
+import { acceptSuggestions } from "@roomrose/core/plan/editor/suggestions";
+import { getRegion } from "@roomrose/core/plan/regions";
+import { useState, type ReactNode } from "react";
+import { useSettings } from "../../../hooks/useSettings";
+import type { ButtonSpec } from "../ButtonRow";
+import type { Editor } from "../usePlanEditor";
+import { createOpeningTools } from "./commonTools";
+import { OutlineMenu } from "./OutlineMenu";
+import { getRegionHeading } from "./regionHeading";
+import { RoomMenu } from "./RoomMenu";
+import { ToolPanel, type Tool } from "./ToolPanel";
+
+interface Props {
+  editor: Editor;
+  confirmButton: ButtonSpec;
+  onSetScale: () => void;
+}
+
+/** The main action is the next thing that the region lacks. Confirming is always possible. */
+function createButtons({ editor, confirmButton }: Props): ButtonSpec[] {
+  const { state, pendingSuggestions, commit, setMode } = editor;
+  const { plan } = state.layout;
+  if (plan.outline.length === 0 && plan.rooms.length === 0) {
+    const startTrace = (): void => setMode({ kind: "trace", purpose: "outline", corners: [] });
+    return [confirmButton, { label: "Trace by hand", onPress: startTrace }];
+  }
+  if (pendingSuggestions.length === 0) return [confirmButton];
+
+  const reviewButton = {
+    label: "Review",
+    onPress: () => setMode({ kind: "review", suggestionIndex: 0 }),
+  };
+  const addAllButton = {
+    label: "Add all",
+    onPress: () => commit(acceptSuggestions(state, pendingSuggestions)),
+  };
+  if (hasOpenings(state)) return [reviewButton, addAllButton, confirmButton];
+  return [
+    reviewButton,
+    { ...addAllButton, variant: "primary" },
+    { ...confirmButton, variant: "secondary" },
+  ];
+}
+
+function createTools({ editor, onSetScale }: Props): Tool[] {
+  const { state, setMode } = editor;
+  const { plan } = state.layout;
+  const hasImage = plan.imagePath !== null;
+  const hasOutline = getRegion(plan, state.roomId).outline.length > 0;
+  const openingTools = createOpeningTools((type) => setMode({ kind: "newOpening", type }));
+  const scaleTool: Tool = { label: "Scale", icon: "ruler", onPress: onSetScale };
+  return [
+    ...openingTools.map((tool) => ({ ...tool, isDisabled: !hasOutline })),
+    {
+      label: "Room",
+      icon: "floor-plan",
+      accessibilityLabel: "Add room",
+      onPress: () =>
+        setMode(hasImage ? { kind: "newRoom" } : { kind: "trace", purpose: "room", corners: [] }),
+    },
+    // A scan is measured in metres already.
+    ...(hasImage ? [scaleTool] : []),
+    { label: "Centre", icon: "target", onPress: () => setMode({ kind: "centre" }) },
+  ];
+}
+
+/** The editor's first panel: the whole plan or one room, with nothing selected. */
+export function RegionPanel(props: Readonly<Props>): ReactNode {
+  const { editor } = props;
+  const { unit } = useSettings();
+  const [isOutlineMenuOpen, setIsOutlineMenuOpen] = useState(false);
+  const heading = getRegionHeading(editor, unit);
+  return (
+    <>
+      <ToolPanel
+        {...heading}
+        warning={editor.refusal ?? heading.warning}
+        tools={[
+          { label: "Outline", icon: "vector-polygon", onPress: () => setIsOutlineMenuOpen(true) },
+          ...createTools(props),
+        ]}
+        buttons={createButtons(props)}
+      >
+        <RoomMenu editor={editor} />
+      </ToolPanel>
+      {isOutlineMenuOpen && (
+        <OutlineMenu editor={editor} onClose={() => setIsOutlineMenuOpen(false)} />
+      )}
+    </>
+  );
+}

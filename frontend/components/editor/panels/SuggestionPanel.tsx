@@ -1,0 +1,56 @@
+import { acceptSuggestions, dismissSuggestions } from "@roomrose/core/plan/editor/suggestions";
+import type { SuggestedOpening } from "@roomrose/core/tracing/types";
+import type { ReactNode } from "react";
+import { StepButtons } from "../StepButtons";
+import type { Editor } from "../usePlanEditor";
+import { createExitButton, OPENING_ICONS } from "./commonTools";
+import { ToolPanel } from "./ToolPanel";
+
+interface Props {
+  editor: Editor;
+  suggestion: SuggestedOpening;
+}
+
+/** Each answer removes `suggestion` from the pending ones, which brings up the next. */
+export function SuggestionPanel({ editor, suggestion }: Readonly<Props>): ReactNode {
+  const { state, pendingSuggestions, commit } = editor;
+  const otherKind = suggestion.kind === "door" ? "window" : "door";
+  return (
+    <ToolPanel
+      title={`Is this a ${suggestion.kind}?`}
+      hint={`${pendingSuggestions.length} left to check.`}
+      warning={editor.refusal}
+      tools={[
+        {
+          label: "Yes",
+          icon: "check",
+          onPress: () => commit(acceptSuggestions(state, [suggestion])),
+        },
+        {
+          label: `It's a ${otherKind}`,
+          icon: OPENING_ICONS[otherKind],
+          onPress: () => commit(acceptSuggestions(state, [{ ...suggestion, kind: otherKind }])),
+        },
+        {
+          label: "Neither",
+          icon: "close",
+          onPress: () => commit(dismissSuggestions(state, [suggestion])),
+        },
+      ]}
+      buttons={[
+        {
+          label: "Dismiss all",
+          onPress: () => commit(dismissSuggestions(state, pendingSuggestions)),
+        },
+        createExitButton(editor, "Done"),
+      ]}
+    >
+      <StepButtons
+        noun="suggestion"
+        items={pendingSuggestions}
+        index={pendingSuggestions.indexOf(suggestion)}
+        onSelect={(_, suggestionIndex) => editor.setMode({ kind: "review", suggestionIndex })}
+      />
+    </ToolPanel>
+  );
+}

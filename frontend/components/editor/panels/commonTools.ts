@@ -1,0 +1,32 @@
+import { OVERVIEW_MODE } from "@roomrose/core/plan/editor/editorState";
+import { ELEMENT_TYPE_NAMES } from "@roomrose/core/plan/elements";
+import type { OpeningType } from "@roomrose/core/plan/openings";
+import type { ButtonSpec } from "../ButtonRow";
+import type { Editor } from "../usePlanEditor";
+import type { Tool } from "./ToolPanel";
+
+export const OPENING_ICONS = { door: "door", window: "window-closed-variant" } as const;
+
+export function createOpeningTools(onPress: (type: OpeningType) => void): Tool[] {
+  return (["door", "window"] as const).map((type) => ({
+    label: ELEMENT_TYPE_NAMES[type],
+    icon: OPENING_ICONS[type],
+    accessibilityLabel: `Add ${type}`,
+    onPress: () => onPress(type),
+  }));
+}
+
+export function createSnapTool({ isSnapping, setIsSnapping }: Editor): Tool {
+  return {
+    label: "Snap",
+    icon: "magnet",
+    isOn: isSnapping,
+    onPress: () => setIsSnapping(!isSnapping),
+  };
+}
+
+/** Leaves the current mode. */
+export function createExitButton({ setMode }: Editor, label: "Done" | "Cancel"): ButtonSpec {
+  const variant = label === "Done" ? "primary" : "secondary";
+  return { label, variant, onPress: () => setMode(OVERVIEW_MODE) };
+}

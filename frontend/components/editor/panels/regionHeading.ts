@@ -1,0 +1,51 @@
+import { isCentreOutside } from "@roomrose/core/plan/centre";
+import { describeRegion, getRegionName } from "@roomrose/core/plan/describeRegion";
+import { describeSuggestions } from "@roomrose/core/plan/editor/descriptions";
+import { hasOpenings } from "@roomrose/core/plan/editor/editorState";
+import { isSameOutline } from "@roomrose/core/plan/editor/suggestions";
+import { getRegion } from "@roomrose/core/plan/regions";
+import type { LengthUnit } from "@roomrose/core/settings/settingsSchema";
+import type { ComponentProps } from "react";
+import type { PanelHeading } from "../PanelHeading";
+import type { Editor } from "../usePlanEditor";
+
+type Heading = ComponentProps<typeof PanelHeading>;
+
+export const CENTRE_OUTSIDE_WARNING =
+  "The centre lies outside the outline. You can move it, or leave it where it is.";
+const UNSURE_WARNING =
+  "Roomrose isn't sure of it. Drag its corners, or tap Outline to trace it yourself.";
+const ADJUST_HINT = "Drag a corner or wall to adjust it.";
+
+function getUntracedHeading({ planTrace }: Editor): Heading {
+  const hint = "Trace the walls to read each one. Without them you can still read the sectors.";
+  if (planTrace.isFetching) return { title: "Finding the outline…", hint };
+  if (planTrace.isError) return { title: "Couldn't trace this plan", hint };
+  const wasNotFound = planTrace.data?.outline.polygon === null;
+  return { title: wasNotFound ? "No outline found" : "No outline yet", hint };
+}
+
+/** Says what the active region holds, and what the user should check next. */
+export function getRegionHeading(editor: Editor, unit: LengthUnit): Heading {
+  const { state, pendingSuggestions, planTrace } = editor;
+  const { layout, roomId } = state;
+  const region = getRegion(layout.plan, roomId);
+  if (region.outline.length === 0) return getUntracedHeading(editor);
+
+  const summary =
+    pendingSuggestions.length > 0
+      ? `${describeSuggestions(pendingSuggestions)} suggested.`
+      : describeRegion(layout, roomId, unit);
+  const heading = {
+    title: getRegionName(layout.plan, roomId),
+    hint: `${summary}\n${ADJUST_HINT}`,
+    warning: isCentreOutside(region) ? CENTRE_OUTSIDE_WARNING : null,
+  };
+  const traced = planTrace.data?.outline;
+  const isUnreviewed =
+    traced?.polygon && isSameOutline(region.outline, traced.polygon) && !hasOpenings(state);
+  if (!isUnreviewed) return heading;
+  return traced.isConfident
+    ? { ...heading, title: "Outline found" }
+    : { ...heading, title: "Check this outline", warning: UNSURE_WARNING };
+}

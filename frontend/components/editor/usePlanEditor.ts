@@ -1,0 +1,81 @@
+import type { EditorScene } from "@roomrose/core/drawing/drawEditor";
+import type { Polygon } from "@roomrose/core/geometry/polygon";
+import {
+  applyEdit,
+  createEditorState,
+  hasSameContent,
+  type EditorMode,
+  type EditResult,
+} from "@roomrose/core/plan/editor/editorState";
+import { getPendingSuggestions } from "@roomrose/core/plan/editor/suggestions";
+import type { PlanLayout } from "@roomrose/core/plan/layout";
+import { getRegion } from "@roomrose/core/plan/regions";
+import type { UseQueryResult } from "@tanstack/react-query";
+import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
+import { useState } from "react";
+import { AccessibilityInfo } from "react-native";
+import {
+  usePlanTrace,
+  useRoomTrace,
+  useSuggestedOpenings,
+} from "../../hooks/queries/tracingQueries";
+import { useEditHistory, type UndoControls } from "../../hooks/useEditHistory";
+import type { PlanTrace } from "../../lib/imageWorker/protocol";
+
+export interface Editor extends EditorScene {
+  readonly history: UndoControls;
+  readonly planTrace: UseQueryResult<PlanTrace>;
+  readonly roomTrace: UseQueryResult<Polygon | null>;
+  /** Why the last edit was refused. It clears when the state next changes. */
+  readonly refusal: string | null;
+  readonly isSnapping: boolean;
+  readonly setIsSnapping: (isSnapping: boolean) => void;
+  readonly commit: (result: EditResult) => void;
+  readonly commitLayout: (layout: PlanLayout) => void;
+  readonly setMode: (mode: EditorMode) => void;
+}
+
+/** Holds the editor's state and history, and joins them with the tracer's results. */
+export function usePlanEditor(
+  initialLayout: PlanLayout,
+  onChange: (layout: PlanLayout) => void,
+): Editor {
+  const [refusal, setRefusal] = useState<string | null>(null);
+  const [isSnapping, setIsSnapping] = useState(true);
+  const history = useEditHistory(createEditorState(initialLayout), {
+    isEquivalent: hasSameContent,
+    onChange({ layout }, previousState) {
+      setRefusal(null);
+      if (layout !== previousState.layout) onChange(layout);
+    },
+  });
+
+  const state = history.value;
+  const { plan } = state.layout;
+  const newRoom = state.mode.kind === "newRoom" ? state.mode : undefined;
+  const planTrace = usePlanTrace(plan);
+  const roomTrace = useRoomTrace(plan, newRoom?.seed);
+  const suggestions = useSuggestedOpenings(plan, getRegion(plan, state.roomId).outline);
+
+  function commit(result: EditResult): void {
+    if (!("refusal" in result)) return history.updateValue(() => result);
+    setRefusal(result.refusal);
+    AccessibilityInfo.announceForAccessibility(result.refusal);
+    void notificationAsync(NotificationFeedbackType.Warning);
+  }
+
+  return {
+    state,
+    pendingSuggestions: getPendingSuggestions(state, suggestions.data ?? []),
+    newRoomOutline: newRoom?.outline ?? roomTrace.data ?? null,
+    history,
+    planTrace,
+    roomTrace,
+    refusal,
+    isSnapping,
+    setIsSnapping,
+    commit,
+    commitLayout: (layout) => commit(applyEdit(state, layout)),
+    setMode: (mode) => commit({ ...state, mode }),
+  };
+}
