@@ -79,7 +79,7 @@ export function ReadingSheet({
   );
 
   return (
-    <Sheet header={header} onClose={onClose}>
+    <Sheet header={header} contentKey={subject} onClose={onClose}>
       {!isHeadlinePinned && headline}
       <ReadingBody
         reading={reading}

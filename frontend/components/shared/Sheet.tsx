@@ -1,31 +1,34 @@
-import BottomSheet, {
-  BottomSheetScrollView,
-  type BottomSheetBackgroundProps,
-} from "@gorhom/bottom-sheet";
-import { useLayoutEffect, useMemo, type ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import BottomSheet, { useBottomSheet, type BottomSheetBackgroundProps } from "@gorhom/bottom-sheet";
+import { createContext, use, useLayoutEffect, useMemo, type ReactNode } from "react";
+import { ScrollView, useWindowDimensions, View } from "react-native";
+import Animated, { interpolate, useAnimatedStyle } from "react-native-reanimated";
 import { useIsWideLayout } from "../../hooks/useIsWideLayout";
 import { useScreenPadding } from "../../hooks/useScreenPadding";
+import { useScrollReset } from "../../hooks/useScrollReset";
 import { createThemedStyles, RADII, SHADOWS, SIZES, SPACING } from "../../styles/theme";
 import { useCanvasScreenLayout } from "./CanvasScreen";
 import { SidePanel } from "./SidePanel";
+import { Touchable } from "./Touchable";
 
 interface Props {
   /** Stays visible above the scrolling content. It should contain a close button. */
   header: ReactNode;
   /** Called when the user drags the sheet away. */
   onClose: () => void;
+  /** The content scrolls back to the top when this changes. */
+  contentKey?: unknown;
   children: ReactNode;
 }
 
 const HEIGHT_RATIO = 0.54;
 const MAX_HEIGHT = 520;
 
+/** Passes the header to `SheetHandle`, which the library renders without our props. */
+const HeaderContext = createContext<ReactNode>(null);
+
 /** Dismissible detail over a `CanvasScreen`. It is open while mounted. */
-export function Sheet({ header, onClose, children }: Readonly<Props>): ReactNode {
-  const styles = useStyles();
+export function Sheet({ header, onClose, contentKey, children }: Readonly<Props>): ReactNode {
   const window = useWindowDimensions();
-  const { paddingBottom } = useScreenPadding();
   const { coveredEdges, setBottomPanelHeight } = useCanvasScreenLayout();
   const isWide = useIsWideLayout();
 
@@ -34,26 +37,60 @@ export function Sheet({ header, onClose, children }: Readonly<Props>): ReactNode
   const snapPoints = useMemo(() => [height, expandedHeight], [height, expandedHeight]);
   useLayoutEffect(() => setBottomPanelHeight(height), [height, setBottomPanelHeight]);
 
-  if (isWide) return <SidePanel header={header}>{children}</SidePanel>;
+  if (isWide)
+    return (
+      <SidePanel header={header} contentKey={contentKey}>
+        {children}
+      </SidePanel>
+    );
   return (
-    <BottomSheet
-      // The default groups the whole sheet into one element, which hides it from screen readers.
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      enablePanDownToClose
-      enableDynamicSizing={false}
-      snapPoints={snapPoints}
-      backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
-      onClose={onClose}
-      style={{ marginHorizontal: Math.max(0, (window.width - SIZES.readableWidth) / 2) }}
-    >
-      <View style={styles.header}>{header}</View>
-      <BottomSheetScrollView>
-        <View style={[styles.content, { paddingBottom }]}>{children}</View>
-      </BottomSheetScrollView>
-    </BottomSheet>
+    <HeaderContext value={header}>
+      <BottomSheet
+        // The default groups the whole sheet into one element, which hides it from screen readers.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        enablePanDownToClose
+        // Content panning locks scrolling until the sheet is expanded and covers the plan.
+        enableContentPanningGesture={false}
+        enableDynamicSizing={false}
+        snapPoints={snapPoints}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        onClose={onClose}
+        style={{ marginHorizontal: Math.max(0, (window.width - SIZES.readableWidth) / 2) }}
+      >
+        <SheetContent extraHeight={expandedHeight - height} contentKey={contentKey}>
+          {children}
+        </SheetContent>
+      </BottomSheet>
+    </HeaderContext>
+  );
+}
+
+interface ContentProps extends Pick<Props, "contentKey" | "children"> {
+  /** The part of the sheet that is below the screen while it is collapsed. */
+  extraHeight: number;
+}
+
+function SheetContent({ extraHeight, contentKey, children }: Readonly<ContentProps>): ReactNode {
+  const styles = useStyles();
+  const { paddingBottom } = useScreenPadding();
+  const { animatedIndex } = useBottomSheet();
+  const scrollViewRef = useScrollReset(contentKey);
+  const visibleAreaStyle = useAnimatedStyle(() => ({
+    marginBottom: interpolate(animatedIndex.get(), [0, 1], [extraHeight, 0], "clamp"),
+  }));
+  return (
+    <Animated.View style={[styles.scrollArea, visibleAreaStyle]}>
+      <ScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+      >
+        {children}
+      </ScrollView>
+    </Animated.View>
   );
 }
 
@@ -61,8 +98,22 @@ function SheetBackground({ style }: Readonly<BottomSheetBackgroundProps>): React
   return <View style={[style, useStyles().background]} />;
 }
 
+/** Includes the header, so that all of it drags the sheet. */
 function SheetHandle(): ReactNode {
-  return <View style={useStyles().handle} />;
+  const styles = useStyles();
+  const { animatedIndex, snapToIndex } = useBottomSheet();
+  return (
+    <>
+      <View style={styles.header}>{use(HeaderContext)}</View>
+      <Touchable
+        aria-label="Expand or collapse"
+        onPress={() => snapToIndex(animatedIndex.get() < 0.5 ? 1 : 0)}
+        style={styles.handleButton}
+      >
+        <View style={styles.handle} />
+      </Touchable>
+    </>
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({
@@ -81,6 +132,18 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.round,
     backgroundColor: colors.border,
   },
-  header: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  handleButton: {
+    position: "absolute",
+    top: 0,
+    alignSelf: "center",
+    width: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+  },
+  scrollArea: { flex: 1 },
+  header: {
+    paddingTop: SPACING.lg + SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.sm,
+  },
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
 }));

@@ -1,27 +1,35 @@
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useScreenPadding } from "../../hooks/useScreenPadding";
+import { useScrollReset } from "../../hooks/useScrollReset";
 import { createThemedStyles, RADII, SHADOWS, SPACING } from "../../styles/theme";
 import { useCanvasScreenLayout } from "./CanvasScreen";
 
 interface Props {
   header?: ReactNode;
   footer?: ReactNode;
+  /** The content scrolls back to the top when this changes. */
+  contentKey?: unknown;
   children: ReactNode;
 }
 
 /** The form that `Panel` and `Sheet` take in a wide window. */
-export function SidePanel({ header, footer, children }: Readonly<Props>): ReactNode {
+export function SidePanel({ header, footer, contentKey, children }: Readonly<Props>): ReactNode {
   const styles = useStyles();
   const { paddingTop, paddingRight, paddingBottom } = useScreenPadding();
   const { sidePanelWidth } = useCanvasScreenLayout();
+  const scrollViewRef = useScrollReset(contentKey);
   return (
     <View
       style={[styles.column, { width: sidePanelWidth, paddingTop, paddingRight, paddingBottom }]}
     >
       <View style={styles.card}>
         {header !== undefined && <View style={styles.content}>{header}</View>}
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          ref={scrollViewRef}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
           {children}
         </ScrollView>
         {footer !== undefined && <View style={styles.content}>{footer}</View>}
