@@ -17,7 +17,8 @@ const PLAN_AREA = {
   min: { x: MARGIN, y: 132 },
   max: { x: WIDTH - MARGIN, y: 132 + CONTENT_WIDTH },
 };
-const KEY_TOP = PLAN_AREA.max.y + 72;
+const CAPTION_TOP = PLAN_AREA.max.y + 72;
+const CAPTION_LINE_HEIGHT = 24;
 const KEY_COLUMN_COUNT = 3;
 const KEY_ROW_HEIGHT = 22;
 /** A longer key would make the PNG taller than the 4,096-pixel texture limit of older phones. */
@@ -70,11 +71,19 @@ function drawCaptions({ document, roomId, settings, dateText }: ExportRequest): 
   ];
 }
 
-function drawKey(entries: readonly ReportEntry[], rowCount: number): Shape[] {
+function drawCaptionLine(text: string, index: number): Shape {
+  const style: TextStyle =
+    index === 0
+      ? { size: 14, font: "sansBold", fill: "wall" }
+      : { size: 12, font: "sans", fill: "secondary" };
+  return drawCentredLine(text, CAPTION_TOP + index * CAPTION_LINE_HEIGHT, style);
+}
+
+function drawKey(entries: readonly ReportEntry[], rowCount: number, top: number): Shape[] {
   const columnWidth = CONTENT_WIDTH / KEY_COLUMN_COUNT;
   return entries.flatMap((entry, index): Shape[] => {
     const x = MARGIN + Math.floor(index / rowCount) * columnWidth;
-    const y = KEY_TOP + (index % rowCount) * KEY_ROW_HEIGHT;
+    const y = top + (index % rowCount) * KEY_ROW_HEIGHT;
     const { name, bearingText, mountain } = entry.reading;
     const text = `${name} · ${bearingText} ${formatMountain(mountain)}`;
     const size = fitTextSize(text, 11, columnWidth - 40);
@@ -100,7 +109,9 @@ export function createCoverFigure(request: ExportRequest): Figure {
     request.format === "png" && request.includeLabels && entries.length <= MAX_KEY_ENTRIES;
   const keyEntries = hasKey ? entries : [];
   const keyRowCount = Math.ceil(keyEntries.length / KEY_COLUMN_COUNT);
-  const footerTop = KEY_TOP + keyRowCount * KEY_ROW_HEIGHT;
+  const { captionLines = [] } = request;
+  const keyTop = CAPTION_TOP + captionLines.length * CAPTION_LINE_HEIGHT;
+  const footerTop = keyTop + keyRowCount * KEY_ROW_HEIGHT;
   const { image, shapes } = drawPlanInArea(
     request,
     request.format === "pdf" ? entries : keyEntries,
@@ -113,7 +124,8 @@ export function createCoverFigure(request: ExportRequest): Figure {
     shapes: [
       ...shapes,
       ...drawCaptions(request),
-      ...drawKey(keyEntries, keyRowCount),
+      ...captionLines.map(drawCaptionLine),
+      ...drawKey(keyEntries, keyRowCount, keyTop),
       drawRule(footerTop),
       drawCentredLine(READING_FOOTER, footerTop + 24, {
         size: 12,

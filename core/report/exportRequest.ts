@@ -17,6 +17,8 @@ export interface ExportRequest {
   readonly dateText: string;
   /** Drawn over the first figure. */
   readonly overlay?: SceneOverlay;
+  /** Lines of text below the first figure that explain `overlay`. The first is a title. */
+  readonly captionLines?: readonly string[];
   /** `<section>` elements that a PDF includes after its readings. */
   readonly extraSections?: readonly Html[];
 }

@@ -1,11 +1,12 @@
-import type { ExportFormat, ExportRequest } from "@roomrose/core/report/exportRequest";
+import type { ExportableLayer } from "@roomrose/core/layers/exportLayers";
+import type { ExportFormat } from "@roomrose/core/report/exportRequest";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { AppText } from "../shared/AppText";
 import { SegmentedControl, type SegmentOption } from "../shared/SegmentedControl";
 import { SwitchRow } from "../shared/SwitchRow";
-
-export type ExportOptions = Pick<ExportRequest, "format" | "includeRing" | "includeLabels">;
+import { ExportLayerPicker } from "./ExportLayerPicker";
+import type { ExportOptions } from "./exportOptions";
 
 const FORMAT_OPTIONS: SegmentOption<ExportFormat>[] = [
   { value: "pdf", label: "PDF", icon: "file-document-outline" },
@@ -19,17 +20,18 @@ const FORMAT_DESCRIPTIONS: Record<ExportFormat, string> = {
 
 interface Props {
   options: ExportOptions;
-  onChange: (options: ExportOptions) => void;
+  layers: readonly ExportableLayer[];
+  onChange: (changes: Partial<ExportOptions>) => void;
 }
 
-export function ExportOptionsForm({ options, onChange }: Readonly<Props>): ReactNode {
+export function ExportOptionsForm({ options, layers, onChange }: Readonly<Props>): ReactNode {
   return (
     <>
       <SegmentedControl
         label="Format"
         options={FORMAT_OPTIONS}
         value={options.format}
-        onChange={(format) => onChange({ ...options, format })}
+        onChange={(format) => onChange({ format })}
       />
       <AppText variant="caption" color="secondary">
         {FORMAT_DESCRIPTIONS[options.format]}
@@ -38,12 +40,18 @@ export function ExportOptionsForm({ options, onChange }: Readonly<Props>): React
         <SwitchRow
           label="Sector ring"
           value={options.includeRing}
-          onChange={(includeRing) => onChange({ ...options, includeRing })}
+          onChange={(includeRing) => onChange({ includeRing })}
         />
         <SwitchRow
           label="Labels"
           value={options.includeLabels}
-          onChange={(includeLabels) => onChange({ ...options, includeLabels })}
+          onChange={(includeLabels) => onChange({ includeLabels })}
+        />
+        <ExportLayerPicker
+          format={options.format}
+          layers={layers}
+          selectedIds={options.layerIds}
+          onChange={(layerIds) => onChange({ layerIds })}
         />
       </View>
     </>

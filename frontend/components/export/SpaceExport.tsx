@@ -1,3 +1,4 @@
+import { addLayersToExport, getExportableLayers } from "@roomrose/core/layers/exportLayers";
 import { createCoverFigure } from "@roomrose/core/report/coverFigure";
 import type { ExportRequest } from "@roomrose/core/report/exportRequest";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
@@ -6,15 +7,18 @@ import { format as formatDate } from "date-fns/format";
 import { useMemo, useState, type ReactNode } from "react";
 import type { View } from "react-native";
 import { useFileUri } from "../../hooks/queries/fileQueries";
+import { useHousehold } from "../../hooks/useHousehold";
 import { useServices } from "../../hooks/useRuntime";
 import { useSettings } from "../../hooks/useSettings";
+import { REPORT_THEME } from "../../lib/export/exportFonts";
 import { shareExport } from "../../lib/export/shareExport";
 import { Banner } from "../shared/Banner";
 import { Button } from "../shared/Button";
 import { CanvasScreen } from "../shared/CanvasScreen";
 import { Panel } from "../shared/Panel";
 import { ScreenHeader } from "../shared/ScreenHeader";
-import { ExportOptionsForm, type ExportOptions } from "./ExportOptionsForm";
+import { applyOptionChanges, DEFAULT_EXPORT_OPTIONS } from "./exportOptions";
+import { ExportOptionsForm } from "./ExportOptionsForm";
 import { FigurePreview } from "./FigurePreview";
 
 interface Props {
@@ -26,24 +30,24 @@ export function SpaceExport({ document, roomId }: Readonly<Props>): ReactNode {
   const { exporter } = useServices();
   const settings = useSettings();
   const imageUri = useFileUri(document.plan.imagePath);
-  const [options, setOptions] = useState<ExportOptions>({
-    format: "pdf",
-    includeRing: true,
-    includeLabels: true,
-  });
+  const { members } = useHousehold();
+  const [options, setOptions] = useState(DEFAULT_EXPORT_OPTIONS);
   const [figureView, setFigureView] = useState<View | null>(null);
   const [loadedImageUri, setLoadedImageUri] = useState<string | null>(null);
 
-  const request = useMemo(
-    (): ExportRequest => ({
-      ...options,
-      document,
-      roomId,
-      settings,
-      dateText: formatDate(new Date(), "d MMMM yyyy"),
-    }),
-    [options, document, roomId, settings],
+  const layers = useMemo(
+    () => getExportableLayers(document, members, new Date()),
+    [document, members],
   );
+  const request = useMemo((): ExportRequest => {
+    const { layerIds, ...figureOptions } = options;
+    const dateText = formatDate(new Date(), "d MMMM yyyy");
+    return addLayersToExport(
+      { ...figureOptions, document, roomId, settings, dateText },
+      layers.filter(({ id }) => layerIds.includes(id)).map(({ layer }) => layer),
+      REPORT_THEME,
+    );
+  }, [options, document, roomId, settings, layers]);
   const figure = useMemo(() => createCoverFigure(request), [request]);
   const sharing = useMutation({
     mutationFn: (view: View) => shareExport(exporter, request, { figureView: view, imageUri }),
@@ -75,7 +79,11 @@ export function SpaceExport({ document, roomId }: Readonly<Props>): ReactNode {
         figureRef={setFigureView}
       />
       <Panel footer={footer}>
-        <ExportOptionsForm options={options} onChange={setOptions} />
+        <ExportOptionsForm
+          options={options}
+          layers={layers}
+          onChange={(changes) => setOptions(applyOptionChanges(options, changes))}
+        />
       </Panel>
     </CanvasScreen>
   );

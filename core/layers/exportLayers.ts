@@ -1,0 +1,64 @@
+import type { DrawingTheme } from "../drawing/svgAttributes";
+import type { ExportRequest } from "../report/exportRequest";
+import type { SpaceDocument } from "../space/documentSchema";
+import { drawLayer } from "./drawLayer";
+import type { HouseholdMember } from "./householdSchema";
+import type { Layer } from "./layerTypes";
+import { createPersonalLayer } from "./personalLayer";
+import { renderLayerSection, renderLayerStyles } from "./renderLayerSection";
+import { getSolarYear } from "./solarYear";
+import { createStarsLayer } from "./starsLayer";
+import { createYearLayer } from "./yearLayer";
+
+export interface ExportableLayer {
+  /** Stable across changes to the document and the household. */
+  readonly id: string;
+  readonly layer: Layer;
+}
+
+/** The home's chart if it has one, this year, next year, and a layer for each member. */
+export function getExportableLayers(
+  document: SpaceDocument,
+  members: readonly HouseholdMember[],
+  now: Date,
+): ExportableLayer[] {
+  const solarYear = getSolarYear(now);
+  const starsLayer = createStarsLayer(document, solarYear);
+  return [
+    ...(starsLayer ? [{ id: "stars", layer: starsLayer }] : []),
+    ...[solarYear, solarYear + 1].map((year) => ({
+      id: String(year),
+      layer: createYearLayer(year),
+    })),
+    ...members.map((member) => ({ id: member.id, layer: createPersonalLayer(member) })),
+  ];
+}
+
+/** A PDF gains a page for each of `layers`. A PNG has one plan, so it draws only the first. */
+export function addLayersToExport(
+  request: ExportRequest,
+  layers: readonly Layer[],
+  theme: DrawingTheme,
+): ExportRequest {
+  if (layers.length === 0) return request;
+  if (request.format === "pdf") {
+    const sections = layers.map((layer, index) =>
+      renderLayerSection(request, layer, `layer-${index}`, theme),
+    );
+    return {
+      ...request,
+      extraSections: [...(request.extraSections ?? []), renderLayerStyles(theme), ...sections],
+    };
+  }
+
+  const [layer] = layers;
+  return {
+    ...request,
+    overlay: (ring) => drawLayer(layer, ring),
+    captionLines: [
+      `${layer.title} · ${layer.subtitle}`,
+      layer.highlights.map(({ title }) => title).join(" · "),
+      layer.legend,
+    ],
+  };
+}

@@ -1,0 +1,80 @@
+import type { DrawingTheme } from "../drawing/svgAttributes";
+import { ORIGIN } from "../geometry/point";
+import type { ExportRequest } from "../report/exportRequest";
+import { html, type Html } from "../report/html";
+import { drawPlanInArea } from "../report/planFigure";
+import { renderFigure } from "../report/renderFigure";
+import { drawLayer } from "./drawLayer";
+import type { Layer, LayerEntry, LayerSquare } from "./layerTypes";
+import { getSquareLabel, getSquareRows, getSquaresCaption } from "./nineSquares";
+
+const FIGURE_SIZE = 440;
+
+export function renderLayerStyles({ palette }: DrawingTheme): Html {
+  const css = `
+    .layer { font-size: 8.5pt; }
+    .layer .chart { display: flex; align-items: center; gap: 12pt; }
+    .layer .figure { flex: none; width: 58%; margin: 0; }
+    .layer table { table-layout: fixed; margin-bottom: 5pt; text-align: center; }
+    .layer td { height: 54pt; padding: 2pt; border: 0.75pt solid ${palette.brass}; }
+    .layer td b { display: block; font-size: 11pt; }
+    .layer .entries { display: flex; flex-wrap: wrap; gap: 5pt 4%; }
+    .layer .entries > div { width: 48%; }
+    .layer > small { display: block; margin-top: 8pt; }`;
+  return { markup: `<style>${css}</style>` };
+}
+
+function renderPlan(request: ExportRequest, layer: Layer, id: string, theme: DrawingTheme): Html {
+  const drawing = drawPlanInArea(
+    { ...request, includeRing: true, overlay: (ring) => drawLayer(layer, ring) },
+    [],
+    { min: ORIGIN, max: { x: FIGURE_SIZE, y: FIGURE_SIZE } },
+  );
+  return renderFigure({ width: FIGURE_SIZE, height: FIGURE_SIZE, ...drawing }, id, theme);
+}
+
+function renderSquare(square: LayerSquare): Html {
+  const [firstRow, ...otherRows] = square.rows;
+  return html`<td><small>${getSquareLabel(square)}</small><b>${firstRow}</b>${otherRows}</td>`;
+}
+
+function renderEntries(entries: readonly LayerEntry[]): Html {
+  const items = entries.map(
+    ({ tone, title, text }) =>
+      html`<div class="${tone}">
+        <h4>${title} <small>${tone === "neutral" ? null : tone}</small></h4>
+        <p>${text}</p>
+      </div>`,
+  );
+  return html`<article class="card entries">${items}</article>`;
+}
+
+/** One page of the report. `id` must be unique within it. */
+export function renderLayerSection(
+  request: ExportRequest,
+  layer: Layer,
+  id: string,
+  theme: DrawingTheme,
+): Html {
+  const rows = getSquareRows(layer).map(
+    (squares) =>
+      html`<tr>
+        ${squares.map(renderSquare)}
+      </tr>`,
+  );
+  return html`<section class="layer">
+    <h2>${layer.title}</h2>
+    <p>${layer.subtitle}</p>
+    <div class="chart">
+      ${renderPlan(request, layer, id, theme)}
+      <div>
+        <table>
+          ${rows}
+        </table>
+        <small>${getSquaresCaption(layer)}</small>
+      </div>
+    </div>
+    ${renderEntries(layer.highlights)} ${renderEntries(layer.squares.map(({ entry }) => entry))}
+    <small>${layer.conventions}</small>
+  </section>`;
+}

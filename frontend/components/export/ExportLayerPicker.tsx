@@ -1,0 +1,67 @@
+import type { ExportableLayer } from "@roomrose/core/layers/exportLayers";
+import type { ExportFormat } from "@roomrose/core/report/exportRequest";
+import { useState, type ReactNode } from "react";
+import { AppText } from "../shared/AppText";
+import { Button } from "../shared/Button";
+import { Dialog } from "../shared/Dialog";
+import { Icon } from "../shared/Icon";
+import { ListRow } from "../shared/ListRow";
+import { SwitchRow } from "../shared/SwitchRow";
+
+const FORMAT_MESSAGES: Record<ExportFormat, string> = {
+  pdf: "Each layer adds a page to the report.",
+  png: "A picture has room for one layer.",
+};
+
+interface Props {
+  format: ExportFormat;
+  layers: readonly ExportableLayer[];
+  selectedIds: readonly string[];
+  onChange: (selectedIds: readonly string[]) => void;
+}
+
+export function ExportLayerPicker({
+  format,
+  layers,
+  selectedIds,
+  onChange,
+}: Readonly<Props>): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  const selectedTitles = layers
+    .filter(({ id }) => selectedIds.includes(id))
+    .map(({ layer }) => layer.title);
+
+  function setLayerSelected(id: string, isSelected: boolean): void {
+    onChange(isSelected ? [...selectedIds, id] : selectedIds.filter((other) => other !== id));
+  }
+
+  return (
+    <>
+      <ListRow
+        label="Layers"
+        detail={selectedTitles.length > 0 ? selectedTitles.join(" · ") : "None"}
+        trailing={<Icon name="chevron-right" color="secondary" />}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Dialog title="Layers" message={FORMAT_MESSAGES[format]} onClose={() => setIsOpen(false)}>
+          {layers.map(({ id, layer }) => (
+            <SwitchRow
+              key={id}
+              label={layer.title}
+              detail={
+                layer.kind === "personal" ? "Shares their name and Kua number" : layer.subtitle
+              }
+              value={selectedIds.includes(id)}
+              onChange={(isSelected) => setLayerSelected(id, isSelected)}
+            />
+          ))}
+          <AppText variant="caption" color="secondary">
+            People and Flying Stars are listed once you have set them up on the plan.
+          </AppText>
+          <Button label="Done" onPress={() => setIsOpen(false)} />
+        </Dialog>
+      )}
+    </>
+  );
+}
