@@ -43,13 +43,15 @@ const CHART_TYPE_ENTRIES: Record<ChartType, LayerEntry> = {
   },
 };
 
-function getHouseEntry({ sitting }: StarChart): LayerEntry {
+function getHouseEntry({ sitting }: StarChart, { facingDeg, builtYear }: HomeInputs): LayerEntry {
   const { name, directionName, luoShuNumber } = getMountainTrigram(sitting.index);
   const group = getKuaGroup(luoShuNumber);
   return {
     tone: "neutral",
     title: `${name} house`,
-    text: `A home takes the trigram at its back, here the ${directionName}. It is said to suit people of the ${group} group.`,
+    text:
+      `Built in ${builtYear} and facing ${formatBearing(facingDeg)}. A home takes the trigram at its back, ` +
+      `here the ${directionName}, which is said to suit people of the ${group} group.`,
   };
 }
 
@@ -96,6 +98,6 @@ export function getChartHighlights(chart: StarChart, inputs: HomeInputs): LayerE
     getLeanEntry(chart, inputs),
     getAccuracyEntry(chart, inputs),
     getPeriodEntry(chart, inputs),
-    getHouseEntry(chart),
+    getHouseEntry(chart, inputs),
   ].filter((entry) => entry !== null);
 }

@@ -8,15 +8,22 @@ import type { Layer, LayerKind, LayerTone } from "./layerTypes";
 /** The base text size, relative to the radius of the face: 11 points on a 390-point screen. */
 const TEXT_SIZE_RATIO = 0.084;
 const MAX_TEXT_SIZE = 18;
-const SECOND_ROW_SCALE = 0.9;
+const MARKER_TEXT_SCALE = 0.95;
 const MARKER_RADIUS_RATIO = 0.84;
 const SECTOR_OPACITY = 0.15;
 
-/** Radii are relative to the face. The year's labels sit further in, clear of its markers. */
-const LABEL_LAYOUTS: Record<LayerKind, { radiusRatio: number; firstRowScale: number }> = {
-  personal: { radiusRatio: 0.73, firstRowScale: 1 },
-  stars: { radiusRatio: 0.75, firstRowScale: 1.3 },
-  year: { radiusRatio: 0.49, firstRowScale: 1.3 },
+interface LabelLayout {
+  /** The distance from the centre, relative to the radius of the face. */
+  readonly radiusRatio: number;
+  /** The text size of each row that is drawn, relative to the base size. */
+  readonly rowScales: readonly number[];
+}
+
+const LABEL_LAYOUTS: Record<LayerKind, LabelLayout> = {
+  personal: { radiusRatio: 0.77, rowScales: [1] },
+  stars: { radiusRatio: 0.82, rowScales: [1.25, 0.95] },
+  // Further in, to leave room for the markers.
+  year: { radiusRatio: 0.49, rowScales: [1.25, 0.9] },
 };
 
 function drawSectors(layer: Layer, ring: RingGeometry, tone: LayerTone): Shape {
@@ -60,17 +67,16 @@ function drawMarkedMountains({ markers }: Layer, ring: RingGeometry): Shape {
 /** Shades each sector by its tone and labels it. Drawn over the plan. */
 export function drawLayer(layer: Layer, ring: RingGeometry): Shape[] {
   const unit = Math.min(MAX_TEXT_SIZE, ring.faceRadius * TEXT_SIZE_RATIO);
-  const { radiusRatio, firstRowScale } = LABEL_LAYOUTS[layer.kind];
+  const { radiusRatio, rowScales } = LABEL_LAYOUTS[layer.kind];
 
   const squareLabels = layer.squares.flatMap(({ palace, rows, entry }, index) => {
     const radius = palace.code === "C" ? 0 : ring.faceRadius * radiusRatio;
     return drawLayerLabel({
       centre: getRingPoint(ring, radius, index * TRIGRAM_SPAN_DEG),
       tone: entry.tone,
-      rows: rows.map((text, rowIndex) => ({
-        text,
-        size: unit * (rowIndex === 0 ? firstRowScale : SECOND_ROW_SCALE),
-      })),
+      rows: rows
+        .slice(0, rowScales.length)
+        .map((text, rowIndex) => ({ text, size: unit * rowScales[rowIndex] })),
       unit,
     });
   });
@@ -82,7 +88,7 @@ export function drawLayer(layer: Layer, ring: RingGeometry): Shape[] {
         mountain.index * MOUNTAIN_SPAN_DEG,
       ),
       tone: "unfavourable",
-      rows: names.map((text) => ({ text, size: unit * SECOND_ROW_SCALE })),
+      rows: names.map((text) => ({ text, size: unit * MARKER_TEXT_SCALE })),
       unit,
     }),
   );

@@ -70,7 +70,7 @@ export function drawLayerLabel({ centre, tone, rows, unit }: LayerLabel): Shape[
   const textHeight = rows.reduce((sum, { size }) => sum + size * LINE_HEIGHT_EM, 0);
   const textWidth = Math.max(...rows.map(({ text, size }) => estimateTextWidth(text, size)));
   const height = textHeight + unit * 0.6;
-  const width = Math.max(height, textWidth + unit * 0.5);
+  const width = Math.max(height, textWidth + unit * 0.85);
   const box = createPathShape(createRoundedRectPath(centre, width, height, unit * 0.65), {
     fill: "face",
     fillOpacity: 0.94,

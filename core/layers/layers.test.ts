@@ -43,6 +43,13 @@ describe("personal layer", () => {
     ]);
   });
 
+  test("a facing and a location in one trigram share an entry", () => {
+    const query = { facing: getMountainAtBearing(180), location: getMountainAtBearing(165) };
+    expect(getTitles(layer.getEntries(query))).toEqual([
+      "Faces and lies in the south: Harmony (Yan Nian)",
+    ]);
+  });
+
   test("a sector is read by its location only", () => {
     expect(getTitles(getLayerEntries(layer, getSectorReading(0)))).toEqual([
       "Lies in the north: Stability (Fu Wei)",
@@ -57,7 +64,7 @@ describe("stars layer", () => {
 
   test("it states the sitting, facing, chart type and house trigram", () => {
     const layer = createStarsLayer(createHome(180, 2010), 2026)!;
-    expect(layer.subtitle).toBe("Sitting Zi 子, facing Wu 午 180.0° · built 2010");
+    expect(layer.subtitle).toBe("Sitting Zi 子, facing Wu 午");
     expect(getTitles(layer.highlights)).toEqual(["Double stars at the facing", "Kan house"]);
   });
 

@@ -2,7 +2,7 @@ import { getLuoShuTrigram, getMountainTrigram, TRIGRAMS, type Trigram } from "..
 import { capitalizeText } from "../reading/wording";
 import { getKuaGroup, getMansion } from "./eightMansions";
 import type { HouseholdMember } from "./householdSchema";
-import type { Layer, LayerEntry, LayerSquare } from "./layerTypes";
+import type { Layer, LayerEntry, LayerQuery, LayerSquare } from "./layerTypes";
 import { CENTRE_PALACE } from "./luoShu";
 
 const CONVENTIONS =
@@ -16,6 +16,16 @@ function getEntry(kua: number, trigram: Trigram, titlePrefix = ""): LayerEntry {
     title: `${capitalizeText(titlePrefix + trigram.directionName)}: ${meaning} (${name})`,
     text: advice,
   };
+}
+
+function getQueryEntries(kua: number, query: LayerQuery): LayerEntry[] {
+  const facing = query.facing && getMountainTrigram(query.facing.index);
+  const location = query.location && getMountainTrigram(query.location.index);
+  if (facing && facing === location) return [getEntry(kua, facing, "faces and lies in the ")];
+  return [
+    facing && getEntry(kua, facing, "faces "),
+    location && getEntry(kua, location, "lies in the "),
+  ].filter((entry) => entry !== null);
 }
 
 function getSquares(kua: number): LayerSquare[] {
@@ -63,13 +73,9 @@ export function createPersonalLayer({ name, kua }: Pick<HouseholdMember, "name" 
     subtitle: describeKua(kua),
     highlights: getHighlights(kua),
     squares: getSquares(kua),
-    legend: "Each square gives a direction’s meaning and its Chinese name.",
+    legend: "Each direction is named by what it means for this person.",
     markers: [],
     conventions: CONVENTIONS,
-    getEntries: ({ facing, location }) =>
-      [
-        facing && getEntry(kua, getMountainTrigram(facing.index), "faces "),
-        location && getEntry(kua, getMountainTrigram(location.index), "lies in the "),
-      ].filter((entry) => entry !== null),
+    getEntries: (query) => getQueryEntries(kua, query),
   };
 }

@@ -1,4 +1,3 @@
-import { formatBearing } from "../compass/bearing";
 import { getMountainTrigram } from "../compass/trigrams";
 import { capitalizeText, formatMountain } from "../reading/wording";
 import type { SpaceDocument } from "../space/documentSchema";
@@ -44,7 +43,7 @@ function getSquare(chart: StarChart, stars: PalaceStars, currentPeriod: number):
   const [tone, use] = PALACE_USES[mountainTone][getStarTone(waterStar, currentPeriod)];
   return {
     palace,
-    rows: [`${mountainStar} · ${waterStar}`, String(periodStar)],
+    rows: [`${mountainStar}–${waterStar}`, String(periodStar)],
     role: getRole(chart, palace),
     entry: {
       tone,
@@ -68,9 +67,7 @@ export function createStarsLayer(document: SpaceDocument, solarYear: number): La
   return {
     kind: "stars",
     title: `Period ${chart.period} Flying Stars`,
-    subtitle:
-      `Sitting ${formatMountain(chart.sitting)}, facing ${formatMountain(chart.facing)} ` +
-      `${formatBearing(facingDeg)} · built ${builtYear}`,
+    subtitle: `Sitting ${formatMountain(chart.sitting)}, facing ${formatMountain(chart.facing)}`,
     highlights: getChartHighlights(chart, { facingDeg, accuracyDeg, builtYear }),
     squares,
     legend:

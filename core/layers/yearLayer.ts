@@ -70,9 +70,7 @@ export function createYearLayer(solarYear: number): Layer {
   return {
     kind: "year",
     title: `${solarYear}, year of the ${chart.taiSui.zodiacAnimal}`,
-    subtitle:
-      `${chart.stemBranch.name} ${chart.stemBranch.characters} · ` +
-      `February ${solarYear} to February ${solarYear + 1}`,
+    subtitle: `${chart.stemBranch.characters} · Feb ${solarYear} to Feb ${solarYear + 1}`,
     highlights: [...afflictions.map(getAfflictionEntry), fiveYellowSquare.entry],
     squares,
     legend: "Each number is the star that visits that palace for the year.",

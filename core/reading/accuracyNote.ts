@@ -40,25 +40,22 @@ function describeMountainRange(direction: Direction, accuracyDeg: number): strin
   return `This could be any mountain from ${names[0]} to ${names[names.length - 1]}.`;
 }
 
-function describeDivisionRange(direction: Direction, accuracyDeg: number): string {
-  if (2 * accuracyDeg > FENJIN_SPAN_DEG) {
-    return `The measurement is too coarse to settle a ${FENJIN_SPAN_DEG}° fine division.`;
-  }
-  const neighbour = [-accuracyDeg, accuracyDeg]
-    .map((errorDeg) => getDirection(direction.bearingDeg + errorDeg))
-    .find(({ fenjinIndex }) => fenjinIndex !== direction.fenjinIndex);
-  return neighbour
-    ? `The fine division could be ${neighbour.fenjinIndex} instead.`
-    : "So is the fine division.";
-}
-
 export function getAccuracyNote(direction: Direction, accuracyDeg: number): ReadingNote {
   return {
     kind: "accuracy",
     title: `North is known to ${formatAccuracy(accuracyDeg)}`,
-    text: [
-      describeMountainRange(direction, accuracyDeg),
-      describeDivisionRange(direction, accuracyDeg),
-    ].join(" "),
+    text: describeMountainRange(direction, accuracyDeg),
   };
+}
+
+/** Null when every bearing within `accuracyDeg` is in the same fine division. */
+export function getDivisionCaveat(direction: Direction, accuracyDeg: number): string | null {
+  const accuracyText = formatAccuracy(accuracyDeg);
+  if (2 * accuracyDeg > FENJIN_SPAN_DEG)
+    return `${accuracyText} is too coarse to be sure of the division.`;
+  const neighbour = [-accuracyDeg, accuracyDeg]
+    .map((errorDeg) => getDirection(direction.bearingDeg + errorDeg))
+    .find(({ fenjinIndex }) => fenjinIndex !== direction.fenjinIndex);
+  if (!neighbour) return null;
+  return `At ${accuracyText}, it could be division ${neighbour.fenjinIndex} instead.`;
 }

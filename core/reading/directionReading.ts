@@ -7,7 +7,7 @@ import {
 import { MOUNTAINS } from "../compass/mountains";
 import { getDistance, subtractPoints, type Point } from "../geometry/point";
 import type { CompassMark } from "../space/documentSchema";
-import { formatAccuracy, getAccuracyNote } from "./accuracyNote";
+import { formatAccuracy, getAccuracyNote, getDivisionCaveat } from "./accuracyNote";
 import { getBoundaryNote, getMagneticNote, getVoidLineNote } from "./bearingNotes";
 import type { BlockedReading, MountainReference, Reading, ReadingNote } from "./readingTypes";
 import { getSectorReading } from "./sectorReading";
@@ -71,6 +71,12 @@ export function getDirectionReading(input: DirectionReadingInput): Reading {
 
   const direction = getDirection(facingBearingDeg);
   const sector = getSectorReading(direction.mountainIndex);
+  const caveat = getDivisionCaveat(direction, mark.accuracyDeg ?? 0);
+  const divisions = sector.details.divisions.map((division) =>
+    caveat !== null && division.index === direction.fenjinIndex
+      ? { ...division, text: `${division.text} ${caveat}` }
+      : division,
+  );
   return {
     ...sector,
     name,
@@ -81,7 +87,8 @@ export function getDirectionReading(input: DirectionReadingInput): Reading {
     boundaryNote: getBoundaryNote(direction.bearingDeg),
     details: {
       ...sector.details,
-      division: sector.details.divisions[direction.fenjinIndex],
+      divisions,
+      division: divisions[direction.fenjinIndex],
       notes: getNotes(direction, mark),
       location: getLocation(input),
     },

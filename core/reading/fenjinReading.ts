@@ -16,10 +16,7 @@ function describeGrade(fenjin: Fenjin, mountainIndex: number): string {
       );
     case "solitary":
     case "hollow":
-      return (
-        `An outer division, called “${fenjin.grade}”. Where you can choose the angle, ` +
-        `tradition prefers ${fenjin.index === 0 ? beforeDeg : afterDeg}°.`
-      );
+      return `An outer, “${fenjin.grade}” division; tradition prefers ${fenjin.index === 0 ? beforeDeg : afterDeg}°.`;
   }
 }
 

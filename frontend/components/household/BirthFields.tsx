@@ -52,7 +52,7 @@ export function BirthFields({ control }: Readonly<Props>): ReactNode {
             control={control}
             name="time"
             label="Time of birth"
-            hint="If you know it, such as 14:30 or 2:30 pm."
+            hint="Roughly is enough."
             {...MEASUREMENT_INPUT_PROPS}
           />
         </>

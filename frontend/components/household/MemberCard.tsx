@@ -1,4 +1,5 @@
 import { getLuoShuTrigram, getTrigramCharacter } from "@roomrose/core/compass/trigrams";
+import { getKuaGroup } from "@roomrose/core/layers/eightMansions";
 import type { HouseholdMember } from "@roomrose/core/layers/householdSchema";
 import { createPersonalLayer } from "@roomrose/core/layers/personalLayer";
 import type { ReactNode } from "react";
@@ -31,9 +32,10 @@ export function MemberCard({ member, onEdit, onRemove }: Readonly<Props>): React
           <AppText role="heading" variant="subtitle">
             {member.name}
           </AppText>
-          <AppText variant="caption" color="secondary">
-            {layer.subtitle}
-          </AppText>
+          <AppText
+            variant="caption"
+            color="secondary"
+          >{`Kua ${member.kua} · ${getKuaGroup(member.kua)} group`}</AppText>
         </View>
         <IconButton
           icon="pencil-outline"

@@ -5,6 +5,8 @@ import { useState, type ReactNode } from "react";
 import type { AppNavigation } from "../../app/navigation/routes";
 import { AppText } from "../shared/AppText";
 import { Button } from "../shared/Button";
+import { Chip } from "../shared/Chip";
+import { Row } from "../shared/Row";
 import { HomeDialog } from "./HomeDialog";
 
 interface Props {
@@ -34,17 +36,23 @@ export function HomeControls({ document, hasChart }: Readonly<Props>): ReactNode
   }
   return (
     <>
-      {!hasChart && (
-        <AppText color="secondary">
-          A home has a chart of its own, which shows where to rest and where to be busy. It comes
-          from the way the home faces and the year it was built.
-        </AppText>
+      {hasChart ? (
+        <Row>
+          <Chip
+            icon="pencil-outline"
+            label="Change facing or year"
+            onPress={() => setIsEditing(true)}
+          />
+        </Row>
+      ) : (
+        <>
+          <AppText color="secondary">
+            A home has a chart of its own, which shows where to rest and where to be busy. It comes
+            from the way the home faces and the year it was built.
+          </AppText>
+          <Button label="Set facing and year" onPress={() => setIsEditing(true)} />
+        </>
       )}
-      <Button
-        label={hasChart ? "Change facing or year" : "Set facing and year"}
-        variant={hasChart ? "secondary" : "primary"}
-        onPress={() => setIsEditing(true)}
-      />
       {isEditing && (
         <HomeDialog
           document={document}

@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
-import { SegmentedControl } from "../shared/SegmentedControl";
+import { Chip } from "../shared/Chip";
+import { Row } from "../shared/Row";
 
-const YEAR_OPTIONS = [
-  { value: 0, label: "Current year" },
-  { value: 1, label: "Next year" },
-];
+/** Indexed by year offset. */
+const YEAR_LABELS = ["Current year", "Next year"];
 
 interface Props {
   yearOffset: number;
@@ -13,6 +12,15 @@ interface Props {
 
 export function YearPicker({ yearOffset, onChange }: Readonly<Props>): ReactNode {
   return (
-    <SegmentedControl label="Year" options={YEAR_OPTIONS} value={yearOffset} onChange={onChange} />
+    <Row canWrap role="radiogroup" aria-label="Year">
+      {YEAR_LABELS.map((label, offset) => (
+        <Chip
+          key={label}
+          label={label}
+          isSelected={offset === yearOffset}
+          onPress={() => onChange(offset)}
+        />
+      ))}
+    </Row>
   );
 }

@@ -3,6 +3,8 @@ import { MOUNTAINS, type Mountain } from "@roomrose/core/compass/mountains";
 import { getRegionName } from "@roomrose/core/plan/describeRegion";
 import { getElementName } from "@roomrose/core/plan/elements";
 import type { ElementType } from "@roomrose/core/plan/planSchema";
+import { getRegionIds } from "@roomrose/core/plan/regionIds";
+import { isReadingBlocked } from "@roomrose/core/reading/directionReading";
 import type { ReadingSubject } from "@roomrose/core/reading/readingTypes";
 import { getElementsInReadingOrder } from "@roomrose/core/reading/subjects";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
@@ -44,8 +46,7 @@ const SECTOR_ENTRIES = MOUNTAINS.map((mountain): Entry => ({
 function getEntries(document: SpaceDocument, roomId: string | null): Entry[] {
   const { plan, elements } = document;
   if (elements.length === 0) return SECTOR_ENTRIES;
-  const regionIds = roomId === null ? [null, ...plan.rooms.map(({ id }) => id)] : [roomId];
-  return regionIds.flatMap((regionId) =>
+  return getRegionIds(plan, roomId).flatMap((regionId) =>
     getElementsInReadingOrder(document, regionId).map((element): Entry => {
       const name = getElementName(element, elements);
       return {
@@ -69,7 +70,7 @@ export function ElementList({ document, roomId, onSelect }: Readonly<Props>): Re
   const styles = useStyles();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const entries = getEntries(document, roomId);
-  const hasBearings = document.compassMark.source !== "magnetic";
+  const hasBearings = !isReadingBlocked(document.compassMark);
   return (
     <View>
       {entries
