@@ -62,6 +62,14 @@ defineScreenshots("stars and year layer", async (page, capture) => {
   await capture("layer-year");
   await tapRadio(page, "Next year");
   await capture("layer-next-year");
+  await tapRadio(page, "Mountains");
+  await tapButton(page, "Export");
+  await tapRadio(page, "PNG");
+  await tapButton(page, /^Layers/);
+  await page.getByRole("switch", { name: /Flying Stars/ }).tap();
+  await capture("export-layer-choice");
+  await tapButton(page, "Done");
+  await capture("export-layer");
 });
 
 defineScreenshots("locked layer", async (page, capture) => {

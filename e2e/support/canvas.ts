@@ -18,7 +18,7 @@ export function getRingLabelPosition(page: Page, label: string): Promise<Point> 
     .getByText(label, { exact: true })
     .first()
     .evaluate(async (element: SVGTextElement) => {
-      const localCentre = new DOMPoint(0, -0.36 * Number(element.getAttribute("font-size")));
+      const localCentre = new DOMPoint(0, -0.36 * parseFloat(getComputedStyle(element).fontSize));
       let position = { x: NaN, y: NaN };
       for (let stableFrames = 0; stableFrames < 3;) {
         await new Promise(requestAnimationFrame);

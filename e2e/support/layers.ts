@@ -20,3 +20,9 @@ export async function addHouseholdMember(page: Page, name: string): Promise<void
   await tapButton(page, "Save");
   await expect(page.getByRole("dialog")).toBeHidden();
 }
+
+export async function addExportLayers(page: Page, names: readonly RegExp[]): Promise<void> {
+  await tapButton(page, /^Layers/);
+  for (const name of names) await page.getByRole("switch", { name }).tap();
+  await tapButton(page, "Done");
+}

@@ -1,0 +1,101 @@
+import type { Page } from "@playwright/test";
+import { interpolatePoints } from "@roomrose/core/geometry/point";
+import { createTestDocument, createTestLayout } from "@roomrose/core/testing/planFixtures";
+import {
+  getButton,
+  getVisibleText,
+  openApp,
+  openSpace,
+  setDevOption,
+  tapButton,
+} from "../support/app";
+import { getRingLabelPosition, tapPlanPoint } from "../support/canvas";
+import { expect, test } from "../support/test";
+
+const layout = createTestLayout();
+const PLAN_EAST_WALL = { x: 4, y: 1.5 };
+const FOOTER = "Traditional guidance, for reference only";
+
+async function readEastWall(page: Page, planNorthAngleDeg: number, isSubscriber = true) {
+  const document = createTestDocument({ layout, north: { planNorthAngleDeg, source: "manual" } });
+  await openApp(page, { documents: [document], isSubscriber });
+  await openSpace(page, "Study");
+  await tapPlanPoint(page, layout.plan, PLAN_EAST_WALL);
+}
+
+function getHeading(page: Page, name: string) {
+  return page.getByRole("heading", { name, exact: true });
+}
+
+test("Acceptance check 3: with north at 0°, a plan-east wall reads 90°, Mao, fine division 2", async ({
+  page,
+}) => {
+  await readEastWall(page, 0);
+
+  await expect(getHeading(page, "90.0° · Mao")).toBeInViewport();
+  await expect(getHeading(page, "Fine division 2 · Ji Mao")).toBeInViewport();
+  await expect(getVisibleText(page, "East 2 · Zhen trigram · Wood")).toBeVisible();
+  await expect(getHeading(page, "Favourable")).toBeVisible();
+  await expect(getHeading(page, "Unfavourable")).toBeVisible();
+  await expect(getVisibleText(page, FOOTER)).toBeVisible();
+});
+
+test("Acceptance check 4: a wall at 352.4° reads Ren, near the boundary with Zi", async ({
+  page,
+}) => {
+  await readEastWall(page, 97.6, false);
+
+  await expect(getHeading(page, "352.4° · Ren")).toBeInViewport();
+  await expect(getVisibleText(page, /near boundary.*Ren.*Zi/)).toBeInViewport();
+});
+
+test("with north at 30°, a plan-east wall reads Yin, which the ring draws due right of the centre", async ({
+  page,
+}) => {
+  await readEastWall(page, 30);
+  await expect(getHeading(page, "60.0° · Yin")).toBeInViewport();
+
+  const zi = await getRingLabelPosition(page, "子");
+  const wu = await getRingLabelPosition(page, "午");
+  const yin = await getRingLabelPosition(page, "寅");
+  const centre = interpolatePoints(zi, wu, 0.5);
+  expect(yin.x).toBeGreaterThan(centre.x);
+  expect(yin.y).toBeCloseTo(centre.y, 0);
+});
+
+test("a free reading withholds the details and links to the paywall", async ({ page }) => {
+  await readEastWall(page, 0, false);
+
+  await expect(getVisibleText(page, FOOTER)).toBeVisible();
+  await expect(getVisibleText(page, /Zhen trigram|Fine division 2|Three Auspicious/)).toHaveCount(
+    0,
+  );
+  await tapButton(page, "Unlock full reading");
+  await expect(getButton(page, "Restore purchases")).toBeVisible();
+});
+
+test("next and previous step round the room", async ({ page }) => {
+  await readEastWall(page, 0);
+
+  await tapButton(page, "Next");
+  await expect(getHeading(page, "135.0° · Xun")).toBeVisible();
+  await tapButton(page, "Previous");
+  await expect(getHeading(page, "90.0° · Mao")).toBeVisible();
+});
+
+test("a label survives a failed save, and then a reload", async ({ page }) => {
+  await readEastWall(page, 0);
+  await setDevOption(page, "Disk", "full");
+  await tapButton(page, /Edit label/);
+  await page.getByRole("textbox", { name: "Label" }).fill("Piano wall");
+  await tapButton(page, "Save");
+  await expect(page.getByRole("dialog").getByRole("alert")).toContainText("Couldn't save");
+
+  await setDevOption(page, "Disk", "writable");
+  await tapButton(page, "Save");
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await page.reload();
+  await openSpace(page, "Study");
+  await tapPlanPoint(page, layout.plan, PLAN_EAST_WALL);
+  await expect(getVisibleText(page, "Piano wall · Wall · faces")).toBeVisible();
+});
