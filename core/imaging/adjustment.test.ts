@@ -1,20 +1,19 @@
 import { moveCropCorner, moveQuadCorner } from "./adjustment";
-import { UNIT_BOUNDS, UNIT_QUAD } from "./quad";
+import { convertBoundsToQuad, UNIT_QUAD } from "./quad";
 
 describe("moveCropCorner", () => {
   test("moves the two sides that meet at the corner", () => {
-    expect(moveCropCorner(UNIT_BOUNDS, 1, { x: 0.7, y: 0.2 })).toEqual({
-      min: { x: 0, y: 0.2 },
-      max: { x: 0.7, y: 1 },
-    });
+    expect(moveCropCorner(UNIT_QUAD, 1, { x: 0.7, y: 0.2 })).toEqual(
+      convertBoundsToQuad({ min: { x: 0, y: 0.2 }, max: { x: 0.7, y: 1 } }),
+    );
   });
 
   test("keeps the crop inside the image", () => {
-    expect(moveCropCorner(UNIT_BOUNDS, 3, { x: -1, y: 2 })).toEqual(UNIT_BOUNDS);
+    expect(moveCropCorner(UNIT_QUAD, 3, { x: -1, y: 2 })).toEqual(UNIT_QUAD);
   });
 
   test("stops before the opposite corner", () => {
-    const { min, max } = moveCropCorner(UNIT_BOUNDS, 0, { x: 2, y: 2 });
+    const [min, , max] = moveCropCorner(UNIT_QUAD, 0, { x: 2, y: 2 });
     expect(min.x).toBeLessThan(max.x);
     expect(min.y).toBeLessThan(max.y);
   });

@@ -1,8 +1,8 @@
 import type { Point } from "../geometry/point";
-import { getPolygonEdges, type Bounds } from "../geometry/polygon";
+import { getBounds, getPolygonEdges, type Bounds } from "../geometry/polygon";
 import { clampNumber } from "../geometry/scalar";
 import { getSegmentLength } from "../geometry/segment";
-import { isConvexQuad, mapQuad, UNIT_BOUNDS, type Quad } from "./quad";
+import { convertBoundsToQuad, isConvexQuad, mapQuad, UNIT_BOUNDS, type Quad } from "./quad";
 
 /** The edits between a source and its plan image, applied in field order. All are normalised. */
 export interface Adjustment {
@@ -27,11 +27,12 @@ export function turnAdjustment({ corners, quarterTurns, crop }: Adjustment): Adj
   };
 }
 
-/** Moves corner `cornerIndex` (in `Quad` order) towards `target`, within the image. */
-export function moveCropCorner({ min, max }: Bounds, cornerIndex: number, target: Point): Bounds {
+/** Moves a corner towards `target`, keeping `crop` a rectangle within the image. */
+export function moveCropCorner(crop: Quad, cornerIndex: number, target: Point): Quad {
+  const { min, max } = getBounds(crop);
   const isLeft = cornerIndex === 0 || cornerIndex === 3;
   const isTop = cornerIndex < 2;
-  return {
+  return convertBoundsToQuad({
     min: {
       x: isLeft ? clampNumber(target.x, 0, max.x - MIN_SIDE) : min.x,
       y: isTop ? clampNumber(target.y, 0, max.y - MIN_SIDE) : min.y,
@@ -40,7 +41,7 @@ export function moveCropCorner({ min, max }: Bounds, cornerIndex: number, target
       x: isLeft ? max.x : clampNumber(target.x, min.x + MIN_SIDE, 1),
       y: isTop ? max.y : clampNumber(target.y, min.y + MIN_SIDE, 1),
     },
-  };
+  });
 }
 
 /** Returns `quad` unchanged when moving the corner to `target` would fold or collapse it. */

@@ -92,7 +92,7 @@ function hasObliqueCorner(quad: Quad): boolean {
 /**
  * Returns the normalised corners of a true rectangle around the drawing when `picture` was taken at
  * a slant, and null otherwise. It uses the drawing's own lines, so the sheet's edges need not be in
- * view, and a corner can lie outside the picture. About 1,000 pixels a side is enough.
+ * view, and a corner can lie outside the picture.
  */
 export function detectSlant(picture: RgbaPicture): Quad | null {
   const { width, height } = picture;

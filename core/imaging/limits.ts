@@ -8,3 +8,6 @@ export const MAX_SOURCE_SIDE_PX = 4096;
 
 /** The long side of a stored plan image, at most. An A4 page gets 219 dots per inch. */
 export const MAX_PLAN_SIDE_PX = 2560;
+
+/** The long side of the picture that `detectSlant` is tuned for. */
+export const SLANT_DETECTION_SIDE_PX = 1000;

@@ -1,6 +1,6 @@
 import { getPlanAngle, rotatePoint, toRadians } from "../geometry/angle";
 import { getPolygonEdges } from "../geometry/polygon";
-import { getSegmentDirection, getSegmentLength } from "../geometry/segment";
+import { getSegmentDirection, getSegmentLength, type Segment } from "../geometry/segment";
 import { estimateAspectRatio } from "../imaging/aspectRatio";
 import { applyHomography, createQuadHomography, invertHomography } from "../imaging/homography";
 import { denormalizeQuad, mapQuad, UNIT_QUAD, type Quad } from "../imaging/quad";
@@ -52,6 +52,11 @@ export function createPhoto(sheet: RgbaPicture, sheetCorners: Quad): RgbaPicture
   return { ...PHOTO_SIZE, data: warpPicture(sheet, { quad, size: PHOTO_SIZE }) };
 }
 
+/** The angle between `segment` and the closest of the horizontal and the vertical. */
+export function getSquareErrorDeg(segment: Segment): number {
+  return Math.abs(((getPlanAngle(getSegmentDirection(segment)) + 45) % 90) - 45);
+}
+
 /** The shape of the sheet at `sheetCorners` once the photo is straightened by `corners`. */
 export function measureStraightenedSheet(
   sheetCorners: Quad,
@@ -59,11 +64,8 @@ export function measureStraightenedSheet(
 ): { maxSideErrorDeg: number; aspectRatio: number } {
   const size = { width: estimateAspectRatio(corners, PHOTO_SIZE), height: 1 };
   const sides = getPolygonEdges(denormalizeQuad(locateQuad(sheetCorners, corners), size));
-  const errorsDeg = sides.map((side) =>
-    Math.abs(((getPlanAngle(getSegmentDirection(side)) + 45) % 90) - 45),
-  );
   return {
-    maxSideErrorDeg: Math.max(...errorsDeg),
+    maxSideErrorDeg: Math.max(...sides.map(getSquareErrorDeg)),
     aspectRatio: getSegmentLength(sides[0]) / getSegmentLength(sides[1]),
   };
 }

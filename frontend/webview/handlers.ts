@@ -1,5 +1,6 @@
 import { detectSlant } from "@roomrose/core/imaging/detectSlant";
 import { scaleToLongSide } from "@roomrose/core/imaging/framing";
+import { SLANT_DETECTION_SIDE_PX } from "@roomrose/core/imaging/limits";
 import {
   analyzePicture,
   getWallLines,
@@ -25,7 +26,6 @@ type Handlers = {
 };
 
 const THUMBNAIL_SIDE_PX = 480;
-const SLANT_DETECTION_SIDE_PX = 1000;
 
 const uploads: Record<FileSlot, BlobPart[]> = { source: [], plan: [] };
 let source: Source | null = null;

@@ -1,3 +1,4 @@
+import { getBounds } from "@roomrose/core/geometry/polygon";
 import {
   moveCropCorner,
   NO_ADJUSTMENT,
@@ -61,11 +62,8 @@ export function AdjustStep({
     corners: convertBoundsToQuad(adjustment.crop),
     selectedIndex,
     onSelect: setSelectedIndex,
-    onMove: (index, target) =>
-      setAdjustment((current) => ({
-        ...current,
-        crop: moveCropCorner(current.crop, index, target),
-      })),
+    moveCorner: moveCropCorner,
+    onChange: (corners) => setAdjustment({ ...adjustment, crop: getBounds(corners) }),
   };
   return (
     <CanvasScreen header={header}>

@@ -1,7 +1,7 @@
 import { expandBounds, toScreenPoint, type DrawingView } from "@roomrose/core/drawing/viewport";
 import type { Shape } from "@roomrose/core/drawing/shapes";
 import { addPoints, getDistance, subtractPoints, type Point } from "@roomrose/core/geometry/point";
-import { getBounds } from "@roomrose/core/geometry/polygon";
+import { getBounds, getPolygonEdges } from "@roomrose/core/geometry/polygon";
 import { findMinimum } from "@roomrose/core/geometry/scalar";
 import { drawCorners } from "@roomrose/core/imaging/drawCorners";
 import {
@@ -17,10 +17,12 @@ import {
   getImagePlacement,
 } from "@roomrose/core/plan/imagePlacement";
 import type { FloorPlan } from "@roomrose/core/plan/planSchema";
-import { useMemo, useState, type ReactNode } from "react";
+import { useMemo, useRef, useState, type ReactNode } from "react";
 import { createPictureLayout, type PlanPicture } from "../../lib/import/planPicture";
 import { useCanvas } from "../canvas/canvasContext";
+import { DragLayer } from "../canvas/DragLayer";
 import { DrawingLayer } from "../canvas/DrawingLayer";
+import type { DragDisplay } from "../canvas/Magnifier";
 import { PlanCanvas } from "../canvas/PlanCanvas";
 import { PlanImage } from "../canvas/PlanImage";
 import type { CanvasDrag } from "../canvas/useCanvasGesture";
@@ -39,11 +41,13 @@ export function CornerCanvas({
   corners,
   selectedIndex,
   onSelect,
-  onMove,
+  moveCorner,
+  onChange,
 }: Readonly<Props>): ReactNode {
   const { plan } = useMemo(() => createPictureLayout(picture), [picture]);
-  // The view must not follow a corner that is being dragged.
+  // Suggested corners can lie outside the picture. The view fits them, but not later moves.
   const [initialCorners] = useState(corners);
+  const dragDisplay = useRef<DragDisplay>(null);
   const placement = getImagePlacement(plan);
   if (!placement) return null;
 
@@ -65,9 +69,25 @@ export function CornerCanvas({
     const cornerIndex = selectCornerAt(start, tolerance);
     if (cornerIndex === null) return null;
     const grabOffset = subtractPoints(corners[cornerIndex], fromPlan(start));
+    let movedCorners = corners;
     return {
-      onMove: (point) => onMove(cornerIndex, addPoints(fromPlan(point), grabOffset)),
-      onEnd: () => undefined,
+      onMove(point) {
+        movedCorners = moveCorner(
+          movedCorners,
+          cornerIndex,
+          addPoints(fromPlan(point), grabOffset),
+        );
+        const frame = movedCorners.map(toPlan);
+        dragDisplay.current?.showPreview({
+          point: frame[cornerIndex],
+          segments: getPolygonEdges(frame),
+          guides: [],
+        });
+      },
+      onEnd() {
+        dragDisplay.current?.showPreview(null);
+        onChange(movedCorners);
+      },
     };
   }
 
@@ -87,6 +107,7 @@ export function CornerCanvas({
     >
       <PictureLayer plan={plan} />
       <DrawingLayer draw={drawFrame} />
+      <DragLayer ref={dragDisplay} plan={plan} />
     </PlanCanvas>
   );
 }

@@ -20,7 +20,9 @@ export interface CornerEditing {
   corners: Quad;
   selectedIndex: number;
   onSelect: (cornerIndex: number) => void;
-  onMove: (cornerIndex: number, target: Point) => void;
+  /** Returns `corners` with one corner moved as close to `target` as is allowed. */
+  moveCorner: (corners: Quad, cornerIndex: number, target: Point) => Quad;
+  onChange: (corners: Quad) => void;
 }
 
 interface Props extends CornerEditing {
@@ -34,9 +36,16 @@ export function CornerControls({
   selectedIndex,
   stepRatio,
   onSelect,
-  onMove,
+  moveCorner,
+  onChange,
 }: Readonly<Props>): ReactNode {
   const cornerName = CORNER_NAMES[selectedIndex];
+
+  function nudgeCorner(direction: Point): void {
+    const target = addPoints(corners[selectedIndex], scalePoint(direction, stepRatio));
+    onChange(moveCorner(corners, selectedIndex, target));
+  }
+
   return (
     <Row canWrap style={styles.row}>
       <Chip
@@ -52,12 +61,7 @@ export function CornerControls({
             icon={`arrow-${name}`}
             label={`Move corner ${name}`}
             variant="filled"
-            onPress={() =>
-              onMove(
-                selectedIndex,
-                addPoints(corners[selectedIndex], scalePoint(vector, stepRatio)),
-              )
-            }
+            onPress={() => nudgeCorner(vector)}
           />
         ))}
       </Row>

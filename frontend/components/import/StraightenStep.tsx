@@ -1,14 +1,12 @@
 import { moveQuadCorner } from "@roomrose/core/imaging/adjustment";
 import { convertBoundsToQuad, type Quad } from "@roomrose/core/imaging/quad";
 import { useState, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
 import type { ImportDraft } from "../../lib/import/importDraft";
+import { ButtonRow } from "../editor/ButtonRow";
 import { AppText } from "../shared/AppText";
 import { Banner } from "../shared/Banner";
-import { Button } from "../shared/Button";
 import { CanvasScreen } from "../shared/CanvasScreen";
 import { Panel } from "../shared/Panel";
-import { Row } from "../shared/Row";
 import { CornerCanvas } from "./CornerCanvas";
 import { CornerControls, type CornerEditing } from "./CornerControls";
 
@@ -34,7 +32,8 @@ export function StraightenStep({
     corners,
     selectedIndex,
     onSelect: setSelectedIndex,
-    onMove: (index, target) => setCorners((current) => moveQuadCorner(current, index, target)),
+    moveCorner: moveQuadCorner,
+    onChange: setCorners,
   };
 
   return (
@@ -42,15 +41,12 @@ export function StraightenStep({
       <CornerCanvas picture={draft.original} {...editing} />
       <Panel
         footer={
-          <Row>
-            <Button
-              label="Keep original"
-              variant="secondary"
-              onPress={() => onDone(null)}
-              style={styles.button}
-            />
-            <Button label="Straighten" onPress={() => onDone(corners)} style={styles.button} />
-          </Row>
+          <ButtonRow
+            buttons={[
+              { label: "Keep original", onPress: () => onDone(null) },
+              { label: "Straighten", onPress: () => onDone(corners) },
+            ]}
+          />
         }
       >
         {draft.slantCorners ? (
@@ -70,5 +66,3 @@ export function StraightenStep({
     </CanvasScreen>
   );
 }
-
-const styles = StyleSheet.create({ button: { flex: 1 } });

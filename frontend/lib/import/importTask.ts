@@ -24,6 +24,7 @@ export function createTaskClient(
 ): SourceClient {
   return createSourceClient(queue, file, {
     signal,
-    onUploadProgress: (ratio) => onProgress?.({ stage: "reading", ratio }),
+    onUploadProgress: (ratio) =>
+      onProgress?.(ratio < 1 ? { stage: "reading", ratio } : { stage: "rendering" }),
   });
 }
