@@ -1,6 +1,8 @@
+import type { Point } from "../geometry/point";
+import { createId } from "../space/createId";
 import type { FurnitureItem, FurnitureKind } from "./furnitureSchema";
 
-export interface StandardSize {
+interface StandardSize {
   readonly name: string;
   readonly width: number;
   readonly depth: number;
@@ -82,6 +84,17 @@ export const CATALOGUE: Record<FurnitureKind, KindDefinition> = {
 /** Such as "dining table", for use inside a sentence. */
 export function getKindNoun(kind: FurnitureKind): string {
   return CATALOGUE[kind].name.toLowerCase();
+}
+
+/** Names `other` in a sentence about `item`: "the desk", or "another desk" when both are desks. */
+export function getOtherItemNoun(other: FurnitureItem, item: FurnitureItem): string {
+  return `${other.kind === item.kind ? "another" : "the"} ${getKindNoun(other.kind)}`;
+}
+
+/** A piece of the standard size, with its front towards the bottom of the plan. */
+export function createItem(kind: FurnitureKind, centre: Point): FurnitureItem {
+  const { width, depth } = CATALOGUE[kind].sizes[1];
+  return { id: createId(), kind, centre, width, depth, rotationDeg: 180, label: null };
 }
 
 /** The user's label, or a default: "Bed", or "Bed 2" when `furniture` has several beds. */

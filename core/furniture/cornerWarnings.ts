@@ -1,13 +1,15 @@
-import type { Point } from "../geometry/point";
+import { getDistance, type Point } from "../geometry/point";
 import type { Polygon } from "../geometry/polygon";
+import { getElementPosition, isReflexCorner } from "../plan/elementGeometry";
 import type { PlanLayout } from "../plan/layout";
+import type { PlanElement } from "../plan/planSchema";
 import type { LengthUnit } from "../settings/settingsSchema";
 import { describeFinding, type FindingText } from "./describeFinding";
 import { getItemFindings, isCornerFinding } from "./findings";
 import { getEnvelope } from "./footprint";
 import { getBoxCorners } from "./geometry/box";
 import { getBeamOutline } from "./room/beams";
-import type { CornerFinding } from "./rules/finding";
+import { MAX_WALL_THICKNESS_M } from "./room/roomOpenings";
 
 /** A sharp corner that points at a piece. The geometry is in plan coordinates. */
 export interface CornerWarning extends FindingText {
@@ -18,16 +20,40 @@ export interface CornerWarning extends FindingText {
   readonly target: Polygon;
 }
 
-export function getCornerFindings(layout: PlanLayout): CornerFinding[] {
-  return layout.furniture.flatMap((item) => getItemFindings(layout, item).filter(isCornerFinding));
-}
-
 export function getCornerWarnings(layout: PlanLayout, unit: LengthUnit): CornerWarning[] {
-  return getCornerFindings(layout).map((finding) => ({
+  const findings = layout.furniture.flatMap((item) => getItemFindings(layout, item));
+  return findings.filter(isCornerFinding).map((finding) => ({
     ...describeFinding(finding, layout, unit),
     sourceId: finding.beam.sourceId,
     apex: finding.line.origin,
     cone: getBeamOutline(finding.beam, finding.line),
     target: getBoxCorners(getEnvelope(finding.item)),
   }));
+}
+
+/** A corner of the plan's outline is also a corner of the room inside it, a wall's thickness away. */
+function isSameCorner(corner: PlanElement, other: PlanElement): boolean {
+  if (other.roomId === corner.roomId) return other === corner;
+  return (
+    other.type === "corner" &&
+    getDistance(getElementPosition(corner), getElementPosition(other)) <= MAX_WALL_THICKNESS_M
+  );
+}
+
+/** What the element `cornerId` points at. Empty unless it is a jutting corner of a furnished plan. */
+export function describeCornerAim(
+  layout: PlanLayout,
+  cornerId: string,
+  unit: LengthUnit,
+): FindingText[] {
+  const corner = layout.elements.find(({ id, type }) => id === cornerId && type === "corner");
+  if (!corner || layout.furniture.length === 0) return [];
+  const sourceIds = layout.elements
+    .filter((element) => isSameCorner(corner, element))
+    .map(({ id }) => id);
+  const warnings = getCornerWarnings(layout, unit).filter(({ sourceId }) =>
+    sourceIds.includes(sourceId),
+  );
+  if (warnings.length > 0 || !isReflexCorner(corner)) return warnings;
+  return [{ text: "This corner points at no bed or seat on the plan.", remedy: null }];
 }

@@ -1,11 +1,14 @@
-import { getElementName } from "../plan/elements";
+import { getRegionName } from "../plan/describeRegion";
+import { getElementName, getRegionElements } from "../plan/elements";
 import type { PlanLayout } from "../plan/layout";
 import type { PlanElement } from "../plan/planSchema";
 import { capitalizeText } from "../reading/wording";
 import type { LengthUnit } from "../settings/settingsSchema";
 import { formatLength } from "../units/length";
-import { getKindNoun } from "./catalogue";
+import { getKindNoun, getOtherItemNoun } from "./catalogue";
 import type { FurnitureKind } from "./furnitureSchema";
+import { getRayPoint } from "./geometry/ray";
+import { findRoomIdAt } from "./itemRegion";
 import type { AlignmentFinding, CornerFinding, Finding } from "./rules/finding";
 
 export interface FindingText {
@@ -23,15 +26,23 @@ const SEAT_NAMES: Record<FurnitureKind, string> = {
   stove: "the stove",
 };
 
-/** "the door" when its region has only one; otherwise its name, such as "Door 2". */
-function getOpeningName(opening: PlanElement, { elements }: PlanLayout): string {
-  const hasSiblings = elements.some(
-    ({ id, type, roomId, isCupboardDoor }) =>
-      id !== opening.id && type === opening.type && roomId === opening.roomId && !isCupboardDoor,
+/**
+ * The user's label, or else "the door", "Door 2" when the room `roomId` has several, or
+ * "the Study door" when it was marked on that neighbouring room.
+ */
+function getOpeningName(
+  opening: PlanElement,
+  { plan, elements }: PlanLayout,
+  roomId: string | null,
+): string {
+  if (opening.label !== null) return opening.label;
+  if (opening.roomId !== roomId) {
+    return `the ${opening.roomId === null ? "outer" : getRegionName(plan, opening.roomId)} ${opening.type}`;
+  }
+  const siblings = getRegionElements(elements, roomId, opening.type).filter(
+    ({ isCupboardDoor }) => !isCupboardDoor,
   );
-  return hasSiblings || opening.label !== null
-    ? getElementName(opening, elements)
-    : `the ${opening.type}`;
+  return siblings.length > 1 ? getElementName(opening, elements) : `the ${opening.type}`;
 }
 
 function describeCorner({ item, table, line }: CornerFinding, unit: LengthUnit): FindingText {
@@ -43,16 +54,23 @@ function describeCorner({ item, table, line }: CornerFinding, unit: LengthUnit):
       remedy: `Move the ${getKindNoun(item.kind)} aside, or soften the corner with a tall plant.`,
     };
   }
-  const article = table.kind === item.kind ? "another" : "the";
   return {
-    text: `A corner of ${article} ${getKindNoun(table.kind)} ${aim}`,
+    text: `A corner of ${getOtherItemNoun(table, item)} ${aim}`,
     remedy: "Shift either piece a little, or cover the corner with a cloth.",
   };
 }
 
-function describeAlignment({ door, opposite }: AlignmentFinding, layout: PlanLayout): FindingText {
+function describeAlignment(
+  { door, opposite, line }: AlignmentFinding,
+  layout: PlanLayout,
+): FindingText {
+  const roomId = findRoomIdAt(layout.plan, getRayPoint(line, line.length / 2));
+  const sentence = `${getOpeningName(door, layout, roomId)} is in line with ${getOpeningName(opposite, layout, roomId)}.`;
   return {
-    text: `${capitalizeText(getOpeningName(door, layout))} is in line with ${getOpeningName(opposite, layout)}.`,
+    text:
+      roomId === null
+        ? capitalizeText(sentence)
+        : `${getRegionName(layout.plan, roomId)}: ${sentence}`,
     remedy:
       opposite.type === "window"
         ? "Hang a curtain or a blind, or stand a screen or a plant between them."
@@ -67,26 +85,28 @@ export function describeFinding(
   unit: LengthUnit,
 ): FindingText {
   if (finding.type === "alignedOpenings") return describeAlignment(finding, layout);
-  const { kind } = finding.item;
+  const { kind, centre } = finding.item;
   const noun = getKindNoun(kind);
   const back = kind === "bed" ? "the headboard" : SEAT_NAMES[kind];
+  const getDoorName = (door: PlanElement): string =>
+    getOpeningName(door, layout, findRoomIdAt(layout.plan, centre));
 
   switch (finding.type) {
     case "sharpCorner":
       return describeCorner(finding, unit);
     case "doorLine":
       return {
-        text: `The ${noun} is in line with ${getOpeningName(finding.door, layout)}.`,
+        text: `The ${noun} is in line with ${getDoorName(finding.door)}.`,
         remedy: "Move it to one side, or stand a screen between them.",
       };
     case "doorBehind":
       return {
-        text: `Your back is to ${getOpeningName(finding.door, layout)}.`,
+        text: `Your back is to ${getDoorName(finding.door)}.`,
         remedy: `Turn the ${noun} to face the room, or stand a screen behind you.`,
       };
     case "doorHidden":
       return {
-        text: `You can’t see ${getOpeningName(finding.door, layout)} from the ${noun}.`,
+        text: `You can’t see ${getDoorName(finding.door)} from the ${noun}.`,
         remedy: "Turn it towards the door, or hang a mirror that shows the door.",
       };
     case "windowBehind":
@@ -109,7 +129,7 @@ export function describeFinding(
       return { text: `Solid wall behind ${back}.`, remedy: null };
     case "commanding":
       return {
-        text: `Commanding position: you see ${getOpeningName(finding.door, layout)} without being in its line.`,
+        text: `Commanding position: you see ${getDoorName(finding.door)} without being in its line.`,
         remedy: null,
       };
   }

@@ -2,12 +2,19 @@ import { hasRealScale } from "../plan/imagePlacement";
 import type { PlanLayout } from "../plan/layout";
 import { getRegionIds } from "../plan/regionIds";
 import type { FurnitureItem } from "./furnitureSchema";
+import { getRegionItems } from "./itemRegion";
 import { isOutsideRoom } from "./placement";
 import { createPiece } from "./room/piece";
 import { getRoomModel, getSurroundings } from "./room/roomModel";
 import { applyRules } from "./rules/applyRules";
 import { findAlignedOpenings } from "./rules/doorLines";
-import type { AlignmentFinding, CornerFinding, Finding, ItemFinding } from "./rules/finding";
+import {
+  isDrawback,
+  type AlignmentFinding,
+  type CornerFinding,
+  type Finding,
+  type ItemFinding,
+} from "./rules/finding";
 
 /** Drawbacks come first. The pose of `item` may differ from the one in `layout`, as in a drag. */
 export function getItemFindings(layout: PlanLayout, item: FurnitureItem): ItemFinding[] {
@@ -21,6 +28,14 @@ export function getRoomFindings(layout: PlanLayout, roomId: string | null): Alig
   return getRegionIds(layout.plan, roomId).flatMap((regionId) =>
     findAlignedOpenings(getRoomModel(layout, regionId)),
   );
+}
+
+/** Every drawback of the region and of the pieces in it. */
+export function getRegionDrawbacks(layout: PlanLayout, roomId: string | null): Finding[] {
+  const itemFindings = getRegionItems(layout, roomId).flatMap((item) =>
+    getItemFindings(layout, item),
+  );
+  return [...getRoomFindings(layout, roomId), ...itemFindings.filter(isDrawback)];
 }
 
 /** The sharp-corner check is the only one that the free tier includes. */

@@ -1,11 +1,8 @@
 import { addPoints, scalePoint } from "../geometry/point";
-import type { PlanLayout } from "../plan/layout";
-import { getKindNoun } from "./catalogue";
-import { getFootprint } from "./footprint";
 import type { FurnitureItem } from "./furnitureSchema";
-import { doBoxesOverlap, expandBox, type Box } from "./geometry/box";
+import { doBoxesOverlap, type Box } from "./geometry/box";
 import { doesRayHitBox, getInwardNormal } from "./geometry/ray";
-import { getSurroundings, type RoomModel } from "./room/roomModel";
+import type { RoomModel } from "./room/roomModel";
 import { CUPBOARD_CLEARANCE_M, DOOR_CLEARANCE_M } from "./thresholds";
 
 /** The gap between a piece and the wall that it stands against: a skirting board. */
@@ -40,18 +37,4 @@ export function createFitTest(room: RoomModel): (box: Box) => boolean {
     !room.walls.some((wall) => doesRayHitBox(wall, box)) &&
     !obstacles.some((obstacle) => doBoxesOverlap(obstacle, box)) &&
     room.containsPoint(box.centre);
-}
-
-/** Says why `item` could not physically stand where it is, or returns null when it could. */
-export function describePlacementProblem(layout: PlanLayout, item: FurnitureItem): string | null {
-  const room = getSurroundings(layout, item);
-  const subject = `The ${getKindNoun(item.kind)}`;
-  if (isOutsideRoom(item, room)) return `${subject} is outside the room.`;
-
-  const box = expandBox(getFootprint(item), -OVERLAP_TOLERANCE_M);
-  if (room.walls.some((wall) => doesRayHitBox(wall, box))) return `${subject} goes through a wall.`;
-  const other = room.pieces.find(({ footprint }) => doBoxesOverlap(footprint, box));
-  if (!other) return null;
-  const article = other.item.kind === item.kind ? "another" : "the";
-  return `${subject} overlaps ${article} ${getKindNoun(other.item.kind)}.`;
 }

@@ -1,17 +1,20 @@
 import { createPathShape, type PathStyle, type Shape } from "../../drawing/shapes";
-import type { Viewport } from "../../drawing/viewport";
-import { isPointInPolygon } from "../../geometry/polygon";
+import { createSquareView, expandBounds, type Viewport } from "../../drawing/viewport";
+import { ORIGIN } from "../../geometry/point";
+import { getBounds, isPointInPolygon } from "../../geometry/polygon";
 import { clampNumber } from "../../geometry/scalar";
 import type { FloorPlan } from "../../plan/planSchema";
 import { getRegion } from "../../plan/regions";
-import { getChairs, getFootprint } from "../footprint";
-import type { FurnitureItem } from "../furnitureSchema";
-import { getBoxPoint, type Box } from "../geometry/box";
+import { createItem } from "../catalogue";
+import { getChairs, getEnvelope, getFootprint } from "../footprint";
+import type { FurnitureItem, FurnitureKind } from "../furnitureSchema";
+import { getBoxCorners, getBoxPoint, type Box } from "../geometry/box";
 import { findRoomIdAt } from "../itemRegion";
 import { createSymbolPen } from "./symbolPen";
 import { createOutlinePath, SYMBOL_FACTORIES, type PlanSymbol } from "./symbols";
 
 const STROKE_WIDTH_M = 0.024;
+const SYMBOL_MARGIN_M = 0.15;
 const WOOD: PathStyle = { fill: "brass", fillOpacity: 0.42 };
 const FABRIC: PathStyle = { fill: "floor", fillOpacity: 0.3 };
 
@@ -47,7 +50,7 @@ function drawChairs(chairs: readonly Box[], viewport: Viewport, stroke: PathStyl
 }
 
 /** The plan symbols of `items` over `chairs`. The number of shapes is constant. */
-export function drawSymbols(
+function drawSymbols(
   items: readonly FurnitureItem[],
   chairs: readonly Box[],
   viewport: Viewport,
@@ -77,4 +80,11 @@ export function drawFurniture(
 ): Shape[] {
   const chairs = items.flatMap((item) => getVisibleChairs(item, plan));
   return drawSymbols(items, chairs, viewport);
+}
+
+/** The symbol of a standard piece, fitted in a square with sides of `size` points. */
+export function drawKindSymbol(kind: FurnitureKind, size: number): Shape[] {
+  const item = createItem(kind, ORIGIN);
+  const bounds = expandBounds(getBounds(getBoxCorners(getEnvelope(item))), SYMBOL_MARGIN_M);
+  return drawSymbols([item], getChairs(item), createSquareView(bounds, size).viewport);
 }

@@ -1,14 +1,11 @@
-import { createCirclePath } from "../../drawing/paths";
 import { createPathShape, type PathStyle, type Shape } from "../../drawing/shapes";
-import { toScreenPoint, type Viewport } from "../../drawing/viewport";
+import type { Viewport } from "../../drawing/viewport";
 import { getChairs, getFootprint } from "../footprint";
 import type { FurnitureItem } from "../furnitureSchema";
 import { createSymbolPen } from "./symbolPen";
 import { createOutlinePath, SYMBOL_FACTORIES } from "./symbols";
 
 const OUTLINE: PathStyle = { stroke: "favourable", dash: "4 3" };
-const BADGE_RADIUS = 9;
-const BADGE_TEXT_SIZE = 11;
 
 /** Pillows, cushions or chairs: enough to show which way the piece would face. */
 function createDetailPaths(item: FurnitureItem, viewport: Viewport): readonly string[] {
@@ -48,26 +45,4 @@ export function drawPlaceOutlines(
       strokeOpacity: 0.6,
     }),
   ];
-}
-
-/** Numbers `places` from 1. */
-export function drawPlaceNumbers(places: readonly FurnitureItem[], viewport: Viewport): Shape[] {
-  return places.flatMap(({ centre }, index): Shape[] => {
-    const position = toScreenPoint(centre, viewport);
-    return [
-      createPathShape(createCirclePath(position, BADGE_RADIUS), {
-        fill: "favourable",
-        stroke: "face",
-        strokeWidth: 1,
-      }),
-      {
-        kind: "text",
-        text: String(index + 1),
-        position,
-        size: BADGE_TEXT_SIZE,
-        font: "sansBold",
-        fill: "face",
-      },
-    ];
-  });
 }

@@ -1,19 +1,11 @@
-import type { Point } from "../../geometry/point";
 import { getPolygonArea } from "../../geometry/polygon";
 import { findMinimum } from "../../geometry/scalar";
 import type { PlanLayout } from "../../plan/layout";
 import { getRegion } from "../../plan/regions";
-import { createId } from "../../space/createId";
-import { CATALOGUE } from "../catalogue";
+import { createItem } from "../catalogue";
 import type { FurnitureItem, FurnitureKind } from "../furnitureSchema";
 import { getRoomModel } from "../room/roomModel";
 import { findFittingCandidates } from "../suggestions/candidates";
-
-/** A piece of the standard size, with its front towards the bottom of the plan. */
-export function createItem(kind: FurnitureKind, centre: Point): FurnitureItem {
-  const { width, depth } = CATALOGUE[kind].sizes[1];
-  return { id: createId(), kind, centre, width, depth, rotationDeg: 180, label: null };
-}
 
 /**
  * A new piece on free floor in the room `roomId`, or at its centre when it is full.

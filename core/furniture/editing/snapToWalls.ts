@@ -73,6 +73,14 @@ export function snapToWalls(
   return crossWall ? slideToWall(snapped, crossWall, wall.direction) : snapped;
 }
 
+/** Pushes `item` back from any wall that it crosses, without turning it. */
+export function keepInsideWalls(item: FurnitureItem, walls: readonly Ray[]): FurnitureItem {
+  return walls.reduce(
+    (current, wall) => (findSnapWall(current, [wall], 0) ? slideToWall(current, wall) : current),
+    item,
+  );
+}
+
 function findClosestWall({ centre }: FurnitureItem, walls: readonly Ray[]): Ray | undefined {
   return findMinimum(walls, (wall) => getDistanceToSegment(centre, getRaySegment(wall)));
 }
@@ -89,5 +97,5 @@ export function backOntoWall(item: FurnitureItem, walls: readonly Ray[]): Furnit
   const wall = findClosestWall(item, walls);
   if (!wall) return item;
   const turned = { ...item, rotationDeg: getPlanAngle(getInwardNormal(wall)) };
-  return snapToWalls(slideToWall(turned, wall), walls, WALL_GAP_M);
+  return keepInsideWalls(slideToWall(turned, wall), walls);
 }

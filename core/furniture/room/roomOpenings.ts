@@ -11,7 +11,7 @@ import { getElementSegment, isOpening } from "../../plan/elementGeometry";
 import type { PlanElement } from "../../plan/planSchema";
 import { createRay, getExitDistance, getRaySegment, type Ray } from "../geometry/ray";
 
-const MAX_WALL_THICKNESS_M = 0.35;
+export const MAX_WALL_THICKNESS_M = 0.35;
 const MIN_PARALLEL_COSINE = 0.95;
 const CONTACT_DISTANCE_M = 1e-4;
 

@@ -104,9 +104,13 @@ function hasDrawback({ penalty, mansion }: RatedCandidate): boolean {
 /** A remark on the search as a whole. Null when it found a better place with no drawback. */
 export function summarizeSuggestions(
   { places, currentBest }: Suggestions,
+  document: SpaceDocument,
   item: FurnitureItem,
 ): string | null {
   const noun = getKindNoun(item.kind);
+  if (getSurroundings(document, item).outline.length === 0) {
+    return `Trace the walls in Edit to find the best places for the ${noun}.`;
+  }
   if (currentBest) {
     return hasDrawback(currentBest)
       ? `Every place in this room has a drawback, and none is better than where the ${noun} is now.`

@@ -1,7 +1,26 @@
+import { hasRealScale } from "@roomrose/core/plan/imagePlacement";
 import type { ReactNode } from "react";
-import { Page } from "../../components/shared/Page";
-import { ScreenHeader } from "../../components/shared/ScreenHeader";
+import { FurnitureEditor } from "../../components/furniture/FurnitureEditor";
+import { ScaleRequest } from "../../components/furniture/ScaleRequest";
+import { SpaceLoader } from "../../components/spaces/SpaceLoader";
+import type { ScreenProps } from "../navigation/routes";
 
-export function FurnitureScreen(): ReactNode {
-  return <Page header={<ScreenHeader title="Furniture" />}>{null}</Page>;
+export function FurnitureScreen({ navigation, route }: ScreenProps<"Furniture">): ReactNode {
+  const { spaceId, roomId, itemId = null } = route.params;
+  return (
+    <SpaceLoader spaceId={spaceId}>
+      {(document) =>
+        hasRealScale(document.plan) ? (
+          <FurnitureEditor
+            document={document}
+            roomId={roomId}
+            itemId={itemId}
+            onDone={() => navigation.popTo("Viewer", { spaceId })}
+          />
+        ) : (
+          <ScaleRequest document={document} />
+        )
+      }
+    </SpaceLoader>
+  );
 }

@@ -1,0 +1,25 @@
+import type { ReactNode } from "react";
+import { useStore } from "zustand";
+import { ReadingFooter } from "../reading/ReadingFooter";
+import { FurnitureUnlockCard } from "./FurnitureUnlockCard";
+import { ItemFindings } from "./ItemFindings";
+import { PlaceCard } from "./PlaceCard";
+import type { ItemProps } from "./useFurnitureEditor";
+
+function LiveFindings({ editor, item }: Readonly<ItemProps>): ReactNode {
+  return <ItemFindings layout={editor.document} item={useStore(editor.dragStore) ?? item} />;
+}
+
+/** The piece's findings, followed by the best place for it when that is an improvement. */
+export function FindingsTab({ editor, item }: Readonly<ItemProps>): ReactNode {
+  const { suggestions } = editor;
+  const betterPlace = suggestions?.currentBest ? undefined : suggestions?.places.at(0);
+  return (
+    <>
+      <LiveFindings editor={editor} item={item} />
+      {betterPlace && <PlaceCard editor={editor} item={item} place={betterPlace} index={0} />}
+      <FurnitureUnlockCard />
+      <ReadingFooter />
+    </>
+  );
+}

@@ -1,0 +1,115 @@
+import { getRingBounds, getRingPlacement } from "@roomrose/core/drawing/ringGeometry";
+import { drawPlaceOutlines } from "@roomrose/core/furniture/drawing/drawPlaces";
+import { findItemAt } from "@roomrose/core/furniture/editing/hitTest";
+import {
+  createHandleDrag,
+  createMoveDrag,
+  type ItemDrag,
+} from "@roomrose/core/furniture/editing/itemDrag";
+import type { FurnitureItem } from "@roomrose/core/furniture/furnitureSchema";
+import { getItemDirection } from "@roomrose/core/furniture/itemReading";
+import type { Point } from "@roomrose/core/geometry/point";
+import { findPointIndexAt } from "@roomrose/core/plan/hitTest";
+import { isReadingBlocked } from "@roomrose/core/reading/directionReading";
+import { selectionAsync } from "expo-haptics";
+import { useMemo, type ReactNode } from "react";
+import { useStore } from "zustand";
+import { useScene } from "../../hooks/useScene";
+import { PlanCanvas } from "../canvas/PlanCanvas";
+import { SceneLayer } from "../canvas/SceneLayer";
+import type { CanvasDrag } from "../canvas/useCanvasGesture";
+import { RoomFindingsLayer, SelectedItemLayer } from "./FindingLayers";
+import type { FurnitureEditorState } from "./useFurnitureEditor";
+
+interface Props {
+  editor: FurnitureEditorState;
+}
+
+/** All three places on their own tab. Beside the findings, only the best, and only if it is better. */
+function getDisplayedPlaces({ suggestions, tab }: FurnitureEditorState): FurnitureItem[] {
+  const places = suggestions?.places.map(({ item }) => item) ?? [];
+  if (tab === "places") return places;
+  return suggestions?.currentBest ? [] : places.slice(0, 1);
+}
+
+/** Everything that stays still during a drag. It redraws only when the facing mountain changes. */
+function BackgroundLayer({ editor }: Readonly<Props>): ReactNode {
+  const { document, roomId, item, dragStore, activePlaceIndex } = editor;
+  const mark = document.compassMark;
+  const mountainIndex = useStore(dragStore, (draggedItem) =>
+    item && !isReadingBlocked(mark)
+      ? getItemDirection(draggedItem ?? item, mark).mountainIndex
+      : undefined,
+  );
+  const background = useMemo(
+    () => ({ ...document, furniture: document.furniture.filter((other) => other !== item) }),
+    [document, item],
+  );
+  return (
+    <SceneLayer
+      scene={useScene(background, roomId, mountainIndex)}
+      overlay={(_, { viewport }) =>
+        drawPlaceOutlines(getDisplayedPlaces(editor), activePlaceIndex, viewport)
+      }
+    />
+  );
+}
+
+export function FurnitureCanvas({ editor }: Readonly<Props>): ReactNode {
+  const { document, roomId, item, dragStore } = editor;
+  const places = getDisplayedPlaces(editor);
+
+  function handleTap(point: Point, tolerance: number): void {
+    void selectionAsync();
+    const placeIndex = findPointIndexAt(
+      places.map(({ centre }) => centre),
+      point,
+      tolerance,
+    );
+    if (placeIndex !== null) editor.moveToPlace(places[placeIndex]);
+    else editor.selectItem(findItemAt(document.furniture, point, tolerance)?.id ?? null);
+  }
+
+  function trackDrag(getDraggedItem: ItemDrag): CanvasDrag {
+    const clearDrag = (): void => dragStore.setState(null, true);
+    return {
+      onMove: (point) => dragStore.setState(getDraggedItem(point), true),
+      onCancel: clearDrag,
+      onEnd() {
+        const draggedItem = dragStore.getState();
+        if (draggedItem) editor.updateItem(draggedItem);
+        clearDrag();
+      },
+    };
+  }
+
+  function startDrag(start: Point, tolerance: number): CanvasDrag | null {
+    const handleDrag = item && createHandleDrag(document, item, start, tolerance);
+    if (handleDrag) return trackDrag(handleDrag);
+
+    const grabbedItem =
+      findItemAt(item ? [item] : [], start) ?? findItemAt(document.furniture, start, tolerance / 2);
+    if (!grabbedItem) return null;
+    void selectionAsync();
+    editor.selectItem(grabbedItem.id);
+    return trackDrag(createMoveDrag(document, grabbedItem, start, tolerance));
+  }
+
+  return (
+    <PlanCanvas
+      plan={document.plan}
+      bounds={getRingBounds(getRingPlacement(document.plan, roomId))}
+      focusPoint={item?.centre}
+      accessibilityLabel="Floor plan with furniture"
+      onTap={handleTap}
+      onDragStart={startDrag}
+    >
+      <BackgroundLayer editor={editor} />
+      {item ? (
+        <SelectedItemLayer editor={editor} item={item} places={places} />
+      ) : (
+        <RoomFindingsLayer layout={document} roomId={roomId} />
+      )}
+    </PlanCanvas>
+  );
+}

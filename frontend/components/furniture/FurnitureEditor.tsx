@@ -1,0 +1,63 @@
+import { useState, type ReactNode } from "react";
+import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useRuntime } from "../../hooks/useRuntime";
+import { RoomPicker } from "../plan/RoomPicker";
+import { CanvasScreen } from "../shared/CanvasScreen";
+import { DiscardGuard } from "../shared/DiscardGuard";
+import { IconButton } from "../shared/IconButton";
+import { SaveFailedBanner } from "../shared/SaveFailedBanner";
+import { ScreenHeader } from "../shared/ScreenHeader";
+import { FloatingUndo } from "./FloatingUndo";
+import { FurnitureCanvas } from "./FurnitureCanvas";
+import { ItemPanel } from "./ItemPanel";
+import { RoomPanel } from "./RoomPanel";
+import { useFurnitureEditor, type InitialEditorState } from "./useFurnitureEditor";
+
+interface Props extends InitialEditorState {
+  /** Called once any changes are saved. */
+  onDone: () => void;
+}
+
+export function FurnitureEditor({ onDone, ...initial }: Readonly<Props>): ReactNode {
+  const { library } = useRuntime();
+  const editor = useFurnitureEditor(initial);
+  const { document, history, item } = editor;
+  const [hasSaveFailed, setHasSaveFailed] = useState(false);
+
+  const { runAction: saveFurniture, isPending } = useAsyncAction(async () => {
+    try {
+      if (history.canUndo) await library.saveDraft(document);
+      onDone();
+    } catch (error) {
+      console.warn(`Failed to save the furniture of space ${document.space.id}`, error);
+      setHasSaveFailed(true);
+    }
+  });
+
+  const header = (
+    <ScreenHeader
+      title="Furniture"
+      actions={
+        <IconButton icon="check" label="Save" isDisabled={isPending} onPress={saveFurniture} />
+      }
+    >
+      <RoomPicker layout={document} roomId={editor.roomId} onChange={editor.selectRoom} />
+      {hasSaveFailed && <SaveFailedBanner />}
+    </ScreenHeader>
+  );
+  return (
+    <CanvasScreen header={header}>
+      <FurnitureCanvas editor={editor} />
+      <FloatingUndo history={history} />
+      {item ? (
+        <ItemPanel key={item.id} editor={editor} item={item} />
+      ) : (
+        <RoomPanel editor={editor} />
+      )}
+      <DiscardGuard
+        hasUnsavedWork={history.canUndo}
+        message="Your changes to the furniture will be lost."
+      />
+    </CanvasScreen>
+  );
+}

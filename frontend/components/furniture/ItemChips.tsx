@@ -1,0 +1,70 @@
+import { getItemName } from "@roomrose/core/furniture/catalogue";
+import type { FurnitureKind } from "@roomrose/core/furniture/furnitureSchema";
+import { getRegionItems } from "@roomrose/core/furniture/itemRegion";
+import { useRef, useState, type ReactNode } from "react";
+import { ScrollView, View, type LayoutChangeEvent } from "react-native";
+import { Chip } from "../shared/Chip";
+import { Dialog } from "../shared/Dialog";
+import { IconButton } from "../shared/IconButton";
+import { Row } from "../shared/Row";
+import { KindGrid } from "./KindGrid";
+import { KIND_ICONS } from "./kindIcons";
+import type { FurnitureEditorState } from "./useFurnitureEditor";
+
+/** Keeps the chip before the selected one in view. */
+const SCROLL_MARGIN = 100;
+
+/** Selects the room or one of its pieces, and adds a piece. */
+export function ItemChips({ editor }: Readonly<{ editor: FurnitureEditorState }>): ReactNode {
+  const { document, roomId, item: selectedItem, selectItem } = editor;
+  const scrollView = useRef<ScrollView>(null);
+  const [isAdding, setIsAdding] = useState(false);
+
+  function scrollToChip({ nativeEvent }: LayoutChangeEvent): void {
+    scrollView.current?.scrollTo({
+      x: Math.max(0, nativeEvent.layout.x - SCROLL_MARGIN),
+      animated: false,
+    });
+  }
+
+  function addItem(kind: FurnitureKind): void {
+    setIsAdding(false);
+    editor.addItem(kind);
+  }
+
+  return (
+    <Row>
+      <ScrollView ref={scrollView} horizontal showsHorizontalScrollIndicator={false}>
+        <Row role="radiogroup" aria-label="Piece">
+          <Chip
+            icon="floor-plan"
+            label="Room"
+            isSelected={!selectedItem}
+            onPress={() => selectItem(null)}
+          />
+          {getRegionItems(document, roomId).map((item) => (
+            <View key={item.id} onLayout={item === selectedItem ? scrollToChip : undefined}>
+              <Chip
+                icon={KIND_ICONS[item.kind]}
+                label={getItemName(item, document.furniture)}
+                isSelected={item === selectedItem}
+                onPress={() => selectItem(item.id)}
+              />
+            </View>
+          ))}
+        </Row>
+      </ScrollView>
+      <IconButton
+        icon="plus"
+        label="Add a piece"
+        variant="filled"
+        onPress={() => setIsAdding(true)}
+      />
+      {isAdding && (
+        <Dialog title="Add a piece" onClose={() => setIsAdding(false)}>
+          <KindGrid onSelect={addItem} />
+        </Dialog>
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,60 @@
+import { getItemReading } from "@roomrose/core/furniture/itemReading";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+import { useCanUseFeature } from "../../hooks/useTier";
+import { SIZES, SPACING } from "../../styles/theme";
+import { AppText } from "../shared/AppText";
+import { Icon } from "../shared/Icon";
+import { Touchable } from "../shared/Touchable";
+import type { ItemProps } from "./useFurnitureEditor";
+
+function LiveReading({ editor, item }: Readonly<ItemProps>): ReactNode {
+  const { document, roomId, dragStore } = editor;
+  const reading = getItemReading(document, useStore(dragStore) ?? item, roomId);
+  const isUnlocked = useCanUseFeature("fullReading");
+  const [title, subtitle] =
+    reading.status === "ready"
+      ? [
+          `${reading.caption} ${reading.bearingText} ${reading.mountain.name}`,
+          isUnlocked ? reading.details.location?.text : undefined,
+        ]
+      : [reading.name, "Set north to read its direction"];
+  return (
+    <View style={styles.text}>
+      <AppText variant="title" style={styles.figures}>
+        {title}
+      </AppText>
+      {subtitle !== undefined && (
+        <AppText variant="caption" color="secondary" style={styles.figures}>
+          {subtitle}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+interface Props extends ItemProps {
+  onPress: () => void;
+}
+
+/** The piece's direction, which follows a drag. A press opens the whole reading. */
+export function ItemHeading({ onPress, ...itemProps }: Readonly<Props>): ReactNode {
+  return (
+    <Touchable accessibilityHint="Opens the reading" onPress={() => onPress()} style={styles.row}>
+      <LiveReading {...itemProps} />
+      <Icon name="chevron-right" color="secondary" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: SIZES.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    marginTop: SPACING.xs,
+  },
+  text: { flex: 1 },
+  figures: { fontVariant: ["tabular-nums"] },
+});

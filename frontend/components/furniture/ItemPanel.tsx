@@ -1,0 +1,65 @@
+import type { ReadingSubject } from "@roomrose/core/reading/readingTypes";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { ReadingSheet } from "../reading/ReadingSheet";
+import { SegmentedControl, type SegmentOption } from "../shared/SegmentedControl";
+import { AdjustTab } from "./AdjustTab";
+import { FindingsTab } from "./FindingsTab";
+import { FixedPanel } from "./FixedPanel";
+import { ItemChips } from "./ItemChips";
+import { ItemHeading } from "./ItemHeading";
+import { ItemReadingSheet } from "./ItemReadingSheet";
+import { PlacesTab } from "./PlacesTab";
+import type { ItemProps, ItemTab } from "./useFurnitureEditor";
+
+const TAB_OPTIONS: readonly SegmentOption<ItemTab>[] = [
+  { value: "findings", label: "Findings" },
+  { value: "places", label: "Best places" },
+  { value: "adjust", label: "Adjust" },
+];
+
+const TAB_COMPONENTS = { findings: FindingsTab, places: PlacesTab, adjust: AdjustTab };
+
+/** What accompanies the plan while a piece is selected. */
+export function ItemPanel({ editor, item }: Readonly<ItemProps>): ReactNode {
+  const { document, roomId, tab } = editor;
+  const [isReadingOpen, setIsReadingOpen] = useState(false);
+  const [sector, setSector] = useState<ReadingSubject | null>(null);
+
+  if (sector) {
+    return (
+      <ReadingSheet
+        document={document}
+        subject={sector}
+        roomId={roomId}
+        onSelect={setSector}
+        onClose={() => setSector(null)}
+      />
+    );
+  }
+  if (isReadingOpen) {
+    return (
+      <ItemReadingSheet
+        document={document}
+        item={item}
+        roomId={roomId}
+        onSelectMountain={(mountainIndex) => setSector({ kind: "sector", mountainIndex })}
+        onClose={() => setIsReadingOpen(false)}
+      />
+    );
+  }
+
+  const TabContent = TAB_COMPONENTS[tab];
+  const tabSwitch = (
+    <SegmentedControl label="View" options={TAB_OPTIONS} value={tab} onChange={editor.selectTab} />
+  );
+  return (
+    <FixedPanel contentKey={tab} tabs={tabSwitch}>
+      <View>
+        <ItemChips editor={editor} />
+        <ItemHeading editor={editor} item={item} onPress={() => setIsReadingOpen(true)} />
+      </View>
+      <TabContent editor={editor} item={item} />
+    </FixedPanel>
+  );
+}

@@ -1,0 +1,81 @@
+import { describePlace } from "@roomrose/core/furniture/suggestions/describeSuggestions";
+import type { RatedCandidate } from "@roomrose/core/furniture/suggestions/rateCandidate";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useSelectedMember } from "../../hooks/useHousehold";
+import { useSettings } from "../../hooks/useSettings";
+import { createThemedStyles, RADII, SIZES, SPACING } from "../../styles/theme";
+import { IconLine } from "../reading/IconLine";
+import { TONE_ICONS } from "../reading/toneStyles";
+import { AppText } from "../shared/AppText";
+import { Button } from "../shared/Button";
+import { Row } from "../shared/Row";
+import { Section } from "../shared/Section";
+import { Touchable } from "../shared/Touchable";
+import type { ItemProps } from "./useFurnitureEditor";
+
+interface Props extends ItemProps {
+  place: RatedCandidate;
+  index: number;
+}
+
+/** One suggested place. Its title highlights the outline on the plan, and its button moves the piece. */
+export function PlaceCard({ editor, item, place, index }: Readonly<Props>): ReactNode {
+  const styles = useStyles();
+  const { unit } = useSettings();
+  const personName = useSelectedMember()?.name ?? null;
+  const { document, activePlaceIndex } = editor;
+  const { title, reasons, drawbacks } = describePlace(place, { document, item, unit, personName });
+  return (
+    <Section>
+      <Row>
+        <Touchable
+          aria-label={`Place ${index + 1}: ${title}`}
+          onPress={() => editor.selectPlace(index)}
+          style={styles.heading}
+        >
+          <View style={styles.badge}>
+            <AppText variant="label" color="surface">
+              {index + 1}
+            </AppText>
+          </View>
+          <AppText variant="label" style={styles.title}>
+            {title}
+          </AppText>
+        </Touchable>
+        <Button
+          label="Move here"
+          accessibilityLabel={`Move here, place ${index + 1}`}
+          variant={index === activePlaceIndex ? "primary" : "secondary"}
+          style={styles.button}
+          onPress={() => editor.moveToPlace(place.item)}
+        />
+      </Row>
+      {reasons.map((text) => (
+        <IconLine key={text} {...TONE_ICONS.favourable} text={text} />
+      ))}
+      {drawbacks.map((text, drawbackIndex) => (
+        <IconLine key={drawbackIndex} {...TONE_ICONS.unfavourable} text={text} />
+      ))}
+    </Section>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  heading: {
+    flex: 1,
+    minHeight: SIZES.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+  },
+  badge: {
+    minWidth: 28,
+    alignItems: "center",
+    padding: SPACING.xs,
+    borderRadius: RADII.round,
+    backgroundColor: colors.favourable,
+  },
+  title: { flex: 1 },
+  button: { minHeight: SIZES.touchTarget, maxWidth: "45%" },
+}));

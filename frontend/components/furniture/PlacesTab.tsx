@@ -1,0 +1,34 @@
+import { summarizeSuggestions } from "@roomrose/core/furniture/suggestions/describeSuggestions";
+import type { ReactNode } from "react";
+import { MemberChips } from "../household/MemberChips";
+import { ReadingFooter } from "../reading/ReadingFooter";
+import { AppText } from "../shared/AppText";
+import { Banner } from "../shared/Banner";
+import { Section } from "../shared/Section";
+import { FurnitureUnlockCard } from "./FurnitureUnlockCard";
+import { PlaceCard } from "./PlaceCard";
+import type { ItemProps } from "./useFurnitureEditor";
+
+export function PlacesTab({ editor, item }: Readonly<ItemProps>): ReactNode {
+  const { document, suggestions } = editor;
+  if (!suggestions) return <FurnitureUnlockCard />;
+
+  const summary = summarizeSuggestions(suggestions, document, item);
+  return (
+    <>
+      {summary !== null && <Banner tone="info" message={summary} />}
+      {suggestions.places.map((place, index) => (
+        <PlaceCard key={index} editor={editor} item={item} place={place} index={index} />
+      ))}
+      {suggestions.places.some(({ mansion }) => mansion !== null) && (
+        <Section title="Who uses it?">
+          <AppText color="secondary">
+            Their directions decide between places that are otherwise equal.
+          </AppText>
+          <MemberChips />
+        </Section>
+      )}
+      <ReadingFooter />
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { describeFinding } from "@roomrose/core/furniture/describeFinding";
+import { getRoomFindings } from "@roomrose/core/furniture/findings";
+import { getRegionItems } from "@roomrose/core/furniture/itemRegion";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useSettings } from "../../hooks/useSettings";
+import { ReadingFooter } from "../reading/ReadingFooter";
+import { PanelTitle } from "../shared/PanelTitle";
+import { CupboardDoors } from "./CupboardDoors";
+import { FindingList } from "./FindingList";
+import { FixedPanel } from "./FixedPanel";
+import { FurnitureUnlockCard } from "./FurnitureUnlockCard";
+import { ItemChips } from "./ItemChips";
+import { ItemRow } from "./ItemRow";
+import { KindGrid } from "./KindGrid";
+import { useFindingFilter } from "./useFindingFilter";
+import type { FurnitureEditorState } from "./useFurnitureEditor";
+
+/** What accompanies the plan while no piece is selected. */
+export function RoomPanel({ editor }: Readonly<{ editor: FurnitureEditorState }>): ReactNode {
+  const { document, roomId } = editor;
+  const { unit } = useSettings();
+  const items = getRegionItems(document, roomId);
+  const roomFindings = getRoomFindings(document, roomId).filter(useFindingFilter());
+  return (
+    <FixedPanel>
+      {items.length === 0 ? (
+        <>
+          <PanelTitle
+            title="Add a piece"
+            subtitle="See which way it faces, and whether a sharp corner points at it."
+          />
+          <KindGrid onSelect={editor.addItem} />
+        </>
+      ) : (
+        <>
+          <ItemChips editor={editor} />
+          <PanelTitle title="Tap a piece to check it" subtitle="Drag it on the plan to move it." />
+          <View>
+            {items.map((item) => (
+              <ItemRow key={item.id} editor={editor} item={item} />
+            ))}
+          </View>
+          <FurnitureUnlockCard />
+        </>
+      )}
+      <FindingList
+        title="Doors and windows"
+        lines={roomFindings.map((finding) => describeFinding(finding, document, unit))}
+      />
+      <CupboardDoors editor={editor} />
+      <ReadingFooter />
+    </FixedPanel>
+  );
+}

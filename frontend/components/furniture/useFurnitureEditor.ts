@@ -1,0 +1,121 @@
+import { createPlacedItem, upsertItem } from "@roomrose/core/furniture/editing/layoutEdits";
+import {
+  MAX_FURNITURE_ITEMS,
+  type FurnitureItem,
+  type FurnitureKind,
+} from "@roomrose/core/furniture/furnitureSchema";
+import {
+  suggestPlaces,
+  type Suggestions,
+} from "@roomrose/core/furniture/suggestions/suggestPlaces";
+import type { PlanLayout } from "@roomrose/core/plan/layout";
+import { applyLayout } from "@roomrose/core/space/document";
+import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
+import { useMemo, useState } from "react";
+import { createStore, type StoreApi } from "zustand";
+import { useEditHistory, type UndoControls } from "../../hooks/useEditHistory";
+import { useSelectedMember } from "../../hooks/useHousehold";
+import { useCanUseFeature } from "../../hooks/useTier";
+import { showToast } from "../../hooks/useToast";
+
+export type ItemTab = "findings" | "places" | "adjust";
+
+export interface InitialEditorState {
+  readonly document: SpaceDocument;
+  readonly roomId: string | null;
+  readonly itemId: string | null;
+}
+
+export interface FurnitureEditorState {
+  /** The unsaved draft. */
+  readonly document: SpaceDocument;
+  readonly history: UndoControls;
+  readonly roomId: string | null;
+  /** The selected piece. */
+  readonly item: FurnitureItem | null;
+  /** The selected piece's pose during a drag. Only its subscribers render on each frame. */
+  readonly dragStore: StoreApi<FurnitureItem | null>;
+  readonly tab: ItemTab;
+  /** Null on the free tier, and while nothing displays them. */
+  readonly suggestions: Suggestions | null;
+  readonly activePlaceIndex: number;
+  readonly selectRoom: (roomId: string | null) => void;
+  readonly selectItem: (itemId: string | null) => void;
+  readonly selectTab: (tab: ItemTab) => void;
+  readonly selectPlace: (index: number) => void;
+  readonly addItem: (kind: FurnitureKind) => void;
+  readonly updateItem: (item: FurnitureItem) => void;
+  /** Applies a suggestion, and shows the findings for the new place. */
+  readonly moveToPlace: (place: FurnitureItem) => void;
+  readonly updateLayout: (edit: (layout: PlanLayout) => PlanLayout) => void;
+}
+
+/** The props of a component that needs a selected piece. */
+export interface ItemProps {
+  editor: FurnitureEditorState;
+  item: FurnitureItem;
+}
+
+/** `initial` is read on mount, so that a sync never changes the draft under the user. */
+export function useFurnitureEditor(initial: InitialEditorState): FurnitureEditorState {
+  const [roomId, setRoomId] = useState(initial.roomId);
+  const [itemId, setItemId] = useState(initial.itemId);
+  const [tab, setTab] = useState<ItemTab>("findings");
+  const [placeIndex, setPlaceIndex] = useState(0);
+  const [dragStore] = useState(() => createStore<FurnitureItem | null>(() => null));
+  const history = useEditHistory(initial.document, { onChange: () => setPlaceIndex(0) });
+  const document = history.value;
+  const item = document.furniture.find(({ id }) => id === itemId) ?? null;
+
+  const kua = useSelectedMember()?.kua ?? null;
+  const needsSuggestions = useCanUseFeature("fullReading") && tab !== "adjust";
+  const suggestions = useMemo(
+    () => (item && needsSuggestions ? suggestPlaces(document, item, kua) : null),
+    [document, item, kua, needsSuggestions],
+  );
+
+  function selectItem(nextItemId: string | null): void {
+    setItemId(nextItemId);
+    setPlaceIndex(0);
+  }
+
+  function updateLayout(edit: (layout: PlanLayout) => PlanLayout): void {
+    history.updateValue((draft) => applyLayout(draft, edit(draft)));
+  }
+
+  function updateItem(nextItem: FurnitureItem): void {
+    updateLayout((layout) => upsertItem(layout, nextItem));
+  }
+
+  return {
+    document,
+    history,
+    roomId,
+    item,
+    dragStore,
+    tab,
+    suggestions,
+    activePlaceIndex: tab === "places" ? placeIndex : 0,
+    selectItem,
+    selectTab: setTab,
+    selectPlace: setPlaceIndex,
+    updateItem,
+    updateLayout,
+    selectRoom(nextRoomId) {
+      setRoomId(nextRoomId);
+      selectItem(null);
+    },
+    moveToPlace(place) {
+      updateItem(place);
+      setTab("findings");
+    },
+    addItem(kind) {
+      if (document.furniture.length >= MAX_FURNITURE_ITEMS) {
+        return showToast(`A space holds up to ${MAX_FURNITURE_ITEMS} pieces.`);
+      }
+      const newItem = createPlacedItem(document, roomId, kind);
+      updateItem(newItem);
+      selectItem(newItem.id);
+    },
+  };
+}
