@@ -10,6 +10,7 @@ import { getRingBounds, getRingPlacement } from "../drawing/ringGeometry";
 import { createPathShape, type Shape } from "../drawing/shapes";
 import { expandBounds, fitViewport, toScreenRect } from "../drawing/viewport";
 import { drawFurniture } from "../furniture/drawing/drawFurniture";
+import { ORIGIN } from "../geometry/point";
 import { getBounds, isPointInPolygon, type Bounds } from "../geometry/polygon";
 import { getImageBounds } from "../plan/imagePlacement";
 import type { PlanLayout } from "../plan/layout";
@@ -30,6 +31,7 @@ export interface Figure {
 
 /** Leaves room for the number badges and the north arrow around a plan that has no ring. */
 const RINGLESS_MARGIN = 64;
+const SECTION_FIGURE_SIZE = 520;
 
 /** A room is drawn alone, as a plan of its own, so that its neighbours do not cross the ring. */
 function isolateRegion(layout: PlanLayout, roomId: string | null): PlanLayout {
@@ -114,4 +116,17 @@ export function drawPlanInArea(
     ? createCirclePath(ring.centre, ring.faceRadius)
     : createPolygonPath([min, { x: max.x, y: min.y }, max, { x: min.x, y: max.y }]);
   return { image: { x, y, width, height, clipPath }, shapes };
+}
+
+/** A square figure of the request's region, for a section of the PDF. */
+export function createSectionFigure(
+  request: ExportRequest,
+  entries: readonly ReportEntry[],
+): Figure {
+  const size = SECTION_FIGURE_SIZE;
+  return {
+    width: size,
+    height: size,
+    ...drawPlanInArea(request, entries, { min: ORIGIN, max: { x: size, y: size } }),
+  };
 }

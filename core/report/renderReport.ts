@@ -1,18 +1,16 @@
 import type { DrawingTheme } from "../drawing/svgAttributes";
-import { ORIGIN } from "../geometry/point";
 import { describeRegion } from "../plan/describeRegion";
 import { READING_FOOTER } from "../reading/wording";
 import { createCoverFigure } from "./coverFigure";
 import type { ExportRequest } from "./exportRequest";
 import { html, type Html } from "./html";
-import { drawPlanInArea } from "./planFigure";
+import { createSectionFigure } from "./planFigure";
 import { renderFigure, renderImageDefinition } from "./renderFigure";
+import { renderFurnitureSection } from "./renderFurniture";
 import { renderMountainCards } from "./renderMountainCards";
 import { renderReadingTable } from "./renderReadingTable";
 import { getReportRegions, type ReportRegion } from "./reportEntries";
 import { createReportCss } from "./reportStyles";
-
-const ROOM_FIGURE_SIZE = 520;
 
 export interface ReportResources {
   readonly theme: DrawingTheme;
@@ -44,13 +42,8 @@ function renderRoomFigure(
   { roomId, entries }: ReportRegion,
   theme: DrawingTheme,
 ): Html {
-  const area = { min: ORIGIN, max: { x: ROOM_FIGURE_SIZE, y: ROOM_FIGURE_SIZE } };
-  const drawing = drawPlanInArea({ ...request, roomId, overlay: undefined }, entries, area);
-  return renderFigure(
-    { width: ROOM_FIGURE_SIZE, height: ROOM_FIGURE_SIZE, ...drawing },
-    `room-${roomId}`,
-    theme,
-  );
+  const figure = createSectionFigure({ ...request, roomId, overlay: undefined }, entries);
+  return renderFigure(figure, `room-${roomId}`, theme);
 }
 
 function renderRegion(request: ExportRequest, region: ReportRegion, theme: DrawingTheme): Html {
@@ -88,7 +81,7 @@ export function renderReport(
           <p>By mountain, clockwise from north. Numbers mark the elements that face each one.</p>
           ${renderMountainCards(regions.flatMap(({ entries }) => entries))}
         </section>
-        ${request.extraSections ?? null}
+        ${renderFurnitureSection(request, theme)} ${request.extraSections ?? null}
         <footer>${READING_FOOTER}</footer>
       </body>
     </html>`.markup;
