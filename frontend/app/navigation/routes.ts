@@ -26,7 +26,8 @@ export type RouteParams = {
   Editor: SpaceParams;
   Recalibrate: SpaceParams;
   Live: SpaceParams;
-  Furniture: RegionParams;
+  /** `itemId` is the piece to select. */
+  Furniture: RegionParams & { itemId?: string };
   Export: RegionParams;
   Settings: undefined;
   /** With no `destination`, a purchase returns to the previous screen. */
