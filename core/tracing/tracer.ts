@@ -1,89 +1,75 @@
-import { polygonHull } from "d3-polygon";
-import { interpolatePoints, scalePoint, type Point } from "../geometry/point";
-import { getPolygonEdges, isSimplePolygon, type Polygon } from "../geometry/polygon";
+import type { Point } from "../geometry/point";
+import type { Polygon } from "../geometry/polygon";
 import { getSegmentLength, type Segment } from "../geometry/segment";
-import { createRaster, getPixel, type Mask } from "./raster/raster";
+import { createOpeningLayers, findOpenings, type OpeningLayers } from "./openings";
+import { toFramePoint, toPicturePoint, type Frame } from "./picture/frame";
+import type { Mask } from "./raster/mask";
+import { readPlan, type FramedPlan } from "./readPlan";
+import { findAllWalls } from "./rooms/partitions";
+import { findFloorAreas, findRoom, type FloorAreas } from "./rooms/rooms";
 import type { RgbaPicture, SuggestedOpening, TracedOutline } from "./types";
+import { findExactFaces } from "./walls/wallFaces";
 
-/** At this resolution thin lines average away and only walls stay dark. */
-const WORKING_SIDE = 200;
-const MIN_OPENING_LENGTH = 6;
+/** In frame pixels. Shorter faces are the ends of walls. */
+const MIN_WALL_LINE_LENGTH = 20;
+
+/** The outline does not need the layers behind these getters, so each is computed on first use. */
+interface AnalyzedPlan extends FramedPlan {
+  readonly getAllWalls: () => Mask;
+  readonly getFloorAreas: () => FloorAreas;
+  readonly getOpeningLayers: () => OpeningLayers;
+}
 
 /** What the tracer knows of one picture. It holds rasters, so keep it where it was made. */
 export interface PlanAnalysis {
-  readonly walls: Mask;
-  readonly cellSize: number;
+  readonly plan: AnalyzedPlan | null;
 }
 
-export function analyzePicture({ data, width, height }: RgbaPicture): PlanAnalysis {
-  const cellSize = Math.ceil(Math.max(width, height) / WORKING_SIDE);
-  const walls = createRaster({
-    width: Math.ceil(width / cellSize),
-    height: Math.ceil(height / cellSize),
-  });
-  const darkCounts = new Uint32Array(walls.data.length);
-  for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
-      const offset = (y * width + x) * 4;
-      if (data[offset + 1] >= 128 || data[offset + 3] < 128) continue;
-      darkCounts[Math.floor(y / cellSize) * walls.width + Math.floor(x / cellSize)]++;
-    }
-  }
-  darkCounts.forEach((count, index) => (walls.data[index] = Number(count > 0.8 * cellSize ** 2)));
-  return { walls, cellSize };
+function memoize<Value>(compute: () => Value): () => Value {
+  let value: Value | undefined;
+  return () => (value ??= compute());
 }
 
-export function traceOutline({ walls, cellSize }: PlanAnalysis): TracedOutline {
-  const cells: [number, number][] = [];
-  walls.data.forEach((isWall, index) => {
-    if (isWall) cells.push([(index % walls.width) + 0.5, Math.floor(index / walls.width) + 0.5]);
-  });
-  const hull = (polygonHull(cells) ?? []).map(([x, y]) => scalePoint({ x, y }, cellSize));
-  return { polygon: isSimplePolygon(hull) ? hull : null, isConfident: false };
+function toPictureSegment(frame: Frame, [start, end]: Segment): Segment {
+  return [toPicturePoint(frame, start), toPicturePoint(frame, end)];
+}
+
+export function analyzePicture(picture: RgbaPicture): PlanAnalysis {
+  const plan = readPlan(picture);
+  if (!plan) return { plan: null };
+  const getAllWalls = memoize(() => findAllWalls(plan.drawing, plan.building));
+  const getFloorAreas = memoize(() => findFloorAreas(plan.building, getAllWalls()));
+  const getOpeningLayers = memoize(() => createOpeningLayers(plan.building, getAllWalls()));
+  return { plan: { ...plan, getAllWalls, getFloorAreas, getOpeningLayers } };
+}
+
+export function traceOutline({ plan }: PlanAnalysis): TracedOutline {
+  if (!plan) return { polygon: null, isConfident: false };
+  const { outline, isConfident } = plan.building;
+  return { polygon: outline.map((point) => toPicturePoint(plan.frame, point)), isConfident };
 }
 
 /** The faces of the detected walls, for snapping hand-placed corners. */
-export function getWallLines(analysis: PlanAnalysis): Segment[] {
-  return getPolygonEdges(traceOutline(analysis).polygon ?? []);
+export function getWallLines({ plan }: PlanAnalysis): Segment[] {
+  if (!plan) return [];
+  return findExactFaces(plan.getAllWalls())
+    .filter((face) => getSegmentLength(face) >= MIN_WALL_LINE_LENGTH)
+    .map((face) => toPictureSegment(plan.frame, face));
 }
 
 /** The room around `tap`, along the inner faces of its walls, or null when there is none. */
-export function traceRoom({ walls, cellSize }: PlanAnalysis, tap: Point): Polygon | null {
-  const castRay = (stepX: number, stepY: number): number => {
-    for (let step = 0; step < WORKING_SIDE; step++) {
-      const point = { x: tap.x / cellSize + stepX * step, y: tap.y / cellSize + stepY * step };
-      if (getPixel(walls, point)) return step * cellSize;
-    }
-    return NaN;
-  };
-  const [left, right] = [tap.x - castRay(-1, 0), tap.x + castRay(1, 0)];
-  const [top, bottom] = [tap.y - castRay(0, -1), tap.y + castRay(0, 1)];
-  const room = [
-    { x: left, y: top },
-    { x: right, y: top },
-    { x: right, y: bottom },
-    { x: left, y: bottom },
-  ];
-  return isSimplePolygon(room) ? room : null;
+export function traceRoom({ plan }: PlanAnalysis, tap: Point): Polygon | null {
+  if (!plan) return null;
+  const room = findRoom(plan.building, plan.getFloorAreas(), toFramePoint(plan.frame, tap));
+  return room && room.map((point) => toPicturePoint(plan.frame, point));
 }
 
 /** Doors and windows at the gaps in the walls along `polygon`, which is an outline or a room. */
-export function suggestOpenings(
-  { walls, cellSize }: PlanAnalysis,
-  polygon: Polygon,
-): SuggestedOpening[] {
-  return getPolygonEdges(polygon).flatMap((edge) => {
-    const stepCount = Math.ceil(getSegmentLength(edge) / cellSize);
-    const getPoint = (step: number): Point => interpolatePoints(...edge, step / stepCount);
-    const openings: SuggestedOpening[] = [];
-    let lastWallStep = 0;
-    for (let step = 0; step <= stepCount; step++) {
-      if (!getPixel(walls, scalePoint(getPoint(step), 1 / cellSize))) continue;
-      if (step - lastWallStep >= MIN_OPENING_LENGTH) {
-        openings.push({ segment: [getPoint(lastWallStep), getPoint(step)], kind: "window" });
-      }
-      lastWallStep = step;
-    }
-    return openings;
-  });
+export function suggestOpenings({ plan }: PlanAnalysis, polygon: Polygon): SuggestedOpening[] {
+  if (!plan) return [];
+  const framePolygon = polygon.map((point) => toFramePoint(plan.frame, point));
+  return findOpenings(plan.getOpeningLayers(), framePolygon).map(({ segment, kind }) => ({
+    segment: toPictureSegment(plan.frame, segment),
+    kind,
+  }));
 }

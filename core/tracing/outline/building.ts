@@ -1,0 +1,109 @@
+import { getPolygonArea, getPolygonEdges, type Polygon } from "../../geometry/polygon";
+import { findMinimum } from "../../geometry/scalar";
+import { PLAN_SIZE } from "../picture/frame";
+import { fitPolygon } from "../polygon/fitPolygon";
+import { keepLongComponents } from "../raster/components";
+import { containsPoint, countPixels, subtractMasks, type Mask } from "../raster/mask";
+import { dilateMask } from "../raster/morphology";
+import { sampleSegment } from "../raster/sampling";
+import { closeFacades, closeOpenings } from "../walls/closeOpenings";
+import type { Drawing } from "../walls/strokes";
+import {
+  findHollowWalls,
+  findLineWalls,
+  findSolidWalls,
+  LONG_WALL_EXTENT,
+  type WallLayers,
+} from "../walls/wallLayers";
+import { findFootprint } from "./footprint";
+
+/** About 30 cm: a person would not trace a smaller step or recess. */
+const OUTLINE_DETAIL = 14;
+/** A window's recess can be as deep as its wall is thick. */
+const RECESS_DEPTH_PER_THICKNESS = 1.2;
+const CONTACT_DISTANCE = 4;
+/** With more of the long walls outside the footprint, part of the building was left out. */
+const MAX_STRAY_WALL_SHARE = 0.06;
+/** Over half the cost of blank paper, so a border cuts across a room that is open on one side. */
+const COMPACT_BORDER_COST = 600;
+/** Solid strokes up to this thickness may be the bold faces of a much thicker hollow wall. */
+const HOLLOW_WALL = { maxFaceThickness: 13, minThicknessRatio: 1.6 };
+const PLAUSIBLE = { minWallSupport: 0.4, minArea: 0.03 * PLAN_SIZE ** 2 };
+const CONFIDENT = { minClosedSupport: 0.9, maxCornerCount: 32, maxWallAreaShare: 0.4 };
+
+export interface Building {
+  readonly layers: WallLayers;
+  readonly footprint: Mask;
+  readonly outline: Polygon;
+  /** The share of the outline that runs along walls. */
+  readonly wallSupport: number;
+  readonly isConfident: boolean;
+}
+
+function getSupport(outline: Polygon, walls: Mask): number {
+  const nearWalls = dilateMask(walls, CONTACT_DISTANCE);
+  const points = getPolygonEdges(outline).flatMap((edge) => sampleSegment(edge, 2));
+  return points.filter((point) => containsPoint(nearWalls, point)).length / points.length;
+}
+
+function hasStrayWalls({ walls }: WallLayers, footprint: Mask): boolean {
+  const longWalls = keepLongComponents(walls, LONG_WALL_EXTENT);
+  const strayWalls = subtractMasks(longWalls, dilateMask(footprint, CONTACT_DISTANCE));
+  return countPixels(strayWalls) > MAX_STRAY_WALL_SHARE * countPixels(longWalls);
+}
+
+function isPlausible({ outline, wallSupport }: Pick<Building, "outline" | "wallSupport">): boolean {
+  return wallSupport >= PLAUSIBLE.minWallSupport && getPolygonArea(outline) >= PLAUSIBLE.minArea;
+}
+
+function traceBuilding(layers: WallLayers): Building | null {
+  const { thickness } = layers;
+  const closedWalls = closeFacades({ walls: closeOpenings(layers, layers.lines), thickness });
+  const tightFootprint = findFootprint(layers, closedWalls);
+  const isComplete = !hasStrayWalls(layers, tightFootprint);
+  const footprint = isComplete
+    ? tightFootprint
+    : findFootprint(layers, closedWalls, COMPACT_BORDER_COST);
+  const outline = fitPolygon(footprint, {
+    detail: OUTLINE_DETAIL,
+    recessDepth: Math.max(OUTLINE_DETAIL, RECESS_DEPTH_PER_THICKNESS * thickness),
+  });
+  if (!outline) return null;
+  const wallSupport = getSupport(outline, layers.walls);
+  const isConfident =
+    isComplete &&
+    // A single line may as well be a plot boundary or a sheet's border.
+    layers.style !== "line" &&
+    isPlausible({ outline, wallSupport }) &&
+    outline.length <= CONFIDENT.maxCornerCount &&
+    countPixels(layers.walls) <= CONFIDENT.maxWallAreaShare * getPolygonArea(outline) &&
+    getSupport(outline, closedWalls) >= CONFIDENT.minClosedSupport;
+  return { layers, footprint, outline, wallSupport, isConfident };
+}
+
+/** Readings of the drawing's walls, likeliest first. Each is computed only when it is needed. */
+function* proposeWallLayers(drawing: Drawing): Generator<WallLayers | null> {
+  const solid = findSolidWalls(drawing);
+  const solidThickness = solid?.thickness ?? 0;
+  const hollow = solidThickness <= HOLLOW_WALL.maxFaceThickness ? findHollowWalls(drawing) : null;
+  if (hollow && hollow.thickness >= HOLLOW_WALL.minThicknessRatio * solidThickness) yield hollow;
+  yield solid;
+  yield findLineWalls(drawing);
+}
+
+/** The first plausible building, or else the best supported one, or null when there is none. */
+export function findBuilding(drawing: Drawing): Building | null {
+  const doubtfulBuildings: Building[] = [];
+  for (const layers of proposeWallLayers(drawing)) {
+    const building = layers && traceBuilding(layers);
+    if (!building) continue;
+    if (isPlausible(building)) return building;
+    doubtfulBuildings.push(building);
+  }
+  return (
+    findMinimum(
+      doubtfulBuildings,
+      ({ outline, wallSupport }) => -wallSupport * getPolygonArea(outline),
+    ) ?? null
+  );
+}

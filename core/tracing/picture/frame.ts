@@ -1,0 +1,76 @@
+import { rotatePoint } from "../../geometry/angle";
+import { addPoints, scalePoint, subtractPoints, type Point } from "../../geometry/point";
+import { getBounds } from "../../geometry/polygon";
+import { createRaster, type Raster, type Size } from "../raster/raster";
+import { shrinkRaster } from "./greyscale";
+
+/**
+ * The drawing's longer side in frame pixels. Every length in the tracer is in these pixels, so it
+ * is relative to the drawing's size: one pixel is 2 cm of a home that is 16 m long.
+ */
+export const PLAN_SIZE = 800;
+const MARGIN = 40;
+
+/** A window on the picture in which the drawing is upright and `PLAN_SIZE` pixels long. */
+export interface Frame extends Size {
+  readonly angleDeg: number;
+  /** The frame's top left corner, in picture pixels. */
+  readonly origin: Point;
+  /** The side of one frame pixel, in picture pixels. */
+  readonly pixelSize: number;
+}
+
+export function toPicturePoint({ angleDeg, origin, pixelSize }: Frame, point: Point): Point {
+  return addPoints(origin, rotatePoint(scalePoint(point, pixelSize), angleDeg));
+}
+
+export function toFramePoint({ angleDeg, origin, pixelSize }: Frame, point: Point): Point {
+  return scalePoint(rotatePoint(subtractPoints(point, origin), -angleDeg), 1 / pixelSize);
+}
+
+export function createFrame(points: readonly Point[], angleDeg: number): Frame {
+  const { min, max } = getBounds(points.map((point) => rotatePoint(point, -angleDeg)));
+  const pixelSize = Math.max(max.x - min.x, max.y - min.y) / PLAN_SIZE;
+  const margin = MARGIN * pixelSize;
+  return {
+    angleDeg,
+    origin: rotatePoint({ x: min.x - margin, y: min.y - margin }, angleDeg),
+    pixelSize,
+    width: Math.round((max.x - min.x) / pixelSize) + 2 * MARGIN,
+    height: Math.round((max.y - min.y) / pixelSize) + 2 * MARGIN,
+  };
+}
+
+/** The same window on a copy of the picture that is `factor` times as large. */
+export function scaleFrame(frame: Frame, factor: number): Frame {
+  return {
+    ...frame,
+    origin: scalePoint(frame.origin, factor),
+    pixelSize: frame.pixelSize * factor,
+  };
+}
+
+/** The part of `ink` inside `frame`, sampled bilinearly. Beyond the picture there is no ink. */
+export function resampleInk(ink: Raster, frame: Frame): Raster {
+  // Bilinear sampling skips thin lines once its step passes two pixels.
+  const factor = Math.max(1, Math.floor(frame.pixelSize + 0.2));
+  const { data, width, height } = shrinkRaster(ink, factor);
+  const { origin, pixelSize, angleDeg } = scaleFrame(frame, 1 / factor);
+  const step = rotatePoint({ x: pixelSize, y: 0 }, angleDeg);
+  const result = createRaster(frame);
+  for (let row = 0; row < frame.height; row++) {
+    let x = origin.x + 0.5 * step.x - (row + 0.5) * step.y - 0.5;
+    let y = origin.y + 0.5 * step.y + (row + 0.5) * step.x - 0.5;
+    for (let column = 0; column < frame.width; column++, x += step.x, y += step.y) {
+      if (x < 0 || y < 0 || x >= width - 1 || y >= height - 1) continue;
+      const left = x | 0;
+      const top = y | 0;
+      const index = top * width + left;
+      const upper = data[index] + (data[index + 1] - data[index]) * (x - left);
+      const lower =
+        data[index + width] + (data[index + width + 1] - data[index + width]) * (x - left);
+      result.data[row * frame.width + column] = upper + (lower - upper) * (y - top);
+    }
+  }
+  return result;
+}

@@ -1,0 +1,61 @@
+import { getSum } from "../../north/statistics";
+import { findComponents, getValues, type Component } from "../raster/components";
+import { thresholdRaster } from "../raster/mask";
+import type { Raster } from "../raster/raster";
+import { createFrame, scaleFrame, type Frame } from "./frame";
+import { shrinkRaster } from "./greyscale";
+import { estimateSkew } from "./skew";
+
+/** The drawing is located on a copy of about this size. */
+const PREVIEW_SIZE = 600;
+const MIN_INK = 60;
+/** Letters and symbols have less than this share of the ink of the heaviest connected part. */
+const MIN_INK_SHARE = 0.08;
+/** A part that surrounds another with this share of its ink is a border: furniture weighs less. */
+const BORDER_CONTENT_SHARE = 0.6;
+const MAX_PART_COUNT = 100;
+
+function isInsideBounds(inner: Component, outer: Component): boolean {
+  return (
+    inner.left > outer.left &&
+    inner.right < outer.right &&
+    inner.top > outer.top &&
+    inner.bottom < outer.bottom
+  );
+}
+
+/** The connected parts with much ink, other than a sheet's border. */
+function findDrawingParts(preview: Raster): Component[] {
+  const heaviest = findComponents(thresholdRaster(preview, MIN_INK))
+    .map((component) => ({ ...component, weight: getSum(getValues(component, preview)) }))
+    .sort((a, b) => b.weight - a.weight)
+    .slice(0, MAX_PART_COUNT);
+  const parts = heaviest.filter(
+    (part) =>
+      !heaviest.some(
+        (other) =>
+          isInsideBounds(other, part) && other.weight >= BORDER_CONTENT_SHARE * part.weight,
+      ),
+  );
+  return parts.filter(({ weight }) => weight >= MIN_INK_SHARE * parts[0].weight);
+}
+
+/** A frame around the heavy connected parts of the drawing, or null for a blank picture. */
+export function locateDrawing(ink: Raster): Frame | null {
+  const factor = Math.ceil(Math.max(ink.width, ink.height) / PREVIEW_SIZE);
+  const preview = shrinkRaster(ink, factor);
+  const parts = findDrawingParts(preview);
+  if (parts.length === 0) return null;
+  const rows = new Map<number, { start: number; end: number }>();
+  for (const { runs } of parts) {
+    for (const run of runs) {
+      const { start, end } = rows.get(run.y) ?? run;
+      rows.set(run.y, { start: Math.min(start, run.start), end: Math.max(end, run.end) });
+    }
+  }
+  const rowEnds = [...rows].flatMap(([y, { start, end }]) => [
+    { x: start, y },
+    { x: end, y: y + 1 },
+  ]);
+  return scaleFrame(createFrame(rowEnds, estimateSkew(preview)), factor);
+}

@@ -1,0 +1,63 @@
+import { getUnitVector } from "../../geometry/angle";
+import type { Point } from "../../geometry/point";
+import { findMinimum } from "../../geometry/scalar";
+import type { Raster } from "../raster/raster";
+
+const MIN_EDGE_CONTRAST = 80;
+const MAX_SAMPLE_COUNT = 4000;
+const ROUGH_SAMPLE_COUNT = 1000;
+/** Its multiples spread evenly over [0, 1) without a period that could alias with the pixel grid. */
+const GOLDEN_RATIO = (Math.sqrt(5) - 1) / 2;
+
+function sampleEdgePoints({ data, width, height }: Raster): Point[] {
+  const indexes: number[] = [];
+  for (let y = 1; y < height - 1; y++) {
+    for (let index = y * width + 1; index < (y + 1) * width - 1; index++) {
+      const contrast =
+        Math.abs(data[index + 1] - data[index - 1]) +
+        Math.abs(data[index + width] - data[index - width]);
+      if (contrast >= MIN_EDGE_CONTRAST) indexes.push(index);
+    }
+  }
+  return Array.from({ length: Math.min(indexes.length, MAX_SAMPLE_COUNT) }, (_, sample) => {
+    const index = indexes[Math.floor(((sample * GOLDEN_RATIO) % 1) * indexes.length)];
+    // Without the sub-pixel offsets, the pixel grid itself would score as lines at 0° and 45°.
+    return {
+      x: (index % width) + ((sample * Math.SQRT2) % 1),
+      y: Math.floor(index / width) + ((sample * Math.E) % 1),
+    };
+  });
+}
+
+/** The number of pairs of points that share a row or a column of a grid turned by `angleDeg`. */
+function countAlignedPairs(points: readonly Point[], angleDeg: number, radius: number): number {
+  const { x: sin, y: cos } = getUnitVector(angleDeg);
+  const columns = new Uint16Array(2 * radius);
+  const rows = new Uint16Array(2 * radius);
+  let pairCount = 0;
+  for (const { x, y } of points) {
+    pairCount += columns[Math.floor(x * cos - y * sin + radius)]++;
+    pairCount += rows[Math.floor(x * sin + y * cos + radius)]++;
+  }
+  return pairCount;
+}
+
+/** The angle by which `rotatePoint` turns the picture's axes onto the drawing's main axes. */
+export function estimateSkew(ink: Raster): number {
+  const points = sampleEdgePoints(ink);
+  const searchAround = (
+    sample: readonly Point[],
+    centreDeg: number,
+    stepDeg: number,
+    stepCount: number,
+  ): number => {
+    const angles = [centreDeg];
+    for (let step = 1; step <= stepCount; step++) {
+      angles.push(centreDeg + step * stepDeg, centreDeg - step * stepDeg);
+    }
+    const radius = ink.width + ink.height;
+    return findMinimum(angles, (angle) => -countAlignedPairs(sample, angle, radius)) ?? centreDeg;
+  };
+  const roughAngleDeg = searchAround(points.slice(0, ROUGH_SAMPLE_COUNT), 0, 0.5, 90);
+  return searchAround(points, roughAngleDeg, 0.05, 10);
+}

@@ -1,0 +1,135 @@
+import { clampNumber } from "../../geometry/scalar";
+import { getMedian, getSum } from "../../north/statistics";
+import {
+  countOverlap,
+  drawComponents,
+  filterComponents,
+  findComponents,
+  getExtent,
+  getValues,
+  type Component,
+} from "../raster/components";
+import { subtractMasks, thresholdRaster, uniteMasks, type Mask } from "../raster/mask";
+import { closeMask, dilateMask, erodeMask } from "../raster/morphology";
+import type { Raster } from "../raster/raster";
+import type { Building } from "../outline/building";
+import { findHistogramLevel, type Drawing } from "../walls/strokes";
+import {
+  findHollowWalls,
+  findSolidWalls,
+  type HollowWallSize,
+  type WallLayers,
+} from "../walls/wallLayers";
+import { weighStrokes, WEIGHT_UNIT } from "./strokeWeights";
+
+/** Narrower than an outer wall's cavity, so that stair treads and worktops are not filled. */
+const HOLLOW_PARTITION: HollowWallSize = { minThickness: 4, maxCavityWidth: 6 };
+/** This share of all strokes is at least as heavy as the lines of doors and furniture. */
+const HEAVIER_THAN_LINE_SHARE = 0.9;
+/** A partition outweighs the lines, within bounds, and is not vanishingly thin beside a wall. */
+const MIN_WEIGHT = { perLineWeight: 2.6, min: 1.4, max: 3, perWallThickness: 0.11 };
+/** Partitions share one weight, and are longer than a door's leaf. */
+const PARTITION_CLASS = {
+  minStrokeLength: 60,
+  maxWeightRatio: 1.35,
+  minTotalLength: 130,
+  minWeightShare: 0.55,
+};
+/** Strokes from this weight up are found by their thickness, like the outer walls. */
+const SOLID_WEIGHT = { min: 4, max: 6 };
+/** A ruled stroke keeps its weight along its length; text and shading do not. */
+const EVEN_STROKE = { maxDeviationShare: 0.2, minPixelShare: 0.7 };
+/** A stroke no longer than a letter counts only as a stub on a longer one. */
+const MIN_LENGTH = { stroke: 24, stub: 4, detached: 30 };
+const STUB_CONTACT_DISTANCE = 2;
+/** Weights cannot be measured where strokes meet, which leaves breaks of this size. */
+const JUNCTION_SIZE = 4;
+
+interface Stroke extends Component {
+  readonly weight: number;
+}
+
+function findEvenStrokes(weightMaps: readonly Raster[], minWeight: number): Stroke[] {
+  const minValue = (1 - EVEN_STROKE.maxDeviationShare) * minWeight * WEIGHT_UNIT;
+  return weightMaps.flatMap((weights) =>
+    findComponents(thresholdRaster(weights, minValue))
+      .filter((part) => getExtent(part) >= MIN_LENGTH.stub)
+      .flatMap((part) => {
+        const values = getValues(part, weights);
+        const median = getMedian(values);
+        const evenValues = values.filter(
+          (value) => Math.abs(value - median) <= EVEN_STROKE.maxDeviationShare * median,
+        );
+        const weight = median / WEIGHT_UNIT;
+        const isEven = evenValues.length >= EVEN_STROKE.minPixelShare * values.length;
+        return isEven && weight >= minWeight ? [{ ...part, weight }] : [];
+      }),
+  );
+}
+
+function estimateLineWeight(weightMaps: readonly Raster[]): number {
+  const histogram = new Float64Array(256);
+  let total = 0;
+  for (const { data } of weightMaps) {
+    for (let index = 0; index < data.length; index++) {
+      if (data[index] === 0) continue;
+      histogram[data[index]]++;
+      total++;
+    }
+  }
+  return findHistogramLevel(histogram, HEAVIER_THAN_LINE_SHARE * total) / WEIGHT_UNIT;
+}
+
+/** The weight that separates this drawing's partitions from its door leaves and furniture. */
+function estimateMinWeight(weightMaps: readonly Raster[], wallThickness: number): number {
+  const lowerBound = Math.max(
+    clampNumber(
+      MIN_WEIGHT.perLineWeight * estimateLineWeight(weightMaps),
+      MIN_WEIGHT.min,
+      MIN_WEIGHT.max,
+    ),
+    MIN_WEIGHT.perWallThickness * wallThickness,
+  );
+  const longStrokes = findEvenStrokes(weightMaps, lowerBound).filter(
+    (stroke) => getExtent(stroke) >= PARTITION_CLASS.minStrokeLength,
+  );
+  const isCommonWeight = (weight: number): boolean => {
+    const similar = longStrokes.filter(
+      (other) => other.weight >= weight && other.weight <= PARTITION_CLASS.maxWeightRatio * weight,
+    );
+    return getSum(similar.map(getExtent)) >= PARTITION_CLASS.minTotalLength;
+  };
+  const weights = longStrokes.map(({ weight }) => weight).sort((a, b) => a - b);
+  const partitionWeight = weights.find(isCommonWeight) ?? SOLID_WEIGHT.max;
+  return clampNumber(
+    PARTITION_CLASS.minWeightShare * partitionWeight,
+    lowerBound,
+    SOLID_WEIGHT.max,
+  );
+}
+
+function addSolidPartitions(drawing: Drawing, layers: WallLayers): Mask {
+  const weightMaps = weighStrokes(drawing, layers.tone);
+  const minWeight = estimateMinWeight(weightMaps, layers.thickness);
+  const { walls } = findSolidWalls(drawing, Math.max(SOLID_WEIGHT.min, minWeight)) ?? layers;
+  const strokes = findEvenStrokes(weightMaps, minWeight);
+  const longStrokes = strokes.filter((stroke) => getExtent(stroke) >= MIN_LENGTH.stroke);
+  const nearWalls = dilateMask(
+    uniteMasks(layers.walls, drawComponents(longStrokes, walls)),
+    STUB_CONTACT_DISTANCE,
+  );
+  const partitions = strokes.filter((stroke) => countOverlap(stroke, nearWalls) > 0);
+  return filterComponents(
+    closeMask(uniteMasks(walls, drawComponents(partitions, walls)), JUNCTION_SIZE),
+    (part) => getExtent(part) >= MIN_LENGTH.detached || countOverlap(part, walls) > 0,
+  );
+}
+
+/** The building's walls together with the partitions that are too thin to matter to its outline. */
+export function findAllWalls(drawing: Drawing, { layers, footprint }: Building): Mask {
+  if (layers.style === "solid") return addSolidPartitions(drawing, layers);
+  const partitions = layers.style === "hollow" && findHollowWalls(drawing, HOLLOW_PARTITION);
+  if (!partitions) return layers.walls;
+  const outerWalls = subtractMasks(layers.walls, erodeMask(footprint, layers.thickness));
+  return uniteMasks(outerWalls, partitions.walls);
+}

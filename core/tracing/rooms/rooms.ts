@@ -1,0 +1,66 @@
+import type { Point } from "../../geometry/point";
+import type { Polygon } from "../../geometry/polygon";
+import { findMinimum } from "../../geometry/scalar";
+import type { Building } from "../outline/building";
+import { fitPolygon } from "../polygon/fitPolygon";
+import { drawComponents, fillHoles, findComponents, type Component } from "../raster/components";
+import { subtractMasks, uniteMasks, type Mask } from "../raster/mask";
+import { closeMask, erodeMask, openMask } from "../raster/morphology";
+import { closeOpenings } from "../walls/closeOpenings";
+
+/** Floor does not continue through a narrower passage. Outdoors, that leaves out roof overhangs. */
+const MIN_PASSAGE_WIDTH = { indoors: 10, outdoors: 20 };
+const MIN_ROOM_AREA = 300;
+/** Where an outer opening stayed unclosed, the room ends this far inside the outline. */
+const OUTLINE_INSET_PER_THICKNESS = 0.4;
+const MAX_LINE_BREAK = 5;
+/** A tap on a wall or a label counts for a room this near. */
+const MAX_TAP_DISTANCE = 12;
+/** Narrower things that jut into a room, such as wall stubs and door leaves, are part of it. */
+const MAX_INTRUSION_WIDTH = 20;
+/** Small rooms keep finer detail. */
+const ROOM_DETAIL = { max: 14, perSideLength: 1 / 6 };
+
+/** Areas of floor in groups. A tap is looked up in one group after another. */
+export type FloorAreas = readonly (readonly Component[])[];
+
+function splitFloor(floor: Mask, barriers: Mask, minPassageWidth: number): Component[] {
+  const areas = findComponents(openMask(subtractMasks(floor, barriers), minPassageWidth));
+  return areas.filter(({ area }) => area >= MIN_ROOM_AREA);
+}
+
+/** The building's rooms, then any other walled rooms, then balconies, which only lines enclose. */
+export function findFloorAreas({ layers, footprint }: Building, allWalls: Mask): FloorAreas {
+  const { thickness, lines } = layers;
+  const closedWalls = closeOpenings({ walls: allWalls, thickness }, lines);
+  const interior = erodeMask(footprint, OUTLINE_INSET_PER_THICKNESS * thickness);
+  const insideLines = fillHoles(closeMask(uniteMasks(lines, closedWalls), MAX_LINE_BREAK));
+  return [
+    splitFloor(interior, closedWalls, MIN_PASSAGE_WIDTH.indoors),
+    splitFloor(fillHoles(closedWalls), closedWalls, MIN_PASSAGE_WIDTH.indoors),
+    splitFloor(insideLines, uniteMasks(footprint, closedWalls), MIN_PASSAGE_WIDTH.outdoors),
+  ];
+}
+
+function getDistanceToArea(point: Point, { runs }: Component): number {
+  return runs.reduce(
+    (distance, { y, start, end }) =>
+      Math.min(distance, Math.max(Math.abs(y + 0.5 - point.y), start - point.x, point.x - end)),
+    Infinity,
+  );
+}
+
+export function findRoom(
+  { footprint }: Building,
+  floorAreas: FloorAreas,
+  tap: Point,
+): Polygon | null {
+  for (const areas of floorAreas) {
+    const nearest = findMinimum(areas, (area) => getDistanceToArea(tap, area));
+    if (!nearest || getDistanceToArea(tap, nearest) > MAX_TAP_DISTANCE) continue;
+    const room = closeMask(drawComponents([nearest], footprint), MAX_INTRUSION_WIDTH);
+    const detail = Math.min(ROOM_DETAIL.max, ROOM_DETAIL.perSideLength * Math.sqrt(nearest.area));
+    return fitPolygon(room, { detail, recessDepth: detail });
+  }
+  return null;
+}

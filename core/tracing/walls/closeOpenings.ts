@@ -1,0 +1,74 @@
+import { getDotProduct } from "../../geometry/point";
+import { doSegmentsCross, getDistanceToSegment, type Segment } from "../../geometry/segment";
+import { copyMask, type Mask } from "../raster/mask";
+import { drawSegment } from "../raster/sampling";
+import { movePoint } from "../vectors";
+import { rankBridges, type Bridge } from "./gapEvidence";
+import { findGaps, type Gap } from "./gaps";
+import { findSymbols } from "./symbols";
+import type { WallMask } from "./tips";
+
+const MIN_PARALLEL_COSINE = 0.9;
+/** Bridges that cross this near an end only meet there. */
+const JUNCTION_LENGTH = 5;
+/** With a lower score, a bridge cannot start at a tip that a better bridge already explains. */
+const MIN_SHARED_TIP_SCORE = 3.75;
+/** Drawn past each end of a gap, to cover the rounding of its tips. */
+const OVERLAP = 2;
+const MIN_FACADE_THICKNESS_SHARE = 0.6;
+
+function extendGap({ segment, near }: Gap, distance: number): Segment {
+  return [
+    movePoint(segment[0], near.direction, -distance),
+    movePoint(segment[1], near.direction, distance),
+  ];
+}
+
+function isExcludedBy(bridge: Bridge, better: Bridge): boolean {
+  const cosine = getDotProduct(bridge.near.direction, better.near.direction);
+  if (Math.abs(cosine) >= MIN_PARALLEL_COSINE) return false;
+  const contactDistance = (bridge.thickness + better.thickness) / 2 + 2 * OVERLAP;
+  return (
+    doSegmentsCross(extendGap(bridge, -JUNCTION_LENGTH), extendGap(better, -JUNCTION_LENGTH)) ||
+    (bridge.score < MIN_SHARED_TIP_SCORE &&
+      getDistanceToSegment(bridge.near.point, better.segment) < contactDistance)
+  );
+}
+
+function removeConflicts(rankedBridges: readonly Bridge[]): Bridge[] {
+  const cracks: Bridge[] = [];
+  const openings: Bridge[] = [];
+  for (const bridge of rankedBridges) {
+    if (bridge.evidence === "crack") cracks.push(bridge);
+    else if (!openings.some((better) => isExcludedBy(bridge, better))) openings.push(bridge);
+  }
+  return [...cracks, ...openings];
+}
+
+function fillGaps(walls: Mask, gaps: readonly Gap[]): Mask {
+  const result = copyMask(walls);
+  for (const gap of gaps) drawSegment(result, extendGap(gap, OVERLAP), gap.thickness);
+  return result;
+}
+
+/**
+ * The walls with their doors and windows filled in. The clear openings are filled first, so that
+ * the second pass no longer sees their jambs as loose ends, and can end a gap on one of them.
+ */
+export function closeOpenings({ walls, thickness }: WallMask, lines: Mask): Mask {
+  const symbols = findSymbols(lines, walls);
+  const findBridges = (mask: Mask): Bridge[] =>
+    rankBridges(findGaps({ walls: mask, thickness }), symbols);
+  const clearBridges = findBridges(walls).filter((bridge) => bridge.isClear);
+  const partlyClosed = fillGaps(walls, removeConflicts(clearBridges));
+  return fillGaps(partlyClosed, removeConflicts(findBridges(partlyClosed)));
+}
+
+/** Joins outer walls that point at each other from any distance, as across a glazed front. */
+export function closeFacades(mask: WallMask): Mask {
+  const minWidth = MIN_FACADE_THICKNESS_SHARE * mask.thickness;
+  return fillGaps(
+    mask.walls,
+    findGaps(mask).filter(({ near, far }) => Math.min(near.width, far.width) > minWidth),
+  );
+}

@@ -1,0 +1,92 @@
+import { PLAN_SIZE } from "../picture/frame";
+import { keepLongComponents } from "../raster/components";
+import { getRuns, isPixelSet, thresholdRaster, uniteMasks, type Mask } from "../raster/mask";
+import { createRaster, type Raster } from "../raster/raster";
+
+/** Outer walls are at least this long in total, even where half of them is glass. */
+const MIN_WALL_LENGTH = { forTone: 1.5 * PLAN_SIZE, forThickness: 1.2 * PLAN_SIZE };
+/** Thicker strokes are columns, chimneys and fills. */
+const MAX_WALL_THICKNESS = 48;
+const MIN_LINE_CONTRAST = 18;
+/** Fainter lines differ from compression noise only by their length. */
+const FAINT_LINE = { minContrast: 8, minLength: 30 };
+/** How far from its middle a thin line has faded to the background. */
+const LINE_RADIUS = { min: 3, perBlur: 1.8 };
+
+/** A drawing in frame pixels. */
+export interface Drawing {
+  readonly ink: Raster;
+  /** The size of the finest detail that the picture resolves; at least 1. */
+  readonly blur: number;
+  readonly thinLines: Mask;
+}
+
+/** Pixels that are darker than both of their neighbours at `radius`, along either axis. */
+function findThinLines(ink: Raster, radius: number): Mask {
+  const { data } = ink;
+  const contrasts = createRaster(ink);
+  const rowOffset = radius * ink.width;
+  for (let index = rowOffset; index < data.length - rowOffset; index++) {
+    if (data[index] < FAINT_LINE.minContrast) continue;
+    const background = Math.min(
+      Math.max(data[index - radius], data[index + radius]),
+      Math.max(data[index - rowOffset], data[index + rowOffset]),
+    );
+    contrasts.data[index] = Math.max(0, data[index] - background);
+  }
+  const faintLines = thresholdRaster(contrasts, FAINT_LINE.minContrast);
+  return uniteMasks(
+    thresholdRaster(contrasts, MIN_LINE_CONTRAST),
+    keepLongComponents(faintLines, FAINT_LINE.minLength),
+  );
+}
+
+export function createDrawing(ink: Raster, blur: number): Drawing {
+  const radius = Math.max(LINE_RADIUS.min, Math.round(LINE_RADIUS.perBlur * blur));
+  return { ink, blur, thinLines: findThinLines(ink, radius) };
+}
+
+/** The highest bin such that it and the bins above it add up to `minTotal`, or 0. */
+export function findHistogramLevel(histogram: Float64Array, minTotal: number): number {
+  let total = 0;
+  for (let level = histogram.length - 1; level > 0; level--) {
+    total += histogram[level];
+    if (total >= minTotal) return level;
+  }
+  return 0;
+}
+
+/** The darkest tone in which strokes at least `minThickness` wide are long enough to be walls. */
+export function estimateWallTone({ data, width, height }: Raster, minThickness: number): number {
+  const lengths = new Float64Array(256);
+  for (let top = 0; top + minThickness <= height; top += minThickness) {
+    for (let left = 0; left + minThickness <= width; left += minThickness) {
+      let tone = 255;
+      for (let y = top; y < top + minThickness && tone > 0; y++) {
+        for (let x = left; x < left + minThickness; x++) tone = Math.min(tone, data[y * width + x]);
+      }
+      lengths[tone] += minThickness;
+    }
+  }
+  return findHistogramLevel(lengths, MIN_WALL_LENGTH.forTone);
+}
+
+/** The greatest thickness at which strokes are long enough to be the outer walls. */
+export function estimateWallThickness(strokes: Mask): number {
+  const lengths = new Float64Array(MAX_WALL_THICKNESS + 1);
+  const columnRunEnds = new Int32Array(strokes.width);
+  const columnRunLengths = new Int32Array(strokes.width);
+  for (const { y, start, end } of getRuns(strokes)) {
+    for (let x = start; x < end; x++) {
+      if (columnRunEnds[x] <= y) {
+        let bottom = y;
+        while (isPixelSet(strokes, x, bottom)) bottom++;
+        columnRunEnds[x] = bottom;
+        columnRunLengths[x] = bottom - y;
+      }
+      const thickness = Math.min(end - start, columnRunLengths[x]);
+      if (thickness <= MAX_WALL_THICKNESS) lengths[thickness] += 1 / thickness;
+    }
+  }
+  return findHistogramLevel(lengths, MIN_WALL_LENGTH.forThickness);
+}

@@ -1,0 +1,98 @@
+import { getUnitVector } from "../../geometry/angle";
+import { scalePoint, type Point } from "../../geometry/point";
+import { getRightNormal, getSegmentDirection, getSegmentLength } from "../../geometry/segment";
+import { isPixelSet, subtractMasks, type Mask } from "../raster/mask";
+import { dilateMask } from "../raster/morphology";
+import { sampleSegment } from "../raster/sampling";
+import { movePoint } from "../vectors";
+import type { WallSpan } from "./gaps";
+
+/** Keeps the blurred edge of a wall from passing as a line beside it. */
+const WALL_CLEARANCE = 2;
+/** 10° to 69°: past the jamb, and short of the open leaf and any wall behind it. */
+const ARC_SAMPLES = Array.from({ length: 14 }, (_, index) => getUnitVector(10 + 4.5 * index));
+/** The frame makes a leaf narrower than its opening. */
+const LEAF_RADIUS = { minShare: 0.82, maxShare: 1.08, step: 1.5 };
+/** A swing is empty inside. Hatching and text, which match any arc, are not. */
+const CLUTTER = { radiusShares: [0.5, 0.65], allowedCoverage: 0.3 };
+
+interface Swing {
+  readonly hinge: Point;
+  /** The directions of the leaf when it is shut, and when it is open. */
+  readonly shut: Point;
+  readonly open: Point;
+}
+
+/** The lines that are not walls, thickened so that a sample may be a pixel off. */
+export function findSymbols(lines: Mask, walls: Mask): Mask {
+  return dilateMask(subtractMasks(lines, dilateMask(walls, WALL_CLEARANCE)), 1);
+}
+
+/** The greatest share of the span's length that one line inside it runs along, as in a window. */
+export function getLineCoverage(symbols: Mask, { segment, thickness }: WallSpan): number {
+  const normal = getRightNormal(segment);
+  const points = sampleSegment(segment, 2).slice(1, -1);
+  let bestCount = 0;
+  for (let offset = -thickness / 2; offset <= thickness / 2; offset++) {
+    const hits = points.filter(({ x, y }) =>
+      isPixelSet(symbols, x + normal.x * offset, y + normal.y * offset),
+    );
+    bestCount = Math.max(bestCount, hits.length);
+  }
+  return bestCount / Math.max(1, points.length);
+}
+
+function getArcCoverage(symbols: Mask, { hinge, shut, open }: Swing, radius: number): number {
+  let hitCount = 0;
+  for (const { x: sin, y: cos } of ARC_SAMPLES) {
+    const x = hinge.x + radius * (shut.x * cos + open.x * sin);
+    const y = hinge.y + radius * (shut.y * cos + open.y * sin);
+    if (isPixelSet(symbols, x, y)) hitCount++;
+  }
+  return hitCount / ARC_SAMPLES.length;
+}
+
+/** Tries the hinge at both faces of the wall and between them. */
+function getLeafCoverage(
+  symbols: Mask,
+  { hinge, shut, open }: Swing,
+  width: number,
+  thickness: number,
+): number {
+  let bestCoverage = 0;
+  for (const offset of [-thickness / 2, 0, thickness / 2]) {
+    const swing = { hinge: movePoint(hinge, open, offset), shut, open };
+    const clutter = Math.min(
+      ...CLUTTER.radiusShares.map((share) => getArcCoverage(symbols, swing, share * width)),
+    );
+    const penalty = Math.max(0, clutter - CLUTTER.allowedCoverage);
+    const maxRadius = LEAF_RADIUS.maxShare * width;
+    for (
+      let radius = LEAF_RADIUS.minShare * width;
+      radius <= maxRadius;
+      radius += LEAF_RADIUS.step
+    ) {
+      bestCoverage = Math.max(bestCoverage, getArcCoverage(symbols, swing, radius) - penalty);
+    }
+  }
+  return bestCoverage;
+}
+
+/** How much of the arc of a door with `leafCount` leaves is drawn at the span, from 0 to 1. */
+export function getSwingCoverage(
+  symbols: Mask,
+  { segment, thickness }: WallSpan,
+  leafCount: 1 | 2,
+): number {
+  const forward = getSegmentDirection(segment);
+  const normal = getRightNormal(segment);
+  const width = getSegmentLength(segment) / leafCount;
+  const sideCoverages = [normal, scalePoint(normal, -1)].map((open) => {
+    const coverages = [
+      { hinge: segment[0], shut: forward, open },
+      { hinge: segment[1], shut: scalePoint(forward, -1), open },
+    ].map((swing) => getLeafCoverage(symbols, swing, width, thickness));
+    return leafCount === 1 ? Math.max(...coverages) : Math.min(...coverages);
+  });
+  return Math.max(...sideCoverages);
+}

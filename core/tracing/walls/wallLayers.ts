@@ -1,0 +1,117 @@
+import { getMean } from "../../north/statistics";
+import {
+  countOverlap,
+  filterComponents,
+  getExtent,
+  getValues,
+  keepLongComponents,
+} from "../raster/components";
+import { intersectMasks, invertMask, thresholdRaster, uniteMasks, type Mask } from "../raster/mask";
+import { dilateMask, erodeMask, openMask } from "../raster/morphology";
+import { estimateWallThickness, estimateWallTone, type Drawing } from "./strokes";
+
+/** Thinner strokes are lines, lettering or partitions. */
+const MIN_WALL_THICKNESS = 5;
+const MIN_TONE = { solid: 50, line: 30 };
+/** Shares of the walls' tone. The solid one is above one half, to leave out mid-grey floors. */
+const STROKE_THRESHOLD = { solid: 0.62, line: 0.5, sharpHollow: 0.6, blurredHollow: 0.45 };
+/** No letter or symbol is this long. */
+export const MIN_WALL_EXTENT = 50;
+/** Nor is a word that blur has run together. */
+export const LONG_WALL_EXTENT = 120;
+/** Blurred words are paler than this share of the walls' tone. */
+const MIN_TONE_SHARE = 0.88;
+/** A short piece is a pier between windows if most of it is as thick as a main wall. */
+const PIER = { minThickShare: 0.7, minAreaPerSquaredThickness: 0.4 };
+const MAIN_WALL_THICKNESS_SHARE = 0.45;
+/** A cavity is wider than its walls where they meet, over no more than this share of its area. */
+const MAX_JUNCTION_SHARE = 0.002;
+const OUTER_HOLLOW_WALL: HollowWallSize = { minThickness: MIN_WALL_THICKNESS, maxCavityWidth: 18 };
+
+/** One reading of which strokes in a drawing are its walls. */
+export interface WallLayers {
+  /** Filled bands, pairs of lines with nothing or hatching between them, or single lines. */
+  readonly style: "solid" | "hollow" | "line";
+  readonly tone: number;
+  /** The thickness of the outer walls. */
+  readonly thickness: number;
+  readonly walls: Mask;
+  /** The part of `walls` whose thickness is near `thickness`. */
+  readonly mainWalls: Mask;
+  /** Everything drawn as dark as the walls, of any thickness. */
+  readonly strokes: Mask;
+  /** `strokes` and all thin lines, however faint. */
+  readonly lines: Mask;
+}
+
+export interface HollowWallSize {
+  readonly minThickness: number;
+  readonly maxCavityWidth: number;
+}
+
+function separateWalls(
+  drawing: Drawing,
+  { style, tone, strokes }: Pick<WallLayers, "style" | "tone" | "strokes">,
+  minThickness: number,
+): WallLayers {
+  const thickness = estimateWallThickness(strokes);
+  const thick = openMask(strokes, Math.max(minThickness, MAIN_WALL_THICKNESS_SHARE * thickness));
+  const minPierArea = PIER.minAreaPerSquaredThickness * thickness ** 2;
+  const walls = filterComponents(openMask(strokes, minThickness), (part) => {
+    if (getExtent(part) >= LONG_WALL_EXTENT) return true;
+    if (style === "solid" && getMean(getValues(part, drawing.ink)) < MIN_TONE_SHARE * tone)
+      return false;
+    if (getExtent(part) >= MIN_WALL_EXTENT) return true;
+    return (
+      thickness > MIN_WALL_THICKNESS &&
+      countOverlap(part, thick) >= Math.max(PIER.minThickShare * part.area, minPierArea)
+    );
+  });
+  const mainWalls = intersectMasks(thick, walls);
+  const lines = uniteMasks(drawing.thinLines, strokes);
+  return { style, tone, thickness, walls, mainWalls, strokes, lines };
+}
+
+function rejectThinWalls(layers: WallLayers): WallLayers | null {
+  return layers.thickness > MIN_WALL_THICKNESS ? layers : null;
+}
+
+export function findSolidWalls(
+  drawing: Drawing,
+  minThickness = MIN_WALL_THICKNESS,
+): WallLayers | null {
+  const tone = estimateWallTone(drawing.ink, MIN_WALL_THICKNESS);
+  if (tone < MIN_TONE.solid) return null;
+  const strokes = thresholdRaster(drawing.ink, STROKE_THRESHOLD.solid * tone);
+  return rejectThinWalls(separateWalls(drawing, { style: "solid", tone, strokes }, minThickness));
+}
+
+/** Fills the narrow cavities that lines enclose, which turns hollow and hatched walls solid. */
+export function findHollowWalls(drawing: Drawing, size = OUTER_HOLLOW_WALL): WallLayers | null {
+  const tone = estimateWallTone(drawing.ink, 2);
+  if (tone < MIN_TONE.line) return null;
+  // A high threshold drops the lighter lines of windows, but blur dims the walls' lines too.
+  const share = Math.max(
+    STROKE_THRESHOLD.blurredHollow,
+    STROKE_THRESHOLD.sharpHollow / drawing.blur,
+  );
+  const faces = keepLongComponents(thresholdRaster(drawing.ink, share * tone), MIN_WALL_EXTENT);
+  const paper = invertMask(faces);
+  const broadPaper = erodeMask(paper, size.maxCavityWidth / 2);
+  const cavities = filterComponents(
+    paper,
+    (part) => countOverlap(part, broadPaper) <= MAX_JUNCTION_SHARE * part.area,
+  );
+  const strokes = uniteMasks(faces, cavities);
+  return rejectThinWalls(
+    separateWalls(drawing, { style: "hollow", tone, strokes }, size.minThickness),
+  );
+}
+
+export function findLineWalls(drawing: Drawing): WallLayers | null {
+  const tone = estimateWallTone(drawing.ink, 1);
+  if (tone < MIN_TONE.line) return null;
+  // Thickening joins the pixels of a slanted hairline, and gives its ends a measurable width.
+  const strokes = dilateMask(thresholdRaster(drawing.ink, STROKE_THRESHOLD.line * tone), 1);
+  return separateWalls(drawing, { style: "line", tone, strokes }, 1);
+}
