@@ -5,7 +5,7 @@ import type { PlanLayout } from "../plan/layout";
 import { renumberElements } from "../plan/outlineNodes";
 import { transformLayout } from "../plan/transformLayout";
 import { convertFloorToPlan, type PlanAnchor } from "./floor";
-import { getDominantAxis } from "./wallAxis";
+import { getClosestAxisDirection, getDominantAxis } from "./wallAxis";
 
 /** A finished scan, in floor coordinates. */
 export interface FloorScan {
@@ -25,8 +25,7 @@ interface AlignedScan {
  */
 export function alignScan({ layout, floorHeight }: FloorScan, northAngleDeg: number): AlignedScan {
   const axisDeg = getDominantAxis(getPolygonEdges(layout.plan.outline));
-  const quarterTurns = Math.round((northAngleDeg - axisDeg) / 90);
-  const rotationDeg = normalizeAngle(-axisDeg - 90 * quarterTurns);
+  const rotationDeg = normalizeAngle(-getClosestAxisDirection(axisDeg, northAngleDeg));
   const offset = scalePoint(rotatePoint(layout.plan.centre, rotationDeg), -1);
   const anchor = { rotationDeg, offset, floorHeight };
   return {

@@ -7,6 +7,8 @@ const SQUARE_TOLERANCE_DEG = 5;
 /** A short wall's angle is less certain: it also counts when its ends would move this little. */
 const CORNER_TOLERANCE_M = 0.08;
 const SHORT_WALL_TOLERANCE_DEG = 15;
+/** Only the longest walls are tried as the axis, which keeps the search linear. */
+const MAX_CANDIDATE_COUNT = 8;
 
 function getWallAngle(wall: Segment): number {
   return getPlanAngle(getSegmentDirection(wall));
@@ -36,7 +38,10 @@ function sumWeighted(walls: readonly Segment[], getValue: (wall: Segment) => num
  * Diagonal walls do not affect it. Returns 0 when `walls` is empty.
  */
 export function getDominantAxis(walls: readonly Segment[]): number {
-  const candidates = walls.map(getWallAngle).map((axisDeg) => {
+  const longestWalls = [...walls]
+    .sort((a, b) => getSegmentLength(b) - getSegmentLength(a))
+    .slice(0, MAX_CANDIDATE_COUNT);
+  const candidates = longestWalls.map(getWallAngle).map((axisDeg) => {
     const inliers = walls.filter((wall) => isNearAxis(wall, axisDeg));
     return { axisDeg, inliers, weight: sumWeighted(inliers, () => 1) };
   });
@@ -44,4 +49,9 @@ export function getDominantAxis(walls: readonly Segment[]): number {
   if (!best) return 0;
   const deviationSum = sumWeighted(best.inliers, (wall) => getAxisDeviation(wall, best.axisDeg));
   return best.axisDeg + deviationSum / best.weight;
+}
+
+/** Of the four directions of `axisDeg`, the one closest to `angleDeg`. */
+export function getClosestAxisDirection(axisDeg: number, angleDeg: number): number {
+  return axisDeg + 90 * Math.round((angleDeg - axisDeg) / 90);
 }

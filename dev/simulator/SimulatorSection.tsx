@@ -1,3 +1,4 @@
+import { getSunPosition } from "@roomrose/core/north/sunSighting";
 import { AppText } from "@roomrose/frontend/components/shared/AppText";
 import { Chip } from "@roomrose/frontend/components/shared/Chip";
 import { Row } from "@roomrose/frontend/components/shared/Row";
@@ -7,14 +8,20 @@ import type { ReactNode } from "react";
 import { useStore } from "zustand";
 import { DevChoice } from "../panel/DevChoice";
 import { AIM_TARGETS } from "./phone/tours";
-import { aimAt, faceWall, jumpTracking, phone, setFlat } from "./phoneControls";
+import { aimAt, faceBearing, faceWall, jumpTracking, phone, setFlat } from "./phoneControls";
 import { ROOM_WALLS } from "./room/roomLayout";
+import { ROOM_POSITION } from "./simulatedCompass";
 import {
   CAMERA_FAULTS,
   DEVICES,
   PERMISSION_SETTINGS,
   simulatorSettings,
 } from "./simulatorSettings";
+
+function pointAlongShadow(): void {
+  faceBearing(getSunPosition(ROOM_POSITION, new Date()).azimuthDeg + 180);
+  setFlat(true);
+}
 
 export function SimulatorSection(): ReactNode {
   const settings = useStore(simulatorSettings);
@@ -69,6 +76,7 @@ export function SimulatorSection(): ReactNode {
         Point the phone at
       </AppText>
       <Row canWrap>
+        <Chip label="A shadow" onPress={pointAlongShadow} />
         {ROOM_WALLS.map((_, index) => (
           <Chip key={index} label={`Wall ${index + 1}`} onPress={() => faceWall(index + 1)} />
         ))}

@@ -1,12 +1,6 @@
 import { createBedroomLayout, createTestDocument } from "@roomrose/core/testing/planFixtures";
 import { openSpace, tapButton } from "../support/app";
-import {
-  captureWholeRoom,
-  markCorners,
-  saveScan,
-  startScan,
-  waitForCompass,
-} from "../support/scan";
+import { captureWholeRoom, markCorners, startScan, waitForCompass } from "../support/scan";
 import { defineScreenshots } from "../support/screenshots";
 import { aimAt, faceBearing, openAppInRoom, setSimulator } from "../support/simulator";
 import { expect } from "../support/test";
@@ -24,8 +18,8 @@ defineScreenshots("depth scan", async (page, capture) => {
   await faceBearing(page, 142, -22);
   await capture("scan-depth");
   await tapButton(page, "Finish");
-  await saveScan(page, "Main bedroom");
-  await capture("scan-depth-result");
+  await expect(page.getByText("Name this space")).toBeVisible();
+  await capture("scan-depth-name");
 });
 
 defineScreenshots("guided scan", async (page, capture) => {

@@ -28,7 +28,7 @@ const CORNER_RADIUS_M = 0.06;
 /** How far above the centre of the view the live length is shown, clear of the reticle. */
 const LIVE_LENGTH_OFFSET = 46;
 
-export function drawCornerMarkers(view: TrackedView, corners: readonly Point[]): Shape {
+function drawCornerMarkers(view: TrackedView, corners: readonly Point[]): Shape {
   return createPathShape(
     corners.map((corner) => createFloorDiscPath(view, corner, CORNER_RADIUS_M, view.floorHeight)),
     { fill: "selectedSector", stroke: "wall", strokeWidth: 2 },

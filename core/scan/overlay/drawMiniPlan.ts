@@ -1,11 +1,7 @@
 import { createCirclePath, createLinePath, createSectorPath } from "../../drawing/paths";
 import { createPathShape, type Shape } from "../../drawing/shapes";
-import {
-  createSquareView,
-  expandBounds,
-  toScreenPoint,
-  toScreenPoints,
-} from "../../drawing/viewport";
+import { createSquareView, expandBounds, toScreenPoint } from "../../drawing/viewport";
+import { rotatePoint } from "../../geometry/angle";
 import type { Point } from "../../geometry/point";
 import { getBounds } from "../../geometry/polygon";
 import type { Segment } from "../../geometry/segment";
@@ -18,6 +14,8 @@ export interface MiniPlanContent {
   readonly user?: Pick<TrackedView, "position" | "pointingDeg"> | null;
   readonly selectedWall?: Segment;
   readonly selectedCorner?: Point;
+  /** The direction that is drawn upwards, clockwise from +y. Defaults to 0. */
+  readonly upAngleDeg?: number;
 }
 
 const MARGIN_M = 0.9;
@@ -25,11 +23,14 @@ const VIEW_CONE_HALF_ANGLE_DEG = 28;
 
 /** A small plan that fits `content` in a square with sides of `size` points. */
 export function drawMiniPlan(content: MiniPlanContent, size: number): Shape[] {
-  const { surfaces, user, selectedWall, selectedCorner } = content;
+  const { surfaces, user, selectedWall, selectedCorner, upAngleDeg = 0 } = content;
   const points = [...surfaces.flatMap(({ segment }) => segment), ...(user ? [user.position] : [])];
   if (points.length === 0) return [];
-  const { viewport } = createSquareView(expandBounds(getBounds(points), MARGIN_M), size);
-  const toPath = (segment: Segment): string => createLinePath(toScreenPoints(segment, viewport));
+  const bounds = getBounds(points.map((point) => rotatePoint(point, -upAngleDeg)));
+  const { viewport } = createSquareView(expandBounds(bounds, MARGIN_M), size);
+  const toScreen = (point: Point): Point =>
+    toScreenPoint(rotatePoint(point, -upAngleDeg), viewport);
+  const toPath = (segment: Segment): string => createLinePath(segment.map(toScreen));
 
   const shapes = SURFACE_COLORS.map(([kind, stroke]) =>
     createPathShape(
@@ -44,18 +45,19 @@ export function drawMiniPlan(content: MiniPlanContent, size: number): Shape[] {
     shapes.push(createPathShape(toPath(selectedWall), style));
   }
   if (selectedCorner) {
-    const centre = toScreenPoint(selectedCorner, viewport);
+    const centre = toScreen(selectedCorner);
     shapes.push(
       createPathShape(createCirclePath(centre, 10), { fill: "selection", fillOpacity: 0.3 }),
       createPathShape(createCirclePath(centre, 5), { fill: "selection" }),
     );
   }
   if (user) {
-    const centre = toScreenPoint(user.position, viewport);
+    const centre = toScreen(user.position);
+    const angleDeg = user.pointingDeg - upAngleDeg;
     const cone = createSectorPath(
       centre,
       [0, size / 4],
-      [user.pointingDeg - VIEW_CONE_HALF_ANGLE_DEG, user.pointingDeg + VIEW_CONE_HALF_ANGLE_DEG],
+      [angleDeg - VIEW_CONE_HALF_ANGLE_DEG, angleDeg + VIEW_CONE_HALF_ANGLE_DEG],
     );
     shapes.push(
       createPathShape(cone, { fill: "selection", fillOpacity: 0.25 }),

@@ -52,7 +52,7 @@ export function drawSurfaces(view: CameraView, surfaces: readonly Surface[]): Sh
 export function drawSelectedSurface(view: CameraView, surface: Surface): Shape[] {
   const path = createSurfacePath(view, surface);
   return [
-    createPathShape(path, { fill: "selectedSector", fillOpacity: 0.25 }),
+    createPathShape(path, { fill: "selection", fillOpacity: 0.3 }),
     ...drawOutlinedLine(path, "selection", 4),
   ];
 }

@@ -18,7 +18,9 @@ export interface FloorRing {
 /** Further away than this, the ring is seen too obliquely to read. */
 const MAX_DISTANCE_M = 3.2;
 /** Leaves room for the north marker, and for perspective, which widens the near half. */
-const FILL_RATIO = 0.9;
+const FILL_RATIO = 0.86;
+/** Perspective makes the far half of the ring the smaller part of its height on screen. */
+const FAR_HALF_RATIO = 0.42;
 
 /** A ring ahead of the user, as large as fits between the screen rows `top` and `bottom`. */
 export function placeRingAhead(
@@ -26,7 +28,7 @@ export function placeRingAhead(
   [top, bottom]: readonly [number, number],
   northAngleDeg: number,
 ): FloorRing {
-  const screenCentre = { x: view.width / 2, y: (top + bottom) / 2 };
+  const screenCentre = { x: view.width / 2, y: top + (bottom - top) * FAR_HALF_RATIO };
   const ray = getViewRay(view, screenCentre);
   const [x, y, z] = ray.direction;
   const phoneHeight = ray.origin[1] - view.floorHeight;

@@ -1,11 +1,13 @@
 import { getDirection } from "@roomrose/core/compass/bearing";
 import { MOUNTAINS } from "@roomrose/core/compass/mountains";
+import { isHeadingUnstable } from "@roomrose/core/north/northEstimate";
 import { describeNorthSource } from "@roomrose/core/space/describeNorthSource";
 import type { NorthMeasurement } from "@roomrose/core/space/document";
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
 import type { CameraSession, CameraState } from "../../lib/scanner/CameraSession";
 import { Badge } from "../shared/Badge";
+import type { Tone } from "../shared/tones";
 
 interface Props {
   session: CameraSession;
@@ -23,12 +25,17 @@ function describeBearing({ view }: CameraState, north: NorthMeasurement | null):
   return `${bearingDeg}° ${MOUNTAINS[mountainIndex].name} · ${describeNorthSource(north)}`;
 }
 
+function getTone(north: NorthMeasurement | null): Tone {
+  if (!north) return "neutral";
+  const { source, planNorthAngleDeg, accuracyDeg } = north;
+  const estimate = { magneticNorthAngleDeg: planNorthAngleDeg, accuracyDeg: accuracyDeg ?? 0 };
+  if (source === "magnetic" || isHeadingUnstable(estimate)) return "warning";
+  return source === "true" ? "success" : "info";
+}
+
 /** The source of north, the bearing and mountain that the camera faces, and the accuracy. */
 export function BearingBadge({ session, getNorth }: Readonly<Props>): ReactNode {
   const label = useStore(session.store, (state) => describeBearing(state, getNorth(state)));
-  const source = useStore(session.store, (state) => getNorth(state)?.source);
-  if (!source) return <Badge label={label} icon="compass-outline" tone="neutral" />;
-  return (
-    <Badge label={label} icon="compass" tone={source === "magnetic" ? "warning" : "success"} />
-  );
+  const tone = useStore(session.store, (state) => getTone(getNorth(state)));
+  return <Badge label={label} icon="compass" tone={tone} />;
 }

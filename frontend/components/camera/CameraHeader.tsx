@@ -1,11 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import type { TrackingState } from "@roomrose/core/scan/frame";
+import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import { useScreenPadding } from "../../hooks/useScreenPadding";
 import type { CameraSession } from "../../lib/scanner/CameraSession";
-import { createThemedStyles, SIZES, SPACING } from "../../styles/theme";
+import { createThemedStyles, SIZES, SPACING, useTheme } from "../../styles/theme";
 import { AppText } from "../shared/AppText";
 import { IconButton } from "../shared/IconButton";
 
@@ -28,11 +30,18 @@ const TRACKING_HINTS: Record<TrackingState, string | null> = {
 
 export function CameraHeader({ session, hint, onClose, children }: Readonly<Props>): ReactNode {
   const styles = useStyles();
+  const { colors } = useTheme();
+  const statusBarHeight = useSafeAreaInsets().top;
   const navigation = useNavigation();
   const { paddingTop, paddingLeft, paddingRight } = useScreenPadding();
   const trackingHint = useStore(session.store, ({ tracking }) => TRACKING_HINTS[tracking]);
   return (
     <View style={[styles.header, { paddingTop, paddingLeft, paddingRight }]}>
+      {/* Keeps the status bar legible over a pale ceiling. */}
+      <LinearGradient
+        colors={[colors.scrim, "transparent"]}
+        style={[styles.scrim, { height: 1.5 * statusBarHeight }]}
+      />
       <View style={styles.row}>
         <IconButton icon="close" label="Close camera" onPress={onClose ?? navigation.goBack} />
         <View role="status" aria-live="polite" style={styles.band}>
@@ -48,6 +57,7 @@ export function CameraHeader({ session, hint, onClose, children }: Readonly<Prop
 
 const useStyles = createThemedStyles((colors) => ({
   header: { alignItems: "center", gap: SPACING.sm, pointerEvents: "box-none" },
+  scrim: { position: "absolute", top: 0, left: 0, right: 0, pointerEvents: "none" },
   row: { alignSelf: "stretch", flexDirection: "row", gap: 10 },
   band: {
     flex: 1,

@@ -14,7 +14,7 @@ import { FloorRingView } from "./FloorRingView";
 interface Props {
   session: CameraSession;
   getRing?: (view: TrackedView, estimate: NorthEstimate | null) => FloorRing | null;
-  /** Drawn over the ring. */
+  /** Drawn under the ring. */
   drawShapes?: (view: TrackedView) => Shape[];
 }
 
@@ -26,8 +26,8 @@ export function CameraOverlay({ session, getRing, drawShapes }: Readonly<Props>)
   return (
     <View aria-hidden testID="camera-overlay" style={styles.overlay}>
       <Svg width={view.width} height={view.height}>
-        {ring && <FloorRingView view={view} ring={ring} />}
         <ShapeList shapes={drawShapes?.(view) ?? []} palette={CAMERA_PALETTE} />
+        {ring && <FloorRingView view={view} ring={ring} />}
       </Svg>
     </View>
   );

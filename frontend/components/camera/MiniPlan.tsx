@@ -4,6 +4,7 @@ import { View } from "react-native";
 import Svg from "react-native-svg";
 import { createThemedStyles, RADII, useTheme } from "../../styles/theme";
 import { ShapeList } from "../canvas/ShapeList";
+import { Icon } from "../shared/Icon";
 
 interface Props extends MiniPlanContent {
   size: number;
@@ -12,18 +13,24 @@ interface Props extends MiniPlanContent {
 export function MiniPlan({ size, ...content }: Readonly<Props>): ReactNode {
   const styles = useStyles();
   const { palette } = useTheme();
+  const shapes = drawMiniPlan(content, size);
   return (
-    <View aria-hidden style={styles.tile}>
-      <Svg width={size} height={size}>
-        <ShapeList shapes={drawMiniPlan(content, size)} palette={palette} />
-      </Svg>
+    <View aria-hidden style={[styles.tile, { width: size, height: size }]}>
+      {shapes.length === 0 ? (
+        <Icon name="floor-plan" size={28} color="secondary" />
+      ) : (
+        <Svg width={size} height={size}>
+          <ShapeList shapes={shapes} palette={palette} />
+        </Svg>
+      )}
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   tile: {
-    alignSelf: "center",
+    alignItems: "center",
+    justifyContent: "center",
     overflow: "hidden",
     borderRadius: RADII.control,
     backgroundColor: colors.inset,

@@ -1,21 +1,45 @@
-import type { TrackedView } from "@roomrose/core/scan/trackedView";
-import { useEffect, useState, type ComponentProps, type ReactNode } from "react";
-import type { CameraSession } from "../../lib/scanner/CameraSession";
+import type { MiniPlanContent } from "@roomrose/core/scan/overlay/drawMiniPlan";
+import { getClosestAxisDirection, getDominantAxis } from "@roomrose/core/scan/wallAxis";
+import { useEffect, useMemo, useState, type ReactNode } from "react";
+import type { CameraSession, CameraState } from "../../lib/scanner/CameraSession";
 import { MiniPlan } from "./MiniPlan";
 
-interface Props extends Pick<ComponentProps<typeof MiniPlan>, "surfaces"> {
+interface Props extends Omit<MiniPlanContent, "user"> {
   session: CameraSession;
+  size?: number;
 }
 
-const SIZE = 68;
+type Placement = Pick<MiniPlanContent, "user" | "upAngleDeg">;
+
 const REFRESH_INTERVAL_MS = 200;
 
+/** Starts with north near the top, then follows the walls without ever taking a quarter turn. */
+function getPlacement(
+  { view, estimate }: CameraState,
+  axisDeg: number | null,
+  previous: Placement = {},
+): Placement {
+  if (axisDeg === null) return { user: view };
+  const preferredDeg = previous.upAngleDeg ?? estimate?.magneticNorthAngleDeg ?? 0;
+  return { user: view, upAngleDeg: getClosestAxisDirection(axisDeg, preferredDeg) };
+}
+
 /** A small plan that shows where the user stands. It does not need the camera's frame rate. */
-export function TrackedMiniPlan({ session, surfaces }: Readonly<Props>): ReactNode {
-  const [view, setView] = useState<TrackedView | null>(null);
+export function TrackedMiniPlan({ session, size = 68, ...content }: Readonly<Props>): ReactNode {
+  const { surfaces } = content;
+  const axisDeg = useMemo(
+    () => (surfaces.length > 0 ? getDominantAxis(surfaces.map(({ segment }) => segment)) : null),
+    [surfaces],
+  );
+  const [placement, setPlacement] = useState(() => getPlacement(session.store.getState(), axisDeg));
+
   useEffect(() => {
-    const timer = setInterval(() => setView(session.store.getState().view), REFRESH_INTERVAL_MS);
+    const timer = setInterval(() => {
+      const state = session.store.getState();
+      setPlacement((previous) => getPlacement(state, axisDeg, previous));
+    }, REFRESH_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [session]);
-  return <MiniPlan size={SIZE} surfaces={surfaces} user={view} />;
+  }, [session, axisDeg]);
+
+  return <MiniPlan size={size} {...placement} {...content} />;
 }

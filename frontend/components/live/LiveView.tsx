@@ -3,7 +3,6 @@ import { getRegionElements } from "@roomrose/core/plan/elements";
 import type { ReadingSubject } from "@roomrose/core/reading/readingTypes";
 import { getViewCentre, getViewRay } from "@roomrose/core/scan/camera";
 import { findElementOnRay } from "@roomrose/core/scan/elementSurfaces";
-import { drawCornerMarkers } from "@roomrose/core/scan/overlay/drawGuidedScan";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import { selectionAsync } from "expo-haptics";
 import { useEffect, useState, type ReactNode } from "react";
@@ -12,20 +11,17 @@ import { showToast } from "../../hooks/useToast";
 import type { PoseSource } from "../../lib/scanner/CameraSession";
 import { BearingBadge } from "../camera/BearingBadge";
 import { CameraBanner } from "../camera/CameraBanner";
-import { CameraOverlay } from "../camera/CameraOverlay";
 import { CameraScreen } from "../camera/CameraScreen";
 import { MARKING_MESSAGES } from "../camera/markingMessages";
 import { NoTrackingPanel } from "../camera/NoTrackingPanel";
-import { PanelActions } from "../camera/PanelActions";
-import { PanelSummary } from "../camera/PanelSummary";
 import { Reticle } from "../camera/Reticle";
-import { TrackedMiniPlan } from "../camera/TrackedMiniPlan";
 import { useCameraSession } from "../camera/useCameraSession";
 import { ReadingSheet } from "../reading/ReadingSheet";
 import { Banner } from "../shared/Banner";
-import { Panel } from "../shared/Panel";
 import { AnchorPanel } from "./AnchorPanel";
+import { CornerOverlay } from "./CornerOverlay";
 import { LiveOverlay } from "./LiveOverlay";
+import { LivePanel } from "./LivePanel";
 import { useLiveAnchor } from "./useLiveAnchor";
 import { useLiveScene } from "./useLiveScene";
 
@@ -98,28 +94,14 @@ export function LiveView({
         />
       );
     }
-    const realignPlan = worldMapUri && onFallBack ? onFallBack : liveAnchor.clearAnchor;
     return (
-      <Panel
-        footer={
-          <PanelActions
-            actions={[
-              { label: "Line up again", variant: "secondary", onPress: realignPlan },
-              { label: "Read this", icon: "crosshairs-gps", onPress: () => openReading() },
-            ]}
-          />
-        }
-      >
-        <PanelSummary
-          picture={<TrackedMiniPlan session={session} surfaces={scene.surfaces} />}
-          title={document.space.name}
-          detail={
-            poseSource === "camera"
-              ? "Shown with its saved north."
-              : "Shown with its saved north. Stay on this spot."
-          }
-        />
-      </Panel>
+      <LivePanel
+        session={session}
+        scene={scene}
+        spaceName={document.space.name}
+        onRealign={worldMapUri && onFallBack ? onFallBack : liveAnchor.clearAnchor}
+        onRead={openReading}
+      />
     );
   }
 
@@ -151,12 +133,7 @@ export function LiveView({
           )}
         />
       )}
-      {leftCorner && (
-        <CameraOverlay
-          session={session}
-          drawShapes={(view) => [drawCornerMarkers(view, [leftCorner])]}
-        />
-      )}
+      {!scene && !isSearching && <CornerOverlay session={session} leftCorner={leftCorner} />}
       {!isSearching && !subject && <Reticle />}
       {renderPanel()}
     </CameraScreen>

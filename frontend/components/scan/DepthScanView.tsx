@@ -67,8 +67,8 @@ export function DepthScanView({
         <Panel>
           <PanelSummary
             picture={<TrackedMiniPlan session={session} surfaces={surfaces} />}
-            title={describeSurfaces(surfaces)}
-            detail="North steadies as you walk"
+            title={describeSurfaces(surfaces, ["wall"]) || "No walls yet"}
+            detail={`${describeSurfaces(surfaces, ["door", "window"])}\nNorth steadies as you walk`.trim()}
           >
             <Button label="Finish" onPress={requestFinish} style={styles.finishButton} />
           </PanelSummary>

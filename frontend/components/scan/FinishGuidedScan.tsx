@@ -5,6 +5,7 @@ import {
 } from "@roomrose/core/scan/guidedScan";
 import { correctForHeight } from "@roomrose/core/scan/standingPose";
 import { useState, type ReactNode } from "react";
+import type { CameraSession } from "../../lib/scanner/CameraSession";
 import type { SessionSnapshot } from "../../lib/scanner/saveScan";
 import { SwitchRow } from "../shared/SwitchRow";
 import { SaveScanDialog, type ScanDestination } from "./SaveScanDialog";
@@ -17,17 +18,18 @@ export interface GuidedSnapshot extends SessionSnapshot {
 
 interface Props extends ScanDestination {
   snapshot: GuidedSnapshot;
-  /** True without AR, where lengths rest on an assumed phone height. */
-  needsScale: boolean;
+  session: CameraSession;
   onCancel: () => void;
 }
 
 /** The dialogs between Finish and the saved space. */
 export function FinishGuidedScan({
   snapshot,
-  needsScale,
+  session,
   ...dialogProps
 }: Readonly<Props>): ReactNode {
+  // Without AR, lengths rest on an assumed phone height.
+  const needsScale = session.poseSource === "sensors";
   const [scaledScan, setScaledScan] = useState(needsScale ? null : snapshot.scan);
   const [shouldSquare, setShouldSquare] = useState(true);
 
@@ -40,6 +42,7 @@ export function FinishGuidedScan({
   if (!scaledScan) {
     return (
       <WallLengthDialog
+        session={session}
         scan={snapshot.scan}
         onSubmit={applyHeightRatio}
         onCancel={dialogProps.onCancel}

@@ -69,8 +69,16 @@ export function GuidedScanPanel({ session, controls, onFinish }: Readonly<Props>
   const { scan, history, dispatch } = controls;
   const surfaces = getGuidedSurfaces(scan, 0);
 
+  function getTitle(): string {
+    const { corners, isClosed } = scan;
+    if (!isClosed)
+      return corners.length > 0 ? formatCount(corners.length, "corner") : "Mark the corners";
+    return `${formatCount(corners.length, "wall")} · ${formatArea(getPolygonArea(corners), unit)}`;
+  }
+
   function getDetail(): string {
-    if (scan.isClosed) return `About ${formatArea(getPolygonArea(scan.corners), unit)}`;
+    if (scan.isClosed)
+      return describeSurfaces(surfaces, ["door", "window"]) || "No doors or windows yet";
     const lastWall = getGuidedWalls(scan).at(-1);
     if (!lastWall) return GUIDANCE[session.poseSource];
     return `Last wall ${formatLength(getSegmentLength(lastWall), unit)}`;
@@ -80,9 +88,7 @@ export function GuidedScanPanel({ session, controls, onFinish }: Readonly<Props>
     <Panel footer={<PanelActions actions={getActions(controls, onFinish)} />}>
       <PanelSummary
         picture={<TrackedMiniPlan session={session} surfaces={surfaces} />}
-        title={
-          scan.isClosed ? describeSurfaces(surfaces) : formatCount(scan.corners.length, "corner")
-        }
+        title={getTitle()}
         detail={getDetail()}
       >
         <IconButton

@@ -96,7 +96,7 @@ export function GuidedScanView({
       {snapshot && (
         <FinishGuidedScan
           snapshot={snapshot}
-          needsScale={poseSource === "sensors"}
+          session={session}
           declination={declination}
           replacedDocument={replacedDocument}
           onCancel={() => setSnapshot(null)}

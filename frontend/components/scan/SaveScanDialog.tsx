@@ -8,6 +8,7 @@ import { createScannedSpace, replaceWithScan, type FinishedScan } from "../../li
 import { Button } from "../shared/Button";
 import { Dialog } from "../shared/Dialog";
 import { NameDialog } from "../spaces/NameDialog";
+import { NorthWarning } from "./NorthWarning";
 
 export interface ScanDestination {
   declination: Declination | null;
@@ -42,6 +43,7 @@ export function SaveScanDialog({
     navigation.popTo("Viewer", { spaceId: document.space.id });
   }
 
+  const northWarning = <NorthWarning estimate={scan.estimate} declination={declination} />;
   if (replacedDocument) {
     return (
       <Dialog
@@ -50,6 +52,7 @@ export function SaveScanDialog({
         onClose={onCancel}
       >
         {children}
+        {northWarning}
         <Button label="Replace plan" onPress={() => replacePlan(replacedDocument)} />
         <Button label="Keep scanning" variant="text" onPress={onCancel} />
       </Dialog>
@@ -63,6 +66,7 @@ export function SaveScanDialog({
       onCancel={onCancel}
     >
       {children}
+      {northWarning}
     </NameDialog>
   );
 }

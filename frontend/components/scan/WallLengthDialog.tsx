@@ -4,15 +4,17 @@ import { solveHeightRatio } from "@roomrose/core/scan/standingPose";
 import { formatLength } from "@roomrose/core/units/length";
 import { createLengthField } from "@roomrose/core/units/lengthField";
 import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { z } from "zod";
 import { useSettings } from "../../hooks/useSettings";
-import { MiniPlan } from "../camera/MiniPlan";
+import type { CameraSession } from "../../lib/scanner/CameraSession";
+import { TrackedMiniPlan } from "../camera/TrackedMiniPlan";
 import { Button } from "../shared/Button";
 import { InputDialog } from "../shared/InputDialog";
 import { Row } from "../shared/Row";
-import { StyleSheet, View } from "react-native";
 
 interface Props {
+  session: CameraSession;
   scan: GuidedScan;
   /** Receives the phone's real height over its assumed height. */
   onSubmit: (heightRatio: number) => void;
@@ -20,7 +22,12 @@ interface Props {
 }
 
 /** Asks for one measured wall, which fixes the scale of a scan made without AR. */
-export function WallLengthDialog({ scan, onSubmit, onCancel }: Readonly<Props>): ReactNode {
+export function WallLengthDialog({
+  session,
+  scan,
+  onSubmit,
+  onCancel,
+}: Readonly<Props>): ReactNode {
   const { unit } = useSettings();
   const walls = getGuidedWalls(scan);
   const lengths = walls.map(getSegmentLength);
@@ -46,7 +53,8 @@ export function WallLengthDialog({ scan, onSubmit, onCancel }: Readonly<Props>):
       onCancel={onCancel}
     >
       <Row>
-        <MiniPlan
+        <TrackedMiniPlan
+          session={session}
           size={104}
           surfaces={getGuidedSurfaces(scan, 0)}
           selectedWall={walls[wallIndex]}

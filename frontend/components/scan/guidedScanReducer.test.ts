@@ -40,10 +40,21 @@ describe("reduceGuidedScan", () => {
     expect(applyActions(MARK_CORNERS[0], MARK_CORNERS[0]).scan.corners).toHaveLength(1);
   });
 
+  it("does not move a corner marked between a drift and its repair", () => {
+    const laterPoints = RECTANGLE_OUTLINE.slice(3);
+    const { scan } = applyActions(...MARK_CORNERS, {
+      type: "repairDrift",
+      rotationDeg: 90,
+      pivot: { x: 0, y: 0 },
+      laterPoints,
+    });
+    expect(scan.corners[3]).toEqual(RECTANGLE_OUTLINE[3]);
+  });
+
   it("keeps a drift repair through an undo", () => {
     const { scan } = applyActions(
       ...MARK_CORNERS,
-      { type: "repairDrift", rotationDeg: 90, pivot: { x: 0, y: 0 } },
+      { type: "repairDrift", rotationDeg: 90, pivot: { x: 0, y: 0 }, laterPoints: [] },
       { type: "undo" },
     );
     expect(scan.corners[1].y).toBeCloseTo(-4);

@@ -27,7 +27,13 @@ export type GuidedScanAction =
   | { readonly type: "closeLoop" | "undo" }
   | { readonly type: "setOpeningType"; readonly openingType: OpeningType | null }
   | { readonly type: "reject"; readonly error: MarkingError }
-  | { readonly type: "repairDrift"; readonly rotationDeg: number; readonly pivot: Point };
+  | {
+      readonly type: "repairDrift";
+      readonly rotationDeg: number;
+      readonly pivot: Point;
+      /** Points marked after the drift, which are already in the new coordinates. */
+      readonly laterPoints: readonly Point[];
+    };
 
 export const INITIAL_GUIDED_STATE: GuidedScanState = {
   scan: EMPTY_GUIDED_SCAN,
@@ -76,7 +82,11 @@ export function reduceGuidedScan(
       return { ...state, error: action.error };
     case "repairDrift": {
       const rotateScan = (item: GuidedScan): GuidedScan =>
-        transformGuidedScan(item, (point) => rotatePoint(point, action.rotationDeg, action.pivot));
+        transformGuidedScan(item, (point) =>
+          action.laterPoints.includes(point)
+            ? point
+            : rotatePoint(point, action.rotationDeg, action.pivot),
+        );
       return { ...state, scan: rotateScan(scan), history: history.map(rotateScan) };
     }
   }

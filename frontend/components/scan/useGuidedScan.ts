@@ -21,18 +21,28 @@ export interface GuidedScanControls extends GuidedScanState {
 
 export function useGuidedScan(session: CameraSession): GuidedScanControls {
   const [state, dispatch] = useReducer(reduceGuidedScan, INITIAL_GUIDED_STATE);
+  const marks = useRef<{ point: Point; timeMs: number }[]>([]);
 
   useEffect(
     () =>
-      session.watchDrift((rotationDeg, pivot) =>
-        dispatch({ type: "repairDrift", rotationDeg, pivot }),
-      ),
+      session.watchDrift((rotationDeg, pivot, startMs) => {
+        const laterPoints = marks.current
+          .filter(({ timeMs }) => timeMs > startMs)
+          .map(({ point }) => point);
+        dispatch({ type: "repairDrift", rotationDeg, pivot, laterPoints });
+      }),
     [session],
   );
 
+  function addPoint(type: "addCorner" | "addOpeningSide", point: Point): void {
+    marks.current.push({ point, timeMs: session.timeMs });
+    dispatch({ type, point });
+  }
+
   async function markCorner(tapPoint?: Point): Promise<void> {
     const result = await findFloorPoint(session, tapPoint);
-    dispatch("error" in result ? { type: "reject", ...result } : { type: "addCorner", ...result });
+    if ("error" in result) dispatch({ type: "reject", ...result });
+    else addPoint("addCorner", result.point);
   }
 
   function markOpeningSide(tapPoint?: Point): void {
@@ -40,7 +50,8 @@ export function useGuidedScan(session: CameraSession): GuidedScanControls {
     if ("error" in aim) return dispatch({ type: "reject", ...aim });
     const surfaces = getGuidedSurfaces(state.scan, aim.view.floorHeight);
     const point = findSurfaceHit(getViewRay(aim.view, aim.screenPoint), surfaces)?.floorPoint;
-    dispatch(point ? { type: "addOpeningSide", point } : { type: "reject", error: "notOnWall" });
+    if (point) addPoint("addOpeningSide", point);
+    else dispatch({ type: "reject", error: "notOnWall" });
   }
 
   function markPoint(tapPoint?: Point): void {

@@ -21,8 +21,8 @@ import type {
 
 export type PoseSource = "camera" | "sensors";
 
-/** Floor coordinates have turned clockwise about `pivot`; stored floor points must follow. */
-type DriftListener = (rotationDeg: number, pivot: Point) => void;
+/** Floor coordinates turned clockwise about `pivot` at `startMs`; earlier points must follow. */
+type DriftListener = (rotationDeg: number, pivot: Point, startMs: number) => void;
 
 export interface CameraState {
   /** Changes with every frame. Null while the pose is unknown. */
@@ -56,6 +56,8 @@ export class CameraSession {
   camera: ArCameraHandle | null = null;
   /** The latest view's floor height. It outlasts a loss of tracking. */
   floorHeight = STANDING_FLOOR_HEIGHT;
+  /** The latest sensor sample's timestamp. */
+  timeMs = 0;
 
   private readonly tracker: NorthTracker;
   private readonly driftListeners = new Set<DriftListener>();
@@ -137,6 +139,7 @@ export class CameraSession {
   }
 
   private handleSample(sample: SensorSample): void {
+    this.timeMs = sample.timestampMs;
     this.tracker.addSensorSample(sample);
     const orientation = this.poseSource === "sensors" ? this.tracker.getOrientation() : null;
     if (orientation && this.size) {
@@ -163,13 +166,15 @@ export class CameraSession {
       this.showNotice(this.isAutoRepairEnabled ? "restored" : "drifted");
       if (!this.isAutoRepairEnabled) return;
       this.store.setState({ estimate: this.tracker.getEstimate() });
-      this.driftListeners.forEach((listener) => listener(fault.rotationDeg, fault.pivot));
+      this.driftListeners.forEach((listener) =>
+        listener(fault.rotationDeg, fault.pivot, this.timeMs - fault.ageMs),
+      );
       return;
     }
     // Frames also stop during an interruption and after an error, which have their own messages.
     const { stall, error } = this.store.getState();
     this.store.setState({ view: null, stall: stall ?? "frozen" });
-    if (this.isAutoRepairEnabled && !stall && !error) void this.restartCamera();
+    if (this.isAutoRepairEnabled && stall !== "interrupted" && !error) void this.restartCamera();
   }
 
   private startTrackingTimer(): void {
