@@ -1,9 +1,21 @@
+import type { FurnitureItem } from "@roomrose/core/furniture/furnitureSchema";
+import { createId } from "@roomrose/core/space/createId";
 import { createBedroomLayout, createTestDocument } from "@roomrose/core/testing/planFixtures";
 import { openSpace, tapButton } from "../support/app";
 import { captureWholeRoom, markCorners, startScan, waitForCompass } from "../support/scan";
 import { defineScreenshots } from "../support/screenshots";
-import { aimAt, faceBearing, openAppInRoom, setSimulator } from "../support/simulator";
+import { aimAt, faceBearing, openAppInRoom, setSimulator, walkTo } from "../support/simulator";
 import { expect } from "../support/test";
+
+const BED: FurnitureItem = {
+  id: createId(),
+  kind: "bed",
+  centre: { x: 1.07, y: 3.6 },
+  width: 1.6,
+  depth: 2.1,
+  rotationDeg: 90,
+  label: null,
+};
 
 defineScreenshots("depth scan", async (page, capture) => {
   await openAppInRoom(page);
@@ -67,7 +79,7 @@ defineScreenshots("live", async (page, capture) => {
   const north = { planNorthAngleDeg: 32, source: "true", accuracyDeg: 2 } as const;
   const bedroom = createTestDocument({
     name: "Main bedroom",
-    layout: createBedroomLayout(),
+    layout: { ...createBedroomLayout(), furniture: [BED] },
     north,
   });
   await openAppInRoom(page, { device: "ar" }, { documents: [bedroom], isSubscriber: true });
@@ -79,11 +91,12 @@ defineScreenshots("live", async (page, capture) => {
   await capture("live-corners");
   await tapButton(page, "Mark corner");
   await waitForCompass(page);
-  await page.evaluate(() =>
-    roomSimulator.phone.steer((stance) => ({ ...stance, body: { x: 1, y: 1.2 } })),
-  );
+  await walkTo(page, { x: 1.6, y: 1.2 });
   await faceBearing(page, 10, -28);
   await capture("live");
+  await walkTo(page, { x: 3, y: 0.6 });
+  await faceBearing(page, 316, -30);
+  await capture("live-sharp-corner");
   await aimAt(page, "Door left");
   await faceBearing(page, 150, -32);
   await tapButton(page, "Read this");

@@ -1,5 +1,5 @@
-import { expect, type Page } from "@playwright/test";
-import { getVisibleText, tapButton } from "./app";
+import { expect, type Locator, type Page } from "@playwright/test";
+import { getButton, getVisibleText, tapButton } from "./app";
 import { aimAt, setSimulator } from "./simulator";
 
 export async function waitForCompass(page: Page): Promise<void> {
@@ -45,4 +45,18 @@ export async function saveScan(page: Page, name: string): Promise<void> {
   await page.getByRole("textbox", { name: "Name" }).fill(name);
   await tapButton(page, "Save");
   await expect(page.getByRole("img", { name: "Floor plan" })).toBeVisible();
+}
+
+export function getCameraView(page: Page): Locator {
+  return page.getByRole("img", { name: "Camera view" });
+}
+
+/** The bearings that the plan viewer lists for the simulated room's six walls. */
+export async function readWallBearings(page: Page): Promise<number[]> {
+  await tapButton(page, "All readings");
+  const rows = getButton(page, /Wall \d/);
+  await expect(rows).toHaveCount(6);
+  const texts = await rows.allInnerTexts();
+  await tapButton(page, "Close");
+  return texts.map((text) => Number(/([\d.]+)°/.exec(text)?.[1]));
 }

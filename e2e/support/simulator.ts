@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import type { Point } from "@roomrose/core/geometry/point";
 import type {} from "../../dev/simulator/phoneControls";
 import type { SimulatorSettings } from "../../dev/simulator/simulatorSettings";
 import { openApp, type AppSetup } from "./app";
@@ -45,6 +46,15 @@ export async function faceBearing(
     bearingDeg,
     pitchDeg,
   });
+  await waitForArrival(page);
+}
+
+/** `position` is in the room's coordinates. */
+export async function walkTo(page: Page, position: Point): Promise<void> {
+  await page.evaluate(
+    (body) => roomSimulator.phone.steer((stance) => ({ ...stance, body })),
+    position,
+  );
   await waitForArrival(page);
 }
 

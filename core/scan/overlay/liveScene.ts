@@ -4,13 +4,14 @@ import { MOUNTAIN_BOUNDARIES_DEG } from "../../drawing/drawRays";
 import { isChineseLabelLanguage } from "../../drawing/drawRingLabels";
 import { createCirclePath } from "../../drawing/paths";
 import { createPathShape, type Shape, type TextShape } from "../../drawing/shapes";
+import type { CornerWarning } from "../../furniture/cornerWarnings";
 import { getUnitVector } from "../../geometry/angle";
 import { addPoints, scalePoint, type Point } from "../../geometry/point";
 import { clampNumber } from "../../geometry/scalar";
 import { getDistanceToSegment, type Segment } from "../../geometry/segment";
 import { getRegionElements } from "../../plan/elements";
 import { getRegion } from "../../plan/regions";
-import type { LabelLanguage } from "../../settings/settingsSchema";
+import type { LabelLanguage, LengthUnit } from "../../settings/settingsSchema";
 import type { SpaceDocument } from "../../space/documentSchema";
 import type { CameraView } from "../camera";
 import { getElementSurface } from "../elementSurfaces";
@@ -20,6 +21,7 @@ import { findSurfaceHit, type Surface } from "../surfaces";
 import { drawOutlinedLine, drawSurfaces } from "./drawSurfaces";
 import { createFloorLinePath } from "./floorPaths";
 import type { FloorRing } from "./floorRing";
+import { drawFloorWarnings, getFloorWarnings } from "./floorWarnings";
 
 /** A saved plan and its ring, in floor coordinates. It does not change from frame to frame. */
 export interface LiveScene {
@@ -31,6 +33,7 @@ export interface LiveScene {
   readonly rays: readonly Segment[];
   /** Where the middle of each mountain meets a wall, by mountain index. */
   readonly mountainPoints: readonly Point[];
+  readonly warnings: readonly CornerWarning[];
 }
 
 const MIN_RING_RADIUS_M = 0.5;
@@ -38,10 +41,12 @@ const MAX_RING_RADIUS_M = 0.8;
 const MARKER_RADIUS = 17;
 
 export function createLiveScene(
-  { plan, elements, compassMark }: SpaceDocument,
+  document: SpaceDocument,
   roomId: string | null,
   anchor: PlanAnchor,
+  unit: LengthUnit,
 ): LiveScene {
+  const { plan, elements, compassMark } = document;
   const surfaces = getRegionElements(elements, roomId)
     .filter(({ type }) => type !== "corner")
     .map((element) => getElementSurface(element, anchor));
@@ -69,13 +74,14 @@ export function createLiveScene(
     surfaces,
     rays: MOUNTAIN_BOUNDARIES_DEG.map(createRay),
     mountainPoints: MOUNTAINS.map(({ index }) => createRay(index * MOUNTAIN_SPAN_DEG)[1]),
+    warnings: getFloorWarnings(document, roomId, anchor, unit),
   };
 }
 
 /** Everything but the ring itself. */
 export function drawLiveScene(
   view: CameraView,
-  { ring: { floorHeight }, surfaces, rays, mountainPoints }: LiveScene,
+  { ring: { floorHeight }, surfaces, rays, mountainPoints, warnings }: LiveScene,
   labelLanguage: LabelLanguage,
 ): Shape[] {
   const isChinese = isChineseLabelLanguage(labelLanguage);
@@ -90,6 +96,7 @@ export function drawLiveScene(
   const markerPaths = labels.map(({ position }) => createCirclePath(position, MARKER_RADIUS));
   return [
     ...drawOutlinedLine(rayPaths, "brassLight", 1),
+    ...drawFloorWarnings(view, warnings, floorHeight),
     ...drawSurfaces(view, surfaces),
     createPathShape(markerPaths, { fill: "ringBand", stroke: "brassLight", strokeWidth: 1.5 }),
     ...labels,

@@ -9,7 +9,6 @@ import { useEffect, useState, type ReactNode } from "react";
 import { useStore } from "zustand";
 import { showToast } from "../../hooks/useToast";
 import type { PoseSource } from "../../lib/scanner/CameraSession";
-import { BearingBadge } from "../camera/BearingBadge";
 import { CameraBanner } from "../camera/CameraBanner";
 import { CameraScreen } from "../camera/CameraScreen";
 import { MARKING_MESSAGES } from "../camera/markingMessages";
@@ -22,6 +21,7 @@ import { AnchorPanel } from "./AnchorPanel";
 import { CornerOverlay } from "./CornerOverlay";
 import { LiveOverlay } from "./LiveOverlay";
 import { LivePanel } from "./LivePanel";
+import { LiveStatus } from "./LiveStatus";
 import { useLiveAnchor } from "./useLiveAnchor";
 import { useLiveScene } from "./useLiveScene";
 
@@ -112,12 +112,7 @@ export function LiveView({
       hint={getHint()}
       status={
         <>
-          {scene && (
-            <BearingBadge
-              session={session}
-              getNorth={() => ({ ...compassMark, planNorthAngleDeg: scene.ring.northAngleDeg })}
-            />
-          )}
+          {scene && <LiveStatus session={session} scene={scene} compassMark={compassMark} />}
           <CameraBanner session={session} isMeasuringNorth={false} />
           {error && <Banner tone="info" message={MARKING_MESSAGES[error]} />}
         </>

@@ -4,6 +4,7 @@ import { createLiveScene, type LiveScene } from "@roomrose/core/scan/overlay/liv
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import { useMemo } from "react";
 import { useStore } from "zustand";
+import { useSettings } from "../../hooks/useSettings";
 import type { CameraSession } from "../../lib/scanner/CameraSession";
 
 /** The scene of the room that the user stands in, or else of the whole plan. */
@@ -12,6 +13,7 @@ export function useLiveScene(
   document: SpaceDocument,
   anchor: PlanAnchor | null,
 ): LiveScene | null {
+  const { unit } = useSettings();
   const roomId = useStore(session.store, ({ view }) => {
     if (!view || !anchor) return null;
     const position = convertFloorToPlan(view.position, anchor);
@@ -20,7 +22,7 @@ export function useLiveScene(
     );
   });
   return useMemo(
-    () => anchor && createLiveScene(document, roomId, anchor),
-    [document, roomId, anchor],
+    () => anchor && createLiveScene(document, roomId, anchor, unit),
+    [document, roomId, anchor, unit],
   );
 }

@@ -3,7 +3,7 @@ import { getViewRay } from "@roomrose/core/scan/camera";
 import { getGuidedSurfaces } from "@roomrose/core/scan/guidedScan";
 import { findSurfaceHit } from "@roomrose/core/scan/surfaces";
 import { selectionAsync } from "expo-haptics";
-import { useEffect, useReducer } from "react";
+import { useEffect, useReducer, useRef } from "react";
 import { findFloorPoint, resolveAim } from "../../lib/scanner/aiming";
 import type { CameraSession } from "../../lib/scanner/CameraSession";
 import {
