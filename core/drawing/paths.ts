@@ -7,7 +7,7 @@ function formatNumber(value: number): number {
   return Math.round(value * 100) / 100;
 }
 
-function formatPoint({ x, y }: Point): string {
+export function formatPoint({ x, y }: Point): string {
   return `${formatNumber(x)} ${formatNumber(y)}`;
 }
 

@@ -10,6 +10,7 @@ import { getEnvelope } from "./footprint";
 import { getBoxCorners } from "./geometry/box";
 import { getBeamOutline } from "./room/beams";
 import { MAX_WALL_THICKNESS_M } from "./room/roomOpenings";
+import type { CornerFinding } from "./rules/finding";
 
 /** A sharp corner that points at a piece. The geometry is in plan coordinates. */
 export interface CornerWarning extends FindingText {
@@ -20,9 +21,12 @@ export interface CornerWarning extends FindingText {
   readonly target: Polygon;
 }
 
+function getAllCornerFindings(layout: PlanLayout): CornerFinding[] {
+  return layout.furniture.flatMap((item) => getItemFindings(layout, item).filter(isCornerFinding));
+}
+
 export function getCornerWarnings(layout: PlanLayout, unit: LengthUnit): CornerWarning[] {
-  const findings = layout.furniture.flatMap((item) => getItemFindings(layout, item));
-  return findings.filter(isCornerFinding).map((finding) => ({
+  return getAllCornerFindings(layout).map((finding) => ({
     ...describeFinding(finding, layout, unit),
     sourceId: finding.beam.sourceId,
     apex: finding.line.origin,
@@ -40,20 +44,28 @@ function isSameCorner(corner: PlanElement, other: PlanElement): boolean {
   );
 }
 
-/** What the element `cornerId` points at. Empty unless it is a jutting corner of a furnished plan. */
-export function describeCornerAim(
-  layout: PlanLayout,
-  cornerId: string,
-  unit: LengthUnit,
-): FindingText[] {
-  const corner = layout.elements.find(({ id, type }) => id === cornerId && type === "corner");
-  if (!corner || layout.furniture.length === 0) return [];
+/** The findings that the element `elementId` causes. Empty unless it is a sharp corner. */
+export function getCornerFindings(layout: PlanLayout, elementId: string): CornerFinding[] {
+  const corner = layout.elements.find(({ id, type }) => id === elementId && type === "corner");
+  if (!corner) return [];
   const sourceIds = layout.elements
     .filter((element) => isSameCorner(corner, element))
     .map(({ id }) => id);
-  const warnings = getCornerWarnings(layout, unit).filter(({ sourceId }) =>
-    sourceIds.includes(sourceId),
+  return getAllCornerFindings(layout).filter(({ beam }) => sourceIds.includes(beam.sourceId));
+}
+
+/** What the element `elementId` points at. Empty unless it is a jutting corner of a furnished plan. */
+export function describeCornerAim(
+  layout: PlanLayout,
+  elementId: string,
+  unit: LengthUnit,
+): FindingText[] {
+  const findings = getCornerFindings(layout, elementId);
+  const isJutting = layout.elements.some(
+    (element) => element.id === elementId && isReflexCorner(element),
   );
-  if (warnings.length > 0 || !isReflexCorner(corner)) return warnings;
-  return [{ text: "This corner points at no bed or seat on the plan.", remedy: null }];
+  if (findings.length === 0 && isJutting && layout.furniture.length > 0) {
+    return [{ text: "This corner points at no bed or seat on the plan.", remedy: null }];
+  }
+  return findings.map((finding) => describeFinding(finding, layout, unit));
 }

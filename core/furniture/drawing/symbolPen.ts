@@ -1,4 +1,4 @@
-import { createLinePath } from "../../drawing/paths";
+import { createLinePath, formatPoint } from "../../drawing/paths";
 import { toScreenPoint, type Viewport } from "../../drawing/viewport";
 import { getPlanAngle } from "../../geometry/angle";
 import type { Point } from "../../geometry/point";
@@ -15,7 +15,6 @@ export interface SymbolPen {
 
 export function createSymbolPen(box: Box, viewport: Viewport): SymbolPen {
   const toScreen = ([x, y]: Pair): Point => toScreenPoint(getBoxPoint(box, x, y), viewport);
-  const formatPoint = ({ x, y }: Point): string => `${x.toFixed(2)} ${y.toFixed(2)}`;
   const formatLocal = (x: number, y: number): string => formatPoint(toScreen([x, y]));
   const rotationDeg = getPlanAngle(box.front).toFixed(2);
 
