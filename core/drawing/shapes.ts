@@ -20,7 +20,8 @@ export type DrawingColor =
   | "selection"
   | "selectedSector"
   | "favourable"
-  | "unfavourable";
+  | "unfavourable"
+  | "caution";
 
 export type DrawingPalette = Readonly<Record<DrawingColor, string>>;
 

@@ -45,9 +45,13 @@ function getOpeningName(
   return siblings.length > 1 ? getElementName(opening, elements) : `the ${opening.type}`;
 }
 
+/** To the nearest 10 cm, which is as exact as a plan of furniture is. */
+export function formatDistance(distanceM: number, unit: LengthUnit): string {
+  return formatLength(Math.max(0.1, Number(distanceM.toFixed(1))), unit);
+}
+
 function describeCorner({ item, table, line }: CornerFinding, unit: LengthUnit): FindingText {
-  const distance = formatLength(Math.max(0.1, Number(line.length.toFixed(1))), unit);
-  const aim = `points at ${SEAT_NAMES[item.kind]}, ${distance} away.`;
+  const aim = `points at ${SEAT_NAMES[item.kind]}, ${formatDistance(line.length, unit)} away.`;
   if (!table) {
     return {
       text: `A sharp corner ${aim}`,

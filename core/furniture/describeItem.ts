@@ -8,7 +8,7 @@ import { getFootprint } from "./footprint";
 import type { FurnitureItem } from "./furnitureSchema";
 import { doBoxesOverlap, expandBox } from "./geometry/box";
 import { doesRayHitBox } from "./geometry/ray";
-import { isOutsideRoom, OVERLAP_TOLERANCE_M } from "./placement";
+import { getDoorClearances, isOutsideRoom, OVERLAP_TOLERANCE_M } from "./placement";
 import { getSurroundings, type RoomModel } from "./room/roomModel";
 import type { Finding } from "./rules/finding";
 
@@ -34,16 +34,21 @@ function describeMissingInput(
   };
 }
 
-function describeCollision(item: FurnitureItem, { walls, pieces }: RoomModel): FindingText | null {
+function describeCollision(
+  item: FurnitureItem,
+  { walls, doors, pieces }: RoomModel,
+): FindingText | null {
   const subject = `The ${getKindNoun(item.kind)}`;
   const remedy = "Move it, turn it or make it smaller.";
   const box = expandBox(getFootprint(item), -OVERLAP_TOLERANCE_M);
   if (walls.some((wall) => doesRayHitBox(wall, box)))
     return { text: `${subject} goes through a wall.`, remedy };
   const other = pieces.find(({ footprint }) => doBoxesOverlap(footprint, box));
-  return other
-    ? { text: `${subject} overlaps ${getOtherItemNoun(other.item, item)}.`, remedy }
-    : null;
+  if (other) return { text: `${subject} overlaps ${getOtherItemNoun(other.item, item)}.`, remedy };
+  const isBlockingDoor = getDoorClearances(doors).some((clearance) =>
+    doBoxesOverlap(clearance, box),
+  );
+  return isBlockingDoor ? { text: `${subject} is in the way of a door.`, remedy } : null;
 }
 
 /** Everything to say about where `item` stands: at least one line, with drawbacks first. */

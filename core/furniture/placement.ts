@@ -3,6 +3,7 @@ import type { FurnitureItem } from "./furnitureSchema";
 import { doBoxesOverlap, type Box } from "./geometry/box";
 import { doesRayHitBox, getInwardNormal } from "./geometry/ray";
 import type { RoomModel } from "./room/roomModel";
+import type { RoomOpening } from "./room/roomOpenings";
 import { CUPBOARD_CLEARANCE_M, DOOR_CLEARANCE_M } from "./thresholds";
 
 /** The gap between a piece and the wall that it stands against: a skirting board. */
@@ -15,7 +16,8 @@ export function isOutsideRoom({ centre }: FurnitureItem, room: RoomModel): boole
   return room.outline.length > 0 && !room.containsPoint(centre);
 }
 
-function getDoorClearances({ openings }: RoomModel): Box[] {
+/** The floor to keep free inside each door among `openings`. */
+export function getDoorClearances(openings: readonly RoomOpening[]): Box[] {
   return openings
     .filter(({ element }) => element.type === "door")
     .map(({ element, span, centre }) => {
@@ -32,7 +34,10 @@ function getDoorClearances({ openings }: RoomModel): Box[] {
 
 /** Returns a test for whether a box is inside `room` and clear of its furniture and doors. */
 export function createFitTest(room: RoomModel): (box: Box) => boolean {
-  const obstacles = [...room.pieces.map(({ envelope }) => envelope), ...getDoorClearances(room)];
+  const obstacles = [
+    ...room.pieces.map(({ envelope }) => envelope),
+    ...getDoorClearances(room.openings),
+  ];
   return (box) =>
     !room.walls.some((wall) => doesRayHitBox(wall, box)) &&
     !obstacles.some((obstacle) => doBoxesOverlap(obstacle, box)) &&

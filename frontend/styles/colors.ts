@@ -89,6 +89,7 @@ export const LIGHT_PALETTE: DrawingPalette = {
   selection: LIGHT_COLORS.selection,
   favourable: LIGHT_COLORS.favourable,
   unfavourable: LIGHT_COLORS.unfavourable,
+  caution: "#F29A1F",
 };
 
 export const DARK_PALETTE: DrawingPalette = {
@@ -104,4 +105,5 @@ export const DARK_PALETTE: DrawingPalette = {
   selection: DARK_COLORS.selection,
   favourable: DARK_COLORS.favourable,
   unfavourable: DARK_COLORS.unfavourable,
+  caution: DARK_COLORS.unfavourable,
 };

@@ -13,13 +13,13 @@ const EDGE: PathStyle = { strokeWidth: 9, strokeOpacity: 0.45, lineCap: "round" 
 /** The kinds of mark, from the bottom up. Each becomes one shape, however many findings use it. */
 const MARK_STYLES = {
   beam: {
-    fill: "unfavourable",
-    fillOpacity: 0.2,
+    fill: "caution",
+    fillOpacity: 0.3,
     stroke: "unfavourable",
     strokeWidth: 0.75,
     strokeOpacity: 0.6,
   },
-  exposedEdge: { ...EDGE, stroke: "unfavourable" },
+  exposedEdge: { ...EDGE, stroke: "caution", strokeOpacity: 0.6 },
   backedEdge: { ...EDGE, stroke: "favourable" },
   blockedSight: { ...SIGHT_LINE, stroke: "unfavourable" },
   clearSight: { ...SIGHT_LINE, stroke: "favourable" },

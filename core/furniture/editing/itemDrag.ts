@@ -1,5 +1,6 @@
 import { getAngleDifference, getPlanAngle } from "../../geometry/angle";
 import { getDistance, subtractPoints, type Point } from "../../geometry/point";
+import { findPointIndexAt } from "../../plan/hitTest";
 import type { PlanLayout } from "../../plan/layout";
 import { getEnvelope, getFootprint } from "../footprint";
 import type { FurnitureItem } from "../furnitureSchema";
@@ -10,6 +11,7 @@ import { snapRotation, snapToWalls } from "./snapToWalls";
 
 // These ratios are shares of `tolerance`: the radius of a fingertip, in metres.
 const HANDLE_OFFSET_RATIO = 0.35;
+const ON_ITEM_REACH_RATIO = 0.7;
 const SNAP_RATIO = 0.4;
 const MAX_SNAP_RADIUS_M = 0.25;
 const SIZE_STEP_M = 0.05;
@@ -24,9 +26,9 @@ export function getHandlePoints(
 ): { turn: Point; resize: Point } {
   const box = getEnvelope(item);
   const offset = tolerance * HANDLE_OFFSET_RATIO;
-  const x = Math.max(box.halfWidth + offset, tolerance);
+  const x = box.halfWidth + offset;
   const y = box.halfDepth + offset;
-  return { turn: getBoxPoint(box, -x, y), resize: getBoxPoint(box, x, y) };
+  return { turn: getBoxPoint(box, -x, -y), resize: getBoxPoint(box, x, y) };
 }
 
 export function createMoveDrag(
@@ -75,8 +77,18 @@ export function createHandleDrag(
   start: Point,
   tolerance: number,
 ): ItemDrag | null {
-  if (getDistanceToBox(start, getEnvelope(item)) === 0) return null;
   const { turn, resize } = getHandlePoints(item, tolerance);
-  if (getDistance(start, turn) <= tolerance) return createTurnDrag(layout, item, start);
-  return getDistance(start, resize) <= tolerance ? createResizeDrag(item, start) : null;
+  const handles = [turn, resize];
+  const index = findPointIndexAt(handles, start, tolerance);
+  if (index === null) return null;
+  // A finger that is on the piece itself takes a handle only when it is very close to it.
+  const isOnItem = getDistanceToBox(start, getEnvelope(item)) === 0;
+  const maxDistance = Math.min(
+    isOnItem ? tolerance * ON_ITEM_REACH_RATIO : tolerance,
+    getDistance(start, item.centre),
+  );
+  if (getDistance(start, handles[index]) > maxDistance) return null;
+  return handles[index] === turn
+    ? createTurnDrag(layout, item, start)
+    : createResizeDrag(item, start);
 }

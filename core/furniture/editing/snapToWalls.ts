@@ -3,7 +3,7 @@ import { addPoints, getDotProduct, scalePoint, subtractPoints } from "../../geom
 import { findMinimum } from "../../geometry/scalar";
 import { getDistanceToSegment } from "../../geometry/segment";
 import { getAxisDeviation } from "../../scan/wallAxis";
-import { getEnvelope } from "../footprint";
+import { getEnvelope, getFootprint } from "../footprint";
 import type { FurnitureItem } from "../furnitureSchema";
 import { getBoxExtent, type Box } from "../geometry/box";
 import { getInwardNormal, getRaySegment, type Ray } from "../geometry/ray";
@@ -15,6 +15,11 @@ const MAX_SQUARING_DEG = 8;
 const MAX_ROTATION_SNAP_DEG = 4;
 /** Two walls form a corner when the cosine between them is below this. */
 const MAX_CORNER_COSINE = 0.5;
+
+/** A dining table may stand against a wall, and then has no chairs on that side. */
+function getContactBox(item: FurnitureItem): Box {
+  return item.kind === "diningTable" ? getFootprint(item) : getEnvelope(item);
+}
 
 /** The smallest turn that makes a side of a piece at `rotationDeg` parallel to `wall`. */
 function getSquaringTurn(rotationDeg: number, wall: Ray): number {
@@ -40,7 +45,7 @@ function isBesideWall({ centre }: Box, wall: Ray): boolean {
 }
 
 function findSnapWall(item: FurnitureItem, walls: readonly Ray[], radius: number): Ray | undefined {
-  const box = getEnvelope(item);
+  const box = getContactBox(item);
   const nearbyWalls = walls.filter(
     (wall) => isBesideWall(box, wall) && getWallGap(box, wall) <= radius,
   );
@@ -50,7 +55,7 @@ function findSnapWall(item: FurnitureItem, walls: readonly Ray[], radius: number
 /** Slides `item` along the unit vector `axis` until it rests at `wall`. */
 function slideToWall(item: FurnitureItem, wall: Ray, axis = getInwardNormal(wall)): FurnitureItem {
   const distance =
-    -getWallGap(getEnvelope(item), wall) / getDotProduct(axis, getInwardNormal(wall));
+    -getWallGap(getContactBox(item), wall) / getDotProduct(axis, getInwardNormal(wall));
   return { ...item, centre: addPoints(item.centre, scalePoint(axis, distance)) };
 }
 

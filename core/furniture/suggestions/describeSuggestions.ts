@@ -1,13 +1,19 @@
 import { getVectorDirection } from "../../compass/bearing";
 import { getMountainTrigram } from "../../compass/trigrams";
 import { getAngleDifference } from "../../geometry/angle";
-import { getDotProduct, scalePoint, subtractPoints, type Point } from "../../geometry/point";
+import {
+  getDistance,
+  getDotProduct,
+  scalePoint,
+  subtractPoints,
+  type Point,
+} from "../../geometry/point";
 import { getPolygonCentroid } from "../../geometry/polygon";
 import { isReadingBlocked } from "../../reading/directionReading";
 import type { LengthUnit } from "../../settings/settingsSchema";
 import type { SpaceDocument } from "../../space/documentSchema";
 import { getKindNoun } from "../catalogue";
-import { describeFinding } from "../describeFinding";
+import { describeFinding, formatDistance } from "../describeFinding";
 import type { FurnitureItem } from "../furnitureSchema";
 import { toLocalPoint } from "../geometry/box";
 import { getInwardNormal } from "../geometry/ray";
@@ -49,14 +55,16 @@ function getDirectionName(vector: Point, { compassMark }: SpaceDocument): string
   return getMountainTrigram(mountainIndex).directionName;
 }
 
-function getTitle(place: RatedCandidate, { document, item }: PlaceContext): string {
+function getTitle(place: RatedCandidate, { document, item, unit }: PlaceContext): string {
   if (!place.wall) {
     if (place.centreOffset < ROOM_MIDDLE_RADIUS_M) return "In the middle of the room";
     const roomCentre = getPolygonCentroid(getSurroundings(document, place.item).outline);
     const direction = getDirectionName(subtractPoints(place.item.centre, roomCentre), document);
     return direction ? `Towards the ${direction}` : "To one side of the room";
   }
-  if (isAlongSameWall(place, item)) return "Further along the same wall";
+  if (isAlongSameWall(place, item)) {
+    return `${formatDistance(getDistance(item.centre, place.item.centre), unit)} along the same wall`;
+  }
   const inward = getInwardNormal(place.wall);
   const direction = getDirectionName(scalePoint(inward, -1), document);
   const isChairAtWall = getDotProduct(inward, place.piece.footprint.front) < 0;

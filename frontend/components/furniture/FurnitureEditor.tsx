@@ -22,11 +22,13 @@ export function FurnitureEditor({ onDone, ...initial }: Readonly<Props>): ReactN
   const { library } = useRuntime();
   const editor = useFurnitureEditor(initial);
   const { document, history, item } = editor;
+  const [originalDocument] = useState(document);
+  const hasChanges = document !== originalDocument;
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
 
   const { runAction: saveFurniture, isPending } = useAsyncAction(async () => {
     try {
-      if (history.canUndo) await library.saveDraft(document);
+      if (hasChanges) await library.saveDraft(document);
       onDone();
     } catch (error) {
       console.warn(`Failed to save the furniture of space ${document.space.id}`, error);
@@ -55,7 +57,7 @@ export function FurnitureEditor({ onDone, ...initial }: Readonly<Props>): ReactN
         <RoomPanel editor={editor} />
       )}
       <DiscardGuard
-        hasUnsavedWork={history.canUndo}
+        hasUnsavedWork={hasChanges}
         message="Your changes to the furniture will be lost."
       />
     </CanvasScreen>
