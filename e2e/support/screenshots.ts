@@ -16,9 +16,13 @@ const VARIANTS = {
 type CaptureScreen = (name: string) => Promise<void>;
 
 async function captureScreen(page: Page, filePath: string): Promise<void> {
-  await page.evaluate(() =>
-    Promise.all([...document.images].map((image) => image.decode().catch(() => null))),
-  );
+  await page.evaluate(async () => {
+    for (const image of document.images) {
+      // A lazy image that is out of view would never finish decoding.
+      image.loading = "eager";
+      await image.decode().catch(() => null);
+    }
+  });
   await page.screenshot({ path: filePath, style: '[data-testid="dev-tab"] { display: none }' });
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().exclude("iframe").analyze();
   const seriousViolations = violations

@@ -2,6 +2,9 @@
 import "react-native-gesture-handler/jestSetup";
 import "@shopify/flash-list/jestSetup";
 
+// flash-list's setup mocks layout measurement, but also replaces FlashList with a missing export.
+jest.dontMock("@shopify/flash-list");
+
 jest.mock("react-native-reanimated", () => ({
   ...jest.requireActual("react-native-reanimated/mock"),
   useReducedMotion: () => false,

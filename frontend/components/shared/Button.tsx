@@ -32,7 +32,7 @@ export function Button({
   const contentColor = variant === "primary" ? "onAction" : "action";
   return (
     <Touchable
-      aria-label={accessibilityLabel}
+      aria-label={accessibilityLabel ?? label}
       aria-busy={isPending}
       disabled={isDisabled}
       onPress={() => runAction()}

@@ -30,7 +30,7 @@ export function Chip({
     <Touchable
       role={isSelected === undefined ? "button" : "radio"}
       aria-checked={isSelected}
-      aria-label={accessibilityLabel}
+      aria-label={accessibilityLabel ?? label}
       onPress={() => onPress()}
       style={styles.touchTarget}
     >
