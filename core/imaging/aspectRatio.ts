@@ -9,8 +9,8 @@ import { mapQuad, type Quad } from "./quad";
 const TYPICAL_FOCAL_LENGTH = 0.6;
 /** The standard deviation of ln(focal length) across cameras and zoom settings. */
 const LOG_FOCAL_LENGTH_SIGMA = 0.25;
-/** The standard deviation of the recovered corner angle, from corner placement and paper curl. */
-const CORNER_ANGLE_SIGMA_DEG = 0.4;
+/** The typical error of the recovered corner angle, from corner placement and paper curl. */
+const CORNER_ANGLE_SCALE_DEG = 0.4;
 /** ln(focal length / typical), from an ultra-wide lens to a 7× zoom. */
 const LOG_FOCAL_RATIOS = Array.from({ length: 281 }, (_, index) => (index - 80) / 100);
 
@@ -38,7 +38,9 @@ export function estimateAspectRatio(quad: Quad, { width, height }: Size): number
   };
   const bestLogFocalRatio = findMinimum(LOG_FOCAL_RATIOS, (logFocalRatio) => {
     const errorDeg = toDegrees(vec3.angle(...getSidesInCameraSpace(logFocalRatio))) - 90;
-    return (errorDeg / CORNER_ANGLE_SIGMA_DEG) ** 2 + (logFocalRatio / LOG_FOCAL_LENGTH_SIGMA) ** 2;
+    // A Cauchy loss, so that a misplaced corner is not explained by an extreme zoom.
+    const angleCost = 2 * Math.log1p((errorDeg / CORNER_ANGLE_SCALE_DEG) ** 2);
+    return angleCost + (logFocalRatio / LOG_FOCAL_LENGTH_SIGMA) ** 2;
   });
   const [topSide, leftSide] = getSidesInCameraSpace(bestLogFocalRatio ?? 0);
   return vec3.length(topSide) / vec3.length(leftSide);

@@ -25,7 +25,7 @@ const MAX_AXIS_COSINE = Math.cos(toRadians(50));
 /** A picture is slanted when a corner of the drawing is this far from a right angle. */
 const MIN_CORNER_ERROR_DEG = 1;
 /** The length of line, in diagonals, that must support each axis. */
-const MIN_AXIS_SUPPORT = 0.5;
+const MIN_AXIS_SUPPORT = 0.2;
 /** How many times better than any square grid the perspective must explain the lines. */
 const MIN_SUPPORT_GAIN = 1.2;
 

@@ -8,12 +8,12 @@ import {
 import type { Segment } from "../geometry/segment";
 import type { RgbaPicture } from "../tracing/types";
 
-/** A Sobel response; a sharp step of 12 grey levels gives 48. */
-const MIN_GRADIENT = 48;
+/** A Sobel response; a sharp step of 7 grey levels gives 28. */
+const MIN_GRADIENT = 28;
 /** The cosine of 18°: how far an edge pixel's gradient may differ from the mean of its line. */
 const MIN_ALIGNMENT = 0.95;
 /** As a share of the picture's diagonal. Shorter lines are mostly text, and imprecise in angle. */
-const MIN_LENGTH_RATIO = 0.02;
+const MIN_LENGTH_RATIO = 0.015;
 /** The root-mean-square distance from a fitted line that is allowed: fixed, plus some curl. */
 const MAX_RESIDUAL_PX = 0.3;
 const MAX_RESIDUAL_PER_LENGTH = 0.003;

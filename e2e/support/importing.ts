@@ -1,7 +1,11 @@
 import type { Locator, Page } from "@playwright/test";
-import { openApp, tapButton, type AppSetup } from "./app";
+import { addPoints, type Point } from "@roomrose/core/geometry/point";
+import { denormalizePoint } from "@roomrose/core/imaging/quad";
+import { getButton, openApp, tapButton, type AppSetup } from "./app";
+import { getCanvas } from "./canvas";
 import type { TestFile } from "./importFixtures";
 import { expect } from "./test";
+import { dragFinger } from "./touch";
 
 export async function openImport(page: Page, setup?: AppSetup): Promise<void> {
   await openApp(page, setup);
@@ -23,4 +27,65 @@ export function getStepTitle(page: Page, title: string): Locator {
 export async function expectRefusal(page: Page, cause: string): Promise<void> {
   const banner = page.getByRole("alert").filter({ hasText: "Couldn't open this file" });
   await expect(banner).toContainText(cause);
+}
+
+/** The picture that is being cropped or straightened. */
+export function getAdjustedPicture(page: Page): Locator {
+  return page.getByRole("img", { name: "Picture with four corners" }).locator("img").first();
+}
+
+/** Drags on the adjusted picture, between points given as shares of its width and height. */
+export async function dragOnPicture(page: Page, start: Point, end: Point): Promise<void> {
+  const picture = getAdjustedPicture(page);
+  await picture.scrollIntoViewIfNeeded();
+  const box = await picture.boundingBox();
+  if (!box) throw new Error("the picture is not visible");
+  const toScreen = (point: Point): Point => addPoints(box, denormalizePoint(point, box));
+  await dragFinger(page, toScreen(start), toScreen(end));
+}
+
+/** The stored image under the ring. */
+export async function readPlanImage(page: Page): Promise<Buffer> {
+  const base64 = await getCanvas(page)
+    .locator("img")
+    .first()
+    .evaluate(async ({ src }: HTMLImageElement) => {
+      const bytes = new Uint8Array(await (await fetch(src)).arrayBuffer());
+      return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(""));
+    });
+  return Buffer.from(base64, "base64");
+}
+
+export async function typeNorthAngle(page: Page, angleDeg: number): Promise<void> {
+  await tapButton(page, /^North angle/);
+  await page.getByRole("textbox", { name: "North angle" }).fill(String(angleDeg));
+  await tapButton(page, "Set angle");
+}
+
+/** Goes from the north step, with north set, to the Plan Viewer in three taps. */
+export async function finishImport(page: Page): Promise<void> {
+  await tapButton(page, "Use this north");
+  await tapButton(page, "Continue");
+  await tapButton(page, "Save");
+  await expect(getButton(page, "Recalibrate")).toBeVisible();
+}
+
+/** Opens the Plan Viewer's list, and returns the bearings of its walls in ascending order. */
+export async function readWallBearings(page: Page): Promise<number[]> {
+  await tapButton(page, "All readings");
+  const walls = getButton(page, /^Wall \d/);
+  await expect(walls.first()).toBeVisible();
+  const labels = await walls.allInnerTexts();
+  return labels.map((label) => Number(/([\d.]+)°/.exec(label)?.[1])).sort((a, b) => a - b);
+}
+
+/** Makes the current hidden page never finish decoding a picture. */
+export async function hangWorkerPage(page: Page): Promise<void> {
+  await page
+    .frameLocator("iframe")
+    .locator("script")
+    .first()
+    .evaluate(() => {
+      window.createImageBitmap = () => new Promise(() => undefined);
+    });
 }
