@@ -1,6 +1,8 @@
 import { addPoints, scalePoint, type Point } from "../geometry/point";
+import { getPolygonEdges } from "../geometry/polygon";
 import { clampNumber } from "../geometry/scalar";
-import { getSegmentDirection, type Segment } from "../geometry/segment";
+import { getDistanceToSegment, getSegmentDirection, type Segment } from "../geometry/segment";
+import type { FloorPlan } from "../plan/planSchema";
 import type { SnapResult } from "../plan/snapping";
 import { createLinePath } from "./paths";
 import {
@@ -38,6 +40,12 @@ export function createGuidesPath({ point, guides }: SnapResult, viewport: Viewpo
       addPoints(point, scalePoint(direction, reach)),
     ]);
   return createSegmentsPath(lines, viewport);
+}
+
+export function getWallsNear(plan: FloorPlan, point: Point, radius: number): Segment[] {
+  return [plan, ...plan.rooms]
+    .flatMap(({ outline }) => getPolygonEdges(outline))
+    .filter((wall) => getDistanceToSegment(point, wall) < radius);
 }
 
 /** A screen point above the plan point `point`, or beside it when the header is in the way. */

@@ -1,6 +1,6 @@
 import { expandBounds } from "../drawing/viewport";
 import { getDistance } from "../geometry/point";
-import { getBounds, type Bounds } from "../geometry/polygon";
+import { getBounds, type Bounds, type Polygon } from "../geometry/polygon";
 import { getImageBounds } from "./imagePlacement";
 import type { FloorPlan } from "./planSchema";
 
@@ -9,11 +9,14 @@ const IMAGE_MARGIN_RATIO = 0.03;
 const OUTLINE_MARGIN_RATIO = 0.12;
 const EMPTY_PLAN_MARGIN_M = 5;
 
-/** The area to show for editing: the image and every outline, with a margin for the handles. */
-export function getPlanBounds(plan: FloorPlan): Bounds {
+/**
+ * The area to show for editing: the image and every outline, with a margin for the handles.
+ * Without an image, `initialOutline` keeps the view from closing in after each edit.
+ */
+export function getPlanBounds(plan: FloorPlan, initialOutline: Polygon = []): Bounds {
   const imageBounds = getImageBounds(plan);
   const bounds = getBounds([
-    ...(imageBounds ? [imageBounds.min, imageBounds.max] : []),
+    ...(imageBounds ? [imageBounds.min, imageBounds.max] : initialOutline),
     ...[plan, ...plan.rooms].flatMap(({ outline, centre }) => [...outline, centre]),
   ]);
   const diagonal = getDistance(bounds.min, bounds.max);

@@ -75,7 +75,8 @@ export function hasOpenings({ layout, roomId }: EditorState): boolean {
   return getRegionElements(layout.elements, roomId).some(isOpening);
 }
 
-function getTracedCorners({ mode }: EditorState): readonly Point[] | null {
+/** The corners of an outline that has not been closed yet, or null when there are none. */
+export function getTracedCorners({ mode }: EditorState): readonly Point[] | null {
   return mode.kind === "trace" && mode.corners.length > 0 ? mode.corners : null;
 }
 

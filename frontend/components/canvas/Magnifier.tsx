@@ -1,6 +1,7 @@
 import {
   createSegmentsPath,
   getMagnifierCentre,
+  getWallsNear,
   MAGNIFIER_RADIUS,
   type DragPreview,
 } from "@roomrose/core/drawing/dragPreview";
@@ -37,12 +38,16 @@ export function Magnifier({ plan, ref }: Readonly<Props>): ReactNode {
   const scale = view.viewport.scale * MAGNIFICATION;
   const placement = useSharedValue(HIDDEN_PLACEMENT);
   const path = useSharedValue("");
+  const wallsPath = useSharedValue("");
 
   function showPreview(preview: DragPreview | null): void {
     if (!preview) return placement.set(HIDDEN_PLACEMENT);
     const lensViewport = createViewport(preview.point, LENS_CENTRE, scale);
     placement.set({ opacity: 1, ...getMagnifierCentre(preview.point, view), ...lensViewport });
     path.set(createSegmentsPath(preview.segments, lensViewport));
+    if (plan.imagePath !== null) return;
+    const nearbyWalls = getWallsNear(plan, preview.point, MAGNIFIER_RADIUS / scale);
+    wallsPath.set(createSegmentsPath(nearbyWalls, lensViewport));
   }
   useImperativeHandle(ref, () => ({ showPreview }));
 
@@ -62,6 +67,7 @@ export function Magnifier({ plan, ref }: Readonly<Props>): ReactNode {
           <PlanImage plan={plan} viewport={{ scale, originX: 0, originY: 0 }} />
         </Animated.View>
         <Svg width={DIAMETER} height={DIAMETER} style={StyleSheet.absoluteFill}>
+          <LivePath path={wallsPath} stroke={palette.wall} strokeWidth={8} strokeLinecap="round" />
           <LivePath path={path} stroke={palette.selection} strokeWidth={2} />
           <Circle {...CIRCLE_PROPS} r={6} stroke={palette.face} strokeWidth={4} />
           <Circle {...CIRCLE_PROPS} r={6} stroke={palette.selection} strokeWidth={2} />

@@ -30,6 +30,7 @@ export function EditorCanvas({ editor }: Readonly<{ editor: Editor }>): ReactNod
   const { plan } = state.layout;
   const detectedWalls = planTrace.data?.wallLines ?? [];
   const dragLayer = useRef<DragDisplay>(null);
+  const [initialOutline] = useState(plan.outline);
   const [touchResult, setTouchResult] = useState<EditResult | null>(null);
 
   function createContext(tolerance: number): TouchContext {
@@ -70,7 +71,7 @@ export function EditorCanvas({ editor }: Readonly<{ editor: Editor }>): ReactNod
   return (
     <PlanCanvas
       plan={plan}
-      bounds={getPlanBounds(plan)}
+      bounds={getPlanBounds(plan, initialOutline)}
       // What a touch selected is already in view, even if the middle of it is not.
       focusPoint={state === touchResult ? undefined : getFocusPoint(editor)}
       accessibilityLabel="Floor plan to edit"

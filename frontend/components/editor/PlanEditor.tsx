@@ -1,17 +1,17 @@
+import { OVERVIEW_MODE } from "@roomrose/core/plan/editor/editorState";
 import type { PlanLayout } from "@roomrose/core/plan/layout";
 import { useState, type ReactNode } from "react";
 import { CanvasScreen } from "../shared/CanvasScreen";
+import { ScreenHeader } from "../shared/ScreenHeader";
 import { EditorCanvas } from "./EditorCanvas";
 import { ModePanel } from "./panels/ModePanel";
 import { ScaleEditor } from "./ScaleEditor";
 import { UndoButtons } from "./UndoButtons";
-import { usePlanEditor } from "./usePlanEditor";
+import { usePlanEditor, type EditorListeners } from "./usePlanEditor";
 
-interface Props {
+interface Props extends EditorListeners {
   /** The starting layout, read on mount. */
   layout: PlanLayout;
-  /** Called for each finished edit, undo and redo. */
-  onChange: (layout: PlanLayout) => void;
   onConfirm: (layout: PlanLayout) => unknown;
   confirmLabel: string;
   renderHeader: (actions: ReactNode) => ReactNode;
@@ -20,14 +20,14 @@ interface Props {
 /** A full screen that edits a plan. It requires an `ImageWorkerProvider` ancestor. */
 export function PlanEditor({
   layout: initialLayout,
-  onChange,
   onConfirm,
   confirmLabel,
   renderHeader,
+  ...listeners
 }: Readonly<Props>): ReactNode {
-  const editor = usePlanEditor(initialLayout, onChange);
+  const editor = usePlanEditor(initialLayout, listeners);
   const [isSettingScale, setIsSettingScale] = useState(false);
-  const { layout } = editor.state;
+  const { layout, mode } = editor.state;
 
   if (isSettingScale) {
     return (
@@ -41,8 +41,18 @@ export function PlanEditor({
       />
     );
   }
+
+  const actions = <UndoButtons history={editor.history} />;
+  // Back leaves only the trace, which Undo can restore, and not the whole screen.
+  const traceHeader = (
+    <ScreenHeader
+      title="Trace by hand"
+      actions={actions}
+      onBack={() => editor.setMode(OVERVIEW_MODE)}
+    />
+  );
   return (
-    <CanvasScreen header={renderHeader(<UndoButtons history={editor.history} />)}>
+    <CanvasScreen header={mode.kind === "trace" ? traceHeader : renderHeader(actions)}>
       <EditorCanvas editor={editor} />
       <ModePanel
         editor={editor}

@@ -18,6 +18,7 @@ export function SavedPlanEditor({ document, onSaved }: Readonly<Props>): ReactNo
   // Sync can replace `document`. Saving from the original lets it detect that as a conflict.
   const [originalDocument] = useState(document);
   const [hasChanges, setHasChanges] = useState(false);
+  const [hasOpenTrace, setHasOpenTrace] = useState(false);
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
 
   async function saveLayout(layout: PlanLayout): Promise<void> {
@@ -35,6 +36,7 @@ export function SavedPlanEditor({ document, onSaved }: Readonly<Props>): ReactNo
       <PlanEditor
         layout={originalDocument}
         onChange={(layout) => setHasChanges(layout !== originalDocument)}
+        onOpenTraceChange={setHasOpenTrace}
         onConfirm={saveLayout}
         confirmLabel="Save"
         renderHeader={(actions) => (
@@ -43,7 +45,10 @@ export function SavedPlanEditor({ document, onSaved }: Readonly<Props>): ReactNo
           </ScreenHeader>
         )}
       />
-      <DiscardGuard hasUnsavedWork={hasChanges} message="Your changes to this plan will be lost." />
+      <DiscardGuard
+        hasUnsavedWork={hasChanges || hasOpenTrace}
+        message="Your changes to this plan will be lost."
+      />
     </>
   );
 }

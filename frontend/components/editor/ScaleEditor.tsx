@@ -33,7 +33,7 @@ export function ScaleEditor({ layout, onConfirm, onCancel }: Readonly<Props>): R
 
   function getHint(): string {
     if (!line) return "Tap a wall, or drag along a printed dimension.";
-    if (!hasRealScale(layout.plan)) return "Drag either end to match the length you know.";
+    if (!hasRealScale(layout.plan)) return "Drag either end to adjust it.";
     return `Now ${formatLength(getSegmentLength(line.segment), unit)}. Drag either end to adjust it.`;
   }
 

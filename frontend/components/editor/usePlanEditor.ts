@@ -3,6 +3,7 @@ import type { Polygon } from "@roomrose/core/geometry/polygon";
 import {
   applyEdit,
   createEditorState,
+  getTracedCorners,
   hasSameContent,
   type EditorMode,
   type EditResult,
@@ -35,18 +36,26 @@ export interface Editor extends EditorScene {
   readonly setMode: (mode: EditorMode) => void;
 }
 
+export interface EditorListeners {
+  /** Called for each finished edit, undo and redo. */
+  onChange: (layout: PlanLayout) => void;
+  /** Reports whether there are traced corners, which reach the layout only when they are closed. */
+  onOpenTraceChange?: (hasOpenTrace: boolean) => void;
+}
+
 /** Holds the editor's state and history, and joins them with the tracer's results. */
 export function usePlanEditor(
   initialLayout: PlanLayout,
-  onChange: (layout: PlanLayout) => void,
+  { onChange, onOpenTraceChange }: EditorListeners,
 ): Editor {
   const [refusal, setRefusal] = useState<string | null>(null);
   const [isSnapping, setIsSnapping] = useState(true);
   const history = useEditHistory(createEditorState(initialLayout), {
     isEquivalent: hasSameContent,
-    onChange({ layout }, previousState) {
+    onChange(nextState, previousState) {
       setRefusal(null);
-      if (layout !== previousState.layout) onChange(layout);
+      onOpenTraceChange?.(getTracedCorners(nextState) !== null);
+      if (nextState.layout !== previousState.layout) onChange(nextState.layout);
     },
   });
 

@@ -3,14 +3,19 @@ import type { NorthMeasurement } from "@roomrose/core/space/document";
 import { useState, type ReactNode } from "react";
 import { useEditHistory } from "../../hooks/useEditHistory";
 import { UndoButtons } from "../editor/UndoButtons";
+import { OnSiteNorth } from "../recalibrate/OnSiteNorth";
 import { KnownWallNorth } from "./KnownWallNorth";
 import type { NorthMethod } from "./northMethod";
 import { PrintedArrowNorth } from "./PrintedArrowNorth";
 import { RingNorth } from "./RingNorth";
 
-const METHODS: readonly NorthMethod[] = [
-  { label: "North arrow", icon: "arrow-top-right", Screen: PrintedArrowNorth },
+const SCAN_METHODS: readonly NorthMethod[] = [
   { label: "Known wall", icon: "wall", Screen: KnownWallNorth },
+  { label: "On site", icon: "compass-outline", Screen: OnSiteNorth },
+];
+const IMAGE_METHODS: readonly NorthMethod[] = [
+  { label: "North arrow", icon: "arrow-top-right", Screen: PrintedArrowNorth },
+  ...SCAN_METHODS,
 ];
 
 interface Props {
@@ -47,7 +52,7 @@ export function NorthEditor({
       header={renderHeader(<UndoButtons history={history} />)}
       layout={layout}
       north={history.value}
-      methods={METHODS}
+      methods={layout.plan.imagePath === null ? SCAN_METHODS : IMAGE_METHODS}
       onChange={setNorth}
       onSelectMethod={setMethod}
       onConfirm={onConfirm}

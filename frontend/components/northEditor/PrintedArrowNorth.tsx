@@ -25,11 +25,17 @@ export function PrintedArrowNorth({
   onCancel,
 }: Readonly<NorthMethodProps>): ReactNode {
   const [arrow, setArrow] = useState<Segment>();
+  // A traced outline could cover the arrow.
+  const imageOnlyLayout = {
+    ...layout,
+    plan: { ...layout.plan, outline: [], rooms: [] },
+    elements: [],
+  };
   const north = arrow && getNorthFromArrow(arrow);
   return (
     <CanvasScreen header={<ScreenHeader title="North arrow" onBack={onCancel} />}>
       <LineCanvas
-        layout={layout}
+        layout={imageOnlyLayout}
         segment={arrow}
         onChange={({ segment }) => setArrow(segment)}
         drawDecoration={drawArrowTip}

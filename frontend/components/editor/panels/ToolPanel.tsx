@@ -31,6 +31,6 @@ export function ToolPanel({ tools, buttons, ...headingProps }: Readonly<Props>):
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.xs },
+  content: { gap: SPACING.sm },
   tools: { flexDirection: "row", flexWrap: "wrap", rowGap: SPACING.sm },
 });

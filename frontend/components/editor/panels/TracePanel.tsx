@@ -16,8 +16,7 @@ interface Props {
 }
 
 function getHint({ corners, purpose }: TraceMode): string {
-  if (corners.length >= 3)
-    return "Keep going round. Tap the first corner again to close the outline.";
+  if (corners.length >= 3) return "Keep going round, then tap the first corner again.";
   if (corners.length > 0) return "Now tap the next one. Drag a corner to place it exactly.";
   return `Go round the ${purpose === "room" ? "room" : "walls"} in order, either way. Pinch to zoom in.`;
 }
@@ -33,7 +32,7 @@ export function TracePanel({ editor, trace }: Readonly<Props>): ReactNode {
       tools={[
         {
           label: "Remove last",
-          icon: "vector-point-minus",
+          icon: "backspace-outline",
           isDisabled: corners.length === 0,
           onPress: () => commit(setTracedCorners(state, trace, corners.slice(0, -1))),
         },

@@ -40,7 +40,7 @@ function createWallTools(editor: Editor, wall: PlanElement, nudgeDistance: numbe
     ),
     {
       label: "Add corner",
-      icon: "vector-point-plus",
+      icon: "vector-polyline-plus",
       onPress: () => commit(splitWall(state, wall)),
     },
     ...createOpeningTools((type) =>

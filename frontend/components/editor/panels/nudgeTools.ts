@@ -5,10 +5,10 @@ import type { Tool } from "./ToolPanel";
 
 export const NUDGE_DISTANCES_M: Record<LengthUnit, number> = { m: 0.05, ft: 2 * METRES_PER_INCH };
 
-const LEFT = { label: "Left", icon: "arrow-left" } as const;
-const RIGHT = { label: "Right", icon: "arrow-right" } as const;
-const UP = { label: "Up", icon: "arrow-up" } as const;
-const DOWN = { label: "Down", icon: "arrow-down" } as const;
+const LEFT = { label: "Left", accessibilityLabel: "Move left", icon: "arrow-left" } as const;
+const RIGHT = { label: "Right", accessibilityLabel: "Move right", icon: "arrow-right" } as const;
+const UP = { label: "Up", accessibilityLabel: "Move up", icon: "arrow-up" } as const;
+const DOWN = { label: "Down", accessibilityLabel: "Move down", icon: "arrow-down" } as const;
 
 /** Two tools that move by `distance` along the unit vector `axis`, named as the screen shows it. */
 export function createAxisTools(
