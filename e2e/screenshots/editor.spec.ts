@@ -67,7 +67,7 @@ defineScreenshots("editing an import", async (page, capture) => {
   await openSampleNorthStep(page);
   await confirmNorthIsUp(page);
   await getButton(page, "Add all").waitFor();
-  const locate = await measureSample(page);
+  let locate = await measureSample(page);
   await capture("editor-outline-found");
   await tapButton(page, "Review");
   await capture("editor-suggestion");
@@ -90,7 +90,7 @@ defineScreenshots("editing an import", async (page, capture) => {
   await tapButton(page, "Outline");
   await capture("editor-outline-menu");
   await tapButton(page, "Close");
-  await startHandTrace(page);
+  locate = await startHandTrace(page);
   await tapPoints(page, locate(-12, 105), locate(105, -12), locate(952, -12), locate(952, 792));
   await capture("editor-tracing");
   await tapButton(page, "Cancel");
@@ -98,6 +98,14 @@ defineScreenshots("editing an import", async (page, capture) => {
   await tapButton(page, "Next wall");
   await measureSample(page);
   await capture("editor-scale");
+  await tapButton(page, "Enter its length");
+  await capture("editor-scale-length");
+  await tapButton(page, "Close");
+  await tapButton(page, "Back");
+  await tapButton(page, "Outline");
+  await tapButton(page, "Remove the outline");
+  await expectHeading(page, "No outline yet");
+  await capture("editor-no-outline");
 });
 
 defineScreenshots("editing a scan", async (page, capture) => {

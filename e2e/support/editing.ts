@@ -66,8 +66,9 @@ export async function confirmNorthIsUp(page: Page): Promise<void> {
   await expect(getButton(page, "Outline")).toBeVisible();
 }
 
-export async function startHandTrace(page: Page): Promise<void> {
+export async function startHandTrace(page: Page): Promise<PointLocator> {
   await tapButton(page, "Outline");
   await tapButton(page.getByRole("dialog"), /^Trace by hand/);
   await expectHeading(page, "Tap the first corner");
+  return measureSample(page);
 }
