@@ -60,6 +60,7 @@ export function parseConfig(environment: Environment): Config {
     trustedProxies: variables.TRUSTED_PROXIES,
     log: { level: variables.LOG_LEVEL },
     limits: {
+      ...DEFAULT_LIMITS,
       accountQuotaBytes: variables.ACCOUNT_QUOTA_MB * BYTES_PER_MEGABYTE,
       requestsPerMinute: variables.REQUESTS_PER_MINUTE,
       codesPerEmailPerHour: variables.CODES_PER_EMAIL_PER_HOUR,

@@ -8,7 +8,7 @@ async function main(): Promise<void> {
   const database = openDatabase(parseDatabaseUrl(process.env));
   try {
     await migrateDatabase(database);
-    console.log(`Accounts given a new epoch: ${await rotateEpochs(database)}`);
+    console.log(`Accounts given a new epoch: ${await rotateEpochs(database, new Date())}`);
   } finally {
     await database.$client.end();
   }

@@ -7,7 +7,7 @@ import { assertWithinQuota, BYTES_PER_MEGABYTE, type Limits } from "../domain/li
 import { assertCanReplace, toStoredSpace } from "../domain/storedSpace";
 import type { AccountTransaction, StorageRepository } from "./storageRepository";
 
-const PAGE_LIMITS = { maxCount: 100, maxBytes: BYTES_PER_MEGABYTE / 2 };
+const MAX_PAGE_BYTES = BYTES_PER_MEGABYTE / 2;
 
 export type SerializedChangePage = Omit<ChangePage, "records"> & { recordJsons: string[] };
 
@@ -31,11 +31,10 @@ export class SpaceService {
   async listChanges(account: Account, cursor: string | undefined): Promise<SerializedChangePage> {
     const cursorCounter = parseCursor(account, cursor);
     const afterCounter = cursorCounter ?? 0;
+    const query = { afterCounter, maxCount: this.limits.recordsPerPage, maxBytes: MAX_PAGE_BYTES };
     // Authentication has already read the account's counter, so an idle poll needs no second query.
     const changes =
-      afterCounter < account.changeCounter
-        ? await this.storage.listChanges(account.id, { afterCounter, ...PAGE_LIMITS })
-        : [];
+      afterCounter < account.changeCounter ? await this.storage.listChanges(account.id, query) : [];
     const lastCounter = changes.at(-1)?.changeCounter ?? account.changeCounter;
     return {
       recordJsons: changes.map(({ recordJson }) => recordJson),

@@ -38,6 +38,7 @@ export interface StorageRepository {
   findFiles(accountId: string, fileNames: string[]): Promise<StoredFile[]>;
   writeChunk(fileId: string, chunkIndex: number, data: Buffer): Promise<void>;
   readChunk(fileId: string, chunkIndex: number): Promise<Buffer | undefined>;
+  getLastRestoreTime(): Promise<Date | null>;
   /** Rejects when storage is unreachable. */
   checkHealth(): Promise<void>;
 }

@@ -12,6 +12,7 @@ export interface Limits {
   readonly codesPerEmailPerHour: number;
   /** Code requests and code attempts per client address, counted across processes. */
   readonly signInsPerClientPerHour: number;
+  readonly recordsPerPage: number;
 }
 
 export const DEFAULT_LIMITS: Limits = {
@@ -19,6 +20,7 @@ export const DEFAULT_LIMITS: Limits = {
   requestsPerMinute: 3000,
   codesPerEmailPerHour: 10,
   signInsPerClientPerHour: 100,
+  recordsPerPage: 100,
 };
 
 /** A write that adds nothing is always allowed, so a full account can still free storage. */

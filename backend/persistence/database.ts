@@ -2,6 +2,7 @@ import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from "drizzle
 import type { PgDatabase } from "drizzle-orm/pg-core";
 import { userInfo } from "node:os";
 import { defaults, Pool } from "pg";
+import { DomainError } from "../domain/errors";
 
 export type Database = NodePgDatabase & { $client: Pool };
 /** A database or an open transaction. */
@@ -33,8 +34,12 @@ export async function runTransaction<T>(
 ): Promise<T> {
   const client = await database.$client.connect();
   try {
-    return await drizzle(client).transaction(work);
-  } finally {
+    const result = await drizzle(client).transaction(work);
     client.release();
+    return result;
+  } catch (error) {
+    // After a timeout the transaction may still be open, so the connection is closed, not reused.
+    client.release(!(error instanceof DomainError));
+    throw error;
   }
 }

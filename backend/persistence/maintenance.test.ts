@@ -57,6 +57,15 @@ test("a new epoch restarts the listing for an existing cursor", async () => {
   const record = createTestRecord();
   await client.writeRecord(record);
   const { cursor } = await client.pullChanges();
-  await rotateEpochs(database);
+  await rotateEpochs(database, server.clock.now());
   expect(await client.pullChanges(cursor)).toMatchObject({ records: [record], isReset: true });
+});
+
+test("a new epoch starts a recovery period of 14 days", async () => {
+  const getStatus = async () =>
+    (await (await server.signIn(createTestEmail())).send("/account")).json();
+  await rotateEpochs(database, server.clock.now());
+  expect(await getStatus()).toMatchObject({ isRecovering: true });
+  server.advanceClock(14 * DAY_MS);
+  expect(await getStatus()).toMatchObject({ isRecovering: false });
 });

@@ -1,7 +1,7 @@
 import { and, eq, gt, inArray, lte, notExists, sql } from "drizzle-orm";
 import { lockAccount } from "./accountTransaction";
 import { runTransaction, type Database } from "./database";
-import { accounts, challenges, files, rateCounters, sessions, tokens } from "./schema";
+import { accounts, challenges, files, rateCounters, restores, sessions, tokens } from "./schema";
 
 async function deleteExpiredSessions(database: Database, now: Date): Promise<void> {
   const selection = { sessionId: tokens.sessionId };
@@ -40,8 +40,9 @@ export async function deleteExpiredRows(database: Database, now: Date): Promise<
   await deleteExpiredUploads(database, now);
 }
 
-/** Invalidates every cursor, so that clients offer all their spaces again. Returns the row count. */
-export async function rotateEpochs(database: Database): Promise<number> {
+/** Invalidates every cursor, so that clients offer all their spaces again. Returns the account count. */
+export async function rotateEpochs(database: Database, now: Date): Promise<number> {
+  await database.insert(restores).values({ restoredAt: now });
   const { rowCount } = await database.update(accounts).set({ epoch: sql`gen_random_uuid()` });
   return rowCount ?? 0;
 }

@@ -116,6 +116,11 @@ export const fileChunks = pgTable(
   (table) => [primaryKey({ columns: [table.fileId, table.chunkIndex] })],
 );
 
+/** One row for each restore from backup. */
+export const restores = pgTable("restores", {
+  restoredAt: timestamp("restored_at", WITH_TIME_ZONE).notNull(),
+});
+
 /** The selection that yields a domain `Account`. */
 export const accountColumns = {
   id: accounts.id,

@@ -1,9 +1,9 @@
-import { and, eq, gt, lt, sql } from "drizzle-orm";
+import { and, eq, gt, lt, max, sql } from "drizzle-orm";
 import type { StorageRepository } from "../application/storageRepository";
 import { UnauthorizedError } from "../domain/errors";
 import { createAccountTransaction, lockAccount, matchFiles } from "./accountTransaction";
 import { runTransaction, type Database } from "./database";
-import { fileChunks, files, spaces } from "./schema";
+import { fileChunks, files, restores, spaces } from "./schema";
 
 export function createStorageRepository(database: Database): StorageRepository {
   return {
@@ -44,6 +44,11 @@ export function createStorageRepository(database: Database): StorageRepository {
         .from(fileChunks)
         .where(and(eq(fileChunks.fileId, fileId), eq(fileChunks.chunkIndex, chunkIndex)));
       return rows.at(0)?.data;
+    },
+
+    async getLastRestoreTime() {
+      const [{ time }] = await database.select({ time: max(restores.restoredAt) }).from(restores);
+      return time;
     },
 
     async checkHealth() {

@@ -1,6 +1,7 @@
 import rateLimit from "@fastify/rate-limit";
 import { fastify, LogController, type FastifyInstance } from "fastify";
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
+import { AccountService } from "../application/accountService";
 import { FileService } from "../application/fileService";
 import type { Mailer } from "../application/mailer";
 import type { SessionService } from "../application/sessionService";
@@ -76,11 +77,12 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Fas
   await registerApiDocs(server);
 
   const signIn = new SignInService(signInRepository, mailer, limits, clock);
+  const accounts = new AccountService(storage, limits, clock);
   await server.register(healthRoutes, { storage });
   await server.register(signInRoutes, { signIn, sessions });
   await server.register(async (scope) => {
     requireSession(scope, sessions);
-    await scope.register(accountRoutes, { sessions, limits });
+    await scope.register(accountRoutes, { sessions, accounts });
     await scope.register(spaceRoutes, { spaces: new SpaceService(storage, limits) });
     await scope.register(fileRoutes, { files: new FileService(storage, limits, clock) });
   });

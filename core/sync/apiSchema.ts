@@ -48,7 +48,13 @@ export const changePageSchema = z.object({
 
 export const acknowledgementSchema = z.object({ rev: z.uuid() });
 export const fileListSchema = z.object({ fileNames: z.array(fileNameSchema) });
-export const storageUsageSchema = z.object({ usedBytes: z.int(), quotaBytes: z.int() });
+export const accountStatusSchema = z.object({
+  usedBytes: z.int(),
+  quotaBytes: z.int(),
+  isRecovering: z
+    .boolean()
+    .describe("The server was restored recently, so a device may still upload a missing file."),
+});
 
 export type ChangePage = z.infer<typeof changePageSchema>;
-export type StorageUsage = z.infer<typeof storageUsageSchema>;
+export type AccountStatus = z.infer<typeof accountStatusSchema>;

@@ -5,7 +5,7 @@ test.each([" Me@Example.com ", "ｍｅ＠ｅｘａｍｐｌｅ。ｃｏｍ", "me
   (text) => expect(emailSchema.parse(text)).toBe("me@example.com"),
 );
 
-test.each(["o'neil+home@mail.example.co.uk", "me@example.xn--fiqs8s"])("%j is accepted", (text) =>
+test.each(["it's.me+home@mail.example.co.uk", "me@example.xn--fiqs8s"])("%j is accepted", (text) =>
   expect(emailSchema.parse(text)).toBe(text),
 );
 

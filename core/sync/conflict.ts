@@ -29,6 +29,10 @@ export function isConflictCopy({ space, history }: LocalRecord): boolean {
   return isDerivedId(space.id) && !history.slice(1).some(isDerivedId);
 }
 
+export function hasMergeSince({ history }: LocalRecord, rev: string | null): boolean {
+  return history.slice(rev === null ? 1 : history.indexOf(rev) + 1).some(isDerivedId);
+}
+
 /** The rev that saved the content of `record`. A merge lists it just before its own derived rev. */
 function getContentRev({ rev, history }: LocalRecord): string {
   return isDerivedId(rev) ? (history.at(-2) ?? rev) : rev;

@@ -9,8 +9,8 @@ interface LostFiles {
 }
 
 /**
- * Removes references to files that another device deleted before this one downloaded them, so that
- * the rest of the edit can sync. The new rev descends only from `serverRev`: a device that has an
+ * Removes references to files that left the server before this device downloaded them, so that the
+ * rest of the edit can sync. The new rev descends only from `serverRev`: a device that still has an
  * unsent ancestor, and its files, then gets a conflict copy instead of losing them.
  */
 export function removeLostFiles(

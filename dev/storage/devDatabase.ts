@@ -1,7 +1,7 @@
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
+import { addThumbnail } from "@roomrose/frontend/lib/storage/addThumbnail";
 import { migrateDatabase, type SqlConnection } from "@roomrose/frontend/lib/storage/database";
 import type { FileStore } from "@roomrose/frontend/lib/storage/fileStore";
-import { renderThumbnail } from "@roomrose/frontend/lib/storage/renderThumbnail";
 import { SpaceRepository } from "@roomrose/frontend/lib/storage/spaceRepository";
 import { openDatabaseAsync } from "expo-sqlite";
 
@@ -19,8 +19,7 @@ export async function openDevDatabase(files: FileStore): Promise<SqlConnection> 
   const repository = new SpaceRepository(connection);
   await connection.withTransactionAsync(async () => {
     for (const document of documents) {
-      const thumbnailPath = await files.saveFile(renderThumbnail(document), "svg");
-      await repository.putDocument({ ...document, space: { ...document.space, thumbnailPath } });
+      await repository.putDocument(await addThumbnail(document, files));
     }
   });
   return connection;

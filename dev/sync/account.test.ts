@@ -38,7 +38,7 @@ test("a space made while signed out joins the first account", async () => {
 describe("after a 401", () => {
   test("concurrent requests share one refresh", async () => {
     server.advanceClock(8 * DAY_MS);
-    await Promise.all([1, 2, 3].map(() => phone.app.account.getStorageUsage(email)));
+    await Promise.all([1, 2, 3].map(() => phone.app.account.getAccountStatus(email)));
     expect(countRefreshes()).toBe(1);
   });
 
@@ -86,7 +86,7 @@ test("a sync in progress sends nothing to an account that signs in meanwhile", a
     return fetch(url, init);
   });
   await phone.app.sync.runSync();
-  expect((await phone.app.account.getStorageUsage(otherEmail)).usedBytes).toBe(0);
+  expect((await phone.app.account.getAccountStatus(otherEmail)).usedBytes).toBe(0);
 });
 
 test("deleting the account keeps every space on the device, with its files", async () => {

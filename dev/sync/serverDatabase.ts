@@ -31,8 +31,13 @@ export class ServerDatabase {
     };
   }
 
-  async deleteAllAccounts(): Promise<void> {
+  async deleteAllRows(): Promise<void> {
     await this.queryColumn("DELETE FROM accounts");
+    await this.queryColumn("DELETE FROM restores");
+  }
+
+  async expireAccessTokens(): Promise<void> {
+    await this.queryColumn("UPDATE tokens SET access_expires_at = 'epoch'");
   }
 
   async takeBackup(): Promise<void> {
@@ -43,13 +48,13 @@ export class ServerDatabase {
   }
 
   /** Follows the documented procedure: load the backup, then set a new epoch. */
-  async restoreBackup(): Promise<void> {
-    await this.deleteAllAccounts();
+  async restoreBackup(now: Date): Promise<void> {
+    await this.deleteAllRows();
     for (const [index, table] of TABLES.entries()) {
       const sql = `INSERT INTO ${table} SELECT * FROM json_populate_recordset(NULL::${table}, $1)`;
       await this.queryColumn(sql, this.backup[index]);
     }
-    await rotateEpochs(this.database);
+    await rotateEpochs(this.database, now);
   }
 
   deleteExpiredRows(now: Date): Promise<void> {

@@ -12,7 +12,8 @@ export async function simulateSeeds(
   seedCount: number,
   reportProgress?: (seed: number, report: SimulationReport) => void,
 ): Promise<SimulationReport> {
-  const server = await startTestServer();
+  // Small pages put faults and crashes between the pages of one listing.
+  const server = await startTestServer({ limits: { recordsPerPage: 3 } });
   const database = new ServerDatabase(server.databaseUrl);
   const report: SimulationReport = { violations: [], eventCounts: {} };
   const countEvent = (name: string): void => {

@@ -19,13 +19,13 @@ const OWNERS = ["first@example.com", "second@example.com"];
 const EDIT_WEIGHTS = {
   createSpace: 100,
   editSpace: 400,
-  openEditor: 120,
   saveEditor: 120,
   deleteSpace: 60,
   editManyTimes: 1,
 };
 const STEP_WEIGHTS = {
-  edit: 40,
+  edit: 36,
+  openEditor: 8,
   sync: 36,
   crash: 6,
   deliverLate: 6,
@@ -59,7 +59,8 @@ export class Simulation {
   private readonly user: SimulatedUser;
   private readonly ledger = new EditLedger();
   private readonly devices: TestDevice[] = [];
-  private readonly syncingDevices = new Set<TestDevice>();
+  /** Devices with a request in transit. A nested sync on one would wait for that request forever. */
+  private readonly busyDevices = new Set<TestDevice>();
   /** The HTTP client would report an error thrown during a request as a network failure. */
   private readonly concurrentErrors: unknown[] = [];
   /** When true, only the first device edits. */
@@ -81,7 +82,7 @@ export class Simulation {
   async run(): Promise<void> {
     const { server, database } = this.host;
     const { devices, ledger, network, hasLoneWriter } = this;
-    await database.deleteAllAccounts();
+    await database.deleteAllRows();
     for (let index = 0; index < DEVICE_COUNT; index++) {
       devices.push(await TestDevice.create(server.origin, { fetch: network.fetch }));
       await this.signIn(devices[index], OWNERS[0]);
@@ -95,22 +96,22 @@ export class Simulation {
 
     network.hasFaults = false;
     await network.deliverHeldRequests(Infinity);
-    for (const owner of OWNERS) {
-      await verifyOutcome({ ...this.host, owner, devices, ledger, network, hasLoneWriter });
-    }
+    await verifyOutcome({ ...this.host, devices, ledger, network, hasLoneWriter }, OWNERS);
   }
 
   private async runStep(device: TestDevice): Promise<void> {
     const { server, database, countEvent } = this.host;
     const steps: Record<keyof typeof STEP_WEIGHTS, () => unknown> = {
       edit: () => this.editOnDevice(device),
+      openEditor: () =>
+        this.runRequests(device, () => this.user.openEditor(device, getOwner(device))),
       sync: () => this.syncDevice(device),
       crash: () => this.crashDevice(device),
       deliverLate: () => this.network.deliverHeldRequests(1),
       changeClock: () => (device.disk.clockMs += (this.random.drawInteger(800) - 400) * DAY_MS),
-      expireTokens: () => server.advanceClock(8 * DAY_MS),
+      expireTokens: () => database.expireAccessTokens(),
       backUp: () => database.takeBackup(),
-      restore: () => database.restoreBackup(),
+      restore: () => database.restoreBackup(server.clock.now()),
       switchAccount: () => this.signIn(device, this.random.drawItem(OWNERS)),
     };
     const name = this.random.drawWeighted(STEP_WEIGHTS);
@@ -119,39 +120,35 @@ export class Simulation {
     await steps[name]();
   }
 
+  /** Favours a device that is waiting for a response, since an edit then races with its own push. */
   private async runConcurrentAction(): Promise<void> {
-    const device = this.random.drawItem([...this.devices, ...this.syncingDevices]);
+    const device = this.random.drawItem([...this.devices, ...this.busyDevices]);
     await this.editOnDevice(device);
-    if (!this.syncingDevices.has(device)) await this.syncDevice(device);
+    if (!this.busyDevices.has(device)) await this.syncDevice(device);
   }
 
   private async editOnDevice(candidate: TestDevice): Promise<void> {
     const device = this.hasLoneWriter ? this.devices[0] : candidate;
-    // A download during the device's own suspended token refresh would wait for it forever.
-    const openEditor = this.syncingDevices.has(device) ? 0 : EDIT_WEIGHTS.openEditor;
-    const action = this.random.drawWeighted({ ...EDIT_WEIGHTS, openEditor });
-    const runAction = (): Promise<void> => this.user[action](device, getOwner(device));
-    await (action === "openEditor"
-      ? this.runOnline(device, runAction)
-      : runAction().catch(ignoreFault));
+    const action = this.random.drawWeighted(EDIT_WEIGHTS);
+    await this.user[action](device, getOwner(device)).catch(ignoreFault);
   }
 
   private async syncDevice(device: TestDevice): Promise<void> {
     const owner = getOwner(device);
     const { session, sync } = device.app;
     if (!session.getActiveEmail()) await this.signIn(device, owner).catch(ignoreFault);
-    await this.runOnline(device, async () => {
+    await this.runRequests(device, async () => {
       await sync.runSync();
       if (!session.getActiveEmail()) return;
       assertSyncedBadgesHold(device, await this.host.database.readAccount(owner));
     });
   }
 
-  private async runOnline(device: TestDevice, action: () => Promise<void>): Promise<void> {
-    this.syncingDevices.add(device);
+  private async runRequests(device: TestDevice, action: () => Promise<void>): Promise<void> {
+    this.busyDevices.add(device);
     await action()
       .catch(ignoreFault)
-      .finally(() => this.syncingDevices.delete(device));
+      .finally(() => this.busyDevices.delete(device));
   }
 
   /** The disk accepts a few more writes, then none until the app restarts. */

@@ -35,6 +35,7 @@ async function readPicture(device) {
 }
 
 beforeEach(async () => {
+  await runStatement(server.databaseUrl, "DELETE FROM restores");
   email = createTestEmail();
   [phone, tablet] = [
     await TestDevice.create(server.origin),
@@ -90,9 +91,11 @@ describe("files", () => {
     await database.takeBackup();
     spaceId = await addSpace(phone, "Loft");
     await syncInTurn(phone, tablet);
-    await database.restoreBackup().finally(() => database.close());
+    await database.restoreBackup(new Date()).finally(() => database.close());
 
-    await syncInTurn(tablet, phone, tablet);
+    await syncInTurn(tablet);
+    expect(tablet.app.sync.problemStore.getState()).toBe("awaitingFiles");
+    await syncInTurn(phone, tablet);
     expect(tablet.describeCards()).toEqual(["Loft: synced", "Study: synced"]);
     expect(await readPicture(tablet)).toBe("Picture of Loft");
   });

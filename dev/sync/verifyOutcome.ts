@@ -1,3 +1,4 @@
+import { RECOVERY_PERIOD_MS } from "@roomrose/backend/application/accountService";
 import { DAY_MS, getExpiry } from "@roomrose/backend/domain/time";
 import assert from "node:assert/strict";
 import type { EditLedger } from "./editLedger";
@@ -14,7 +15,6 @@ import type { TestDevice } from "./testDevice";
 const MAX_ROUNDS = 8;
 
 interface Outcome extends SimulationHost {
-  readonly owner: string;
   readonly devices: readonly TestDevice[];
   readonly ledger: EditLedger;
   readonly network: FaultyNetwork;
@@ -22,8 +22,11 @@ interface Outcome extends SimulationHost {
 }
 
 /** Ends with a round in which every device syncs and none writes. */
-async function syncUntilIdle({ devices, network, owner, server }: Outcome): Promise<void> {
-  for (const device of devices) await device.signIn(owner, server.getLatestCode);
+async function syncUntilIdle({ devices, network, server }: Outcome, owner: string): Promise<void> {
+  for (const device of devices) {
+    await device.restartApp({ fetch: network.fetch });
+    await device.signIn(owner, server.getLatestCode);
+  }
   for (let round = 0; round < MAX_ROUNDS; round++) {
     const { writeCount } = network;
     for (const { app } of devices) await app.sync.runSync();
@@ -32,10 +35,8 @@ async function syncUntilIdle({ devices, network, owner, server }: Outcome): Prom
   assert.fail(`Devices still write after ${MAX_ROUNDS} rounds without faults`);
 }
 
-/** Checks every guarantee for one account, once the faults have stopped. */
-export async function verifyOutcome(outcome: Outcome): Promise<void> {
-  const { owner, devices, ledger, network, server, database } = outcome;
-  await syncUntilIdle(outcome);
+async function verifyAccount(outcome: Outcome, owner: string): Promise<void> {
+  const { devices, ledger, network, server, database } = outcome;
   await database.deleteExpiredRows(getExpiry(server.clock, DAY_MS));
   const contents = await database.readAccount(owner);
   const documents = getDocuments(contents);
@@ -55,5 +56,24 @@ export async function verifyOutcome(outcome: Outcome): Promise<void> {
     if (!name.endsWith("(copy)")) continue;
     assert(!outcome.hasLoneWriter, `A lone writer got ${name}`);
     outcome.countEvent("survivingCopy");
+  }
+}
+
+/** Checks every guarantee, once the faults have stopped. */
+export async function verifyOutcome(outcome: Outcome, owners: readonly string[]): Promise<void> {
+  const waitingOwners: string[] = [];
+  for (const owner of owners) {
+    await syncUntilIdle(outcome, owner);
+    const problems = outcome.devices.map(({ app }) => app.sync.problemStore.getState());
+    if (problems.includes("awaitingFiles")) waitingOwners.push(owner);
+    else await verifyAccount(outcome, owner);
+  }
+
+  // A space whose files are on no device waits until the server's recovery period ends.
+  outcome.server.advanceClock(RECOVERY_PERIOD_MS);
+  for (const owner of waitingOwners) {
+    outcome.countEvent("recoveryTimeout");
+    await syncUntilIdle(outcome, owner);
+    await verifyAccount(outcome, owner);
   }
 }

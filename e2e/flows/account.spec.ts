@@ -22,7 +22,7 @@ test("sign-in recovers from a wrong and an expired code, and survives a restart"
   api,
 }) => {
   await openMenuItem(page, "Sign in");
-  await requestCode(page, " Mei.Chen@Example.com ");
+  await requestCode(page, " Me@Example.com ");
   const firstCode = await getLatestCode(api);
 
   await getCodeField(page).fill(firstCode === "00000000" ? "11111111" : "00000000");

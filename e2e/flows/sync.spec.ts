@@ -45,7 +45,6 @@ test("a conflict keeps both edits and is explained", async ({ page, secondPage }
   await expect(getCard(secondPage, "Older (copy)")).toBeVisible();
   await openSpace(page, "Newer");
   await expect(getVisibleText(page, "Two devices changed this space")).toBeVisible();
-  await tapButton(page, "Dismiss");
   await tapButton(page, "Back");
   await expect(getCard(page, "Newer")).toContainText("synced");
 });

@@ -6,7 +6,7 @@ import { createDevSettings } from "../../dev/server/devSettings";
 import { getButton, openApp, tapButton, type AppSetup } from "./app";
 import { collectProblems, expect, test as baseTest } from "./test";
 
-export const EMAIL = "mei.chen@example.com";
+export const EMAIL = "me@example.com";
 
 /** Chromium logs every refused or offline request as a console error. */
 const FAILED_REQUEST_PATTERN = /Failed to load resource/;

@@ -26,8 +26,10 @@ export function useSyncSchedule(): void {
 
     const appStateSubscription = AppState.addEventListener("change", updatePolling);
     const unsubscribeNetwork = NetInfo.addEventListener(({ isConnected }) => {
+      const wasOffline = isOffline;
       isOffline = isConnected === false;
-      updatePolling();
+      // Android also reports every change of signal strength.
+      if (isOffline !== wasOffline) updatePolling();
     });
     const unsubscribeEdits = library.store.subscribe((state, previousState) => {
       if (state.editCount !== previousState.editCount && !isOffline) scheduler.requestSync();

@@ -1,19 +1,19 @@
-import { errorSchema, storageUsageSchema } from "@roomrose/core/sync/apiSchema";
+import { errorSchema, accountStatusSchema } from "@roomrose/core/sync/apiSchema";
 import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 import { z } from "zod";
+import type { AccountService } from "../../application/accountService";
 import type { SessionService } from "../../application/sessionService";
-import type { Limits } from "../../domain/limits";
 import { getSession } from "../authentication";
 
 interface Options {
   readonly sessions: SessionService;
-  readonly limits: Limits;
+  readonly accounts: AccountService;
 }
 
 const EMPTY_RESPONSE = { 204: z.undefined(), default: errorSchema };
 
 export const accountRoutes: FastifyPluginAsyncZod<Options> = async (server, options) => {
-  const { sessions, limits } = options;
+  const { sessions, accounts } = options;
 
   server.route({
     method: "DELETE",
@@ -30,13 +30,10 @@ export const accountRoutes: FastifyPluginAsyncZod<Options> = async (server, opti
     url: "/account",
     schema: {
       tags: ["Account"],
-      summary: "Get storage usage",
-      response: { 200: storageUsageSchema, default: errorSchema },
+      summary: "Get storage usage and recovery status",
+      response: { 200: accountStatusSchema, default: errorSchema },
     },
-    handler: (request) => ({
-      usedBytes: getSession(request).account.usedBytes,
-      quotaBytes: limits.accountQuotaBytes,
-    }),
+    handler: (request) => accounts.getStatus(getSession(request).account),
   });
 
   server.route({

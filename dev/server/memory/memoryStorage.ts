@@ -58,6 +58,10 @@ export class MemoryStorage implements StorageRepository {
     return this.files.get(fileId)?.chunks[chunkIndex];
   }
 
+  async getLastRestoreTime(): Promise<null> {
+    return null;
+  }
+
   async checkHealth(): Promise<void> {}
 
   private getFiles(fileNames: string[]): StoredFile[] {

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { useStorageUsage } from "../../hooks/queries/accountQueries";
+import { useAccountStatus } from "../../hooks/queries/accountQueries";
 import { useRuntime } from "../../hooks/useRuntime";
 import { useLastSyncedAt, usePendingCount, useSyncStatus } from "../../hooks/useSyncStatus";
 import { showToast } from "../../hooks/useToast";
@@ -37,7 +37,7 @@ export function BackupSection({ email, onSignIn }: Readonly<Props>): ReactNode {
   const status = useSyncStatus();
   const lastSyncedAt = useLastSyncedAt();
   const pendingCount = usePendingCount();
-  const usage = useStorageUsage(email);
+  const usage = useAccountStatus(email);
 
   async function syncNow(): Promise<void> {
     sync.clearRefusals();

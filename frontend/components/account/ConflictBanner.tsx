@@ -1,8 +1,8 @@
+import { useFocusEffect } from "@react-navigation/native";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import { isConflictCopy } from "@roomrose/core/sync/conflict";
-import type { ReactNode } from "react";
+import { useCallback, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useRuntime } from "../../hooks/useRuntime";
 import { SIZES } from "../../styles/theme";
 import { Banner } from "../shared/Banner";
@@ -15,10 +15,21 @@ const COPY_MESSAGE =
 
 export function ConflictBanner({ document }: Readonly<{ document: SpaceDocument }>): ReactNode {
   const { library } = useRuntime();
-  const { runAction: dismissConflict } = useAsyncAction(() =>
-    library.dismissConflict(document.space.id),
+  const spaceId = document.space.id;
+  const hasConflict = document.space.syncState === "conflict";
+
+  const dismissConflict = useCallback(() => {
+    library.dismissConflict(spaceId).catch((error: unknown) => {
+      console.warn(`Failed to dismiss the conflict of space ${spaceId}`, error);
+    });
+  }, [library, spaceId]);
+
+  // Leaving the screen also counts as having seen the explanation.
+  useFocusEffect(
+    useCallback(() => (hasConflict ? dismissConflict : undefined), [hasConflict, dismissConflict]),
   );
-  if (document.space.syncState !== "conflict") return null;
+
+  if (!hasConflict) return null;
   return (
     <View style={styles.container}>
       <Banner

@@ -15,6 +15,7 @@ const ANNOUNCED_STATUSES: readonly SyncStatus[] = [
   "expired",
   "storageFull",
   "updateRequired",
+  "awaitingFiles",
   "rejected",
   "deviceStorage",
 ];
@@ -29,7 +30,7 @@ export function SyncBanner(): ReactNode {
     <View style={[styles.container, { paddingLeft, paddingRight }]}>
       <Banner {...SYNC_STATUS_TEXT[status]}>
         {status === "expired" && (
-          <Button label="Sign in" onPress={() => navigation.navigate("SignIn")} />
+          <Button label="Sign in" variant="text" onPress={() => navigation.navigate("SignIn")} />
         )}
       </Banner>
     </View>

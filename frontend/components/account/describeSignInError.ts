@@ -3,7 +3,7 @@ import { hasErrorCode, NetworkError } from "../../lib/account/httpClient";
 /** The message for a code that the server refused, or undefined for any other error. */
 export function describeCodeError(error: unknown): string | undefined {
   if (hasErrorCode(error, "wrong_code")) {
-    return "That code isn't right. Check the newest email and try again.";
+    return "That code isn't right. Use the one in the newest email.";
   }
   if (hasErrorCode(error, "expired_code")) {
     return "That code has expired or had too many tries. Send a new one.";

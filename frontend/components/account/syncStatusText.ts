@@ -64,6 +64,13 @@ export const SYNC_STATUS_TEXT: Record<SyncStatus, StatusText> = {
     title: "Update Roomrose",
     message: "A newer version saved some of your spaces. They will sync here once you update.",
   },
+  awaitingFiles: {
+    icon: "cellphone-link",
+    tone: "warning",
+    title: "Waiting for your other devices",
+    message:
+      "Your backup was restored without some files. Open Roomrose on each device to send them back.",
+  },
   rejected: {
     icon: "cloud-alert-outline",
     tone: "warning",

@@ -1,4 +1,4 @@
-import type { StorageUsage } from "@roomrose/core/sync/apiSchema";
+import type { AccountStatus } from "@roomrose/core/sync/apiSchema";
 import type { SpaceLibrary } from "../storage/spaceLibrary";
 import type { SyncRunner } from "../sync/syncRunner";
 import { accountRequests } from "./accountRequests";
@@ -50,7 +50,7 @@ export class AccountManager {
     await session.endSession();
   }
 
-  getStorageUsage(email: string): Promise<StorageUsage> {
-    return this.dependencies.session.sendAs(email, accountRequests.getStorageUsage());
+  getAccountStatus(email: string): Promise<AccountStatus> {
+    return this.dependencies.session.sendAs(email, accountRequests.getAccountStatus());
   }
 }

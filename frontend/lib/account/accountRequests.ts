@@ -1,4 +1,4 @@
-import { storageUsageSchema, type StorageUsage } from "@roomrose/core/sync/apiSchema";
+import { accountStatusSchema, type AccountStatus } from "@roomrose/core/sync/apiSchema";
 import {
   challengeSchema,
   tokenPairSchema,
@@ -36,10 +36,10 @@ export const accountRequests = {
     readResponse: readNoContent,
   }),
 
-  getStorageUsage: (): HttpRequest<StorageUsage> => ({
+  getAccountStatus: (): HttpRequest<AccountStatus> => ({
     method: "GET",
     path: "/account",
-    readResponse: createJsonReader(storageUsageSchema),
+    readResponse: createJsonReader(accountStatusSchema),
   }),
 
   deleteAccount: (): HttpRequest<void> => ({

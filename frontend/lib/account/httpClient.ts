@@ -1,7 +1,10 @@
+import { MAX_FILE_BYTES } from "@roomrose/core/space/fileName";
 import { errorSchema, type ErrorCode } from "@roomrose/core/sync/apiSchema";
 import wretch, { type WretchError } from "wretch";
 
-const DEFAULT_TIMEOUT_MS = 20_000;
+const BASE_TIMEOUT_MS = 20_000;
+/** About 300 kbit/s. */
+const MIN_BYTES_PER_MS = 37;
 
 /** The API answered with one of its own errors. */
 export class ApiError extends Error {
@@ -28,7 +31,8 @@ export interface HttpRequest<Result> {
   readonly path: string;
   /** `FormData` is sent as multipart, and any other object as JSON. */
   readonly body?: object;
-  readonly timeoutMs?: number;
+  /** The size of `body`, when it is large enough to need a longer timeout. */
+  readonly bodyBytes?: number;
   readonly readResponse: (response: Response) => Promise<Result>;
 }
 
@@ -56,19 +60,32 @@ function toRequestError(cause: unknown): ApiError | NetworkError {
   return new ApiError(status, error.code, json, retryAfterMs);
 }
 
+function startTimeout(
+  controller: AbortController,
+  transferBytes: number,
+): ReturnType<typeof setTimeout> {
+  return setTimeout(() => controller.abort(), BASE_TIMEOUT_MS + transferBytes / MIN_BYTES_PER_MS);
+}
+
 /** With a null `apiUrl`, every request fails with `NetworkError`. */
 export function createHttpClient(apiUrl: string | null, fetch = globalThis.fetch): SendRequest {
   return async (request, accessToken) => {
     if (apiUrl === null) throw new NetworkError("apiUrl is not configured");
-    const { method, path, body, timeoutMs = DEFAULT_TIMEOUT_MS, readResponse } = request;
+    const { method, path, body, bodyBytes = 0, readResponse } = request;
     const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), timeoutMs);
+    let timer = startTimeout(controller, bodyBytes);
     try {
-      return await wretch(apiUrl.replace(/\/+$/, ""), { signal: controller.signal })
+      const response = await wretch(apiUrl.replace(/\/+$/, ""), { signal: controller.signal })
         .polyfills({ fetch })
         .headers(accessToken ? { authorization: `Bearer ${accessToken}` } : {})
         .fetch(method, path, body)
-        .res(readResponse);
+        .res();
+      clearTimeout(timer);
+      timer = startTimeout(
+        controller,
+        Number(response.headers.get("content-length") ?? MAX_FILE_BYTES),
+      );
+      return await readResponse(response);
     } catch (error) {
       throw toRequestError(error);
     } finally {

@@ -54,7 +54,7 @@ export class SessionManager {
   endSession(): Promise<void> {
     const { sendRequest, secrets, storedSession } = this.dependencies;
     return this.credentialsMutex.runExclusive(async () => {
-      const credentials = await this.loadCredentials();
+      const credentials = await this.loadCredentials().catch(() => null);
       await storedSession.saveValue(null);
       await secrets.deleteItemAsync(CREDENTIALS_KEY);
       this.credentials = null;

@@ -16,7 +16,6 @@ const MIGRATIONS: readonly string[] = [
     id TEXT NOT NULL,
     rev TEXT NOT NULL,
     server_rev TEXT,
-    acknowledged_rev TEXT,
     is_deleted INTEGER NOT NULL,
     has_conflict INTEGER NOT NULL,
     name TEXT,

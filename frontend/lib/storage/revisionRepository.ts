@@ -6,12 +6,10 @@ export interface SpaceRevisions {
   readonly isDeleted: 0 | 1;
   /** The rev that the server last reported in its current epoch, or null. */
   readonly serverRev: string | null;
-  /** The rev that the server last reported in any epoch, or null. */
-  readonly acknowledgedRev: string | null;
 }
 
-const SELECT_REVISIONS = `SELECT id, rev, is_deleted AS isDeleted, server_rev AS serverRev,
-  acknowledged_rev AS acknowledgedRev FROM spaces WHERE owner = ?`;
+const SELECT_REVISIONS = `SELECT id, rev, is_deleted AS isDeleted, server_rev AS serverRev
+  FROM spaces WHERE owner = ?`;
 
 /** What the server is known to hold of one owner's spaces. The sync queue is derived from it. */
 export class RevisionRepository {
@@ -34,10 +32,11 @@ export class RevisionRepository {
   }
 
   async acknowledgeRev(spaceId: string, rev: string): Promise<void> {
-    await this.connection.runAsync(
-      "UPDATE spaces SET server_rev = ?, acknowledged_rev = ? WHERE owner = ? AND id = ?",
-      [rev, rev, this.owner, spaceId],
-    );
+    await this.connection.runAsync("UPDATE spaces SET server_rev = ? WHERE owner = ? AND id = ?", [
+      rev,
+      this.owner,
+      spaceId,
+    ]);
   }
 
   /** Makes every space pending. */

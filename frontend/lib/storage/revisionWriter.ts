@@ -5,8 +5,8 @@ import { UnreadableDocumentError } from "@roomrose/core/space/parseDocument";
 import { addRevision, trimHistory } from "@roomrose/core/space/revision";
 import { resolveConflict } from "@roomrose/core/sync/conflict";
 import { isTombstone } from "@roomrose/core/sync/localRecord";
+import { addThumbnail } from "./addThumbnail";
 import type { FileStore } from "./fileStore";
-import { renderThumbnail } from "./renderThumbnail";
 import type { SpaceTransaction } from "./spaceTransaction";
 
 export type SpaceEdit = (document: SpaceDocument) => SpaceDocument;
@@ -22,7 +22,8 @@ export class RevisionWriter {
   ) {}
 
   async writeNewSpace(transaction: SpaceTransaction, newSpace: NewSpace): Promise<void> {
-    await transaction.putRecord(await this.addThumbnail(createDocument(newSpace, this.getNow())));
+    const document = createDocument(newSpace, this.getNow());
+    await transaction.putRecord(await addThumbnail(document, this.files));
   }
 
   async writeEdit(transaction: SpaceTransaction, spaceId: string, edit: SpaceEdit): Promise<void> {
@@ -81,13 +82,8 @@ export class RevisionWriter {
     const revision = {
       rev,
       now: this.getNow(),
-      acknowledgedRev: revisions?.acknowledgedRev ?? null,
+      acknowledgedRev: revisions?.serverRev ?? null,
     };
-    return this.addThumbnail(addRevision(document, revision));
-  }
-
-  private async addThumbnail(document: SpaceDocument): Promise<SpaceDocument> {
-    const thumbnailPath = await this.files.saveFile(renderThumbnail(document), "svg");
-    return { ...document, space: { ...document.space, thumbnailPath } };
+    return addThumbnail(addRevision(document, revision), this.files);
   }
 }

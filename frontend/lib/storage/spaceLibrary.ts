@@ -104,7 +104,7 @@ export class SpaceLibrary {
   dismissConflict(spaceId: string): Promise<void> {
     return this.writeAs(this.repository.owner, async (transaction) => {
       const document = await transaction.repository.getDocument(spaceId);
-      if (!document) return;
+      if (document?.space.syncState !== "conflict") return;
       await transaction.putRecord({
         ...document,
         space: { ...document.space, syncState: "local" },

@@ -104,7 +104,7 @@ export class SpaceRepository {
   /** Hands every space to `newOwner` as never synced, except one whose id `newOwner` already has. */
   async transferSpaces(newOwner: string): Promise<void> {
     await this.connection.runAsync(
-      `UPDATE OR IGNORE spaces SET owner = ?, server_rev = NULL, acknowledged_rev = NULL
+      `UPDATE OR IGNORE spaces SET owner = ?, server_rev = NULL
        WHERE owner = ? AND NOT is_deleted`,
       [newOwner, this.owner],
     );
@@ -112,7 +112,7 @@ export class SpaceRepository {
     await this.connection.runAsync(sql, [this.owner]);
   }
 
-  /** Leaves `server_rev` and `acknowledged_rev` as they are. */
+  /** Leaves `server_rev` as it is. */
   private async upsertRow(record: LocalRecord): Promise<void> {
     const document = isTombstone(record) ? null : record;
     const values = {

@@ -1,5 +1,5 @@
 import type { SpaceRevisions } from "../storage/revisionRepository";
-import { downloadMissingFile } from "./fileTransfer";
+import { downloadMissingFile, isServerRecovering } from "./fileTransfer";
 import { pushSpace } from "./pushSpace";
 import type { SyncContext } from "./syncContext";
 import { getRefusal, type Refusal } from "./syncProblem";
@@ -11,18 +11,25 @@ function listPending({ library, owner }: SyncContext): Promise<SpaceRevisions[]>
   return library.readAs(owner, ({ revisions }) => revisions.listPending());
 }
 
-/** A copy of the server's version needs its files before the winner makes the server drop them. */
+/**
+ * A copy of the server's version needs its files before the winner makes the server drop them.
+ * Returns false when one of the files is on neither side.
+ */
 async function downloadFilesOfUnsentSpaces(
   context: SyncContext,
   spaces: readonly SpaceRevisions[],
-): Promise<void> {
+): Promise<boolean> {
   const { library, owner } = context;
-  for (const { id } of spaces.filter(({ acknowledgedRev }) => acknowledgedRev === null)) {
+  let hasAllFiles = true;
+  for (const { id } of spaces.filter(({ serverRev }) => serverRev === null)) {
     const fileNames = await library.readAs(owner, ({ fileReferences }) =>
       fileReferences.listForSpace(id),
     );
-    for (const fileName of fileNames) await downloadMissingFile(context, fileName);
+    for (const fileName of fileNames) {
+      if (!(await downloadMissingFile(context, fileName))) hasAllFiles = false;
+    }
   }
+  return hasAllFiles;
 }
 
 /** Sends every space whose rev the server does not hold. */
@@ -32,8 +39,11 @@ export class PushQueue {
   /** By space id. A space that keeps timing out goes last, so that it cannot block the others. */
   private readonly failureCounts = new Map<string, number>();
 
-  clearRefusals(): void {
-    this.refusals.clear();
+  /** Offers refused spaces again: those with the given `refusal`, or all of them. */
+  clearRefusals(refusal?: Refusal): void {
+    for (const [rev, storedRefusal] of this.refusals) {
+      if (!refusal || refusal === storedRefusal) this.refusals.delete(rev);
+    }
   }
 
   /** Resolves to the reason that a space was refused, if one was. Rejects on any other failure. */
@@ -47,19 +57,20 @@ export class PushQueue {
       const spaces = pendingSpaces
         .filter(isDue)
         .sort((first, second) => this.getFailureCount(first) - this.getFailureCount(second));
-      await downloadFilesOfUnsentSpaces(context, spaces);
+      const hasAllFiles = await downloadFilesOfUnsentSpaces(context, pendingSpaces);
+      const canSendMerges = hasAllFiles || !(await isServerRecovering(context));
       for (const space of spaces) {
         offeredRevs.add(space.rev);
-        await this.offerSpace(context, space);
+        await this.recordOutcome(space, pushSpace(context, space, canSendMerges));
       }
       pendingSpaces = await listPending(context);
     }
     return pendingSpaces.map(({ rev }) => this.refusals.get(rev)).find(Boolean);
   }
 
-  private async offerSpace(context: SyncContext, space: SpaceRevisions): Promise<void> {
+  private async recordOutcome(space: SpaceRevisions, push: Promise<void>): Promise<void> {
     try {
-      await pushSpace(context, space.id);
+      await push;
       this.failureCounts.delete(space.id);
       // A deletion frees storage, so a space refused for the quota may now fit.
       if (space.isDeleted) this.clearRefusals();

@@ -1,15 +1,19 @@
 import { createId } from "@roomrose/core/space/createId";
 import { conflictSchema } from "@roomrose/core/sync/apiSchema";
+import { hasMergeSince } from "@roomrose/core/sync/conflict";
 import { getRecordFileNames, type LocalRecord } from "@roomrose/core/sync/localRecord";
 import { removeLostFiles } from "@roomrose/core/sync/lostFiles";
 import { hasErrorCode } from "../account/httpClient";
+import { addThumbnail } from "../storage/addThumbnail";
+import type { SpaceRevisions } from "../storage/revisionRepository";
 import { applyRemoteRecords } from "./applyRemoteRecords";
-import { uploadMissingFiles } from "./fileTransfer";
+import { isServerRecovering, uploadMissingFiles } from "./fileTransfer";
 import type { SyncContext } from "./syncContext";
+import { AwaitingFilesError } from "./syncProblem";
 import { syncRequests } from "./syncRequests";
 
-function handleLostFiles(
-  { library, owner }: SyncContext,
+function saveWithoutLostFiles(
+  { library, owner, files }: SyncContext,
   { space, rev }: LocalRecord,
   fileNames: string[],
 ): Promise<void> {
@@ -17,24 +21,27 @@ function handleLostFiles(
     const document = await transaction.repository.getDocument(space.id);
     const revisions = await transaction.repository.revisions.getRevisions(space.id);
     if (!revisions || document?.rev !== rev) return;
-    // A restore lost this rev and its files. It waits for the device that has them.
-    if (revisions.acknowledgedRev === rev) return;
-    const { serverRev } = revisions;
-    await transaction.putRecord(
-      removeLostFiles(document, { fileNames, rev: createId(), serverRev }),
-    );
+    const lostFiles = { fileNames, rev: createId(), serverRev: revisions.serverRev };
+    await transaction.putRecord(await addThumbnail(removeLostFiles(document, lostFiles), files));
   });
 }
 
 /** Sends a space's files, then its record. After a conflict the merged space is still pending. */
-export async function pushSpace(context: SyncContext, spaceId: string): Promise<void> {
+export async function pushSpace(
+  context: SyncContext,
+  { id: spaceId, serverRev }: SpaceRevisions,
+  canSendMerges: boolean,
+): Promise<void> {
   const { library, owner, sendRequest } = context;
   const record = await library.readAs(owner, (repository) => repository.getRecord(spaceId));
   if (!record) return;
+  // A merge would make other devices discard the very files that its copy is waiting for.
+  if (!canSendMerges && hasMergeSince(record, serverRev)) throw new AwaitingFilesError();
 
   const lostNames = await uploadMissingFiles(context, getRecordFileNames(record));
   if (lostNames.length > 0) {
-    await handleLostFiles(context, record, lostNames);
+    if (await isServerRecovering(context)) throw new AwaitingFilesError();
+    await saveWithoutLostFiles(context, record, lostNames);
     return;
   }
 

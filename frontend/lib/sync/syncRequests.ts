@@ -8,27 +8,24 @@ import { toSpaceRecord, type LocalRecord } from "@roomrose/core/sync/localRecord
 import { createJsonReader, readNoContent, type HttpRequest } from "../account/httpClient";
 import type { FileBytes } from "../storage/fileStore";
 
-const DOCUMENT_TIMEOUT_MS = 60_000;
-const DOWNLOAD_TIMEOUT_MS = 15 * 60_000;
-/** About 300 kbit/s. */
-const MIN_UPLOAD_BYTES_PER_MS = 37;
-
 /** Descriptions of the sync calls, for `SendRequest`. */
 export const syncRequests = {
   listChanges: (cursor = ""): HttpRequest<ChangePage> => ({
     method: "GET",
     path: `/spaces?since=${encodeURIComponent(cursor)}`,
-    timeoutMs: DOCUMENT_TIMEOUT_MS,
     readResponse: createJsonReader(changePageSchema),
   }),
 
-  writeRecord: (record: LocalRecord): HttpRequest<{ rev: string }> => ({
-    method: record.space.deleted ? "DELETE" : "PUT",
-    path: `/spaces/${record.space.id}`,
-    body: toSpaceRecord(record),
-    timeoutMs: DOCUMENT_TIMEOUT_MS,
-    readResponse: createJsonReader(acknowledgementSchema),
-  }),
+  writeRecord(record: LocalRecord): HttpRequest<{ rev: string }> {
+    const body = toSpaceRecord(record);
+    return {
+      method: record.space.deleted ? "DELETE" : "PUT",
+      path: `/spaces/${record.space.id}`,
+      body,
+      bodyBytes: JSON.stringify(body).length,
+      readResponse: createJsonReader(acknowledgementSchema),
+    };
+  },
 
   listStoredFiles: (fileNames: readonly string[]): HttpRequest<{ fileNames: string[] }> => ({
     method: "GET",
@@ -43,7 +40,7 @@ export const syncRequests = {
       method: "PUT",
       path: `/files/${fileName}`,
       body,
-      timeoutMs: DOCUMENT_TIMEOUT_MS + content.size / MIN_UPLOAD_BYTES_PER_MS,
+      bodyBytes: content.size,
       readResponse: readNoContent,
     };
   },
@@ -51,7 +48,6 @@ export const syncRequests = {
   downloadFile: (fileName: string): HttpRequest<FileBytes> => ({
     method: "GET",
     path: `/files/${fileName}`,
-    timeoutMs: DOWNLOAD_TIMEOUT_MS,
     readResponse: async (response) => new Uint8Array(await response.arrayBuffer()),
   }),
 };

@@ -28,7 +28,7 @@ export class SyncRunner {
   readonly checkpointStore: StoreApi<Checkpoint>;
   private readonly mutex = new Mutex();
   private readonly queue = new PushQueue();
-  private readonly downloads = new Map<string, Promise<void>>();
+  private readonly downloads = new Map<string, Promise<unknown>>();
 
   constructor(private readonly dependencies: SyncDependencies) {
     this.checkpointStore = dependencies.checkpoint.store;
@@ -43,7 +43,11 @@ export class SyncRunner {
       if (owner === null) return;
       try {
         const context = this.createContext(owner);
+        const previousCursor = checkpoint.store.getState()?.cursor;
         await pullChanges(context, checkpoint);
+        // Another device may have uploaded the files that a space is waiting for.
+        if (checkpoint.store.getState()?.cursor !== previousCursor)
+          this.queue.clearRefusals("awaitingFiles");
         const refusal = await this.queue.pushPending(context);
         await this.recordSyncTime();
         const needsUpdate = checkpoint.store.getState()?.hasNewerRecords;
