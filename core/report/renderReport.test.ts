@@ -2,6 +2,7 @@ import { addRoom } from "../plan/outline";
 import { setElementLabel } from "../plan/elements";
 import { MOUNTAINS } from "../compass/mountains";
 import { DEFAULT_SETTINGS } from "../settings/settingsSchema";
+import { createFurnishedBedroom } from "../testing/furnitureFixtures";
 import {
   createTestDocument,
   createTestLayout,
@@ -62,6 +63,30 @@ describe("renderReport", () => {
       resources,
     );
     expect(report.match(/class="character"/g)).toHaveLength(24);
+  });
+
+  test("lists each piece of furniture with its reading and findings", () => {
+    const report = renderReport(
+      createRequest(createTestDocument({ layout: createFurnishedBedroom() })),
+      resources,
+    );
+    expect(report).toContain("Bed · head to 270.0° You 酉");
+    expect(report).toContain("A sharp corner points at the bed, 1.6 m away.");
+    expect(report).toContain("The door is in line with Window 1.");
+  });
+
+  test("escapes the label of a piece", () => {
+    const layout = createFurnishedBedroom();
+    const furniture = [{ ...layout.furniture[0], label: "<img>" }];
+    const report = renderReport(
+      createRequest(createTestDocument({ layout: { ...layout, furniture } })),
+      resources,
+    );
+    expect(report).toContain("&lt;img&gt; · head to");
+  });
+
+  test("has no furniture section for an empty room", () => {
+    expect(renderReport(createRequest(createTestDocument()), resources)).not.toContain("Furniture");
   });
 
   test("throws for magnetic north", () => {

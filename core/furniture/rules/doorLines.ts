@@ -1,5 +1,6 @@
 import { toRadians } from "../../geometry/angle";
 import { getDotProduct } from "../../geometry/point";
+import { createRay } from "../geometry/ray";
 import { traceBeam } from "../room/beams";
 import type { Piece } from "../room/piece";
 import { isRayEndingAt, type RoomOpening } from "../room/roomOpenings";
@@ -10,9 +11,10 @@ import type { AlignmentFinding, ItemFinding } from "./finding";
 /** The doors that open straight onto `piece`. Furniture is too low to screen a door. */
 export function findDoorLines({ item, footprint, seats }: Piece, room: RoomShell): ItemFinding[] {
   const targets = item.kind === "desk" ? [footprint, ...seats] : [footprint];
-  return room.doors.flatMap(({ element, beam }) => {
-    const line = traceBeam(beam, targets, []);
-    if (!line || line.length > DOOR_LINE_REACH_M) return [];
+  return room.doors.flatMap(({ element, centre, beam }) => {
+    const hit = traceBeam(beam, targets, []);
+    if (!hit || hit.length > DOOR_LINE_REACH_M) return [];
+    const line = { ...hit, origin: centre };
     return [{ type: "doorLine", item, door: element, beam, line }];
   });
 }
@@ -28,7 +30,7 @@ function findAlignment(door: RoomDoor, opposite: RoomOpening): AlignmentFinding[
       door: door.element,
       opposite: opposite.element,
       beam: { ...door.beam, rays },
-      line: rays[Math.floor(rays.length / 2)],
+      line: createRay([door.centre, opposite.centre]),
     },
   ];
 }

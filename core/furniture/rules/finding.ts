@@ -13,7 +13,7 @@ export interface CornerFinding {
   readonly line: Ray;
 }
 
-/** `line` runs from the door to the piece. */
+/** `line` runs from the middle of the door, as far as the piece. */
 interface DoorLineFinding {
   readonly type: "doorLine";
   readonly item: FurnitureItem;

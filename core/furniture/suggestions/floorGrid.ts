@@ -85,11 +85,18 @@ export function createReachTest(
 ): (index: number) => boolean {
   if (startIndexes === null) return (index) => initialCells[index] === FREE;
   const cells = initialCells.slice();
-  const stack = [...startIndexes];
-  for (let index = stack.pop(); index !== undefined; index = stack.pop()) {
-    if (cells[index] !== FREE) continue;
+  const queue = startIndexes.filter((index) => cells[index] === FREE);
+  for (const index of queue) cells[index] = REACHED;
+  function enqueueCell(index: number): void {
     cells[index] = REACHED;
-    stack.push(index - 1, index + 1, index - columnCount, index + columnCount);
+    queue.push(index);
+  }
+  for (let head = 0; head < queue.length; head++) {
+    const index = queue[head];
+    if (cells[index - 1] === FREE) enqueueCell(index - 1);
+    if (cells[index + 1] === FREE) enqueueCell(index + 1);
+    if (cells[index - columnCount] === FREE) enqueueCell(index - columnCount);
+    if (cells[index + columnCount] === FREE) enqueueCell(index + columnCount);
   }
   return (index) => cells[index] === REACHED;
 }

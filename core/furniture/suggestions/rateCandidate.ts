@@ -1,6 +1,4 @@
-import { getDistance } from "../../geometry/point";
 import type { Mansion } from "../../layers/eightMansions";
-import type { FurnitureItem } from "../furnitureSchema";
 import { doBoxesOverlap } from "../geometry/box";
 import { createTableBeams } from "../room/beams";
 import { createPiece, hasSharpCorners, type Piece } from "../room/piece";
@@ -25,17 +23,18 @@ const PENALTIES: Record<ItemFinding["type"], number> = {
 const TABLE_CORNER_PENALTY = 7;
 const CRAMPED_PENALTY = 4;
 
-export interface RatedCandidate extends Candidate {
+export interface PersonalCandidate extends Candidate {
+  /** What the facing means for the chosen person. */
+  readonly mansion: Mansion | null;
+}
+
+export interface RatedCandidate extends PersonalCandidate {
   readonly piece: Piece;
   /** The piece's own findings, and any sharp corner that it would point at another piece. */
   readonly findings: readonly ItemFinding[];
   readonly isCramped: boolean;
   /** Zero when the form rules find no drawback. */
   readonly penalty: number;
-  /** What the facing means for the chosen person. */
-  readonly mansion: Mansion | null;
-  /** Orders places that are otherwise equal; lower is better. */
-  readonly tieBreaker: number;
 }
 
 function getPenalty(finding: ItemFinding): number {
@@ -53,35 +52,30 @@ function findCornersAimedByPiece(piece: Piece, room: RoomModel): ItemFinding[] {
     .flatMap((other) => findSharpCorners(other, omitItem(furnishedRoom, other.item.id)));
 }
 
-/** A desk or a chair is best far from the doors. Larger pieces look best centred. */
-function getTieBreaker({ item, centreOffset }: Candidate, { doors }: RoomModel): number {
-  if ((item.kind !== "desk" && item.kind !== "chair") || doors.length === 0) return centreOffset;
-  return -Math.min(...doors.map(({ centre }) => getDistance(centre, item.centre)));
+function sumPenalties(findings: readonly ItemFinding[]): number {
+  return findings.reduce((total, finding) => total + getPenalty(finding), 0);
 }
 
-export function rateCandidate(
-  candidate: Candidate,
-  room: RoomModel,
-  getMansion: (item: FurnitureItem) => Mansion | null,
-): RatedCandidate {
+/** Applies the piece's own rules only, so `penalty` is a lower bound. */
+export function estimateRating(candidate: PersonalCandidate, room: RoomModel): RatedCandidate {
   const piece = createPiece(candidate.item);
-  const findings = [...findCornersAimedByPiece(piece, room), ...applyRules(piece, room)];
-  const isPieceCramped = isCramped(piece, room);
-  return {
-    ...candidate,
-    piece,
-    findings,
-    isCramped: isPieceCramped,
-    penalty: findings.reduce(
-      (total, finding) => total + getPenalty(finding),
-      isPieceCramped ? CRAMPED_PENALTY : 0,
-    ),
-    mansion: getMansion(candidate.item),
-    tieBreaker: getTieBreaker(candidate, room),
-  };
+  const findings = applyRules(piece, room);
+  return { ...candidate, piece, findings, isCramped: false, penalty: sumPenalties(findings) };
+}
+
+/** Adds the costlier checks to the result of `estimateRating`. */
+export function completeRating(estimate: RatedCandidate, room: RoomModel): RatedCandidate {
+  const findings = [...findCornersAimedByPiece(estimate.piece, room), ...estimate.findings];
+  const isPieceCramped = isCramped(estimate.piece, room);
+  const penalty = sumPenalties(findings) + (isPieceCramped ? CRAMPED_PENALTY : 0);
+  return { ...estimate, findings, isCramped: isPieceCramped, penalty };
+}
+
+export function compareMansions(a: PersonalCandidate, b: PersonalCandidate): number {
+  return (b.mansion?.score ?? 0) - (a.mansion?.score ?? 0);
 }
 
 /** Negative when `a` is the better place. Form outranks the person's directions. */
-export function compareMerit(a: RatedCandidate, b: RatedCandidate): number {
-  return a.penalty - b.penalty || (b.mansion?.score ?? 0) - (a.mansion?.score ?? 0);
+export function compareRatings(a: RatedCandidate, b: RatedCandidate): number {
+  return a.penalty - b.penalty || compareMansions(a, b);
 }

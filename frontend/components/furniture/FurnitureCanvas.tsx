@@ -45,9 +45,12 @@ function BackgroundLayer({ editor }: Readonly<Props>): ReactNode {
     () => ({ ...document, furniture: document.furniture.filter((other) => other !== item) }),
     [document, item],
   );
+  const fullScene = useScene(background, roomId, mountainIndex);
+  // Fine rays would compete with the findings.
+  const scene = useMemo(() => ({ ...fullScene, showFenjin: false }), [fullScene]);
   return (
     <SceneLayer
-      scene={useScene(background, roomId, mountainIndex)}
+      scene={scene}
       overlay={(_, { viewport }) =>
         drawPlaceOutlines(getDisplayedPlaces(editor), activePlaceIndex, viewport)
       }
