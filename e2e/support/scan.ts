@@ -2,6 +2,9 @@ import { expect, type Locator, type Page } from "@playwright/test";
 import { getButton, getVisibleText, tapButton } from "./app";
 import { aimAt, setSimulator } from "./simulator";
 
+/** In simulated time. */
+const SCAN_DURATION_MS = 40_000;
+
 export async function waitForCompass(page: Page): Promise<void> {
   await expect(getVisibleText(page, /^\d+° \w+ · /)).toBeVisible();
 }
@@ -11,10 +14,14 @@ export async function startScan(page: Page): Promise<void> {
   await waitForCompass(page);
 }
 
-/** Tours the simulated room until a depth scan has found all of it. */
+/** Tours the simulated room, for about as long as a person takes, until a depth scan has it all. */
 export async function captureWholeRoom(page: Page): Promise<void> {
   await setSimulator(page, { isTouring: true });
-  await expect(page.getByText("The walls meet")).toBeVisible({ timeout: 90_000 });
+  const endMs = (await page.evaluate(() => roomSimulator.phone.timeMs)) + SCAN_DURATION_MS;
+  await page.waitForFunction((timeMs) => roomSimulator.phone.timeMs >= timeMs, endMs, {
+    timeout: 0,
+  });
+  await expect(page.getByText("The walls meet")).toBeVisible();
   await setSimulator(page, { isTouring: false });
 }
 

@@ -17,8 +17,8 @@ type StepListener = (step: PhoneStep) => void;
 /** The phone's true motion, in room coordinates. Its clock runs only while something listens. */
 export class SimulatedPhone {
   stance = INITIAL_STANCE;
+  timeMs = 0;
   private target = INITIAL_STANCE;
-  private timeMs = 0;
   private tour: readonly Waypoint[] = [];
   private waypointIndex = 0;
   private pausedMs = 0;

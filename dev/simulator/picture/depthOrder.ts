@@ -2,7 +2,7 @@ import type { Vector3 } from "@roomrose/core/scan/frame";
 import type { Solid } from "./shapes";
 
 /** A k-d tree whose planes cut no solid, which gives an exact painting order from any position. */
-export type SolidTree =
+type SolidTree =
   | { readonly solid: Solid }
   | {
       readonly axis: number;

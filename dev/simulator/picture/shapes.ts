@@ -24,7 +24,7 @@ export interface Solid {
 /** Extents from the piece's centre: left to right, back to front, and up from the floor. */
 export type BoxSpec = readonly [across: Range, forward: Range, height: Range, hexColour: string];
 
-export interface Placement {
+interface Placement {
   readonly centre: Point;
   readonly facingDeg: number;
 }

@@ -5,11 +5,11 @@ import type { TrackedView } from "@roomrose/core/scan/trackedView";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
-import { useStore } from "zustand";
 import type { CameraSession } from "../../lib/scanner/CameraSession";
 import { ShapeList } from "../canvas/ShapeList";
 import { CAMERA_PALETTE } from "./cameraPalette";
 import { FloorRingView } from "./FloorRingView";
+import { useFrameState } from "./useFrameState";
 
 interface Props {
   session: CameraSession;
@@ -20,7 +20,7 @@ interface Props {
 
 /** The drawing over the camera's picture. It renders on every frame; its parents must not. */
 export function CameraOverlay({ session, getRing, drawShapes }: Readonly<Props>): ReactNode {
-  const { view, estimate } = useStore(session.store);
+  const { view, estimate } = useFrameState(session);
   if (!view) return null;
   const ring = getRing?.(view, estimate);
   return (
