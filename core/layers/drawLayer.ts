@@ -7,7 +7,7 @@ import type { Layer, LayerKind, LayerTone } from "./layerTypes";
 
 /** The base text size, relative to the radius of the face: 11 points on a 390-point screen. */
 const TEXT_SIZE_RATIO = 0.084;
-const MAX_TEXT_SIZE = 18;
+const MAX_TEXT_SIZE = 15;
 const MARKER_TEXT_SCALE = 0.95;
 const MARKER_RADIUS_RATIO = 0.84;
 const SECTOR_OPACITY = 0.15;

@@ -10,6 +10,8 @@ import { getSolarYear } from "./solarYear";
 import { createStarsLayer } from "./starsLayer";
 import { createYearLayer } from "./yearLayer";
 
+const HIGHLIGHTS_PER_LINE = 3;
+
 export interface ExportableLayer {
   /** Stable across changes to the document and the household. */
   readonly id: string;
@@ -34,6 +36,13 @@ export function getExportableLayers(
   ];
 }
 
+function getCaptionLines({ title, subtitle, highlights, legend }: Layer): string[] {
+  const titles = highlights.map((highlight) => highlight.title);
+  return [[title, subtitle], titles.slice(0, HIGHLIGHTS_PER_LINE), titles.slice(HIGHLIGHTS_PER_LINE), [legend]]
+    .filter((parts) => parts.length > 0)
+    .map((parts) => parts.join(" · "));
+}
+
 /** A PDF gains a page for each of `layers`. A PNG has one plan, so it draws only the first. */
 export function addLayersToExport(
   request: ExportRequest,
@@ -55,10 +64,6 @@ export function addLayersToExport(
   return {
     ...request,
     overlay: (ring) => drawLayer(layer, ring),
-    captionLines: [
-      `${layer.title} · ${layer.subtitle}`,
-      layer.highlights.map(({ title }) => title).join(" · "),
-      layer.legend,
-    ],
+    captionLines: getCaptionLines(layer),
   };
 }

@@ -12,14 +12,14 @@ const FIGURE_SIZE = 440;
 
 export function renderLayerStyles({ palette }: DrawingTheme): Html {
   const css = `
-    .layer { font-size: 8.5pt; }
+    .layer { font-size: 8.5pt; line-height: 1.3; }
     .layer .chart { display: flex; align-items: center; gap: 12pt; }
-    .layer .figure { flex: none; width: 58%; margin: 0; }
-    .layer table { table-layout: fixed; margin-bottom: 5pt; text-align: center; }
+    .layer .figure { flex: none; width: 55%; margin: 0; }
+    .layer table { table-layout: fixed; width: 99%; margin-bottom: 5pt; text-align: center; }
     .layer td { height: 54pt; padding: 2pt; border: 0.75pt solid ${palette.brass}; }
     .layer td b { display: block; font-size: 11pt; }
-    .layer .entries { display: flex; flex-wrap: wrap; gap: 5pt 4%; }
-    .layer .entries > div { width: 48%; }
+    .layer .entries { display: flex; flex-wrap: wrap; gap: 5pt 4%; break-inside: auto; }
+    .layer .entries > div { width: 48%; break-inside: avoid; }
     .layer > small { display: block; margin-top: 8pt; }`;
   return { markup: `<style>${css}</style>` };
 }
@@ -38,15 +38,13 @@ function renderSquare(square: LayerSquare): Html {
   return html`<td><small>${getSquareLabel(square)}</small><b>${firstRow}</b>${otherRows}</td>`;
 }
 
+function renderEntry({ tone, title, text }: LayerEntry): Html {
+  const needsToneLabel = tone !== "neutral" && !title.toLowerCase().startsWith(tone);
+  return html`<div class="${tone}"><h4>${title} <small>${needsToneLabel ? tone : null}</small></h4><p>${text}</p></div>`;
+}
+
 function renderEntries(entries: readonly LayerEntry[]): Html {
-  const items = entries.map(
-    ({ tone, title, text }) =>
-      html`<div class="${tone}">
-        <h4>${title} <small>${tone === "neutral" ? null : tone}</small></h4>
-        <p>${text}</p>
-      </div>`,
-  );
-  return html`<article class="card entries">${items}</article>`;
+  return html`<article class="card entries">${entries.map(renderEntry)}</article>`;
 }
 
 /** One page of the report. `id` must be unique within it. */

@@ -18,7 +18,6 @@ const PLAN_AREA = {
   max: { x: WIDTH - MARGIN, y: 132 + CONTENT_WIDTH },
 };
 const CAPTION_TOP = PLAN_AREA.max.y + 72;
-const CAPTION_LINE_HEIGHT = 24;
 const KEY_COLUMN_COUNT = 3;
 const KEY_ROW_HEIGHT = 22;
 /** A longer key would make the PNG taller than the 4,096-pixel texture limit of older phones. */
@@ -76,7 +75,7 @@ function drawCaptionLine(text: string, index: number): Shape {
     index === 0
       ? { size: 14, font: "sansBold", fill: "wall" }
       : { size: 12, font: "sans", fill: "secondary" };
-  return drawCentredLine(text, CAPTION_TOP + index * CAPTION_LINE_HEIGHT, style);
+  return drawCentredLine(text, CAPTION_TOP + index * KEY_ROW_HEIGHT, style);
 }
 
 function drawKey(entries: readonly ReportEntry[], rowCount: number, top: number): Shape[] {
@@ -105,12 +104,13 @@ function drawKey(entries: readonly ReportEntry[], rowCount: number, top: number)
 /** The PNG, or the first page of the PDF. The PNG has a key, since no table follows it. */
 export function createCoverFigure(request: ExportRequest): Figure {
   const entries = getRegionEntries(request.document, request.roomId);
+  const { captionLines = [] } = request;
+  const maxKeyEntries = MAX_KEY_ENTRIES - captionLines.length * KEY_COLUMN_COUNT;
   const hasKey =
-    request.format === "png" && request.includeLabels && entries.length <= MAX_KEY_ENTRIES;
+    request.format === "png" && request.includeLabels && entries.length <= maxKeyEntries;
   const keyEntries = hasKey ? entries : [];
   const keyRowCount = Math.ceil(keyEntries.length / KEY_COLUMN_COUNT);
-  const { captionLines = [] } = request;
-  const keyTop = CAPTION_TOP + captionLines.length * CAPTION_LINE_HEIGHT;
+  const keyTop = CAPTION_TOP + captionLines.length * KEY_ROW_HEIGHT;
   const footerTop = keyTop + keyRowCount * KEY_ROW_HEIGHT;
   const { image, shapes } = drawPlanInArea(
     request,
