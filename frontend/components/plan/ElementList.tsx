@@ -1,17 +1,21 @@
 import { formatBearing, MOUNTAIN_SPAN_DEG } from "@roomrose/core/compass/bearing";
 import { MOUNTAINS, type Mountain } from "@roomrose/core/compass/mountains";
+import { getItemName } from "@roomrose/core/furniture/catalogue";
+import { getItemDirection } from "@roomrose/core/furniture/itemReading";
+import { getRegionItems } from "@roomrose/core/furniture/itemRegion";
 import { getRegionName } from "@roomrose/core/plan/describeRegion";
 import { getElementName } from "@roomrose/core/plan/elements";
 import type { ElementType } from "@roomrose/core/plan/planSchema";
 import { getRegionIds } from "@roomrose/core/plan/regionIds";
 import { isReadingBlocked } from "@roomrose/core/reading/directionReading";
-import type { ReadingSubject } from "@roomrose/core/reading/readingTypes";
+import type { PlanSelection } from "@roomrose/core/reading/planSelection";
 import { getElementsInReadingOrder } from "@roomrose/core/reading/subjects";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { createThemedStyles, SIZES, SPACING } from "../../styles/theme";
 import { FONT_FAMILIES } from "../../styles/typography";
+import { KIND_ICONS } from "../furniture/kindIcons";
 import { AppText } from "../shared/AppText";
 import { Button } from "../shared/Button";
 import { Icon, type IconName } from "../shared/Icon";
@@ -27,7 +31,7 @@ const ELEMENT_ICONS: Record<ElementType, IconName> = {
 };
 
 interface Entry {
-  readonly subject: ReadingSubject;
+  readonly selection: PlanSelection;
   readonly icon: IconName;
   readonly name: string;
   readonly bearingDeg: number;
@@ -35,7 +39,7 @@ interface Entry {
 }
 
 const SECTOR_ENTRIES = MOUNTAINS.map((mountain): Entry => ({
-  subject: { kind: "sector", mountainIndex: mountain.index },
+  selection: { kind: "sector", mountainIndex: mountain.index },
   icon: "circle-slice-1",
   name: `Sector ${mountain.code}`,
   bearingDeg: mountain.index * MOUNTAIN_SPAN_DEG,
@@ -43,14 +47,14 @@ const SECTOR_ENTRIES = MOUNTAINS.map((mountain): Entry => ({
 }));
 
 /** The whole plan lists its rooms' elements too. A plan with no elements lists the sectors. */
-function getEntries(document: SpaceDocument, roomId: string | null): Entry[] {
+function getElementEntries(document: SpaceDocument, roomId: string | null): Entry[] {
   const { plan, elements } = document;
   if (elements.length === 0) return SECTOR_ENTRIES;
   return getRegionIds(plan, roomId).flatMap((regionId) =>
     getElementsInReadingOrder(document, regionId).map((element): Entry => {
       const name = getElementName(element, elements);
       return {
-        subject: { kind: "element", elementId: element.id },
+        selection: { kind: "element", elementId: element.id },
         icon: ELEMENT_ICONS[element.type],
         name: regionId === roomId ? name : `${getRegionName(plan, regionId)} · ${name}`,
         bearingDeg: element.facingBearingDeg,
@@ -60,23 +64,36 @@ function getEntries(document: SpaceDocument, roomId: string | null): Entry[] {
   );
 }
 
+function getItemEntries(document: SpaceDocument, roomId: string | null): Entry[] {
+  return getRegionItems(document, roomId).map((item) => {
+    const { bearingDeg, mountainIndex } = getItemDirection(item, document.compassMark);
+    return {
+      selection: { kind: "item", itemId: item.id },
+      icon: KIND_ICONS[item.kind],
+      name: getItemName(item, document.furniture),
+      bearingDeg,
+      mountain: MOUNTAINS[mountainIndex],
+    };
+  });
+}
+
 interface Props {
   document: SpaceDocument;
   roomId: string | null;
-  onSelect: (subject: ReadingSubject) => void;
+  onSelect: (selection: PlanSelection) => void;
 }
 
 export function ElementList({ document, roomId, onSelect }: Readonly<Props>): ReactNode {
   const styles = useStyles();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const entries = getEntries(document, roomId);
+  const entries = [...getElementEntries(document, roomId), ...getItemEntries(document, roomId)];
   const hasBearings = !isReadingBlocked(document.compassMark);
   return (
     <View>
       {entries
         .slice(0, visibleCount)
-        .map(({ subject, icon, name, bearingDeg, mountain }, index) => (
-          <Touchable key={index} onPress={() => onSelect(subject)} style={styles.row}>
+        .map(({ selection, icon, name, bearingDeg, mountain }, index) => (
+          <Touchable key={index} onPress={() => onSelect(selection)} style={styles.row}>
             <Icon name={icon} size={20} color="secondary" />
             <AppText variant="label" style={styles.name}>
               {name}

@@ -1,7 +1,7 @@
 import { isPointInPolygon } from "@roomrose/core/geometry/polygon";
 import { describeRegion } from "@roomrose/core/plan/describeRegion";
 import { getRegion } from "@roomrose/core/plan/regions";
-import type { ReadingSubject } from "@roomrose/core/reading/readingTypes";
+import type { PlanSelection } from "@roomrose/core/reading/planSelection";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import type { ReactNode } from "react";
 import { useIsWideLayout } from "../../hooks/useIsWideLayout";
@@ -15,7 +15,7 @@ import { ViewerActions } from "./ViewerActions";
 interface Props {
   document: SpaceDocument;
   roomId: string | null;
-  onSelect: (subject: ReadingSubject) => void;
+  onSelect: (selection: PlanSelection) => void;
   onOpenList: () => void;
 }
 

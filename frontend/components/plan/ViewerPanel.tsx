@@ -1,4 +1,4 @@
-import type { ReadingSubject } from "@roomrose/core/reading/readingTypes";
+import type { PlanSelection } from "@roomrose/core/reading/planSelection";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import { useState, type ReactNode } from "react";
 import { useIsWideLayout } from "../../hooks/useIsWideLayout";
@@ -23,7 +23,7 @@ interface Props {
   document: SpaceDocument;
   roomId: string | null;
   choice: LayerChoice;
-  onSelect: (subject: ReadingSubject) => void;
+  onSelect: (selection: PlanSelection) => void;
 }
 
 /** What accompanies the plan while nothing is selected. */

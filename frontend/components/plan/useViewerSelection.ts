@@ -1,39 +1,56 @@
+import type { FurnitureItem } from "@roomrose/core/furniture/furnitureSchema";
+import { getItemDirection } from "@roomrose/core/furniture/itemReading";
 import { isReadingBlocked } from "@roomrose/core/reading/directionReading";
+import type { PlanSelection } from "@roomrose/core/reading/planSelection";
 import type { ReadingSubject } from "@roomrose/core/reading/readingTypes";
 import type { SpaceDocument, SpaceElement } from "@roomrose/core/space/documentSchema";
 import { useState } from "react";
 
-interface ViewerSelection {
+export interface ViewerSelection {
   readonly roomId: string | null;
-  readonly subject: ReadingSubject | null;
-  readonly element: SpaceElement | undefined;
-  /** The selected sector, or the mountain that the selected element faces. */
-  readonly mountainIndex: number | undefined;
+  /** Set for an element or a sector. */
+  readonly subject?: ReadingSubject;
+  readonly element?: SpaceElement;
+  readonly item?: FurnitureItem;
+  /** The selected sector, or the mountain that the selected element or piece faces. */
+  readonly mountainIndex?: number;
   readonly selectRoom: (roomId: string | null) => void;
-  readonly selectSubject: (subject: ReadingSubject | null) => void;
+  readonly setSelection: (selection: PlanSelection | null) => void;
 }
 
-/** A selection is ignored once an edit or a sync has removed its room or element. */
-export function useViewerSelection({
-  plan,
-  elements,
-  compassMark,
-}: SpaceDocument): ViewerSelection {
+type ResolvedSelection = Pick<ViewerSelection, "subject" | "element" | "item" | "mountainIndex">;
+
+function resolveSelection(document: SpaceDocument, selection: PlanSelection): ResolvedSelection {
+  switch (selection.kind) {
+    case "sector":
+      return { subject: selection, mountainIndex: selection.mountainIndex };
+    case "element": {
+      const element = document.elements.find(({ id }) => id === selection.elementId);
+      return element ? { subject: selection, element, mountainIndex: element.mountainIndex } : {};
+    }
+    case "item": {
+      const item = document.furniture.find(({ id }) => id === selection.itemId);
+      return item
+        ? { item, mountainIndex: getItemDirection(item, document.compassMark).mountainIndex }
+        : {};
+    }
+  }
+}
+
+/** A selection is ignored once an edit or a sync has removed its room, element or piece. */
+export function useViewerSelection(document: SpaceDocument): ViewerSelection {
   const [roomId, setRoomId] = useState<string | null>(null);
-  const [subject, setSubject] = useState<ReadingSubject | null>(null);
-  const element =
-    subject?.kind === "element" ? elements.find(({ id }) => id === subject.elementId) : undefined;
-  const facingMountainIndex = isReadingBlocked(compassMark) ? undefined : element?.mountainIndex;
+  const [selection, setSelection] = useState<PlanSelection | null>(null);
+  const resolved = selection ? resolveSelection(document, selection) : {};
 
   return {
-    roomId: plan.rooms.some(({ id }) => id === roomId) ? roomId : null,
-    subject: subject?.kind === "sector" || element ? subject : null,
-    element,
-    mountainIndex: subject?.kind === "sector" ? subject.mountainIndex : facingMountainIndex,
+    ...resolved,
+    mountainIndex: isReadingBlocked(document.compassMark) ? undefined : resolved.mountainIndex,
+    roomId: document.plan.rooms.some(({ id }) => id === roomId) ? roomId : null,
     selectRoom(nextRoomId) {
       setRoomId(nextRoomId);
-      setSubject(null);
+      setSelection(null);
     },
-    selectSubject: setSubject,
+    setSelection,
   };
 }
