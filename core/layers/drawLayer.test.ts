@@ -31,7 +31,7 @@ function doTextsOverlap(a: TextShape, b: TextShape) {
 test("each personal label is drawn at a bearing that has that meaning", () => {
   fc.assert(
     fc.property(kuaArbitrary, angleArbitrary, (kua, northAngleDeg) => {
-      const labels = drawTexts(createPersonalLayer({ name: "Mei", kua }), northAngleDeg).slice(
+      const labels = drawTexts(createPersonalLayer({ name: "Partner", kua }), northAngleDeg).slice(
         0,
         8,
       );
@@ -46,7 +46,7 @@ test("each personal label is drawn at a bearing that has that meaning", () => {
 
 test("no two labels overlap on a 390-point screen", () => {
   const layerArbitrary = fc.oneof(
-    kuaArbitrary.map((kua) => createPersonalLayer({ name: "Mei", kua })),
+    kuaArbitrary.map((kua) => createPersonalLayer({ name: "Partner", kua })),
     fc.integer({ min: 2020, max: 2060 }).map(createYearLayer),
   );
   fc.assert(

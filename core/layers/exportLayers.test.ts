@@ -39,8 +39,8 @@ test("a PDF has a page for each layer", () => {
 });
 
 test("a person's name stays text in the PDF", () => {
-  const markup = renderPdfMarkup([createPersonalLayer({ name: "<i>Mei", kua: 9 })]);
-  expect(markup).toContain("For &lt;i&gt;Mei");
+  const markup = renderPdfMarkup([createPersonalLayer({ name: "<i>Partner", kua: 9 })]);
+  expect(markup).toContain("For &lt;i&gt;Partner");
 });
 
 test("a PNG draws the layer and says which it is", () => {

@@ -38,7 +38,12 @@ export function getExportableLayers(
 
 function getCaptionLines({ title, subtitle, highlights, legend }: Layer): string[] {
   const titles = highlights.map((highlight) => highlight.title);
-  return [[title, subtitle], titles.slice(0, HIGHLIGHTS_PER_LINE), titles.slice(HIGHLIGHTS_PER_LINE), [legend]]
+  return [
+    [title, subtitle],
+    titles.slice(0, HIGHLIGHTS_PER_LINE),
+    titles.slice(HIGHLIGHTS_PER_LINE),
+    [legend],
+  ]
     .filter((parts) => parts.length > 0)
     .map((parts) => parts.join(" · "));
 }

@@ -24,7 +24,7 @@ function createHome(facingDeg: number, builtYear: number, accuracyDeg: number | 
 }
 
 describe("personal layer", () => {
-  const layer = createPersonalLayer({ name: "Mei", kua: 1 });
+  const layer = createPersonalLayer({ name: "Partner", kua: 1 });
 
   test("it ranks four favourable and four unfavourable directions", () => {
     expect(getTitles(layer.highlights)).toEqual([
@@ -64,7 +64,7 @@ describe("stars layer", () => {
 
   test("it states the sitting, facing, chart type and house trigram", () => {
     const layer = createStarsLayer(createHome(180, 2010), 2026)!;
-    expect(layer.subtitle).toBe("Sitting Zi 子, facing Wu 午");
+    expect(layer.subtitle).toBe("Sitting Zi\u00a0子, facing Wu\u00a0午");
     expect(getTitles(layer.highlights)).toEqual(["Double stars at the facing", "Kan house"]);
   });
 
@@ -89,9 +89,9 @@ describe("stars layer", () => {
 describe("year layer", () => {
   test("it names the four sectors of 2027", () => {
     expect(getTitles(createYearLayer(2027).highlights)).toEqual([
-      "Tai Sui: Wei 未",
-      "Sui Po: Chou 丑",
-      "San Sha: Shen 申, You 酉 and Xu 戌",
+      "Tai Sui: Wei\u00a0未",
+      "Sui Po: Chou\u00a0丑",
+      "San Sha: Shen\u00a0申, You\u00a0酉 and Xu\u00a0戌",
       "North: Five Yellow",
     ]);
   });
@@ -106,7 +106,7 @@ describe("year layer", () => {
   test("it reads the location and ignores the facing", () => {
     const query = { facing: getMountainAtBearing(0), location: getMountainAtBearing(180) };
     expect(getTitles(createYearLayer(2026).getEntries(query))).toEqual([
-      "Tai Sui: Wu 午",
+      "Tai Sui: Wu\u00a0午",
       "South: Five Yellow",
     ]);
   });

@@ -13,20 +13,24 @@ const schema = createMemberFormSchema(TEST_DATE);
 const LI_CHUN_DAY = { day: "4", month: "2", year: "1990" };
 
 function parseForm(overrides: Partial<MemberFormValues>) {
-  const defaults = { name: "Mei", day: "20", month: "7", year: "1985", sex: "female" };
+  const defaults = { name: "Partner", day: "20", month: "7", year: "1985", sex: "female" };
   return schema.safeParse({ ...EMPTY_MEMBER_FORM, ...defaults, ...overrides });
 }
 
 test("an ordinary birth date stores no time or time zone", () => {
   expect(parseForm({ time: "14:30", utcOffset: "+8" }).data).toEqual({
-    name: "Mei",
+    name: "Partner",
     kua: 9,
     birth: { date: "1985-07-20", sex: "female", utcOffsetMinutes: null, timeMinutes: null },
   });
 });
 
 test("a Kua number stores no birth details", () => {
-  expect(parseForm({ method: "kua", kua: 3 }).data).toEqual({ name: "Mei", kua: 3, birth: null });
+  expect(parseForm({ method: "kua", kua: 3 }).data).toEqual({
+    name: "Partner",
+    kua: 3,
+    birth: null,
+  });
 });
 
 test.each([

@@ -40,7 +40,10 @@ function renderSquare(square: LayerSquare): Html {
 
 function renderEntry({ tone, title, text }: LayerEntry): Html {
   const needsToneLabel = tone !== "neutral" && !title.toLowerCase().startsWith(tone);
-  return html`<div class="${tone}"><h4>${title} <small>${needsToneLabel ? tone : null}</small></h4><p>${text}</p></div>`;
+  return html`<div class="${tone}">
+    <h4>${title} <small>${needsToneLabel ? tone : null}</small></h4>
+    <p>${text}</p>
+  </div>`;
 }
 
 function renderEntries(entries: readonly LayerEntry[]): Html {

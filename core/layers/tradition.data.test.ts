@@ -40,7 +40,7 @@ describe("Kua numbers", () => {
     const schema = createMemberFormSchema(new Date("2100-01-01T00:00Z"));
     const computed = cases.map(({ birth, sex, onLiChunDay }) => {
       const [year, month, day, time, utcOffset] = birth.split(/[-T+]/);
-      const values = { name: "Mei", year, month, day, sex, utcOffset };
+      const values = { name: "Partner", year, month, day, sex, utcOffset };
       return schema.parse({ ...EMPTY_MEMBER_FORM, ...values, time: onLiChunDay ? time : "" }).kua;
     });
     expect(computed).toEqual(cases.map(({ kua }) => kua));

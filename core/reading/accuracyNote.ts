@@ -52,7 +52,7 @@ export function getAccuracyNote(direction: Direction, accuracyDeg: number): Read
 export function getDivisionCaveat(direction: Direction, accuracyDeg: number): string | null {
   const accuracyText = formatAccuracy(accuracyDeg);
   if (2 * accuracyDeg > FENJIN_SPAN_DEG)
-    return `${accuracyText} is too coarse to be sure of the division.`;
+    return `At ${accuracyText}, north is too coarse to be sure of the division.`;
   const neighbour = [-accuracyDeg, accuracyDeg]
     .map((errorDeg) => getDirection(direction.bearingDeg + errorDeg))
     .find(({ fenjinIndex }) => fenjinIndex !== direction.fenjinIndex);

@@ -22,7 +22,7 @@ describe("boundary note", () => {
   test("352.4° is Ren and names Zi as its neighbour", () => {
     const reading = readBearing(352.4);
     expect(reading.mountain.name).toBe("Ren");
-    expect(reading.boundaryNote).toBe("near boundary of Ren 壬 and Zi 子, 0.1° from it");
+    expect(reading.boundaryNote).toBe("near boundary of Ren\u00a0壬 and Zi\u00a0子, 0.1° from it");
   });
 
   test("a bearing that rounds onto the line reads as the clockwise mountain", () => {
@@ -62,9 +62,9 @@ test.each([
 describe("accuracy", () => {
   test.each([
     [90, 7, "The mountain is the same across that range."],
-    [355, 4, "This could also be Ren 壬."],
-    [0, 10, "This could also be Ren 壬 or Gui 癸."],
-    [0, 45, "any mountain from Qian 乾 to Gen 艮"],
+    [355, 4, "This could also be Ren\u00a0壬."],
+    [0, 10, "This could also be Ren\u00a0壬 or Gui\u00a0癸."],
+    [0, 45, "any mountain from Qian\u00a0乾 to Gen\u00a0艮"],
     [0, 180, "almost any mountain"],
   ])("%d° ± %d° says: %s", (bearingDeg, accuracyDeg, expected) => {
     const note = findNote(readBearing(bearingDeg, { accuracyDeg }), "accuracy");
@@ -74,7 +74,7 @@ describe("accuracy", () => {
   test.each([
     [90, 1, /87° or 93°\.$/],
     [91, 1, /At ±1°, it could be division 3 instead\.$/],
-    [90, 1.6, /±1\.6° is too coarse to be sure of the division\.$/],
+    [90, 1.6, /±1\.6°, north is too coarse to be sure of the division\.$/],
   ])("the fine division at %d° ± %d° ends with %s", (bearingDeg, accuracyDeg, expected) => {
     expect(readBearing(bearingDeg, { accuracyDeg }).details.division?.text).toMatch(expected);
   });
@@ -87,8 +87,8 @@ describe("accuracy", () => {
 });
 
 test.each([
-  [-5, "Magnetic luopan: 10.0° · Gui 癸"],
-  [13, "Magnetic luopan: 352.0° · Ren 壬"],
+  [-5, "Magnetic luopan: 10.0° · Gui\u00a0癸"],
+  [13, "Magnetic luopan: 352.0° · Ren\u00a0壬"],
   [null, undefined],
 ])("true 5° with declination %s gives %s", (declinationDeg, expected) => {
   expect(findNote(readBearing(5, { declinationDeg }), "magnetic")?.title).toBe(expected);

@@ -5,9 +5,15 @@ import type { Polygon } from "../geometry/polygon";
 import { setElementLabel } from "../plan/elements";
 import type { PlanLayout } from "../plan/layout";
 import { addOpening } from "../plan/openings";
+import { addRoom } from "../plan/outline";
 import type { SpaceDocument } from "../space/documentSchema";
 import { angleArbitrary, outlineArbitrary } from "../testing/arbitraries";
-import { createBedroomLayout, createTestDocument, createTestLayout } from "../testing/planFixtures";
+import {
+  createBedroomLayout,
+  createTestDocument,
+  createTestLayout,
+  toPoints,
+} from "../testing/planFixtures";
 import { getReading } from "./reading";
 import type { ReadyReading } from "./readingTypes";
 
@@ -84,6 +90,35 @@ test("a labelled element still states its type", () => {
   const layout = createTestLayout();
   const document = createSpace(setElementLabel(layout, layout.elements[1].id, "Bookcase"));
   expect(readElement(document, "Bookcase").caption).toBe("Bookcase · Wall · faces");
+});
+
+describe("a room's wall", () => {
+  const layout = addRoom(
+    createTestLayout(),
+    "Kitchen",
+    toPoints([
+      [0, 0],
+      [1, 0],
+      [1, 3],
+      [0, 3],
+    ]),
+  );
+  const document = createSpace(layout);
+  const wall = document.elements.find(
+    ({ roomId, facingBearingDeg }) => roomId !== null && facingBearingDeg === 90,
+  )!;
+
+  test.each([
+    ["the room", wall.roomId, "Wall 2 · faces", 90],
+    ["the whole plan", null, "Kitchen · Wall 2 · faces", 270],
+  ])(
+    "is located from the centre of %s when the ring is there",
+    (_case, ringRoomId, caption, bearingDeg) => {
+      expect(
+        getReading(document, { kind: "element", elementId: wall.id }, ringRoomId),
+      ).toMatchObject({ caption, details: { location: { bearingDeg } } });
+    },
+  );
 });
 
 test("a sector reads as a range with no single fine division", () => {

@@ -1,5 +1,6 @@
 import { formatBearing, roundBearing } from "../compass/bearing";
 import { getMountainAtBearing } from "../compass/mountains";
+import { getRegionName } from "../plan/describeRegion";
 import { getElementPosition, isReflexCorner } from "../plan/elementGeometry";
 import { ELEMENT_TYPE_NAMES, getElementName } from "../plan/elements";
 import { getRegion } from "../plan/regions";
@@ -36,9 +37,11 @@ function getElementReading(
   element: SpaceElement,
   ringRoomId: string | null = element.roomId,
 ): Reading {
+  const roomPrefix =
+    element.roomId === ringRoomId ? "" : `${getRegionName(document.plan, element.roomId)} · `;
   const reading = getDirectionReading({
     name: getElementName(element, document.elements),
-    caption: getElementCaption(document, element),
+    caption: roomPrefix + getElementCaption(document, element),
     facingBearingDeg: element.facingBearingDeg,
     position: getElementPosition(element),
     centre: getRegion(document.plan, ringRoomId).centre,

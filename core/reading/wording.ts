@@ -14,9 +14,9 @@ export function formatList(items: readonly string[], conjunction: "and" | "or"):
   return `${items.slice(0, -1).join(", ")} ${conjunction} ${items[items.length - 1]}`;
 }
 
-/** Such as "Si 巳". */
+/** Such as "Si 巳", with a no-break space. */
 export function formatMountain({ name, character }: Mountain): string {
-  return `${name} ${character}`;
+  return `${name}\u00a0${character}`;
 }
 
 /** Such as "south-east 3". */

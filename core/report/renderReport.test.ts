@@ -113,6 +113,6 @@ describe("createCoverFigure", () => {
   });
 
   test("a PNG has a key to its numbers", () => {
-    expect(getCoverTexts({ format: "png" })).toContain("Wall 2 · 90.0° Mao 卯");
+    expect(getCoverTexts({ format: "png" })).toContain("Wall 2 · 90.0° Mao\u00a0卯");
   });
 });

@@ -32,7 +32,7 @@ async function measureLabelAngle(page: Page, label: string) {
 
 test("the personal layer draws Kua 9's best direction, east, 120° from up", async ({ page }) => {
   await openLayer(page, "Personal");
-  await addHouseholdMember(page, "Mei");
+  await addHouseholdMember(page, "Partner");
 
   await expect.poll(() => measureLabelAngle(page, "Vitality")).toBe(120);
   await expect.poll(() => measureLabelAngle(page, "Drain")).toBe(345);
@@ -40,13 +40,13 @@ test("the personal layer draws Kua 9's best direction, east, 120° from up", asy
 
 test("a person is kept on the device and appears in readings", async ({ page }) => {
   await openLayer(page, "Personal");
-  await addHouseholdMember(page, "Mei");
+  await addHouseholdMember(page, "Partner");
 
   await page.reload();
   await openSpace(page, "Garden studio");
   await tapPlanPoint(page, home.plan, DOOR);
 
-  await expect(page.getByRole("heading", { name: "For Mei" })).toBeVisible();
+  await expect(page.getByRole("heading", { name: "For Partner" })).toBeVisible();
   await expect(getVisibleText(page, "south-east: Renewal (Tian Yi)")).toBeVisible();
 });
 
@@ -86,13 +86,13 @@ test("a free user is offered the layer and nothing is drawn", async ({ page }) =
 
 test("a report includes a person only once they are chosen for it", async ({ page }) => {
   await openLayer(page, "Personal");
-  await addHouseholdMember(page, "Rosalind");
+  await addHouseholdMember(page, "Grandparent");
   await tapRadio(page, "Mountains");
   await tapButton(page, "Export");
-  expect(await readPdfText(await exportFile(page, "PDF"))).not.toContain("Rosalind");
+  expect(await readPdfText(await exportFile(page, "PDF"))).not.toContain("Grandparent");
 
-  await addExportLayers(page, [/For Rosalind/]);
+  await addExportLayers(page, [/For Grandparent/]);
   const text = await readPdfText(await exportFile(page, "PDF"));
-  expect(text).toContain("ForRosalindKua9");
+  expect(text).toContain("ForGrandparentKua9");
   expect(text).not.toContain("1985");
 });

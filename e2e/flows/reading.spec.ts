@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 import { interpolatePoints } from "@roomrose/core/geometry/point";
+import { createExampleRoom } from "@roomrose/core/plan/exampleRoom";
 import { createTestDocument, createTestLayout } from "@roomrose/core/testing/planFixtures";
 import {
   getButton,
@@ -35,8 +36,8 @@ test("Acceptance check 3: with north at 0°, a plan-east wall reads 90°, Mao, f
   await expect(getHeading(page, "90.0° · Mao")).toBeInViewport();
   await expect(getHeading(page, "Fine division 2 · Ji Mao")).toBeInViewport();
   await expect(getVisibleText(page, "East 2 · Zhen trigram · Wood")).toBeVisible();
-  await expect(getHeading(page, "Favourable")).toBeVisible();
-  await expect(getHeading(page, "Unfavourable")).toBeVisible();
+  await expect(getHeading(page, "Favourable")).toBeInViewport();
+  await expect(getHeading(page, "Unfavourable")).toBeInViewport();
   await expect(getVisibleText(page, FOOTER)).toBeVisible();
 });
 
@@ -81,6 +82,15 @@ test("next and previous step round the room", async ({ page }) => {
   await expect(getHeading(page, "135.0° · Xun")).toBeVisible();
   await tapButton(page, "Previous");
   await expect(getHeading(page, "90.0° · Mao")).toBeVisible();
+});
+
+test("a piece of furniture opens its own reading", async ({ page }) => {
+  const bedroom = createTestDocument({ layout: createExampleRoom() });
+  await openApp(page, { documents: [bedroom] });
+  await openSpace(page, "Study");
+  await tapPlanPoint(page, bedroom.plan, bedroom.furniture[0].centre);
+
+  await expect(getHeading(page, "270.0° · You")).toBeVisible();
 });
 
 test("a label survives a failed save, and then a reload", async ({ page }) => {

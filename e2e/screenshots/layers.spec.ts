@@ -15,10 +15,10 @@ defineScreenshots("personal layer", async (page, capture) => {
   await openSpace(page, "Garden studio");
   await tapRadio(page, "Personal");
   await capture("layer-personal-empty");
-  await addHouseholdMember(page, "Mei");
+  await addHouseholdMember(page, "Partner");
   await tapButton(page, "Add a person");
   await fillFields(page, {
-    Name: "Tom",
+    Name: "Child",
     Day: "4",
     Month: "2",
     Year: "1990",
@@ -37,7 +37,7 @@ defineScreenshots("personal layer", async (page, capture) => {
   await tapButton(page, "Close reading");
   await tapButton(page, "Edit household");
   await capture("household");
-  for (const name of ["Mei", "Tom"]) {
+  for (const name of ["Partner", "Child"]) {
     await tapButton(page, `Remove ${name}`);
     await tapButton(page, "Remove");
   }

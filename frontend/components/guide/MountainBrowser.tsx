@@ -5,7 +5,7 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useSettings } from "../../hooks/useSettings";
-import { PointList } from "../reading/PointList";
+import { PointsCard } from "../reading/PointsCard";
 import { ReadingFooter } from "../reading/ReadingFooter";
 import { useIsUnlocked } from "../reading/useIsUnlocked";
 import { AppText } from "../shared/AppText";
@@ -73,12 +73,7 @@ export function MountainBrowser({ size }: Readonly<Props>): ReactNode {
           {details.trigramText}
         </AppText>
       </Section>
-      {isUnlocked && (
-        <>
-          <PointList variant="card" tone="favourable" points={details.favourable} />
-          <PointList variant="card" tone="unfavourable" points={details.unfavourable} />
-        </>
-      )}
+      {isUnlocked && <PointsCard variant="card" details={details} />}
       <ReadingFooter />
     </>
   );

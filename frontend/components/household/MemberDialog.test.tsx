@@ -19,7 +19,7 @@ async function renderCompletedForm() {
       <MemberDialog onClose={onClose} />
     </RuntimeContext>,
   );
-  await fireEvent.changeText(screen.getByLabelText("Name"), "Mei");
+  await fireEvent.changeText(screen.getByLabelText("Name"), "Partner");
   await pressControl("radio", "Kua number");
   await pressControl("radio", "3");
   return { store: household.store, onClose };
@@ -28,7 +28,7 @@ async function renderCompletedForm() {
 test("a person can be added by Kua number", async () => {
   const { store } = await renderCompletedForm();
   await pressControl("button", "Save");
-  expect(store.getState().members).toMatchObject([{ name: "Mei", kua: 3, birth: null }]);
+  expect(store.getState().members).toMatchObject([{ name: "Partner", kua: 3, birth: null }]);
 });
 
 test("a failed save is shown, adds nobody and keeps the form", async () => {
@@ -40,7 +40,7 @@ test("a failed save is shown, adds nobody and keeps the form", async () => {
 
   expect(await screen.findByText("Couldn't save")).toBeOnTheScreen();
   expect(store.getState().members).toEqual([]);
-  expect(screen.getByLabelText("Name")).toHaveDisplayValue("Mei");
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue("Partner");
 });
 
 test("closing asks first, and keeping the form keeps its text", async () => {
@@ -50,5 +50,5 @@ test("closing asks first, and keeping the form keeps its text", async () => {
   await pressControl("button", "Keep editing");
 
   expect(onClose).not.toHaveBeenCalled();
-  expect(screen.getByLabelText("Name")).toHaveDisplayValue("Mei");
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue("Partner");
 });

@@ -2,6 +2,7 @@ import type { LayerKind } from "@roomrose/core/layers/layerTypes";
 import { getBlockedReading } from "@roomrose/core/reading/directionReading";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import type { ReactNode } from "react";
+import { useIsShortWindow } from "../../hooks/useIsShortWindow";
 import { useCanUseFeature } from "../../hooks/useTier";
 import { MemberPicker } from "../household/MemberPicker";
 import { BlockedNotice } from "../reading/BlockedNotice";
@@ -32,12 +33,13 @@ export function LayerSummary({
   onOpenDetails,
 }: Readonly<Props>): ReactNode {
   const { layer } = choice;
+  const isShort = useIsShortWindow();
   return (
     <>
       <PanelTitle title={layer?.title ?? LAYER_DESCRIPTIONS[kind].title} subtitle={layer?.subtitle}>
-        {layer && <Chip label="Details" icon="grid" onPress={onOpenDetails} />}
+        {layer && <Chip label="Details" onPress={onOpenDetails} />}
       </PanelTitle>
-      {layer && <HighlightBadges layer={layer} />}
+      {layer && !isShort && <HighlightBadges layer={layer} />}
       <LayerControls document={document} kind={kind} choice={choice} />
     </>
   );

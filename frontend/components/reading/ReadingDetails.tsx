@@ -1,6 +1,6 @@
 import { getLayerEntries } from "@roomrose/core/layers/layerEntries";
 import type { Layer } from "@roomrose/core/layers/layerTypes";
-import type { ReadingNote, ReadyReading } from "@roomrose/core/reading/readingTypes";
+import type { ReadyReading } from "@roomrose/core/reading/readingTypes";
 import type { TermId } from "@roomrose/core/reading/terms";
 import { formatMountain } from "@roomrose/core/reading/wording";
 import type { ReactNode } from "react";
@@ -8,12 +8,12 @@ import { usePersonalLayer } from "../../hooks/useHousehold";
 import { EntryList } from "../layers/EntryList";
 import { AppText } from "../shared/AppText";
 import { Banner } from "../shared/Banner";
-import type { IconName } from "../shared/Icon";
 import { Section } from "../shared/Section";
-import { DivisionCard } from "./DivisionCard";
+import { DivisionStrip } from "./DivisionStrip";
 import { IconLine } from "./IconLine";
 import { LocationRow } from "./LocationRow";
-import { PointList } from "./PointList";
+import { PointsCard } from "./PointsCard";
+import { ReadingNotes } from "./ReadingNotes";
 import { TermLinks } from "./TermLinks";
 import { UnlockCard } from "./UnlockCard";
 import { useIsUnlocked } from "./useIsUnlocked";
@@ -27,12 +27,6 @@ const TERM_IDS: readonly TermId[] = [
   "facing",
   "trueNorth",
 ];
-
-const NOTE_ICONS: Record<ReadingNote["kind"], IconName> = {
-  voidLine: "vector-line",
-  accuracy: "plus-minus-variant",
-  magnetic: "magnet",
-};
 
 interface Props {
   reading: ReadyReading;
@@ -65,35 +59,26 @@ export function ReadingDetails({ reading, layer, onSelectMountain }: Readonly<Pr
         <Banner tone="warning" icon="arrow-top-left" message={details.cornerAim.text} />
       )}
       {layer && <EntryList title={layer.title} entries={getLayerEntries(layer, reading)} />}
-      <AppText>{details.advice ?? details.summary}</AppText>
-      <DivisionCard
+      <DivisionStrip
         key={bearingText}
         divisions={details.divisions}
         currentIndex={details.division?.index}
       />
-      <PointList tone="favourable" points={details.favourable} />
-      <PointList tone="unfavourable" points={details.unfavourable} />
+      <PointsCard details={details} />
+      {details.advice !== null && (
+        <Section>
+          <IconLine icon="lightbulb-outline" color="action" text={details.advice} />
+        </Section>
+      )}
       {details.location && (
         <LocationRow location={details.location} onSelectMountain={onSelectMountain} />
       )}
       {personalLayer && layer?.kind !== "personal" && (
         <EntryList title={personalLayer.title} entries={getLayerEntries(personalLayer, reading)} />
       )}
-      {details.notes.length > 0 && (
-        <Section>
-          {details.notes.map(({ kind, title, text }) => (
-            <IconLine
-              key={kind}
-              icon={NOTE_ICONS[kind]}
-              color="secondary"
-              title={title}
-              text={text}
-            />
-          ))}
-        </Section>
-      )}
+      <ReadingNotes details={details} />
       <Section title={`About ${formatMountain(mountain)}`}>
-        {details.advice !== null && <AppText>{details.summary}</AppText>}
+        <AppText>{details.summary}</AppText>
         <AppText variant="caption" color="secondary">
           {details.attributesText}
         </AppText>

@@ -4,16 +4,15 @@ import type { ReadingSubject } from "@roomrose/core/reading/readingTypes";
 import { getAdjacentSubject } from "@roomrose/core/reading/subjects";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { useIsShortWindow } from "../../hooks/useIsShortWindow";
+import { CornerTargets } from "../furniture/CornerTargets";
 import { AppText } from "../shared/AppText";
 import { IconButton } from "../shared/IconButton";
 import { Sheet } from "../shared/Sheet";
 import { ElementLabelButton } from "./ElementLabelButton";
 import { ReadingBody } from "./ReadingBody";
 import { ReadingHeadline } from "./ReadingHeadline";
-
-/** In a window shorter than this, in text-scaled points, the headline scrolls with the body. */
-const MIN_PINNED_HEADLINE_HEIGHT = 600;
 
 interface Props {
   document: SpaceDocument;
@@ -24,8 +23,6 @@ interface Props {
   layer?: Layer | null;
   onSelect: (subject: ReadingSubject) => void;
   onClose: () => void;
-  /** Extra content for every tier, displayed above the details. */
-  children?: ReactNode;
 }
 
 /** The reading of an element or a ring sector. Requires a `CanvasScreen` ancestor. */
@@ -36,10 +33,8 @@ export function ReadingSheet({
   layer,
   onSelect,
   onClose,
-  children,
 }: Readonly<Props>): ReactNode {
-  const { height, fontScale } = useWindowDimensions();
-  const isHeadlinePinned = height / fontScale >= MIN_PINNED_HEADLINE_HEIGHT;
+  const isHeadlinePinned = !useIsShortWindow();
   const reading = getReading(document, subject, roomId);
   const caption = reading.status === "ready" ? reading.caption : reading.name;
   const headline = reading.status === "ready" && <ReadingHeadline reading={reading} />;
@@ -87,7 +82,9 @@ export function ReadingSheet({
         layer={layer}
         onSelectMountain={(mountainIndex) => onSelect({ kind: "sector", mountainIndex })}
       >
-        {children}
+        {subject.kind === "element" && (
+          <CornerTargets layout={document} cornerId={subject.elementId} />
+        )}
       </ReadingBody>
     </Sheet>
   );

@@ -65,7 +65,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: "center",
     justifyContent: "center",
     gap: 6,
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADII.inset,
   },
   selected: { backgroundColor: colors.action },

@@ -5,10 +5,8 @@ import { createThemedStyles, RADII, SIZES, SPACING } from "../../styles/theme";
 import { FONT_FAMILIES } from "../../styles/typography";
 import { AppText } from "../shared/AppText";
 import { Row } from "../shared/Row";
-import { Section } from "../shared/Section";
 import { Touchable } from "../shared/Touchable";
 
-const MIDDLE_DIVISION_INDEX = 2;
 /** Five cells share one row, so their text cannot grow as far as body text. */
 const MAX_CELL_FONT_SCALE = 1.3;
 
@@ -19,18 +17,18 @@ interface Props {
 }
 
 /** The five fine divisions of a mountain. Pressing one explains it. */
-export function DivisionCard({ divisions, currentIndex }: Readonly<Props>): ReactNode {
+export function DivisionStrip({ divisions, currentIndex }: Readonly<Props>): ReactNode {
   const styles = useStyles();
-  const [explainedIndex, setExplainedIndex] = useState(currentIndex ?? MIDDLE_DIVISION_INDEX);
-  const explained = divisions[explainedIndex];
+  const [explainedIndex, setExplainedIndex] = useState<number | null>(null);
+  const selected = divisions.find(({ index }) => index === (explainedIndex ?? currentIndex));
   return (
-    <Section>
+    <View style={styles.container}>
       <Row canWrap style={styles.titleRow}>
         <AppText role="heading" variant="label">
-          {explained.title}
+          {selected?.title ?? "Fine divisions"}
         </AppText>
         <AppText variant="caption" color="secondary">
-          {explained.rangeText}
+          {selected?.rangeText ?? "Tap one to read it"}
         </AppText>
       </Row>
       <View role="radiogroup" aria-label="Fine divisions" style={styles.strip}>
@@ -39,29 +37,31 @@ export function DivisionCard({ divisions, currentIndex }: Readonly<Props>): Reac
             key={division.index}
             division={division}
             isCurrent={division.index === currentIndex}
-            isExplained={division === explained}
+            isSelected={division === selected}
             onPress={() => setExplainedIndex(division.index)}
           />
         ))}
       </View>
-      <AppText variant="caption" color="secondary">
-        {explained.text}
-      </AppText>
-    </Section>
+      {explainedIndex !== null && (
+        <AppText aria-live="polite" variant="caption" color="secondary">
+          {divisions[explainedIndex].text}
+        </AppText>
+      )}
+    </View>
   );
 }
 
 interface CellProps {
   division: FenjinReading;
   isCurrent: boolean;
-  isExplained: boolean;
+  isSelected: boolean;
   onPress: () => void;
 }
 
 function DivisionCell({
   division,
   isCurrent,
-  isExplained,
+  isSelected,
   onPress,
 }: Readonly<CellProps>): ReactNode {
   const styles = useStyles();
@@ -71,7 +71,7 @@ function DivisionCell({
   return (
     <Touchable
       role="radio"
-      aria-checked={isExplained}
+      aria-checked={isSelected}
       aria-label={[`${index} ${name}`, isUsable && "preferred", isCurrent && "this bearing"]
         .filter(Boolean)
         .join(", ")}
@@ -80,7 +80,7 @@ function DivisionCell({
         styles.cell,
         isUsable && styles.usable,
         isCurrent && styles.current,
-        isExplained && styles.explained,
+        isSelected && styles.selected,
       ]}
     >
       <AppText variant="captionBold" color={color} maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}>
@@ -94,6 +94,7 @@ function DivisionCell({
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  container: { gap: SPACING.xs },
   titleRow: { justifyContent: "space-between" },
   strip: { flexDirection: "row", gap: SPACING.xs },
   cell: {
@@ -108,6 +109,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   usable: { borderColor: colors.brassLight, backgroundColor: colors.brassLight },
   current: { borderColor: colors.selection, backgroundColor: colors.selection },
-  explained: { borderColor: colors.selection },
+  selected: { borderColor: colors.selection },
   characters: { fontFamily: FONT_FAMILIES.serif, fontSize: 15 },
 }));
