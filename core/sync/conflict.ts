@@ -29,8 +29,16 @@ export function isConflictCopy({ space, history }: LocalRecord): boolean {
   return isDerivedId(space.id) && !history.slice(1).some(isDerivedId);
 }
 
-export function hasMergeSince({ history }: LocalRecord, rev: string | null): boolean {
-  return history.slice(rev === null ? 1 : history.indexOf(rev) + 1).some(isDerivedId);
+function deriveCopyId(spaceId: string, losingRev: string): string {
+  return deriveId("copy", spaceId, losingRev);
+}
+
+/** True when one of `spaceIds` is a conflict copy of an ancestor of the record. */
+export function hasCopyAmong(
+  { space, history }: LocalRecord,
+  spaceIds: ReadonlySet<string>,
+): boolean {
+  return spaceIds.size > 0 && history.some((rev) => spaceIds.has(deriveCopyId(space.id, rev)));
 }
 
 /** The rev that saved the content of `record`. A merge lists it just before its own derived rev. */
@@ -66,7 +74,7 @@ function getCopyName(name: string): string {
 }
 
 function createCopy(loser: SpaceDocument): SpaceDocument {
-  const id = deriveId("copy", loser.space.id, getContentRev(loser));
+  const id = deriveCopyId(loser.space.id, getContentRev(loser));
   const rev = deriveId("rev", id);
   return markConflict({
     ...loser,

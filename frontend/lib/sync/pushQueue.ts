@@ -13,23 +13,23 @@ function listPending({ library, owner }: SyncContext): Promise<SpaceRevisions[]>
 
 /**
  * A copy of the server's version needs its files before the winner makes the server drop them.
- * Returns false when one of the files is on neither side.
+ * Returns the ids of the spaces that must wait for another device to upload a file.
  */
 async function downloadFilesOfUnsentSpaces(
   context: SyncContext,
   spaces: readonly SpaceRevisions[],
-): Promise<boolean> {
+): Promise<Set<string>> {
   const { library, owner } = context;
-  let hasAllFiles = true;
+  const incompleteIds = new Set<string>();
   for (const { id } of spaces.filter(({ serverRev }) => serverRev === null)) {
     const fileNames = await library.readAs(owner, ({ fileReferences }) =>
       fileReferences.listForSpace(id),
     );
     for (const fileName of fileNames) {
-      if (!(await downloadMissingFile(context, fileName))) hasAllFiles = false;
+      if (!(await downloadMissingFile(context, fileName))) incompleteIds.add(id);
     }
   }
-  return hasAllFiles;
+  return incompleteIds.size > 0 && (await isServerRecovering(context)) ? incompleteIds : new Set();
 }
 
 /** Sends every space whose rev the server does not hold. */
@@ -57,11 +57,10 @@ export class PushQueue {
       const spaces = pendingSpaces
         .filter(isDue)
         .sort((first, second) => this.getFailureCount(first) - this.getFailureCount(second));
-      const hasAllFiles = await downloadFilesOfUnsentSpaces(context, pendingSpaces);
-      const canSendMerges = hasAllFiles || !(await isServerRecovering(context));
+      const waitingSpaceIds = await downloadFilesOfUnsentSpaces(context, pendingSpaces);
       for (const space of spaces) {
         offeredRevs.add(space.rev);
-        await this.recordOutcome(space, pushSpace(context, space, canSendMerges));
+        await this.recordOutcome(space, pushSpace(context, space.id, waitingSpaceIds));
       }
       pendingSpaces = await listPending(context);
     }

@@ -1,11 +1,10 @@
 import { createId } from "@roomrose/core/space/createId";
 import { conflictSchema } from "@roomrose/core/sync/apiSchema";
-import { hasMergeSince } from "@roomrose/core/sync/conflict";
+import { hasCopyAmong } from "@roomrose/core/sync/conflict";
 import { getRecordFileNames, type LocalRecord } from "@roomrose/core/sync/localRecord";
 import { removeLostFiles } from "@roomrose/core/sync/lostFiles";
 import { hasErrorCode } from "../account/httpClient";
 import { addThumbnail } from "../storage/addThumbnail";
-import type { SpaceRevisions } from "../storage/revisionRepository";
 import { applyRemoteRecords } from "./applyRemoteRecords";
 import { isServerRecovering, uploadMissingFiles } from "./fileTransfer";
 import type { SyncContext } from "./syncContext";
@@ -29,14 +28,14 @@ function saveWithoutLostFiles(
 /** Sends a space's files, then its record. After a conflict the merged space is still pending. */
 export async function pushSpace(
   context: SyncContext,
-  { id: spaceId, serverRev }: SpaceRevisions,
-  canSendMerges: boolean,
+  spaceId: string,
+  waitingSpaceIds: ReadonlySet<string>,
 ): Promise<void> {
   const { library, owner, sendRequest } = context;
   const record = await library.readAs(owner, (repository) => repository.getRecord(spaceId));
   if (!record) return;
   // A merge would make other devices discard the very files that its copy is waiting for.
-  if (!canSendMerges && hasMergeSince(record, serverRev)) throw new AwaitingFilesError();
+  if (hasCopyAmong(record, waitingSpaceIds)) throw new AwaitingFilesError();
 
   const lostNames = await uploadMissingFiles(context, getRecordFileNames(record));
   if (lostNames.length > 0) {
