@@ -13,6 +13,8 @@ const FAILED_REQUEST_PATTERN = /Failed to load resource/;
 
 interface Api {
   readonly origin: string;
+  /** Every byte that clients have sent, one entry for each connection, decoded as Latin-1. */
+  readonly receivedTraffic: string[];
   advanceClock(durationMs: number): void;
   close(): Promise<void>;
 }
@@ -28,8 +30,14 @@ export async function startApi(): Promise<Api> {
     port: 0,
     clock: { now: () => new Date(Date.now() + clockOffsetMs) },
   });
+  const receivedTraffic: string[] = [];
+  server.server.on("connection", (socket) => {
+    const index = receivedTraffic.push("") - 1;
+    socket.on("data", (data) => (receivedTraffic[index] += data.toString("latin1")));
+  });
   return {
     origin: server.listeningOrigin,
+    receivedTraffic,
     advanceClock(durationMs) {
       clockOffsetMs += durationMs;
     },
@@ -66,8 +74,13 @@ export const test = baseTest.extend<Fixtures>({
   },
 });
 
-export async function openConnectedApp(page: Page, api: Api, setup?: AppSetup): Promise<void> {
+/** Call before opening the app. */
+export async function connectToApi(page: Page, api: Api): Promise<void> {
   await page.addInitScript((testApiUrl) => Object.assign(window, { testApiUrl }), api.origin);
+}
+
+export async function openConnectedApp(page: Page, api: Api, setup?: AppSetup): Promise<void> {
+  await connectToApi(page, api);
   await openApp(page, setup);
 }
 
