@@ -70,7 +70,7 @@ describe("renderReport", () => {
       createRequest(createTestDocument({ layout: createFurnishedBedroom() })),
       resources,
     );
-    expect(report).toContain("Bed · head to 270.0° You 酉");
+    expect(report).toContain("Bed · head to 270.0° You\u00a0酉");
     expect(report).toContain("A sharp corner points at the bed, 1.6 m away.");
     expect(report).toContain("The door is in line with Window 1.");
   });
