@@ -10,7 +10,7 @@ import {
   uniteMasks,
   type Mask,
 } from "./raster/mask";
-import { erodeMask } from "./raster/morphology";
+import { erodeMask, openMask } from "./raster/morphology";
 import { sampleSegment } from "./raster/sampling";
 import type { SuggestedOpening } from "./types";
 import { movePoint } from "./vectors";
@@ -21,7 +21,7 @@ import { findSymbols, getLineCoverage, getSwingCoverage } from "./walls/symbols"
 const MIN_REACH = 6;
 /** An edge's wall is as thick as this quantile of its depths, even if most of it is glass. */
 const WALL_DEPTH_QUANTILE = 0.85;
-const MAX_OPENING_DEPTH_SHARE = 0.5;
+const MAX_OPENING_DEPTH_SHARE = 0.4;
 /** A gap at the end of an edge has only one jamb, and may come from a loosely placed corner. */
 const MIN_LENGTH = { betweenJambs: 16, atCorner: 30 };
 const DOOR_LENGTH = { min: 30, max: 150 };
@@ -44,7 +44,12 @@ export function createOpeningLayers(
 ): OpeningLayers {
   const { thickness, lines } = layers;
   const innerWalls = intersectMasks(allWalls, erodeMask(footprint, thickness + MIN_REACH));
-  const walls = uniteMasks(layers.walls, innerWalls);
+  // Where a pen has thinned, the stroke is too narrow to be in `layers.walls`.
+  const thinnedWalls = intersectMasks(
+    allWalls,
+    openMask(layers.strokes, MAX_OPENING_DEPTH_SHARE * thickness),
+  );
+  const walls = uniteMasks(uniteMasks(layers.walls, thinnedWalls), innerWalls);
   return { walls, thickness, innerWalls, symbols: findSymbols(lines, walls) };
 }
 

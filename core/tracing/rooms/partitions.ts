@@ -9,17 +9,19 @@ import {
   getValues,
   type Component,
 } from "../raster/components";
-import { subtractMasks, thresholdRaster, uniteMasks, type Mask } from "../raster/mask";
+import {
+  countPixels,
+  intersectMasks,
+  subtractMasks,
+  thresholdRaster,
+  uniteMasks,
+  type Mask,
+} from "../raster/mask";
 import { closeMask, dilateMask, erodeMask } from "../raster/morphology";
 import type { Raster } from "../raster/raster";
 import type { Building } from "../outline/building";
 import { findHistogramLevel, type Drawing } from "../walls/strokes";
-import {
-  findHollowWalls,
-  findSolidWalls,
-  type HollowWallSize,
-  type WallLayers,
-} from "../walls/wallLayers";
+import { findHollowWalls, findSolidWalls, type HollowWallSize } from "../walls/wallLayers";
 import { weighStrokes, WEIGHT_UNIT } from "./strokeWeights";
 
 /** Narrower than an outer wall's cavity, so that stair treads and worktops are not filled. */
@@ -33,6 +35,8 @@ const PARTITION_CLASS = {
   minStrokeLength: 60,
   maxWeightRatio: 1.35,
   minTotalLength: 130,
+  /** Where most inner walls are solid, a few strokes of one weight are furniture. */
+  minShareOfInnerWalls: 0.25,
   minWeightShare: 0.55,
 };
 /** Strokes from this weight up are found by their thickness, like the outer walls. */
@@ -80,27 +84,38 @@ function estimateLineWeight(weightMaps: readonly Raster[]): number {
   return findHistogramLevel(histogram, HEAVIER_THAN_LINE_SHARE * total) / WEIGHT_UNIT;
 }
 
+/** The total length of the solid walls inside the building: half of their perimeter. */
+function measureInnerWalls({ layers, footprint }: Building): number {
+  const innerWalls = intersectMasks(layers.walls, erodeMask(footprint, 2 * layers.thickness));
+  return countPixels(subtractMasks(innerWalls, erodeMask(innerWalls, 1))) / 2;
+}
+
 /** The weight that separates this drawing's partitions from its door leaves and furniture. */
-function estimateMinWeight(weightMaps: readonly Raster[], wallThickness: number): number {
+function estimateMinWeight(weightMaps: readonly Raster[], building: Building): number {
   const lowerBound = Math.max(
     clampNumber(
       MIN_WEIGHT.perLineWeight * estimateLineWeight(weightMaps),
       MIN_WEIGHT.min,
       MIN_WEIGHT.max,
     ),
-    MIN_WEIGHT.perWallThickness * wallThickness,
+    MIN_WEIGHT.perWallThickness * building.layers.thickness,
   );
   const longStrokes = findEvenStrokes(weightMaps, lowerBound).filter(
     (stroke) => getExtent(stroke) >= PARTITION_CLASS.minStrokeLength,
+  );
+  const minTotalLength = Math.max(
+    PARTITION_CLASS.minTotalLength,
+    PARTITION_CLASS.minShareOfInnerWalls * measureInnerWalls(building),
   );
   const isCommonWeight = (weight: number): boolean => {
     const similar = longStrokes.filter(
       (other) => other.weight >= weight && other.weight <= PARTITION_CLASS.maxWeightRatio * weight,
     );
-    return getSum(similar.map(getExtent)) >= PARTITION_CLASS.minTotalLength;
+    return getSum(similar.map(getExtent)) >= minTotalLength;
   };
   const weights = longStrokes.map(({ weight }) => weight).sort((a, b) => a - b);
-  const partitionWeight = weights.find(isCommonWeight) ?? SOLID_WEIGHT.max;
+  const partitionWeight = weights.find(isCommonWeight);
+  if (partitionWeight === undefined) return SOLID_WEIGHT.min;
   return clampNumber(
     PARTITION_CLASS.minWeightShare * partitionWeight,
     lowerBound,
@@ -108,9 +123,10 @@ function estimateMinWeight(weightMaps: readonly Raster[], wallThickness: number)
   );
 }
 
-function addSolidPartitions(drawing: Drawing, layers: WallLayers): Mask {
+function addSolidPartitions(drawing: Drawing, building: Building): Mask {
+  const { layers } = building;
   const weightMaps = weighStrokes(drawing, layers.tone);
-  const minWeight = estimateMinWeight(weightMaps, layers.thickness);
+  const minWeight = estimateMinWeight(weightMaps, building);
   const { walls } = findSolidWalls(drawing, Math.max(SOLID_WEIGHT.min, minWeight)) ?? layers;
   const strokes = findEvenStrokes(weightMaps, minWeight);
   const longStrokes = strokes.filter((stroke) => getExtent(stroke) >= MIN_LENGTH.stroke);
@@ -126,8 +142,9 @@ function addSolidPartitions(drawing: Drawing, layers: WallLayers): Mask {
 }
 
 /** The building's walls together with the partitions that are too thin to matter to its outline. */
-export function findAllWalls(drawing: Drawing, { layers, footprint }: Building): Mask {
-  if (layers.style === "solid") return addSolidPartitions(drawing, layers);
+export function findAllWalls(drawing: Drawing, building: Building): Mask {
+  const { layers, footprint } = building;
+  if (layers.style === "solid") return addSolidPartitions(drawing, building);
   const partitions = layers.style === "hollow" && findHollowWalls(drawing, HOLLOW_PARTITION);
   if (!partitions) return layers.walls;
   const outerWalls = subtractMasks(layers.walls, erodeMask(footprint, layers.thickness));

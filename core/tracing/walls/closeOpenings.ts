@@ -17,10 +17,10 @@ const MIN_SHARED_TIP_SCORE = 3.75;
 const OVERLAP = 2;
 const MIN_FACADE_THICKNESS_SHARE = 0.6;
 
-function extendGap({ segment, near }: Gap, distance: number): Segment {
+function trimJunctions({ segment, near, far }: Gap): Segment {
   return [
-    movePoint(segment[0], near.direction, -distance),
-    movePoint(segment[1], near.direction, distance),
+    movePoint(segment[0], near.direction, JUNCTION_LENGTH),
+    movePoint(segment[1], far.direction, JUNCTION_LENGTH),
   ];
 }
 
@@ -29,7 +29,7 @@ function isExcludedBy(bridge: Bridge, better: Bridge): boolean {
   if (Math.abs(cosine) >= MIN_PARALLEL_COSINE) return false;
   const contactDistance = (bridge.thickness + better.thickness) / 2 + 2 * OVERLAP;
   return (
-    doSegmentsCross(extendGap(bridge, -JUNCTION_LENGTH), extendGap(better, -JUNCTION_LENGTH)) ||
+    doSegmentsCross(trimJunctions(bridge), trimJunctions(better)) ||
     (bridge.score < MIN_SHARED_TIP_SCORE &&
       getDistanceToSegment(bridge.near.point, better.segment) < contactDistance)
   );
@@ -47,7 +47,12 @@ function removeConflicts(rankedBridges: readonly Bridge[]): Bridge[] {
 
 function fillGaps(walls: Mask, gaps: readonly Gap[]): Mask {
   const result = copyMask(walls);
-  for (const gap of gaps) drawSegment(result, extendGap(gap, OVERLAP), gap.thickness);
+  for (const { segment, thickness, near, far } of gaps) {
+    // Overlapping a corner or a face could pierce a thin wall and leave a false stub behind it.
+    const start = movePoint(segment[0], near.direction, -Math.min(OVERLAP, near.length));
+    const end = movePoint(segment[1], far.direction, -Math.min(OVERLAP, far.length));
+    drawSegment(result, [start, end], thickness);
+  }
   return result;
 }
 

@@ -34,7 +34,7 @@ const MAX_CRACK_LENGTH = 12;
 const DOOR_WIDTH = { min: 22, minDouble: 36, minTypical: 40, default: 65, max: 150 };
 /** In door widths. */
 const SINGLE_DOOR = { min: 0.6, max: 1.45 };
-const MIN_COVERAGE = { swingAtJamb: 0.8, swingAtCorner: 0.9, line: 0.9 };
+const MIN_COVERAGE = { swingAtJamb: 0.8, swingAtCorner: 0.95, line: 0.9 };
 const MIN_DOOR_COUNT = 3;
 /** Shorter projections that face each other across a room are dimension arrows or pilasters. */
 const MIN_WALL_LENGTH_AT_WIDE_GAP = 25;

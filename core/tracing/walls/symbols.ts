@@ -9,8 +9,8 @@ import type { WallSpan } from "./gaps";
 
 /** Keeps the blurred edge of a wall from passing as a line beside it. */
 const WALL_CLEARANCE = 2;
-/** 10° to 69°: past the jamb, and short of the open leaf and any wall behind it. */
-const ARC_SAMPLES = Array.from({ length: 14 }, (_, index) => getUnitVector(10 + 4.5 * index));
+/** 8° to 60°: past the jamb, and short of the open leaf and any wall behind it. */
+const ARC_SAMPLES = Array.from({ length: 14 }, (_, index) => getUnitVector(8 + 4 * index));
 /** The frame makes a leaf narrower than its opening. */
 const LEAF_RADIUS = { minShare: 0.82, maxShare: 1.08, step: 1.5 };
 /** A swing is empty inside. Hatching and text, which match any arc, are not. */
