@@ -1,0 +1,38 @@
+import { createTestDocument } from "@roomrose/core/testing/planFixtures";
+import {
+  getButton,
+  getVisibleText,
+  openApp,
+  openSpace,
+  setDevOption,
+  tapButton,
+} from "../support/app";
+import { expect, test } from "../support/test";
+
+const documents = [createTestDocument()];
+
+test("Acceptance check 5: Scan room opens the paywall on the free tier with one space", async ({
+  page,
+}) => {
+  await openApp(page, { documents });
+  await tapButton(page, "Scan room");
+  await expect(getVisibleText(page, "Roomrose Plus")).toBeVisible();
+  await expect(getButton(page, "Subscribe")).toBeVisible();
+});
+
+test("subscribing leads to the export that the user asked for", async ({ page }) => {
+  await openApp(page, { documents });
+  await openSpace(page, "Study");
+  await tapButton(page, "Export");
+  await tapButton(page, "Subscribe");
+  await expect(getButton(page, "Export PDF")).toBeVisible();
+});
+
+test("the last known entitlement holds while the store is unreachable", async ({ page }) => {
+  await openApp(page, { documents, isSubscriber: true });
+  await setDevOption(page, "Store", "unavailable");
+  await page.reload();
+  await openSpace(page, "Study");
+  await tapButton(page, "Export");
+  await expect(getButton(page, "Export PDF")).toBeVisible();
+});
