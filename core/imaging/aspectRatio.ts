@@ -7,12 +7,17 @@ import { mapQuad, type Quad } from "./quad";
 
 /** In image diagonals: a phone's main camera, 26 mm on the 43.3 mm diagonal of a 35 mm frame. */
 const TYPICAL_FOCAL_LENGTH = 0.6;
-/** The standard deviation of ln(focal length) across cameras and zoom settings. */
-const LOG_FOCAL_LENGTH_SIGMA = 0.25;
+/** The typical spread of ln(focal length) across cameras. */
+const LOG_FOCAL_LENGTH_SCALE = 0.12;
 /** The typical error of the recovered corner angle, from corner placement and paper curl. */
-const CORNER_ANGLE_SCALE_DEG = 0.4;
+const CORNER_ANGLE_SCALE_DEG = 0.6;
 /** ln(focal length / typical), from an ultra-wide lens to a 7× zoom. */
 const LOG_FOCAL_RATIOS = Array.from({ length: 281 }, (_, index) => (index - 80) / 100);
+
+/** Heavy-tailed, because both a misplaced corner and a zoomed photo are common. */
+function getCauchyLoss(error: number, scale: number): number {
+  return Math.log1p((error / scale) ** 2);
+}
 
 /**
  * The true width-to-height ratio of a rectangle that a camera saw as `quad` (normalised).
@@ -38,9 +43,10 @@ export function estimateAspectRatio(quad: Quad, { width, height }: Size): number
   };
   const bestLogFocalRatio = findMinimum(LOG_FOCAL_RATIOS, (logFocalRatio) => {
     const errorDeg = toDegrees(vec3.angle(...getSidesInCameraSpace(logFocalRatio))) - 90;
-    // A Cauchy loss, so that a misplaced corner is not explained by an extreme zoom.
-    const angleCost = 2 * Math.log1p((errorDeg / CORNER_ANGLE_SCALE_DEG) ** 2);
-    return angleCost + (logFocalRatio / LOG_FOCAL_LENGTH_SIGMA) ** 2;
+    return (
+      getCauchyLoss(errorDeg, CORNER_ANGLE_SCALE_DEG) +
+      getCauchyLoss(logFocalRatio, LOG_FOCAL_LENGTH_SCALE)
+    );
   });
   const [topSide, leftSide] = getSidesInCameraSpace(bestLogFocalRatio ?? 0);
   return vec3.length(topSide) / vec3.length(leftSide);
