@@ -1,0 +1,116 @@
+import { MAX_PDF_PAGES } from "@roomrose/core/imaging/limits";
+import { MAX_FILE_BYTES } from "@roomrose/core/space/fileName";
+import sharp from "sharp";
+import { TIMEOUT_SECONDS } from "../../frontend/lib/imageWorker/WorkerSession";
+import { getButton, openApp, tapButton } from "../support/app";
+import {
+  createPdf,
+  rasterizeSample,
+  readSamplePdf,
+  toPdfFile,
+  toPhotoFile,
+  TWO_ROOM_DRAWING,
+  type TestFile,
+} from "../support/importFixtures";
+import {
+  expectRefusal,
+  finishImport,
+  getStepTitle,
+  hangWorkerPage,
+  openImport,
+  pickFile,
+  readPlanImage,
+  readWallBearings,
+} from "../support/importing";
+import { expect, test } from "../support/test";
+
+function truncateFile(file: TestFile): TestFile {
+  return { ...file, buffer: file.buffer.subarray(0, file.buffer.length / 2) };
+}
+
+/** A small PNG whose header declares 400 megapixels. */
+async function createOversizedPng(): Promise<TestFile> {
+  const file = await toPhotoFile(rasterizeSample(100), "png");
+  for (const sizeOffset of [16, 20]) file.buffer.writeUInt32BE(20_000, sizeOffset);
+  return file;
+}
+
+test("a file that can't be opened is refused with its cause", async ({ page }) => {
+  // Consecutive cases have different causes, so none can match the previous banner.
+  const refusals: [TestFile, string][] = [
+    [toPdfFile(Buffer.concat([readSamplePdf()], MAX_FILE_BYTES + 1)), "larger than 30 MB"],
+    [createPdf([TWO_ROOM_DRAWING], { needsPassword: true }), "needs a password"],
+    [truncateFile(toPdfFile(readSamplePdf())), "damaged or incomplete"],
+    [createPdf(Array(MAX_PDF_PAGES + 1).fill("")), "more than 500 pages"],
+    [truncateFile(await toPhotoFile(rasterizeSample(600))), "damaged or incomplete"],
+    [await createOversizedPng(), "more than 250 megapixels"],
+    [await toPhotoFile(rasterizeSample(100), "tiff"), "can't read this TIFF picture"],
+    [toPdfFile(Buffer.from("<html>Sign in to download</html>")), "isn't a picture or a PDF"],
+    [toPdfFile(Buffer.alloc(0)), "empty"],
+  ];
+  await openImport(page);
+
+  for (const [file, cause] of refusals) {
+    await pickFile(page, file);
+    await expectRefusal(page, cause);
+  }
+});
+
+test("a large turned photo is stored upright, scaled down and without its GPS tag", async ({
+  page,
+}) => {
+  const photo = rasterizeSample(4500)
+    .withMetadata({ orientation: 6 })
+    .withExifMerge({ IFD3: { GPSLatitudeRef: "N", GPSLatitude: "51/1 30/1 0/1" } });
+  await openImport(page);
+
+  await pickFile(page, await toPhotoFile(photo));
+
+  const { height, exif } = await sharp(await readPlanImage(page)).metadata();
+  expect({ height, exif }).toEqual({ height: 2560, exif: undefined });
+});
+
+test("a hidden page that hangs is reported and restarted", async ({ page }) => {
+  const photo = await toPhotoFile(rasterizeSample(600));
+  await page.clock.install();
+  await openImport(page);
+  await hangWorkerPage(page);
+
+  await pickFile(page, photo);
+  await expect(page.getByText("Preparing the picture…")).toBeVisible();
+  for (let second = 0; second < TIMEOUT_SECONDS; second++) await page.clock.fastForward(1000);
+  await expectRefusal(page, "took too long");
+
+  await pickFile(page, photo);
+  await expect(getStepTitle(page, "Set north")).toBeVisible();
+});
+
+test("opening can be cancelled, and the next file opens", async ({ page }) => {
+  await openImport(page);
+  await hangWorkerPage(page);
+  await pickFile(page, await toPhotoFile(rasterizeSample(600)));
+  await expect(page.getByText("Preparing the picture…")).toBeVisible();
+
+  await tapButton(page, "Cancel");
+  await expect(getButton(page, "Try the sample flat")).toBeVisible();
+  await expect(page.getByText("Couldn't open this file")).toBeHidden();
+
+  await tapButton(page, "Try the sample flat");
+  await expect(getStepTitle(page, "Set north")).toBeVisible();
+});
+
+test("a PDF imports with the network cut after loading", async ({ page, context }) => {
+  const workerPageDownload = page.waitForEvent("requestfinished", (request) =>
+    request.url().includes("workerPage"),
+  );
+  await openApp(page);
+  await workerPageDownload;
+  await context.setOffline(true);
+
+  await tapButton(page, "Import plan");
+  await pickFile(page, createPdf([TWO_ROOM_DRAWING]));
+  await tapButton(page, "North is up");
+  await finishImport(page);
+
+  expect(await readWallBearings(page)).toEqual([0, 90, 180, 270]);
+});
