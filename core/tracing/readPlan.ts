@@ -3,6 +3,7 @@ import { createFrame, resampleInk, scaleFrame, toPicturePoint, type Frame } from
 import { toGreyscale } from "./picture/greyscale";
 import { extractInk } from "./picture/ink";
 import { locateDrawing } from "./picture/locateDrawing";
+import { invertRaster, isLightOnDark } from "./picture/polarity";
 import { findComponents, getExtent } from "./raster/components";
 import type { Raster } from "./raster/raster";
 import type { RgbaPicture } from "./types";
@@ -38,15 +39,20 @@ function frameBuilding({ frame, building }: FramedPlan): Frame {
   return createFrame(points, frame.angleDeg);
 }
 
-/** Finds the building in a picture, or returns null when it shows none. */
-export function readPlan(picture: RgbaPicture): FramedPlan | null {
-  const factor = Math.ceil(Math.max(picture.width, picture.height) / MAX_PICTURE_SIDE);
-  const ink = extractInk(toGreyscale(picture, factor));
+function readDarkOnLight(grey: Raster): FramedPlan | null {
+  const ink = extractInk(grey);
   const wideFrame = locateDrawing(ink);
   const widePlan = wideFrame && readFrame(ink, wideFrame);
   if (!widePlan) return null;
   const closeFrame = frameBuilding(widePlan);
   const isSmall = closeFrame.pixelSize < MIN_BUILDING_SHARE * wideFrame.pixelSize;
-  const plan = (isSmall ? readFrame(ink, closeFrame) : null) ?? widePlan;
-  return { ...plan, frame: scaleFrame(plan.frame, factor) };
+  return (isSmall ? readFrame(ink, closeFrame) : null) ?? widePlan;
+}
+
+/** Finds the building in a picture, or returns null when it shows none. */
+export function readPlan(picture: RgbaPicture): FramedPlan | null {
+  const factor = Math.ceil(Math.max(picture.width, picture.height) / MAX_PICTURE_SIDE);
+  const grey = toGreyscale(picture, factor);
+  const plan = readDarkOnLight(isLightOnDark(grey) ? invertRaster(grey) : grey);
+  return plan && { ...plan, frame: scaleFrame(plan.frame, factor) };
 }

@@ -6,7 +6,7 @@ import { keepLongComponents } from "../raster/components";
 import { containsPoint, countPixels, subtractMasks, type Mask } from "../raster/mask";
 import { dilateMask } from "../raster/morphology";
 import { sampleSegment } from "../raster/sampling";
-import { closeFacades, closeOpenings } from "../walls/closeOpenings";
+import { closeOpenings } from "../walls/closeOpenings";
 import type { Drawing } from "../walls/strokes";
 import {
   findHollowWalls,
@@ -15,6 +15,7 @@ import {
   LONG_WALL_EXTENT,
   type WallLayers,
 } from "../walls/wallLayers";
+import { closeFacades } from "./facades";
 import { findFootprint } from "./footprint";
 
 /** About 30 cm: a person would not trace a smaller step or recess. */
@@ -29,7 +30,12 @@ const COMPACT_BORDER_COST = 600;
 /** Solid strokes up to this thickness may be the bold faces of a much thicker hollow wall. */
 const HOLLOW_WALL = { maxFaceThickness: 13, minThicknessRatio: 1.6 };
 const PLAUSIBLE = { minWallSupport: 0.4, minArea: 0.03 * PLAN_SIZE ** 2 };
-const CONFIDENT = { minClosedSupport: 0.9, maxCornerCount: 32, maxWallAreaShare: 0.4 };
+const CONFIDENT = {
+  maxStrayWallShare: 0.015,
+  minClosedSupport: 0.9,
+  maxCornerCount: 32,
+  maxWallAreaShare: 0.4,
+};
 
 export interface Building {
   readonly layers: WallLayers;
@@ -46,10 +52,11 @@ function getSupport(outline: Polygon, walls: Mask): number {
   return points.filter((point) => containsPoint(nearWalls, point)).length / points.length;
 }
 
-function hasStrayWalls({ walls }: WallLayers, footprint: Mask): boolean {
+/** The share of the long walls that lies outside `footprint`. */
+function getStrayWallShare({ walls }: WallLayers, footprint: Mask): number {
   const longWalls = keepLongComponents(walls, LONG_WALL_EXTENT);
   const strayWalls = subtractMasks(longWalls, dilateMask(footprint, CONTACT_DISTANCE));
-  return countPixels(strayWalls) > MAX_STRAY_WALL_SHARE * countPixels(longWalls);
+  return countPixels(strayWalls) / Math.max(1, countPixels(longWalls));
 }
 
 function isPlausible({ outline, wallSupport }: Pick<Building, "outline" | "wallSupport">): boolean {
@@ -58,12 +65,16 @@ function isPlausible({ outline, wallSupport }: Pick<Building, "outline" | "wallS
 
 function traceBuilding(layers: WallLayers): Building | null {
   const { thickness } = layers;
-  const closedWalls = closeFacades({ walls: closeOpenings(layers, layers.lines), thickness });
+  const closedWalls = closeFacades(
+    { walls: closeOpenings(layers, layers.lines), thickness },
+    layers.lines,
+  );
   const tightFootprint = findFootprint(layers, closedWalls);
-  const isComplete = !hasStrayWalls(layers, tightFootprint);
-  const footprint = isComplete
-    ? tightFootprint
-    : findFootprint(layers, closedWalls, COMPACT_BORDER_COST);
+  const strayWallShare = getStrayWallShare(layers, tightFootprint);
+  const footprint =
+    strayWallShare <= MAX_STRAY_WALL_SHARE
+      ? tightFootprint
+      : findFootprint(layers, closedWalls, COMPACT_BORDER_COST);
   const outline = fitPolygon(footprint, {
     detail: OUTLINE_DETAIL,
     recessDepth: Math.max(OUTLINE_DETAIL, RECESS_DEPTH_PER_THICKNESS * thickness),
@@ -71,7 +82,7 @@ function traceBuilding(layers: WallLayers): Building | null {
   if (!outline) return null;
   const wallSupport = getSupport(outline, layers.walls);
   const isConfident =
-    isComplete &&
+    strayWallShare <= CONFIDENT.maxStrayWallShare &&
     // A single line may as well be a plot boundary or a sheet's border.
     layers.style !== "line" &&
     isPlausible({ outline, wallSupport }) &&

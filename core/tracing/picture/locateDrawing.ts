@@ -2,13 +2,15 @@ import { getSum } from "../../north/statistics";
 import { findComponents, getValues, type Component } from "../raster/components";
 import { thresholdRaster } from "../raster/mask";
 import type { Raster } from "../raster/raster";
-import { createFrame, scaleFrame, type Frame } from "./frame";
+import { createFrame, PLAN_SIZE, scaleFrame, type Frame } from "./frame";
 import { shrinkRaster } from "./greyscale";
 import { estimateSkew } from "./skew";
 
 /** The drawing is located on a copy of about this size. */
 const PREVIEW_SIZE = 600;
-const MIN_INK = 60;
+const MIN_INK = 50;
+/** In picture pixels. Anything smaller is a speck or an icon. */
+const MIN_DRAWING_SIZE = 64;
 /** Letters and symbols have less than this share of the ink of the heaviest connected part. */
 const MIN_INK_SHARE = 0.08;
 /** A part that surrounds another with this share of its ink is a border: furniture weighs less. */
@@ -57,5 +59,6 @@ export function locateDrawing(ink: Raster): Frame | null {
     { x: start, y },
     { x: end, y: y + 1 },
   ]);
-  return scaleFrame(createFrame(rowEnds, estimateSkew(preview)), factor);
+  const frame = scaleFrame(createFrame(rowEnds, estimateSkew(preview)), factor);
+  return frame.pixelSize * PLAN_SIZE >= MIN_DRAWING_SIZE ? frame : null;
 }

@@ -3,7 +3,8 @@ import type { Point } from "../../geometry/point";
 import { findMinimum } from "../../geometry/scalar";
 import type { Raster } from "../raster/raster";
 
-const MIN_EDGE_CONTRAST = 80;
+/** An edge counts once for each step of its contrast, so walls outvote hatching and tiles. */
+const CONTRAST_STEP = 50;
 const MAX_SAMPLE_COUNT = 4000;
 const ROUGH_SAMPLE_COUNT = 1000;
 /** Its multiples spread evenly over [0, 1) without a period that could alias with the pixel grid. */
@@ -16,7 +17,9 @@ function sampleEdgePoints({ data, width, height }: Raster): Point[] {
       const contrast =
         Math.abs(data[index + 1] - data[index - 1]) +
         Math.abs(data[index + width] - data[index - width]);
-      if (contrast >= MIN_EDGE_CONTRAST) indexes.push(index);
+      for (let level = CONTRAST_STEP; level <= contrast; level += CONTRAST_STEP) {
+        indexes.push(index);
+      }
     }
   }
   return Array.from({ length: Math.min(indexes.length, MAX_SAMPLE_COUNT) }, (_, sample) => {

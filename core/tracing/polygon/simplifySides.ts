@@ -1,4 +1,4 @@
-import { getCrossProduct, getDistance, getDotProduct } from "../../geometry/point";
+import { getCrossProduct, getDistance, getDotProduct, type Point } from "../../geometry/point";
 import { getSegmentDirection, getSegmentLength } from "../../geometry/segment";
 import { fitSide, getDistanceToLine, getSideSegment, intersectSides, type Side } from "./side";
 
@@ -7,11 +7,14 @@ const MAX_SKIPPED_COUNT = 3;
 const MIN_SIDE_COUNT = 4;
 const MIN_PARALLEL_COSINE = 0.9;
 const MIN_CORNER_SINE = 0.5;
-/** Shares of `Tolerance.detail`. */
+/** A share of `Tolerance.detail`. */
 const MAX_STEP_SHARE = 0.35;
-const CHAMFER = { maxWidthShare: 1.6, maxDepthShare: 0.7 };
+/** The largest chamfer that is replaced by a corner. */
+const CHAMFER = { widthPerDetail: 1.6, bluntedWidthPerRecessDepth: 2, depthPerWidth: 0.45 };
 /** Beyond this ratio of lengths, the recess is the wall and its neighbours are piers. */
 const MAX_RECESS_LENGTH_RATIO = 2;
+/** A short side must not tilt a long one. */
+const MIN_BEND_LENGTH_RATIO = 0.25;
 
 export interface Tolerance {
   /** The size of the smallest feature that is worth a side of its own. */
@@ -50,6 +53,8 @@ function mergeCollinear({ first, skipped, last }: Sequence, tolerance: Tolerance
 function straightenBend({ first, skipped, last }: Sequence, { detail }: Tolerance): Side[] | null {
   if (skipped.length > 0 || !intersectSides(first, last)) return null;
   if (getDotProduct(first.direction, last.direction) < MIN_PARALLEL_COSINE) return null;
+  const lengths = [first, last].map(getSideLength);
+  if (Math.min(...lengths) < MIN_BEND_LENGTH_RATIO * Math.max(...lengths)) return null;
   const [origin, bendStart] = getSideSegment(first);
   const [bendEnd, end] = getSideSegment(last);
   const chord = { origin, direction: getSegmentDirection([origin, end]) };
@@ -60,22 +65,22 @@ function straightenBend({ first, skipped, last }: Sequence, { detail }: Toleranc
 }
 
 /** Two sides that meet at a corner, in place of the same two with a nick or a chamfer between. */
-function sharpenCorner({ first, skipped, last }: Sequence, { detail }: Tolerance): Side[] | null {
+function sharpenCorner({ first, skipped, last }: Sequence, tolerance: Tolerance): Side[] | null {
+  const sine = getCrossProduct(first.direction, last.direction);
+  if (skipped.length === 0 || Math.abs(sine) < MIN_CORNER_SINE) return null;
+  // Morphology with an upright square blunts a corner between two slanted sides.
+  const isBlunted = [first, last].every(({ direction }) => direction.x * direction.y !== 0);
+  const maxWidth = isBlunted
+    ? CHAMFER.bluntedWidthPerRecessDepth * tolerance.recessDepth
+    : CHAMFER.widthPerDetail * tolerance.detail;
+  const shorterLength = Math.min(getSideLength(first), getSideLength(last));
+  const isShallow = (point: Point): boolean =>
+    [first, last].some(
+      (side) => getDistanceToLine(point, side) <= CHAMFER.depthPerWidth * maxWidth,
+    );
   const isMinor =
-    skipped.length > 0 &&
-    Math.abs(getCrossProduct(first.direction, last.direction)) > MIN_CORNER_SINE &&
-    getDistance(getSideSegment(first)[1], getSideSegment(last)[0]) <=
-      CHAMFER.maxWidthShare * detail &&
-    skipped.every(
-      (side) => getSideLength(side) < Math.min(getSideLength(first), getSideLength(last)),
-    ) &&
-    skipped
-      .flatMap((side) => side.points)
-      .every(
-        (point) =>
-          Math.min(getDistanceToLine(point, first), getDistanceToLine(point, last)) <=
-          CHAMFER.maxDepthShare * detail,
-      );
+    getDistance(getSideSegment(first)[1], getSideSegment(last)[0]) <= maxWidth &&
+    skipped.every((side) => getSideLength(side) < shorterLength && side.points.every(isShallow));
   return isMinor ? [first, last] : null;
 }
 

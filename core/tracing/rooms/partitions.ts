@@ -21,11 +21,11 @@ import { closeMask, dilateMask, erodeMask } from "../raster/morphology";
 import type { Raster } from "../raster/raster";
 import type { Building } from "../outline/building";
 import { findHistogramLevel, type Drawing } from "../walls/strokes";
-import { findHollowWalls, findSolidWalls, type HollowWallSize } from "../walls/wallLayers";
+import { findHollowWalls, findSolidWalls } from "../walls/wallLayers";
 import { weighStrokes, WEIGHT_UNIT } from "./strokeWeights";
 
-/** Narrower than an outer wall's cavity, so that stair treads and worktops are not filled. */
-const HOLLOW_PARTITION: HollowWallSize = { minThickness: 4, maxCavityWidth: 6 };
+/** Sized by the outer walls, but narrower, so that stair treads and worktops are not filled. */
+const HOLLOW_PARTITION = { minThickness: 3, thicknessShare: 0.2, cavityShare: 0.35 };
 /** This share of all strokes is at least as heavy as the lines of doors and furniture. */
 const HEAVIER_THAN_LINE_SHARE = 0.9;
 /** A partition outweighs the lines, within bounds, and is not vanishingly thin beside a wall. */
@@ -145,7 +145,12 @@ function addSolidPartitions(drawing: Drawing, building: Building): Mask {
 export function findAllWalls(drawing: Drawing, building: Building): Mask {
   const { layers, footprint } = building;
   if (layers.style === "solid") return addSolidPartitions(drawing, building);
-  const partitions = layers.style === "hollow" && findHollowWalls(drawing, HOLLOW_PARTITION);
+  if (layers.style === "line") return layers.walls;
+  const { minThickness, thicknessShare, cavityShare } = HOLLOW_PARTITION;
+  const partitions = findHollowWalls(drawing, {
+    minThickness: Math.max(minThickness, thicknessShare * layers.thickness),
+    maxCavityWidth: cavityShare * layers.thickness,
+  });
   if (!partitions) return layers.walls;
   const outerWalls = subtractMasks(layers.walls, erodeMask(footprint, layers.thickness));
   return uniteMasks(outerWalls, partitions.walls);

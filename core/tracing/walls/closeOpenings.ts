@@ -15,7 +15,6 @@ const JUNCTION_LENGTH = 5;
 const MIN_SHARED_TIP_SCORE = 3.75;
 /** Drawn past each end of a gap, to cover the rounding of its tips. */
 const OVERLAP = 2;
-const MIN_FACADE_THICKNESS_SHARE = 0.6;
 
 function trimJunctions({ segment, near, far }: Gap): Segment {
   return [
@@ -67,13 +66,4 @@ export function closeOpenings({ walls, thickness }: WallMask, lines: Mask): Mask
   const clearBridges = findBridges(walls).filter((bridge) => bridge.isClear);
   const partlyClosed = fillGaps(walls, removeConflicts(clearBridges));
   return fillGaps(partlyClosed, removeConflicts(findBridges(partlyClosed)));
-}
-
-/** Joins outer walls that point at each other from any distance, as across a glazed front. */
-export function closeFacades(mask: WallMask): Mask {
-  const minWidth = MIN_FACADE_THICKNESS_SHARE * mask.thickness;
-  return fillGaps(
-    mask.walls,
-    findGaps(mask).filter(({ near, far }) => Math.min(near.width, far.width) > minWidth),
-  );
 }

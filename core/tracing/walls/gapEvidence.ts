@@ -9,7 +9,7 @@ type LimitTable = Record<WallTip["shape"], Partial<Record<WallTip["shape"], numb
 /** The longest gap, in door widths, by the shapes of its near and far tips: with a line along it. */
 const MAX_LINED_GAP: LimitTable = {
   end: { end: Infinity, stub: Infinity, corner: Infinity, face: 4 },
-  stub: { end: Infinity, stub: Infinity, corner: 3 },
+  stub: { end: Infinity, stub: 3, corner: 3 },
   corner: { end: Infinity, stub: 3, corner: 3 },
   face: {},
 };

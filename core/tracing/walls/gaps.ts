@@ -48,6 +48,6 @@ function findGapAhead(mask: WallMask, near: WallTip): Gap[] {
   ];
 }
 
-export function findGaps(mask: WallMask): Gap[] {
-  return findTips(mask).flatMap((tip) => findGapAhead(mask, tip));
+export function findGaps(mask: WallMask, tips = findTips(mask)): Gap[] {
+  return tips.flatMap((tip) => findGapAhead(mask, tip));
 }

@@ -44,7 +44,7 @@ export interface WallLayers {
   readonly lines: Mask;
 }
 
-export interface HollowWallSize {
+interface HollowWallSize {
   readonly minThickness: number;
   readonly maxCavityWidth: number;
 }

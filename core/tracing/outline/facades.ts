@@ -1,0 +1,43 @@
+import { getCrossProduct, subtractPoints } from "../../geometry/point";
+import { copyMask, type Mask } from "../raster/mask";
+import { drawSegment } from "../raster/sampling";
+import { movePoint } from "../vectors";
+import { findGaps, type WallSpan } from "../walls/gaps";
+import { findSymbols, getLineCoverage } from "../walls/symbols";
+import { findTips, type WallMask, type WallTip } from "../walls/tips";
+
+const MIN_THICKNESS_SHARE = 0.6;
+const CORNER_WINDOW = { minSine: 0.9, maxLength: 300, minLineCoverage: 0.9 };
+
+function extendWall({ point, direction, width }: WallTip, length: number): WallSpan {
+  return { segment: [point, movePoint(point, direction, length)], thickness: width };
+}
+
+/** Both halves of a window that turns the corner between two walls' ends, if one is drawn. */
+function findCornerWindow(a: WallTip, b: WallTip, symbols: Mask): WallSpan[] {
+  const sine = getCrossProduct(a.direction, b.direction);
+  if (sine < CORNER_WINDOW.minSine) return [];
+  const offset = subtractPoints(b.point, a.point);
+  const lengthA = getCrossProduct(offset, b.direction) / sine;
+  const lengthB = getCrossProduct(offset, a.direction) / sine;
+  const isGlazed = (tip: WallTip, length: number): boolean =>
+    length > tip.width &&
+    length <= CORNER_WINDOW.maxLength &&
+    getLineCoverage(symbols, extendWall(tip, length)) >= CORNER_WINDOW.minLineCoverage;
+  if (!isGlazed(a, lengthA) || !isGlazed(b, lengthB)) return [];
+  return [extendWall(a, lengthA + b.width / 2), extendWall(b, lengthB + a.width / 2)];
+}
+
+/** Fills the openings that only outer walls have: glazed fronts of any width, and corner windows. */
+export function closeFacades(mask: WallMask, lines: Mask): Mask {
+  const isOuterWall = ({ width }: WallTip): boolean => width > MIN_THICKNESS_SHARE * mask.thickness;
+  const tips = findTips(mask).filter(isOuterWall);
+  const symbols = findSymbols(lines, mask.walls);
+  const spans = [
+    ...findGaps(mask, tips).filter(({ far }) => isOuterWall(far)),
+    ...tips.flatMap((a) => tips.flatMap((b) => findCornerWindow(a, b, symbols))),
+  ];
+  const closedWalls = copyMask(mask.walls);
+  for (const { segment, thickness } of spans) drawSegment(closedWalls, segment, thickness);
+  return closedWalls;
+}

@@ -1,0 +1,110 @@
+import fc from "fast-check";
+import { getPolygonArea, isCounterClockwise } from "../../geometry/polygon";
+import { drawComponents, fillHoles, findComponents } from "./components";
+import { traceContours } from "./contours";
+import {
+  countPixels,
+  createMask,
+  fillRun,
+  getRuns,
+  invertMask,
+  isPixelSet,
+  thresholdRaster,
+} from "./mask";
+import { closeMask, dilateMask, openMask } from "./morphology";
+
+/** Widths lie on and around the 32-pixel word boundaries. */
+const anyMask = fc
+  .record({ width: fc.constantFrom(1, 31, 32, 33, 64, 70), height: fc.integer({ min: 1, max: 6 }) })
+  .chain((size) => {
+    const length = size.width * size.height;
+    return fc
+      .tuple(fc.uint8Array({ minLength: length, maxLength: length }), fc.constantFrom(40, 128, 250))
+      .map(([data, threshold]) => thresholdRaster({ ...size, data }, threshold));
+  });
+
+function parseMask(...rows: string[]) {
+  const data = Uint8Array.from(rows.join(""), (character) => Number(character === "#"));
+  return thresholdRaster({ data, width: rows[0].length, height: rows.length }, 1);
+}
+
+describe("masks", () => {
+  it("can be rebuilt from their runs", () => {
+    fc.assert(
+      fc.property(anyMask, (mask) => {
+        const copy = createMask(mask);
+        for (const run of getRuns(mask)) fillRun(copy, run);
+        expect(copy).toEqual(mask);
+      }),
+    );
+  });
+
+  it("share every pixel with their inverse", () => {
+    fc.assert(
+      fc.property(
+        anyMask,
+        (mask) => countPixels(mask) + countPixels(invertMask(mask)) === mask.width * mask.height,
+      ),
+    );
+  });
+});
+
+describe("morphology", () => {
+  it("dilates to exactly the pixels within the radius of a set pixel", () => {
+    fc.assert(
+      fc.property(anyMask, fc.oneof(fc.nat(4), fc.nat(70)), (mask, radius) => {
+        const expected = createMask(mask);
+        for (const run of getRuns(mask)) {
+          const start = Math.max(0, run.start - radius);
+          const end = Math.min(mask.width, run.end + radius);
+          for (let y = 0; y < mask.height; y++) {
+            if (Math.abs(y - run.y) <= radius) fillRun(expected, { y, start, end });
+          }
+        }
+        expect(dilateMask(mask, radius)).toEqual(expected);
+      }),
+    );
+  });
+
+  it("opens away a line without moving the block that it touches", () => {
+    const mask = parseMask(".......", ".##....", ".#####.", ".......");
+    expect(openMask(mask, 2)).toEqual(parseMask(".......", ".##....", ".##....", "......."));
+  });
+
+  it("closes only the gaps that are narrower than the square", () => {
+    expect(closeMask(parseMask("#..#...#"), 3)).toEqual(parseMask("####...#"));
+  });
+});
+
+describe("components", () => {
+  it("cover the mask exactly", () => {
+    fc.assert(
+      fc.property(anyMask, (mask) => {
+        expect(drawComponents(findComponents(mask), mask)).toEqual(mask);
+      }),
+    );
+  });
+
+  it("join along edges but not at corners", () => {
+    const components = findComponents(parseMask("#.#.", "###.", "...#"));
+    expect(components.map(({ area }) => area)).toEqual([5, 1]);
+  });
+
+  it("have their holes filled, but not bays that reach the border", () => {
+    const filled = fillHoles(parseMask("#####", "#.#..", "#####"));
+    expect([isPixelSet(filled, 1, 1), isPixelSet(filled, 3, 1)]).toEqual([true, false]);
+  });
+});
+
+describe("traceContours", () => {
+  it("encloses exactly the set pixels, with holes wound the other way", () => {
+    fc.assert(
+      fc.property(anyMask, (mask) => {
+        const areas = traceContours(mask).map(
+          (ring) => getPolygonArea(ring) * (isCounterClockwise(ring) ? 1 : -1),
+        );
+        expect(areas.reduce((sum, area) => sum + area, 0)).toBe(countPixels(mask));
+      }),
+    );
+  });
+});

@@ -1,0 +1,69 @@
+import { rotatePoint } from "../../geometry/angle";
+import { getCrossProduct, type Point } from "../../geometry/point";
+import { getPolygonEdges, type Polygon } from "../../geometry/polygon";
+import { getSegmentDirection, type Segment } from "../../geometry/segment";
+import { getPerpendicular, movePoint } from "../vectors";
+import type { Stroke } from "./drawPicture";
+
+/** Points from a list such as "0,0 10,0 10,5". */
+export function parsePoints(text: string): Point[] {
+  return text.split(" ").map((pair) => {
+    const [x, y] = pair.split(",").map(Number);
+    return { x, y };
+  });
+}
+
+export function parseSegment(text: string): Segment {
+  const [start, end] = parsePoints(text);
+  return [start, end];
+}
+
+/** Moves a segment to its right, which is inwards for a polygon that is clockwise with +y down. */
+function shiftSegment(segment: Segment, distance: number): Segment {
+  const inward = getPerpendicular(getSegmentDirection(segment));
+  return [movePoint(segment[0], inward, distance), movePoint(segment[1], inward, distance)];
+}
+
+/** Walls whose outer faces are the edges of `outline`. */
+export function createWalls(outline: Polygon, thickness: number, tone = 0): Stroke[] {
+  const edges = getPolygonEdges(outline);
+  return edges.map((edge, index) => {
+    const direction = getSegmentDirection(edge);
+    const nextDirection = getSegmentDirection(edges[(index + 1) % edges.length]);
+    const isInnerCorner = getCrossProduct(direction, nextDirection) < 0;
+    const end = movePoint(edge[1], direction, isInnerCorner ? thickness : 0);
+    return { segment: shiftSegment([edge[0], end], thickness / 2), width: thickness, tone };
+  });
+}
+
+/** Repaints all of `walls` but a line along each face. */
+export function fillWalls(walls: readonly Stroke[], tone: number): Stroke[] {
+  const lineWidth = 1.5;
+  const fills = walls.map(({ segment, width }): Stroke => {
+    const direction = getSegmentDirection(segment);
+    const start = movePoint(segment[0], direction, lineWidth);
+    const end = movePoint(segment[1], direction, -lineWidth);
+    return { segment: [start, end], width: width - 2 * lineWidth, tone };
+  });
+  return [...walls, ...fills];
+}
+
+/** Erases the wall to the right of `face`. */
+export function createGap(face: Segment, thickness: number): Stroke {
+  return { segment: shiftSegment(face, thickness / 2), width: thickness + 2, tone: 255 };
+}
+
+export function createWindow(face: Segment, thickness: number): Stroke[] {
+  const lines = [0.5, thickness - 0.5].map((depth) => ({
+    segment: shiftSegment(face, depth),
+    width: 0.6,
+  }));
+  return [createGap(face, thickness), ...lines];
+}
+
+export function createDoor(face: Segment, thickness: number): Stroke[] {
+  const [hinge, latch] = shiftSegment(face, thickness);
+  const arc = Array.from({ length: 10 }, (_, step) => rotatePoint(latch, -10 * step, hinge));
+  const lines = getPolygonEdges([...arc, hinge]).slice(0, -1);
+  return [createGap(face, thickness), ...lines.map((segment) => ({ segment, width: 0.6 }))];
+}

@@ -1,0 +1,82 @@
+import fc from "fast-check";
+import { analyzeStrokes, createFlat, createFlatWalls, FLAT, WALL_THICKNESS } from "./testing/flat";
+import { getIntersectionOverUnion } from "./testing/overlap";
+import {
+  createGap,
+  createWalls,
+  fillWalls,
+  parsePoints,
+  parseSegment,
+} from "./testing/planStrokes";
+import { traceRoom } from "./tracer";
+
+const WEST_TAP = { x: 220, y: 400 };
+
+/** A row of bold letters L that spans the west room. */
+const BOLD_LABEL = Array.from({ length: 10 }, (_, index) => 142 + 17 * index)
+  .flatMap((x) => [`${x},340 ${x},356`, `${x},355 ${x + 10},355`])
+  .map((line) => ({ segment: parseSegment(line), width: 3 }));
+
+describe("traceRoom", () => {
+  const flat = analyzeStrokes(createFlat());
+
+  it("follows the inner faces of an L-shaped room with six corners", () => {
+    const room = traceRoom(flat, { x: 480, y: 280 });
+    expect(room).toHaveLength(6);
+    expect(getIntersectionOverUnion(room, FLAT.eastRoom)).toBeGreaterThan(0.98);
+  });
+
+  it("gives the same room wherever it is tapped", () => {
+    const expected = traceRoom(flat, WEST_TAP);
+    const tap = fc.record({
+      x: fc.integer({ min: 133, max: 317 }),
+      y: fc.integer({ min: 183, max: 537 }),
+    });
+    fc.assert(
+      fc.property(tap, (point) => {
+        expect(traceRoom(flat, point)).toEqual(expected);
+      }),
+      { numRuns: 10 },
+    );
+  });
+
+  it.each([
+    ["a partition a sixth as thick as the walls", createFlat(createFlatWalls(2))],
+    ["a doorway with no door drawn", [...createFlatWalls(), createGap(FLAT.innerDoor, 4)]],
+    ["hollow walls", fillWalls(createFlatWalls(5), 255)],
+    [
+      "a bed",
+      [...createFlat(), ...createWalls(parsePoints("132,360 250,360 250,450 132,450"), 0.6)],
+    ],
+    ["a bold label", [...createFlat(), ...BOLD_LABEL]],
+  ])("traces the whole of a room that has %s", (_, strokes) => {
+    const room = traceRoom(analyzeStrokes(strokes), WEST_TAP);
+    expect(getIntersectionOverUnion(room, FLAT.westRoom)).toBeGreaterThan(0.97);
+  });
+
+  it("traces a balcony that only a line encloses", () => {
+    const balcony = parsePoints("400,400 600,400 600,550 400,550");
+    const analysis = analyzeStrokes([...createWalls(balcony, 0.6), ...createFlat()]);
+    expect(
+      getIntersectionOverUnion(traceRoom(analysis, { x: 500, y: 480 }), balcony),
+    ).toBeGreaterThan(0.95);
+  });
+
+  it("traces a room of a second storey that the outline leaves out", () => {
+    const storeys = ["40,200 340,200 340,500 40,500", "480,200 680,200 680,500 480,500"];
+    const analysis = analyzeStrokes(
+      storeys.flatMap((corners) => createWalls(parsePoints(corners), WALL_THICKNESS)),
+    );
+    const expected = parsePoints("492,212 668,212 668,488 492,488");
+    expect(
+      getIntersectionOverUnion(traceRoom(analysis, { x: 580, y: 350 }), expected),
+    ).toBeGreaterThan(0.97);
+  });
+
+  it.each([
+    { x: 520, y: 500 },
+    { x: -50, y: 9000 },
+  ])("finds no room outside the building at %j", (tap) => {
+    expect(traceRoom(flat, tap)).toBeNull();
+  });
+});
