@@ -2,6 +2,9 @@ import type { Page } from "@playwright/test";
 import { getPolarPoint } from "@roomrose/core/drawing/paths";
 import { interpolatePoints, type Point } from "@roomrose/core/geometry/point";
 
+/** Lifting a moving finger starts a fling, and Chromium ignores the tap that stops one. */
+const REST_BEFORE_LIFT_MS = 120;
+
 /** Sends real touch events. `getFingers` maps progress, from 0 to 1, to screen positions. */
 export async function performGesture(
   page: Page,
@@ -15,6 +18,7 @@ export async function performGesture(
       touchPoints: getFingers(step / stepCount).map(({ x, y }, id) => ({ x, y, id })),
     });
   }
+  await page.waitForTimeout(REST_BEFORE_LIFT_MS);
   await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
   await session.detach();
 }
