@@ -1,9 +1,7 @@
+import { getImageBounds } from "../plan/imagePlacement";
 import type { FloorPlan } from "../plan/planSchema";
-import type { Settings } from "../settings/settingsSchema";
 import { drawCentreMark } from "./drawPlan";
 import { createRadialPaths, drawRays } from "./drawRays";
-import { drawRing } from "./drawRing";
-import { drawRingLabels } from "./drawRingLabels";
 import { createArrowPath } from "./paths";
 import {
   getRingBounds,
@@ -12,14 +10,17 @@ import {
   type RingGeometry,
   type RingPlacement,
 } from "./ringGeometry";
-import { getDefaultCentre } from "../plan/regions";
 import { createPathShape, type Shape } from "./shapes";
-import { fitViewport, type DrawingView } from "./viewport";
+import { fitViewport, getBoundsCentre, type DrawingView } from "./viewport";
 
-/** The dial encloses the whole image, because a printed north arrow lies outside the outline. */
+/** The face spans the image's longer side, because a printed north arrow lies outside the outline. */
 export function getDialPlacement(plan: FloorPlan): RingPlacement {
-  if (plan.imagePath === null) return getRingPlacement(plan, null);
-  return getRingPlacement({ ...plan, outline: [], centre: getDefaultCentre(plan, []) }, null);
+  const imageBounds = getImageBounds(plan);
+  if (!imageBounds) return getRingPlacement(plan, null);
+  const centre = getBoundsCentre(imageBounds);
+  const outlineRadius =
+    plan.outline.length > 0 ? getRingPlacement({ ...plan, centre }, null).radius : 0;
+  return { centre, radius: Math.max(centre.x, centre.y, outlineRadius) };
 }
 
 /** The dial fills the visible area at any zoom, so that the plan can be enlarged under it. */
@@ -32,16 +33,11 @@ export function getDialRing(
   return getRingGeometry(placement, northAngleDeg, fittedViewport);
 }
 
-/** The ring with a north-south needle to lay along a printed arrow. */
-export function drawDial(
-  ring: RingGeometry,
-  { labelLanguage, showFenjin }: Pick<Settings, "labelLanguage" | "showFenjin">,
-): Shape[] {
+/** The rays, and a north-south needle to lay along a printed arrow. */
+export function drawDialFace(ring: RingGeometry, showFenjin: boolean): Shape[] {
   const needleStyle = { stroke: "northMarker", strokeWidth: 1.6, lineCap: "round" } as const;
   return [
     ...drawRays(ring, showFenjin),
-    ...drawRing(ring),
-    ...drawRingLabels(ring, labelLanguage),
     createPathShape(createArrowPath(ring.centre, ring.faceRadius, ring.northAngleDeg), needleStyle),
     createPathShape(createRadialPaths(ring, [0, ring.faceRadius], [180]), {
       ...needleStyle,

@@ -8,6 +8,8 @@ import type { FloorPlan } from "./planSchema";
 const IMAGE_MARGIN_RATIO = 0.03;
 const OUTLINE_MARGIN_RATIO = 0.12;
 const EMPTY_PLAN_MARGIN_M = 5;
+/** The outline's diagonal as a share of the image's. */
+const SMALL_OUTLINE_RATIO = 0.66;
 
 /**
  * The area to show for editing: the image and every outline, with a margin for the handles.
@@ -22,4 +24,14 @@ export function getPlanBounds(plan: FloorPlan, initialOutline: Polygon = []): Bo
   const diagonal = getDistance(bounds.min, bounds.max);
   const marginRatio = imageBounds ? IMAGE_MARGIN_RATIO : OUTLINE_MARGIN_RATIO;
   return expandBounds(bounds, diagonal > 0 ? diagonal * marginRatio : EMPTY_PLAN_MARGIN_M);
+}
+
+/** The surroundings of an outline that is small on its sheet. Undefined for any other plan. */
+export function getCloseUpBounds(plan: FloorPlan): Bounds | undefined {
+  const imageBounds = getImageBounds(plan);
+  if (!imageBounds || plan.outline.length === 0) return undefined;
+  const bounds = getBounds(plan.outline);
+  const diagonal = getDistance(bounds.min, bounds.max);
+  const isSmall = diagonal < getDistance(imageBounds.min, imageBounds.max) * SMALL_OUTLINE_RATIO;
+  return isSmall ? expandBounds(bounds, diagonal * OUTLINE_MARGIN_RATIO) : undefined;
 }

@@ -20,6 +20,8 @@ interface Props extends CanvasHandlers {
   plan: FloorPlan;
   /** The plan area to fit between the header and the panel. */
   bounds: Bounds;
+  /** A part of `bounds` to start zoomed in on. */
+  initialBounds?: Bounds;
   /** A plan point to bring into view when it changes, such as the selected element. */
   focusPoint?: Point;
   accessibilityLabel: string;
@@ -44,6 +46,7 @@ function MeasuredCanvas({
   size,
   plan,
   bounds: { min, max },
+  initialBounds,
   focusPoint,
   accessibilityLabel,
   children,
@@ -64,7 +67,7 @@ function MeasuredCanvas({
     return expandBounds(uncovered, -SPACING.xs);
   }, [top, right, bottom, left, size]);
 
-  const controller = useViewport(planBounds, visibleBounds);
+  const controller = useViewport(planBounds, visibleBounds, initialBounds);
   const { drawnViewport, displayedViewport, zoom } = controller;
   const wheelProps = useWheelZoom(controller);
 

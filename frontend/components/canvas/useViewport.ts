@@ -29,9 +29,15 @@ export interface ViewportController {
 }
 
 /** `planBounds` and `visibleBounds` must be memoized. */
-export function useViewport(planBounds: Bounds, visibleBounds: Bounds): ViewportController {
+export function useViewport(
+  planBounds: Bounds,
+  visibleBounds: Bounds,
+  initialBounds = planBounds,
+): ViewportController {
   // A new object on every commit, so that a gesture that ends out of range also springs back.
-  const [state, setState] = useState<{ zoom: Zoom | null }>({ zoom: null });
+  const [state, setState] = useState<{ zoom: Zoom | null }>(() => ({
+    zoom: constrainViewport(fitViewport(initialBounds, visibleBounds), planBounds, visibleBounds),
+  }));
   const drawnViewport = useMemo(
     () => getZoomViewport(state.zoom, planBounds, visibleBounds),
     [state, planBounds, visibleBounds],

@@ -7,7 +7,7 @@ import { handleEditorTap } from "@roomrose/core/plan/editor/editorTap";
 import { getReviewedSuggestion } from "@roomrose/core/plan/editor/suggestions";
 import type { TouchContext } from "@roomrose/core/plan/editor/touchContext";
 import { getElementPosition } from "@roomrose/core/plan/elementGeometry";
-import { getPlanBounds } from "@roomrose/core/plan/planBounds";
+import { getCloseUpBounds, getPlanBounds } from "@roomrose/core/plan/planBounds";
 import { selectionAsync } from "expo-haptics";
 import { useRef, useState, type ReactNode } from "react";
 import { DragLayer } from "../canvas/DragLayer";
@@ -74,6 +74,7 @@ export function EditorCanvas({ editor }: Readonly<{ editor: Editor }>): ReactNod
       bounds={getPlanBounds(plan, initialOutline)}
       // What a touch selected is already in view, even if the middle of it is not.
       focusPoint={state === touchResult ? undefined : getFocusPoint(editor)}
+      initialBounds={getCloseUpBounds(plan)}
       accessibilityLabel="Floor plan to edit"
       onTap={handleTap}
       onDragStart={startDrag}

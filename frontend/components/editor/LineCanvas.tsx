@@ -11,7 +11,7 @@ import {
 } from "@roomrose/core/geometry/segment";
 import { findPointIndexAt } from "@roomrose/core/plan/hitTest";
 import type { PlanLayout } from "@roomrose/core/plan/layout";
-import { getPlanBounds } from "@roomrose/core/plan/planBounds";
+import { getCloseUpBounds, getPlanBounds } from "@roomrose/core/plan/planBounds";
 import type { ReferenceLine } from "@roomrose/core/plan/referenceLines";
 import { snapPoint, type SnapResult } from "@roomrose/core/plan/snapping";
 import { selectionAsync } from "expo-haptics";
@@ -107,6 +107,7 @@ export function LineCanvas({
     <PlanCanvas
       plan={plan}
       bounds={getPlanBounds(plan)}
+      initialBounds={getCloseUpBounds(plan)}
       accessibilityLabel="Floor plan to mark a line on"
       onTap={handleTap}
       onDragStart={startDrag}

@@ -35,7 +35,12 @@ export function AngleControls({ angleDeg, rotation, onChange }: Readonly<Props>)
           onPress={() => setIsTyping(true)}
         >
           <View aria-live="polite" style={styles.figure}>
-            <AppText variant="figure" numberOfLines={1} adjustsFontSizeToFit>
+            <AppText
+              variant="figure"
+              color={angleDeg === null ? "secondary" : "text"}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {figure}
             </AppText>
             <View style={styles.pencil}>

@@ -1,10 +1,13 @@
-import { drawDial, getDialRing } from "@roomrose/core/drawing/northDial";
-import type { RingPlacement } from "@roomrose/core/drawing/ringGeometry";
+import { drawRing } from "@roomrose/core/drawing/drawRing";
+import { drawRingLabels } from "@roomrose/core/drawing/drawRingLabels";
+import { drawDialFace, getDialRing } from "@roomrose/core/drawing/northDial";
+import type { RingGeometry, RingPlacement } from "@roomrose/core/drawing/ringGeometry";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated";
-import Svg from "react-native-svg";
+import Svg, { Circle } from "react-native-svg";
 import { useSettings } from "../../hooks/useSettings";
+import { useTheme } from "../../styles/theme";
 import { useCanvas } from "../canvas/canvasContext";
 import { ShapeList } from "../canvas/ShapeList";
 
@@ -15,31 +18,56 @@ interface Props {
   displayedAngleDeg: SharedValue<number>;
 }
 
-/** The inner view undoes `angleDeg` in the same commit as a redraw, so the ring never jumps. */
+/** Covers the plan outside the ring with the page colour. */
+function PageMask({ ring }: Readonly<{ ring: RingGeometry }>): ReactNode {
+  const { size } = useCanvas();
+  const { colors } = useTheme();
+  const maskWidth = Math.max(size.width, size.height);
+  return (
+    <Svg width={size.width} height={size.height}>
+      <Circle
+        cx={ring.centre.x}
+        cy={ring.centre.y}
+        r={ring.mountainBand[0] + maskWidth / 2}
+        fill="none"
+        stroke={colors.page}
+        strokeWidth={maskWidth}
+      />
+    </Svg>
+  );
+}
+
+/** The outer rotation undoes `angleDeg` in the same commit as a redraw, so nothing jumps. */
 export function NorthDial({ placement, angleDeg, displayedAngleDeg }: Readonly<Props>): ReactNode {
   const { view, palette } = useCanvas();
-  const settings = useSettings();
+  const theme = useTheme();
+  const { labelLanguage, showFenjin } = useSettings();
   const ring = getDialRing(placement, angleDeg, view);
   const radius = Math.ceil(ring.markerBand[1]);
   const size = { width: radius * 2, height: radius * 2 };
   const position = { left: ring.centre.x - radius, top: ring.centre.y - radius };
-  const shapes = drawDial({ ...ring, centre: { x: radius, y: radius } }, settings);
+  const localRing = { ...ring, centre: { x: radius, y: radius } };
+  const rimShapes = [...drawRing(localRing), ...drawRingLabels(localRing, labelLanguage)];
 
   const rotationStyle = useAnimatedStyle(() => ({
     transform: [{ rotate: `${displayedAngleDeg.get()}deg` }],
   }));
   return (
-    <Animated.View
-      renderToHardwareTextureAndroid
-      style={[styles.dial, position, size, rotationStyle]}
-    >
-      <View style={{ transform: [{ rotate: `${-angleDeg}deg` }] }}>
-        <Svg {...size}>
-          <ShapeList shapes={shapes} palette={palette} />
-        </Svg>
+    <View style={styles.layer}>
+      <PageMask ring={ring} />
+      <View style={[styles.dial, position, { transform: [{ rotate: `${-angleDeg}deg` }] }]}>
+        <Animated.View renderToHardwareTextureAndroid style={rotationStyle}>
+          <Svg {...size}>
+            <ShapeList shapes={drawDialFace(localRing, showFenjin)} palette={palette} />
+            <ShapeList shapes={rimShapes} palette={theme.palette} />
+          </Svg>
+        </Animated.View>
       </View>
-    </Animated.View>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ dial: { position: "absolute", pointerEvents: "none" } });
+const styles = StyleSheet.create({
+  layer: { position: "absolute", pointerEvents: "none" },
+  dial: { position: "absolute" },
+});

@@ -1,19 +1,16 @@
 import { drawPlan } from "@roomrose/core/drawing/drawPlan";
 import { getDialPlacement, getDialRing } from "@roomrose/core/drawing/northDial";
-import {
-  getRingBounds,
-  getRingGeometry,
-  type RingPlacement,
-} from "@roomrose/core/drawing/ringGeometry";
+import { getRingBounds } from "@roomrose/core/drawing/ringGeometry";
 import { toPlanPoint, type DrawingView } from "@roomrose/core/drawing/viewport";
 import { getAngleDifference, getPlanAngle, toDegrees } from "@roomrose/core/geometry/angle";
 import { getDistance, subtractPoints, type Point } from "@roomrose/core/geometry/point";
 import type { PlanLayout } from "@roomrose/core/plan/layout";
 import { memo, useMemo, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { useCanvas } from "../canvas/canvasContext";
 import { DrawingLayer } from "../canvas/DrawingLayer";
 import { PlanCanvas } from "../canvas/PlanCanvas";
-import { RingFace } from "../canvas/RingFace";
+import { PlanImage } from "../canvas/PlanImage";
 import type { CanvasDrag } from "../canvas/useCanvasGesture";
 import { NorthDial } from "./NorthDial";
 import type { RingRotation } from "./useRingRotation";
@@ -59,21 +56,23 @@ export function RingCanvas({ layout, angleDeg, rotation }: Readonly<Props>): Rea
         />
       }
     >
-      <PlanLayers layout={layout} placement={placement} />
+      <PlanLayers layout={layout} />
     </PlanCanvas>
   );
 }
 
 const PlanLayers = memo(function PlanLayers({
   layout,
-  placement,
-}: Readonly<{ layout: PlanLayout; placement: RingPlacement }>): ReactNode {
-  const { viewport } = useCanvas().view;
-  const ring = getRingGeometry(placement, 0, viewport);
+}: Readonly<Pick<Props, "layout">>): ReactNode {
+  const { view, palette } = useCanvas();
   return (
     <>
-      <RingFace plan={layout.plan} ring={ring} viewport={viewport} />
-      <DrawingLayer draw={() => drawPlan(layout, viewport)} />
+      <View style={[styles.face, { backgroundColor: palette.face }]} />
+      <PlanImage plan={layout.plan} viewport={view.viewport} />
+      <DrawingLayer draw={({ viewport }) => drawPlan(layout, viewport)} />
     </>
   );
 });
+
+// Larger than the screen, so that a pan does not reveal its edge.
+const styles = StyleSheet.create({ face: { position: "absolute", inset: "-100%" } });

@@ -2,7 +2,9 @@ import type { PlanLayout } from "@roomrose/core/plan/layout";
 import { createManualNorth } from "@roomrose/core/plan/manualNorth";
 import type { NorthMeasurement } from "@roomrose/core/space/document";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useIsWideLayout } from "../../hooks/useIsWideLayout";
+import { SPACING } from "../../styles/theme";
 import { AppText } from "../shared/AppText";
 import { Button } from "../shared/Button";
 import { CanvasScreen } from "../shared/CanvasScreen";
@@ -13,6 +15,10 @@ import { AngleControls } from "./AngleControls";
 import type { NorthMethod } from "./northMethod";
 import { RingCanvas } from "./RingCanvas";
 import { useRingRotation } from "./useRingRotation";
+
+// On a smaller screen the hint and the chips' icons give way, which leaves more for the ring.
+const MIN_HINT_WINDOW_HEIGHT = 600;
+const MIN_CHIP_ICON_WINDOW_WIDTH = 390;
 
 interface Props {
   header: ReactNode;
@@ -34,6 +40,10 @@ export function RingNorth({
   onSelectMethod,
   onConfirm,
 }: Readonly<Props>): ReactNode {
+  const { width, height } = useWindowDimensions();
+  const isWide = useIsWideLayout();
+  const hasHint = isWide || height >= MIN_HINT_WINDOW_HEIGHT;
+  const hasChipIcons = !isWide && width >= MIN_CHIP_ICON_WINDOW_WIDTH;
   const angleDeg = north?.planNorthAngleDeg ?? null;
   const setAngle = (nextAngleDeg: number): void => onChange(createManualNorth(nextAngleDeg));
   const rotation = useRingRotation(angleDeg ?? 0, setAngle);
@@ -53,26 +63,31 @@ export function RingNorth({
     <CanvasScreen header={header}>
       <RingCanvas layout={layout} angleDeg={angleDeg ?? 0} rotation={rotation} />
       <Panel footer={footer}>
-        <AppText variant="caption" color="secondary" isCentred>
-          Turn the ring until N matches the plan.
-        </AppText>
-        <AngleControls angleDeg={angleDeg} rotation={rotation} onChange={setAngle} />
-        <Row canWrap style={styles.methods}>
-          {methods.map((method) => (
-            <Chip
-              key={method.label}
-              label={method.label}
-              icon={method.icon}
-              onPress={() => onSelectMethod(method)}
-            />
-          ))}
-        </Row>
+        <View style={styles.content}>
+          {hasHint && (
+            <AppText variant="caption" color="secondary" isCentred>
+              Turn the ring until N matches the plan&apos;s north.
+            </AppText>
+          )}
+          <AngleControls angleDeg={angleDeg} rotation={rotation} onChange={setAngle} />
+          <Row canWrap style={styles.methods}>
+            {methods.map((method) => (
+              <Chip
+                key={method.label}
+                label={method.label}
+                icon={hasChipIcons ? method.icon : undefined}
+                onPress={() => onSelectMethod(method)}
+              />
+            ))}
+          </Row>
+        </View>
       </Panel>
     </CanvasScreen>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { gap: SPACING.xs },
   methods: { justifyContent: "center" },
   confirm: { flex: 1 },
 });

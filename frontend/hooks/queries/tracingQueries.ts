@@ -6,6 +6,9 @@ import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from "@tan
 import type { PlanTrace } from "../../lib/imageWorker/protocol";
 import { usePlanTracer } from "../usePlanTracer";
 
+/** An image never changes, and the hidden page keeps its analysis, so a repeat is cheap. */
+const CACHE_OPTIONS = { staleTime: Infinity, gcTime: 0 };
+
 // Results are in plan coordinates, so each key includes the scale. A plan with no image runs none.
 
 export function usePlanTrace(plan: FloorPlan): UseQueryResult<PlanTrace> {
@@ -13,7 +16,7 @@ export function usePlanTrace(plan: FloorPlan): UseQueryResult<PlanTrace> {
   return useQuery({
     queryKey: ["planTrace", plan.imagePath, plan.scalePxPerM],
     queryFn: tracer ? () => tracer.tracePlan() : skipToken,
-    staleTime: Infinity,
+    ...CACHE_OPTIONS,
   });
 }
 
@@ -22,7 +25,7 @@ export function useRoomTrace(plan: FloorPlan, seed?: Point): UseQueryResult<Poly
   return useQuery({
     queryKey: ["roomTrace", plan.imagePath, plan.scalePxPerM, seed],
     queryFn: tracer && seed ? () => tracer.traceRoom(seed) : skipToken,
-    staleTime: Infinity,
+    ...CACHE_OPTIONS,
   });
 }
 
@@ -36,6 +39,6 @@ export function useSuggestedOpenings(
     queryKey: ["suggestedOpenings", plan.imagePath, plan.scalePxPerM, outline],
     queryFn: tracer && outline.length > 0 ? () => tracer.suggestOpenings(outline) : skipToken,
     placeholderData: keepPreviousData,
-    staleTime: Infinity,
+    ...CACHE_OPTIONS,
   });
 }
