@@ -29,7 +29,7 @@ export function ActionButton({
     <Touchable
       role={isOn === undefined ? "button" : "switch"}
       aria-checked={isOn}
-      aria-label={accessibilityLabel}
+      aria-label={accessibilityLabel ?? label}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={styles.button}
