@@ -5,23 +5,31 @@ import { html, type Html } from "./html";
 import { renderNumberBadge } from "./renderReadingTable";
 import type { ReportEntry } from "./reportEntries";
 
-function getRemarks({ element, reading }: ReportEntry): string[] {
-  const { advice, division, notes, cornerAim } = reading.details;
+function getAdvice({ element, reading }: ReportEntry): string[] {
+  const { advice } = reading.details;
+  return advice === null ? [] : [`${ELEMENT_TYPE_NAMES[element.type]}: ${advice}`];
+}
+
+function getNotes({ reading }: ReportEntry): string[] {
+  const { division, notes, cornerAim } = reading.details;
+  // The magnetic note discloses the declination, which must not leave the device.
+  const shareableNotes = notes.filter(({ kind }) => kind !== "magnetic");
   return [
-    advice && `${ELEMENT_TYPE_NAMES[element.type]}: ${advice}`,
     cornerAim?.text,
     reading.boundaryNote,
     division && `${division.title}. ${division.text}`,
-    ...notes.map(({ title, text }) => `${title}. ${text}`),
+    ...shareableNotes.map(({ title, text }) => `${title}. ${text}`),
   ].filter((remark) => typeof remark === "string");
 }
 
-/** Each distinct remark once, beside the numbers of the elements that it applies to. */
+/** Each distinct remark once, advice first, beside the numbers of the elements that it applies to. */
 function renderRemarks(entries: readonly ReportEntry[]): Html[] {
   const entriesByRemark = new Map<string, ReportEntry[]>();
-  for (const entry of entries) {
-    for (const remark of getRemarks(entry)) {
-      entriesByRemark.set(remark, [...(entriesByRemark.get(remark) ?? []), entry]);
+  for (const getRemarks of [getAdvice, getNotes]) {
+    for (const entry of entries) {
+      for (const remark of getRemarks(entry)) {
+        entriesByRemark.set(remark, [...(entriesByRemark.get(remark) ?? []), entry]);
+      }
     }
   }
   return [...entriesByRemark].map(

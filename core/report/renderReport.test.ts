@@ -89,6 +89,14 @@ describe("renderReport", () => {
     expect(renderReport(createRequest(createTestDocument()), resources)).not.toContain("Furniture");
   });
 
+  test("is the same whatever the declination", () => {
+    const [eastReport, westReport] = [12, -20].map((declinationDeg) => {
+      const north = { planNorthAngleDeg: 0, source: "true", declinationDeg };
+      return renderReport(createRequest(createTestDocument({ north })), resources);
+    });
+    expect(eastReport).toBe(westReport);
+  });
+
   test("throws for magnetic north", () => {
     const document = createTestDocument({ north: { planNorthAngleDeg: 0, source: "magnetic" } });
     expect(() => renderReport(createRequest(document), resources)).toThrow("magnetic");

@@ -8,7 +8,7 @@ export function createReportCss({ palette, fontFamilies }: DrawingTheme): string
     @page { size: A4; margin: ${PAGE_MARGIN_PT}pt;
       @bottom-right { content: counter(page); font: 8pt ${fontFamilies.sans}; color: ${palette.secondary}; } }
     * { margin: 0; padding: 0; box-sizing: border-box; }
-    body { font: 9.5pt/1.45 ${fontFamilies.sans}; color: ${palette.wall}; overflow-wrap: anywhere;
+    body { padding: 0 1pt; font: 9.5pt/1.45 ${fontFamilies.sans}; color: ${palette.wall}; overflow-wrap: anywhere;
       -webkit-print-color-adjust: exact; print-color-adjust: exact; }
     b, th, h3, h4, .number { font-family: ${fontFamilies.sansBold}; font-weight: normal; }
     small { font: 8.5pt ${fontFamilies.sans}; color: ${palette.secondary}; }
