@@ -91,3 +91,8 @@ export function getEnvelope(item: FurnitureItem): Box {
     halfDepth: depth / 2 + (isRound || isSeatedSide(width, depth) ? DINING_CHAIR_OVERHANG_M : 0),
   };
 }
+
+/** The radius of a circle about the centre of `item` that contains it and any chairs. */
+export function getBoundingRadius({ width, depth }: FurnitureItem): number {
+  return Math.hypot(width, depth) / 2 + DESK_CHAIR_OVERHANG_M;
+}

@@ -1,43 +1,40 @@
 import { drawFindings } from "@roomrose/core/furniture/drawing/drawFindings";
-import { drawFurniture } from "@roomrose/core/furniture/drawing/drawFurniture";
 import { drawDoorNumbers, drawItemNumbers } from "@roomrose/core/furniture/drawing/drawNumbers";
-import {
-  drawItemHandles,
-  drawSelectedItem,
-} from "@roomrose/core/furniture/drawing/drawSelectedItem";
 import { getItemFindings, getRegionDrawbacks } from "@roomrose/core/furniture/findings";
 import type { FurnitureItem } from "@roomrose/core/furniture/furnitureSchema";
+import type { Finding } from "@roomrose/core/furniture/rules/finding";
 import type { PlanLayout } from "@roomrose/core/plan/layout";
 import { useMemo, type ReactNode } from "react";
 import { useStore } from "zustand";
-import { SIZES } from "../../styles/theme";
 import { DrawingLayer } from "../canvas/DrawingLayer";
 import { useFindingFilter } from "./useFindingFilter";
 import type { ItemProps } from "./useFurnitureEditor";
 
-interface SelectedItemProps extends ItemProps {
+interface ItemFindingsProps extends ItemProps {
   places: readonly FurnitureItem[];
 }
 
-/** The selected piece with its findings. This small layer redraws on each frame of a drag. */
-export function SelectedItemLayer({
+/** The selected piece's findings, which follow a drag, and the numbers of its suggested places. */
+export function ItemFindingsLayer({
   editor,
   item,
   places,
-}: Readonly<SelectedItemProps>): ReactNode {
-  const { document, dragStore, tab } = editor;
-  const liveItem = useStore(dragStore) ?? item;
-  const isIncluded = useFindingFilter();
-  // Three outlines and the findings together would be unreadable.
-  const isComparingPlaces = tab === "places" && places.length > 0 && liveItem === item;
-  const findings = isComparingPlaces ? [] : getItemFindings(document, liveItem).filter(isIncluded);
+}: Readonly<ItemFindingsProps>): ReactNode {
+  const { document, drag, tab } = editor;
+  const draggedItem = useStore(drag.sampleStore);
+  const findings = getItemFindings(document, draggedItem ?? item).filter(useFindingFilter());
+
+  function isDrawn(finding: Finding): boolean {
+    // Marks that are attached to the piece would trail behind it during a drag.
+    if (draggedItem) return "beam" in finding || finding.type === "windowBehind";
+    // Three outlines and the findings together would be unreadable.
+    return tab !== "places" || places.length === 0;
+  }
+
   return (
     <DrawingLayer
       draw={({ viewport }) => [
-        ...drawFurniture([liveItem], document.plan, viewport),
-        ...drawFindings(findings, viewport),
-        ...drawSelectedItem(liveItem, viewport),
-        ...drawItemHandles(liveItem, viewport, SIZES.touchTarget / 2 / viewport.scale),
+        ...drawFindings(findings.filter(isDrawn), viewport),
         ...drawItemNumbers(places, viewport, "favourable"),
       ]}
     />

@@ -4,7 +4,7 @@ import { IconLine } from "../reading/IconLine";
 import { TONE_ICONS } from "../reading/toneStyles";
 import { Section } from "../shared/Section";
 
-/** Memoized, because a drag recreates the findings on every frame and rarely changes their text. */
+/** Memoized, because a drag keeps recreating the findings and rarely changes their text. */
 const FindingLine = memo(function FindingLine({ text, remedy }: FindingText): ReactNode {
   return remedy === null ? (
     <IconLine {...TONE_ICONS.favourable} text={text} />

@@ -7,7 +7,7 @@ import { PlaceCard } from "./PlaceCard";
 import type { ItemProps } from "./useFurnitureEditor";
 
 function LiveFindings({ editor, item }: Readonly<ItemProps>): ReactNode {
-  return <ItemFindings layout={editor.document} item={useStore(editor.dragStore) ?? item} />;
+  return <ItemFindings layout={editor.document} item={useStore(editor.drag.sampleStore) ?? item} />;
 }
 
 /** The piece's findings, followed by the best place for it when that is an improvement. */

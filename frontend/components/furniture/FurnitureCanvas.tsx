@@ -18,7 +18,8 @@ import { useScene } from "../../hooks/useScene";
 import { PlanCanvas } from "../canvas/PlanCanvas";
 import { SceneLayer } from "../canvas/SceneLayer";
 import type { CanvasDrag } from "../canvas/useCanvasGesture";
-import { RoomFindingsLayer, SelectedItemLayer } from "./FindingLayers";
+import { RoomFindingsLayer, ItemFindingsLayer } from "./FindingLayers";
+import { ItemSprite } from "./ItemSprite";
 import type { FurnitureEditorState } from "./useFurnitureEditor";
 
 interface Props {
@@ -34,9 +35,9 @@ function getDisplayedPlaces({ suggestions, tab }: FurnitureEditorState): Furnitu
 
 /** Everything that stays still during a drag. It redraws only when the facing mountain changes. */
 function BackgroundLayer({ editor }: Readonly<Props>): ReactNode {
-  const { document, roomId, item, dragStore, activePlaceIndex } = editor;
+  const { document, roomId, item, drag, activePlaceIndex } = editor;
   const mark = document.compassMark;
-  const mountainIndex = useStore(dragStore, (draggedItem) =>
+  const mountainIndex = useStore(drag.sampleStore, (draggedItem) =>
     item && !isReadingBlocked(mark)
       ? getItemDirection(draggedItem ?? item, mark).mountainIndex
       : undefined,
@@ -59,7 +60,7 @@ function BackgroundLayer({ editor }: Readonly<Props>): ReactNode {
 }
 
 export function FurnitureCanvas({ editor }: Readonly<Props>): ReactNode {
-  const { document, roomId, item, dragStore } = editor;
+  const { document, roomId, item, drag } = editor;
   const places = getDisplayedPlaces(editor);
 
   function handleTap(point: Point, tolerance: number): void {
@@ -74,14 +75,13 @@ export function FurnitureCanvas({ editor }: Readonly<Props>): ReactNode {
   }
 
   function trackDrag(getDraggedItem: ItemDrag): CanvasDrag {
-    const clearDrag = (): void => dragStore.setState(null, true);
     return {
-      onMove: (point) => dragStore.setState(getDraggedItem(point), true),
-      onCancel: clearDrag,
+      onMove: (point) => drag.setItem(getDraggedItem(point)),
+      onCancel: () => drag.setItem(null),
       onEnd() {
-        const draggedItem = dragStore.getState();
+        const draggedItem = drag.frameStore.getState();
         if (draggedItem) editor.updateItem(draggedItem);
-        clearDrag();
+        drag.setItem(null);
       },
     };
   }
@@ -108,8 +108,9 @@ export function FurnitureCanvas({ editor }: Readonly<Props>): ReactNode {
       onDragStart={startDrag}
     >
       <BackgroundLayer editor={editor} />
+      {item && <ItemSprite key={item.id} editor={editor} item={item} />}
       {item ? (
-        <SelectedItemLayer editor={editor} item={item} places={places} />
+        <ItemFindingsLayer editor={editor} item={item} places={places} />
       ) : (
         <RoomFindingsLayer layout={document} roomId={roomId} />
       )}

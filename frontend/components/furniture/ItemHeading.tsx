@@ -10,8 +10,8 @@ import { Touchable } from "../shared/Touchable";
 import type { ItemProps } from "./useFurnitureEditor";
 
 function LiveReading({ editor, item }: Readonly<ItemProps>): ReactNode {
-  const { document, roomId, dragStore } = editor;
-  const reading = getItemReading(document, useStore(dragStore) ?? item, roomId);
+  const { document, roomId, drag } = editor;
+  const reading = getItemReading(document, useStore(drag.sampleStore) ?? item, roomId);
   const isUnlocked = useCanUseFeature("fullReading");
   const [title, subtitle] =
     reading.status === "ready"

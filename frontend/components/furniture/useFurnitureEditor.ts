@@ -12,11 +12,11 @@ import type { PlanLayout } from "@roomrose/core/plan/layout";
 import { applyLayout } from "@roomrose/core/space/document";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import { useMemo, useState } from "react";
-import { createStore, type StoreApi } from "zustand";
 import { useEditHistory, type UndoControls } from "../../hooks/useEditHistory";
 import { useSelectedMember } from "../../hooks/useHousehold";
 import { useCanUseFeature } from "../../hooks/useTier";
 import { showToast } from "../../hooks/useToast";
+import { createDragTracker, type DragTracker } from "./dragTracker";
 
 export type ItemTab = "findings" | "places" | "adjust";
 
@@ -33,8 +33,7 @@ export interface FurnitureEditorState {
   readonly roomId: string | null;
   /** The selected piece. */
   readonly item: FurnitureItem | null;
-  /** The selected piece's pose during a drag. Only its subscribers render on each frame. */
-  readonly dragStore: StoreApi<FurnitureItem | null>;
+  readonly drag: DragTracker;
   readonly tab: ItemTab;
   /** Null on the free tier, and while nothing displays them. */
   readonly suggestions: Suggestions | null;
@@ -62,7 +61,7 @@ export function useFurnitureEditor(initial: InitialEditorState): FurnitureEditor
   const [itemId, setItemId] = useState(initial.itemId);
   const [tab, setTab] = useState<ItemTab>("findings");
   const [placeIndex, setPlaceIndex] = useState(0);
-  const [dragStore] = useState(() => createStore<FurnitureItem | null>(() => null));
+  const [drag] = useState(createDragTracker);
   const history = useEditHistory(initial.document, { onChange: () => setPlaceIndex(0) });
   const document = history.value;
   const item = document.furniture.find(({ id }) => id === itemId) ?? null;
@@ -92,7 +91,7 @@ export function useFurnitureEditor(initial: InitialEditorState): FurnitureEditor
     history,
     roomId,
     item,
-    dragStore,
+    drag,
     tab,
     suggestions,
     activePlaceIndex: tab === "places" ? placeIndex : 0,
