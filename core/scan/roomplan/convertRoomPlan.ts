@@ -8,6 +8,7 @@ import { findRegions } from "./findRegions";
 import { getUncoveredParts } from "./floorGaps";
 import { identifyRooms } from "./identifyRooms";
 import { areBoundsWithin, getTotalLength } from "./lines";
+import { markCupboardDoors } from "./markCupboardDoors";
 import { recogniseFurniture } from "./recogniseFurniture";
 import { getFloorHeight, getFloorPolygon, getWallSegments } from "./surfaceGeometry";
 
@@ -77,7 +78,7 @@ export function convertRoomPlan(json: string): RoomPlanResult {
   const isComplete = walls.length >= MIN_WALL_COUNT && wallCoverage >= MIN_WALL_COVERAGE;
   return {
     status: isComplete ? "complete" : "partial",
-    layout: { ...addCapturedOpenings(layout, openings), furniture },
+    layout: markCupboardDoors({ ...addCapturedOpenings(layout, openings), furniture }),
     wallCoverage,
     floorHeight: getFloorHeight(room.walls),
   };

@@ -43,6 +43,11 @@ test("a bed keeps its position and size", () => {
   ]);
 });
 
+test("a circular dining table is round", () => {
+  const attributes = { TableType: "dining", TableShapeType: "circularElliptic" };
+  expect(getFurniture([{ ...table, attributes }])[0].isRound).toBe(true);
+});
+
 test("a bed faces along its local +z", () => {
   fc.assert(
     fc.property(angleArbitrary, (frontDeg) => {

@@ -6,12 +6,11 @@ import {
 } from "../../geometry/angle";
 import { subtractPoints, type Point } from "../../geometry/point";
 import { findMinimum } from "../../geometry/scalar";
-import type { FurnitureItem } from "../../furniture/furnitureSchema";
+import type { FurnitureItem, FurnitureKind } from "../../furniture/furnitureSchema";
 import { createId } from "../../space/createId";
 import type { CapturedObject } from "./capturedRoom";
 import { getFloorPoint } from "./surfaceGeometry";
 
-type FurnitureKind = FurnitureItem["kind"];
 type Footprint = Pick<FurnitureItem, "centre" | "width" | "depth" | "rotationDeg">;
 
 const MIN_FOOTPRINT_SIZE_M = 0.1;
@@ -108,6 +107,8 @@ export function recogniseFurniture(objects: readonly CapturedObject[]): Furnitur
     if (!kind || Math.min(footprint.width, footprint.depth) < MIN_FOOTPRINT_SIZE_M) return [];
     const isSeatedDesk = kind === "desk" && ownChairs.length > 0;
     const placement = isSeatedDesk ? orientDesk(footprint, ownChairs[0]) : footprint;
-    return [{ id: createId(), kind, label: null, ...placement }];
+    const isRound =
+      kind === "diningTable" && object.attributes.TableShapeType === "circularElliptic";
+    return [{ id: createId(), kind, label: null, isRound, ...placement }];
   });
 }
