@@ -15,5 +15,9 @@ export async function registerApiDocs(server: FastifyInstance): Promise<void> {
     },
     transform: jsonSchemaTransform,
   });
-  await server.register(swaggerUi, { routePrefix: "/docs", theme: { title: "Roomrose API" } });
+  await server.register(swaggerUi, {
+    routePrefix: "/docs",
+    theme: { title: "Roomrose API" },
+    uiConfig: { layout: "BaseLayout" },
+  });
 }

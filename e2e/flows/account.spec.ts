@@ -64,3 +64,11 @@ test("signing out hides the spaces, and deleting the account leaves them here", 
   await tapButton(page.getByRole("dialog"), "Delete account");
   await expect(getCard(page, "Study")).toContainText("on this device");
 });
+
+test("the dev panel has a test login and lists codes", async ({ page, api }) => {
+  await tapButton(page, "Dev panel");
+  await tapButton(page, "Use the test login");
+  await expect(getVisibleText(page, "Signed in as test@example.com")).toBeVisible();
+  await tapButton(page, "Show latest codes");
+  await expect(getVisibleText(page, await getLatestCode(api))).toBeVisible();
+});

@@ -1,6 +1,6 @@
 import sharp from "sharp";
 import { connectToApi, getCard, openConnectedApp, signIn, test } from "../support/account";
-import { getVisibleText, openSpace, tapButton } from "../support/app";
+import { getButton, getVisibleText, openSpace, tapButton } from "../support/app";
 import { rasterizeSample, toPhotoFile } from "../support/importFixtures";
 import {
   finishImport,
@@ -62,7 +62,11 @@ test("a GPS-tagged photo reaches a fresh device with its picture, and without th
 
   await openConnectedApp(secondPage, api);
   await signIn(secondPage, api);
-  await tapButton(secondPage, /^Open .*, synced$/);
+  await expect(getButton(secondPage, /^Open /).locator("img")).toBeVisible();
+  await secondPage.context().setOffline(true);
+  await tapButton(secondPage, /^Open /);
+  await expect(getVisibleText(secondPage, "Picture not downloaded yet")).toBeVisible();
+  await secondPage.context().setOffline(false);
   const picture = await readPlanImage(secondPage);
 
   expect(picture.equals(await readPlanImage(page))).toBe(true);

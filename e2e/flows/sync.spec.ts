@@ -1,6 +1,6 @@
 import { createTestDocument } from "@roomrose/core/testing/planFixtures";
 import { getCard, openConnectedApp, renameCard, signIn, test } from "../support/account";
-import { getVisibleText, openSpace, tapButton } from "../support/app";
+import { getVisibleText, tapButton } from "../support/app";
 import { expect } from "../support/test";
 
 test.beforeEach(async ({ page, secondPage, api }) => {
@@ -43,8 +43,9 @@ test("a conflict keeps both edits and is explained", async ({ page, secondPage }
 
   await expect(getCard(page, "Newer")).toContainText("conflict");
   await expect(getCard(secondPage, "Older (copy)")).toBeVisible();
-  await openSpace(page, "Newer");
+  await getCard(page, "Newer").tap();
   await expect(getVisibleText(page, "Two devices changed this space")).toBeVisible();
+  await tapButton(page, "OK");
   await tapButton(page, "Back");
   await expect(getCard(page, "Newer")).toContainText("synced");
 });

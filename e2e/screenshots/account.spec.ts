@@ -9,7 +9,7 @@ import {
   requestCode,
   startApi,
 } from "../support/account";
-import { getVisibleText, openSpace, tapButton } from "../support/app";
+import { getVisibleText, tapButton } from "../support/app";
 import { defineScreenshots } from "../support/screenshots";
 import { expect, test } from "../support/test";
 
@@ -35,12 +35,13 @@ defineScreenshots("account and sync", async (page, capture) => {
 
   const bedroom = createTestDocument({ name: "Main bedroom", layout: createBedroomLayout() });
   bedroom.space.syncState = "conflict";
-  const others = ["Study", "Kitchen"].map((name) => createTestDocument({ name }));
-  await openConnectedApp(page, api, { documents: [bedroom, ...others] });
+  bedroom.space.lastOpenedAt = new Date().toISOString();
+  const study = createTestDocument({ name: "Study" });
+  await openConnectedApp(page, api, { documents: [bedroom, study] });
 
   await captureDrawer("drawer-signed-out");
   await tapButton(page, "Sign in");
-  await captureWith("Keep your spaces safe", "email");
+  await captureWith("Back up your spaces", "email");
   await requestCode(page);
   await getCodeField(page).fill("00000000");
   await captureWith("That code isn't right", "wrong-code");
@@ -59,6 +60,6 @@ defineScreenshots("account and sync", async (page, capture) => {
   api.advanceClock(400 * DAY_MS);
   await renameCard(page, "Study", "Library");
   await captureWith("Sign in again to sync", "badges");
-  await openSpace(page, "Main bedroom");
+  await getCard(page, "Main bedroom").tap();
   await captureWith("Two devices changed", "conflict");
 });

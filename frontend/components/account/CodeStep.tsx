@@ -62,12 +62,13 @@ export function CodeStep({
   return (
     <>
       <SignInIntro title="Check your email">
-        We sent a code to <AppText variant="subtitle">{signIn.email}</AppText>. It works for{" "}
-        {CODE_LIFETIME_MINUTES} minutes.
+        We sent a code to{"\n"}
+        <AppText variant="subtitle">{signIn.email}</AppText>
       </SignInIntro>
       <TextField
         label={`${CODE_LENGTH}-digit code`}
         error={fieldError}
+        hint={fieldError ? undefined : `It works for ${CODE_LIFETIME_MINUTES} minutes.`}
         autoFocus
         maxFontSizeMultiplier={1.3}
         selectTextOnFocus

@@ -1,46 +1,33 @@
-import { useFocusEffect } from "@react-navigation/native";
+import { useIsFocused } from "@react-navigation/native";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import { isConflictCopy } from "@roomrose/core/sync/conflict";
-import { useCallback, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { useMutation } from "@tanstack/react-query";
+import type { ReactNode } from "react";
 import { useRuntime } from "../../hooks/useRuntime";
-import { SIZES } from "../../styles/theme";
-import { Banner } from "../shared/Banner";
-import { IconButton } from "../shared/IconButton";
+import { Button } from "../shared/Button";
+import { Dialog } from "../shared/Dialog";
 
-const WINNER_MESSAGE =
-  "Two devices changed this space, so this is the newest version and the other is in your list as a copy.";
-const COPY_MESSAGE =
-  "This space was edited on one device while another changed or deleted it, so the edit was kept as this copy.";
+const WINNER_TEXT = {
+  title: "Both versions are kept",
+  message:
+    "Two devices changed this space, so this is the newest version and the other is in your list as a copy.",
+};
+const COPY_TEXT = {
+  title: "This is a copy",
+  message:
+    "The space was edited on one device while another changed or deleted it, so that edit is kept here.",
+};
 
-export function ConflictBanner({ document }: Readonly<{ document: SpaceDocument }>): ReactNode {
+/** Mount it while `document` has a conflict. It closes even if the dismissal cannot be saved. */
+export function ConflictDialog({ document }: Readonly<{ document: SpaceDocument }>): ReactNode {
   const { library } = useRuntime();
-  const spaceId = document.space.id;
-  const hasConflict = document.space.syncState === "conflict";
-
-  const dismissConflict = useCallback(() => {
-    library.dismissConflict(spaceId).catch((error: unknown) => {
-      console.warn(`Failed to dismiss the conflict of space ${spaceId}`, error);
-    });
-  }, [library, spaceId]);
-
-  // Leaving the screen also counts as having seen the explanation.
-  useFocusEffect(
-    useCallback(() => (hasConflict ? dismissConflict : undefined), [hasConflict, dismissConflict]),
-  );
-
-  if (!hasConflict) return null;
+  const isFocused = useIsFocused();
+  const dismissal = useMutation({ mutationFn: () => library.dismissConflict(document.space.id) });
+  const closeDialog = (): void => dismissal.mutate();
+  if (!isFocused || !dismissal.isIdle) return null;
   return (
-    <View style={styles.container}>
-      <Banner
-        tone="info"
-        icon="call-split"
-        message={isConflictCopy(document) ? COPY_MESSAGE : WINNER_MESSAGE}
-      >
-        <IconButton icon="close" label="Dismiss" variant="plain" onPress={dismissConflict} />
-      </Banner>
-    </View>
+    <Dialog {...(isConflictCopy(document) ? COPY_TEXT : WINNER_TEXT)} onClose={closeDialog}>
+      <Button label="OK" onPress={closeDialog} />
+    </Dialog>
   );
 }
-
-const styles = StyleSheet.create({ container: { width: "100%", maxWidth: SIZES.readableWidth } });

@@ -27,68 +27,70 @@ export function DrawerMenu({ onClose }: Readonly<{ onClose: () => void }>): Reac
   }
 
   return (
-    <ScrollView role="navigation" bounces={false} contentContainerStyle={styles.content}>
-      <AccountHeader style={{ paddingTop: top + SPACING.xxl, paddingLeft: left + SPACING.xl }} />
-      <View style={[styles.body, { marginLeft: left, marginBottom: bottom }]}>
-        <View style={styles.activeRow}>
-          <ListRow icon="floor-plan" label="Spaces" onPress={onClose} />
-        </View>
-        <View style={styles.rows}>
-          {status !== "signedOut" && (
-            <ListRow
-              icon="account-circle-outline"
-              label="Account"
-              detail={SYNC_STATUS_TEXT[status].title}
-              onPress={() => openScreen("Account")}
-            />
-          )}
-          <ListRow
-            icon="star-four-points-outline"
-            label="Subscription"
-            detail={isSubscriber ? "Roomrose Plus is active" : "Full readings, export, more spaces"}
-            onPress={() => openScreen("Paywall")}
-          />
-          <ListRow
-            icon="account-group-outline"
-            label="Household"
-            detail="Personal directions for each of you"
-            onPress={() => openScreen("Household")}
-          />
-          <ListRow
-            icon="cog-outline"
-            label="Settings"
-            detail="Labels, units and the compass"
-            onPress={() => openScreen("Settings")}
-          />
-          <ListRow
-            icon="book-open-page-variant-outline"
-            label="Guide"
-            detail="How to read the 24 mountains"
-            onPress={() => openScreen("Guide")}
-          />
-        </View>
-        {status === "signedOut" && (
-          <View style={styles.footer}>
-            <AppText color="secondary" isCentred>
-              Back up your spaces and see them on your other devices, free.
-            </AppText>
-            <Button label="Sign in" icon="login" onPress={() => openScreen("SignIn")} />
+    <View role="navigation" style={[styles.menu, { paddingBottom: bottom }]}>
+      <ScrollView bounces={false}>
+        <AccountHeader style={{ paddingTop: top + SPACING.xxl, paddingLeft: left + SPACING.xl }} />
+        <View style={[styles.body, { marginLeft: left }]}>
+          <View style={styles.activeRow}>
+            <ListRow icon="floor-plan" label="Spaces" onPress={onClose} />
           </View>
-        )}
-      </View>
-    </ScrollView>
+          <View style={styles.rows}>
+            {status !== "signedOut" && (
+              <ListRow
+                icon="account-circle-outline"
+                label="Account"
+                detail={SYNC_STATUS_TEXT[status].title}
+                onPress={() => openScreen("Account")}
+              />
+            )}
+            <ListRow
+              icon="star-four-points-outline"
+              label="Subscription"
+              detail={isSubscriber ? "Roomrose Plus is active" : "Full readings and export"}
+              onPress={() => openScreen("Paywall")}
+            />
+            <ListRow
+              icon="account-group-outline"
+              label="Household"
+              detail="Your personal directions"
+              onPress={() => openScreen("Household")}
+            />
+            <ListRow
+              icon="cog-outline"
+              label="Settings"
+              detail="Labels, units and compass"
+              onPress={() => openScreen("Settings")}
+            />
+            <ListRow
+              icon="book-open-page-variant-outline"
+              label="Guide"
+              detail="The 24 mountains explained"
+              onPress={() => openScreen("Guide")}
+            />
+          </View>
+        </View>
+      </ScrollView>
+      {status === "signedOut" && (
+        <View style={[styles.footer, { marginLeft: left }]}>
+          <Button label="Sign in" icon="login" onPress={() => openScreen("SignIn")} />
+          <AppText variant="caption" color="secondary" isCentred>
+            Free backup and sync
+          </AppText>
+        </View>
+      )}
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  content: { flexGrow: 1 },
-  body: { flexGrow: 1, gap: SPACING.sm, padding: SPACING.md },
+  menu: { flex: 1 },
+  body: { gap: SPACING.sm, padding: SPACING.md },
   activeRow: {
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.card,
     backgroundColor: colors.actionTint,
   },
-  rows: { flexGrow: 1, gap: SPACING.xs, paddingHorizontal: SPACING.md },
-  footer: { gap: SPACING.md, padding: SPACING.md },
+  rows: { gap: SPACING.xs, paddingHorizontal: SPACING.md },
+  footer: { gap: SPACING.sm, padding: SPACING.md, borderTopWidth: 1, borderColor: colors.border },
 }));

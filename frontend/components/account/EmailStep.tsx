@@ -37,8 +37,8 @@ export function EmailStep({ initialEmail, onCodeSent, onSkip }: Readonly<Props>)
 
   return (
     <>
-      <SignInIntro title="Keep your spaces safe">
-        Back them up and see them on your phone and tablet. Backup is free.
+      <SignInIntro title="Back up your spaces">
+        Keep them safe, and open them on your phone and tablet. Backup is free.
       </SignInIntro>
       <FormTextField
         control={control}

@@ -1,7 +1,7 @@
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { ConflictBanner } from "../account/ConflictBanner";
+import { ConflictDialog } from "../account/ConflictDialog";
 import { PictureStatusBadge } from "../account/PictureStatusBadge";
 import { Row } from "../shared/Row";
 import { ScreenHeader } from "../shared/ScreenHeader";
@@ -23,7 +23,7 @@ export function ViewerHeader({ document, roomId, onRoomChange }: Readonly<Props>
         <RoomPicker layout={document} roomId={roomId} onChange={onRoomChange} />
         {document.plan.imagePath && <PictureStatusBadge fileName={document.plan.imagePath} />}
       </Row>
-      <ConflictBanner document={document} />
+      {document.space.syncState === "conflict" && <ConflictDialog document={document} />}
     </ScreenHeader>
   );
 }
