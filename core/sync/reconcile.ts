@@ -9,14 +9,18 @@ export interface LocalVersion {
   readonly serverRev: string | null;
 }
 
+/** True when older revs may have been trimmed from `history`. */
+export function isHistoryFull(history: readonly string[]): boolean {
+  return trimHistory([...history, "next"], null).length <= history.length;
+}
+
 /**
  * Within an epoch the server accepts only descendants, so a rev that it once held is an ancestor
  * of `remote` even after being trimmed from `remote.history`.
  */
 function isAncestor({ record, serverRev }: LocalVersion, remote: SpaceRecord): boolean {
   if (remote.history.includes(record.rev)) return true;
-  const wouldBeTrimmed = trimHistory([record.rev, ...remote.history], null)[0] !== record.rev;
-  return wouldBeTrimmed && record.rev === serverRev;
+  return isHistoryFull(remote.history) && record.rev === serverRev;
 }
 
 /** What a device stores on learning that the server holds `remote`. */

@@ -11,6 +11,9 @@ const FAULT_WEIGHTS = {
   slowResponse: 4,
 };
 
+/** Only a write that another device overtakes gets a 409, so writes are slow more often. */
+const SPACE_WRITE_FAULT_WEIGHTS = { ...FAULT_WEIGHTS, none: 65, slowRequest: 20 };
+
 /** Loses, repeats and delays real HTTP requests, and inspects every outgoing byte. */
 export class FaultyNetwork {
   hasFaults = true;
@@ -27,7 +30,8 @@ export class FaultyNetwork {
 
   readonly fetch: typeof fetch = async (input, init) => {
     const deliverRequest = await this.captureRequest(new Request(String(input), init));
-    const fault = this.hasFaults ? this.random.drawWeighted(FAULT_WEIGHTS) : "none";
+    const weights = String(input).includes("/spaces/") ? SPACE_WRITE_FAULT_WEIGHTS : FAULT_WEIGHTS;
+    const fault = this.hasFaults ? this.random.drawWeighted(weights) : "none";
     this.countEvent(fault === "none" ? "cleanRequest" : fault);
 
     if (fault === "lateRequest" || fault === "repeatedRequest")
@@ -35,6 +39,7 @@ export class FaultyNetwork {
     if (fault === "lateRequest" || fault === "lostRequest") throw new Error(fault);
     if (fault === "slowRequest") await this.runConcurrentAction();
     const response = await deliverRequest();
+    if (response.status === 409) this.countEvent("conflictResponse");
     if (fault === "slowResponse") await this.runConcurrentAction();
     if (fault === "lostResponse") throw new Error(fault);
     return response;

@@ -6,6 +6,8 @@ import type { SpaceRecord } from "@roomrose/core/sync/recordSchema";
 const TABLES = ["accounts", "sessions", "tokens", "spaces", "files", "file_chunks"];
 
 export interface AccountContents {
+  readonly owner: string;
+  readonly epoch: string | undefined;
   readonly records: SpaceRecord[];
   readonly fileNames: string[];
 }
@@ -25,7 +27,10 @@ export class ServerDatabase {
       `SELECT record_json FROM spaces WHERE ${ofAccount}`,
       email,
     );
+    const [epoch] = await this.queryColumn("SELECT epoch FROM accounts WHERE email = $1", email);
     return {
+      owner: email,
+      epoch,
       records: jsons.map((json): SpaceRecord => JSON.parse(json)),
       fileNames: await this.queryColumn(`SELECT name FROM files WHERE ${ofAccount}`, email),
     };

@@ -4,6 +4,12 @@ test("random histories with faults violate no sync guarantee", async () => {
   const { violations, eventCounts } = await simulateSeeds(1, 15);
   expect(violations).toEqual([]);
   expect(Object.keys(eventCounts)).toEqual(
-    expect.arrayContaining(["lostResponse", "crash", "restore", "survivingCopy"]),
+    expect.arrayContaining([
+      "lostResponse",
+      "conflictResponse",
+      "crash",
+      "restore",
+      "survivingCopy",
+    ]),
   );
 }, 600_000);

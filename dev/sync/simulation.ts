@@ -139,8 +139,8 @@ export class Simulation {
     if (!session.getActiveEmail()) await this.signIn(device, owner).catch(ignoreFault);
     await this.runRequests(device, async () => {
       await sync.runSync();
-      if (!session.getActiveEmail()) return;
-      assertSyncedBadgesHold(device, await this.host.database.readAccount(owner));
+      const contents = await this.host.database.readAccount(owner);
+      for (const anyDevice of this.devices) assertSyncedBadgesHold(anyDevice, contents);
     });
   }
 
