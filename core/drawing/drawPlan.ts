@@ -28,7 +28,7 @@ function createDoorSwingPath(door: PlanElement, viewport: Viewport): string {
   const segment = getElementSegment(door);
   const widthM = getSegmentLength(segment);
   if (door.isOpenPassage) return "";
-  if (widthM > MAX_LEAF_WIDTH_M) return createElementPath(door, viewport);
+  if (door.isCupboardDoor || widthM > MAX_LEAF_WIDTH_M) return createElementPath(door, viewport);
 
   const leafEnd = addPoints(segment[1], scalePoint(getFacingVector(door), -widthM));
   const [hinge, tip] = toScreenPoints([segment[1], leafEnd], viewport);

@@ -62,11 +62,13 @@ export function describeItem(
   const findings = getItemFindings(layout, item).filter(isIncluded);
   const missingInput = describeMissingInput(layout, item, room);
   const isClearOfCorners = !missingInput && !findings.some(isCornerFinding);
-  return [
+  const lines = [
     missingInput ?? describeCollision(item, room),
     ...findings.map((finding) => describeFinding(finding, layout, unit)),
     isClearOfCorners
       ? { text: `No sharp corner points at the ${getKindNoun(item.kind)}.`, remedy: null }
       : null,
   ].filter((line) => line !== null);
+  // Two corners of one table can give the same sentence.
+  return [...new Map(lines.map((line) => [line.text, line])).values()];
 }

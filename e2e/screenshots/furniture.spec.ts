@@ -40,6 +40,10 @@ defineScreenshots("furniture on the free tier", async (page, capture) => {
 defineScreenshots("furniture in a studio", async (page, capture) => {
   await openFurniture(page, createStudioLayout());
   await capture("furniture-studio");
+  await tapButton(page, /^Dining table/);
+  await tapButton(page, "Zoom in");
+  await tapButton(page, "Zoom in");
+  await capture("furniture-zoomed");
 });
 
 defineScreenshots("furniture without a scale", async (page, capture) => {

@@ -1,5 +1,6 @@
 import { addPoints, scalePoint, type Point } from "../../geometry/point";
 import { findMinimum } from "../../geometry/scalar";
+import type { FurnitureItem } from "../furnitureSchema";
 import { doBoxesOverlap, getBoxPoint, type Box } from "../geometry/box";
 import {
   doesRayHitBox,
@@ -73,16 +74,15 @@ function getOpenApproaches(piece: Piece, room: RoomModel): Point[] {
     .filter((point) => canStandAt(point, piece, surroundings));
 }
 
+/** True for a piece that several people use at once, each from their own side. */
+export function isSharedItem({ kind, width }: FurnitureItem): boolean {
+  return kind === "diningTable" || (kind === "bed" && width >= MIN_DOUBLE_BED_WIDTH_M);
+}
+
 /** True when one side of a double bed, or a chair at a dining table, has no room beside it. */
 export function isCramped(piece: Piece, room: RoomModel): boolean {
-  const { kind, width } = piece.item;
-  const isShared = kind === "diningTable" || (kind === "bed" && width >= MIN_DOUBLE_BED_WIDTH_M);
-  return (
-    isShared &&
-    !getApproachGroups(piece).every((group) =>
-      group.some((point) => canStandAt(point, piece, room)),
-    )
-  );
+  const isOpen = (group: Point[]): boolean => group.some((point) => canStandAt(point, piece, room));
+  return isSharedItem(piece.item) && !getApproachGroups(piece).every(isOpen);
 }
 
 function getDoorApproaches({ span }: RoomOpening): Point[] {

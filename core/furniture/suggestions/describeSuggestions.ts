@@ -19,6 +19,7 @@ import { toLocalPoint } from "../geometry/box";
 import { getInwardNormal } from "../geometry/ray";
 import { getSurroundings } from "../room/roomModel";
 import { isDrawback } from "../rules/finding";
+import { isSharedItem } from "./access";
 import type { RatedCandidate } from "./rateCandidate";
 import type { Suggestions } from "./suggestPlaces";
 
@@ -26,7 +27,16 @@ const SAME_WALL_TOLERANCE_M = 0.25;
 const SAME_WALL_TOLERANCE_DEG = 10;
 const ROOM_MIDDLE_RADIUS_M = 0.6;
 
-export interface PlaceText {
+const BED_ACCESS_TEXTS = {
+  open: "Room to get in on both sides.",
+  cramped: "One side of the bed is hard to get to.",
+};
+const TABLE_ACCESS_TEXTS = {
+  open: "Room behind every chair.",
+  cramped: "Some chairs are a tight fit.",
+};
+
+interface PlaceText {
   readonly title: string;
   readonly reasons: readonly string[];
   readonly drawbacks: readonly string[];
@@ -89,12 +99,10 @@ export function describePlace(place: RatedCandidate, context: PlaceContext): Pla
   for (const finding of place.findings) {
     (isDrawback(finding) ? drawbacks : reasons).push(describeFinding(finding, document, unit).text);
   }
-  if (place.isCramped) {
-    drawbacks.push(
-      item.kind === "bed"
-        ? "One side of the bed is hard to get to."
-        : "Some chairs are a tight fit.",
-    );
+  if (isSharedItem(item)) {
+    const texts = item.kind === "bed" ? BED_ACCESS_TEXTS : TABLE_ACCESS_TEXTS;
+    if (place.isCramped) drawbacks.push(texts.cramped);
+    else reasons.push(texts.open);
   }
   if (place.mansion) {
     const { score, meaning, name } = place.mansion;
@@ -102,7 +110,7 @@ export function describePlace(place: RatedCandidate, context: PlaceContext): Pla
     if (score > 0) reasons.push(`A favourable ${direction}`);
     else drawbacks.push(`An unfavourable ${direction}`);
   }
-  return { title: getTitle(place, context), reasons, drawbacks };
+  return { title: getTitle(place, context), reasons, drawbacks: [...new Set(drawbacks)] };
 }
 
 function hasDrawback({ penalty, mansion }: RatedCandidate): boolean {

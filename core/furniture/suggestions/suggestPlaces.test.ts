@@ -130,6 +130,7 @@ describe("in the L-shaped bedroom", () => {
         "Clear of sharp corners.",
         "Commanding position: you see the door without being in its line.",
         "Solid wall behind the headboard.",
+        "Room to get in on both sides.",
       ],
       drawbacks: [],
     });

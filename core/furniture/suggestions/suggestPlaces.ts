@@ -28,8 +28,10 @@ export interface Suggestions {
   readonly currentBest: RatedCandidate | null;
 }
 
-function areDisjoint(a: RatedCandidate, b: RatedCandidate): boolean {
-  return areApart(a, b) && !doBoxesOverlap(a.piece.envelope, b.piece.envelope);
+/** At different walls, or else with no floor in common. */
+function areClearlyDistinct(a: RatedCandidate, b: RatedCandidate): boolean {
+  const isAtOtherWall = a.wall !== null && b.wall !== null && a.wall !== b.wall;
+  return areApart(a, b) && (isAtOtherWall || !doBoxesOverlap(a.piece.envelope, b.piece.envelope));
 }
 
 function areApart(a: RatedCandidate, b: RatedCandidate): boolean {
@@ -79,8 +81,8 @@ export function suggestPlaces(
     !isCurrentValid || compareRatings(place, current) < 0;
 
   const places: RatedCandidate[] = [];
-  // A small room may have no three disjoint places, and then overlapping ones make up the number.
-  for (const areDistinct of [areDisjoint, areApart]) {
+  // In a small room, overlapping places at one wall make up the number.
+  for (const areDistinct of [areClearlyDistinct, areApart]) {
     const isAllowed = (place: RatedCandidate): boolean =>
       places.every((other) => areDistinct(place, other)) &&
       (isImprovement(place) || areDistinct(place, current));

@@ -54,8 +54,8 @@ export function PlaceCard({ editor, item, place, index }: Readonly<Props>): Reac
       {reasons.map((text) => (
         <IconLine key={text} {...TONE_ICONS.favourable} text={text} />
       ))}
-      {drawbacks.map((text, drawbackIndex) => (
-        <IconLine key={drawbackIndex} {...TONE_ICONS.unfavourable} text={text} />
+      {drawbacks.map((text) => (
+        <IconLine key={text} {...TONE_ICONS.unfavourable} text={text} />
       ))}
     </Section>
   );
