@@ -73,6 +73,7 @@ const handlers: Handlers = {
     const raster = await getSource().getRaster(pageNumber);
     return detectSlant(readPixels(raster, scaleToLongSide(raster, SLANT_DETECTION_SIDE_PX)));
   },
+  traceOutline: async () => traceOutline(await getAnalysis()).polygon,
   async tracePlan() {
     const planAnalysis = await getAnalysis();
     return { outline: traceOutline(planAnalysis), wallLines: getWallLines(planAnalysis) };

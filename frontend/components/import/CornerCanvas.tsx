@@ -1,9 +1,9 @@
-import { expandBounds, toScreenPoint, type DrawingView } from "@roomrose/core/drawing/viewport";
+import { toScreenPoint, type DrawingView } from "@roomrose/core/drawing/viewport";
 import type { Shape } from "@roomrose/core/drawing/shapes";
 import { addPoints, getDistance, subtractPoints, type Point } from "@roomrose/core/geometry/point";
-import { getBounds, getPolygonEdges } from "@roomrose/core/geometry/polygon";
+import { getPolygonEdges } from "@roomrose/core/geometry/polygon";
 import { findMinimum } from "@roomrose/core/geometry/scalar";
-import { drawCorners } from "@roomrose/core/imaging/drawCorners";
+import { drawCorners, getCornerViewBounds } from "@roomrose/core/imaging/drawCorners";
 import {
   denormalizePoint,
   mapQuad,
@@ -17,7 +17,7 @@ import {
   getImagePlacement,
 } from "@roomrose/core/plan/imagePlacement";
 import type { FloorPlan } from "@roomrose/core/plan/planSchema";
-import { useMemo, useRef, useState, type ReactNode } from "react";
+import { useMemo, useRef, type ReactNode } from "react";
 import { createPictureLayout, type PlanPicture } from "../../lib/import/planPicture";
 import { useCanvas } from "../canvas/canvasContext";
 import { DragLayer } from "../canvas/DragLayer";
@@ -27,9 +27,6 @@ import { PlanCanvas } from "../canvas/PlanCanvas";
 import { PlanImage } from "../canvas/PlanImage";
 import type { CanvasDrag } from "../canvas/useCanvasGesture";
 import type { CornerEditing } from "./CornerControls";
-
-/** In the nominal metres of an unscaled picture. It keeps handles clear of the edge-swipe area. */
-const MARGIN_M = 0.8;
 
 interface Props extends CornerEditing {
   picture: PlanPicture;
@@ -45,8 +42,6 @@ export function CornerCanvas({
   onChange,
 }: Readonly<Props>): ReactNode {
   const { plan } = useMemo(() => createPictureLayout(picture), [picture]);
-  // Suggested corners can lie outside the picture. The view fits them, but not later moves.
-  const [initialCorners] = useState(corners);
   const dragDisplay = useRef<DragDisplay>(null);
   const placement = getImagePlacement(plan);
   if (!placement) return null;
@@ -100,7 +95,7 @@ export function CornerCanvas({
   return (
     <PlanCanvas
       plan={plan}
-      bounds={expandBounds(getBounds([...UNIT_QUAD, ...initialCorners].map(toPlan)), MARGIN_M)}
+      bounds={getCornerViewBounds(mapQuad(corners, toPlan), mapQuad(UNIT_QUAD, toPlan))}
       accessibilityLabel="Picture with four corners"
       onTap={selectCornerAt}
       onDragStart={startDrag}

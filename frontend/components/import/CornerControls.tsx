@@ -39,8 +39,6 @@ export function CornerControls({
   moveCorner,
   onChange,
 }: Readonly<Props>): ReactNode {
-  const cornerName = CORNER_NAMES[selectedIndex];
-
   function nudgeCorner(direction: Point): void {
     const target = addPoints(corners[selectedIndex], scalePoint(direction, stepRatio));
     onChange(moveCorner(corners, selectedIndex, target));
@@ -49,12 +47,11 @@ export function CornerControls({
   return (
     <Row canWrap style={styles.row}>
       <Chip
-        label={cornerName}
-        icon="unfold-more-horizontal"
-        accessibilityLabel={`${cornerName} corner. Select the next`}
+        label="Next corner"
+        accessibilityLabel={`Next corner. ${CORNER_NAMES[selectedIndex]} is selected`}
         onPress={() => onSelect((selectedIndex + 1) % corners.length)}
       />
-      <Row>
+      <Row style={styles.arrows}>
         {DIRECTIONS.map(({ name, vector }) => (
           <IconButton
             key={name}
@@ -69,4 +66,7 @@ export function CornerControls({
   );
 }
 
-const styles = StyleSheet.create({ row: { justifyContent: "space-between" } });
+const styles = StyleSheet.create({
+  row: { justifyContent: "space-between" },
+  arrows: { flexGrow: 1, maxWidth: 208, justifyContent: "space-between", columnGap: 0 },
+});

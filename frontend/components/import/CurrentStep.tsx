@@ -18,6 +18,7 @@ interface Props {
   setState: (state: ImportState) => void;
   /** Shows progress while `work` runs, then moves to the state that it returns. */
   runTask: (work: (task: ImportTask) => Promise<ImportState>) => void;
+  onOpenTraceChange: (hasOpenTrace: boolean) => void;
   onSaved: (spaceId: string) => void;
 }
 
@@ -26,6 +27,7 @@ export function CurrentStep({
   renderHeader,
   setState,
   runTask,
+  onOpenTraceChange,
   onSaved,
 }: Readonly<Props>): ReactNode {
   function applyAdjustment(
@@ -93,6 +95,7 @@ export function CurrentStep({
         <PlanEditor
           layout={state.draft.layout}
           confirmLabel="Continue"
+          onOpenTraceChange={onOpenTraceChange}
           renderHeader={(actions) => renderHeader({ actions })}
           onChange={(layout) =>
             setState({ step: "trace", draft: setDraftLayout(state.draft, layout) })

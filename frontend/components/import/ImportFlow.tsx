@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import type { AppNavigation } from "../../app/navigation/routes";
+import { showToast } from "../../hooks/useToast";
 import {
   doesBackDiscardWork,
   getPreviousState,
@@ -17,6 +18,7 @@ export function ImportFlow(): ReactNode {
   const navigation = useNavigation<AppNavigation>();
   const [state, setState] = useState(INITIAL_IMPORT_STATE);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const [hasOpenTrace, setHasOpenTrace] = useState(false);
   const { progress, failureCause, runTask, resetTask } = useImportTask<ImportState>(setState);
 
   function leaveStep(): void {
@@ -36,6 +38,7 @@ export function ImportFlow(): ReactNode {
   // The system's back button and gesture act like the header's. Only saving replaces the screen.
   usePreventRemove(state.step !== "source", ({ data: { action } }) => {
     if (action.type === "REPLACE") navigation.dispatch(action);
+    else if (hasOpenTrace) showToast("Finish or cancel the outline first.");
     else handleBack();
   });
 
@@ -57,6 +60,7 @@ export function ImportFlow(): ReactNode {
         renderHeader={renderHeader}
         setState={setState}
         runTask={runTask}
+        onOpenTraceChange={setHasOpenTrace}
         onSaved={(spaceId) => navigation.replace("Viewer", { spaceId })}
       />
       {isConfirmingDiscard && (

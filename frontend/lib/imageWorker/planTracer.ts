@@ -17,6 +17,8 @@ import type { WorkerQueue } from "./WorkerQueue";
  * Each method rejects with a `WorkerError` when the page fails, and can then be called again.
  */
 export interface PlanTracer {
+  /** Faster than `tracePlan`, which also finds the inner walls. */
+  traceOutline(): Promise<Polygon | null>;
   tracePlan(): Promise<PlanTrace>;
   /** The room around `tap`, or null when no walls enclose it. */
   traceRoom(tap: Point): Promise<Polygon | null>;
@@ -41,6 +43,7 @@ export function createPlanTracer(
   const toPixel = (point: Point): Point => convertPlanToPixel(point, placement);
   const toPlan = (pixel: Point): Point => convertPixelToPlan(pixel, placement);
   const toPlanSegment = ([start, end]: Segment): Segment => [toPlan(start), toPlan(end)];
+  const toPlanPolygon = (polygon: Polygon | null): Polygon | null => polygon && polygon.map(toPlan);
   const sendRequest = <Name extends MethodName>(
     method: Name,
     params: MethodParams<Name>,
@@ -53,17 +56,15 @@ export function createPlanTracer(
     });
 
   return {
+    traceOutline: async () => toPlanPolygon(await sendRequest("traceOutline", null)),
     async tracePlan() {
       const { outline, wallLines } = await sendRequest("tracePlan", null);
       return {
-        outline: { ...outline, polygon: outline.polygon?.map(toPlan) ?? null },
+        outline: { ...outline, polygon: toPlanPolygon(outline.polygon) },
         wallLines: wallLines.map(toPlanSegment),
       };
     },
-    async traceRoom(tap) {
-      const room = await sendRequest("traceRoom", toPixel(tap));
-      return room?.map(toPlan) ?? null;
-    },
+    traceRoom: async (tap) => toPlanPolygon(await sendRequest("traceRoom", toPixel(tap))),
     async suggestOpenings(polygon) {
       const openings = await sendRequest("suggestOpenings", polygon.map(toPixel));
       return openings.map((opening) => ({ ...opening, segment: toPlanSegment(opening.segment) }));

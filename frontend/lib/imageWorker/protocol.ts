@@ -36,6 +36,7 @@ interface WorkerMethods {
   /** Returns base64. */
   readChunk: { params: { offset: number }; result: string };
   detectSlant: { params: PageParams; result: Quad | null };
+  traceOutline: { params: null; result: Polygon | null };
   tracePlan: { params: null; result: PlanTrace };
   traceRoom: { params: Point; result: Polygon | null };
   suggestOpenings: { params: Polygon; result: SuggestedOpening[] };

@@ -39,8 +39,8 @@ async function tracePicture(task: ImportTask, picture: PlanPicture): Promise<Pla
   task.onProgress?.({ stage: "tracing" });
   const layout = createPictureLayout(picture);
   try {
-    const trace = await createPlanTracer(task, layout.plan)?.tracePlan();
-    return setRegionOutline(layout, null, trace?.outline.polygon ?? []);
+    const outline = await createPlanTracer(task, layout.plan)?.traceOutline();
+    return setRegionOutline(layout, null, outline ?? []);
   } catch (error) {
     if (task.signal?.aborted) throw error;
     // The picture is usable, and the user can trace it by hand.
