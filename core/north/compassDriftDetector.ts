@@ -10,7 +10,7 @@ import { getMean } from "./statistics";
 const FIELD_SMOOTHING_MS = 300;
 const NOISE_SMOOTHING_MS = 20_000;
 /** A difference counts only at this multiple of the compass's own noise. */
-const MIN_SIGNAL_TO_NOISE = 5;
+const MIN_SIGNAL_TO_NOISE = 6;
 /** Half a mountain. A noisier compass is not trusted with a difference of any size. */
 const MAX_NOISE_DEG = 7.5;
 /** Tracking that turns faster than this disagrees with the gyroscope, and shows as a jump. */

@@ -3,23 +3,27 @@ import type { Vector3 } from "../scan/frame";
 import { getDensities, sumByCell, type FieldObservation } from "./fieldObservations";
 import { LeastSquares, sumProducts } from "./leastSquares";
 import { toVector3, UP } from "./orientation";
-import { getMean, getMedian, getSum } from "./statistics";
+import { getMean, getMedian, getQuantile, getSum } from "./statistics";
 
 const AXES = [0, 1, 2];
 const ITERATION_COUNT = 10;
 
 /** The residual that an undisturbed room leaves. Larger ones lose weight. */
-const RESIDUAL_SCALE_UT = 3;
+const RESIDUAL_SCALE_UT = 2.5;
 /** A disturbance also discounts this many observations before and after it. */
 const NEIGHBOUR_COUNT = 2;
+/** An observation this short has half weight, since its sensor noise has not averaged out. */
+const HALF_WEIGHT_DURATION_MS = 200;
 /** The distance over which indoor anomalies are correlated. */
 const CORRELATION_LENGTH_M = 0.75;
-/** The median length of a three-dimensional standard normal vector. */
-const MEDIAN_NORMAL_LENGTH = 1.54;
+/** Scatter is read at this quantile, since more than half of a walk can be disturbed. */
+const SCATTER_QUANTILE = 1 / 3;
+/** The length of a three-dimensional standard normal vector at that quantile. */
+const QUANTILE_NORMAL_LENGTH = 1.25;
 
 /** Relative to a total observation weight of 1. They hold unobservable errors at zero. */
 const BIAS_RIDGE = 1 / 16;
-const LAG_RIDGE = 25;
+const LAG_RIDGE = 4;
 const RIDGE_WEIGHTS = [0, 0, 0, BIAS_RIDGE, BIAS_RIDGE, BIAS_RIDGE, LAG_RIDGE];
 const NO_SENSOR_ERRORS = [0, 0, 0, 0];
 
@@ -55,15 +59,24 @@ function getSquaredResidual(
   return sum;
 }
 
-/** Cauchy weights of each residual and of its neighbourhood, shared out among repeat visits. */
-function getWeights(squaredResiduals: readonly number[], densities: readonly number[]): number[] {
+/** Repeat visits to a position share its anomaly, so each counts for less. */
+function getBaseWeights(observations: readonly FieldObservation[]): number[] {
+  const densities = getDensities(observations);
+  return observations.map(
+    ({ durationMs }, index) =>
+      durationMs / (durationMs + HALF_WEIGHT_DURATION_MS) / Math.sqrt(densities[index]),
+  );
+}
+
+/** Applies Cauchy weights for each residual and for its neighbourhood. The result sums to 1. */
+function getWeights(squaredResiduals: readonly number[], baseWeights: readonly number[]): number[] {
   const penalties = squaredResiduals.map((residual) => 1 + residual / RESIDUAL_SCALE_UT ** 2);
   const weights = penalties.map((penalty, index) => {
     const neighbours = penalties.slice(
       Math.max(0, index - NEIGHBOUR_COUNT),
       index + NEIGHBOUR_COUNT + 1,
     );
-    return 1 / (penalty * getMean(neighbours) * Math.sqrt(densities[index]));
+    return baseWeights[index] / (penalty * getMean(neighbours));
   });
   const total = getSum(weights);
   return weights.map((weight) => weight / total);
@@ -75,7 +88,7 @@ function getWeights(squaredResiduals: readonly number[], densities: readonly num
  */
 export function fitField(observations: readonly FieldObservation[]): FieldFit {
   const equations = observations.map(createEquations);
-  const densities = getDensities(observations);
+  const baseWeights = getBaseWeights(observations);
   const getSquaredResiduals = (solution: readonly number[]): number[] =>
     observations.map((observation, index) =>
       getSquaredResidual(observation, equations[index], solution),
@@ -94,7 +107,7 @@ export function fitField(observations: readonly FieldObservation[]): FieldFit {
   let solution = [...medianField, ...NO_SENSOR_ERRORS];
   let weights: number[] = [];
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
-    weights = getWeights(getSquaredResiduals(solution), densities);
+    weights = getWeights(getSquaredResiduals(solution), baseWeights);
     solution = createSystem(weights).solve();
   }
 
@@ -103,7 +116,7 @@ export function fitField(observations: readonly FieldObservation[]): FieldFit {
   const varianceInflation = createSystem(weights).getVariance([...east, ...NO_SENSOR_ERRORS]);
   return {
     field,
-    scatterUt: Math.sqrt(getMedian(getSquaredResiduals(solution))) / MEDIAN_NORMAL_LENGTH,
+    scatterUt: Math.sqrt(getQuantile(getSquaredResiduals(solution), SCATTER_QUANTILE)) / QUANTILE_NORMAL_LENGTH,
     positionCount: 1 / sumProducts(weights, sumByCell(observations, weights, CORRELATION_LENGTH_M)),
     unresolvedBiasShare: Math.max(0, varianceInflation - 1) * BIAS_RIDGE,
   };

@@ -8,7 +8,7 @@ import { createYawRotation, rotateVector, toVector3 } from "./orientation";
 
 /** An observation ends after this much movement, rotation or time. */
 const MAX_DISTANCE_M = 0.3;
-const MAX_ROTATION_DEG = 30;
+const MAX_ROTATION_DEG = 45;
 const MAX_DURATION_MS = 3000;
 
 /** Bounds memory and the cost of a fit. About two minutes of scanning. */
@@ -18,6 +18,7 @@ const DENSITY_CELL_SIZE_M = 0.5;
 /** The mean of consecutive readings from about one pose. Vectors are in world axes. */
 export interface FieldObservation {
   readonly startMs: number;
+  readonly durationMs: number;
   readonly readingCount: number;
   readonly position: Point;
   readonly field: Vector3;
@@ -28,9 +29,10 @@ export interface FieldObservation {
 }
 
 function createObservation(reading: FieldReading): FieldObservation {
-  const { timeMs, position, orientation, field, rotationRate } = reading;
+  const { timeMs, intervalMs, position, orientation, field, rotationRate } = reading;
   return {
     startMs: timeMs,
+    durationMs: Math.max(1, intervalMs),
     readingCount: 1,
     position: toFloorPoint(position),
     field,
@@ -52,6 +54,7 @@ function extendObservation(observation: FieldObservation, reading: FieldReading)
   const squaredDeviation = vec3.squaredDistance(observation.field, field);
   return {
     ...observation,
+    durationMs: observation.durationMs + reading.intervalMs,
     readingCount: observation.readingCount + 1,
     field: blend(observation.field, field),
     fieldVariance: (1 - share) * (observation.fieldVariance + share * squaredDeviation),

@@ -1,4 +1,4 @@
-import { getAngleDifference, rotatePoint, toDegrees, toRadians } from "../geometry/angle";
+import { rotatePoint, toDegrees, toRadians } from "../geometry/angle";
 import {
   addPoints,
   interpolatePoints,
@@ -9,6 +9,7 @@ import {
 import { toFloorPoint } from "../scan/floor";
 import type { DevicePose, Quaternion } from "../scan/frame";
 import { DRIFT_DURATION_MS, DRIFT_THRESHOLD_DEG, type Drift } from "./drift";
+import { measureJump, TRANSITION_MS, WINDOW_MS, type Candidate, type YawRecord } from "./measureJump";
 import {
   getFloorAngle,
   getRotationVector,
@@ -17,33 +18,13 @@ import {
 } from "./orientation";
 import type { SensorStep } from "./sensorSample";
 import { getSum } from "./statistics";
-import { fitStep, type AngleSample } from "./stepFit";
 
 /** A disagreement this large between two consecutive poses is examined as a possible jump. */
 const MIN_CANDIDATE_DEG = 3;
-/** Poses this close to a candidate are left out, since a jump can span several frames. */
-const TRANSITION_MS = 100;
-/** The time on each side of a candidate that its height is measured over. */
-const WINDOW_MS = 800;
-/** A larger residual means that a sensor was unsteady around the candidate. */
-const MAX_RESIDUAL_DEG = 1.5;
-/** A gyroscope that disagrees faster than this is stuck, not biased. */
-const MAX_BIAS_DEG_PER_S = 10;
 /** The longest loss of tracking that the gyroscope bridges. */
 export const MAX_OUTAGE_MS = 3000;
 const HISTORY_MS = WINDOW_MS + MAX_OUTAGE_MS + DRIFT_DURATION_MS;
 
-interface YawRecord {
-  readonly timeMs: number;
-  readonly position: Point;
-  /** The running total of the tracked clockwise turn minus the gyroscope's. */
-  readonly disagreementDeg: number;
-  /** The floor angle of the magnetic field. */
-  readonly fieldAngleDeg: number | null;
-  readonly turnRateDegPerS: number;
-}
-
-type Candidate = readonly [before: YawRecord, after: YawRecord];
 
 function getHeight([before, after]: Candidate): number {
   return after.disagreementDeg - before.disagreementDeg;
@@ -81,6 +62,7 @@ export class JumpDetector {
       timeMs,
       position: toFloorPoint(pose.position),
       disagreementDeg: (previous?.disagreementDeg ?? 0) - errorY,
+      tiltErrorDeg: Math.hypot(errorX, errorZ),
       fieldAngleDeg:
         sample.magneticField && getFloorAngle(rotateVector(sample.magneticField, pose.orientation)),
       turnRateDegPerS: -toDegrees(rotateVector(sample.rotationRate, pose.orientation)[1]),
@@ -88,9 +70,7 @@ export class JumpDetector {
     this.records.push(record);
     while (this.records[0].timeMs < timeMs - HISTORY_MS) this.records.shift();
 
-    // Gravity pins the tilt of the coordinates, so a disagreement in tilt is a sensor fault.
-    const isCandidate =
-      Math.abs(errorY) > Math.max(MIN_CANDIDATE_DEG, 2 * Math.hypot(errorX, errorZ));
+    const isCandidate = Math.abs(errorY) > Math.max(MIN_CANDIDATE_DEG, 2 * record.tiltErrorDeg);
     if (isCandidate && previous && timeMs - previous.timeMs <= MAX_OUTAGE_MS) {
       this.candidates.push([previous, record]);
     }
@@ -101,7 +81,7 @@ export class JumpDetector {
     const candidate = this.candidates.at(0);
     if (!candidate || timeMs - candidate[1].timeMs < DRIFT_DURATION_MS) return null;
     const startMs = candidate[1].timeMs;
-    const rotationDeg = this.measureJump(candidate);
+    const rotationDeg = measureJump(this.records, candidate);
     this.candidates.shift();
     if (rotationDeg === null) return null;
 
@@ -113,37 +93,5 @@ export class JumpDetector {
       return null;
     }
     return { startMs, rotationDeg, pivot: getPivot(candidate, rotationDeg) };
-  }
-
-  private measureJump(candidate: Candidate): number | null {
-    const gyroscope = fitStep(this.getSamples(candidate, (record) => record.disagreementDeg));
-    if (!gyroscope || gyroscope.residualDeg > MAX_RESIDUAL_DEG) return null;
-    if (Math.abs(gyroscope.biasDegPerS) > MAX_BIAS_DEG_PER_S) return null;
-    const heightDeg = Math.abs(gyroscope.stepDeg);
-    if (heightDeg <= DRIFT_THRESHOLD_DEG) return null;
-
-    // A jump turns the field too. When a steady compass shows none, the gyroscope is at fault.
-    const startDeg = (candidate[0].fieldAngleDeg ?? 0) + gyroscope.stepDeg / 2;
-    const compass = fitStep(
-      this.getSamples(candidate, ({ fieldAngleDeg }) =>
-        fieldAngleDeg === null ? null : getAngleDifference(startDeg, fieldAngleDeg),
-      ),
-    );
-    const isContradicted =
-      compass && Math.abs(compass.stepDeg) + 2 * compass.residualDeg < heightDeg / 2;
-    return isContradicted ? null : gyroscope.stepDeg;
-  }
-
-  private getSamples(
-    [before, after]: Candidate,
-    getAngle: (record: YawRecord) => number | null,
-  ): AngleSample[] {
-    return this.records.flatMap((record) => {
-      const { timeMs, turnRateDegPerS } = record;
-      const distanceMs = Math.max(before.timeMs - timeMs, timeMs - after.timeMs);
-      const angleDeg = getAngle(record);
-      if (angleDeg === null || distanceMs < TRANSITION_MS || distanceMs > WINDOW_MS) return [];
-      return [{ offsetMs: timeMs - after.timeMs, angleDeg, turnRateDegPerS }];
-    });
   }
 }

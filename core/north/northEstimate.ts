@@ -11,7 +11,7 @@ const Z_SCORE_95 = 1.96;
 const TYPICAL_ANOMALY_UT = 1.5;
 const TYPICAL_BIAS_UT = 2;
 /** What no walk averages out: the declination model and the sensor's alignment in the device. */
-const SYSTEMATIC_ACCURACY_DEG = 1;
+const SYSTEMATIC_ACCURACY_DEG = 1.5;
 
 /** The range of the Earth's field at its surface. Anything beyond it is interference. */
 const MIN_EARTH_FIELD_UT = 22;

@@ -10,7 +10,7 @@ export interface NorthComparison {
   readonly changeDeg: number;
   /** The number of elements that would face another mountain. */
   readonly changedElementCount: number;
-  /** Null unless both have a measured accuracy. */
+  /** Null unless both are measurements of true north. */
   readonly verdict: "agree" | "lessAccurate" | "disagree" | null;
 }
 
@@ -57,6 +57,7 @@ function getVerdict(
 export function compareNorth(document: SpaceDocument, north: NorthMeasurement): NorthComparison {
   const { compassMark, elements } = document;
   const changeDeg = getAngleDifference(compassMark.planNorthAngleDeg, north.planNorthAngleDeg);
+  const savedAccuracyDeg = compassMark.source === "magnetic" ? null : compassMark.accuracyDeg;
   const changedElements = elements.filter(
     (element) =>
       getVectorDirection(getFacingVector(element), north.planNorthAngleDeg).mountainIndex !==
@@ -65,6 +66,6 @@ export function compareNorth(document: SpaceDocument, north: NorthMeasurement): 
   return {
     changeDeg,
     changedElementCount: changedElements.length,
-    verdict: getVerdict(changeDeg, compassMark.accuracyDeg, north.accuracyDeg ?? null),
+    verdict: getVerdict(changeDeg, savedAccuracyDeg, north.accuracyDeg ?? null),
   };
 }

@@ -6,8 +6,14 @@ export function getMean(values: readonly number[]): number {
   return getSum(values) / values.length;
 }
 
-export function getMedian(values: readonly number[]): number {
+/** The value below which `share` of `values` lie. */
+export function getQuantile(values: readonly number[], share: number): number {
   const sorted = Float64Array.from(values).sort();
-  const middle = (sorted.length - 1) / 2;
-  return (sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2;
+  const rank = (sorted.length - 1) * share;
+  const lower = sorted[Math.floor(rank)];
+  return lower + (rank % 1) * (sorted[Math.ceil(rank)] - lower);
+}
+
+export function getMedian(values: readonly number[]): number {
+  return getQuantile(values, 0.5);
 }
