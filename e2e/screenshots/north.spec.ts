@@ -4,7 +4,7 @@ import {
   layAlongShadow,
   openRecalibrate,
   setAfternoon,
-  walkUntilSteady,
+  walkRoundRoom,
 } from "../support/north";
 import { defineScreenshots } from "../support/screenshots";
 import { faceBearing, faceWall, openAppInRoom } from "../support/simulator";
@@ -55,7 +55,7 @@ defineScreenshots("recalibrate", async (page, capture) => {
   await capture("recalibrate-facing");
   await faceWall(page, 1);
   await tapButton(page, "I'm facing it");
-  await walkUntilSteady(page);
+  await walkRoundRoom(page);
   await capture("recalibrate-measuring");
   await tapButton(page, "Done");
   await expect(getVisibleText(page, /^North turns/)).toBeVisible();

@@ -6,6 +6,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useScene } from "../../hooks/useScene";
 import { useSettings } from "../../hooks/useSettings";
+import { formatRelativeTime } from "../../lib/formatRelativeTime";
 import { SPACING } from "../../styles/theme";
 import { ScenePreview } from "../canvas/ScenePreview";
 import { NorthSourceBadge } from "../plan/NorthSourceBadge";
@@ -40,7 +41,7 @@ export function MethodChoice({ document, onSelect, onMeasured }: Readonly<Props>
         <AppText color="secondary" isCentred>
           {compassMark.source === "magnetic"
             ? "Readings need true north. Choose a way to set it."
-            : "Choose a way to find north again. You will see both before anything is replaced."}
+            : `North was set ${formatRelativeTime(compassMark.capturedAt, new Date())}. Find it again, and compare the two before anything is replaced.`}
         </AppText>
       </View>
       {correctedNorth && (
@@ -55,7 +56,7 @@ export function MethodChoice({ document, onSelect, onMeasured }: Readonly<Props>
       <IconCard
         icon="gesture-tap"
         title="By hand"
-        message="Turn the ring, or enter a bearing that you know. Works from anywhere."
+        message="Turn the ring, or enter a bearing that you know."
         onPress={() => onSelect("manual")}
       />
     </Page>

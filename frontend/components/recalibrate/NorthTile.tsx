@@ -22,17 +22,19 @@ interface Props {
 export function NorthTile({ kind, north }: Readonly<Props>): ReactNode {
   const styles = useStyles();
   const { label, icon, color } = APPEARANCES[kind];
+  const angle = formatBearing(north.planNorthAngleDeg);
+  const source = describeNorthSource(north);
   return (
-    <View accessible style={styles.tile}>
+    <View accessible role="group" aria-label={`${label} north: ${angle}, ${source}`} style={styles.tile}>
       <Row>
         <Icon name={icon} color={color} size={18} />
         <AppText variant="label" color={color}>
           {label}
         </AppText>
       </Row>
-      <AppText variant="headline">{formatBearing(north.planNorthAngleDeg)}</AppText>
+      <AppText variant="headline">{angle}</AppText>
       <AppText variant="caption" color="secondary">
-        {describeNorthSource(north)}
+        {source}
       </AppText>
     </View>
   );

@@ -19,7 +19,7 @@ export function OnSiteCards({ onSelect }: Readonly<Props>): ReactNode {
       <IconCard
         icon="weather-sunny"
         title="Sun or shadow"
-        message="Lay the phone along a shadow in the room. Steel and wiring can't disturb it."
+        message="Lay the phone along a shadow. Nearby steel can't disturb it."
         onPress={() => onSelect("sun")}
       />
     </>

@@ -41,19 +41,19 @@ const STAGES = {
     detail: "Look slowly round the room until the phone recognises it.",
   },
   facing: {
-    hint: "Lay the blue line along the foot of the wall",
+    hint: "Lay the line along the wall's foot",
     title: "Face the highlighted wall",
-    detail: "Stand a few steps back, and turn until the line runs level with the wall's foot.",
+    detail: "Stand back, and turn until the blue line runs along its foot.",
   },
   walking: {
     hint: "Walk slowly round the room",
     title: "Measuring north",
-    detail: "North steadies as you walk and turn. Keep a step away from radiators and appliances.",
+    detail: "It steadies as you walk. Keep clear of radiators and appliances.",
   },
   turning: {
     hint: "Turn slowly through a full circle",
     title: "Measuring north",
-    detail: "North steadies as you turn. Keep a step away from radiators and appliances.",
+    detail: "It steadies as you turn. Keep clear of radiators and appliances.",
   },
 };
 
