@@ -116,7 +116,9 @@ export function fitField(observations: readonly FieldObservation[]): FieldFit {
   const varianceInflation = createSystem(weights).getVariance([...east, ...NO_SENSOR_ERRORS]);
   return {
     field,
-    scatterUt: Math.sqrt(getQuantile(getSquaredResiduals(solution), SCATTER_QUANTILE)) / QUANTILE_NORMAL_LENGTH,
+    scatterUt:
+      Math.sqrt(getQuantile(getSquaredResiduals(solution), SCATTER_QUANTILE)) /
+      QUANTILE_NORMAL_LENGTH,
     positionCount: 1 / sumProducts(weights, sumByCell(observations, weights, CORRELATION_LENGTH_M)),
     unresolvedBiasShare: Math.max(0, varianceInflation - 1) * BIAS_RIDGE,
   };

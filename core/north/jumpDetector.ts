@@ -9,7 +9,13 @@ import {
 import { toFloorPoint } from "../scan/floor";
 import type { DevicePose, Quaternion } from "../scan/frame";
 import { DRIFT_DURATION_MS, DRIFT_THRESHOLD_DEG, type Drift } from "./drift";
-import { measureJump, TRANSITION_MS, WINDOW_MS, type Candidate, type YawRecord } from "./measureJump";
+import {
+  measureJump,
+  TRANSITION_MS,
+  WINDOW_MS,
+  type Candidate,
+  type YawRecord,
+} from "./measureJump";
 import {
   getFloorAngle,
   getRotationVector,
@@ -24,7 +30,6 @@ const MIN_CANDIDATE_DEG = 3;
 /** The longest loss of tracking that the gyroscope bridges. */
 export const MAX_OUTAGE_MS = 3000;
 const HISTORY_MS = WINDOW_MS + MAX_OUTAGE_MS + DRIFT_DURATION_MS;
-
 
 function getHeight([before, after]: Candidate): number {
   return after.disagreementDeg - before.disagreementDeg;

@@ -28,8 +28,12 @@ export interface YawRecord {
 export type Candidate = readonly [before: YawRecord, after: YawRecord];
 
 /** The clockwise turn of the coordinates at a candidate, or null when the sensors do not bear it out. */
-export function measureJump(records: readonly YawRecord[], [before, after]: Candidate): number | null {
-  const getDistanceMs = ({ timeMs }: YawRecord): number => Math.max(before.timeMs - timeMs, timeMs - after.timeMs);
+export function measureJump(
+  records: readonly YawRecord[],
+  [before, after]: Candidate,
+): number | null {
+  const getDistanceMs = ({ timeMs }: YawRecord): number =>
+    Math.max(before.timeMs - timeMs, timeMs - after.timeMs);
   const nearbyRecords = records.filter((record) => getDistanceMs(record) <= WINDOW_MS);
   const getSamples = (getAngle: (record: YawRecord) => number | null): AngleSample[] =>
     nearbyRecords.flatMap((record) => {
@@ -50,7 +54,12 @@ export function measureJump(records: readonly YawRecord[], [before, after]: Cand
 
   // A jump turns the field too. When a steady compass shows none, the gyroscope is at fault.
   const middleDeg = (before.fieldAngleDeg ?? 0) + gyroscope.stepDeg / 2;
-  const compass = fitStep(getSamples(({ fieldAngleDeg }) => fieldAngleDeg === null ? null : getAngleDifference(middleDeg, fieldAngleDeg)));
-  const isContradicted = compass && Math.abs(compass.stepDeg) + 2 * compass.residualDeg < heightDeg / 2;
+  const compass = fitStep(
+    getSamples(({ fieldAngleDeg }) =>
+      fieldAngleDeg === null ? null : getAngleDifference(middleDeg, fieldAngleDeg),
+    ),
+  );
+  const isContradicted =
+    compass && Math.abs(compass.stepDeg) + 2 * compass.residualDeg < heightDeg / 2;
   return isContradicted ? null : gyroscope.stepDeg;
 }

@@ -2,7 +2,14 @@ import { quat, vec3 } from "gl-matrix";
 import { getAngleDifference, getUnitVector, toRadians } from "../geometry/angle";
 import { scalePoint } from "../geometry/point";
 import { NorthTracker, type NorthTrackerOptions, type TrackingFault } from "../north/northTracker";
-import { composeRotations, createYawRotation, getRotationVector, rotateVector, toUnitQuaternion, toVector3 } from "../north/orientation";
+import {
+  composeRotations,
+  createYawRotation,
+  getRotationVector,
+  rotateVector,
+  toUnitQuaternion,
+  toVector3,
+} from "../north/orientation";
 import type { SensorSample } from "../north/sensorSample";
 import { toWorldPoint } from "../scan/floor";
 import type { DevicePose, Quaternion, TrackingState, Vector3 } from "../scan/frame";
@@ -59,7 +66,8 @@ export class SyntheticWalk {
       const timeS = this.sampleCount / SAMPLE_RATE_HZ;
       const tracking = this.script.getTracking?.(timeS) ?? "normal";
       if (tracking === "paused") continue;
-      if (tracking !== "frozen" && this.script.poseSource !== "sensors") this.addFrame(timeS, tracking);
+      if (tracking !== "frozen" && this.script.poseSource !== "sensors")
+        this.addFrame(timeS, tracking);
       this.addSample(timeS);
     }
     return this;
@@ -67,7 +75,9 @@ export class SyntheticWalk {
 
   /** The absolute difference between the estimate and the floor angle `northDeg`. */
   getError(northDeg = 0): number {
-    return Math.abs(getAngleDifference(northDeg, this.tracker.getEstimate()?.magneticNorthAngleDeg ?? NaN));
+    return Math.abs(
+      getAngleDifference(northDeg, this.tracker.getEstimate()?.magneticNorthAngleDeg ?? NaN),
+    );
   }
 
   private addFrame(timeS: number, tracking: TrackingState): void {

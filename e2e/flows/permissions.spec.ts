@@ -32,8 +32,14 @@ test("permissions granted in Settings take effect on return", async ({ page }) =
   await expect(getVisibleText(page, "True north · ±")).toBeVisible();
 });
 
-test("with location refused, one confirmation applies the declination override", async ({ page }) => {
-  await openAppInRoom(page, { location: "blocked" }, { settings: { declinationOverrideDeg: -4.5 } });
+test("with location refused, one confirmation applies the declination override", async ({
+  page,
+}) => {
+  await openAppInRoom(
+    page,
+    { location: "blocked" },
+    { settings: { declinationOverrideDeg: -4.5 } },
+  );
   await tapButton(page, "Scan room");
   await tapButton(page, "Use 4.5° W");
 

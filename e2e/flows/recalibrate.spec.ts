@@ -3,7 +3,14 @@ import { getButton, getVisibleText, openSpace, setDevOption, tapButton } from ".
 import { tapPlanPoint } from "../support/canvas";
 import { createPdf, TWO_ROOM_DRAWING } from "../support/importFixtures";
 import { pickFile } from "../support/importing";
-import { createSavedRoom, layAlongShadow, measureByCompass, openRecalibrate, setAfternoon, walkRoundRoom } from "../support/north";
+import {
+  createSavedRoom,
+  layAlongShadow,
+  measureByCompass,
+  openRecalibrate,
+  setAfternoon,
+  walkRoundRoom,
+} from "../support/north";
 import { captureWholeRoom, saveScan, startScan } from "../support/scan";
 import { faceWall, jumpTracking, openAppInRoom, setSimulator } from "../support/simulator";
 import { expect, test } from "../support/test";
@@ -21,7 +28,9 @@ async function expectWithinOneDegree(locator: Locator, expectedDeg: number) {
   expect(Math.abs(angleDeg - expectedDeg)).toBeLessThan(1);
 }
 
-test("Acceptance check 9: Recalibrate replaces the saved north and updates the bearings", async ({ page }) => {
+test("Acceptance check 9: Recalibrate replaces the saved north and updates the bearings", async ({
+  page,
+}) => {
   const document = createSavedRoom();
   await openAppInRoom(page, {}, { documents: [document] });
   await openRecalibrate(page);
@@ -36,13 +45,15 @@ test("Acceptance check 9: Recalibrate replaces the saved north and updates the b
   await page.reload();
   await openSpace(page, "Bedroom");
   await tapButton(page, "Recalibrate");
-  await expect(getVisibleText(page, "North was set just now")).toBeVisible();
+  await expect(getVisibleText(page, "Last set just now")).toBeVisible();
   await tapButton(page, "Back");
   await tapPlanPoint(page, document.plan, TOP_WALL);
   await expectWithinOneDegree(page.getByRole("heading", { name: "° · Hai" }), 360 - ROOM_NORTH_DEG);
 });
 
-test("a saved world needs no wall, and a wall is offered when it is not found", async ({ page }) => {
+test("a saved world needs no wall, and a wall is offered when it is not found", async ({
+  page,
+}) => {
   await openAppInRoom(page);
   await startScan(page);
   await captureWholeRoom(page);
@@ -63,7 +74,9 @@ test("a saved world needs no wall, and a wall is offered when it is not found", 
   await expect(getButton(page, "Use this wall")).toBeVisible();
 });
 
-test("a shadow gives north in spite of magnetic interference, and can be declined", async ({ page }) => {
+test("a shadow gives north in spite of magnetic interference, and can be declined", async ({
+  page,
+}) => {
   await setAfternoon(page);
   await openAppInRoom(page, { hasInterference: true }, { documents: [createSavedRoom()] });
   await openRecalibrate(page);
@@ -93,18 +106,22 @@ test("an imported plan gets its north on site, on a phone without AR", async ({ 
 });
 
 test("a magnetic scan is corrected by the override, even after a failed save", async ({ page }) => {
-  await openAppInRoom(page, { location: "blocked" }, {
-    documents: [createSavedRoom({ planNorthAngleDeg: 27.5, source: "magnetic", accuracyDeg: 2 })],
-    settings: { declinationOverrideDeg: -4.5 },
-  });
+  await openAppInRoom(
+    page,
+    { location: "blocked" },
+    {
+      documents: [createSavedRoom({ planNorthAngleDeg: 27.5, source: "magnetic", accuracyDeg: 2 })],
+      settings: { declinationOverrideDeg: -4.5 },
+    },
+  );
   await openRecalibrate(page);
   await tapButton(page, /^Your declination/);
   await expect(getTile(page, "New north")).toContainText("32.0°");
 
-  await setDevOption(page, "Disk", "Full");
+  await setDevOption(page, "Disk", "full");
   await tapButton(page, "Replace");
   await expect(getVisibleText(page, "Couldn't save")).toBeVisible();
-  await setDevOption(page, "Disk", "Working");
+  await setDevOption(page, "Disk", "writable");
   await tapButton(page, "Replace");
   await expect(getButton(page, "Recalibrate")).toBeVisible();
   await expect(getVisibleText(page, "Manual north · ±2°")).toBeVisible();

@@ -41,7 +41,7 @@ export function MethodChoice({ document, onSelect, onMeasured }: Readonly<Props>
         <AppText color="secondary" isCentred>
           {compassMark.source === "magnetic"
             ? "Readings need true north. Choose a way to set it."
-            : `North was set ${formatRelativeTime(compassMark.capturedAt, new Date())}. Find it again, and compare the two before anything is replaced.`}
+            : `Last set ${formatRelativeTime(new Date(compassMark.capturedAt), new Date())}. Find north again, and compare the two before anything is replaced.`}
         </AppText>
       </View>
       {correctedNorth && (

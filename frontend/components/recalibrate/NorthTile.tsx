@@ -25,7 +25,12 @@ export function NorthTile({ kind, north }: Readonly<Props>): ReactNode {
   const angle = formatBearing(north.planNorthAngleDeg);
   const source = describeNorthSource(north);
   return (
-    <View accessible role="group" aria-label={`${label} north: ${angle}, ${source}`} style={styles.tile}>
+    <View
+      accessible
+      role="group"
+      aria-label={`${label} north: ${angle}, ${source}`}
+      style={styles.tile}
+    >
       <Row>
         <Icon name={icon} color={color} size={18} />
         <AppText variant="label" color={color}>

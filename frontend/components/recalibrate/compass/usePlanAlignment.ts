@@ -32,11 +32,12 @@ export function usePlanAlignment(
 
   useEffect(
     () =>
-      session.watchDrift((rotationDeg) =>
+      session.watchDrift((rotationDeg, _pivot, startMs) => {
+        if (startMs <= alignedAtMs) return;
         setAlignment(
           (current) => current && { ...current, rotationDeg: current.rotationDeg - rotationDeg },
-        ),
-      ),
+        );
+      }),
     [session, alignedAtMs],
   );
 
@@ -45,7 +46,7 @@ export function usePlanAlignment(
     if (!view) return;
     void selectionAsync();
     setAlignment(alignByWall(wall, view.pointingDeg));
-    setAlignedAtMs(performance.now());
+    setAlignedAtMs(session.timeMs);
   }
 
   return { alignment, alignToWall };
