@@ -12,10 +12,11 @@ import {
 import type { SensorStep } from "./sensorSample";
 
 const IDENTITY: Quaternion = [0, 0, 0, 1];
-const SMOOTHING_MS = 500;
+const TILT_SMOOTHING_MS = 500;
+/** The field is averaged for this long on each side of a gap, to carry the yaw across it. */
+const FIELD_SMOOTHING_MS = 3000;
 /** Shorter, because without a gyroscope the smoothing delays the orientation itself. */
 const SMOOTHING_WITHOUT_GYROSCOPE_MS = 150;
-const REALIGNMENT_MS = 1000;
 
 /**
  * The device's orientation without AR. Gravity fixes the tilt and the gyroscope carries the yaw, so
@@ -26,23 +27,27 @@ export class AttitudeFilter {
   private orientation = IDENTITY;
   /** The smoothed floor angle of the magnetic field. */
   private fieldAngleDeg: number | null = null;
-  private timeSinceGapMs = Infinity;
+  private stepsSinceGap = 0;
+  private remainingRealignmentMs = 0;
 
   addStep({ sample, durationMs, meanRotationRate, isAfterGap }: SensorStep): Quaternion {
-    if (isAfterGap && this.fieldAngleDeg !== null) this.timeSinceGapMs = 0;
-    else this.timeSinceGapMs += durationMs;
-    const smoothingMs = sample.rotationRate ? SMOOTHING_MS : SMOOTHING_WITHOUT_GYROSCOPE_MS;
-    const gain = isAfterGap
-      ? 1
-      : durationMs / (durationMs + Math.min(smoothingMs, this.timeSinceGapMs));
+    this.stepsSinceGap = isAfterGap ? 1 : this.stepsSinceGap + 1;
+    this.remainingRealignmentMs -= durationMs;
+    if (isAfterGap && this.fieldAngleDeg !== null) this.remainingRealignmentMs = FIELD_SMOOTHING_MS;
+
+    // A plain mean of the samples since the gap, which becomes a moving one after `smoothingMs`.
+    const getGain = (smoothingMs: number): number => {
+      const windowMs = sample.rotationRate ? smoothingMs : SMOOTHING_WITHOUT_GYROSCOPE_MS;
+      return Math.max(1 / this.stepsSinceGap, durationMs / (durationMs + windowMs));
+    };
 
     if (meanRotationRate) {
       this.orientation = integrateRotationRate(this.orientation, meanRotationRate, durationMs);
     }
-    this.correctTilt(sample.acceleration, gain);
+    this.correctTilt(sample.acceleration, getGain(TILT_SMOOTHING_MS));
     if (sample.magneticField) {
-      const isYawKnown = meanRotationRate !== null && this.timeSinceGapMs > REALIGNMENT_MS;
-      this.followField(sample.magneticField, gain, isYawKnown);
+      const isYawKnown = meanRotationRate !== null && this.remainingRealignmentMs <= 0;
+      this.followField(sample.magneticField, getGain(FIELD_SMOOTHING_MS), isYawKnown);
     }
     return this.orientation;
   }

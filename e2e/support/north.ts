@@ -5,7 +5,7 @@ import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import { createBedroomLayout, createTestDocument } from "@roomrose/core/testing/planFixtures";
 import { DEPTH_TOUR } from "../../dev/simulator/phone/tours";
 import { openSpace, tapButton } from "./app";
-import { faceBearing, faceWall, setSimulator } from "./simulator";
+import { faceBearing, faceWall } from "./simulator";
 
 /** At 15:00 UTC the simulated room stands on the prime meridian. */
 const AFTERNOON = new Date("2027-01-09T15:00:00Z");
