@@ -6,7 +6,8 @@ import { toVector3, UP } from "./orientation";
 import { getMean, getMedian, getQuantile, getSum } from "./statistics";
 
 const AXES = [0, 1, 2];
-const ITERATION_COUNT = 10;
+const MAX_ITERATION_COUNT = 10;
+const CONVERGENCE_UT = 0.005;
 
 /** The residual that an undisturbed room leaves. Larger ones lose weight. */
 const RESIDUAL_SCALE_UT = 2.5;
@@ -106,9 +107,11 @@ export function fitField(observations: readonly FieldObservation[]): FieldFit {
   const medianField = AXES.map((axis) => getMedian(observations.map(({ field }) => field[axis])));
   let solution = [...medianField, ...NO_SENSOR_ERRORS];
   let weights: number[] = [];
-  for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
+  for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration++) {
     weights = getWeights(getSquaredResiduals(solution), baseWeights);
+    const previousField = toVector3(solution);
     solution = createSystem(weights).solve();
+    if (vec3.distance(previousField, toVector3(solution)) < CONVERGENCE_UT) break;
   }
 
   const field = toVector3(solution);

@@ -26,7 +26,7 @@ export type TrackingFault =
       readonly ageMs: number;
     };
 
-interface NorthTrackerOptions {
+export interface NorthTrackerOptions {
   /** `sensors` derives the orientation from gravity and the gyroscope, and takes no frames. */
   readonly poseSource: "camera" | "sensors";
   /** When true, the estimate is moved into the new coordinates before a drift is reported. */

@@ -25,9 +25,11 @@ export async function renderComponent(
     ...services,
   });
   await runtime.settings.saveValue({ ...DEFAULT_SETTINGS, ...settings });
+  // A finite gcTime leaves a timer running, which keeps Jest from exiting.
+  const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
   await render(
     <RuntimeContext value={runtime}>
-      <QueryClientProvider client={new QueryClient()}>
+      <QueryClientProvider client={queryClient}>
         <NavigationContainer>{element}</NavigationContainer>
       </QueryClientProvider>
     </RuntimeContext>,

@@ -19,6 +19,8 @@ import { OnSiteCards, type OnSiteMethod } from "./OnSiteCards";
 export type RecalibrationMethod = OnSiteMethod | "manual";
 
 const PREVIEW_HEIGHT_RATIO = 0.3;
+/** In a shorter window the preview would push the methods off the screen. */
+const MIN_PREVIEW_WINDOW_HEIGHT = 700;
 
 interface Props {
   document: SpaceDocument;
@@ -36,12 +38,14 @@ export function MethodChoice({ document, onSelect, onMeasured }: Readonly<Props>
   return (
     <Page header={<ScreenHeader title="Recalibrate" />}>
       <View style={styles.summary}>
-        <ScenePreview scene={scene} size={Math.round(height * PREVIEW_HEIGHT_RATIO)} />
+        {height >= MIN_PREVIEW_WINDOW_HEIGHT && (
+          <ScenePreview scene={scene} size={Math.round(height * PREVIEW_HEIGHT_RATIO)} />
+        )}
         <NorthSourceBadge north={compassMark} />
         <AppText color="secondary" isCentred>
           {compassMark.source === "magnetic"
             ? "Readings need true north. Choose a way to set it."
-            : `Last set ${formatRelativeTime(new Date(compassMark.capturedAt), new Date())}. Find north again, and compare the two before anything is replaced.`}
+            : `Last set ${formatRelativeTime(new Date(compassMark.capturedAt), new Date())}. Nothing changes until you confirm.`}
         </AppText>
       </View>
       {correctedNorth && (

@@ -12,14 +12,15 @@ import { PlanCanvas } from "../canvas/PlanCanvas";
 import { SceneLayer } from "../canvas/SceneLayer";
 import { ButtonRow } from "../editor/ButtonRow";
 import { AppText } from "../shared/AppText";
-import { Banner } from "../shared/Banner";
+import { Badge } from "../shared/Badge";
 import { CanvasScreen } from "../shared/CanvasScreen";
 import { Panel } from "../shared/Panel";
 import { Row } from "../shared/Row";
 import { SaveFailedBanner } from "../shared/SaveFailedBanner";
 import { ScreenHeader } from "../shared/ScreenHeader";
-import { describeEffect, describeTurn, VERDICT_BANNERS } from "./describeComparison";
+import { describeEffect, describeTurn, VERDICT_BADGES } from "./describeComparison";
 import { NorthTile } from "./NorthTile";
+import { useHasSettled } from "./useHasSettled";
 
 interface Props {
   document: SpaceDocument;
@@ -34,6 +35,7 @@ export function NorthReview({ document, north, onBack }: Readonly<Props>): React
   // A copy, so that the figures hold still while the screen closes after a save.
   const [saved] = useState(document);
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
+  const hasSettled = useHasSettled("review");
   const savedScene = useScene(saved, null);
   const scene = useMemo(
     () => ({ ...savedScene, northAngleDeg: north.planNorthAngleDeg }),
@@ -55,12 +57,18 @@ export function NorthReview({ document, north, onBack }: Readonly<Props>): React
   }
 
   const buttons = [
-    { label: "Keep saved", onPress: navigation.goBack },
-    { label: "Replace", onPress: saveNorth },
+    { label: "Keep saved", isDisabled: !hasSettled, onPress: navigation.goBack },
+    { label: "Replace", isDisabled: !hasSettled, onPress: saveNorth },
   ];
 
   return (
-    <CanvasScreen header={<ScreenHeader title="Replace saved north?" onBack={onBack} />}>
+    <CanvasScreen
+      header={
+        <ScreenHeader title="Replace saved north?" onBack={onBack}>
+          {comparison.verdict && <Badge {...VERDICT_BADGES[comparison.verdict]} />}
+        </ScreenHeader>
+      }
+    >
       <PlanCanvas
         plan={saved.plan}
         bounds={getRingBounds(getRingPlacement(saved.plan, null))}
@@ -75,7 +83,6 @@ export function NorthReview({ document, north, onBack }: Readonly<Props>): React
           <NorthTile kind="new" north={north} />
         </Row>
         <AppText>{`${describeTurn(comparison)}. ${describeEffect(comparison)}`}</AppText>
-        {comparison.verdict && <Banner {...VERDICT_BANNERS[comparison.verdict]} />}
       </Panel>
     </CanvasScreen>
   );

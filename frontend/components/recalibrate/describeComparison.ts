@@ -1,13 +1,10 @@
 import type { NorthComparison } from "@roomrose/core/north/recalibration";
 import { formatCount } from "@roomrose/core/plan/describeRegion";
 
-export const VERDICT_BANNERS = {
-  agree: { tone: "success", message: "The two agree within their accuracy." },
-  lessAccurate: { tone: "info", message: "The two agree, and the saved north is more accurate." },
-  disagree: {
-    tone: "warning",
-    message: "They differ by more than their accuracy. If in doubt, measure again.",
-  },
+export const VERDICT_BADGES = {
+  agree: { tone: "success", icon: "check-circle", label: "They agree within their accuracy" },
+  lessAccurate: { tone: "info", icon: "information", label: "The saved north is more accurate" },
+  disagree: { tone: "warning", icon: "alert", label: "They differ by more than their accuracy" },
 } as const;
 
 export function describeTurn({ changeDeg }: NorthComparison): string {
