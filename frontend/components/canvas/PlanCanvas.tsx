@@ -2,7 +2,14 @@ import { expandBounds, isPointInBounds, toScreenPoint } from "@roomrose/core/dra
 import type { Point } from "@roomrose/core/geometry/point";
 import type { Bounds } from "@roomrose/core/geometry/polygon";
 import type { FloorPlan } from "@roomrose/core/plan/planSchema";
-import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from "react";
+import {
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useState,
+  type ReactNode,
+} from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { SPACING } from "../../styles/theme";
@@ -93,6 +100,8 @@ function MeasuredCanvas({
     [drawnViewport, visibleBounds, size, palette],
   );
   const gesture = useCanvasGesture(controller, canvas.view, handlers);
+  // The transform already moves the old drawing into place, so the redraw need not block a frame.
+  const drawnCanvas = useDeferredValue(canvas);
   return (
     <CanvasContext value={canvas}>
       <GestureDetector gesture={gesture}>
@@ -104,8 +113,11 @@ function MeasuredCanvas({
           style={styles.canvas}
           {...wheelProps}
         >
-          <ViewportTransform drawnViewport={drawnViewport} displayedViewport={displayedViewport}>
-            {children}
+          <ViewportTransform
+            drawnViewport={drawnCanvas.view.viewport}
+            displayedViewport={displayedViewport}
+          >
+            <CanvasContext value={drawnCanvas}>{children}</CanvasContext>
           </ViewportTransform>
           {fixedLayer}
         </View>

@@ -7,7 +7,7 @@ import { getElementPosition } from "@roomrose/core/plan/elementGeometry";
 import { findSelectionAt } from "@roomrose/core/reading/planSelection";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import { selectionAsync } from "expo-haptics";
-import type { ReactNode } from "react";
+import { useDeferredValue, type ReactNode } from "react";
 import type { AppNavigation } from "../../app/navigation/routes";
 import { useScene } from "../../hooks/useScene";
 import { PlanCanvas } from "../canvas/PlanCanvas";
@@ -25,7 +25,8 @@ export function PlanViewer({ document }: Readonly<{ document: SpaceDocument }>):
   const navigation = useNavigation<AppNavigation>();
   const selection = useViewerSelection(document);
   const { roomId, subject, element, item, mountainIndex, selectRoom, setSelection } = selection;
-  const scene = useScene(document, roomId, mountainIndex);
+  // Highlighting a mountain redraws the whole scene, which must not delay the reading.
+  const scene = useScene(document, roomId, useDeferredValue(mountainIndex));
   const layerChoice = useLayerChoice(document);
   const { layer } = layerChoice;
 

@@ -8,6 +8,7 @@ import { usePersonalLayer } from "../../hooks/useHousehold";
 import { EntryList } from "../layers/EntryList";
 import { AppText } from "../shared/AppText";
 import { Banner } from "../shared/Banner";
+import { Deferred } from "../shared/Deferred";
 import { Section } from "../shared/Section";
 import { DivisionStrip } from "./DivisionStrip";
 import { IconLine } from "./IconLine";
@@ -65,25 +66,30 @@ export function ReadingDetails({ reading, layer, onSelectMountain }: Readonly<Pr
         currentIndex={details.division?.index}
       />
       <PointsCard details={details} />
-      {details.advice !== null && (
-        <Section>
-          <IconLine icon="lightbulb-outline" color="action" text={details.advice} />
+      <Deferred>
+        {details.advice !== null && (
+          <Section>
+            <IconLine icon="lightbulb-outline" color="action" text={details.advice} />
+          </Section>
+        )}
+        {details.location && (
+          <LocationRow location={details.location} onSelectMountain={onSelectMountain} />
+        )}
+        {personalLayer && layer?.kind !== "personal" && (
+          <EntryList
+            title={personalLayer.title}
+            entries={getLayerEntries(personalLayer, reading)}
+          />
+        )}
+        <ReadingNotes details={details} />
+        <Section title={`About ${formatMountain(mountain)}`}>
+          <AppText>{details.summary}</AppText>
+          <AppText variant="caption" color="secondary">
+            {details.attributesText}
+          </AppText>
         </Section>
-      )}
-      {details.location && (
-        <LocationRow location={details.location} onSelectMountain={onSelectMountain} />
-      )}
-      {personalLayer && layer?.kind !== "personal" && (
-        <EntryList title={personalLayer.title} entries={getLayerEntries(personalLayer, reading)} />
-      )}
-      <ReadingNotes details={details} />
-      <Section title={`About ${formatMountain(mountain)}`}>
-        <AppText>{details.summary}</AppText>
-        <AppText variant="caption" color="secondary">
-          {details.attributesText}
-        </AppText>
-      </Section>
-      <TermLinks termIds={TERM_IDS} />
+        <TermLinks termIds={TERM_IDS} />
+      </Deferred>
     </>
   );
 }
