@@ -12,15 +12,15 @@ const FIGURE_SIZE = 440;
 
 export function renderLayerStyles({ palette }: DrawingTheme): Html {
   const css = `
-    .layer { font-size: 8.5pt; line-height: 1.3; }
+    .layer { font-size: 8pt; line-height: 1.3; }
     .layer .chart { display: flex; align-items: center; gap: 12pt; }
-    .layer .figure { flex: none; width: 55%; margin: 0; }
-    .layer table { table-layout: fixed; width: 99%; margin-bottom: 5pt; text-align: center; }
-    .layer td { height: 54pt; padding: 2pt; border: 0.75pt solid ${palette.brass}; }
+    .layer .figure { flex: none; width: 52%; margin: 0; }
+    .layer table { table-layout: fixed; width: 99%; text-align: center; }
+    .layer td { height: 48pt; padding: 2pt; border: 0.75pt solid ${palette.brass}; }
     .layer td b { display: block; font-size: 11pt; }
     .layer .entries { display: flex; flex-wrap: wrap; gap: 5pt 4%; break-inside: auto; }
     .layer .entries > div { width: 48%; break-inside: avoid; }
-    .layer > small { display: block; margin-top: 8pt; }`;
+    .layer .note { display: block; margin-top: 5pt; }`;
   return { markup: `<style>${css}</style>` };
 }
 
@@ -72,10 +72,10 @@ export function renderLayerSection(
         <table>
           ${rows}
         </table>
-        <small>${getSquaresCaption(layer)}</small>
+        <small class="note">${getSquaresCaption(layer)}</small>
+        <small class="note">${layer.conventions}</small>
       </div>
     </div>
     ${renderEntries(layer.highlights)} ${renderEntries(layer.squares.map(({ entry }) => entry))}
-    <small>${layer.conventions}</small>
   </section>`;
 }
