@@ -12,7 +12,7 @@ interface Edit {
 }
 
 /** Every edit gives its space a unique one-word name, which survives in the name of a copy. */
-export function getEditName({ space }: Version): string {
+function getEditName({ space }: Version): string {
   return space.name.split(" ")[0];
 }
 

@@ -6,7 +6,7 @@ import { createDevSettings } from "../../dev/server/devSettings";
 import { getButton, openApp, tapButton, type AppSetup } from "./app";
 import { collectProblems, expect, test as baseTest } from "./test";
 
-export const EMAIL = "me@example.com";
+const EMAIL = "me@example.com";
 
 /** Chromium logs every refused or offline request as a console error. */
 const FAILED_REQUEST_PATTERN = /Failed to load resource/;
@@ -59,6 +59,7 @@ interface Fixtures {
 export const test = baseTest.extend<Fixtures>({
   expectedErrorPattern: FAILED_REQUEST_PATTERN,
 
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern here.
   api: async ({}, runTest) => {
     const api = await startApi();
     await runTest(api);

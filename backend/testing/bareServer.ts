@@ -1,7 +1,7 @@
-import { openDatabase } from "@roomrose/backend/persistence/database";
+import { openDatabase } from "../persistence/database";
 import { fastify } from "fastify";
 
-// The baseline: one prepared, indexed query, with no authentication, validation or request log.
+// The benchmark's baseline: one indexed query, with no authentication, validation or request log.
 const pool = openDatabase(String(process.env.DATABASE_URL)).$client;
 const server = fastify({ logger: true });
 
