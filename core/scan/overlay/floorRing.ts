@@ -17,10 +17,11 @@ export interface FloorRing {
 
 /** Further away than this, the ring is seen too obliquely to read. */
 const MAX_DISTANCE_M = 3.2;
+const MAX_SCREEN_DIAMETER = 620;
 /** Leaves room for the north marker, and for perspective, which widens the near half. */
 const FILL_RATIO = 0.86;
 /** Perspective makes the far half of the ring the smaller part of its height on screen. */
-const FAR_HALF_RATIO = 0.42;
+const FAR_HALF_RATIO = 0.4;
 
 /** A ring ahead of the user, as large as fits between the screen rows `top` and `bottom`. */
 export function placeRingAhead(
@@ -38,7 +39,7 @@ export function placeRingAhead(
   const adjacentRay = getViewRay(view, { ...screenCentre, x: screenCentre.x + 1 });
   const metresPerPoint = depth * vec3.distance(ray.direction, adjacentRay.direction);
   const foreshortening = phoneHeight / Math.hypot(phoneHeight, depth * x, depth * z);
-  const screenDiameter = Math.min(view.width, (bottom - top) / foreshortening);
+  const screenDiameter = Math.min(view.width, MAX_SCREEN_DIAMETER, (bottom - top) / foreshortening);
   return {
     centre: toFloorPoint(getRayPoint(ray, depth)),
     radius: (FILL_RATIO * screenDiameter * metresPerPoint) / 2,

@@ -21,7 +21,7 @@ import { findSurfaceHit, type Surface } from "../surfaces";
 import { drawOutlinedLine, drawSurfaces } from "./drawSurfaces";
 import { createFloorLinePath } from "./floorPaths";
 import type { FloorRing } from "./floorRing";
-import { drawFloorWarnings, getFloorWarnings } from "./floorWarnings";
+import { getFloorWarnings } from "./floorWarnings";
 
 /** A saved plan and its ring, in floor coordinates. It does not change from frame to frame. */
 export interface LiveScene {
@@ -78,10 +78,10 @@ export function createLiveScene(
   };
 }
 
-/** Everything but the ring itself. */
+/** The walls, the rays and the mountains' markers. */
 export function drawLiveScene(
   view: CameraView,
-  { ring: { floorHeight }, surfaces, rays, mountainPoints, warnings }: LiveScene,
+  { ring: { floorHeight }, surfaces, rays, mountainPoints }: LiveScene,
   labelLanguage: LabelLanguage,
 ): Shape[] {
   const isChinese = isChineseLabelLanguage(labelLanguage);
@@ -96,7 +96,6 @@ export function drawLiveScene(
   const markerPaths = labels.map(({ position }) => createCirclePath(position, MARKER_RADIUS));
   return [
     ...drawOutlinedLine(rayPaths, "brassLight", 1),
-    ...drawFloorWarnings(view, warnings, floorHeight),
     ...drawSurfaces(view, surfaces),
     createPathShape(markerPaths, { fill: "ringBand", stroke: "brassLight", strokeWidth: 1.5 }),
     ...labels,

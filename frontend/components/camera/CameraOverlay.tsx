@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import type { Shape } from "@roomrose/core/drawing/shapes";
 import type { NorthEstimate } from "@roomrose/core/north/northEstimate";
 import type { FloorRing } from "@roomrose/core/scan/overlay/floorRing";
@@ -16,18 +17,27 @@ interface Props {
   getRing?: (view: TrackedView, estimate: NorthEstimate | null) => FloorRing | null;
   /** Drawn under the ring. */
   drawShapes?: (view: TrackedView) => Shape[];
+  /** Drawn over the ring. */
+  drawForeground?: (view: TrackedView) => Shape[];
 }
 
 /** The drawing over the camera's picture. It renders on every frame; its parents must not. */
-export function CameraOverlay({ session, getRing, drawShapes }: Readonly<Props>): ReactNode {
+export function CameraOverlay({
+  session,
+  getRing,
+  drawShapes,
+  drawForeground,
+}: Readonly<Props>): ReactNode {
   const { view, estimate } = useFrameState(session);
-  if (!view) return null;
+  const isFocused = useIsFocused();
+  if (!view || !isFocused) return null;
   const ring = getRing?.(view, estimate);
   return (
     <View aria-hidden testID="camera-overlay" style={styles.overlay}>
       <Svg width={view.width} height={view.height}>
         <ShapeList shapes={drawShapes?.(view) ?? []} palette={CAMERA_PALETTE} />
         {ring && <FloorRingView view={view} ring={ring} />}
+        <ShapeList shapes={drawForeground?.(view) ?? []} palette={CAMERA_PALETTE} />
       </Svg>
     </View>
   );

@@ -10,7 +10,7 @@ interface Props extends Omit<ComponentProps<typeof CameraOverlay>, "getRing"> {
 }
 
 /** Where the panel leaves less than this, the ring's near side goes under it. */
-const MIN_RING_HEIGHT = 190;
+const MIN_RING_HEIGHT = 160;
 
 /** An overlay whose ring lies ahead of the user, turned to the north that is being measured. */
 export function CompassOverlay({ declination, ...overlayProps }: Readonly<Props>): ReactNode {

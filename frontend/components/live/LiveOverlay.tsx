@@ -1,6 +1,7 @@
 import type { PlanElement } from "@roomrose/core/plan/planSchema";
 import { getElementSurface } from "@roomrose/core/scan/elementSurfaces";
 import { drawSelectedSurface } from "@roomrose/core/scan/overlay/drawSurfaces";
+import { drawFloorWarnings } from "@roomrose/core/scan/overlay/floorWarnings";
 import { drawLiveScene, type LiveScene } from "@roomrose/core/scan/overlay/liveScene";
 import type { ReactNode } from "react";
 import { useSettings } from "../../hooks/useSettings";
@@ -20,8 +21,9 @@ export function LiveOverlay({ session, scene, selectedElement }: Readonly<Props>
     <CameraOverlay
       session={session}
       getRing={() => scene.ring}
-      drawShapes={(view) => [
-        ...drawLiveScene(view, scene, labelLanguage),
+      drawShapes={(view) => drawLiveScene(view, scene, labelLanguage)}
+      drawForeground={(view) => [
+        ...drawFloorWarnings(view, scene.warnings, scene.anchor.floorHeight),
         ...(selectedSurface ? drawSelectedSurface(view, selectedSurface) : []),
       ]}
     />

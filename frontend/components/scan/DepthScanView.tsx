@@ -56,11 +56,14 @@ export function DepthScanView({
       onRoom={addRoomUpdate}
       onTap={showQuickReading}
     >
-      <CompassOverlay
-        session={session}
-        declination={declination}
-        drawShapes={(view) => drawSurfaces(view, surfaces)}
-      />
+      {/* Drawing pauses under the dialog, so that typing stays responsive. */}
+      {step.name !== "saving" && (
+        <CompassOverlay
+          session={session}
+          declination={declination}
+          drawShapes={(view) => drawSurfaces(view, surfaces)}
+        />
+      )}
       {hasTimedOut && surfaces.length === 0 ? (
         <NoTrackingPanel onUseSensors={onUseSensors} />
       ) : (

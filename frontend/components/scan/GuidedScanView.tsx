@@ -81,11 +81,13 @@ export function GuidedScanView({
       }
       onTap={isMarking ? controls.markPoint : showQuickReading}
     >
-      <CompassOverlay
-        session={session}
-        declination={declination}
-        drawShapes={(view) => drawGuidedScan(view, scan, { openingType, unit })}
-      />
+      {!snapshot && (
+        <CompassOverlay
+          session={session}
+          declination={declination}
+          drawShapes={(view) => drawGuidedScan(view, scan, { openingType, unit })}
+        />
+      )}
       {isMarking && <Reticle />}
       {hasTimedOut && scan.corners.length === 0 ? (
         <NoTrackingPanel onUseSensors={onUseSensors} />
