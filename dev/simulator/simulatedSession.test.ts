@@ -177,6 +177,15 @@ describe("a room recorder in the simulated room", () => {
     );
   });
 
+  it("keeps the walls when Finish is pressed again before any update", async () => {
+    const { session, recorder } = startSession();
+    advanceSeconds(20);
+    await recorder.finishCapture(session.camera);
+    await session.restartCamera();
+    const { layout } = convertRoomPlan(await recorder.finishCapture(session.camera));
+    expect(layout.plan.outline).toHaveLength(6);
+  });
+
   it("keeps the walls when scanning goes on after Finish", async () => {
     const { session, recorder } = startSession();
     advanceSeconds(20);

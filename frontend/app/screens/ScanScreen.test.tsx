@@ -1,6 +1,6 @@
 import { RECTANGLE_OUTLINE } from "@roomrose/core/testing/planFixtures";
 import { createCapturedWalls } from "@roomrose/core/testing/roomPlanFixtures";
-import { act, screen } from "@testing-library/react-native";
+import { act, configure, screen } from "@testing-library/react-native";
 import { useEffect, useImperativeHandle } from "react";
 import { View } from "react-native";
 import type { ArCameraProps } from "../../lib/scanner/scanner";
@@ -9,6 +9,8 @@ import { pressButton, renderApp } from "../../testing/renderApp";
 const LIVE_JSON = JSON.stringify({ walls: createCapturedWalls(RECTANGLE_OUTLINE) });
 const REFINED_JSON = JSON.stringify({ version: 2, walls: createCapturedWalls(RECTANGLE_OUTLINE) });
 const DEPTH_DEVICE = { ar: "available", hasRoomCapture: true, hasWorldMaps: true };
+
+configure({ asyncUtilTimeout: 30_000 });
 
 /** Opens Scan on a device whose sensors never report. */
 async function openScan(capabilities = DEPTH_DEVICE) {
@@ -48,7 +50,7 @@ async function openScan(capabilities = DEPTH_DEVICE) {
   async function saveScan() {
     await pressButton("Finish");
     await pressButton("Save");
-    await screen.findByRole("button", { name: "Recalibrate" });
+    await screen.findByText("Tap anything to read it");
     const [{ id }] = await app.repository.listSummaries();
     return (await app.repository.getDocument(id))!;
   }

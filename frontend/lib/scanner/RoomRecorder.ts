@@ -12,7 +12,8 @@ export class RoomRecorder {
   addUpdate(captureJson: string): string {
     if (this.hasCaptureEnded) this.earlierJson = this.json;
     this.hasCaptureEnded = false;
-    return this.setCapture(captureJson);
+    this.json = this.earlierJson ? mergeCapturedRooms(this.earlierJson, captureJson) : captureJson;
+    return this.json;
   }
 
   markCaptureEnded(): void {
@@ -22,16 +23,11 @@ export class RoomRecorder {
   /** Resolves to the refined room, or to the last update when the platform cannot refine it. */
   async finishCapture(camera: ArCameraHandle | null): Promise<string | null> {
     try {
-      if (camera) this.setCapture(await camera.finishRoom());
+      if (camera) this.addUpdate(await camera.finishRoom());
     } catch (error) {
       console.warn("finishRoom failed; using the last live room", error);
     }
     this.markCaptureEnded();
-    return this.json;
-  }
-
-  private setCapture(captureJson: string): string {
-    this.json = this.earlierJson ? mergeCapturedRooms(this.earlierJson, captureJson) : captureJson;
     return this.json;
   }
 }
