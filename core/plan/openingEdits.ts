@@ -20,7 +20,7 @@ import {
 } from "./openings";
 import type { PlanElement } from "./planSchema";
 
-export const MIN_OPENING_WIDTH_M = 0.1;
+const MIN_OPENING_WIDTH_M = 0.1;
 const ROUNDING_ERROR_M = 1e-9;
 
 /** The stretches of `wall` between `openings` that could hold another opening. */

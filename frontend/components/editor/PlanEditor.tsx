@@ -53,7 +53,8 @@ export function PlanEditor({
   );
   return (
     <CanvasScreen header={mode.kind === "trace" ? traceHeader : renderHeader(actions)}>
-      <EditorCanvas editor={editor} />
+      {/* The zoom is held in metres, so undoing a change of scale has to reset it. */}
+      <EditorCanvas key={layout.plan.scalePxPerM} editor={editor} />
       <ModePanel
         editor={editor}
         confirmButton={{ label: confirmLabel, onPress: () => onConfirm(layout) }}

@@ -18,7 +18,7 @@ function getHeading({ editor, newRoom }: Props): { title: string; hint: string }
   if (editor.newRoomOutline) {
     return {
       title: "Room found",
-      hint: "Add it as a named room of this home, or tap another room.",
+      hint: "Add it as a named room, or tap a different one.",
     };
   }
   return {

@@ -1,0 +1,36 @@
+import { createImageLayout } from "@roomrose/core/testing/editorFixtures";
+import { createTestDocument } from "@roomrose/core/testing/planFixtures";
+import { timeoutManager } from "@tanstack/react-query";
+import { screen } from "@testing-library/react-native";
+import { useEffect } from "react";
+import { phoneServices } from "../../lib/phoneServices";
+import { pressButton, renderApp } from "../../testing/renderApp";
+
+// The query cache keeps the image's URI for five minutes, and that timer would keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
+
+function CrashingWorkerPage({ onCrash }) {
+  useEffect(() => onCrash(), [onCrash]);
+  return null;
+}
+
+async function pressButtons(...names) {
+  for (const name of names) await pressButton(name);
+}
+
+test("when automatic tracing fails, the plan can still be traced by hand and saved", async () => {
+  const document = createTestDocument({ source: "import", layout: createImageLayout([]) });
+  const importer = { ...phoneServices.importer, WorkerPage: CrashingWorkerPage };
+  const { repository } = await renderApp({ documents: [document], services: { importer } });
+  await pressButtons(/^Open Study/, "Edit");
+  await screen.findByText("Couldn't trace this plan");
+
+  await pressButtons("Trace by hand", "Use a rectangle", "Save");
+  await screen.findByRole("button", { name: "Edit" });
+  expect((await repository.getDocument(document.space.id)).plan.outline).toHaveLength(4);
+});
