@@ -5,7 +5,7 @@ import type { PlanLayout } from "../plan/layout";
 import type { PlanElement } from "../plan/planSchema";
 import type { LengthUnit } from "../settings/settingsSchema";
 import { describeFinding, type FindingText } from "./describeFinding";
-import { getItemFindings, isCornerFinding } from "./findings";
+import { getFurnitureFindings, isCornerFinding } from "./findings";
 import { getEnvelope } from "./footprint";
 import { getBoxCorners } from "./geometry/box";
 import { getBeamOutline } from "./room/beams";
@@ -14,21 +14,18 @@ import type { CornerFinding } from "./rules/finding";
 
 /** A sharp corner that points at a piece. The geometry is in plan coordinates. */
 export interface CornerWarning extends FindingText {
-  /** The id of the corner element or of the table. */
-  readonly sourceId: string;
   readonly apex: Point;
   readonly cone: Polygon;
   readonly target: Polygon;
 }
 
 function getAllCornerFindings(layout: PlanLayout): CornerFinding[] {
-  return layout.furniture.flatMap((item) => getItemFindings(layout, item).filter(isCornerFinding));
+  return getFurnitureFindings(layout, null).filter(isCornerFinding);
 }
 
 export function getCornerWarnings(layout: PlanLayout, unit: LengthUnit): CornerWarning[] {
   return getAllCornerFindings(layout).map((finding) => ({
     ...describeFinding(finding, layout, unit),
-    sourceId: finding.beam.sourceId,
     apex: finding.line.origin,
     cone: getBeamOutline(finding.beam, finding.line),
     target: getBoxCorners(getEnvelope(finding.item)),

@@ -4,8 +4,8 @@ import { getRegionIds } from "../plan/regionIds";
 import type { FurnitureItem } from "./furnitureSchema";
 import { getRegionItems } from "./itemRegion";
 import { isOutsideRoom } from "./placement";
-import { createPiece } from "./room/piece";
-import { getRoomModel, getSurroundings } from "./room/roomModel";
+import { createPiece, type Piece } from "./room/piece";
+import { getRoomModel, getSurroundings, type RoomModel } from "./room/roomModel";
 import { applyRules } from "./rules/applyRules";
 import { findAlignedOpenings } from "./rules/doorLines";
 import {
@@ -15,12 +15,28 @@ import {
   type Finding,
   type ItemFinding,
 } from "./rules/finding";
+import { findCornersAimedByPiece } from "./rules/sharpCorners";
 
-/** Drawbacks come first. The pose of `item` may differ from the one in `layout`, as in a drag. */
-export function getItemFindings(layout: PlanLayout, item: FurnitureItem): ItemFinding[] {
+type Rule = (piece: Piece, room: RoomModel) => ItemFinding[];
+
+function checkItem(layout: PlanLayout, item: FurnitureItem, rules: readonly Rule[]): ItemFinding[] {
   const room = getSurroundings(layout, item);
   if (!hasRealScale(layout.plan) || isOutsideRoom(item, room)) return [];
-  return applyRules(createPiece(item), room);
+  const piece = createPiece(item);
+  return rules.flatMap((rule) => rule(piece, room));
+}
+
+/**
+ * The findings that involve `item`, drawbacks first. For a table, they include what its corners
+ * point at. The pose of `item` may differ from the one in `layout`, as in a drag.
+ */
+export function getItemFindings(layout: PlanLayout, item: FurnitureItem): ItemFinding[] {
+  return checkItem(layout, item, [findCornersAimedByPiece, applyRules]);
+}
+
+/** The findings of every piece in the region `roomId`, each once. */
+export function getFurnitureFindings(layout: PlanLayout, roomId: string | null): ItemFinding[] {
+  return getRegionItems(layout, roomId).flatMap((item) => checkItem(layout, item, [applyRules]));
 }
 
 /** The findings about the room `roomId` itself, or about every room when it is null. */
@@ -32,10 +48,9 @@ export function getRoomFindings(layout: PlanLayout, roomId: string | null): Alig
 
 /** Every drawback of the region and of the pieces in it. */
 export function getRegionDrawbacks(layout: PlanLayout, roomId: string | null): Finding[] {
-  const itemFindings = getRegionItems(layout, roomId).flatMap((item) =>
-    getItemFindings(layout, item),
+  return [...getRoomFindings(layout, roomId), ...getFurnitureFindings(layout, roomId)].filter(
+    isDrawback,
   );
-  return [...getRoomFindings(layout, roomId), ...itemFindings.filter(isDrawback)];
 }
 
 /** The sharp-corner check is the only one that the free tier includes. */

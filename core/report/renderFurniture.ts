@@ -75,11 +75,11 @@ export function renderFurnitureSection(request: ExportRequest, theme: DrawingThe
     ...drawDoorNumbers(document, roomId, viewport),
     ...drawItemNumbers(items, viewport, "wall"),
   ];
-  return html`<section>
+  return html`<section class="furniture">
     <h2>${items.length > 0 ? "Furniture" : "Lines through the room"}</h2>
     <p>
-      Shading and dotted lines mark what to check. Tradition gives no distances for these rules, so
-      they are Roomrose’s own.
+      Shading and dotted lines mark what to check. Tradition gives no distances, so they are
+      Roomrose’s own.
     </p>
     ${renderFigure(createSectionFigure({ ...request, includeRing: false, overlay }, []), "furniture", theme)}
     ${items.map((item, index) => renderItemCard(request, item, index + 1))}

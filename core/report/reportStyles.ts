@@ -35,6 +35,7 @@ export function createReportCss({ palette, fontFamilies }: DrawingTheme): string
 
     .card { margin-top: 10pt; padding: 11pt; border: 0.75pt solid ${palette.brassLight}; border-radius: 8pt; break-inside: avoid; }
     .card header { display: flex; align-items: center; gap: 10pt; }
+    .furniture .figure { width: 58%; margin-bottom: 0; }
     .piece header { margin-bottom: 7pt; }
     .piece .number { vertical-align: 1.5pt; }
     .character { flex: none; width: 38pt; border-radius: 7pt; font: 23pt/38pt ${fontFamilies.serif};

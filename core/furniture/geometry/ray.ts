@@ -47,6 +47,18 @@ export function getExitDistance({ origin, direction }: Ray, wall: Ray): number {
   return distance < -EPSILON ? Infinity : distance;
 }
 
+/** Every wall within `radius` of `point`, and possibly a few that are slightly further. */
+export function filterNearbyWalls(walls: readonly Ray[], point: Point, radius: number): Ray[] {
+  return walls.filter(({ origin, direction, length }) => {
+    const offsetX = point.x - origin.x;
+    const offsetY = point.y - origin.y;
+    return (
+      Math.abs(offsetX * direction.y - offsetY * direction.x) <= radius &&
+      Math.abs(offsetX * direction.x + offsetY * direction.y - length / 2) <= length / 2 + radius
+    );
+  });
+}
+
 /** Shortens `ray` to end at the first of `walls`. Returns `ray` itself when it reaches none. */
 export function clipRay(ray: Ray, walls: readonly Ray[]): Ray {
   let { length } = ray;

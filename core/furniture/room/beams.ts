@@ -4,6 +4,7 @@ import { doBoxesOverlap, getBoxCorners, type Box } from "../geometry/box";
 import {
   clipRay,
   createSpread,
+  filterNearbyWalls,
   getEntryDistance,
   getInwardNormal,
   getRayPoint,
@@ -53,17 +54,18 @@ export function createCornerBeam(sourceId: string, bisector: Ray, walls: readonl
     const direction = rotatePoint(bisector.direction, ratio * CORNER_HALF_ANGLE_DEG);
     return { origin: bisector.origin, direction, length: bisector.length };
   });
-  return createBeam(sourceId, rays, walls);
+  return createBeam(sourceId, rays, filterNearbyWalls(walls, bisector.origin, bisector.length));
 }
 
 /** One beam for each corner of `table` that is inside the room. */
 export function createTableBeams(sourceId: string, table: Box, walls: readonly Ray[]): Beam[] {
-  return getBoxCorners(table).flatMap((apex, index) => {
-    if (!isUnobstructed([table.centre, apex], walls)) return [];
+  const reach = table.halfWidth + table.halfDepth + TABLE_CORNER_REACH_M;
+  const nearbyWalls = filterNearbyWalls(walls, table.centre, reach);
+  return getBoxCorners(table).flatMap((origin, index) => {
+    if (!isUnobstructed([table.centre, origin], nearbyWalls)) return [];
     const direction = rotatePoint(table.front, BOX_BISECTORS_DEG[index]);
-    return [
-      createCornerBeam(sourceId, { origin: apex, direction, length: TABLE_CORNER_REACH_M }, walls),
-    ];
+    const bisector = { origin, direction, length: TABLE_CORNER_REACH_M };
+    return [createCornerBeam(sourceId, bisector, nearbyWalls)];
   });
 }
 

@@ -1,4 +1,6 @@
+import { expandBounds, isPointInBounds } from "../../drawing/viewport";
 import { getDistance, getDotProduct, type Point } from "../../geometry/point";
+import { getBounds } from "../../geometry/polygon";
 import { findMinimum } from "../../geometry/scalar";
 import {
   getClosestPointOnSegment,
@@ -7,9 +9,15 @@ import {
   getSegmentMidpoint,
   type Segment,
 } from "../../geometry/segment";
-import { getElementSegment, isOpening } from "../../plan/elementGeometry";
+import { getElementPosition, getElementSegment, isOpening } from "../../plan/elementGeometry";
 import type { PlanElement } from "../../plan/planSchema";
-import { createRay, getExitDistance, getRaySegment, type Ray } from "../geometry/ray";
+import {
+  createRay,
+  filterNearbyWalls,
+  getExitDistance,
+  getRaySegment,
+  type Ray,
+} from "../geometry/ray";
 
 export const MAX_WALL_THICKNESS_M = 0.35;
 const MIN_PARALLEL_COSINE = 0.95;
@@ -35,7 +43,7 @@ function projectOpening(
   const direction = getSegmentDirection(segment);
   const midpoint = getSegmentMidpoint(segment);
   const wall = findMinimum(
-    walls
+    filterNearbyWalls(walls, midpoint, MAX_WALL_THICKNESS_M)
       .filter((ray) => getDotProduct(ray.direction, direction) >= MIN_PARALLEL_COSINE)
       .map(getRaySegment),
     (candidate) => getDistanceToSegment(midpoint, candidate),
@@ -66,7 +74,10 @@ export function findRoomOpenings(
   roomId: string | null,
   walls: readonly Ray[],
 ): RoomOpening[] {
-  const marked = elements.filter(isOpening);
+  const bounds = expandBounds(getBounds(walls.map(({ origin }) => origin)), MAX_WALL_THICKNESS_M);
+  const marked = elements.filter(
+    (element) => isOpening(element) && isPointInBounds(getElementPosition(element), bounds),
+  );
   const openings = [
     ...marked.filter((element) => element.roomId === roomId),
     ...marked.filter((element) => element.roomId !== roomId),

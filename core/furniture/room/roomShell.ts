@@ -6,12 +6,7 @@ import {
   scalePoint,
   type Point,
 } from "../../geometry/point";
-import {
-  getPolygonArea,
-  getPolygonCentroid,
-  isPointInPolygon,
-  type Polygon,
-} from "../../geometry/polygon";
+import { isPointInPolygon, type Polygon } from "../../geometry/polygon";
 import { getSegmentDirection } from "../../geometry/segment";
 import {
   getElementPosition,
@@ -24,7 +19,7 @@ import type { PlanLayout } from "../../plan/layout";
 import type { PlanElement } from "../../plan/planSchema";
 import { getRegion } from "../../plan/regions";
 import { createRay, getInwardNormal, type Ray } from "../geometry/ray";
-import { findRoomIdAt } from "../itemRegion";
+import { findRoomIdAt, getInnerRooms } from "../itemRegion";
 import { MAX_SHARP_ANGLE_DEG, MIN_CORNER_WALL_M, WALL_CORNER_REACH_M } from "../thresholds";
 import { createCornerBeam, createDoorBeam, type Beam } from "./beams";
 import { findRoomOpenings, type RoomOpening } from "./roomOpenings";
@@ -65,14 +60,7 @@ function isSharpCorner(element: PlanElement): boolean {
 
 /** A region is bounded by its own elements, and by the outer side of each room drawn inside it. */
 function getBoundingElements({ plan, elements }: PlanLayout, roomId: string | null): PlanElement[] {
-  const { outline } = getRegion(plan, roomId);
-  const innerRooms = plan.rooms.filter(
-    (room) =>
-      roomId === null ||
-      (getPolygonArea(room.outline) < getPolygonArea(outline) &&
-        isPointInPolygon(getPolygonCentroid(room.outline), outline)),
-  );
-  const innerRoomIds = new Set<string | null>(innerRooms.map(({ id }) => id));
+  const innerRoomIds = new Set<string | null>(getInnerRooms(plan, roomId).map(({ id }) => id));
   return [
     ...getRegionElements(elements, roomId),
     ...elements

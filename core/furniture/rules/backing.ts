@@ -1,7 +1,7 @@
 import { scalePoint } from "../../geometry/point";
 import { findMinimum } from "../../geometry/scalar";
 import { getBoxCorners, getBoxPoint, type Box } from "../geometry/box";
-import { clipRay, createRay, createSpread, type Ray } from "../geometry/ray";
+import { clipRay, createRay, createSpread, filterNearbyWalls, type Ray } from "../geometry/ray";
 import type { Piece } from "../room/piece";
 import { isRayEndingAt, type RoomOpening } from "../room/roomOpenings";
 import type { RoomShell } from "../room/roomShell";
@@ -43,7 +43,8 @@ function isSolidWall(rays: readonly Ray[], { openings }: RoomShell): boolean {
 
 /** What is behind the piece's seat: a window, a solid wall, or neither. */
 export function findBacking({ item, seats: [seat] }: Piece, room: RoomShell): ItemFinding {
-  const rays = castRaysBehind(seat, room.walls);
+  const radius = seat.halfWidth + seat.halfDepth + Math.max(WINDOW_REACH_M, DESK_BACKING_REACH_M);
+  const rays = castRaysBehind(seat, filterNearbyWalls(room.walls, seat.centre, radius));
   const getRaysWithin = (reach: number): Ray[] =>
     rays.filter(({ length }) => length <= seat.halfDepth + reach);
 

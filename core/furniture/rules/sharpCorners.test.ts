@@ -95,6 +95,11 @@ describe("a table corner", () => {
     expect(findCorners(OUTLINES.square, chair, [source])).toHaveLength(expectedCount);
   });
 
+  test("is also among the findings of the table", () => {
+    const chair = createChairAt(1, 315);
+    expect(findCorners(OUTLINES.square, table, [chair])).toMatchObject([{ item: chair, table }]);
+  });
+
   test("does not point at the table's own chairs", () => {
     expect(findCorners(OUTLINES.square, table)).toEqual([]);
   });

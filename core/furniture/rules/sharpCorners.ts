@@ -1,7 +1,7 @@
 import { doBoxesOverlap } from "../geometry/box";
-import { traceBeam } from "../room/beams";
-import type { Piece } from "../room/piece";
-import type { RoomModel } from "../room/roomModel";
+import { createTableBeams, traceBeam } from "../room/beams";
+import { hasSharpCorners, type Piece } from "../room/piece";
+import { omitItem, type RoomModel } from "../room/roomModel";
 import type { CornerFinding } from "./finding";
 
 /** The wall and table corners that point at `piece` with no wall or other piece between. */
@@ -19,4 +19,14 @@ export function findSharpCorners(piece: Piece, room: RoomModel): CornerFinding[]
     const line = traceBeam(beam, seats, table ? [...obstacles, footprint] : obstacles);
     return line ? [{ type: "sharpCorner", item, table: table?.item ?? null, beam, line }] : [];
   });
+}
+
+/** The corners of the table `piece` that point at the other pieces in `room`. */
+export function findCornersAimedByPiece(piece: Piece, room: RoomModel): CornerFinding[] {
+  if (!hasSharpCorners(piece.item)) return [];
+  const tableBeams = createTableBeams(piece.item.id, piece.footprint, room.walls);
+  const furnishedRoom = { ...room, cornerBeams: [], tableBeams, pieces: [...room.pieces, piece] };
+  return room.pieces
+    .filter(({ envelope }) => tableBeams.some(({ bounds }) => doBoxesOverlap(bounds, envelope)))
+    .flatMap((other) => findSharpCorners(other, omitItem(furnishedRoom, other.item.id)));
 }

@@ -1,11 +1,9 @@
 import type { Mansion } from "../../layers/eightMansions";
-import { doBoxesOverlap } from "../geometry/box";
-import { createTableBeams } from "../room/beams";
-import { createPiece, hasSharpCorners, type Piece } from "../room/piece";
-import { omitItem, type RoomModel } from "../room/roomModel";
+import { createPiece, type Piece } from "../room/piece";
+import type { RoomModel } from "../room/roomModel";
 import { applyRules } from "../rules/applyRules";
 import type { ItemFinding } from "../rules/finding";
-import { findSharpCorners } from "../rules/sharpCorners";
+import { findCornersAimedByPiece } from "../rules/sharpCorners";
 import { isCramped } from "./access";
 import type { Candidate } from "./candidates";
 
@@ -41,15 +39,6 @@ function getPenalty(finding: ItemFinding): number {
   return finding.type === "sharpCorner" && finding.table
     ? TABLE_CORNER_PENALTY
     : PENALTIES[finding.type];
-}
-
-function findCornersAimedByPiece(piece: Piece, room: RoomModel): ItemFinding[] {
-  if (!hasSharpCorners(piece.item)) return [];
-  const tableBeams = createTableBeams(piece.item.id, piece.footprint, room.walls);
-  const furnishedRoom = { ...room, cornerBeams: [], tableBeams, pieces: [...room.pieces, piece] };
-  return room.pieces
-    .filter(({ envelope }) => tableBeams.some(({ bounds }) => doBoxesOverlap(bounds, envelope)))
-    .flatMap((other) => findSharpCorners(other, omitItem(furnishedRoom, other.item.id)));
 }
 
 function sumPenalties(findings: readonly ItemFinding[]): number {

@@ -99,7 +99,7 @@ describe("in random rooms, every suggestion", () => {
   test("has the findings that the piece gets once it is moved there", () => {
     for (const { document, place } of cases) {
       const expected = getItemFindings(upsertItem(document, place.item), place.item);
-      expect(place.findings.filter(({ item }) => item === place.item)).toEqual(expected);
+      expect(place.findings).toEqual(expected);
     }
   });
 

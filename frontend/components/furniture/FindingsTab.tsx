@@ -12,12 +12,15 @@ function LiveFindings({ editor, item }: Readonly<ItemProps>): ReactNode {
 
 /** The piece's findings, followed by the best place for it when that is an improvement. */
 export function FindingsTab({ editor, item }: Readonly<ItemProps>): ReactNode {
-  const { suggestions } = editor;
+  const { suggestions, drag } = editor;
+  const isDragging = useStore(drag.sampleStore, (dragged) => dragged !== null);
   const betterPlace = suggestions?.currentBest ? undefined : suggestions?.places.at(0);
   return (
     <>
       <LiveFindings editor={editor} item={item} />
-      {betterPlace && <PlaceCard editor={editor} item={item} place={betterPlace} index={0} />}
+      {betterPlace && !isDragging && (
+        <PlaceCard editor={editor} item={item} place={betterPlace} index={0} />
+      )}
       <FurnitureUnlockCard />
       <ReadingFooter />
     </>

@@ -65,11 +65,10 @@ export function FurnitureCanvas({ editor }: Readonly<Props>): ReactNode {
 
   function handleTap(point: Point, tolerance: number): void {
     void selectionAsync();
-    const placeIndex = findPointIndexAt(
-      places.map(({ centre }) => centre),
-      point,
-      tolerance,
-    );
+    // A tap that is meant for a piece must not move it to a place nearby.
+    const placeTolerance = findItemAt(document.furniture, point) ? tolerance / 2 : tolerance;
+    const placeCentres = places.map(({ centre }) => centre);
+    const placeIndex = findPointIndexAt(placeCentres, point, placeTolerance);
     if (placeIndex !== null) editor.moveToPlace(places[placeIndex]);
     else editor.selectItem(findItemAt(document.furniture, point, tolerance)?.id ?? null);
   }

@@ -16,7 +16,7 @@ function LiveReading({ editor, item }: Readonly<ItemProps>): ReactNode {
   const [title, subtitle] =
     reading.status === "ready"
       ? [
-          `${reading.caption} ${reading.bearingText} ${reading.mountain.name}`,
+          `${reading.caption} ${reading.bearingText}\u00a0${reading.mountain.name}`,
           isUnlocked ? reading.details.location?.text : undefined,
         ]
       : [reading.name, "Set north to read its direction"];
