@@ -17,7 +17,8 @@ export function usePermissionsQuery(): UseQueryResult<PermissionStatuses> {
     }),
     // A cached grant would start the camera before a revocation was noticed.
     gcTime: 0,
-    throwOnError: true,
+    // A later failure keeps the last statuses, so that it cannot end a scan.
+    throwOnError: (_error, { state }) => state.data === undefined,
   });
   const { refetch } = query;
   useEffect(() => permissions.watchChanges(() => void refetch()), [permissions, refetch]);
