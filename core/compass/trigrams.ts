@@ -1,6 +1,6 @@
 import type { LabelLanguage } from "../settings/settingsSchema";
 
-export const TRIGRAM_COUNT = 8;
+const TRIGRAM_COUNT = 8;
 export const TRIGRAM_SPAN_DEG = 45;
 
 export type DirectionCode = "N" | "NE" | "E" | "SE" | "S" | "SW" | "W" | "NW";

@@ -18,7 +18,8 @@ interface Props {
 export function GuideArticle({ topicId, onOpenTopic }: Readonly<Props>): ReactNode {
   const { width, height } = useWindowDimensions();
   const size = Math.min(MAX_FIGURE_SIZE, width - SPACING.lg * 2, height * MAX_FIGURE_HEIGHT_RATIO);
-  const nextTopicId = GUIDE_TOPIC_IDS.at(GUIDE_TOPIC_IDS.indexOf(topicId) + 1);
+  const nextTopicId =
+    GUIDE_TOPIC_IDS[(GUIDE_TOPIC_IDS.indexOf(topicId) + 1) % GUIDE_TOPIC_IDS.length];
   return (
     <>
       {topicId === "mountains" ? (
@@ -38,13 +39,11 @@ export function GuideArticle({ topicId, onOpenTopic }: Readonly<Props>): ReactNo
           </AppText>
         </View>
       ))}
-      {nextTopicId && (
-        <Button
-          label={`Next: ${GUIDE_TOPICS[nextTopicId].title}`}
-          variant="secondary"
-          onPress={() => onOpenTopic(nextTopicId)}
-        />
-      )}
+      <Button
+        label={`Next: ${GUIDE_TOPICS[nextTopicId].title}`}
+        variant="secondary"
+        onPress={() => onOpenTopic(nextTopicId)}
+      />
     </>
   );
 }
