@@ -18,7 +18,7 @@ import {
   type Segment,
 } from "../geometry/segment";
 import { areParallel, getDistanceToLine, intersectLines } from "../scan/roomplan/lines";
-import { getDominantAxis } from "../scan/wallAxis";
+import { getDominantAxis } from "../geometry/wallAxis";
 
 /** Lines that meet at less than this angle give an unstable intersection. */
 const MIN_CORNER_ANGLE_DEG = 20;

@@ -7,7 +7,7 @@ import { angleArbitrary, outlineArbitrary } from "../testing/arbitraries";
 import { createTestLayout, L_SHAPED_OUTLINE } from "../testing/planFixtures";
 import { alignScan } from "./alignScan";
 import { convertPlanToFloor } from "./floor";
-import { getAxisDeviation } from "./wallAxis";
+import { getAxisDeviation } from "../geometry/wallAxis";
 
 function alignOutline(outline, northAngleDeg) {
   return alignScan({ layout: createTestLayout(outline), floorHeight: -1.4 }, northAngleDeg);

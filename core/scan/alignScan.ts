@@ -5,7 +5,7 @@ import type { PlanLayout } from "../plan/layout";
 import { renumberElements } from "../plan/outlineNodes";
 import { transformLayout } from "../plan/transformLayout";
 import { convertFloorToPlan, type PlanAnchor } from "./floor";
-import { getClosestAxisDirection, getDominantAxis } from "./wallAxis";
+import { getClosestAxisDirection, getDominantAxis } from "../geometry/wallAxis";
 
 /** A finished scan, in floor coordinates. */
 export interface FloorScan {

@@ -5,7 +5,7 @@ import { getPolygonEdges, isSimplePolygon } from "../geometry/polygon";
 import { angleArbitrary, outlineArbitrary } from "../testing/arbitraries";
 import { L_SHAPED_OUTLINE, toPoints } from "../testing/planFixtures";
 import { squareOutline } from "./squareOutline";
-import { getAxisDeviation, getDominantAxis } from "./wallAxis";
+import { getAxisDeviation, getDominantAxis } from "../geometry/wallAxis";
 
 const errorArbitrary = fc.integer({ min: -4, max: 4 }).map((errorCm) => errorCm / 100);
 const cornerErrorsArbitrary = fc.array(fc.record({ x: errorArbitrary, y: errorArbitrary }), {

@@ -14,7 +14,7 @@ import {
   getSegmentMidpoint,
   type Segment,
 } from "../geometry/segment";
-import { getAxisDeviation, getDominantAxis, isNearAxis } from "./wallAxis";
+import { getAxisDeviation, getDominantAxis, isNearAxis } from "../geometry/wallAxis";
 
 /** The sine of 20°. The intersection of lines at a shallower angle is too sensitive to use. */
 const MIN_INTERSECTION_SINE = 0.34;

@@ -19,7 +19,7 @@ async function openScan(capabilities = DEPTH_DEVICE) {
     saveWorldMap: jest.fn(async () => new Uint8Array([1, 2, 3])),
     restart: jest.fn(),
   };
-  const onProps = jest.fn<void, [ArCameraProps]>();
+  const onProps = jest.fn();
   function ArCamera({ ref, ...props }: ArCameraProps) {
     useImperativeHandle(ref, () => camera);
     useEffect(() => onProps(props));

@@ -1,5 +1,5 @@
 import type { MiniPlanContent } from "@roomrose/core/scan/overlay/drawMiniPlan";
-import { getClosestAxisDirection, getDominantAxis } from "@roomrose/core/scan/wallAxis";
+import { getClosestAxisDirection, getDominantAxis } from "@roomrose/core/geometry/wallAxis";
 import { useEffect, useMemo, useState, type ReactNode } from "react";
 import type { CameraSession, CameraState } from "../../lib/scanner/CameraSession";
 import { MiniPlan } from "./MiniPlan";

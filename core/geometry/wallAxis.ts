@@ -1,6 +1,6 @@
-import { getAngleDifference, getPlanAngle } from "../geometry/angle";
-import { findMinimum } from "../geometry/scalar";
-import { getSegmentDirection, getSegmentLength, type Segment } from "../geometry/segment";
+import { getAngleDifference, getPlanAngle } from "./angle";
+import { findMinimum } from "./scalar";
+import { getSegmentDirection, getSegmentLength, type Segment } from "./segment";
 
 /** A wall of any length counts as square within this angle. */
 const SQUARE_TOLERANCE_DEG = 5;
