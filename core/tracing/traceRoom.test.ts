@@ -48,6 +48,8 @@ describe("traceRoom", () => {
       "a bed",
       [...createFlat(), ...createWalls(parsePoints("132,360 250,360 250,450 132,450"), 0.6)],
     ],
+    ["hollow walls and a solid partition", fillWalls(createFlatWalls(3), 255)],
+    ["grey walls and a black partition", fillWalls(createFlatWalls(3), 185)],
     ["a bold label", [...createFlat(), ...BOLD_LABEL]],
   ])("traces the whole of a room that has %s", (_, strokes) => {
     const room = traceRoom(analyzeStrokes(strokes), WEST_TAP);
@@ -60,6 +62,13 @@ describe("traceRoom", () => {
     expect(
       getIntersectionOverUnion(traceRoom(analysis, { x: 500, y: 480 }), balcony),
     ).toBeGreaterThan(0.95);
+  });
+
+  it("does not take the garden inside a plot boundary for a room", () => {
+    const plot = createWalls(parsePoints("100,100 620,100 620,620 100,620"), 0.6);
+    const house = parsePoints("120,120 600,120 600,250 250,250 250,600 120,600");
+    const analysis = analyzeStrokes([...plot, ...createWalls(house, WALL_THICKNESS)]);
+    expect(traceRoom(analysis, { x: 450, y: 450 })).toBeNull();
   });
 
   it("traces a room of a second storey that the outline leaves out", () => {

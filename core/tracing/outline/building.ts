@@ -32,7 +32,7 @@ const HOLLOW_WALL = { maxFaceThickness: 13, minThicknessRatio: 1.6 };
 const PLAUSIBLE = { minWallSupport: 0.4, minArea: 0.03 * PLAN_SIZE ** 2 };
 const CONFIDENT = {
   maxStrayWallShare: 0.015,
-  minClosedSupport: 0.9,
+  minClosedSupport: { solid: 0.9, hollow: 0.95 },
   maxCornerCount: 32,
   maxWallAreaShare: 0.4,
 };
@@ -88,7 +88,7 @@ function traceBuilding(layers: WallLayers): Building | null {
     isPlausible({ outline, wallSupport }) &&
     outline.length <= CONFIDENT.maxCornerCount &&
     countPixels(layers.walls) <= CONFIDENT.maxWallAreaShare * getPolygonArea(outline) &&
-    getSupport(outline, closedWalls) >= CONFIDENT.minClosedSupport;
+    getSupport(outline, closedWalls) >= CONFIDENT.minClosedSupport[layers.style];
   return { layers, footprint, outline, wallSupport, isConfident };
 }
 

@@ -20,7 +20,7 @@ import {
 import { closeMask, dilateMask, erodeMask } from "../raster/morphology";
 import type { Raster } from "../raster/raster";
 import type { Building } from "../outline/building";
-import { findHistogramLevel, type Drawing } from "../walls/strokes";
+import { estimateWallTone, findHistogramLevel, type Drawing } from "../walls/strokes";
 import { findHollowWalls, findSolidWalls } from "../walls/wallLayers";
 import { weighStrokes, WEIGHT_UNIT } from "./strokeWeights";
 
@@ -123,15 +123,11 @@ function estimateMinWeight(weightMaps: readonly Raster[], building: Building): n
   );
 }
 
-function addSolidPartitions(drawing: Drawing, building: Building): Mask {
-  const { layers } = building;
-  const weightMaps = weighStrokes(drawing, layers.tone);
-  const minWeight = estimateMinWeight(weightMaps, building);
-  const { walls } = findSolidWalls(drawing, Math.max(SOLID_WEIGHT.min, minWeight)) ?? layers;
-  const strokes = findEvenStrokes(weightMaps, minWeight);
+/** `walls` with the long strokes, and the stubs that touch either. */
+function addStrokes(walls: Mask, strokes: readonly Stroke[]): Mask {
   const longStrokes = strokes.filter((stroke) => getExtent(stroke) >= MIN_LENGTH.stroke);
   const nearWalls = dilateMask(
-    uniteMasks(layers.walls, drawComponents(longStrokes, walls)),
+    uniteMasks(walls, drawComponents(longStrokes, walls)),
     STUB_CONTACT_DISTANCE,
   );
   const partitions = strokes.filter((stroke) => countOverlap(stroke, nearWalls) > 0);
@@ -141,11 +137,7 @@ function addSolidPartitions(drawing: Drawing, building: Building): Mask {
   );
 }
 
-/** The building's walls together with the partitions that are too thin to matter to its outline. */
-export function findAllWalls(drawing: Drawing, building: Building): Mask {
-  const { layers, footprint } = building;
-  if (layers.style === "solid") return addSolidPartitions(drawing, building);
-  if (layers.style === "line") return layers.walls;
+function addHollowPartitions(drawing: Drawing, { layers, footprint }: Building): Mask {
   const { minThickness, thicknessShare, cavityShare } = HOLLOW_PARTITION;
   const partitions = findHollowWalls(drawing, {
     minThickness: Math.max(minThickness, thicknessShare * layers.thickness),
@@ -154,4 +146,18 @@ export function findAllWalls(drawing: Drawing, building: Building): Mask {
   if (!partitions) return layers.walls;
   const outerWalls = subtractMasks(layers.walls, erodeMask(footprint, layers.thickness));
   return uniteMasks(outerWalls, partitions.walls);
+}
+
+/** The building's walls together with the partitions that are too thin to matter to its outline. */
+export function findAllWalls(drawing: Drawing, building: Building): Mask {
+  const { layers } = building;
+  if (layers.style === "line") return layers.walls;
+  // Where walls are grey between black faces, a partition is all face.
+  const weightMaps = weighStrokes(drawing, estimateWallTone(drawing.ink, 1));
+  const minWeight = estimateMinWeight(weightMaps, building);
+  const walls =
+    layers.style === "hollow"
+      ? addHollowPartitions(drawing, building)
+      : (findSolidWalls(drawing, Math.max(SOLID_WEIGHT.min, minWeight)) ?? layers).walls;
+  return addStrokes(walls, findEvenStrokes(weightMaps, minWeight));
 }

@@ -3,9 +3,15 @@ import type { Polygon } from "../../geometry/polygon";
 import { findMinimum } from "../../geometry/scalar";
 import type { Building } from "../outline/building";
 import { fitPolygon } from "../polygon/fitPolygon";
-import { drawComponents, fillHoles, findComponents, type Component } from "../raster/components";
-import { subtractMasks, uniteMasks, type Mask } from "../raster/mask";
-import { closeMask, erodeMask, openMask } from "../raster/morphology";
+import {
+  countOverlap,
+  drawComponents,
+  fillHoles,
+  findComponents,
+  type Component,
+} from "../raster/components";
+import { countPixels, subtractMasks, uniteMasks, type Mask } from "../raster/mask";
+import { closeMask, dilateMask, erodeMask, openMask } from "../raster/morphology";
 import { closeOpenings } from "../walls/closeOpenings";
 
 /** Floor does not continue through a narrower passage. Outdoors, that leaves out roof overhangs. */
@@ -35,11 +41,19 @@ export function findFloorAreas({ layers, footprint }: Building, allWalls: Mask):
   const closedWalls = closeOpenings({ walls: allWalls, thickness }, lines);
   const interior = erodeMask(footprint, OUTLINE_INSET_PER_THICKNESS * thickness);
   const insideLines = fillHoles(closeMask(uniteMasks(lines, closedWalls), MAX_LINE_BREAK));
+  const outdoorAreas = splitFloor(
+    insideLines,
+    uniteMasks(footprint, closedWalls),
+    MIN_PASSAGE_WIDTH.outdoors,
+  );
+  const besideBuilding = dilateMask(footprint, MAX_LINE_BREAK);
+  // A larger area is the paper inside a sheet's border.
+  const maxArea = countPixels(footprint);
   return [
     splitFloor(interior, closedWalls, MIN_PASSAGE_WIDTH.indoors),
     splitFloor(fillHoles(closedWalls), closedWalls, MIN_PASSAGE_WIDTH.indoors),
-    splitFloor(insideLines, uniteMasks(footprint, closedWalls), MIN_PASSAGE_WIDTH.outdoors),
-  ];
+    outdoorAreas.filter((area) => countOverlap(area, besideBuilding) > 0),
+  ].map((areas) => areas.filter(({ area }) => area <= maxArea));
 }
 
 function getDistanceToArea(point: Point, { runs }: Component): number {

@@ -24,8 +24,10 @@ const MIN_TONE_SHARE = 0.88;
 /** A short piece is a pier between windows if most of it is as thick as a main wall. */
 const PIER = { minThickShare: 0.7, minAreaPerSquaredThickness: 0.4 };
 const MAIN_WALL_THICKNESS_SHARE = 0.45;
-/** A cavity is wider than its walls where they meet, over no more than this share of its area. */
-const MAX_JUNCTION_SHARE = 0.002;
+/** The share of a cavity that may be too broad: junctions, and on a long one also chimneys. */
+const MAX_BROAD_SHARE = { short: 0.002, long: 0.2 };
+/** Smaller closed shapes are letters. */
+const MIN_HOLLOW_PIER_EXTENT = 28;
 const OUTER_HOLLOW_WALL: HollowWallSize = { minThickness: MIN_WALL_THICKNESS, maxCavityWidth: 18 };
 
 /** One reading of which strokes in a drawing are its walls. */
@@ -95,13 +97,17 @@ export function findHollowWalls(drawing: Drawing, size = OUTER_HOLLOW_WALL): Wal
     STROKE_THRESHOLD.blurredHollow,
     STROKE_THRESHOLD.sharpHollow / drawing.blur,
   );
-  const faces = keepLongComponents(thresholdRaster(drawing.ink, share * tone), MIN_WALL_EXTENT);
+  const faces = keepLongComponents(
+    thresholdRaster(drawing.ink, share * tone),
+    MIN_HOLLOW_PIER_EXTENT,
+  );
   const paper = invertMask(faces);
   const broadPaper = erodeMask(paper, size.maxCavityWidth / 2);
-  const cavities = filterComponents(
-    paper,
-    (part) => countOverlap(part, broadPaper) <= MAX_JUNCTION_SHARE * part.area,
-  );
+  const cavities = filterComponents(paper, (part) => {
+    const maxShare =
+      getExtent(part) >= LONG_WALL_EXTENT ? MAX_BROAD_SHARE.long : MAX_BROAD_SHARE.short;
+    return countOverlap(part, broadPaper) <= maxShare * part.area;
+  });
   const strokes = uniteMasks(faces, cavities);
   return rejectThinWalls(
     separateWalls(drawing, { style: "hollow", tone, strokes }, size.minThickness),
