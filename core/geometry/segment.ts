@@ -71,3 +71,32 @@ export function getDistanceBetweenSegments(a: Segment, b: Segment): number {
     getDistanceToSegment(b[1], a),
   );
 }
+
+export function reverseSegment([start, end]: Segment): Segment {
+  return [end, start];
+}
+
+export function getPathSegments(path: readonly Point[]): Segment[] {
+  return path.slice(1).map((point, index) => [path[index], point]);
+}
+
+export function getTotalLength(segments: readonly Segment[]): number {
+  return segments.reduce((total, segment) => total + getSegmentLength(segment), 0);
+}
+
+/** Compares bounding boxes, to reject distant pairs before an exact test. */
+export function areBoundsWithin(a: Segment, b: Segment, distance: number): boolean {
+  return (
+    Math.min(a[0].x, a[1].x) - Math.max(b[0].x, b[1].x) <= distance &&
+    Math.min(b[0].x, b[1].x) - Math.max(a[0].x, a[1].x) <= distance &&
+    Math.min(a[0].y, a[1].y) - Math.max(b[0].y, b[1].y) <= distance &&
+    Math.min(b[0].y, b[1].y) - Math.max(a[0].y, a[1].y) <= distance
+  );
+}
+
+export function isNearSegment(point: Point, segment: Segment, distance: number): boolean {
+  return (
+    areBoundsWithin([point, point], segment, distance) &&
+    getDistanceToSegment(point, segment) <= distance
+  );
+}

@@ -1,7 +1,6 @@
 import { getCrossProduct, type Point } from "../geometry/point";
 import { isSimplePolygon, type Polygon } from "../geometry/polygon";
-import { doSegmentsCross } from "../geometry/segment";
-import { getPathSegments } from "../scan/roomplan/lines";
+import { doSegmentsCross, getPathSegments } from "../geometry/segment";
 import { MAX_ELEMENTS } from "../space/documentSchema";
 import { getRegionElements } from "./elements";
 import type { PlanLayout } from "./layout";

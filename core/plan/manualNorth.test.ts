@@ -2,11 +2,11 @@ import fc from "fast-check";
 import { getVectorDirection } from "../compass/bearing";
 import { getUnitVector } from "../geometry/angle";
 import { ORIGIN } from "../geometry/point";
-import { getRightNormal } from "../geometry/segment";
+import { getRightNormal, reverseSegment } from "../geometry/segment";
 import { angleArbitrary } from "../testing/arbitraries";
 import { createImageLayout } from "../testing/editorFixtures";
 import { createManualNorth, getNorthFromArrow, getNorthFromWall } from "./manualNorth";
-import { getReferenceLines, orientOutward, reverseSegment } from "./referenceLines";
+import { getReferenceLines, orientOutward } from "./referenceLines";
 
 const RIGHT_WALL = [
   { x: 4, y: 0 },

@@ -1,3 +1,4 @@
+import { areParallel, intersectLines } from "../geometry/line";
 import { addPoints, getDistance, scalePoint, type Point } from "../geometry/point";
 import {
   getDistanceToSegment,
@@ -5,7 +6,6 @@ import {
   getRightNormal,
   type Segment,
 } from "../geometry/segment";
-import { areParallel, intersectLines } from "../scan/roomplan/lines";
 import { getElementPosition, getElementSegment } from "./elementGeometry";
 import type { PlanLayout } from "./layout";
 import {

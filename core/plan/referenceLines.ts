@@ -1,6 +1,6 @@
 import { getDotProduct, subtractPoints, type Point } from "../geometry/point";
 import { getPolygonEdges, type Bounds } from "../geometry/polygon";
-import { getRightNormal, type Segment } from "../geometry/segment";
+import { getRightNormal, reverseSegment, type Segment } from "../geometry/segment";
 import { getRegionName } from "./describeRegion";
 import { getElementSegment } from "./elementGeometry";
 import { getElementName } from "./elements";
@@ -33,10 +33,6 @@ export function getReferenceLines({ plan, elements }: PlanLayout): ReferenceLine
     const roomPrefix = wall.roomId === null ? "" : `${getRegionName(plan, wall.roomId)} · `;
     return { segment: getElementSegment(wall), name: roomPrefix + getElementName(wall, walls) };
   });
-}
-
-export function reverseSegment([start, end]: Segment): Segment {
-  return [end, start];
 }
 
 /** Orders the ends of `segment` so that it faces away from `centre`, as an outer wall does. */

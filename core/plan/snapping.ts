@@ -1,4 +1,5 @@
 import { getUnitVector } from "../geometry/angle";
+import { areParallel, getDistanceToLine, intersectLines } from "../geometry/line";
 import {
   addPoints,
   getDistance,
@@ -17,7 +18,6 @@ import {
   getSegmentMidpoint,
   type Segment,
 } from "../geometry/segment";
-import { areParallel, getDistanceToLine, intersectLines } from "../scan/roomplan/lines";
 import { getDominantAxis } from "../geometry/wallAxis";
 
 /** Lines that meet at less than this angle give an unstable intersection. */

@@ -1,12 +1,6 @@
 import { rotatePoint } from "../geometry/angle";
-import {
-  addPoints,
-  getCrossProduct,
-  getDotProduct,
-  scalePoint,
-  subtractPoints,
-  type Point,
-} from "../geometry/point";
+import { intersectLines } from "../geometry/line";
+import { getCrossProduct, getDotProduct, type Point } from "../geometry/point";
 import { getPolygonEdges, isSimplePolygon, type Polygon } from "../geometry/polygon";
 import {
   getClosestPointOnSegment,
@@ -37,17 +31,13 @@ function rotateOntoAxis(wall: Segment, axisDeg: number): Segment {
 }
 
 function getJunction(incoming: Segment, outgoing: Segment, axisDeg: number): Point {
-  const incomingDirection = getSegmentDirection(incoming);
-  const outgoingDirection = getSegmentDirection(outgoing);
-  const sine = getCrossProduct(incomingDirection, outgoingDirection);
+  const sine = getCrossProduct(getSegmentDirection(incoming), getSegmentDirection(outgoing));
   if (Math.abs(sine) < MIN_INTERSECTION_SINE) {
     return isNearAxis(incoming, axisDeg)
       ? getClosestPointOnSegment(outgoing[0], incoming)
       : getClosestPointOnSegment(incoming[1], outgoing);
   }
-  const distance =
-    getCrossProduct(subtractPoints(outgoing[0], incoming[1]), outgoingDirection) / sine;
-  return addPoints(incoming[1], scalePoint(incomingDirection, distance));
+  return intersectLines(incoming, outgoing);
 }
 
 /**

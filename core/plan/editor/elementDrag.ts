@@ -3,10 +3,10 @@ import { getPolygonEdges } from "../../geometry/polygon";
 import {
   doSegmentsCross,
   getClosestPointOnSegment,
+  getPathSegments,
   getRightNormal,
   type Segment,
 } from "../../geometry/segment";
-import { getPathSegments } from "../../scan/roomplan/lines";
 import { getElementPosition, getElementSegment } from "../elementGeometry";
 import { findPointIndexAt } from "../hitTest";
 import type { PlanLayout } from "../layout";

@@ -1,7 +1,6 @@
 import type { Point } from "../../geometry/point";
 import { getPolygonEdges } from "../../geometry/polygon";
-import type { Segment } from "../../geometry/segment";
-import { getPathSegments } from "../../scan/roomplan/lines";
+import { getPathSegments, type Segment } from "../../geometry/segment";
 import type { SuggestedOpening } from "../../tracing/types";
 import { getElementSegment } from "../elementGeometry";
 import { getRegion } from "../regions";

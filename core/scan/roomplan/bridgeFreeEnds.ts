@@ -1,16 +1,21 @@
-import { interpolatePoints, type Point } from "../../geometry/point";
-import { doSegmentsCross, getSegmentLength, type Segment } from "../../geometry/segment";
-import { JOIN_DISTANCE_M, PARALLEL_TOLERANCE_DEG } from "./joinWalls";
 import {
-  areBoundsWithin,
   areParallel,
   getOffsetAlongLine,
-  getPathSegments,
   getPointAlongLine,
-  getTotalLength,
   intersectLines,
+} from "../../geometry/line";
+import { interpolatePoints, type Point } from "../../geometry/point";
+import {
+  areBoundsWithin,
+  doSegmentsCross,
+  getPathSegments,
+  getSegmentLength,
+  getTotalLength,
   isNearSegment,
-} from "./lines";
+  reverseSegment,
+  type Segment,
+} from "../../geometry/segment";
+import { JOIN_DISTANCE_M, PARALLEL_TOLERANCE_DEG } from "./joinWalls";
 import { VERTEX_TOLERANCE_M } from "./planarGraph";
 import { castRay } from "./rays";
 
@@ -35,8 +40,7 @@ function findFreeEnds(walls: readonly Segment[]): Segment[] {
   return walls.flatMap((wall) => {
     const isFree = (point: Point): boolean =>
       !walls.some((other) => other !== wall && isNearSegment(point, other, VERTEX_TOLERANCE_M));
-    const directedWalls: Segment[] = [wall, [wall[1], wall[0]]];
-    return directedWalls.filter(([, end]) => isFree(end));
+    return [wall, reverseSegment(wall)].filter(([, end]) => isFree(end));
   });
 }
 

@@ -1,3 +1,4 @@
+import { areParallel } from "../../geometry/line";
 import { getPolygonEdges, type Polygon } from "../../geometry/polygon";
 import { findMinimum } from "../../geometry/scalar";
 import {
@@ -5,13 +6,13 @@ import {
   getDistanceToSegment,
   getSegmentLength,
   getSegmentMidpoint,
+  isNearSegment,
   type Segment,
 } from "../../geometry/segment";
 import type { PlanLayout } from "../../plan/layout";
 import { addOpening, type NewOpening } from "../../plan/openings";
 import type { CapturedRoom, CapturedSurface } from "./capturedRoom";
 import { MAX_WALL_THICKNESS_M } from "./joinWalls";
-import { areParallel, isNearSegment } from "./lines";
 import { getSurfaceSegment } from "./surfaceGeometry";
 
 type OpeningKind = Pick<NewOpening, "type" | "isOpenPassage">;

@@ -1,5 +1,10 @@
 import { getPolygonArea, getPolygonEdges, isPointInPolygon } from "../../geometry/polygon";
-import { doSegmentsCross, type Segment } from "../../geometry/segment";
+import {
+  areBoundsWithin,
+  doSegmentsCross,
+  getTotalLength,
+  type Segment,
+} from "../../geometry/segment";
 import { createEmptyLayout, type PlanLayout } from "../../plan/layout";
 import { addRoom, setRegionOutline } from "../../plan/outline";
 import { addCapturedOpenings, getCapturedOpenings } from "./capturedOpenings";
@@ -7,7 +12,6 @@ import { parseCapturedRoom, type InvalidCapture } from "./capturedRoom";
 import { findRegions } from "./findRegions";
 import { getUncoveredParts } from "./floorGaps";
 import { identifyRooms } from "./identifyRooms";
-import { areBoundsWithin, getTotalLength } from "./lines";
 import { markCupboardDoors } from "./markCupboardDoors";
 import { recogniseFurniture } from "./recogniseFurniture";
 import { getFloorHeight, getFloorPolygon, getWallSegments } from "./surfaceGeometry";

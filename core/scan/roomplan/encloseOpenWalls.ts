@@ -1,8 +1,12 @@
 import { getPolygonEdges, isPointInPolygon } from "../../geometry/polygon";
 import { findMinimum } from "../../geometry/scalar";
-import { getSegmentMidpoint, type Segment } from "../../geometry/segment";
+import {
+  getSegmentMidpoint,
+  getTotalLength,
+  isNearSegment,
+  type Segment,
+} from "../../geometry/segment";
 import { MAX_WALL_THICKNESS_M } from "./joinWalls";
-import { getTotalLength, isNearSegment } from "./lines";
 import { findEnclosures, splitAtJunctions, VERTEX_TOLERANCE_M } from "./planarGraph";
 import { findClosures } from "./rays";
 

@@ -5,9 +5,13 @@ import {
   isPointInPolygon,
   type Polygon,
 } from "../../geometry/polygon";
-import { getSegmentMidpoint, type Segment } from "../../geometry/segment";
+import {
+  getSegmentMidpoint,
+  getTotalLength,
+  isNearSegment,
+  type Segment,
+} from "../../geometry/segment";
 import { MAX_WALL_THICKNESS_M } from "./joinWalls";
-import { getTotalLength, isNearSegment } from "./lines";
 import { findEnclosures } from "./planarGraph";
 import { findClosures } from "./rays";
 

@@ -4,13 +4,12 @@ import {
   toCounterClockwise,
   type Polygon,
 } from "../../geometry/polygon";
-import { getDistanceToSegment, type Segment } from "../../geometry/segment";
+import { getDistanceToSegment, getTotalLength, type Segment } from "../../geometry/segment";
 import { bridgeFreeEnds } from "./bridgeFreeEnds";
 import { encloseOpenWalls } from "./encloseOpenWalls";
 import { findBoundary, selectContainedWalls } from "./findBoundary";
 import { findFloorGaps } from "./floorGaps";
 import { joinWalls } from "./joinWalls";
-import { getTotalLength } from "./lines";
 import { findEnclosures } from "./planarGraph";
 
 /** A vertex this close to the line between its neighbours is not a corner. */

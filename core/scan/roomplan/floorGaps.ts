@@ -1,18 +1,18 @@
+import {
+  areParallel,
+  getDistanceToLine,
+  getPointAlongLine,
+  getProjectedRange,
+} from "../../geometry/line";
 import { getPolygonArea, getPolygonEdges, type Polygon } from "../../geometry/polygon";
 import {
+  areBoundsWithin,
   getClosestPointOnSegment,
   getSegmentLength,
   getSegmentMidpoint,
   type Segment,
 } from "../../geometry/segment";
 import { JOIN_DISTANCE_M, MAX_WALL_THICKNESS_M } from "./joinWalls";
-import {
-  areBoundsWithin,
-  areParallel,
-  getDistanceToLine,
-  getPointAlongLine,
-  getProjectedRange,
-} from "./lines";
 import { findEnclosures } from "./planarGraph";
 
 /** Wide enough to match the chords of a curved wall to those of its floor. */

@@ -4,13 +4,13 @@ import {
   isPointInPolygon,
   type Polygon,
 } from "../../geometry/polygon";
+import { getTotalLength } from "../../geometry/segment";
 import { MAX_ROOMS } from "../../plan/planSchema";
 import { toFloorPoint } from "../floor";
 import { findHostEdge, type CapturedOpening } from "./capturedOpenings";
 import type { CapturedSection } from "./capturedRoom";
 import { MIN_ROOM_AREA_M2 } from "./findBoundary";
 import type { Regions } from "./findRegions";
-import { getTotalLength } from "./lines";
 
 const MIN_ALCOVE_AREA_M2 = 0.3;
 /** Squared perimeter over area: 16 for a square, 21 for a rectangle of 3 by 1. */

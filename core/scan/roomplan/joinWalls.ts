@@ -1,15 +1,19 @@
-import { getDistance, type Point } from "../../geometry/point";
-import { findMinimum } from "../../geometry/scalar";
-import { getDistanceToSegment, getSegmentLength, type Segment } from "../../geometry/segment";
 import {
-  areBoundsWithin,
   areParallel,
   getDistanceToLine,
   getPointAlongLine,
   getProjectedRange,
   intersectLines,
+} from "../../geometry/line";
+import { getDistance, type Point } from "../../geometry/point";
+import { findMinimum } from "../../geometry/scalar";
+import {
+  areBoundsWithin,
+  getDistanceToSegment,
+  getSegmentLength,
   isNearSegment,
-} from "./lines";
+  type Segment,
+} from "../../geometry/segment";
 
 /** Walls that end within this distance of each other are meant to meet. */
 export const JOIN_DISTANCE_M = 0.3;

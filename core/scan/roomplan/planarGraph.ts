@@ -1,8 +1,15 @@
 import { getPlanAngle } from "../../geometry/angle";
+import { intersectLines } from "../../geometry/line";
 import { getDistance, subtractPoints, type Point } from "../../geometry/point";
 import { isCounterClockwise, type Polygon } from "../../geometry/polygon";
-import { doSegmentsCross, getProjectionRatio, type Segment } from "../../geometry/segment";
-import { areBoundsWithin, getPathSegments, intersectLines, isNearSegment } from "./lines";
+import {
+  areBoundsWithin,
+  doSegmentsCross,
+  getPathSegments,
+  getProjectionRatio,
+  isNearSegment,
+  type Segment,
+} from "../../geometry/segment";
 
 /** Points closer than this are one vertex. */
 export const VERTEX_TOLERANCE_M = 0.01;

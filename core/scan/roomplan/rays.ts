@@ -1,20 +1,16 @@
 import { rotatePoint } from "../../geometry/angle";
+import { areParallel, getOffsetAlongLine, intersectLines } from "../../geometry/line";
 import { findMinimum } from "../../geometry/scalar";
 import {
   getClosestPointOnSegment,
+  getPathSegments,
   getProjectionRatio,
   getSegmentMidpoint,
+  getTotalLength,
+  isNearSegment,
   type Segment,
 } from "../../geometry/segment";
 import { JOIN_DISTANCE_M, MAX_WALL_THICKNESS_M, PARALLEL_TOLERANCE_DEG } from "./joinWalls";
-import {
-  areParallel,
-  getOffsetAlongLine,
-  getPathSegments,
-  getTotalLength,
-  intersectLines,
-  isNearSegment,
-} from "./lines";
 import { VERTEX_TOLERANCE_M } from "./planarGraph";
 
 /** The path from the start of `ray` to the first segment that it hits or narrowly misses. */

@@ -2,11 +2,10 @@ import { vec3 } from "gl-matrix";
 import { toRadians } from "../../geometry/angle";
 import { getDistance, type Point } from "../../geometry/point";
 import { findMinimum } from "../../geometry/scalar";
-import type { Segment } from "../../geometry/segment";
+import { getPathSegments, type Segment } from "../../geometry/segment";
 import { toFloorPoint } from "../floor";
 import type { Vector3 } from "../frame";
 import type { CapturedBox, CapturedSurface } from "./capturedRoom";
-import { getPathSegments } from "./lines";
 
 /** One chord per mountain, so that each part of a curved wall has its own reading. */
 const MAX_CHORD_ANGLE_RAD = toRadians(15);

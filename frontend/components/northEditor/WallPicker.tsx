@@ -2,12 +2,16 @@ import { drawFacingArrow } from "@roomrose/core/drawing/drawSelection";
 import type { Shape } from "@roomrose/core/drawing/shapes";
 import { toScreenPoint, type Viewport } from "@roomrose/core/drawing/viewport";
 import { getPlanAngle } from "@roomrose/core/geometry/angle";
-import { getRightNormal, getSegmentMidpoint, type Segment } from "@roomrose/core/geometry/segment";
+import {
+  getRightNormal,
+  getSegmentMidpoint,
+  reverseSegment,
+  type Segment,
+} from "@roomrose/core/geometry/segment";
 import type { PlanLayout } from "@roomrose/core/plan/layout";
 import {
   getReferenceLines,
   orientOutward,
-  reverseSegment,
   type ReferenceLine,
 } from "@roomrose/core/plan/referenceLines";
 import { useMemo, useState, type ReactNode } from "react";

@@ -1,25 +1,14 @@
-import { toRadians } from "../../geometry/angle";
+import { toRadians } from "./angle";
 import {
   getCrossProduct,
   getDotProduct,
   interpolatePoints,
   subtractPoints,
   type Point,
-} from "../../geometry/point";
-import {
-  getDistanceToSegment,
-  getSegmentDirection,
-  getSegmentLength,
-  type Segment,
-} from "../../geometry/segment";
+} from "./point";
+import { getSegmentDirection, getSegmentLength, type Segment } from "./segment";
 
-export function getPathSegments(path: readonly Point[]): Segment[] {
-  return path.slice(1).map((point, index) => [path[index], point]);
-}
-
-export function getTotalLength(segments: readonly Segment[]): number {
-  return segments.reduce((total, segment) => total + getSegmentLength(segment), 0);
-}
+// A segment stands for the infinite line through its endpoints.
 
 export function areParallel(a: Segment, b: Segment, toleranceDeg: number): boolean {
   const sine = getCrossProduct(getSegmentDirection(a), getSegmentDirection(b));
@@ -53,21 +42,4 @@ export function getPointAlongLine(offset: number, line: Segment): Point {
 export function getProjectedRange(segment: Segment, line: Segment): [min: number, max: number] {
   const offsets = segment.map((point) => getOffsetAlongLine(point, line));
   return [Math.min(...offsets), Math.max(...offsets)];
-}
-
-/** Compares bounding boxes, to reject distant pairs before an exact test. */
-export function areBoundsWithin(a: Segment, b: Segment, distance: number): boolean {
-  return (
-    Math.min(a[0].x, a[1].x) - Math.max(b[0].x, b[1].x) <= distance &&
-    Math.min(b[0].x, b[1].x) - Math.max(a[0].x, a[1].x) <= distance &&
-    Math.min(a[0].y, a[1].y) - Math.max(b[0].y, b[1].y) <= distance &&
-    Math.min(b[0].y, b[1].y) - Math.max(a[0].y, a[1].y) <= distance
-  );
-}
-
-export function isNearSegment(point: Point, segment: Segment, distance: number): boolean {
-  return (
-    areBoundsWithin([point, point], segment, distance) &&
-    getDistanceToSegment(point, segment) <= distance
-  );
 }
