@@ -51,7 +51,7 @@ test("a slanted photo gives a first reading in six taps and one turn of the ring
 }) => {
   await openImport(page);
   await pickFile(page, await createSlantedPhoto());
-  await expect(page.getByText("This photo was taken at a slant")).toBeVisible();
+  await expect(page.getByText("This picture looks slanted")).toBeVisible();
 
   await tapButton(page, "Straighten");
   const { centre, radius } = await measureRing(page);

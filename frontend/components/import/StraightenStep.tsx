@@ -53,7 +53,7 @@ export function StraightenStep({
           <Banner
             tone="warning"
             icon="perspective-less"
-            title="This photo was taken at a slant"
+            title="This picture looks slanted"
             message="That skews the bearings. The corners are placed to square it up."
           />
         ) : (
