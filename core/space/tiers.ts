@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-export const FREE_SPACE_LIMIT = 1;
+const FREE_SPACE_LIMIT = 1;
 
 export const entitlementSchema = z.object({
   active: z.boolean(),
