@@ -2,12 +2,10 @@ import { getDistance, interpolatePoints, type Point } from "../geometry/point";
 import { getPolygonArea, getPolygonEdges, isSimplePolygon } from "../geometry/polygon";
 import { doSegmentsCross, getDistanceToSegment, type Segment } from "../geometry/segment";
 import { createEmptyLayout, type PlanLayout } from "../plan/layout";
-import { addOpening, type NewOpening } from "../plan/openings";
+import { addOpening, type NewOpening, type OpeningType } from "../plan/openings";
 import { setRegionOutline } from "../plan/outline";
 import { squareOutline } from "./squareOutline";
 import { createSurface, type Surface } from "./surfaces";
-
-export type OpeningType = NewOpening["type"];
 
 /** What the user has marked so far, in floor coordinates. */
 export interface GuidedScan {

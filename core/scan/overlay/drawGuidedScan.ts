@@ -1,17 +1,12 @@
 import { createPathShape, type Shape } from "../../drawing/shapes";
 import type { Point } from "../../geometry/point";
 import { getSegmentLength, getSegmentMidpoint, type Segment } from "../../geometry/segment";
+import type { OpeningType } from "../../plan/openings";
 import type { LengthUnit } from "../../settings/settingsSchema";
 import { formatLength } from "../../units/length";
 import { getViewCentre, getViewRay, intersectFloor } from "../camera";
 import { toWorldPoint } from "../floor";
-import {
-  getGuidedSurfaces,
-  getGuidedWalls,
-  isClosingPoint,
-  type GuidedScan,
-  type OpeningType,
-} from "../guidedScan";
+import { getGuidedSurfaces, getGuidedWalls, isClosingPoint, type GuidedScan } from "../guidedScan";
 import { projectPoint } from "../projection";
 import { createSurface, findSurfaceHit, type Surface } from "../surfaces";
 import type { TrackedView } from "../trackedView";

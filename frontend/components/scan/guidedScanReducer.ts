@@ -1,5 +1,6 @@
 import { rotatePoint } from "@roomrose/core/geometry/angle";
 import type { Point } from "@roomrose/core/geometry/point";
+import type { OpeningType } from "@roomrose/core/plan/openings";
 import {
   addCorner,
   addOpeningSide,
@@ -8,7 +9,6 @@ import {
   transformGuidedScan,
   type GuidedScan,
   type GuidedScanResult,
-  type OpeningType,
 } from "@roomrose/core/scan/guidedScan";
 import type { MarkingError } from "../camera/markingMessages";
 
