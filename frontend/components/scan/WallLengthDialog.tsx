@@ -12,6 +12,7 @@ import { TrackedMiniPlan } from "../camera/TrackedMiniPlan";
 import { Button } from "../shared/Button";
 import { InputDialog } from "../shared/InputDialog";
 import { Row } from "../shared/Row";
+import { MEASUREMENT_INPUT_PROPS } from "../shared/TextField";
 
 interface Props {
   session: CameraSession;
@@ -42,11 +43,7 @@ export function WallLengthDialog({
     <InputDialog
       title="How long is this wall?"
       message={`The highlighted wall scanned as about ${estimate}. Its real length sets the scale of the plan.`}
-      field={{
-        label: "Wall length",
-        placeholder: estimate,
-        keyboardType: "numbers-and-punctuation",
-      }}
+      field={{ ...MEASUREMENT_INPUT_PROPS, label: "Wall length", placeholder: estimate }}
       schema={schema}
       submitLabel="Use this length"
       onSubmit={onSubmit}
