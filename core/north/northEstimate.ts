@@ -1,8 +1,8 @@
 import { vec3 } from "gl-matrix";
 import { toDegrees } from "../geometry/angle";
 import { clampNumber } from "../geometry/scalar";
-import type { FieldFit } from "./fieldFit";
 import { getFloorAngle } from "./orientation";
+import type { FieldFit } from "./tracking/fieldFit";
 
 const MAX_STABLE_ACCURACY_DEG = 15;
 const Z_SCORE_95 = 1.96;

@@ -1,7 +1,6 @@
 import { quat, vec3 } from "gl-matrix";
 import { getAngleDifference, getUnitVector, toRadians } from "../geometry/angle";
 import { scalePoint } from "../geometry/point";
-import { NorthTracker, type NorthTrackerOptions, type TrackingFault } from "../north/northTracker";
 import {
   composeRotations,
   createYawRotation,
@@ -11,6 +10,11 @@ import {
   toVector3,
 } from "../north/orientation";
 import type { SensorSample } from "../north/sensorSample";
+import {
+  NorthTracker,
+  type NorthTrackerOptions,
+  type TrackingFault,
+} from "../north/tracking/northTracker";
 import { toWorldPoint } from "../scan/floor";
 import type { DevicePose, Quaternion, TrackingState, Vector3 } from "../scan/frame";
 

@@ -1,7 +1,7 @@
 import type { Point } from "@roomrose/core/geometry/point";
 import type { NorthEstimate } from "@roomrose/core/north/northEstimate";
-import { NorthTracker, type TrackingFault } from "@roomrose/core/north/northTracker";
 import type { SensorSample } from "@roomrose/core/north/sensorSample";
+import { NorthTracker, type TrackingFault } from "@roomrose/core/north/tracking/northTracker";
 import type { ViewSize } from "@roomrose/core/scan/camera";
 import type { ArFrame, TrackingState } from "@roomrose/core/scan/frame";
 import { STANDING_FLOOR_HEIGHT } from "@roomrose/core/scan/standingPose";

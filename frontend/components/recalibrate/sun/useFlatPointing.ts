@@ -1,6 +1,6 @@
-import { AttitudeFilter } from "@roomrose/core/north/attitudeFilter";
 import { getPointingAngle, isLyingFlat } from "@roomrose/core/north/orientation";
 import { createSensorStep, type SensorSample } from "@roomrose/core/north/sensorSample";
+import { AttitudeFilter } from "@roomrose/core/north/tracking/attitudeFilter";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useServices } from "../../../hooks/useRuntime";
 

@@ -1,5 +1,5 @@
-import { getAngleDifference } from "../geometry/angle";
-import type { Point } from "../geometry/point";
+import { getAngleDifference } from "../../geometry/angle";
+import type { Point } from "../../geometry/point";
 import { DRIFT_THRESHOLD_DEG } from "./drift";
 import { fitStep, type AngleSample } from "./stepFit";
 

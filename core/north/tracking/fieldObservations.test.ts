@@ -1,4 +1,4 @@
-import { createField, createOrientation } from "../testing/syntheticWalk";
+import { createField, createOrientation } from "../../testing/syntheticWalk";
 import { FieldLog } from "./fieldObservations";
 import { createFieldReading } from "./fieldReading";
 

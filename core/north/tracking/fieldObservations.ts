@@ -1,10 +1,10 @@
 import { quat, vec3 } from "gl-matrix";
-import { rotatePoint, toRadians } from "../geometry/angle";
-import type { Point } from "../geometry/point";
-import { toFloorPoint } from "../scan/floor";
-import type { Vector3 } from "../scan/frame";
+import { rotatePoint, toRadians } from "../../geometry/angle";
+import type { Point } from "../../geometry/point";
+import { toFloorPoint } from "../../scan/floor";
+import type { Vector3 } from "../../scan/frame";
+import { createYawRotation, rotateVector, toVector3 } from "../orientation";
 import type { FieldReading } from "./fieldReading";
-import { createYawRotation, rotateVector, toVector3 } from "./orientation";
 
 /** An observation ends after this much movement, rotation or time. */
 const MAX_DISTANCE_M = 0.3;

@@ -1,13 +1,21 @@
-import { rotatePoint, toDegrees, toRadians } from "../geometry/angle";
+import { rotatePoint, toDegrees, toRadians } from "../../geometry/angle";
 import {
   addPoints,
   interpolatePoints,
   scalePoint,
   subtractPoints,
   type Point,
-} from "../geometry/point";
-import { toFloorPoint } from "../scan/floor";
-import type { DevicePose, Quaternion } from "../scan/frame";
+} from "../../geometry/point";
+import { toFloorPoint } from "../../scan/floor";
+import type { DevicePose, Quaternion } from "../../scan/frame";
+import {
+  getFloorAngle,
+  getRotationVector,
+  integrateRotationRate,
+  rotateVector,
+} from "../orientation";
+import type { SensorStep } from "../sensorSample";
+import { getSum } from "../statistics";
 import { DRIFT_DURATION_MS, DRIFT_THRESHOLD_DEG, type Drift } from "./drift";
 import {
   measureJump,
@@ -16,14 +24,6 @@ import {
   type Candidate,
   type YawRecord,
 } from "./measureJump";
-import {
-  getFloorAngle,
-  getRotationVector,
-  integrateRotationRate,
-  rotateVector,
-} from "./orientation";
-import type { SensorStep } from "./sensorSample";
-import { getSum } from "./statistics";
 
 /** A disagreement this large between two consecutive poses is examined as a possible jump. */
 const MIN_CANDIDATE_DEG = 3;

@@ -1,5 +1,7 @@
-import type { Point } from "../geometry/point";
-import type { DevicePose, Quaternion, Vector3 } from "../scan/frame";
+import type { Point } from "../../geometry/point";
+import type { DevicePose, Quaternion, Vector3 } from "../../scan/frame";
+import { createNorthEstimate, type NorthEstimate } from "../northEstimate";
+import { createSensorStep, type SensorSample, type SensorStep } from "../sensorSample";
 import { AttitudeFilter } from "./attitudeFilter";
 import { CompassDriftDetector } from "./compassDriftDetector";
 import type { Drift } from "./drift";
@@ -8,8 +10,6 @@ import { FieldLog } from "./fieldObservations";
 import { createFieldReading, type FieldReading } from "./fieldReading";
 import { FrameMonitor, type TrackedFrame } from "./frameMonitor";
 import { JumpDetector, MAX_OUTAGE_MS } from "./jumpDetector";
-import { createNorthEstimate, type NorthEstimate } from "./northEstimate";
-import { createSensorStep, type SensorSample, type SensorStep } from "./sensorSample";
 
 /** A fit's cost grows with its observations and its change shrinks, so fits are spaced to match. */
 const FIT_INTERVAL_PER_OBSERVATION_MS = 10;

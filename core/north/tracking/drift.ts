@@ -1,4 +1,4 @@
-import type { Point } from "../geometry/point";
+import type { Point } from "../../geometry/point";
 
 /** Tracking has drifted when its heading differs from the sensors' by this much for this long. */
 export const DRIFT_THRESHOLD_DEG = 5;

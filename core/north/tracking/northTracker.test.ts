@@ -1,10 +1,10 @@
 import fc from "fast-check";
 import { vec3 } from "gl-matrix";
-import { getAngleDifference } from "../geometry/angle";
-import { angleArbitrary } from "../testing/arbitraries";
-import { createField, getLapPose, SyntheticWalk } from "../testing/syntheticWalk";
-import { isHeadingUnstable } from "./northEstimate";
-import { getPointingAngle } from "./orientation";
+import { getAngleDifference } from "../../geometry/angle";
+import { angleArbitrary } from "../../testing/arbitraries";
+import { createField, getLapPose, SyntheticWalk } from "../../testing/syntheticWalk";
+import { isHeadingUnstable } from "../northEstimate";
+import { getPointingAngle } from "../orientation";
 
 const FRIDGE_FIELD = createField(50, 70, -60);
 

@@ -1,6 +1,6 @@
 import { vec3 } from "gl-matrix";
-import type { DevicePose, Vector3 } from "../scan/frame";
-import { getRotationVector, rotateVector, toVector3 } from "./orientation";
+import type { DevicePose, Vector3 } from "../../scan/frame";
+import { getRotationVector, rotateVector, toVector3 } from "../orientation";
 
 /** A magnetometer reading and the pose that it was taken in. Vectors are in world axes. */
 export interface FieldReading extends DevicePose {

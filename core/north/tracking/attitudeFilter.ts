@@ -1,6 +1,6 @@
 import { quat, vec3 } from "gl-matrix";
-import { getAngleDifference } from "../geometry/angle";
-import type { Quaternion, Vector3 } from "../scan/frame";
+import { getAngleDifference } from "../../geometry/angle";
+import type { Quaternion, Vector3 } from "../../scan/frame";
 import {
   composeRotations,
   createYawRotation,
@@ -8,8 +8,8 @@ import {
   integrateRotationRate,
   rotateVector,
   UP,
-} from "./orientation";
-import type { SensorStep } from "./sensorSample";
+} from "../orientation";
+import type { SensorStep } from "../sensorSample";
 
 const IDENTITY: Quaternion = [0, 0, 0, 1];
 const TILT_SMOOTHING_MS = 500;

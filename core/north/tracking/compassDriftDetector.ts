@@ -1,11 +1,11 @@
 import { vec3 } from "gl-matrix";
-import { getAngleDifference, toDegrees } from "../geometry/angle";
-import { toFloorPoint } from "../scan/floor";
-import type { Vector3 } from "../scan/frame";
+import { getAngleDifference, toDegrees } from "../../geometry/angle";
+import { toFloorPoint } from "../../scan/floor";
+import type { Vector3 } from "../../scan/frame";
+import { getFloorAngle, toVector3 } from "../orientation";
+import { getMean } from "../statistics";
 import { DRIFT_DURATION_MS, DRIFT_THRESHOLD_DEG, type Drift } from "./drift";
 import type { FieldReading } from "./fieldReading";
-import { getFloorAngle, toVector3 } from "./orientation";
-import { getMean } from "./statistics";
 
 const FIELD_SMOOTHING_MS = 300;
 const NOISE_SMOOTHING_MS = 20_000;

@@ -1,4 +1,4 @@
-import type { ArFrame, DevicePose } from "../scan/frame";
+import type { ArFrame, DevicePose } from "../../scan/frame";
 
 const FROZEN_TIMEOUT_MS = 1000;
 /** A camera that is still frozen after a restart is reported again at this interval. */

@@ -1,6 +1,6 @@
-import { rotatePoint } from "../geometry/angle";
-import { getDistance } from "../geometry/point";
-import { createField, getLapPose, SyntheticWalk } from "../testing/syntheticWalk";
+import { rotatePoint } from "../../geometry/angle";
+import { getDistance } from "../../geometry/point";
+import { createField, getLapPose, SyntheticWalk } from "../../testing/syntheticWalk";
 
 function createJump(jumpDeg, startS = 10) {
   return (timeS) => (timeS < startS ? 0 : jumpDeg);
