@@ -1,6 +1,6 @@
-const { getDefaultConfig } = require("expo/metro-config");
+const { createMetroConfig } = require("@roomrose/frontend/createMetroConfig");
 
-const config = getDefaultConfig(module.path);
+const config = createMetroConfig(module.path);
 // In a browser, expo-sqlite loads SQLite as WebAssembly.
 config.resolver.assetExts.push("wasm");
 
