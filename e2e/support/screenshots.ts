@@ -1,17 +1,36 @@
 import AxeBuilder from "@axe-core/playwright";
-import type { Page } from "@playwright/test";
+import type { Page, ViewportSize } from "@playwright/test";
+import { emulateFontScale } from "./fontScale";
 import { expect, test } from "./test";
 
-const PHONE = { width: 390, height: 844 };
+interface Device {
+  readonly viewport: ViewportSize;
+  readonly insets: { top?: number; right?: number; bottom?: number; left?: number };
+}
 
-const VARIANTS = {
-  "phone-light": { viewport: PHONE, colorScheme: "light" },
-  "phone-dark": { viewport: PHONE, colorScheme: "dark" },
-  "tablet-light": { viewport: { width: 1180, height: 820 }, colorScheme: "light" },
-  "tablet-dark": { viewport: { width: 820, height: 1180 }, colorScheme: "dark" },
-  "small-light": { viewport: { width: 320, height: 568 }, colorScheme: "light" },
-  "landscape-dark": { viewport: { width: 844, height: 390 }, colorScheme: "dark" },
-} as const;
+interface Variant extends Device {
+  readonly colorScheme: "light" | "dark";
+  readonly fontScale?: number;
+}
+
+const PHONE: Device = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
+const SMALL_PHONE: Device = { viewport: { width: 320, height: 568 }, insets: { top: 20 } };
+const LANDSCAPE_PHONE: Device = {
+  viewport: { width: 844, height: 390 },
+  insets: { right: 47, bottom: 21, left: 47 },
+};
+const TABLET: Device = { viewport: { width: 820, height: 1180 }, insets: { top: 24, bottom: 20 } };
+const LANDSCAPE_TABLET: Device = { ...TABLET, viewport: { width: 1180, height: 820 } };
+
+const VARIANTS: Record<string, Variant> = {
+  "phone-light": { ...PHONE, colorScheme: "light" },
+  "phone-dark": { ...PHONE, colorScheme: "dark" },
+  "tablet-light": { ...LANDSCAPE_TABLET, colorScheme: "light" },
+  "tablet-dark": { ...TABLET, colorScheme: "dark" },
+  "small-light": { ...SMALL_PHONE, colorScheme: "light" },
+  "landscape-dark": { ...LANDSCAPE_PHONE, colorScheme: "dark" },
+  "large-text": { ...PHONE, colorScheme: "light", fontScale: 2 },
+};
 
 type CaptureScreen = (name: string) => Promise<void>;
 
@@ -31,17 +50,22 @@ async function captureScreen(page: Page, filePath: string): Promise<void> {
   expect.soft(seriousViolations, `accessibility of ${filePath}`).toEqual([]);
 }
 
-/** Runs `visitScreens` in every size and colour scheme. Each capture is also checked with axe. */
+/** Runs `visitScreens` in every variant. Each capture is also checked with axe. */
 export function defineScreenshots(
   title: string,
   visitScreens: (page: Page, capture: CaptureScreen) => Promise<void>,
 ): void {
-  for (const [variant, options] of Object.entries(VARIANTS)) {
+  for (const [variant, { insets, fontScale, ...options }] of Object.entries(VARIANTS)) {
     test.describe(variant, () => {
       test.use({ ...options, deviceScaleFactor: 2 });
-      test(title, ({ page }) =>
-        visitScreens(page, (name) => captureScreen(page, `screenshots/${variant}/${name}.png`)),
-      );
+      test(title, async ({ page, context }) => {
+        const cdpSession = await context.newCDPSession(page);
+        await cdpSession.send("Emulation.setSafeAreaInsetsOverride", { insets });
+        if (fontScale) await emulateFontScale(page, fontScale);
+        await visitScreens(page, (name) =>
+          captureScreen(page, `screenshots/${variant}/${name}.png`),
+        );
+      });
     });
   }
 }
