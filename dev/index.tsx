@@ -5,6 +5,8 @@ import type { ReactNode } from "react";
 import { Platform } from "react-native";
 import { OutboxSection } from "./account/OutboxSection";
 import { BillingSection } from "./billing/BillingSection";
+import { applyTestFontScale } from "./browser/applyTestFontScale";
+import { BrowserAccessibility } from "./browser/BrowserAccessibility";
 import { SingleTabGuard } from "./browser/SingleTabGuard";
 import { createBrowserServices, createDevPhoneServices } from "./devServices";
 import { DevPanel } from "./panel/DevPanel";
@@ -13,6 +15,7 @@ import { StorageSection } from "./storage/StorageSection";
 
 const isBrowser = Platform.OS === "web";
 const services = isBrowser ? createBrowserServices() : createDevPhoneServices();
+if (isBrowser) applyTestFontScale();
 
 function DevApp(): ReactNode {
   const app = (
@@ -25,7 +28,13 @@ function DevApp(): ReactNode {
       </DevPanel>
     </App>
   );
-  return isBrowser ? <SingleTabGuard>{app}</SingleTabGuard> : app;
+  return isBrowser ? (
+    <SingleTabGuard>
+      <BrowserAccessibility>{app}</BrowserAccessibility>
+    </SingleTabGuard>
+  ) : (
+    app
+  );
 }
 
 registerRootComponent(DevApp);

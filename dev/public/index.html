@@ -22,6 +22,15 @@
       #root [role="img"] > div > div {
         will-change: transform;
       }
+      /* A phone draws its own focus ring. This one is inset, so that scroll views do not clip it. */
+      [tabindex]:focus-visible:not(input) {
+        outline: 3px solid light-dark(#2464a8, #7db4f0);
+        outline-offset: -2px;
+      }
+      [role="heading"][tabindex]:focus-visible:not(input) {
+        outline-offset: 0;
+        border-radius: 4px;
+      }
     </style>
   </head>
   <body>

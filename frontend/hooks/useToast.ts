@@ -1,4 +1,3 @@
-import { AccessibilityInfo } from "react-native";
 import { create } from "zustand";
 
 interface Toast {
@@ -9,7 +8,6 @@ export const useToast = create<Toast | null>(() => null);
 
 export function showToast(message: string): void {
   useToast.setState({ message }, true);
-  AccessibilityInfo.announceForAccessibility(message);
 }
 
 export function hideToast(): void {

@@ -37,3 +37,10 @@ export const TEXT_STYLES = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+const MAX_FONT_SCALE = 2;
+
+/** Body text can double. Larger text gains no more points than it does, so headings still fit. */
+export function getMaxFontScale(variant: TextVariant): number {
+  return Math.min(MAX_FONT_SCALE, 1 + TEXT_STYLES.body.fontSize / TEXT_STYLES[variant].fontSize);
+}

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { AppNavigation } from "../../app/navigation/routes";
+import { useAutoFocus } from "../../hooks/useAutoFocus";
 import { useSyncStatus } from "../../hooks/useSyncStatus";
 import { useTier } from "../../hooks/useTier";
 import { createThemedStyles, RADII, SPACING } from "../../styles/theme";
@@ -20,6 +21,7 @@ export function DrawerMenu({ onClose }: Readonly<{ onClose: () => void }>): Reac
   const { top, left, bottom } = useSafeAreaInsets();
   const status = useSyncStatus();
   const isSubscriber = useTier() === "subscriber";
+  const focusRef = useAutoFocus();
 
   function openScreen(destination: Destination): void {
     onClose();
@@ -32,7 +34,7 @@ export function DrawerMenu({ onClose }: Readonly<{ onClose: () => void }>): Reac
         <AccountHeader style={{ paddingTop: top + SPACING.xxl, paddingLeft: left + SPACING.xl }} />
         <View style={[styles.body, { marginLeft: left }]}>
           <View style={styles.activeRow}>
-            <ListRow icon="floor-plan" label="Spaces" onPress={onClose} />
+            <ListRow ref={focusRef} icon="floor-plan" label="Spaces" onPress={onClose} />
           </View>
           <View style={styles.rows}>
             {status !== "signedOut" && (

@@ -5,6 +5,8 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useAutoFocus } from "../../hooks/useAutoFocus";
 import { useScreenPadding } from "../../hooks/useScreenPadding";
 import type { CameraSession } from "../../lib/scanner/CameraSession";
 import { createThemedStyles, SIZES, SPACING, useTheme } from "../../styles/theme";
@@ -35,6 +37,8 @@ export function CameraHeader({ session, hint, onClose, children }: Readonly<Prop
   const navigation = useNavigation();
   const { paddingTop, paddingLeft, paddingRight } = useScreenPadding();
   const trackingHint = useStore(session.store, ({ tracking }) => TRACKING_HINTS[tracking]);
+  useAnnouncement(trackingHint ?? hint);
+  const focusRef = useAutoFocus();
   return (
     <View style={[styles.header, { paddingTop, paddingLeft, paddingRight }]}>
       {/* Keeps the status bar legible over a pale ceiling. */}
@@ -44,8 +48,8 @@ export function CameraHeader({ session, hint, onClose, children }: Readonly<Prop
       />
       <View style={styles.row}>
         <IconButton icon="close" label="Close camera" onPress={onClose ?? navigation.goBack} />
-        <View role="status" aria-live="polite" style={styles.band}>
-          <AppText variant="label" color="onOverlay" maxFontSizeMultiplier={1.5}>
+        <View role="status" style={styles.band}>
+          <AppText ref={focusRef} variant="label" color="onOverlay" maxFontSizeMultiplier={1.5}>
             {trackingHint ?? hint}
           </AppText>
         </View>

@@ -1,7 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useChangeAnnouncement } from "../../hooks/useAnnouncement";
 import { SPACING } from "../../styles/theme";
 import { AppText } from "../shared/AppText";
+import { usePanelFocusRef } from "../shared/PanelFocusScope";
 import { Row } from "../shared/Row";
 
 interface Props {
@@ -13,11 +15,13 @@ interface Props {
 }
 
 export function PanelSummary({ picture, title, detail, children }: Readonly<Props>): ReactNode {
+  const focusRef = usePanelFocusRef();
+  useChangeAnnouncement(`${title}. ${detail}`);
   return (
     <Row style={styles.row}>
       {picture}
       <View style={styles.text}>
-        <AppText role="heading" variant="subtitle">
+        <AppText ref={focusRef} role="heading" variant="subtitle">
           {title}
         </AppText>
         <AppText variant="caption" color="secondary">

@@ -1,14 +1,16 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useChangeAnnouncement } from "../../hooks/useAnnouncement";
 import { TEXT_STYLES } from "../../styles/typography";
 import { AppText } from "../shared/AppText";
 import { Icon } from "../shared/Icon";
+import { usePanelFocusRef } from "../shared/PanelFocusScope";
 import { Row } from "../shared/Row";
 
 interface Props {
   title: string;
   hint: string;
-  /** Replaces `hint`, and is announced. */
+  /** Replaces `hint`. */
   warning?: string | null;
   /** Controls after the title. */
   children?: ReactNode;
@@ -16,12 +18,20 @@ interface Props {
 
 /** Reserves two lines for the hint, because a panel that changes height moves the plan. */
 export function PanelHeading({ title, hint, warning, children }: Readonly<Props>): ReactNode {
+  const focusRef = usePanelFocusRef();
+  useChangeAnnouncement(warning ?? `${title}. ${hint}`);
   return (
     <Row style={styles.heading}>
-      <View aria-live="polite" style={styles.text}>
+      <View style={styles.text}>
         <Row>
           {warning ? <Icon name="alert" size={18} color="unfavourable" /> : null}
-          <AppText role="heading" variant="title" numberOfLines={1} style={styles.title}>
+          <AppText
+            ref={focusRef}
+            role="heading"
+            variant="title"
+            numberOfLines={1}
+            style={styles.title}
+          >
             {title}
           </AppText>
         </Row>

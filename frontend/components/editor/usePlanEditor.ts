@@ -14,7 +14,6 @@ import { getRegion } from "@roomrose/core/plan/regions";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { useState } from "react";
-import { AccessibilityInfo } from "react-native";
 import {
   usePlanTrace,
   useRoomTrace,
@@ -69,7 +68,6 @@ export function usePlanEditor(
   function commit(result: EditResult): void {
     if (!("refusal" in result)) return history.updateValue(() => result);
     setRefusal(result.refusal);
-    AccessibilityInfo.announceForAccessibility(result.refusal);
     void notificationAsync(NotificationFeedbackType.Warning);
   }
 

@@ -3,10 +3,10 @@ import { getItemReading } from "@roomrose/core/furniture/itemReading";
 import type { Layer } from "@roomrose/core/layers/layerTypes";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { ReadingBody } from "../reading/ReadingBody";
+import { ReadingCaption } from "../reading/ReadingCaption";
 import { ReadingHeadline } from "../reading/ReadingHeadline";
-import { AppText } from "../shared/AppText";
 import { Chip } from "../shared/Chip";
 import { IconButton } from "../shared/IconButton";
 import { Row } from "../shared/Row";
@@ -38,9 +38,9 @@ export function ItemReadingSheet({
   const reading = getItemReading(document, item, roomId);
   const header = (
     <Row>
-      <AppText variant="label" color="secondary" numberOfLines={2} style={styles.caption}>
-        {reading.status === "ready" ? reading.caption : reading.name}
-      </AppText>
+      <View style={styles.caption}>
+        <ReadingCaption caption={reading.status === "ready" ? reading.caption : reading.name} />
+      </View>
       {onEdit && <Chip icon="cursor-move" label="Move" onPress={onEdit} />}
       <IconButton icon="close" label="Close reading" variant="filled" onPress={onClose} />
     </Row>

@@ -4,6 +4,7 @@ import { getSectorReading } from "@roomrose/core/reading/sectorReading";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { useChangeAnnouncement } from "../../hooks/useAnnouncement";
 import { useSettings } from "../../hooks/useSettings";
 import { PointsCard } from "../reading/PointsCard";
 import { ReadingFooter } from "../reading/ReadingFooter";
@@ -27,6 +28,7 @@ export function MountainBrowser({ size }: Readonly<Props>): ReactNode {
   const [mountainIndex, setMountainIndex] = useState(0);
   const { mountain, bearingText, details } = getSectorReading(mountainIndex);
   const isUnlocked = useIsUnlocked(mountain);
+  useChangeAnnouncement(`${mountain.name}, ${bearingText}. ${details.summary}`);
 
   const tap = Gesture.Tap()
     .runOnJS(true)
@@ -51,7 +53,7 @@ export function MountainBrowser({ size }: Readonly<Props>): ReactNode {
             variant="filled"
             onPress={() => setMountainIndex(getOffsetMountain(mountainIndex, -1).index)}
           />
-          <View aria-live="polite" style={styles.title}>
+          <View style={styles.title}>
             <AppText
               role="heading"
               variant="title"

@@ -4,6 +4,7 @@ import { useController, type Control } from "react-hook-form";
 import { View } from "react-native";
 import { AppText } from "../shared/AppText";
 import { Chip } from "../shared/Chip";
+import { FieldError } from "../shared/FieldError";
 import { Row } from "../shared/Row";
 
 export type MemberFormControl = Control<MemberFormValues, unknown, MemberDetails>;
@@ -31,11 +32,7 @@ export function ChoiceField({ control, name, label, options, hint }: Readonly<Pr
           />
         ))}
       </Row>
-      {fieldState.error && (
-        <AppText role="alert" variant="caption" color="error">
-          {fieldState.error.message}
-        </AppText>
-      )}
+      <FieldError message={fieldState.error?.message} />
       {hint !== undefined && (
         <AppText variant="caption" color="secondary">
           {hint}

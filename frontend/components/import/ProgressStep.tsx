@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Bar } from "react-native-progress";
+import { useReducedMotion } from "react-native-reanimated";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import type { ImportProgress } from "../../lib/import/importTask";
 import { useTheme } from "../../styles/theme";
 import { Button } from "../shared/Button";
@@ -25,6 +27,8 @@ export function ProgressStep({
   onCancel,
 }: Readonly<Props>): ReactNode {
   const { colors } = useTheme();
+  const isMotionReduced = useReducedMotion();
+  useAnnouncement(STAGE_LABELS[stage]);
   return (
     <Page header={header}>
       <StatusView icon="floor-plan" title="Opening your plan" message={STAGE_LABELS[stage]}>
@@ -36,7 +40,7 @@ export function ProgressStep({
         >
           <Bar
             progress={ratio}
-            indeterminate={ratio === undefined}
+            indeterminate={ratio === undefined && !isMotionReduced}
             width={null}
             borderWidth={0}
             color={colors.action}

@@ -7,6 +7,7 @@ import { formatMountain } from "@roomrose/core/reading/wording";
 import type { SpaceDocument, SpaceElement } from "@roomrose/core/space/documentSchema";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useChangeAnnouncement } from "../../hooks/useAnnouncement";
 import { useRuntime } from "../../hooks/useRuntime";
 import { ScenePreview } from "../canvas/ScenePreview";
 import { AppText } from "../shared/AppText";
@@ -29,6 +30,9 @@ export function HomeDialog({ document, candidates, onClose }: Readonly<Props>): 
   const { home, compassMark, space } = document;
   const [facingElementId, setFacingElementId] = useState(home.facingElementId);
   const element = candidates.find(({ id }) => id === facingElementId) ?? candidates[0];
+  const caption = getElementCaption(document, element);
+  const facingText = `${formatBearing(element.facingBearingDeg)} · ${formatMountain(MOUNTAINS[element.mountainIndex])}`;
+  useChangeAnnouncement(`${caption} ${facingText}`);
 
   function selectAdjacentCandidate(step: 1 | -1): void {
     const index = (candidates.indexOf(element) + step + candidates.length) % candidates.length;
@@ -80,12 +84,12 @@ export function HomeDialog({ document, candidates, onClose }: Readonly<Props>): 
             variant="filled"
             onPress={() => selectAdjacentCandidate(-1)}
           />
-          <View aria-live="polite" style={styles.facing}>
+          <View style={styles.facing}>
             <AppText variant="caption" color="secondary" isCentred>
-              {getElementCaption(document, element)}
+              {caption}
             </AppText>
             <AppText variant="subtitle" isCentred>
-              {`${formatBearing(element.facingBearingDeg)} · ${formatMountain(MOUNTAINS[element.mountainIndex])}`}
+              {facingText}
             </AppText>
           </View>
           <IconButton

@@ -2,6 +2,7 @@ import { roundBearing } from "@roomrose/core/compass/bearing";
 import { bearingField } from "@roomrose/core/units/angleField";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useChangeAnnouncement } from "../../hooks/useAnnouncement";
 import { AppText } from "../shared/AppText";
 import { Button } from "../shared/Button";
 import { Icon } from "../shared/Icon";
@@ -25,6 +26,7 @@ export function AngleControls({ angleDeg, rotation, onChange }: Readonly<Props>)
   const [isTyping, setIsTyping] = useState(false);
   const { figure, caption } = angleDeg === null ? UNSET_READOUT : getNorthReadout(angleDeg);
   const turnBy = (changeDeg: number): void => onChange((angleDeg ?? 0) + changeDeg);
+  useChangeAnnouncement(`North angle: ${figure}, ${caption}`);
 
   return (
     <Row style={styles.row}>
@@ -34,7 +36,7 @@ export function AngleControls({ angleDeg, rotation, onChange }: Readonly<Props>)
           aria-label={`North angle: ${figure}. Type a value`}
           onPress={() => setIsTyping(true)}
         >
-          <View aria-live="polite" style={styles.figure}>
+          <View style={styles.figure}>
             <AppText
               variant="figure"
               color={angleDeg === null ? "secondary" : "text"}

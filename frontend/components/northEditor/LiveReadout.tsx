@@ -6,7 +6,7 @@ import Animated, {
   type SharedValue,
 } from "react-native-reanimated";
 import { createThemedStyles } from "../../styles/theme";
-import { TEXT_STYLES } from "../../styles/typography";
+import { getMaxFontScale, TEXT_STYLES } from "../../styles/typography";
 import type { NorthReadout } from "./useRingRotation";
 
 // The content of a `Text` is a child node, so only a `TextInput` can change without a render.
@@ -25,7 +25,7 @@ function LiveLine({ readout, line }: Readonly<Props & { line: keyof NorthReadout
     <AnimatedTextInput
       readOnly
       tabIndex={-1}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={getMaxFontScale(line)}
       animatedProps={animatedProps}
       style={[styles.line, styles[line]]}
     />

@@ -1,6 +1,7 @@
 import type { FenjinReading } from "@roomrose/core/reading/readingTypes";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { createThemedStyles, RADII, SIZES, SPACING } from "../../styles/theme";
 import { FONT_FAMILIES } from "../../styles/typography";
 import { AppText } from "../shared/AppText";
@@ -21,6 +22,8 @@ export function DivisionStrip({ divisions, currentIndex }: Readonly<Props>): Rea
   const styles = useStyles();
   const [explainedIndex, setExplainedIndex] = useState<number | null>(null);
   const selected = divisions.find(({ index }) => index === (explainedIndex ?? currentIndex));
+  const explanation = explainedIndex === null ? null : divisions[explainedIndex].text;
+  useAnnouncement(explanation);
   return (
     <View style={styles.container}>
       <Row canWrap style={styles.titleRow}>
@@ -42,9 +45,9 @@ export function DivisionStrip({ divisions, currentIndex }: Readonly<Props>): Rea
           />
         ))}
       </View>
-      {explainedIndex !== null && (
-        <AppText aria-live="polite" variant="caption" color="secondary">
-          {divisions[explainedIndex].text}
+      {explanation !== null && (
+        <AppText variant="caption" color="secondary">
+          {explanation}
         </AppText>
       )}
     </View>

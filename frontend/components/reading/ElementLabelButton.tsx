@@ -11,6 +11,7 @@ import { SIZES, SPACING } from "../../styles/theme";
 import { AppText } from "../shared/AppText";
 import { Icon } from "../shared/Icon";
 import { InputDialog } from "../shared/InputDialog";
+import { usePanelFocusRef } from "../shared/PanelFocusScope";
 import { Touchable } from "../shared/Touchable";
 
 /** Blank text clears the label. */
@@ -28,6 +29,7 @@ interface Props {
 export function ElementLabelButton({ document, elementId, caption }: Readonly<Props>): ReactNode {
   const { library } = useRuntime();
   const [isEditing, setIsEditing] = useState(false);
+  const focusRef = usePanelFocusRef();
   const element = getSubjectElement(document, elementId);
 
   async function saveLabel(label: string | null): Promise<void> {
@@ -40,6 +42,7 @@ export function ElementLabelButton({ document, elementId, caption }: Readonly<Pr
   return (
     <>
       <Touchable
+        ref={focusRef}
         aria-label={`${caption}. Edit label`}
         onPress={() => setIsEditing(true)}
         style={styles.button}

@@ -1,6 +1,7 @@
 import type { ReadyReading } from "@roomrose/core/reading/readingTypes";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { SPACING } from "../../styles/theme";
 import { AppText } from "../shared/AppText";
 import { CharacterTile } from "./CharacterTile";
@@ -11,10 +12,11 @@ interface Props {
 }
 
 export function ReadingHeadline({ reading }: Readonly<Props>): ReactNode {
-  const { mountain, bearingText, accuracyText, details } = reading;
+  const { caption, mountain, bearingText, accuracyText, details } = reading;
   const isUnlocked = useIsUnlocked(mountain);
+  useAnnouncement(`${caption} ${bearingText}, ${mountain.name}`);
   return (
-    <View aria-live="polite" style={styles.headline}>
+    <View style={styles.headline}>
       <CharacterTile character={mountain.character} size={56} />
       <View style={styles.text}>
         <View style={styles.bearing}>

@@ -7,11 +7,11 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useIsShortWindow } from "../../hooks/useIsShortWindow";
 import { CornerTargets } from "../furniture/CornerTargets";
-import { AppText } from "../shared/AppText";
 import { IconButton } from "../shared/IconButton";
 import { Sheet } from "../shared/Sheet";
 import { ElementLabelButton } from "./ElementLabelButton";
 import { ReadingBody } from "./ReadingBody";
+import { ReadingCaption } from "./ReadingCaption";
 import { ReadingHeadline } from "./ReadingHeadline";
 
 interface Props {
@@ -50,9 +50,7 @@ export function ReadingSheet({
               caption={caption}
             />
           ) : (
-            <AppText variant="label" color="secondary">
-              {caption}
-            </AppText>
+            <ReadingCaption caption={caption} />
           )}
         </View>
         <IconButton

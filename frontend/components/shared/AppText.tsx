@@ -1,16 +1,15 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 import type { ColorName } from "../../styles/colors";
 import { useTheme } from "../../styles/theme";
-import { TEXT_STYLES, type TextVariant } from "../../styles/typography";
+import { getMaxFontScale, TEXT_STYLES, type TextVariant } from "../../styles/typography";
 
 interface Props extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   isCentred?: boolean;
+  ref?: Ref<Text>;
 }
-
-const MAX_FONT_SCALE = 2;
 
 export function AppText({
   variant = "body",
@@ -22,7 +21,7 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[styles[variant], isCentred && styles.centred, { color: colors[color] }, style]}
       {...textProps}
     />

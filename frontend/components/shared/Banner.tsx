@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { RADII, SPACING, useTheme } from "../../styles/theme";
 import { AppText } from "./AppText";
 import { FadeIn } from "./FadeIn";
@@ -26,10 +27,11 @@ const TONE_ICONS: Record<Tone, IconName> = {
 export function Banner({ tone, title, message, icon, children }: Readonly<Props>): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
+  useAnnouncement([title, message].filter(Boolean).join(". "));
   return (
     <FadeIn style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Icon name={icon ?? TONE_ICONS[tone]} color={foreground} />
-      <View role="alert" aria-live="polite" style={styles.text}>
+      <View role="alert" style={styles.text}>
         {title !== undefined && (
           <AppText variant="label" color={foreground}>
             {title}

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { StyleSheet, View } from "react-native";
 import { SIZES, SPACING } from "../../styles/theme";
 import { AppText } from "./AppText";
@@ -11,11 +11,19 @@ interface Props {
   icon?: IconName;
   trailing?: ReactNode;
   onPress: () => void;
+  ref?: Ref<View>;
 }
 
-export function ListRow({ label, detail, icon, trailing, onPress }: Readonly<Props>): ReactNode {
+export function ListRow({
+  label,
+  detail,
+  icon,
+  trailing,
+  onPress,
+  ref,
+}: Readonly<Props>): ReactNode {
   return (
-    <Touchable onPress={() => onPress()} style={styles.row}>
+    <Touchable ref={ref} onPress={() => onPress()} style={styles.row}>
       {icon && <Icon name={icon} />}
       <View style={styles.text}>
         <AppText variant="subtitle">{label}</AppText>

@@ -5,6 +5,7 @@ import { useScreenPadding } from "../../hooks/useScreenPadding";
 import { createThemedStyles, RADII, SHADOWS, SIZES, SPACING } from "../../styles/theme";
 import { useCanvasScreenLayout } from "./CanvasScreen";
 import { createSizeListener } from "./createSizeListener";
+import { PanelFocusScope } from "./PanelFocusScope";
 import { SidePanel } from "./SidePanel";
 
 interface Props {
@@ -14,13 +15,19 @@ interface Props {
 }
 
 /** The controls of a `CanvasScreen`, sized to their content. Text input belongs in a `Dialog`. */
-export function Panel({ footer, children }: Readonly<Props>): ReactNode {
+export function Panel(props: Readonly<Props>): ReactNode {
+  const isWide = useIsWideLayout();
+  return (
+    <PanelFocusScope>
+      {isWide ? <SidePanel {...props} /> : <BottomPanel {...props} />}
+    </PanelFocusScope>
+  );
+}
+
+function BottomPanel({ footer, children }: Readonly<Props>): ReactNode {
   const styles = useStyles();
   const { paddingBottom } = useScreenPadding();
   const { setBottomPanelHeight } = useCanvasScreenLayout();
-  const isWide = useIsWideLayout();
-
-  if (isWide) return <SidePanel footer={footer}>{children}</SidePanel>;
   return (
     <View
       style={[styles.panel, { paddingBottom }]}

@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useChangeAnnouncement } from "../../hooks/useAnnouncement";
 import { AppText } from "./AppText";
+import { usePanelFocusRef } from "./PanelFocusScope";
 import { Row } from "./Row";
 
 interface Props {
@@ -12,10 +14,12 @@ interface Props {
 
 /** The heading of a `Panel` or a `Sheet`. */
 export function PanelTitle({ title, subtitle, children }: Readonly<Props>): ReactNode {
+  const focusRef = usePanelFocusRef();
+  useChangeAnnouncement(title);
   return (
     <Row>
       <View style={styles.text}>
-        <AppText role="heading" variant="title" numberOfLines={2}>
+        <AppText ref={focusRef} role="heading" variant="title" numberOfLines={2}>
           {title}
         </AppText>
         {subtitle !== undefined && <AppText color="secondary">{subtitle}</AppText>}

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
+import { useAutoFocus } from "../../hooks/useAutoFocus";
 import { useScreenPadding } from "../../hooks/useScreenPadding";
 import { createThemedStyles, RADII, SHADOWS, SIZES, SPACING } from "../../styles/theme";
 import { AppText } from "./AppText";
@@ -28,12 +29,20 @@ export function ScreenHeader({
   const styles = useStyles();
   const navigation = useNavigation();
   const { paddingTop, paddingLeft, paddingRight } = useScreenPadding();
+  const isPillCentred = useWindowDimensions().width > SIZES.readableWidth;
+  const focusRef = useAutoFocus({ contentKey: title });
   return (
     <View style={[styles.header, { paddingTop, paddingLeft, paddingRight }]}>
       <View style={styles.row}>
         <IconButton icon="arrow-left" label="Back" onPress={onBack ?? navigation.goBack} />
-        <View style={styles.pill}>
-          <AppText role="heading" variant="subtitle" numberOfLines={1} style={styles.title}>
+        <View style={[styles.pill, isPillCentred ? styles.centredPill : styles.fullPill]}>
+          <AppText
+            ref={focusRef}
+            role="heading"
+            variant="subtitle"
+            numberOfLines={1}
+            style={styles.title}
+          >
             {title}
           </AppText>
           {detail !== undefined && (
@@ -47,7 +56,7 @@ export function ScreenHeader({
             </AppText>
           )}
         </View>
-        {actions}
+        {actions ?? (isPillCentred && <View style={styles.actionSpacer} />)}
       </View>
       {children}
     </View>
@@ -62,18 +71,25 @@ const useStyles = createThemedStyles((colors) => ({
     pointerEvents: "box-none",
     zIndex: 1,
   },
-  row: { alignSelf: "stretch", flexDirection: "row", alignItems: "center", gap: 10 },
+  row: {
+    alignSelf: "stretch",
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: 10,
+  },
   pill: {
-    flex: 1,
     minHeight: SIZES.touchTarget,
     flexDirection: "row",
     alignItems: "center",
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
     borderRadius: RADII.round,
     backgroundColor: colors.surface,
     ...SHADOWS.floating,
   },
+  fullPill: { flex: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  centredPill: { flexShrink: 1, gap: SPACING.lg, paddingHorizontal: SPACING.xl },
+  actionSpacer: { width: SIZES.touchTarget },
   title: { flexShrink: 1 },
-  detail: { flex: 1, textAlign: "right" },
+  // The detail is truncated before the title is.
+  detail: { flexGrow: 1, flexShrink: 1000, textAlign: "right" },
 }));

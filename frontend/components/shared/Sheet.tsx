@@ -7,6 +7,7 @@ import { useScreenPadding } from "../../hooks/useScreenPadding";
 import { useScrollReset } from "../../hooks/useScrollReset";
 import { createThemedStyles, RADII, SHADOWS, SIZES, SPACING } from "../../styles/theme";
 import { useCanvasScreenLayout } from "./CanvasScreen";
+import { PanelFocusScope } from "./PanelFocusScope";
 import { SidePanel } from "./SidePanel";
 import { Touchable } from "./Touchable";
 
@@ -27,22 +28,28 @@ const MAX_HEIGHT = 520;
 const HeaderContext = createContext<ReactNode>(null);
 
 /** Dismissible detail over a `CanvasScreen`. It is open while mounted. */
-export function Sheet({ header, onClose, contentKey, children }: Readonly<Props>): ReactNode {
+export function Sheet({ onClose, ...panelProps }: Readonly<Props>): ReactNode {
+  const isWide = useIsWideLayout();
+  return (
+    <PanelFocusScope>
+      {isWide ? (
+        <SidePanel {...panelProps} />
+      ) : (
+        <DraggableSheet {...panelProps} onClose={onClose} />
+      )}
+    </PanelFocusScope>
+  );
+}
+
+function DraggableSheet({ header, onClose, contentKey, children }: Readonly<Props>): ReactNode {
   const window = useWindowDimensions();
   const { coveredEdges, setBottomPanelHeight } = useCanvasScreenLayout();
-  const isWide = useIsWideLayout();
 
   const height = Math.min(MAX_HEIGHT, Math.round(window.height * HEIGHT_RATIO));
   const expandedHeight = Math.max(height, window.height - coveredEdges.top - SPACING.sm);
   const snapPoints = useMemo(() => [height, expandedHeight], [height, expandedHeight]);
   useLayoutEffect(() => setBottomPanelHeight(height), [height, setBottomPanelHeight]);
 
-  if (isWide)
-    return (
-      <SidePanel header={header} contentKey={contentKey}>
-        {children}
-      </SidePanel>
-    );
   return (
     <HeaderContext value={header}>
       <BottomSheet

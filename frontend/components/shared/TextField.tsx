@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
 import { createThemedStyles, RADII, SIZES, SPACING, useTheme } from "../../styles/theme";
-import { FONT_FAMILIES } from "../../styles/typography";
+import { FONT_FAMILIES, getMaxFontScale } from "../../styles/typography";
 import { AppText } from "./AppText";
+import { FieldError } from "./FieldError";
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -36,6 +37,8 @@ export function TextField({
       </AppText>
       <TextInput
         aria-label={label}
+        accessibilityHint={error ?? hint}
+        maxFontSizeMultiplier={getMaxFontScale("lead")}
         placeholderTextColor={colors.secondary}
         style={[
           styles.input,
@@ -53,11 +56,7 @@ export function TextField({
         }}
         {...inputProps}
       />
-      {error !== undefined && (
-        <AppText role="alert" variant="caption" color="error">
-          {error}
-        </AppText>
-      )}
+      <FieldError message={error} />
       {hint !== undefined && (
         <AppText variant="caption" color="secondary">
           {hint}

@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from "react";
 import { View } from "react-native";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useScreenPadding } from "../../hooks/useScreenPadding";
 import { hideToast, useToast } from "../../hooks/useToast";
 import { createThemedStyles, RADII, SHADOWS, SIZES, SPACING } from "../../styles/theme";
@@ -12,6 +13,7 @@ export function ToastHost(): ReactNode {
   const styles = useStyles();
   const padding = useScreenPadding();
   const toast = useToast();
+  useAnnouncement(toast?.message ?? null);
 
   useEffect(() => {
     if (!toast) return undefined;

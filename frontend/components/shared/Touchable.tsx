@@ -1,14 +1,16 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import {
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from "react-native";
 
 interface Props extends PressableProps {
   style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
 }
 
 /** A `Pressable` with the app's pressed and disabled appearance. */
