@@ -7,7 +7,7 @@ import { setRegionOutline } from "@roomrose/core/plan/outline";
 import type { NorthMeasurement } from "@roomrose/core/space/document";
 import { createPlanTracer } from "../imageWorker/planTracer";
 import type { FileStore } from "../storage/fileStore";
-import { blankPhotoMetadata } from "./blankPhotoMetadata";
+import { canPdfHoldLocation } from "./canPdfHoldLocation";
 import { createTaskClient, type ImportTask } from "./importTask";
 import type { PlanSource } from "./loadSource";
 import {
@@ -107,10 +107,9 @@ export async function attachSourcePdf(
   { page, layout }: ImportDraft,
 ): Promise<PlanLayout> {
   if (page.pageNumber === null) return layout;
-  const pdfPath = await files.saveFile(
-    blankPhotoMetadata(await page.source.file.readBytes()),
-    "pdf",
-  );
+  const pdf = await page.source.file.readBytes();
+  // A stored PDF is synced, and no coordinate may leave the device.
+  const pdfPath = canPdfHoldLocation(pdf) ? null : await files.saveFile(pdf, "pdf");
   return { ...layout, plan: { ...layout.plan, pdfPath, pdfPage: page.pageNumber } };
 }
 
