@@ -19,7 +19,8 @@
         display: flex;
       }
       /* A phone keeps a canvas layer as a bitmap while a gesture moves it. This does the same. */
-      #root [role="img"] > div > div {
+      #root [role="img"] > div > div,
+      #root [role="img"] > div > div > div:has(> svg) {
         will-change: transform;
       }
       /* A phone draws its own focus ring. This one is inset, so that scroll views do not clip it. */
