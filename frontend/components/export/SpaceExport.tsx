@@ -12,6 +12,7 @@ import { useServices } from "../../hooks/useRuntime";
 import { useSettings } from "../../hooks/useSettings";
 import { REPORT_THEME } from "../../lib/export/exportFonts";
 import { shareExport } from "../../lib/export/shareExport";
+import { PictureStatusBadge } from "../account/PictureStatusBadge";
 import { Banner } from "../shared/Banner";
 import { Button } from "../shared/Button";
 import { CanvasScreen } from "../shared/CanvasScreen";
@@ -29,11 +30,13 @@ interface Props {
 export function SpaceExport({ document, roomId }: Readonly<Props>): ReactNode {
   const { exporter } = useServices();
   const settings = useSettings();
-  const imageUri = useFileUri(document.plan.imagePath);
+  const { imagePath } = document.plan;
+  const imageUri = useFileUri(imagePath);
   const { members } = useHousehold();
   const [options, setOptions] = useState(DEFAULT_EXPORT_OPTIONS);
   const [figureView, setFigureView] = useState<View | null>(null);
   const [loadedImageUri, setLoadedImageUri] = useState<string | null>(null);
+  const isImageReady = imagePath === null || (imageUri !== null && imageUri === loadedImageUri);
 
   const layers = useMemo(
     () => getExportableLayers(document, members, new Date()),
@@ -53,6 +56,11 @@ export function SpaceExport({ document, roomId }: Readonly<Props>): ReactNode {
     mutationFn: (view: View) => shareExport(exporter, request, { figureView: view, imageUri }),
   });
 
+  const header = (
+    <ScreenHeader title="Export">
+      {imagePath !== null && <PictureStatusBadge fileName={imagePath} />}
+    </ScreenHeader>
+  );
   const footer = (
     <>
       {sharing.isError && (
@@ -65,13 +73,13 @@ export function SpaceExport({ document, roomId }: Readonly<Props>): ReactNode {
       <Button
         label={`Export ${options.format.toUpperCase()}`}
         icon="export-variant"
-        isDisabled={!figureView || imageUri !== loadedImageUri}
+        isDisabled={!figureView || !isImageReady}
         onPress={() => figureView && sharing.mutateAsync(figureView).catch(console.warn)}
       />
     </>
   );
   return (
-    <CanvasScreen header={<ScreenHeader title="Export" />}>
+    <CanvasScreen header={header}>
       <FigurePreview
         figure={figure}
         imageUri={imageUri}
