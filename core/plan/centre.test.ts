@@ -1,7 +1,8 @@
 import { getElementNear } from "../testing/editorFixtures";
 import { createTestLayout, toPoints } from "../testing/planFixtures";
-import { isCentreOutside, moveCentre, resetCentre } from "./centre";
+import { moveCentre, resetCentre } from "./centre";
 import { moveWall } from "./outlineEdits";
+import { isCentreOutside } from "./regions";
 
 const layout = createTestLayout();
 const moved = moveCentre(layout, null, { x: 1, y: 1 });

@@ -1,5 +1,5 @@
 import { ORIGIN, type Point } from "../geometry/point";
-import { getPolygonCentroid, type Polygon } from "../geometry/polygon";
+import { getPolygonCentroid, isPointInPolygon, type Polygon } from "../geometry/polygon";
 import { convertPixelToPlan, getImagePlacement } from "./imagePlacement";
 import type { FloorPlan } from "./planSchema";
 
@@ -29,4 +29,9 @@ export function getDefaultCentre(plan: FloorPlan, outline: Polygon): Point {
   const placement = getImagePlacement(plan);
   if (!placement) return ORIGIN;
   return convertPixelToPlan({ x: placement.widthPx / 2, y: placement.heightPx / 2 }, placement);
+}
+
+/** The centroid of a U-shaped or thin L-shaped outline lies outside it. */
+export function isCentreOutside({ outline, centre }: Region): boolean {
+  return outline.length > 0 && !isPointInPolygon(centre, outline);
 }

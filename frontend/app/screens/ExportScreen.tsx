@@ -1,3 +1,4 @@
+import { isReadingBlocked } from "@roomrose/core/reading/directionReading";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import type { ReactNode } from "react";
 import { NorthRequiredPage } from "../../components/export/NorthRequiredPage";
@@ -9,7 +10,7 @@ export function ExportScreen({ navigation, route }: ScreenProps<"Export">): Reac
   const { spaceId, roomId } = route.params;
 
   function renderExport(document: SpaceDocument): ReactNode {
-    if (document.compassMark.source === "magnetic") {
+    if (isReadingBlocked(document.compassMark)) {
       return (
         <NorthRequiredPage onSetNorth={() => navigation.navigate("Recalibrate", { spaceId })} />
       );

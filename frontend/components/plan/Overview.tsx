@@ -1,6 +1,5 @@
-import { isPointInPolygon } from "@roomrose/core/geometry/polygon";
 import { describeRegion } from "@roomrose/core/plan/describeRegion";
-import { getRegion } from "@roomrose/core/plan/regions";
+import { getRegion, isCentreOutside } from "@roomrose/core/plan/regions";
 import type { PlanSelection } from "@roomrose/core/reading/planSelection";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import type { ReactNode } from "react";
@@ -23,8 +22,8 @@ interface Props {
 export function Overview({ document, roomId, onSelect, onOpenList }: Readonly<Props>): ReactNode {
   const { unit } = useSettings();
   const isWide = useIsWideLayout();
-  const { outline, centre } = getRegion(document.plan, roomId);
-  const hasOutline = outline.length > 0;
+  const region = getRegion(document.plan, roomId);
+  const hasOutline = region.outline.length > 0;
   return (
     <>
       <PanelTitle
@@ -44,7 +43,7 @@ export function Overview({ document, roomId, onSelect, onOpenList }: Readonly<Pr
           />
         )}
       </PanelTitle>
-      {hasOutline && !isPointInPolygon(centre, outline) && (
+      {isCentreOutside(region) && (
         <Banner
           tone="info"
           message="The centre falls outside the outline. You can move it in Edit."

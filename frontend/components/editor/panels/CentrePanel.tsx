@@ -1,6 +1,6 @@
 import { addPoints } from "@roomrose/core/geometry/point";
-import { isCentreOutside, moveCentre, resetCentre } from "@roomrose/core/plan/centre";
-import { getRegion } from "@roomrose/core/plan/regions";
+import { moveCentre, resetCentre } from "@roomrose/core/plan/centre";
+import { getRegion, isCentreOutside } from "@roomrose/core/plan/regions";
 import type { ReactNode } from "react";
 import { useSettings } from "../../../hooks/useSettings";
 import type { Editor } from "../usePlanEditor";

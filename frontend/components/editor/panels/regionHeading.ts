@@ -1,9 +1,8 @@
-import { isCentreOutside } from "@roomrose/core/plan/centre";
 import { describeRegion, getRegionName } from "@roomrose/core/plan/describeRegion";
 import { describeSuggestions } from "@roomrose/core/plan/editor/descriptions";
 import { hasOpenings } from "@roomrose/core/plan/editor/editorState";
 import { isSameOutline } from "@roomrose/core/plan/editor/suggestions";
-import { getRegion } from "@roomrose/core/plan/regions";
+import { getRegion, isCentreOutside } from "@roomrose/core/plan/regions";
 import type { LengthUnit } from "@roomrose/core/settings/settingsSchema";
 import type { ComponentProps } from "react";
 import type { PanelHeading } from "../PanelHeading";
