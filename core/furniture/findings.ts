@@ -1,6 +1,6 @@
 import { hasRealScale } from "../plan/imagePlacement";
 import type { PlanLayout } from "../plan/layout";
-import { getRegionIds } from "../plan/regionIds";
+import { getRegionIds } from "../plan/regions";
 import type { FurnitureItem } from "./furnitureSchema";
 import { getRegionItems } from "./itemRegion";
 import { isOutsideRoom } from "./placement";

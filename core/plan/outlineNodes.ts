@@ -6,7 +6,7 @@ import { getRegionElements } from "./elements";
 import type { PlanLayout } from "./layout";
 import { groupOpeningsByWall, refitOpenings } from "./openings";
 import type { PlanElement } from "./planSchema";
-import { getDefaultCentre, getRegion, updateRegion } from "./regions";
+import { getDefaultCentre, getRegion, getRegionIds, updateRegion } from "./regions";
 
 export type ElementIdentity = Pick<PlanElement, "id" | "label">;
 
@@ -104,7 +104,7 @@ export function writeOutlineNodes(
 
 /** Walls and corners are numbered from the top left, which a rotation moves. */
 export function renumberElements(layout: PlanLayout): PlanLayout {
-  const { elements } = [null, ...layout.plan.rooms.map(({ id }) => id)].reduce(
+  const { elements } = getRegionIds(layout.plan, null).reduce(
     (current, roomId) => writeOutlineNodes(current, roomId, readOutlineNodes(current, roomId)),
     layout,
   );

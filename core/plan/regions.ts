@@ -13,6 +13,11 @@ export function getRegion(plan: FloorPlan, roomId: string | null): Region {
   return room;
 }
 
+/** `roomId` followed, when it is null (the whole plan), by the id of every room. */
+export function getRegionIds(plan: FloorPlan, roomId: string | null): (string | null)[] {
+  return roomId === null ? [null, ...plan.rooms.map(({ id }) => id)] : [roomId];
+}
+
 export function updateRegion(
   plan: FloorPlan,
   roomId: string | null,

@@ -1,5 +1,5 @@
 import { getRegionName } from "../plan/describeRegion";
-import { getRegionIds } from "../plan/regionIds";
+import { getRegionIds } from "../plan/regions";
 import { getReading } from "../reading/reading";
 import type { ReadyReading } from "../reading/readingTypes";
 import { getElementsInReadingOrder } from "../reading/subjects";

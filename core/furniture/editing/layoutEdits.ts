@@ -1,5 +1,6 @@
 import { getPolygonArea } from "../../geometry/polygon";
 import { findMinimum } from "../../geometry/scalar";
+import { updateElement } from "../../plan/elements";
 import type { PlanLayout } from "../../plan/layout";
 import { getRegion } from "../../plan/regions";
 import { createItem } from "../catalogue";
@@ -45,8 +46,5 @@ export function setCupboardDoor(
   doorId: string,
   isCupboardDoor: boolean,
 ): PlanLayout {
-  const elements = layout.elements.map((element) =>
-    element.id === doorId ? { ...element, isCupboardDoor } : element,
-  );
-  return { ...layout, elements };
+  return updateElement(layout, doorId, { isCupboardDoor });
 }

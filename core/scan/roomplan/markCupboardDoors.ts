@@ -1,8 +1,7 @@
 import { findRoomIdAt } from "../../furniture/itemRegion";
-import { getSegmentLength } from "../../geometry/segment";
-import { getElementSegment } from "../../plan/elementGeometry";
 import { getRegionElements } from "../../plan/elements";
 import type { PlanLayout } from "../../plan/layout";
+import { getOpeningWidth } from "../../plan/openings";
 import type { PlanElement } from "../../plan/planSchema";
 
 const MAX_ROOM_DOOR_WIDTH_M = 1;
@@ -10,8 +9,7 @@ const MAX_ROOM_DOOR_WIDTH_M = 1;
 function findWardrobeDoors({ elements }: PlanLayout, bedroomId: string | null): PlanElement[] {
   const doors = getRegionElements(elements, bedroomId, "door");
   const wideDoors = doors.filter(
-    (door) =>
-      !door.isOpenPassage && getSegmentLength(getElementSegment(door)) > MAX_ROOM_DOOR_WIDTH_M,
+    (door) => !door.isOpenPassage && getOpeningWidth(door) > MAX_ROOM_DOOR_WIDTH_M,
   );
   return wideDoors.length < doors.length ? wideDoors : [];
 }

@@ -6,7 +6,7 @@ import { getRegionItems } from "@roomrose/core/furniture/itemRegion";
 import { getRegionName } from "@roomrose/core/plan/describeRegion";
 import { getElementName } from "@roomrose/core/plan/elements";
 import type { ElementType } from "@roomrose/core/plan/planSchema";
-import { getRegionIds } from "@roomrose/core/plan/regionIds";
+import { getRegionIds } from "@roomrose/core/plan/regions";
 import { isReadingBlocked } from "@roomrose/core/reading/directionReading";
 import type { PlanSelection } from "@roomrose/core/reading/planSelection";
 import { getElementsInReadingOrder } from "@roomrose/core/reading/subjects";

@@ -1,5 +1,6 @@
 import { describeRegion, getRegionName } from "@roomrose/core/plan/describeRegion";
 import type { PlanLayout } from "@roomrose/core/plan/layout";
+import { getRegionIds } from "@roomrose/core/plan/regions";
 import { useState, type ReactNode } from "react";
 import { useSettings } from "../../hooks/useSettings";
 import { Chip } from "../shared/Chip";
@@ -37,7 +38,7 @@ export function RoomPicker({ layout, roomId, onChange }: Readonly<Props>): React
       {isOpen && (
         <MenuDialog
           title="Centre the ring on"
-          items={[null, ...plan.rooms.map(({ id }) => id)].map(createItem)}
+          items={getRegionIds(plan, null).map(createItem)}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -1,6 +1,7 @@
 import { describeRegion, getRegionName } from "@roomrose/core/plan/describeRegion";
 import { applyEdit, OVERVIEW_MODE } from "@roomrose/core/plan/editor/editorState";
 import { deleteRoom, renameRoom } from "@roomrose/core/plan/outline";
+import { getRegionIds } from "@roomrose/core/plan/regions";
 import { useState, type ReactNode } from "react";
 import { useSettings } from "../../../hooks/useSettings";
 import { IconButton } from "../../shared/IconButton";
@@ -32,9 +33,7 @@ export function RoomMenu({ editor }: Readonly<{ editor: Editor }>): ReactNode {
     icon: id === null ? "home-outline" : "floor-plan",
     onPress: () => commit({ ...state, roomId: id, mode: OVERVIEW_MODE }),
   });
-  const otherRegionIds = [null, ...layout.plan.rooms.map(({ id }) => id)].filter(
-    (id) => id !== roomId,
-  );
+  const otherRegionIds = getRegionIds(layout.plan, null).filter((id) => id !== roomId);
 
   return (
     <>
