@@ -2,10 +2,11 @@ import fc from "fast-check";
 import { rotatePoint } from "../geometry/angle";
 import { getDistance, ORIGIN } from "../geometry/point";
 import { getPolygonEdges } from "../geometry/polygon";
+import { getDominantAxis } from "../geometry/wallAxis";
 import { angleArbitrary, outlineArbitrary } from "../testing/arbitraries";
 import { toPairs } from "../testing/editorFixtures";
 import { RECTANGLE_OUTLINE, toPoints } from "../testing/planFixtures";
-import { getSquareAxis, snapPoint, snapWallDistance } from "./snapping";
+import { snapPoint, snapWallDistance } from "./snapping";
 
 const RADIUS = 0.2;
 
@@ -29,7 +30,7 @@ describe("snapPoint", () => {
     fc.assert(
       fc.property(angleArbitrary, (angleDeg) => {
         const outline = RECTANGLE_OUTLINE.map((point) => rotatePoint(point, angleDeg));
-        const axisDeg = getSquareAxis(getPolygonEdges(outline));
+        const axisDeg = getDominantAxis(getPolygonEdges(outline));
         const targets = { anchors: [outline[1], outline[3]], axisDeg, wallLines: [] };
         const { point } = snapPoint(rotatePoint({ x: 4.1, y: 2.9 }, angleDeg), targets, RADIUS);
         expect(getDistance(point, outline[2])).toBeCloseTo(0, 6);

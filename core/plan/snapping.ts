@@ -14,11 +14,9 @@ import {
   getDistanceToSegment,
   getProjectionRatio,
   getRightNormal,
-  getSegmentLength,
   getSegmentMidpoint,
   type Segment,
 } from "../geometry/segment";
-import { getDominantAxis } from "../geometry/wallAxis";
 
 /** Lines that meet at less than this angle give an unstable intersection. */
 const MIN_CORNER_ANGLE_DEG = 20;
@@ -27,8 +25,6 @@ const WALL_REACH_RATIO = 2;
 /** A wall within this share of the radius of an anchor passes through it. */
 const ANCHOR_CONTACT_RATIO = 0.05;
 const PARALLEL_TOLERANCE_DEG = 2;
-/** `getDominantAxis` is quadratic, and short walls barely affect it. */
-const MAX_AXIS_WALL_COUNT = 32;
 
 export interface SnapTargets {
   /** Points that the snapped point is joined to. Square guides pass through them. */
@@ -42,11 +38,6 @@ export interface SnapResult {
   readonly point: Point;
   /** The lines that `point` was snapped to. */
   readonly guides: readonly Segment[];
-}
-
-export function getSquareAxis(walls: readonly Segment[]): number {
-  const longestFirst = [...walls].sort((a, b) => getSegmentLength(b) - getSegmentLength(a));
-  return getDominantAxis(longestFirst.slice(0, MAX_AXIS_WALL_COUNT));
 }
 
 /**

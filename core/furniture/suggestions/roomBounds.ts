@@ -1,12 +1,12 @@
 import { getBoundsCentre } from "../../drawing/viewport";
 import { getUnitVector, rotatePoint } from "../../geometry/angle";
 import { getBounds, getPolygonEdges, type Polygon } from "../../geometry/polygon";
-import { getSquareAxis } from "../../plan/snapping";
+import { getDominantAxis } from "../../geometry/wallAxis";
 import type { Box } from "../geometry/box";
 
 /** The box around `outline` that is square to its walls, however the plan is turned. */
 export function getRoomBounds(outline: Polygon): Box {
-  const axisDeg = getSquareAxis(getPolygonEdges(outline));
+  const axisDeg = getDominantAxis(getPolygonEdges(outline));
   const bounds = getBounds(outline.map((point) => rotatePoint(point, -axisDeg)));
   return {
     centre: rotatePoint(getBoundsCentre(bounds), axisDeg),

@@ -1,10 +1,11 @@
 import type { Point } from "../../geometry/point";
 import { getPolygonEdges } from "../../geometry/polygon";
 import { getPathSegments, type Segment } from "../../geometry/segment";
+import { getDominantAxis } from "../../geometry/wallAxis";
 import type { SuggestedOpening } from "../../tracing/types";
 import { getElementSegment } from "../elementGeometry";
 import { getRegion } from "../regions";
-import { getSquareAxis, type SnapTargets } from "../snapping";
+import type { SnapTargets } from "../snapping";
 import type { EditorState } from "./editorState";
 
 /** A share of a fingertip's radius: about 9 points on the screen, at any zoom. */
@@ -40,5 +41,5 @@ export function getSnapTargets(
   const wallLines = [...detectedWalls, ...otherWalls];
   // A finished outline sets its own axis, so that a dragged corner can return to exactly square.
   const isAxisFromOthers = mode.kind === "trace" && wallLines.length > 0;
-  return { anchors, wallLines, axisDeg: getSquareAxis(isAxisFromOthers ? wallLines : ownWalls) };
+  return { anchors, wallLines, axisDeg: getDominantAxis(isAxisFromOthers ? wallLines : ownWalls) };
 }
