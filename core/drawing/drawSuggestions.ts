@@ -1,7 +1,7 @@
 import { getSegmentMidpoint } from "../geometry/segment";
 import type { SuggestedOpening } from "../tracing/types";
 import { createSegmentsPath } from "./dragPreview";
-import { createCirclePath } from "./paths";
+import { drawBadge } from "./drawBadge";
 import { createPathShape, type Shape } from "./shapes";
 import { toScreenPoint, type Viewport } from "./viewport";
 
@@ -20,19 +20,12 @@ function drawSuggestion(
   return [
     createPathShape(isSelected ? path : "", { stroke: color, ...haloStyle }),
     createPathShape(path, { stroke: color, strokeWidth: 10, strokeOpacity: 0.4 }),
-    createPathShape(createCirclePath(position, BADGE_RADIUS), {
+    ...drawBadge(BADGE_LETTERS[kind], position, {
+      radius: BADGE_RADIUS,
       fill: color,
-      stroke: "face",
+      textSize: 8.5,
       strokeWidth: 1.5,
     }),
-    {
-      kind: "text",
-      text: BADGE_LETTERS[kind],
-      position,
-      size: 8.5,
-      font: "sansBold",
-      fill: "face",
-    },
   ];
 }
 

@@ -1,4 +1,5 @@
-import { createCirclePath, createLinePath, getPolarPoint } from "../drawing/paths";
+import { drawBadge } from "../drawing/drawBadge";
+import { createLinePath, getPolarPoint } from "../drawing/paths";
 import { createPathShape, type DrawingColor, type Shape } from "../drawing/shapes";
 import { toScreenPoint, type Viewport } from "../drawing/viewport";
 import { getPlanAngle } from "../geometry/angle";
@@ -29,21 +30,11 @@ const BADGE_COLORS: Record<ElementType, DrawingColor> = {
 };
 
 export function drawNumberBadge({ number, element }: ReportEntry, position: Point): Shape[] {
-  return [
-    createPathShape(createCirclePath(position, BADGE_RADIUS), {
-      fill: BADGE_COLORS[element.type],
-      stroke: "face",
-      strokeWidth: 1,
-    }),
-    {
-      kind: "text",
-      text: String(number),
-      position,
-      size: number < 100 ? 9 : 7,
-      font: "sansBold",
-      fill: "face",
-    },
-  ];
+  return drawBadge(String(number), position, {
+    radius: BADGE_RADIUS,
+    fill: BADGE_COLORS[element.type],
+    textSize: number < 100 ? 9 : 7,
+  });
 }
 
 /** A wall's number goes on a solid part of it, so that it is not mistaken for an opening's. */

@@ -1,5 +1,5 @@
-import { createCirclePath } from "../../drawing/paths";
-import { createPathShape, type DrawingColor, type Shape } from "../../drawing/shapes";
+import { drawBadge } from "../../drawing/drawBadge";
+import type { DrawingColor, Shape } from "../../drawing/shapes";
 import { toScreenPoints, type Viewport } from "../../drawing/viewport";
 import type { Point } from "../../geometry/point";
 import { getElementPosition } from "../../plan/elementGeometry";
@@ -12,17 +12,9 @@ const DOOR_BADGE_RADIUS = 7;
 const TEXT_SIZE_RATIO = 1.25;
 
 function drawNumbers(positions: readonly Point[], radius: number, fill: DrawingColor): Shape[] {
-  return positions.flatMap((position, index): Shape[] => [
-    createPathShape(createCirclePath(position, radius), { fill, stroke: "face", strokeWidth: 1 }),
-    {
-      kind: "text",
-      text: String(index + 1),
-      position,
-      size: radius * TEXT_SIZE_RATIO,
-      font: "sansBold",
-      fill: "face",
-    },
-  ]);
+  return positions.flatMap((position, index) =>
+    drawBadge(String(index + 1), position, { radius, fill, textSize: radius * TEXT_SIZE_RATIO }),
+  );
 }
 
 /** Numbers `items` from 1. */
