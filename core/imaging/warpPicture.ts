@@ -3,16 +3,16 @@ import type { Framing } from "./framing";
 import { createQuadHomography } from "./homography";
 import { denormalizeQuad } from "./quad";
 
-const COLOUR_SAMPLE_COUNT = 2001;
+const COLOR_SAMPLE_COUNT = 2001;
 
 /** The per-channel median, which on a floor plan is the colour of the paper. */
-function getMedianColour({ data, width, height }: RgbaPicture): number[] {
+function getMedianColor({ data, width, height }: RgbaPicture): number[] {
   return [0, 1, 2].map((channel) => {
-    const samples = Uint8Array.from({ length: COLOUR_SAMPLE_COUNT }, (_, index) => {
-      const pixelIndex = Math.floor((index * width * height) / COLOUR_SAMPLE_COUNT);
+    const samples = Uint8Array.from({ length: COLOR_SAMPLE_COUNT }, (_, index) => {
+      const pixelIndex = Math.floor((index * width * height) / COLOR_SAMPLE_COUNT);
       return data[pixelIndex * 4 + channel];
     });
-    return samples.sort()[COLOUR_SAMPLE_COUNT >> 1];
+    return samples.sort()[COLOR_SAMPLE_COUNT >> 1];
   });
 }
 
@@ -26,7 +26,7 @@ export function warpPicture(
 ): Uint8ClampedArray<ArrayBuffer> {
   const { data, width, height } = source;
   const matrix = createQuadHomography(denormalizeQuad(quad, source));
-  const paperColour = getMedianColour(source);
+  const paperColor = getMedianColor(source);
   const output = new Uint8ClampedArray(size.width * size.height * 4).fill(255);
 
   for (let row = 0, offset = 0; row < size.height; row++) {
@@ -38,7 +38,7 @@ export function warpPicture(
       const x = (matrix[0] * u + matrix[3] * v + matrix[6]) / weight;
       const y = (matrix[1] * u + matrix[4] * v + matrix[7]) / weight;
       if (x < 0 || y < 0 || x > width || y > height) {
-        output.set(paperColour, offset);
+        output.set(paperColor, offset);
         continue;
       }
       const sampleX = Math.max(0, x - 0.5);

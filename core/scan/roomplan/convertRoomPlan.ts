@@ -13,7 +13,7 @@ import { findRegions } from "./findRegions";
 import { getUncoveredParts } from "./floorGaps";
 import { identifyRooms } from "./identifyRooms";
 import { markCupboardDoors } from "./markCupboardDoors";
-import { recogniseFurniture } from "./recogniseFurniture";
+import { recognizeFurniture } from "./recognizeFurniture";
 import { getFloorHeight, getFloorPolygon, getWallSegments } from "./surfaceGeometry";
 
 const MIN_AREA_M2 = 0.5;
@@ -72,7 +72,7 @@ export function convertRoomPlan(json: string): RoomPlanResult {
     (current, namedRoom) => addRoom(current, namedRoom.name, namedRoom.outline),
     setRegionOutline(createEmptyLayout({ kind: "mesh3d" }), null, outline),
   );
-  const furniture = recogniseFurniture(room.objects).filter(({ centre }) =>
+  const furniture = recognizeFurniture(room.objects).filter(({ centre }) =>
     isPointInPolygon(centre, outline),
   );
 

@@ -7,7 +7,7 @@ import { FURNITURE_SOLIDS } from "./furniture";
 import type { Face } from "./shapes";
 import { INNER_WALL_SOLID, OUTER_WALL_FACES } from "./walls";
 
-const CEILING_COLOUR = "#EFEAE1";
+const CEILING_COLOR = "#EFEAE1";
 const SOLID_TREE = buildSolidTree([INNER_WALL_SOLID, ...FURNITURE_SOLIDS]);
 
 function isFacingEye({ normal, vertices: [[x, y, z]] }: Face, eye: Vector3): boolean {
@@ -24,14 +24,14 @@ export function drawRoom(
   const view = { ...size, viewProjection: createViewProjection(pose, size) };
   const solidFaces = sortBackToFront(SOLID_TREE, pose.position).flatMap(({ faces }) => faces);
 
-  context.fillStyle = CEILING_COLOUR;
+  context.fillStyle = CEILING_COLOR;
   context.fillRect(0, 0, size.width, size.height);
   for (const face of [...FLOOR_FACES, ...OUTER_WALL_FACES, ...solidFaces]) {
     const points = isFacingEye(face, pose.position) ? projectPolygon(view, face.vertices) : [];
     if (points.length === 0) continue;
     context.beginPath();
     for (const { x, y } of points) context.lineTo(x, y);
-    context.fillStyle = face.colour;
+    context.fillStyle = face.color;
     context.fill();
   }
 }

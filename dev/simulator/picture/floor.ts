@@ -44,7 +44,7 @@ function createLightPatch(left: number): Face {
   const corners = [{ x: left, y: 4.6 }, { x: left + 0.56, y: 4.6 }, { x: left + 0.86, y: 3.8 }, { x: left + 0.3, y: 3.8 }];
   return {
     vertices: corners.map((corner) => toWorldPoint(corner, 0)),
-    colour: "rgb(255 240 205 / 20%)",
+    color: "rgb(255 240 205 / 20%)",
   };
 }
 

@@ -24,12 +24,12 @@ function createLegs(halfWidth: number, halfDepth: number, height: number): BoxSp
 }
 
 function createBooks(left: number, bottom: number, count: number): BoxSpec[] {
-  const colours = [TEAL, LINEN, CLAY, OCHRE, CHARCOAL];
+  const colors = [TEAL, LINEN, CLAY, OCHRE, CHARCOAL];
   return Array.from({ length: count }, (_, index) => [
     [left + index * 0.05, left + index * 0.05 + 0.045],
     [-0.1, 0.11],
     [bottom, bottom + 0.24 + 0.04 * Math.sin(index * 2.3 + count)],
-    colours[(index * 2 + count) % colours.length],
+    colors[(index * 2 + count) % colors.length],
   ]);
 }
 
@@ -113,7 +113,7 @@ function createLeaf(centre: Point, index: number): Face {
     });
   return {
     vertices: [...createEdge(1), ...createEdge(-1).reverse()],
-    colour: `hsl(${135 - 25 * age} 32% ${25 + 16 * age}%)`,
+    color: `hsl(${135 - 25 * age} 32% ${25 + 16 * age}%)`,
   };
 }
 

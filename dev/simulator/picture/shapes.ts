@@ -9,7 +9,7 @@ export type Range = readonly [min: number, max: number];
 export interface Face {
   readonly vertices: readonly Vector3[];
   /** A CSS colour. */
-  readonly colour: string;
+  readonly color: string;
   /** When set, the face is visible only from this side. */
   readonly normal?: Vector3;
 }
@@ -22,37 +22,32 @@ export interface Solid {
 }
 
 /** Extents from the piece's centre: left to right, back to front, and up from the floor. */
-export type BoxSpec = readonly [across: Range, forward: Range, height: Range, hexColour: string];
+export type BoxSpec = readonly [across: Range, forward: Range, height: Range, hexColor: string];
 
 interface Placement {
   readonly centre: Point;
   readonly facingDeg: number;
 }
 
-/** Lights `hexColour` from above and from the windows, which face room +x and +y. */
-export function shadeColour(hexColour: string, [x, y, z]: Vector3): string {
+/** Lights `hexColor` from above and from the windows, which face room +x and +y. */
+export function shadeColor(hexColor: string, [x, y, z]: Vector3): string {
   const brightness = 0.91 + 0.02 * x + 0.11 * y - 0.075 * z;
   const channels = [1, 3, 5].map((index) =>
-    Math.round(parseInt(hexColour.slice(index, index + 2), 16) * brightness),
+    Math.round(parseInt(hexColor.slice(index, index + 2), 16) * brightness),
   );
   return `rgb(${channels.join(" ")})`;
 }
 
-export function createLevelFace(
-  xRange: Range,
-  yRange: Range,
-  height: number,
-  colour: string,
-): Face {
+export function createLevelFace(xRange: Range, yRange: Range, height: number, color: string): Face {
   const [left, right] = xRange;
   const [near, far] = yRange;
   // prettier-ignore
   const corners = [{ x: left, y: near }, { x: right, y: near }, { x: right, y: far }, { x: left, y: far }];
-  return { vertices: corners.map((corner) => toWorldPoint(corner, height)), colour };
+  return { vertices: corners.map((corner) => toWorldPoint(corner, height)), color };
 }
 
 export function createBox(
-  [across, forward, [bottom, top], hexColour]: BoxSpec,
+  [across, forward, [bottom, top], hexColor]: BoxSpec,
   { centre, facingDeg }: Placement,
 ): Solid {
   const footprint = getBounds(
@@ -75,7 +70,7 @@ export function createBox(
     faces: sides.map(([normal, vertices]) => ({
       vertices,
       normal,
-      colour: shadeColour(hexColour, normal),
+      color: shadeColor(hexColor, normal),
     })),
   };
 }

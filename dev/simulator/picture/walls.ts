@@ -9,12 +9,12 @@ import {
 import { toWorldPoint } from "@roomrose/core/scan/floor";
 import type { Surface } from "@roomrose/core/scan/surfaces";
 import { CEILING_HEIGHT_M, ROOM_OPENINGS, ROOM_WALLS } from "../room/roomLayout";
-import { shadeColour, type Face, type Range, type Solid } from "./shapes";
+import { shadeColor, type Face, type Range, type Solid } from "./shapes";
 
 /** A polygon on a wall. Each point is metres from the left end, then metres above the floor. */
 interface Decal {
   readonly points: readonly (readonly [along: number, height: number])[];
-  readonly colour: string;
+  readonly color: string;
 }
 
 const PLASTER = "#F3E7D4";
@@ -24,22 +24,22 @@ const WOODWORK = "#F7F3EB";
 const EDGE_SHADOW = "rgb(60 40 20 / 1.4%)";
 const EDGE_SHADOW_WIDTHS_M = [0.02, 0.05, 0.09, 0.14, 0.2, 0.28];
 
-function createRectangle([left, right]: Range, [bottom, top]: Range, colour: string): Decal {
+function createRectangle([left, right]: Range, [bottom, top]: Range, color: string): Decal {
   // prettier-ignore
-  return { points: [[left, bottom], [right, bottom], [right, top], [left, top]], colour };
+  return { points: [[left, bottom], [right, bottom], [right, top], [left, top]], color };
 }
 
-function createDisc(along: number, height: number, radius: number, colour: string): Decal {
+function createDisc(along: number, height: number, radius: number, color: string): Decal {
   const rim = Array.from({ length: 24 }, (_, index) => getUnitVector(index * 15));
-  return { points: rim.map(({ x, y }) => [along + x * radius, height + y * radius]), colour };
+  return { points: rim.map(({ x, y }) => [along + x * radius, height + y * radius]), color };
 }
 
-function createHills([left, right]: Range, [bottom, top]: Range, colour: string): Decal {
+function createHills([left, right]: Range, [bottom, top]: Range, color: string): Decal {
   const ridge = Array.from({ length: 25 }, (_, index): [number, number] => {
     const wave = Math.sin(index / 3 + top * 40) + 0.4 * Math.sin(index / 1.3 + top * 9);
     return [left + ((right - left) * index) / 24, bottom + (top - bottom) * (0.75 + wave / 6)];
   });
-  return { points: [[left, bottom], ...ridge, [right, bottom]], colour };
+  return { points: [[left, bottom], ...ridge, [right, bottom]], color };
 }
 
 function createPainting([left, right]: Range, [bottom, top]: Range): Decal[] {
@@ -56,8 +56,8 @@ function createPainting([left, right]: Range, [bottom, top]: Range): Decal[] {
 }
 
 function createCurtain(left: number, [bottom, top]: Range): Decal[] {
-  return ["#CDB595", "#DCC7A9", "#C6AD8C", "#DCC7A9", "#CDB595"].map((colour, index) =>
-    createRectangle([left + index * 0.06, left + 0.3], [bottom, top], colour),
+  return ["#CDB595", "#DCC7A9", "#C6AD8C", "#DCC7A9", "#CDB595"].map((color, index) =>
+    createRectangle([left + index * 0.06, left + 0.3], [bottom, top], color),
   );
 }
 
@@ -100,8 +100,8 @@ function createDoor(width: number, { top }: Surface): Decal[] {
 function placeDecals(segment: Segment, decals: readonly Decal[]): Face[] {
   const direction = getSegmentDirection(segment);
   const normal = toWorldPoint(getRightNormal(segment), 0);
-  return decals.map(({ points, colour }) => ({
-    colour,
+  return decals.map(({ points, color }) => ({
+    color,
     normal,
     vertices: points.map(([along, height]) =>
       toWorldPoint(addPoints(segment[0], scalePoint(direction, along)), height),
@@ -114,7 +114,7 @@ function createWall(wallIndex: number, paint: string, decorations: Decal[] = [])
   const length = getSegmentLength(segment);
   const normal = toWorldPoint(getRightNormal(segment), 0);
   return placeDecals(segment, [
-    createRectangle([0, length], [0, top], shadeColour(paint, normal)),
+    createRectangle([0, length], [0, top], shadeColor(paint, normal)),
     createRectangle([0, length], [0, 0.11], "rgb(60 40 20 / 15%)"),
     createRectangle([0, length], [0, 0.1], WOODWORK),
     ...EDGE_SHADOW_WIDTHS_M.flatMap((width) => [

@@ -94,7 +94,7 @@ function getKind(object: CapturedObject, chairs: CapturedObject[]): FurnitureKin
 }
 
 /** Keeps the objects that have placement rules. A desk or dining table includes its chairs. */
-export function recogniseFurniture(objects: readonly CapturedObject[]): FurnitureItem[] {
+export function recognizeFurniture(objects: readonly CapturedObject[]): FurnitureItem[] {
   const tables = objects.filter(isFullSizeTable);
   const chairs = objects.filter(({ category }) => category === "chair");
   const tablesByChair = new Map(chairs.map((chair) => [chair, findTable(chair, tables)]));
