@@ -70,7 +70,7 @@ test("a large turned photo is stored upright, scaled down and without its GPS ta
   expect({ height, exif }).toEqual({ height: 2560, exif: undefined });
 });
 
-test("a hidden page that hangs is reported and restarted", async ({ page }) => {
+test("a worker page that hangs is reported and restarted", async ({ page }) => {
   const photo = await toPhotoFile(rasterizeSample(600));
   await page.clock.install();
   await openImport(page);

@@ -79,7 +79,7 @@ export async function readWallBearings(page: Page): Promise<number[]> {
   return labels.map((label) => Number(/([\d.]+)°/.exec(label)?.[1])).sort((a, b) => a - b);
 }
 
-/** Makes the current hidden page never finish decoding a picture. */
+/** Makes the current worker page never finish decoding a picture. */
 export async function hangWorkerPage(page: Page): Promise<void> {
   await page
     .frameLocator("iframe")

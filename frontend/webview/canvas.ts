@@ -67,7 +67,7 @@ export function drawFraming(raster: Raster, framing: Framing): CanvasRenderingCo
 
 /**
  * Returns a data URI, and releases `canvas`. Unlike `toBlob`, `toDataURL` does not wait for idle
- * time, which a hidden page may not be given.
+ * time, which a worker page may not be given.
  */
 export function convertToJpeg(canvas: HTMLCanvasElement): string {
   const dataUri = canvas.toDataURL("image/jpeg", JPEG_QUALITY);

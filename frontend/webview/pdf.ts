@@ -64,7 +64,7 @@ export async function renderPage(page: PDFPageProxy, framing: Framing): Promise<
   // every path that it strokes.
   const scale = Math.min(Math.hypot(a, b), Math.hypot(c, d));
   const transform = [...[a, b, c, d].map((value) => Math.round(value / scale) * scale), e, f];
-  // The display intent waits for animation frames, which a hidden page never gets.
+  // The display intent waits for animation frames, which a worker page never gets.
   const task = page.render({ canvas, viewport, transform, intent: "print" });
   task.onContinue = (continueRendering: () => void) => {
     sendHeartbeat();

@@ -5,7 +5,7 @@ import { useServices } from "../../hooks/useRuntime";
 import { WorkerQueueContext } from "../../hooks/useWorkerQueue";
 import { WorkerQueue } from "../../lib/imageWorker/WorkerQueue";
 
-/** Hosts the hidden page for a screen. The page loads on first use and unloads with the screen. */
+/** Hosts the worker page for a screen. The page loads on first use and unloads with the screen. */
 export function ImageWorkerProvider({ children }: Readonly<{ children: ReactNode }>): ReactNode {
   const { WorkerPage } = useServices().importer;
   const [queue] = useState(() => new WorkerQueue());

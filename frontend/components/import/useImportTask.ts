@@ -25,7 +25,7 @@ export function useImportTask<Result>(
   const controllerRef = useRef<AbortController | null>(null);
 
   useEffect(() => {
-    // The hidden page loads while the user is choosing a file.
+    // The worker page loads while the user is choosing a file.
     queue.start();
     return () => controllerRef.current?.abort();
   }, [queue]);

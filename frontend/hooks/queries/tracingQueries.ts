@@ -6,7 +6,7 @@ import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from "@tan
 import type { PlanTrace } from "../../lib/imageWorker/protocol";
 import { usePlanTracer } from "../usePlanTracer";
 
-/** An image never changes, and the hidden page keeps its analysis, so a repeat is cheap. */
+/** An image never changes, and the worker page keeps its analysis, so a repeat is cheap. */
 const CACHE_OPTIONS = { staleTime: Infinity, gcTime: 0 };
 
 // Results are in plan coordinates, so each key includes the scale. A plan with no image runs none.

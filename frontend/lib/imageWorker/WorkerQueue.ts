@@ -29,7 +29,7 @@ interface Job<Result> extends JobOptions {
 
 const CANCELLED_ERROR = new WorkerError("cancelled", "signal was aborted or the queue was stopped");
 
-/** Runs jobs on the hidden page one at a time, starting the page and uploading files as needed. */
+/** Runs jobs on the worker page one at a time, starting the page and uploading files as needed. */
 export class WorkerQueue {
   /** The session whose page should be mounted. */
   readonly sessionStore = createStore<WorkerSession | null>(() => null);

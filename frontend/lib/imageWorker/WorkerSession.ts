@@ -15,7 +15,7 @@ interface PendingRequest {
   reject(error: WorkerError): void;
 }
 
-/** The connection to one load of the hidden page. A closed session is replaced, never reopened. */
+/** The connection to one load of the worker page. A closed session is replaced, never reopened. */
 export class WorkerSession {
   private port: WorkerPort | null = null;
   private isReady = false;
@@ -45,7 +45,7 @@ export class WorkerSession {
   };
 
   readonly handleCrash = (): void => {
-    this.close(new WorkerError("crashed", "the hidden page failed to load or was terminated"));
+    this.close(new WorkerError("crashed", "the worker page failed to load or was terminated"));
   };
 
   /** The caller must await each request before it sends the next. */

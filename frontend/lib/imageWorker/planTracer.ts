@@ -13,7 +13,7 @@ import type { MethodName, MethodParams, MethodResult, PlanTrace } from "./protoc
 import type { WorkerQueue } from "./WorkerQueue";
 
 /**
- * Traces one plan image in the hidden page. Arguments and results are in plan coordinates.
+ * Traces one plan image in the worker page. Arguments and results are in plan coordinates.
  * Each method rejects with a `WorkerError` when the page fails, and can then be called again.
  */
 export interface PlanTracer {

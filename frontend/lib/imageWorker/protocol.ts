@@ -24,7 +24,7 @@ interface PageParams {
   readonly pageNumber: number | null;
 }
 
-/** The methods of the hidden page. Parameters and results are JSON. */
+/** The methods of the worker page. Parameters and results are JSON. */
 interface WorkerMethods {
   writeChunk: { params: { slot: FileSlot; offset: number; base64: string }; result: null };
   countPages: { params: null; result: number };

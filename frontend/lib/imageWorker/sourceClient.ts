@@ -7,7 +7,7 @@ import { CHUNK_BYTES } from "./protocol";
 import type { JobOptions, WorkerFile, WorkerQueue } from "./WorkerQueue";
 import type { WorkerSession } from "./WorkerSession";
 
-/** The hidden page's operations on a picked file. `pageNumber` is one-based, or null for a photo. */
+/** The worker page's operations on a picked file. `pageNumber` is one-based, or null for a photo. */
 export interface SourceClient {
   countPages(): Promise<number>;
   measure(pageNumber: number | null): Promise<Size>;

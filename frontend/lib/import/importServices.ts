@@ -12,7 +12,7 @@ export interface WorkerPageProps {
 }
 
 export interface ImportServices {
-  /** Loads the hidden page while it is mounted, and provides `ReactNativeWebView` to it. */
+  /** Loads the worker page while it is mounted, and provides `ReactNativeWebView` to it. */
   readonly WorkerPage: ComponentType<WorkerPageProps>;
   /** `uri` comes from a picker or an asset. */
   openFile(uri: string): Promise<Pick<Blob, "size" | "arrayBuffer">>;

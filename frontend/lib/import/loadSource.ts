@@ -7,7 +7,7 @@ import { DAMAGED_FILE_CAUSE, ImportError } from "./importErrors";
 import { createTaskClient, type ImportTask } from "./importTask";
 import type { PickedFile } from "./pickFile";
 
-/** A picked file that is within the limits, in a format that the hidden page reads. */
+/** A picked file that is within the limits, in a format that the worker page reads. */
 export interface PlanSource {
   readonly file: WorkerFile;
   readonly fileName: string;
@@ -33,7 +33,7 @@ async function readPickedFile({ importer }: ImportTask, uri: string): Promise<Ui
   return new Uint8Array(await file.arrayBuffer());
 }
 
-/** Returns null when the hidden page can take the photo as it is. */
+/** Returns null when the worker page can take the photo as it is. */
 async function convertPhotoIfNeeded(
   { importer }: ImportTask,
   uri: string,
