@@ -2,13 +2,8 @@ import sharp from "sharp";
 import { connectToApi, getCard, openConnectedApp, signIn, test } from "../support/account";
 import { getButton, getVisibleText, openSpace, tapButton } from "../support/app";
 import { rasterizeSample, toPhotoFile } from "../support/importFixtures";
-import {
-  finishImport,
-  pickFile,
-  readPlanImage,
-  readWallBearings,
-  typeNorthAngle,
-} from "../support/importing";
+import { finishImport, pickFile, readPlanImage, typeNorthAngle } from "../support/importing";
+import { readSortedWallBearings } from "../support/readings";
 import { captureWholeRoom, saveScan, startScan } from "../support/scan";
 import { openAppInRoom } from "../support/simulator";
 import { expect } from "../support/test";
@@ -40,7 +35,7 @@ test("a scan reaches a fresh device with the same bearings, and without its loca
   await expect(getCard(secondPage, "Main bedroom").locator("img")).toBeVisible();
   await openSpace(secondPage, "Main bedroom");
 
-  expect(await readWallBearings(secondPage)).toEqual(await readWallBearings(page));
+  expect(await readSortedWallBearings(secondPage)).toEqual(await readSortedWallBearings(page));
   expect(api.receivedTraffic.join()).toMatch(/PUT \/files\/\w+\.json/);
   expect(findPrivateData(api)).toEqual([]);
 });
@@ -71,7 +66,7 @@ test("a GPS-tagged photo reaches a fresh device with its picture, and without th
 
   expect(picture.equals(await readPlanImage(page))).toBe(true);
   expect((await sharp(picture).metadata()).exif).toBeUndefined();
-  expect(await readWallBearings(secondPage)).toEqual(await readWallBearings(page));
+  expect(await readSortedWallBearings(secondPage)).toEqual(await readSortedWallBearings(page));
   expect(api.receivedTraffic.join().includes(picture.toString("latin1"))).toBe(true);
   expect(findPrivateData(api)).toEqual([]);
 });

@@ -12,9 +12,9 @@ import {
   openImport,
   pickFile,
   readPlanImage,
-  readWallBearings,
   typeNorthAngle,
 } from "../support/importing";
+import { readSortedWallBearings } from "../support/readings";
 import { expect, test } from "../support/test";
 import { getFingerPair, performGesture } from "../support/touch";
 
@@ -43,7 +43,7 @@ test("Acceptance check 8: north turned to 30° on an imported PDF survives reope
   await page.reload();
   await openSpace(page, "Harbour Road");
 
-  expect(await readWallBearings(page)).toEqual([60, 150, 240, 330]);
+  expect(await readSortedWallBearings(page)).toEqual([60, 150, 240, 330]);
 });
 
 test("a slanted photo gives a first reading in six taps and one turn of the ring", async ({
@@ -84,7 +84,7 @@ test("cropping and turning a PDF renders the region again and keeps north on the
   expect(height).toBe(2560);
   expect(width / height).toBeCloseTo((0.8 * 595) / (0.6 * 842), 1);
   await finishImport(page);
-  expect(await readWallBearings(page)).toEqual([70, 160, 250, 340]);
+  expect(await readSortedWallBearings(page)).toEqual([70, 160, 250, 340]);
 });
 
 test("doors and windows survive turning the picture", async ({ page }) => {

@@ -20,8 +20,8 @@ import {
   openImport,
   pickFile,
   readPlanImage,
-  readWallBearings,
 } from "../support/importing";
+import { readSortedWallBearings } from "../support/readings";
 import { expect, test } from "../support/test";
 
 function truncateFile(file: TestFile): TestFile {
@@ -112,5 +112,5 @@ test("a PDF imports with the network cut after loading", async ({ page, context 
   await tapButton(page, "North is up");
   await finishImport(page);
 
-  expect(await readWallBearings(page)).toEqual([0, 90, 180, 270]);
+  expect(await readSortedWallBearings(page)).toEqual([0, 90, 180, 270]);
 });

@@ -5,7 +5,7 @@ import {
   captureWholeRoom,
   getCameraView,
   markCorners,
-  readWallBearings,
+  readRoomBearings,
   saveScan,
   startScan,
   waitForCompass,
@@ -44,7 +44,7 @@ test("Live finds the saved world, and neither it nor reopening changes north", a
   await captureWholeRoom(page);
   await tapButton(page, "Finish");
   await saveScan(page, "Main bedroom");
-  const savedBearings = await readWallBearings(page);
+  const savedBearings = await readRoomBearings(page);
 
   await setSimulator(page, { hasInterference: true });
   await tapButton(page, "Live");
@@ -58,7 +58,7 @@ test("Live finds the saved world, and neither it nor reopening changes north", a
   await setSimulator(page, { cameraFault: "worldNotFound" });
   await page.reload();
   await openSpace(page, "Main bedroom");
-  expect(await readWallBearings(page)).toEqual(savedBearings);
+  expect(await readRoomBearings(page)).toEqual(savedBearings);
 
   await tapButton(page, "Live");
   await tapButton(page, "Mark two corners instead");
@@ -87,5 +87,5 @@ test("drift repair in Live moves the anchor and not the saved mark", async ({ pa
   await expect(page.getByText("Tracking restored")).toBeVisible();
   await expect(page.getByText(/^(29|30|31)° Chou/)).toBeVisible();
   await tapButton(page, "Close camera");
-  expect(await readWallBearings(page)).toEqual([318, 48, 138, 48, 138, 228]);
+  expect(await readRoomBearings(page)).toEqual([318, 48, 138, 48, 138, 228]);
 });

@@ -8,7 +8,7 @@ import {
   getCameraView,
   markCorners,
   markOpening,
-  readWallBearings,
+  readRoomBearings,
   saveScan,
   startScan,
   waitForCompass,
@@ -21,7 +21,7 @@ const WALL_BEARINGS_DEG = [328, 58, 148, 58, 148, 238];
 const MOUNTAIN_CHARACTERS = [..."子癸丑艮寅甲卯乙辰巽巳丙午丁未坤申庚酉辛戌乾亥壬"];
 
 async function expectWallBearings(page: Page) {
-  const errorsDeg = (await readWallBearings(page)).map((bearingDeg, index) =>
+  const errorsDeg = (await readRoomBearings(page)).map((bearingDeg, index) =>
     Math.abs(getAngleDifference(WALL_BEARINGS_DEG[index], bearingDeg)),
   );
   expect(Math.max(...errorsDeg)).toBeLessThanOrEqual(1);

@@ -70,15 +70,6 @@ export async function finishImport(page: Page): Promise<void> {
   await expect(getButton(page, "Recalibrate")).toBeVisible();
 }
 
-/** Opens the Plan Viewer's list, and returns the bearings of its walls in ascending order. */
-export async function readWallBearings(page: Page): Promise<number[]> {
-  await tapButton(page, "All readings");
-  const walls = getButton(page, /^Wall \d/);
-  await expect(walls.first()).toBeVisible();
-  const labels = await walls.allInnerTexts();
-  return labels.map((label) => Number(/([\d.]+)°/.exec(label)?.[1])).sort((a, b) => a - b);
-}
-
 /** Makes the current worker page never finish decoding a picture. */
 export async function hangWorkerPage(page: Page): Promise<void> {
   await page

@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from "@playwright/test";
-import { getButton, getVisibleText, tapButton } from "./app";
+import { getVisibleText, tapButton } from "./app";
+import { readWallBearings } from "./readings";
 import { aimAt, setSimulator } from "./simulator";
 
 /** In simulated time. */
@@ -58,12 +59,10 @@ export function getCameraView(page: Page): Locator {
   return page.getByRole("img", { name: "Camera view" });
 }
 
-/** The bearings that the plan viewer lists for the simulated room's six walls. */
-export async function readWallBearings(page: Page): Promise<number[]> {
-  await tapButton(page, "All readings");
-  const rows = getButton(page, /Wall \d/);
-  await expect(rows).toHaveCount(6);
-  const texts = await rows.allInnerTexts();
+/** The bearings that the Plan Viewer lists for the simulated room's six walls. */
+export async function readRoomBearings(page: Page): Promise<number[]> {
+  const bearingsDeg = await readWallBearings(page);
+  expect(bearingsDeg).toHaveLength(6);
   await tapButton(page, "Close");
-  return texts.map((text) => Number(/([\d.]+)°/.exec(text)?.[1]));
+  return bearingsDeg;
 }
