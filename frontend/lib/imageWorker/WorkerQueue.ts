@@ -1,6 +1,7 @@
 import { Mutex } from "async-mutex";
 import { fromByteArray } from "base64-js";
 import { createStore } from "zustand";
+import type { FileBytes } from "../storage/fileStore";
 import { CHUNK_BYTES, type FileSlot } from "./protocol";
 import { WorkerError } from "./WorkerError";
 import { WorkerSession } from "./WorkerSession";
@@ -9,7 +10,7 @@ export interface WorkerFile {
   /** Files with equal ids have equal content. */
   readonly id: string;
   /** Called only when the page does not hold the file, as after a restart. */
-  readBytes(): Promise<Uint8Array>;
+  readBytes(): Promise<FileBytes>;
 }
 
 export interface JobOptions {

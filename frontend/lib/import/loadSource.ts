@@ -2,6 +2,7 @@ import { MAX_PDF_PAGES, MAX_PHOTO_PIXELS, MAX_SOURCE_SIDE_PX } from "@roomrose/c
 import { createId } from "@roomrose/core/space/createId";
 import { MAX_FILE_BYTES } from "@roomrose/core/space/fileName";
 import type { WorkerFile } from "../imageWorker/WorkerQueue";
+import type { FileBytes } from "../storage/fileStore";
 import { hasPdfSignature, readPhotoHeader, type PhotoHeader } from "./fileHeader";
 import { DAMAGED_FILE_CAUSE, ImportError } from "./importErrors";
 import { createTaskClient, type ImportTask } from "./importTask";
@@ -18,11 +19,11 @@ export interface PlanSource {
 /** The formats that every WebView decodes. */
 const WEB_FORMATS = ["JPEG", "PNG", "WEBP", "GIF", "BMP"];
 
-function createWorkerFile(bytes: Uint8Array): WorkerFile {
+function createWorkerFile(bytes: FileBytes): WorkerFile {
   return { id: createId(), readBytes: async () => bytes };
 }
 
-async function readPickedFile({ importer }: ImportTask, uri: string): Promise<Uint8Array> {
+async function readPickedFile({ importer }: ImportTask, uri: string): Promise<FileBytes> {
   const file = await importer.openFile(uri);
   if (file.size === 0) throw new ImportError("The file is empty. Download or export it again.");
   if (file.size > MAX_FILE_BYTES) {
@@ -38,7 +39,7 @@ async function convertPhotoIfNeeded(
   { importer }: ImportTask,
   uri: string,
   header: PhotoHeader,
-): Promise<Uint8Array | null> {
+): Promise<FileBytes | null> {
   const { format, width, height } = header;
   if (width * height > MAX_PHOTO_PIXELS) {
     throw new ImportError(
