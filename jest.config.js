@@ -31,6 +31,25 @@ function createProject(displayName, testMatch, packages, options) {
   };
 }
 
+function createAppProject(platform, testMatch) {
+  return createProject(platform, testMatch, [...ES_MODULE_PACKAGES, ...REACT_NATIVE_PACKAGES], {
+    preset: `jest-expo/${platform}`,
+    transform: { "\\.mjs$": "babel-jest" },
+    resolver: "react-native-worklets/jest/resolver",
+    // Metro loads gesture-handler's source. In its CommonJS build, Babel does not recognise the
+    // gesture callbacks as worklets, and the library reports that as an error.
+    moduleNameMapper: {
+      "^react-native-gesture-handler$": "react-native-gesture-handler/src",
+      "^react-native-gesture-handler/(ReanimatedSwipeable)$":
+        "react-native-gesture-handler/src/components/$1",
+    },
+    setupFiles: [
+      "<rootDir>/frontend/testing/mockNativeLibraries.ts",
+      "<rootDir>/frontend/testing/unrefQueryTimers.ts",
+    ],
+  });
+}
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -42,16 +61,7 @@ module.exports = {
       transform,
       testPathIgnorePatterns: ["/node_modules/"],
     }),
-    createProject(
-      "app",
-      ["frontend/**/*.test.{ts,tsx}"],
-      [...ES_MODULE_PACKAGES, ...REACT_NATIVE_PACKAGES],
-      {
-        preset: "jest-expo",
-        transform: { "\\.mjs$": "babel-jest" },
-        resolver: "react-native-worklets/jest/resolver",
-        setupFiles: ["<rootDir>/frontend/testing/mockNativeLibraries.ts"],
-      },
-    ),
+    createAppProject("ios", ["frontend/**/!(*.android).test.{ts,tsx}"]),
+    createAppProject("android", ["frontend/index.test.tsx", "frontend/**/*.android.test.tsx"]),
   ],
 };

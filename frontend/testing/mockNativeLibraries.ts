@@ -1,6 +1,10 @@
-// Each library's own Jest mock. The app's modules are never mocked: tests pass services in.
+// Mocks of native libraries only. The app's modules are never mocked: tests pass services in.
 import "react-native-gesture-handler/jestSetup";
 import "@shopify/flash-list/jestSetup";
+import { nativeSqliteMock } from "./nativeSqliteMock";
+
+// Expo looks native modules up here. jest-expo has no light sensor, and its SQLite runs nothing.
+Object.assign(globalThis.expo.modules, { ExpoLightSensor: {}, ExpoSQLite: nativeSqliteMock });
 
 // flash-list's setup mocks layout measurement, but also replaces FlashList with a missing export.
 jest.dontMock("@shopify/flash-list");
@@ -25,3 +29,5 @@ jest.mock(
 );
 // react-native-webview ships no mock, and throws on import without its native module.
 jest.mock("react-native-webview", () => ({ WebView: () => null }));
+// expo-sqlite connects to Metro's inspector, which does not run under Jest.
+jest.mock("expo/devtools", () => ({ getDevToolsPluginClientAsync: async () => null }));

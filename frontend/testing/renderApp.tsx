@@ -14,6 +14,10 @@ interface AppSetup {
   services?: Partial<Services>;
 }
 
+export async function waitForSpaceList() {
+  await screen.findByRole("button", { name: "Import plan" }, { timeout: 30_000 });
+}
+
 /** Renders a fresh install with in-memory storage, and waits for the space list. */
 export async function renderApp({ documents = [], services }: AppSetup = {}) {
   await AsyncStorage.clear();
@@ -28,7 +32,7 @@ export async function renderApp({ documents = [], services }: AppSetup = {}) {
       services={{ ...phoneServices, openDatabase: async () => connection, files, ...services }}
     />,
   );
-  await screen.findByRole("button", { name: "Import plan" }, { timeout: 30_000 });
+  await waitForSpaceList();
   return { connection, repository, files };
 }
 

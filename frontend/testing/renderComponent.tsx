@@ -25,11 +25,9 @@ export async function renderComponent(
     ...services,
   });
   await runtime.settings.saveValue({ ...DEFAULT_SETTINGS, ...settings });
-  // A finite gcTime leaves a timer running, which keeps Jest from exiting.
-  const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
   await render(
     <RuntimeContext value={runtime}>
-      <QueryClientProvider client={queryClient}>
+      <QueryClientProvider client={new QueryClient()}>
         <NavigationContainer>{element}</NavigationContainer>
       </QueryClientProvider>
     </RuntimeContext>,
