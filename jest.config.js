@@ -1,4 +1,8 @@
-const transform = { "\\.(m?js|jsx|tsx?)$": ["babel-jest", { presets: ["babel-preset-expo"] }] };
+const NODE_PROJECT_OPTIONS = {
+  transform: { "\\.(m?js|jsx|tsx?)$": ["babel-jest", { presets: ["babel-preset-expo"] }] },
+  // Reading a global through Jest's sandbox is slow, which dominates pixel loops.
+  sandboxInjectedGlobals: ["Math"],
+};
 
 /** Packages that publish only ES modules, which Jest has to transpile. */
 const ES_MODULE_PACKAGES = [
@@ -53,12 +57,15 @@ function createAppProject(platform, testMatch) {
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    createProject("node", ["{core,backend,dev,bench,scripts}/**/*.test.ts"], ES_MODULE_PACKAGES, {
-      transform,
-    }),
+    createProject(
+      "node",
+      ["{core,backend,dev,bench,scripts}/**/*.test.ts"],
+      ES_MODULE_PACKAGES,
+      NODE_PROJECT_OPTIONS,
+    ),
     // `npm run test:data` selects this project and sets DATA_DIR.
     createProject("data", ["**/*.data.test.ts"], ES_MODULE_PACKAGES, {
-      transform,
+      ...NODE_PROJECT_OPTIONS,
       testPathIgnorePatterns: ["/node_modules/"],
     }),
     createAppProject("ios", ["frontend/**/!(*.android).test.{ts,tsx}"]),

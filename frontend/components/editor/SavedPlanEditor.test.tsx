@@ -1,18 +1,9 @@
 import { createImageLayout } from "@roomrose/core/testing/editorFixtures";
 import { createTestDocument } from "@roomrose/core/testing/planFixtures";
-import { timeoutManager } from "@tanstack/react-query";
 import { screen } from "@testing-library/react-native";
 import { useEffect } from "react";
 import { phoneServices } from "../../lib/phoneServices";
 import { pressButton, renderApp } from "../../testing/renderApp";
-
-// The query cache keeps the image's URI for five minutes, and that timer would keep Jest running.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
-  clearTimeout,
-  setInterval,
-  clearInterval,
-});
 
 function CrashingWorkerPage({ onCrash }) {
   useEffect(() => onCrash(), [onCrash]);
