@@ -35,7 +35,12 @@ export function FixedPanel({ contentKey, tabs, children }: Readonly<Props>): Rea
   return (
     <Panel>
       <View style={[styles.stack, { height }]}>
-        <ScrollView ref={scrollViewRef} nestedScrollEnabled contentContainerStyle={styles.stack}>
+        <ScrollView
+          ref={scrollViewRef}
+          nestedScrollEnabled
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.stack}
+        >
           {children}
         </ScrollView>
         {tabs}

@@ -53,7 +53,6 @@ export function MemberDialog({ member, onClose }: Readonly<Props>): ReactNode {
     }
   }
 
-  // Both states share one Dialog, because iOS cannot present a modal while dismissing another.
   if (isConfirmingDiscard) {
     return (
       <Dialog

@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createThemedStyles, RADII, SHADOWS, SIZES, SPACING } from "../../styles/theme";
 import { AppText } from "./AppText";
+import { DialogWindow } from "./DialogWindow";
 import { FadeIn } from "./FadeIn";
 import { IconButton } from "./IconButton";
 
@@ -13,20 +14,17 @@ interface Props {
   children: ReactNode;
 }
 
-/** Visible while mounted. A tap on the scrim does not close it, so typed text is never lost. */
+/**
+ * Visible while mounted. A tap on the scrim does not close it, so typed text is never lost.
+ * Each `ScrollView` above it in the React tree needs `keyboardShouldPersistTaps`, or that view
+ * takes the first tap on a button to dismiss the keyboard.
+ */
 export function Dialog({ title, message, onClose, children }: Readonly<Props>): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const margins = { marginTop: insets.top + SPACING.lg, marginBottom: insets.bottom + SPACING.lg };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={["portrait", "landscape"]}
-      onRequestClose={onClose}
-    >
+    <DialogWindow label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <FadeIn style={[styles.card, margins]}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
@@ -45,7 +43,7 @@ export function Dialog({ title, message, onClose, children }: Readonly<Props>): 
           </ScrollView>
         </FadeIn>
       </KeyboardAvoidingView>
-    </Modal>
+    </DialogWindow>
   );
 }
 

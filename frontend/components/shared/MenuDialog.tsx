@@ -14,8 +14,7 @@ interface Props {
 export function MenuDialog({ title, items, onClose }: Readonly<Props>): ReactNode {
   function selectItem(item: MenuItem): void {
     onClose();
-    // iOS cannot present a modal in the frame that dismisses another, and items often open one.
-    requestAnimationFrame(() => item.onPress());
+    item.onPress();
   }
 
   return (
