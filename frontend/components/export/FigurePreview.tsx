@@ -1,5 +1,5 @@
 import type { Figure } from "@roomrose/core/report/planFigure";
-import { useState, type ReactNode, type Ref } from "react";
+import { useId, useState, type ReactNode, type Ref } from "react";
 import { PixelRatio, View } from "react-native";
 import Svg, { ClipPath, Defs, G, Image, Path } from "react-native-svg";
 import { PNG_WIDTH_PX } from "../../lib/export/exporter";
@@ -27,6 +27,8 @@ export function FigurePreview({
   const styles = useStyles();
   const { coveredEdges, isMeasured } = useCanvasScreenLayout();
   const [area, setArea] = useState<Size | null>(null);
+  // On Android the image fires no `onLoad` for a cached URI, so each mount adds its own fragment.
+  const uriFragment = useId();
   const width = PNG_WIDTH_PX / PixelRatio.get();
   const height = Math.round((width * figure.height) / figure.width);
   const scale = area ? Math.min(area.width / width, area.height / height) : 0;
@@ -55,7 +57,7 @@ export function FigurePreview({
                     </Defs>
                     <G clipPath="url(#image-clip)">
                       <Image
-                        href={imageUri}
+                        href={`${imageUri}#${uriFragment}`}
                         x={image.x}
                         y={image.y}
                         width={image.width}
