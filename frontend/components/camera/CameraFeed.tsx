@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import type { Point } from "@roomrose/core/geometry/point";
 import { useCallback, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -24,6 +25,8 @@ export function CameraFeed({
   onTap,
 }: Readonly<CameraFeedProps>): ReactNode {
   const { ArCamera, PlainCamera } = useServices().scanner;
+  // Unlike the AR view, the plain camera keeps running under another screen.
+  const isFocused = useIsFocused();
   const hasError = useStore(session.store, ({ error }) => error !== null);
   const setCamera = useCallback(
     (camera: ArCameraHandle | null) => session.setCamera(camera),
@@ -47,7 +50,7 @@ export function CameraFeed({
         />
       )}
       {/* Clearing the error remounts the plain camera, which is how it restarts. */}
-      {session.poseSource === "sensors" && !hasError && (
+      {session.poseSource === "sensors" && isFocused && !hasError && (
         <PlainCamera
           onError={() => session.handleStatus({ type: "error", code: "cameraUnavailable" })}
         />

@@ -17,6 +17,12 @@ interface Props extends CameraFeedProps {
   children: ReactNode;
 }
 
+/** Keeps the display on and the status bar light while mounted. */
+function CameraDisplayMode(): ReactNode {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return <StatusBar style="light" />;
+}
+
 /** A `CanvasScreen` whose canvas is the camera's picture. */
 export function CameraScreen({
   hint,
@@ -26,7 +32,6 @@ export function CameraScreen({
   ...feedProps
 }: Readonly<Props>): ReactNode {
   const isFocused = useIsFocused();
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return (
     <CanvasScreen
       header={
@@ -35,7 +40,7 @@ export function CameraScreen({
         </CameraHeader>
       }
     >
-      {isFocused && <StatusBar style="light" />}
+      {isFocused && <CameraDisplayMode />}
       <CameraFeed {...feedProps} />
       {children}
     </CanvasScreen>
