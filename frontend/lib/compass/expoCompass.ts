@@ -59,12 +59,23 @@ function watchSensors(listener: (sample: SensorSample) => void): Unsubscribe {
 }
 
 function watchDeclination(listener: (declinationDeg: number) => void): Unsubscribe {
-  return createUnsubscribe(
+  // A true heading needs a location fix, and on iOS the heading subscription requests none.
+  const stopLocation = createUnsubscribe(
+    Location.watchPositionAsync(
+      { accuracy: Location.Accuracy.Low, mayShowUserSettingsDialog: false },
+      () => undefined,
+    ),
+  );
+  const stopHeading = createUnsubscribe(
     Location.watchHeadingAsync((heading) => {
       const declinationDeg = getDeclination(heading);
       if (declinationDeg !== null) listener(declinationDeg);
     }),
   );
+  return () => {
+    stopHeading();
+    stopLocation();
+  };
 }
 
 async function getPosition(): Promise<GeoPosition | null> {
