@@ -151,6 +151,10 @@ export const GUIDE_TOPICS: Record<GuideTopicId, GuideTopic> = {
         "If you sign in",
         "Your spaces, with their plans and pictures, are backed up to your account so that your other devices have them. Deleting a space deletes its backup too. Everything else works without an account.",
       ],
+      [
+        "Your phone’s own backup",
+        "A backup of a whole iPhone or iPad includes your spaces, each with its latitude to the nearest degree and the camera’s map of the room. An Android backup includes no spaces. Neither includes your household.",
+      ],
     ],
   },
 };
