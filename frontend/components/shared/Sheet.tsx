@@ -2,6 +2,7 @@ import BottomSheet, { useBottomSheet, type BottomSheetBackgroundProps } from "@g
 import { createContext, use, useLayoutEffect, useMemo, type ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import Animated, { interpolate, useAnimatedStyle } from "react-native-reanimated";
+import { useBackButton } from "../../hooks/useBackButton";
 import { useIsWideLayout } from "../../hooks/useIsWideLayout";
 import { useScreenPadding } from "../../hooks/useScreenPadding";
 import { useScrollReset } from "../../hooks/useScrollReset";
@@ -14,7 +15,7 @@ import { Touchable } from "./Touchable";
 interface Props {
   /** Stays visible above the scrolling content. It should contain a close button. */
   header: ReactNode;
-  /** Called when the user drags the sheet away. */
+  /** Called when the user drags the sheet away or presses Android's back button. */
   onClose: () => void;
   /** The content scrolls back to the top when this changes. */
   contentKey?: unknown;
@@ -48,6 +49,7 @@ function DraggableSheet({ header, onClose, contentKey, children }: Readonly<Prop
   const height = Math.min(MAX_HEIGHT, Math.round(window.height * HEIGHT_RATIO));
   const expandedHeight = Math.max(height, window.height - coveredEdges.top - SPACING.sm);
   const snapPoints = useMemo(() => [height, expandedHeight], [height, expandedHeight]);
+  useBackButton(onClose);
   useLayoutEffect(() => setBottomPanelHeight(height), [height, setBottomPanelHeight]);
 
   return (
