@@ -2,9 +2,9 @@ import { formatBearing } from "../compass/bearing";
 import { getMountainTrigram } from "../compass/trigrams";
 import { formatAccuracy } from "../reading/accuracyNote";
 import { formatList, formatMountain } from "../reading/wording";
-import { findAlternativeCharts, findLeanTarget } from "./chartSelection";
-import { getKuaGroup } from "./eightMansions";
-import { getPeriod, type ChartType, type StarChart } from "./flyingStars";
+import { findAlternativeCharts, findLeanTarget } from "./charts/chartSelection";
+import { getKuaGroup } from "./charts/eightMansions";
+import { getPeriod, type ChartType, type StarChart } from "./charts/flyingStars";
 import type { LayerEntry } from "./layerTypes";
 
 const MAX_LISTED_CHARTS = 3;

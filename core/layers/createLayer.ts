@@ -1,9 +1,9 @@
 import { isReadingBlocked } from "../reading/directionReading";
 import type { SpaceDocument } from "../space/documentSchema";
-import type { HouseholdMember } from "./householdSchema";
+import { getSolarYear } from "./charts/solarYear";
+import type { HouseholdMember } from "./household/householdSchema";
 import type { Layer, LayerKind } from "./layerTypes";
 import { createPersonalLayer } from "./personalLayer";
-import { getSolarYear } from "./solarYear";
 import { createStarsLayer } from "./starsLayer";
 import { createYearLayer } from "./yearLayer";
 

@@ -1,7 +1,7 @@
 import { getElementsInReadingOrder } from "../reading/subjects";
 import type { SpaceDocument, SpaceElement } from "../space/documentSchema";
 import { createNumberField } from "../units/textInput";
-import { parseInteger } from "./birthInput";
+import { parseInteger } from "./household/birthInput";
 
 const MIN_BUILT_YEAR = 1000;
 /** Allows a home that is still being built. */

@@ -1,5 +1,5 @@
 import type { Mountain } from "../compass/mountains";
-import type { Palace } from "./luoShu";
+import type { Palace } from "./charts/luoShu";
 
 export type LayerKind = "personal" | "stars" | "year";
 

@@ -1,9 +1,9 @@
 import { getLuoShuTrigram, getMountainTrigram, TRIGRAMS, type Trigram } from "../compass/trigrams";
 import { capitalizeText } from "../reading/wording";
-import { getKuaGroup, getMansion } from "./eightMansions";
-import type { HouseholdMember } from "./householdSchema";
+import { getKuaGroup, getMansion } from "./charts/eightMansions";
+import { CENTRE_PALACE } from "./charts/luoShu";
+import type { HouseholdMember } from "./household/householdSchema";
 import type { Layer, LayerEntry, LayerQuery, LayerSquare } from "./layerTypes";
-import { CENTRE_PALACE } from "./luoShu";
 
 const CONVENTIONS =
   "Follows the Eight Mansions school. The birth year turns at Li Chun, about 4 February, " +

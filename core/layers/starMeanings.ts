@@ -1,5 +1,5 @@
+import { wrapStar } from "./charts/luoShu";
 import type { LayerTone } from "./layerTypes";
-import { wrapStar } from "./luoShu";
 
 interface StarMeaning {
   readonly name: string;

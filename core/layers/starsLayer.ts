@@ -2,10 +2,10 @@ import { getMountainTrigram } from "../compass/trigrams";
 import { capitalizeText, formatMountain } from "../reading/wording";
 import type { SpaceDocument } from "../space/documentSchema";
 import { getChartHighlights } from "./chartHighlights";
-import { selectChart } from "./chartSelection";
-import { getPeriod, getStarChart, type PalaceStars, type StarChart } from "./flyingStars";
+import { selectChart } from "./charts/chartSelection";
+import { getPeriod, getStarChart, type PalaceStars, type StarChart } from "./charts/flyingStars";
+import type { Palace } from "./charts/luoShu";
 import type { Layer, LayerSquare, LayerTone } from "./layerTypes";
-import type { Palace } from "./luoShu";
 import { describeStar, getStarTone } from "./starMeanings";
 
 const CONVENTIONS =

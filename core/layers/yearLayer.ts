@@ -1,10 +1,10 @@
 import { MOUNTAINS, type Mountain } from "../compass/mountains";
 import { getMountainTrigram } from "../compass/trigrams";
 import { capitalizeText, formatList, formatMountain } from "../reading/wording";
-import { getAnnualChart, type AnnualChart } from "./annualChart";
-import { getPeriod } from "./flyingStars";
+import { getAnnualChart, type AnnualChart } from "./charts/annualChart";
+import { getPeriod } from "./charts/flyingStars";
+import type { Palace } from "./charts/luoShu";
 import type { Layer, LayerEntry, LayerSquare } from "./layerTypes";
-import type { Palace } from "./luoShu";
 import { describeStar, getStarName, getStarTone } from "./starMeanings";
 
 const FIVE_YELLOW = 5;

@@ -1,5 +1,5 @@
-import { getSelectedMember } from "@roomrose/core/layers/household";
-import type { Household, HouseholdMember } from "@roomrose/core/layers/householdSchema";
+import { getSelectedMember } from "@roomrose/core/layers/household/household";
+import type { Household, HouseholdMember } from "@roomrose/core/layers/household/householdSchema";
 import type { Layer } from "@roomrose/core/layers/layerTypes";
 import { createPersonalLayer } from "@roomrose/core/layers/personalLayer";
 import { useMemo } from "react";

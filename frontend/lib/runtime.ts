@@ -1,5 +1,5 @@
-import { EMPTY_HOUSEHOLD } from "@roomrose/core/layers/household";
-import { householdSchema, type Household } from "@roomrose/core/layers/householdSchema";
+import { EMPTY_HOUSEHOLD } from "@roomrose/core/layers/household/household";
+import { householdSchema, type Household } from "@roomrose/core/layers/household/householdSchema";
 import {
   DEFAULT_SETTINGS,
   settingsSchema,

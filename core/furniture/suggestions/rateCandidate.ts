@@ -1,4 +1,4 @@
-import type { Mansion } from "../../layers/eightMansions";
+import type { Mansion } from "../../layers/charts/eightMansions";
 import { createPiece, type Piece } from "../room/piece";
 import type { RoomModel } from "../room/roomModel";
 import { applyRules } from "../rules/applyRules";

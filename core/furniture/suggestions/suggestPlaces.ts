@@ -1,5 +1,5 @@
 import { getDistance } from "../../geometry/point";
-import { getMansionAtBearing } from "../../layers/eightMansions";
+import { getMansionAtBearing } from "../../layers/charts/eightMansions";
 import { isReadingBlocked } from "../../reading/directionReading";
 import type { CompassMark, SpaceDocument } from "../../space/documentSchema";
 import type { FurnitureItem } from "../furnitureSchema";

@@ -1,4 +1,4 @@
-import type { ExportableLayer } from "@roomrose/core/layers/exportLayers";
+import type { ExportableLayer } from "@roomrose/core/report/exportLayers";
 import type { ExportFormat } from "@roomrose/core/report/exportRequest";
 import { useState, type ReactNode } from "react";
 import { AppText } from "../shared/AppText";

@@ -1,5 +1,5 @@
-import { addLayersToExport, getExportableLayers } from "@roomrose/core/layers/exportLayers";
 import { createCoverFigure } from "@roomrose/core/report/coverFigure";
+import { addLayersToExport, getExportableLayers } from "@roomrose/core/report/exportLayers";
 import type { ExportRequest } from "@roomrose/core/report/exportRequest";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import { useMutation } from "@tanstack/react-query";

@@ -1,13 +1,13 @@
 import { getVectorDirection } from "@roomrose/core/compass/bearing";
+import { MOUNTAINS } from "@roomrose/core/compass/mountains";
 import type { Scene, SceneOverlay } from "@roomrose/core/drawing/drawScene";
 import { drawFacingArrow, drawSelectedElement } from "@roomrose/core/drawing/drawSelection";
 import { createCirclePath, createLinePath, createSectorPath } from "@roomrose/core/drawing/paths";
 import { getRingPoint } from "@roomrose/core/drawing/ringGeometry";
 import { createPathShape } from "@roomrose/core/drawing/shapes";
 import { toScreenPoint, toScreenPoints } from "@roomrose/core/drawing/viewport";
-import { MOUNTAINS } from "@roomrose/core/compass/mountains";
 import { addPoints, subtractPoints } from "@roomrose/core/geometry/point";
-import { drawLayer } from "@roomrose/core/layers/drawLayer";
+import { drawLayer } from "@roomrose/core/layers/drawing/drawLayer";
 import { createPersonalLayer } from "@roomrose/core/layers/personalLayer";
 import { getElementPosition, getFacingVector } from "@roomrose/core/plan/elementGeometry";
 import { getRegionElements } from "@roomrose/core/plan/elements";

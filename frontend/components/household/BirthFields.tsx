@@ -1,4 +1,4 @@
-import { needsBirthTime } from "@roomrose/core/layers/memberForm";
+import { needsBirthTime } from "@roomrose/core/layers/household/memberForm";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";

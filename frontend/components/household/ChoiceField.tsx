@@ -1,4 +1,4 @@
-import type { MemberDetails, MemberFormValues } from "@roomrose/core/layers/memberForm";
+import type { MemberDetails, MemberFormValues } from "@roomrose/core/layers/household/memberForm";
 import type { ReactNode } from "react";
 import { useController, type Control } from "react-hook-form";
 import { View } from "react-native";

@@ -1,6 +1,6 @@
 import { getLuoShuTrigram, getTrigramCharacter } from "@roomrose/core/compass/trigrams";
-import { getKuaGroup } from "@roomrose/core/layers/eightMansions";
-import type { HouseholdMember } from "@roomrose/core/layers/householdSchema";
+import { getKuaGroup } from "@roomrose/core/layers/charts/eightMansions";
+import type { HouseholdMember } from "@roomrose/core/layers/household/householdSchema";
 import { createPersonalLayer } from "@roomrose/core/layers/personalLayer";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";

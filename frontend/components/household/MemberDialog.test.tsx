@@ -1,6 +1,6 @@
-import { EMPTY_HOUSEHOLD } from "@roomrose/core/layers/household";
-import { householdSchema } from "@roomrose/core/layers/householdSchema";
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { EMPTY_HOUSEHOLD } from "@roomrose/core/layers/household/household";
+import { householdSchema } from "@roomrose/core/layers/household/householdSchema";
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { RuntimeContext } from "../../hooks/useRuntime";
 import { loadPersistedValue } from "../../lib/storage/persistedValue";

@@ -1,13 +1,13 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { KUA_NUMBERS } from "@roomrose/core/layers/eightMansions";
-import { upsertMember } from "@roomrose/core/layers/household";
-import type { HouseholdMember } from "@roomrose/core/layers/householdSchema";
+import { KUA_NUMBERS } from "@roomrose/core/layers/charts/eightMansions";
+import { upsertMember } from "@roomrose/core/layers/household/household";
+import type { HouseholdMember } from "@roomrose/core/layers/household/householdSchema";
 import {
   createMemberFormSchema,
   EMPTY_MEMBER_FORM,
   toMemberFormValues,
   type MemberDetails,
-} from "@roomrose/core/layers/memberForm";
+} from "@roomrose/core/layers/household/memberForm";
 import { createId } from "@roomrose/core/space/createId";
 import { useState, type ReactNode } from "react";
 import { useForm, useWatch } from "react-hook-form";

@@ -1,5 +1,5 @@
-import { removeMember } from "@roomrose/core/layers/household";
-import type { HouseholdMember } from "@roomrose/core/layers/householdSchema";
+import { removeMember } from "@roomrose/core/layers/household/household";
+import type { HouseholdMember } from "@roomrose/core/layers/household/householdSchema";
 import { useState, type ReactNode } from "react";
 import { useHousehold, useUpdateHousehold } from "../../hooks/useHousehold";
 import { AppText } from "../shared/AppText";

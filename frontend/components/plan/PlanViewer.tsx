@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { SceneOverlay } from "@roomrose/core/drawing/drawScene";
 import { getRingBounds, getRingPlacement } from "@roomrose/core/drawing/ringGeometry";
 import type { Point } from "@roomrose/core/geometry/point";
-import { drawLayer } from "@roomrose/core/layers/drawLayer";
+import { drawLayer } from "@roomrose/core/layers/drawing/drawLayer";
 import { getElementPosition } from "@roomrose/core/plan/elementGeometry";
 import { findSelectionAt } from "@roomrose/core/reading/planSelection";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";

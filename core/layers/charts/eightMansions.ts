@@ -1,5 +1,5 @@
-import { getDirection } from "../compass/bearing";
-import { getLuoShuTrigram, getMountainTrigram, type Trigram } from "../compass/trigrams";
+import { getDirection } from "../../compass/bearing";
+import { getLuoShuTrigram, getMountainTrigram, type Trigram } from "../../compass/trigrams";
 import { CENTRE_NUMBER, wrapStar } from "./luoShu";
 
 export const KUA_NUMBERS: readonly number[] = [1, 2, 3, 4, 6, 7, 8, 9];

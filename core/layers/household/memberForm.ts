@@ -1,5 +1,6 @@
 import { z } from "zod";
-import { nameSchema } from "../space/name";
+import { nameSchema } from "../../space/name";
+import { getKua } from "../charts/eightMansions";
 import {
   formatTime,
   formatUtcOffset,
@@ -9,7 +10,6 @@ import {
   parseUtcOffset,
 } from "./birthInput";
 import { findLiChunTime, getBirthSolarYear, getLocalInstant, isNearLiChun } from "./birthYear";
-import { getKua } from "./eightMansions";
 import type { Birth, HouseholdMember } from "./householdSchema";
 
 const MIN_BIRTH_YEAR = 1900;

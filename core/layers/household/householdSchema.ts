@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { nameSchema } from "../space/name";
-import { KUA_NUMBERS } from "./eightMansions";
+import { nameSchema } from "../../space/name";
+import { KUA_NUMBERS } from "../charts/eightMansions";
 
 const birthSchema = z.object({
   /** The calendar date at the place of birth. */

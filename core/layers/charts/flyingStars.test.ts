@@ -1,4 +1,4 @@
-import { getMountainAtBearing, MOUNTAINS } from "../compass/mountains";
+import { getMountainAtBearing, MOUNTAINS } from "../../compass/mountains";
 import { getPeriod, getStarChart } from "./flyingStars";
 
 test.each([

@@ -1,4 +1,4 @@
-import { TRIGRAMS, type DirectionCode } from "../compass/trigrams";
+import { TRIGRAMS, type DirectionCode } from "../../compass/trigrams";
 
 export const CENTRE_NUMBER = 5;
 const STAR_COUNT = 9;

@@ -1,10 +1,10 @@
 import { readFileSync } from "node:fs";
-import { getMountainAtBearing, type Mountain } from "../compass/mountains";
-import { getMountainTrigram, TRIGRAMS } from "../compass/trigrams";
+import { getMountainAtBearing, type Mountain } from "../../compass/mountains";
+import { getMountainTrigram, TRIGRAMS } from "../../compass/trigrams";
+import { createMemberFormSchema, EMPTY_MEMBER_FORM } from "../household/memberForm";
 import { getAnnualChart } from "./annualChart";
 import { getKua, getKuaGroup, getMansion, KUA_NUMBERS } from "./eightMansions";
 import { getStarChart } from "./flyingStars";
-import { createMemberFormSchema, EMPTY_MEMBER_FORM } from "./memberForm";
 import { getLiChun, getSolarYear } from "./solarYear";
 
 function readReference(name: string) {

@@ -1,4 +1,4 @@
-import { normalizeInput } from "../units/textInput";
+import { normalizeInput } from "../../units/textInput";
 
 export const MIN_UTC_OFFSET_MINUTES = -12 * 60;
 export const MAX_UTC_OFFSET_MINUTES = 14 * 60;

@@ -1,5 +1,5 @@
-import { getOffsetMountain, getOppositeMountain, type Mountain } from "../compass/mountains";
-import { getLuoShuTrigram, getMountainTrigram } from "../compass/trigrams";
+import { getOffsetMountain, getOppositeMountain, type Mountain } from "../../compass/mountains";
+import { getLuoShuTrigram, getMountainTrigram } from "../../compass/trigrams";
 import { CENTRE_NUMBER, getFlownStar, PALACES, wrapStar, type Flight, type Palace } from "./luoShu";
 
 const FIRST_PERIOD_YEAR = 1864;

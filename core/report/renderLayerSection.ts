@@ -1,12 +1,12 @@
 import type { DrawingTheme } from "../drawing/svgAttributes";
 import { ORIGIN } from "../geometry/point";
-import type { ExportRequest } from "../report/exportRequest";
-import { html, type Html } from "../report/html";
-import { drawPlanInArea } from "../report/planFigure";
-import { renderFigure } from "../report/renderFigure";
-import { drawLayer } from "./drawLayer";
-import type { Layer, LayerEntry, LayerSquare } from "./layerTypes";
-import { getSquareLabel, getSquareRows, getSquaresCaption } from "./nineSquares";
+import { drawLayer } from "../layers/drawing/drawLayer";
+import type { Layer, LayerEntry, LayerSquare } from "../layers/layerTypes";
+import { getSquareLabel, getSquareRows, getSquaresCaption } from "../layers/nineSquares";
+import type { ExportRequest } from "./exportRequest";
+import { html, type Html } from "./html";
+import { drawPlanInArea } from "./planFigure";
+import { renderFigure } from "./renderFigure";
 
 const FIGURE_SIZE = 440;
 

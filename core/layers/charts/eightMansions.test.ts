@@ -1,4 +1,4 @@
-import { getLuoShuTrigram, TRIGRAMS } from "../compass/trigrams";
+import { getLuoShuTrigram, TRIGRAMS } from "../../compass/trigrams";
 import { getKua, getKuaGroup, getMansion, getMansionAtBearing, KUA_NUMBERS } from "./eightMansions";
 
 test.each([

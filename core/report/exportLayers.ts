@@ -1,14 +1,14 @@
 import type { DrawingTheme } from "../drawing/svgAttributes";
-import type { ExportRequest } from "../report/exportRequest";
+import { getSolarYear } from "../layers/charts/solarYear";
+import { drawLayer } from "../layers/drawing/drawLayer";
+import type { HouseholdMember } from "../layers/household/householdSchema";
+import type { Layer } from "../layers/layerTypes";
+import { createPersonalLayer } from "../layers/personalLayer";
+import { createStarsLayer } from "../layers/starsLayer";
+import { createYearLayer } from "../layers/yearLayer";
 import type { SpaceDocument } from "../space/documentSchema";
-import { drawLayer } from "./drawLayer";
-import type { HouseholdMember } from "./householdSchema";
-import type { Layer } from "./layerTypes";
-import { createPersonalLayer } from "./personalLayer";
+import type { ExportRequest } from "./exportRequest";
 import { renderLayerSection, renderLayerStyles } from "./renderLayerSection";
-import { getSolarYear } from "./solarYear";
-import { createStarsLayer } from "./starsLayer";
-import { createYearLayer } from "./yearLayer";
 
 const HIGHLIGHTS_PER_LINE = 3;
 

@@ -3,13 +3,13 @@ import {
   getOppositeMountain,
   MOUNTAINS,
   type Mountain,
-} from "../compass/mountains";
+} from "../../compass/mountains";
 import {
   BRANCH_COUNT,
   getStemBranch,
   STEM_COUNT,
   type StemBranch,
-} from "../compass/stemsAndBranches";
+} from "../../compass/stemsAndBranches";
 import { getFlownStar, PALACES, wrapStar, type Palace } from "./luoShu";
 
 /** A Jia Zi year, the first of the sexagenary cycle. */

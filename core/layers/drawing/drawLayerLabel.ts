@@ -1,8 +1,8 @@
-import { createCirclePath, createLinePath, createPolygonPath } from "../drawing/paths";
-import { createPathShape, type DrawingColor, type Shape } from "../drawing/shapes";
-import { estimateTextWidth } from "../drawing/textWidth";
-import type { Point } from "../geometry/point";
-import type { LayerTone } from "./layerTypes";
+import { createCirclePath, createLinePath, createPolygonPath } from "../../drawing/paths";
+import { createPathShape, type DrawingColor, type Shape } from "../../drawing/shapes";
+import { estimateTextWidth } from "../../drawing/textWidth";
+import type { Point } from "../../geometry/point";
+import type { LayerTone } from "../layerTypes";
 
 export const TONE_DRAWING_COLORS: Record<LayerTone, DrawingColor> = {
   favourable: "favourable",

@@ -1,6 +1,6 @@
+import { getLiChun, getSolarYear } from "../charts/solarYear";
 import { MAX_UTC_OFFSET_MINUTES, MIN_UTC_OFFSET_MINUTES } from "./birthInput";
 import type { Birth } from "./householdSchema";
-import { getLiChun, getSolarYear } from "./solarYear";
 
 const MS_PER_MINUTE = 60_000;
 const MINUTES_PER_DAY = 24 * 60;

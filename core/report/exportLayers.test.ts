@@ -1,12 +1,12 @@
-import { createCoverFigure } from "../report/coverFigure";
-import type { ExportFormat } from "../report/exportRequest";
-import { renderReport } from "../report/renderReport";
+import type { Layer } from "../layers/layerTypes";
+import { createPersonalLayer } from "../layers/personalLayer";
+import { createYearLayer } from "../layers/yearLayer";
 import { DEFAULT_SETTINGS } from "../settings/settingsSchema";
 import { createTestDocument, TEST_DATE } from "../testing/planFixtures";
+import { createCoverFigure } from "./coverFigure";
 import { addLayersToExport, getExportableLayers } from "./exportLayers";
-import type { Layer } from "./layerTypes";
-import { createPersonalLayer } from "./personalLayer";
-import { createYearLayer } from "./yearLayer";
+import type { ExportFormat } from "./exportRequest";
+import { renderReport } from "./renderReport";
 
 const theme = { palette: {}, fontFamilies: {} };
 

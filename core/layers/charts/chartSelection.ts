@@ -1,5 +1,5 @@
-import { getClosestBoundary } from "../compass/bearing";
-import { getMountainAtBearing, MOUNTAINS, type Mountain } from "../compass/mountains";
+import { getClosestBoundary } from "../../compass/bearing";
+import { getMountainAtBearing, MOUNTAINS, type Mountain } from "../../compass/mountains";
 import { getStarChart, type ChartSelection, type StarChart } from "./flyingStars";
 
 /** A facing leans (兼向) when it is outside the middle 9° of its mountain. */

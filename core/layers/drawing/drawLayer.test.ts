@@ -1,16 +1,16 @@
 import fc from "fast-check";
-import { getVectorDirection } from "../compass/bearing";
-import { getRingGeometry } from "../drawing/ringGeometry";
-import type { TextShape } from "../drawing/shapes";
-import { estimateTextWidth } from "../drawing/textWidth";
-import { toPlanPoint } from "../drawing/viewport";
-import { ORIGIN } from "../geometry/point";
-import { angleArbitrary } from "../testing/arbitraries";
+import { getVectorDirection } from "../../compass/bearing";
+import { getRingGeometry } from "../../drawing/ringGeometry";
+import type { TextShape } from "../../drawing/shapes";
+import { estimateTextWidth } from "../../drawing/textWidth";
+import { toPlanPoint } from "../../drawing/viewport";
+import { ORIGIN } from "../../geometry/point";
+import { angleArbitrary } from "../../testing/arbitraries";
+import { getMansionAtBearing, KUA_NUMBERS } from "../charts/eightMansions";
+import type { Layer } from "../layerTypes";
+import { createPersonalLayer } from "../personalLayer";
+import { createYearLayer } from "../yearLayer";
 import { drawLayer } from "./drawLayer";
-import { getMansionAtBearing, KUA_NUMBERS } from "./eightMansions";
-import type { Layer } from "./layerTypes";
-import { createPersonalLayer } from "./personalLayer";
-import { createYearLayer } from "./yearLayer";
 
 const VIEWPORT = { scale: 131, originX: 0, originY: 0 };
 const kuaArbitrary = fc.constantFrom(...KUA_NUMBERS);

@@ -1,9 +1,9 @@
-import { MOUNTAIN_SPAN_DEG } from "../compass/bearing";
-import { TRIGRAM_SPAN_DEG, TRIGRAMS } from "../compass/trigrams";
-import { createRingSectorPath, getRingPoint, type RingGeometry } from "../drawing/ringGeometry";
-import { createPathShape, type Shape } from "../drawing/shapes";
+import { MOUNTAIN_SPAN_DEG } from "../../compass/bearing";
+import { TRIGRAM_SPAN_DEG, TRIGRAMS } from "../../compass/trigrams";
+import { createRingSectorPath, getRingPoint, type RingGeometry } from "../../drawing/ringGeometry";
+import { createPathShape, type Shape } from "../../drawing/shapes";
+import type { Layer, LayerKind, LayerTone } from "../layerTypes";
 import { drawLayerLabel, TONE_DRAWING_COLORS } from "./drawLayerLabel";
-import type { Layer, LayerKind, LayerTone } from "./layerTypes";
 
 /** The base text size, relative to the radius of the face: 11 points on a 390-point screen. */
 const TEXT_SIZE_RATIO = 0.084;

@@ -1,4 +1,4 @@
-import { TEST_DATE } from "../testing/planFixtures";
+import { TEST_DATE } from "../../testing/planFixtures";
 import {
   createMemberFormSchema,
   EMPTY_MEMBER_FORM,
