@@ -2,6 +2,7 @@ import type { ComponentProps, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { SPACING } from "../../styles/theme";
 import { Button } from "../shared/Button";
+import { DoubleTapGuard } from "../shared/DoubleTapGuard";
 import { Row } from "../shared/Row";
 
 export type PanelAction = ComponentProps<typeof Button>;
@@ -15,6 +16,7 @@ export function PanelActions({
       {actions.map((action) => (
         <Button key={action.label} {...action} style={styles.button} />
       ))}
+      <DoubleTapGuard key={actions.map(({ label }) => label).join()} />
     </Row>
   );
 }

@@ -2,6 +2,7 @@ import type { ComponentProps, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { SPACING } from "../../styles/theme";
 import { Button } from "../shared/Button";
+import { DoubleTapGuard } from "../shared/DoubleTapGuard";
 import { Row } from "../shared/Row";
 
 export type ButtonSpec = ComponentProps<typeof Button>;
@@ -18,6 +19,7 @@ export function ButtonRow({ buttons }: Readonly<{ buttons: readonly ButtonSpec[]
           {...button}
         />
       ))}
+      <DoubleTapGuard key={buttons.map(({ label }) => label).join()} />
     </Row>
   );
 }

@@ -5,6 +5,7 @@ import { SPACING } from "../../styles/theme";
 import { AppText } from "../shared/AppText";
 import { Banner } from "../shared/Banner";
 import { Button } from "../shared/Button";
+import { DoubleTapGuard } from "../shared/DoubleTapGuard";
 import { LoadingView } from "../shared/LoadingView";
 import { PlanOption } from "./PlanOption";
 
@@ -48,6 +49,7 @@ export function PlanPicker({ onSubscribe }: Readonly<Props>): ReactNode {
       <AppText variant="caption" color="secondary" isCentred>
         {`Renews every ${selectedPlan.period} until you cancel. Your spaces stay viewable if you do.`}
       </AppText>
+      <DoubleTapGuard />
     </>
   );
 }

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from "react";
 import { Banner } from "./Banner";
 import { Button } from "./Button";
 import { Dialog } from "./Dialog";
+import { DoubleTapGuard } from "./DoubleTapGuard";
 
 interface Props {
   title: string;
@@ -39,6 +40,7 @@ export function ConfirmDialog({
       {hasFailed && <Banner tone="error" message={failureMessage} />}
       <Button label={confirmLabel} onPress={confirmAction} />
       <Button label={cancelLabel} variant="text" onPress={onCancel} />
+      <DoubleTapGuard />
     </Dialog>
   );
 }
