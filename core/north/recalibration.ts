@@ -1,4 +1,4 @@
-import { getVectorDirection } from "../compass/bearing";
+import { getVectorDirection, roundBearing } from "../compass/bearing";
 import { getAngleDifference } from "../geometry/angle";
 import { getFacingVector } from "../plan/elementGeometry";
 import { applyNorth, type NorthMeasurement } from "../space/document";
@@ -6,7 +6,7 @@ import type { CompassMark, SpaceDocument } from "../space/documentSchema";
 import { resolveNorth } from "./declination";
 
 export interface NorthComparison {
-  /** The clockwise turn from the saved north to the new one. */
+  /** The clockwise turn from the saved north to the new one, each rounded as it is displayed. */
   readonly changeDeg: number;
   /** The number of elements that would face another mountain. */
   readonly changedElementCount: number;
@@ -30,18 +30,21 @@ export function replaceNorth(
   return applyNorth(document, mergedNorth, now);
 }
 
-/** Null unless `mark` is magnetic, so that no mark has declination applied twice. */
+type MeasuredMagneticMark = CompassMark & { source: "magnetic"; accuracyDeg: number };
+
+/** A scan with no magnetometer is also marked magnetic, but has no accuracy and an arbitrary angle. */
+export function isMeasuredMagneticMark(mark: CompassMark): mark is MeasuredMagneticMark {
+  return mark.source === "magnetic" && mark.accuracyDeg !== null;
+}
+
 export function applyDeclinationOverride(
-  mark: CompassMark,
+  { planNorthAngleDeg, accuracyDeg }: MeasuredMagneticMark,
   overrideDeg: number,
-): NorthMeasurement | null {
-  const { source, planNorthAngleDeg, accuracyDeg } = mark;
-  if (source !== "magnetic") return null;
-  const north = resolveNorth(
-    { magneticNorthAngleDeg: planNorthAngleDeg, accuracyDeg: accuracyDeg ?? 0 },
+): NorthMeasurement {
+  return resolveNorth(
+    { magneticNorthAngleDeg: planNorthAngleDeg, accuracyDeg },
     { angleDeg: overrideDeg, source: "override", latitude: null },
   );
-  return { ...north, accuracyDeg };
 }
 
 function getVerdict(
@@ -56,7 +59,10 @@ function getVerdict(
 
 export function compareNorth(document: SpaceDocument, north: NorthMeasurement): NorthComparison {
   const { compassMark, elements } = document;
-  const changeDeg = getAngleDifference(compassMark.planNorthAngleDeg, north.planNorthAngleDeg);
+  const changeDeg = getAngleDifference(
+    roundBearing(compassMark.planNorthAngleDeg),
+    roundBearing(north.planNorthAngleDeg),
+  );
   const savedAccuracyDeg = compassMark.source === "magnetic" ? null : compassMark.accuracyDeg;
   const changedElements = elements.filter(
     (element) =>

@@ -126,3 +126,28 @@ test("a magnetic scan is corrected by the override, even after a failed save", a
   await expect(getButton(page, "Recalibrate")).toBeVisible();
   await expect(getVisibleText(page, "Manual north · ±2°")).toBeVisible();
 });
+
+async function openSetNorthFromReading(page: Page) {
+  const document = createSavedRoom({ planNorthAngleDeg: 27.5, source: "magnetic", accuracyDeg: 2 });
+  await openAppInRoom(page, { location: "blocked" }, { documents: [document] });
+  await openSpace(page, "Bedroom");
+  await tapButton(page, "All readings");
+  await tapButton(page, /Wall 2/);
+  await tapButton(page, "Set north");
+}
+
+test("a typed declination unblocks the reading that asked for north", async ({ page }) => {
+  await openSetNorthFromReading(page);
+  await tapButton(page, /^Enter the declination/);
+  await page.getByRole("textbox", { name: "Declination" }).fill("4,5 W");
+  await tapButton(page, "Correct north");
+  await tapButton(page, "Replace");
+  await expect(page.getByRole("heading", { name: "58.0° · Yin" })).toBeVisible();
+});
+
+test("confirming magnetic north by hand, unchanged, is warned about", async ({ page }) => {
+  await openSetNorthFromReading(page);
+  await tapButton(page, /^By hand/);
+  await tapButton(page, "Use this north");
+  await expect(getVisibleText(page, "still points to magnetic north")).toBeVisible();
+});

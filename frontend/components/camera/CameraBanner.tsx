@@ -41,7 +41,7 @@ const BANNERS: Record<BannerName, BannerContent> = {
   drifted: {
     tone: "warning",
     title: "Tracking has drifted",
-    message: "Drift auto-repair is off in Scan Settings.",
+    message: "Drift auto-repair is off in Scan settings.",
   },
   unstable: { tone: "warning", title: "Heading unstable – move device in a figure-eight" },
 };

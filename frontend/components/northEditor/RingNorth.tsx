@@ -66,7 +66,7 @@ export function RingNorth({
         <View style={styles.content}>
           {hasHint && (
             <AppText variant="caption" color="secondary" isCentred>
-              Turn the ring until N matches the plan&apos;s north.
+              Turn the ring until N points to true north.
             </AppText>
           )}
           <AngleControls angleDeg={angleDeg} rotation={rotation} onChange={setAngle} />

@@ -1,11 +1,12 @@
-import { applyDeclinationOverride } from "@roomrose/core/north/recalibration";
+import {
+  applyDeclinationOverride,
+  isMeasuredMagneticMark,
+} from "@roomrose/core/north/recalibration";
 import type { NorthMeasurement } from "@roomrose/core/space/document";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
-import { formatDeclination } from "@roomrose/core/units/angleField";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useScene } from "../../hooks/useScene";
-import { useSettings } from "../../hooks/useSettings";
 import { formatRelativeTime } from "../../lib/formatRelativeTime";
 import { SPACING } from "../../styles/theme";
 import { ScenePreview } from "../canvas/ScenePreview";
@@ -14,6 +15,7 @@ import { AppText } from "../shared/AppText";
 import { IconCard } from "../shared/IconCard";
 import { Page } from "../shared/Page";
 import { ScreenHeader } from "../shared/ScreenHeader";
+import { DeclinationCard } from "./DeclinationCard";
 import { OnSiteCards, type OnSiteMethod } from "./OnSiteCards";
 
 export type RecalibrationMethod = OnSiteMethod | "manual";
@@ -32,8 +34,15 @@ export function MethodChoice({ document, onSelect, onMeasured }: Readonly<Props>
   const { compassMark } = document;
   const scene = useScene(document, null);
   const { height } = useWindowDimensions();
-  const { declinationOverrideDeg: overrideDeg } = useSettings();
-  const correctedNorth = overrideDeg !== null && applyDeclinationOverride(compassMark, overrideDeg);
+  const isMagnetic = compassMark.source === "magnetic";
+  const manualCard = (
+    <IconCard
+      icon="gesture-tap"
+      title="By hand"
+      message="Turn the ring, or enter a bearing that you know."
+      onPress={() => onSelect("manual")}
+    />
+  );
 
   return (
     <Page header={<ScreenHeader title="Recalibrate" />}>
@@ -43,26 +52,22 @@ export function MethodChoice({ document, onSelect, onMeasured }: Readonly<Props>
         )}
         <NorthSourceBadge north={compassMark} />
         <AppText color="secondary" isCentred>
-          {compassMark.source === "magnetic"
+          {isMagnetic
             ? "Readings need true north. Choose a way to set it."
             : `Last set ${formatRelativeTime(new Date(compassMark.capturedAt), new Date())}. Nothing changes until you confirm.`}
         </AppText>
       </View>
-      {correctedNorth && (
-        <IconCard
-          icon="angle-acute"
-          title="Your declination"
-          message={`Correct this scan by ${formatDeclination(overrideDeg)}, from your settings.`}
-          onPress={() => onMeasured(correctedNorth)}
+      {isMeasuredMagneticMark(compassMark) && (
+        <DeclinationCard
+          onSubmit={(declinationDeg) =>
+            onMeasured(applyDeclinationOverride(compassMark, declinationDeg))
+          }
         />
       )}
+      {/* Both on-site methods need location, which a magnetic scan did not have. */}
+      {isMagnetic && manualCard}
       <OnSiteCards onSelect={onSelect} />
-      <IconCard
-        icon="gesture-tap"
-        title="By hand"
-        message="Turn the ring, or enter a bearing that you know."
-        onPress={() => onSelect("manual")}
-      />
+      {!isMagnetic && manualCard}
     </Page>
   );
 }

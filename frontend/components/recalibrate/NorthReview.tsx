@@ -1,7 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { getRingBounds, getRingPlacement } from "@roomrose/core/drawing/ringGeometry";
 import { drawNorthChange } from "@roomrose/core/north/drawing/drawNorthChange";
-import { compareNorth, replaceNorth } from "@roomrose/core/north/recalibration";
+import {
+  compareNorth,
+  isMeasuredMagneticMark,
+  replaceNorth,
+} from "@roomrose/core/north/recalibration";
 import type { NorthMeasurement } from "@roomrose/core/space/document";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import { useMemo, useState, type ReactNode } from "react";
@@ -13,6 +17,7 @@ import { SceneLayer } from "../canvas/SceneLayer";
 import { ButtonRow } from "../editor/ButtonRow";
 import { AppText } from "../shared/AppText";
 import { Badge } from "../shared/Badge";
+import { Banner } from "../shared/Banner";
 import { CanvasScreen } from "../shared/CanvasScreen";
 import { Panel } from "../shared/Panel";
 import { Row } from "../shared/Row";
@@ -42,6 +47,10 @@ export function NorthReview({ document, north, onBack }: Readonly<Props>): React
     [savedScene, north],
   );
   const comparison = compareNorth(saved, north);
+  const isStillMagnetic =
+    isMeasuredMagneticMark(saved.compassMark) &&
+    north.source === "manual" &&
+    comparison.changeDeg === 0;
 
   async function saveNorth(): Promise<void> {
     try {
@@ -82,7 +91,14 @@ export function NorthReview({ document, north, onBack }: Readonly<Props>): React
           <NorthTile kind="saved" north={saved.compassMark} />
           <NorthTile kind="new" north={north} />
         </Row>
-        <AppText>{`${describeTurn(comparison)}. ${describeEffect(comparison)}`}</AppText>
+        {isStillMagnetic ? (
+          <Banner
+            tone="warning"
+            message="The ring still points to magnetic north. Replace it only if true north is the same where you are."
+          />
+        ) : (
+          <AppText>{`${describeTurn(comparison)}. ${describeEffect(comparison)}`}</AppText>
+        )}
       </Panel>
     </CanvasScreen>
   );

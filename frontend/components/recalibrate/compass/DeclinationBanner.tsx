@@ -14,7 +14,7 @@ export function DeclinationBanner(): ReactNode {
     <Banner
       tone="warning"
       title={isLocationGranted ? "Couldn't find your location" : "Location is off"}
-      message="True north needs it, or a declination in Scan Settings."
+      message="The compass needs it for true north. Without it, tap Other ways."
     >
       <Button
         label="Settings"
