@@ -105,6 +105,15 @@ test("a tapped room is named, renamed, deleted and made the whole space", async 
   await expectText(page, /^4 walls/);
 });
 
+test("the main door is offered again when a room was traced first", async ({ page }) => {
+  const locate = await openSampleTraceStep(page);
+  await tapButton(page, "Add room");
+  await tapPoints(page, locate(610, 280));
+  for (const name of ["Add this room", "Bedroom", "Add all", "Done", "Add all"])
+    await tapButton(page, name);
+  await expectText(page, "7 walls · 1 door · 7 windows");
+});
+
 test("corners and walls are dragged, inserted, deleted, undone and redone", async ({ page }) => {
   const locate = await openRoomEditor(page);
   await dragFinger(page, locate(4, 3), locate(-0.4, 1));

@@ -71,6 +71,11 @@ describe("selecting", () => {
     expect(tapPoints(state, [{ x: 2, y: 1.5 }]).roomId).toBe(state.layout.plan.rooms[0].id);
   });
 
+  test("a tap on the outline's door selects it while a room is active", () => {
+    const nextState = tapPoints(state, [{ x: 2, y: 1.5 }, doorPoint]);
+    expect(getSelectedElement(nextState)).toMatchObject({ type: "door", roomId: nextState.roomId });
+  });
+
   test("a tap on a suggestion reviews it instead of selecting its wall", () => {
     const suggestion = {
       kind: "window",

@@ -61,7 +61,17 @@ function selectAt(state: EditorState, point: Point, context: TouchContext): Edit
     state.layout.plan.rooms.filter(({ outline }) => isPointInPolygon(point, outline)),
     ({ outline }) => getPolygonArea(outline),
   );
-  return { ...state, roomId: room?.id ?? null };
+  if (room) return { ...state, roomId: room.id };
+  const outerElement = findElementAt(
+    getRegionElements(state.layout.elements, null),
+    point,
+    tolerance,
+  );
+  return {
+    ...state,
+    roomId: null,
+    mode: outerElement ? createElementMode(outerElement) : OVERVIEW_MODE,
+  };
 }
 
 export function handleEditorTap(

@@ -1,7 +1,8 @@
-import { hasOpenings } from "@roomrose/core/plan/editor/editorState";
-import { acceptSuggestions } from "@roomrose/core/plan/editor/suggestions";
+import { hasOpenings, type EditorState } from "@roomrose/core/plan/editor/editorState";
+import { acceptSuggestions, getPendingSuggestions } from "@roomrose/core/plan/editor/suggestions";
 import { getRegion } from "@roomrose/core/plan/regions";
 import { useState, type ReactNode } from "react";
+import { useSuggestedOpenings } from "../../../hooks/queries/tracingQueries";
 import { useSettings } from "../../../hooks/useSettings";
 import type { ButtonSpec } from "../ButtonRow";
 import type { Editor } from "../usePlanEditor";
@@ -17,8 +18,20 @@ interface Props {
   onSetScale: () => void;
 }
 
+/** True in a room, while the whole plan has suggested doors and windows and none has been added. */
+function useHasHiddenSuggestions(state: EditorState): boolean {
+  const { plan } = state.layout;
+  const { data: suggestions = [] } = useSuggestedOpenings(plan, plan.outline);
+  const wholePlanState = { ...state, roomId: null };
+  return (
+    state.roomId !== null &&
+    !hasOpenings(wholePlanState) &&
+    getPendingSuggestions(wholePlanState, suggestions).length > 0
+  );
+}
+
 /** The main action is the next thing that the region lacks. Confirming is always possible. */
-function createButtons({ editor, confirmButton }: Props): ButtonSpec[] {
+function createButtons(editor: Editor, confirmButton: ButtonSpec): ButtonSpec[] {
   const { state, pendingSuggestions, commit, setMode } = editor;
   const { plan } = state.layout;
   if (plan.outline.length === 0 && plan.rooms.length === 0) {
@@ -67,10 +80,16 @@ function createTools({ editor, onSetScale }: Props): Tool[] {
 
 /** The editor's first panel: the whole plan or one room, with nothing selected. */
 export function RegionPanel(props: Readonly<Props>): ReactNode {
-  const { editor } = props;
+  const { editor, confirmButton } = props;
   const { unit } = useSettings();
   const [isOutlineMenuOpen, setIsOutlineMenuOpen] = useState(false);
   const heading = getRegionHeading(editor, unit);
+  // Confirming from a room would leave out the main door unseen, so the whole plan comes first.
+  const hasHiddenSuggestions = useHasHiddenSuggestions(editor.state);
+  const leaveRoomButton = {
+    label: "Done",
+    onPress: () => editor.commit({ ...editor.state, roomId: null }),
+  };
   return (
     <>
       <ToolPanel
@@ -80,7 +99,7 @@ export function RegionPanel(props: Readonly<Props>): ReactNode {
           { label: "Outline", icon: "vector-polygon", onPress: () => setIsOutlineMenuOpen(true) },
           ...createTools(props),
         ]}
-        buttons={createButtons(props)}
+        buttons={createButtons(editor, hasHiddenSuggestions ? leaveRoomButton : confirmButton)}
       >
         <RoomMenu editor={editor} />
       </ToolPanel>
