@@ -52,7 +52,7 @@ function renderRegion(request: ExportRequest, region: ReportRegion, theme: Drawi
     <h2>${region.name}</h2>
     <p>${describeRegion(request.document, region.roomId, request.settings.unit)}</p>
     ${isOnCover ? null : renderRoomFigure(request, region, theme)}
-    ${renderReadingTable(region.entries)} ${isOnCover ? GLOSSARY : null}
+    ${renderReadingTable(region.entries)}
   </section>`;
 }
 
@@ -79,7 +79,7 @@ export function renderReport(
         <section>
           <h2>Favourable and unfavourable points</h2>
           <p>By mountain, clockwise from north. Numbers mark the elements that face each one.</p>
-          ${renderMountainCards(regions.flatMap(({ entries }) => entries))}
+          ${GLOSSARY} ${renderMountainCards(regions.flatMap(({ entries }) => entries))}
         </section>
         ${renderFurnitureSection(request, theme)} ${request.extraSections ?? null}
         <footer>${READING_FOOTER}</footer>

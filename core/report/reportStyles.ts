@@ -23,7 +23,7 @@ export function createReportCss({ palette, fontFamilies }: DrawingTheme): string
     table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums; }
     tr { break-inside: avoid; }
     th { background: ${palette.directionBand}; color: ${palette.directionText}; text-align: left; }
-    th, td { padding: 4pt 6pt; border-bottom: 0.5pt solid ${palette.brassLight}; }
+    th, td { padding: 3pt 6pt; border-bottom: 0.5pt solid ${palette.brassLight}; }
     th, td + td { overflow-wrap: normal; }
 
     .number { display: inline-block; min-width: 14pt; margin: 0 2pt 1pt 0; padding: 0 2pt; border-radius: 7pt;
