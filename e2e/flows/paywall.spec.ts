@@ -17,6 +17,7 @@ test("Acceptance check 5: Scan room opens the paywall on the free tier with one 
   await openApp(page, { documents });
   await tapButton(page, "Scan room");
   await expect(getVisibleText(page, "Roomrose Plus")).toBeVisible();
+  await expect(getVisibleText(page, "holds one space at a time")).toBeVisible();
   await expect(getButton(page, "Subscribe")).toBeVisible();
 });
 

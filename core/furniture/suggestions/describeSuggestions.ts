@@ -129,7 +129,7 @@ export function summarizeSuggestions(
   }
   if (currentBest) {
     return hasDrawback(currentBest)
-      ? `Every place in this room has a drawback, and none is better than where the ${noun} is now.`
+      ? `Every place in this room has a drawback, and none is better than where the ${noun} is now. Moving another piece may make room.`
       : `The ${noun} is already in one of the best places.`;
   }
   if (places.length === 0) {

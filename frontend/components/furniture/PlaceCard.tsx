@@ -24,7 +24,8 @@ export function PlaceCard({ editor, item, place, index }: Readonly<Props>): Reac
   const styles = useStyles();
   const { unit } = useSettings();
   const personName = useSelectedMember()?.name ?? null;
-  const { document, activePlaceIndex } = editor;
+  const { document, activePlaceIndex, suggestions } = editor;
+  const isRecommended = index === activePlaceIndex && !suggestions?.currentBest;
   const { title, reasons, drawbacks } = describePlace(place, { document, item, unit, personName });
   return (
     <Section>
@@ -46,7 +47,7 @@ export function PlaceCard({ editor, item, place, index }: Readonly<Props>): Reac
         <Button
           label="Move here"
           accessibilityLabel={`Move here, place ${index + 1}`}
-          variant={index === activePlaceIndex ? "primary" : "secondary"}
+          variant={isRecommended ? "primary" : "secondary"}
           style={styles.button}
           onPress={() => editor.moveToPlace(place.item)}
         />

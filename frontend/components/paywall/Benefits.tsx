@@ -23,6 +23,11 @@ export function Benefits({
       <AppText role="heading" variant="display">
         Roomrose Plus
       </AppText>
+      {requestedFeature === "multipleSpaces" && (
+        <AppText color="secondary">
+          The free version holds one space at a time, which you can delete to start again.
+        </AppText>
+      )}
       {BENEFITS.map(({ feature, text }) => (
         <Row key={text}>
           <Icon name="check-circle" size={20} color="favourable" />
