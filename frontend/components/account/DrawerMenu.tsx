@@ -59,7 +59,7 @@ export function DrawerMenu({ onClose }: Readonly<{ onClose: () => void }>): Reac
             />
             <ListRow
               icon="cog-outline"
-              label="Settings"
+              label="Scan settings"
               detail="Labels, units and compass"
               onPress={() => openScreen("Settings")}
             />
