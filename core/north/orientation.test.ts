@@ -9,7 +9,7 @@ function expectPointing(orientation, expectedDeg) {
 }
 
 describe("getPointingAngle", () => {
-  it("does not change with tilt, from flat through upright to past the horizon", () => {
+  test("does not change with tilt, from flat through upright to past the horizon", () => {
     fc.assert(
       fc.property(angleArbitrary, fc.integer({ min: -100, max: 90 }), (yawDeg, pitchDeg) =>
         expectPointing(createOrientation(yawDeg, pitchDeg), yawDeg),
@@ -17,7 +17,7 @@ describe("getPointingAngle", () => {
     );
   });
 
-  it("follows the camera in landscape and upside down", () => {
+  test("follows the camera in landscape and upside down", () => {
     fc.assert(
       fc.property(
         angleArbitrary,
@@ -29,17 +29,17 @@ describe("getPointingAngle", () => {
     );
   });
 
-  it("does not change when a raised phone is held askew", () => {
+  test("does not change when a raised phone is held askew", () => {
     expectPointing(createOrientation(70, -45, 20), 70);
   });
 
-  it("does not change when a flat phone leans to one side", () => {
+  test("does not change when a flat phone leans to one side", () => {
     expectPointing(composeRotations([0, 0.08, 0, 1], createOrientation(70, -90)), 70);
   });
 });
 
 describe("isLyingFlat", () => {
-  it.each([
+  test.each([
     [-90, true],
     [-80, true],
     [-70, false],

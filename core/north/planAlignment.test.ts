@@ -12,7 +12,7 @@ const RIGHT_WALL = toPoints([
 ]);
 
 describe("convertNorthToPlan", () => {
-  it("gives the faced wall the bearing that the phone had", () => {
+  test("gives the faced wall the bearing that the phone had", () => {
     fc.assert(
       fc.property(angleArbitrary, angleArbitrary, (floorNorthDeg, bearingDeg) => {
         const alignment = alignByWall(RIGHT_WALL, floorNorthDeg + bearingDeg);
@@ -25,7 +25,7 @@ describe("convertNorthToPlan", () => {
     );
   });
 
-  it("turns north as the saved world's anchor turns the floor", () => {
+  test("turns north as the saved world's anchor turns the floor", () => {
     const anchor = { rotationDeg: 70, offset: ORIGIN, floorHeight: -1.4 };
     const north = convertNorthToPlan(
       { planNorthAngleDeg: 310, source: "true" },
@@ -36,7 +36,7 @@ describe("convertNorthToPlan", () => {
     );
   });
 
-  it("adds the alignment's uncertainty to the compass's", () => {
+  test("adds the alignment's uncertainty to the compass's", () => {
     const north = convertNorthToPlan(
       { planNorthAngleDeg: 0, source: "true", accuracyDeg: 4 },
       { rotationDeg: 0, accuracyDeg: 3 },

@@ -24,7 +24,7 @@ const SAVED = createTestDocument({
 describe("replaceNorth", () => {
   const replaced = replaceNorth(SAVED, { planNorthAngleDeg: 28, source: "manual" }, LATER);
 
-  it("records the new angle, source and time, without the old accuracy", () => {
+  test("records the new angle, source and time, without the old accuracy", () => {
     expect(replaced.compassMark).toMatchObject({
       planNorthAngleDeg: 28,
       source: "manual",
@@ -33,13 +33,13 @@ describe("replaceNorth", () => {
     });
   });
 
-  it("keeps the saved world and the site's declination", () => {
+  test("keeps the saved world and the site's declination", () => {
     expect(replaced.compassMark).toMatchObject(SITE_FACTS);
   });
 });
 
 describe("applyDeclinationOverride", () => {
-  it("makes a magnetic mark manual", () => {
+  test("makes a magnetic mark manual", () => {
     const { compassMark } = createTestDocument({
       north: { planNorthAngleDeg: 27.5, source: "magnetic", accuracyDeg: 2 },
     });
@@ -52,7 +52,7 @@ describe("applyDeclinationOverride", () => {
 });
 
 describe("isMeasuredMagneticMark", () => {
-  it.each([
+  test.each([
     ["magnetic", 2, true],
     ["magnetic", null, false],
     ["true", 2, false],
@@ -63,17 +63,17 @@ describe("isMeasuredMagneticMark", () => {
 });
 
 describe("compareNorth", () => {
-  it("gives the difference between the two displayed angles", () => {
+  test("gives the difference between the two displayed angles", () => {
     const document = createTestDocument({ north: { planNorthAngleDeg: 31.26, source: "manual" } });
     const { changeDeg } = compareNorth(document, { planNorthAngleDeg: 31.94, source: "manual" });
     expect(changeDeg).toBeCloseTo(31.9 - 31.3);
   });
 
-  it("measures the change across 0°", () => {
+  test("measures the change across 0°", () => {
     expect(compareNorth(SAVED, { planNorthAngleDeg: 2, source: "manual" }).changeDeg).toBe(4);
   });
 
-  it.each([
+  test.each([
     [2, 0],
     [20, 8],
   ])(
@@ -85,7 +85,7 @@ describe("compareNorth", () => {
     },
   );
 
-  it.each([
+  test.each([
     [0, 2, "agree"],
     [0, 8, "lessAccurate"],
     [10, 2, "disagree"],
@@ -96,7 +96,7 @@ describe("compareNorth", () => {
     );
   });
 
-  it("gives no verdict against a magnetic mark, which measures another direction", () => {
+  test("gives no verdict against a magnetic mark, which measures another direction", () => {
     const magnetic = createTestDocument({
       north: { planNorthAngleDeg: 20, source: "magnetic", accuracyDeg: 2 },
     });

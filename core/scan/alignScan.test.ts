@@ -18,7 +18,7 @@ function rotateRoom(angleDeg) {
 }
 
 describe("alignScan", () => {
-  it("sets the walls square on the screen", () => {
+  test("sets the walls square on the screen", () => {
     fc.assert(
       fc.property(angleArbitrary, angleArbitrary, (roomAngleDeg, northAngleDeg) => {
         const { outline } = alignOutline(rotateRoom(roomAngleDeg), northAngleDeg).layout.plan;
@@ -29,7 +29,7 @@ describe("alignScan", () => {
     );
   });
 
-  it("gives the same numbered bearings whichever way the scan started", () => {
+  test("gives the same numbered bearings whichever way the scan started", () => {
     fc.assert(
       fc.property(angleArbitrary, (startDeg) => {
         const { layout, planNorthAngleDeg } = alignOutline(rotateRoom(startDeg), startDeg + 32);
@@ -41,7 +41,7 @@ describe("alignScan", () => {
     );
   });
 
-  it("leaves north within 45° of the top", () => {
+  test("leaves north within 45° of the top", () => {
     fc.assert(
       fc.property(outlineArbitrary, angleArbitrary, (outline, northAngleDeg) => {
         const { planNorthAngleDeg } = alignOutline(outline, northAngleDeg);
@@ -50,7 +50,7 @@ describe("alignScan", () => {
     );
   });
 
-  it("never mirrors the plan", () => {
+  test("never mirrors the plan", () => {
     fc.assert(
       fc.property(outlineArbitrary, angleArbitrary, (outline, northAngleDeg) => {
         const { plan } = alignOutline(outline, northAngleDeg).layout;
@@ -59,7 +59,7 @@ describe("alignScan", () => {
     );
   });
 
-  it("returns an anchor that puts the plan back on the scanned floor", () => {
+  test("returns an anchor that puts the plan back on the scanned floor", () => {
     fc.assert(
       fc.property(outlineArbitrary, angleArbitrary, (outline, northAngleDeg) => {
         const { layout, anchor } = alignOutline(outline, northAngleDeg);

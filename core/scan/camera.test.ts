@@ -12,38 +12,38 @@ import { createStandingView } from "./trackedView";
 const LEVEL_VIEW = createTestView(0, 0);
 
 describe("projectPoint", () => {
-  it("puts a point on the camera's axis at the centre of the view", () => {
+  test("puts a point on the camera's axis at the centre of the view", () => {
     expect(projectPoint(LEVEL_VIEW, [0, 1.5, -3])).toEqual({ x: 195, y: 422 });
   });
 
-  it("puts a floor point on the user's right in the lower right of the view", () => {
+  test("puts a floor point on the user's right in the lower right of the view", () => {
     const { x, y } = projectPoint(LEVEL_VIEW, toWorldPoint({ x: 0.5, y: 3 }, 0))!;
     expect(x).toBeGreaterThan(195);
     expect(y).toBeGreaterThan(422);
   });
 
-  it("halves the offset of a point at twice the depth", () => {
+  test("halves the offset of a point at twice the depth", () => {
     const [near, far] = [-2, -4].map((z) => projectPoint(LEVEL_VIEW, [0.5, 1.5, z])!.x - 195);
     expect(far).toBeCloseTo(near / 2);
   });
 
-  it("returns null behind the camera", () => {
+  test("returns null behind the camera", () => {
     expect(projectPoint(LEVEL_VIEW, [0, 1.5, 3])).toBeNull();
   });
 });
 
 describe("near-plane clipping", () => {
-  it("keeps a wall that passes the camera on its own side of the view", () => {
+  test("keeps a wall that passes the camera on its own side of the view", () => {
     const [ahead, clipped] = projectSegment(LEVEL_VIEW, [1, 0, -4], [1, 0, 4])!;
     expect(clipped.x).toBeGreaterThan(ahead.x);
     expect(clipped.y).toBeGreaterThan(ahead.y);
   });
 
-  it("drops a segment that is wholly behind the camera", () => {
+  test("drops a segment that is wholly behind the camera", () => {
     expect(projectSegment(LEVEL_VIEW, [1, 0, 1], [-1, 0, 4])).toBeNull();
   });
 
-  it("keeps a floor that surrounds the user below the horizon, at any yaw", () => {
+  test("keeps a floor that surrounds the user below the horizon, at any yaw", () => {
     // prettier-ignore
     const floor = [[-3, 0, -3], [3, 0, -3], [3, 0, 3], [-3, 0, 3]] as const;
     fc.assert(
@@ -57,7 +57,7 @@ describe("near-plane clipping", () => {
 });
 
 describe("intersectFloor", () => {
-  it("finds the floor point that projects back onto the tap", () => {
+  test("finds the floor point that projects back onto the tap", () => {
     const tapArbitrary = fc.record({ x: fc.nat(390), y: fc.nat(844) });
     fc.assert(
       fc.property(
@@ -73,14 +73,14 @@ describe("intersectFloor", () => {
     );
   });
 
-  it.each([20, 0, -2])("returns null at a pitch of %d°", (pitchDeg) => {
+  test.each([20, 0, -2])("returns null at a pitch of %d°", (pitchDeg) => {
     const view = createTestView(0, pitchDeg);
     expect(intersectFloor(getViewRay(view, getViewCentre(view)), 0)).toBeNull();
   });
 });
 
 describe("createStandingView", () => {
-  it.each([90, -90, 0])(
+  test.each([90, -90, 0])(
     "keeps the floor at the bottom of a landscape view rolled by %d°",
     (rollDeg) => {
       const orientation = quat.rotateZ(

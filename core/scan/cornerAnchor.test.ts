@@ -24,7 +24,7 @@ function expectSamePlacement(actual, expected) {
 }
 
 describe("anchorByCorners", () => {
-  it("places every corner of the plan from two of them", () => {
+  test("places every corner of the plan from two of them", () => {
     fc.assert(
       fc.property(anchorArbitrary, (expected) => {
         const marked = WALL.map((corner) => convertPlanToFloor(corner, expected));
@@ -33,13 +33,13 @@ describe("anchorByCorners", () => {
     );
   });
 
-  it("rejects the corners of a much shorter wall", () => {
+  test("rejects the corners of a much shorter wall", () => {
     expect(anchorByCorners(WALL, [L_SHAPED_OUTLINE[0], L_SHAPED_OUTLINE[1]], 0)).toBeNull();
   });
 });
 
 describe("anchorByStandingCorners", () => {
-  it("places the plan although the phone is lower than assumed", () => {
+  test("places the plan although the phone is lower than assumed", () => {
     fc.assert(
       fc.property(anchorArbitrary, (expected) => {
         const marked = WALL.map((corner) =>
@@ -53,13 +53,13 @@ describe("anchorByStandingCorners", () => {
     );
   });
 
-  it("rejects the same corner marked twice", () => {
+  test("rejects the same corner marked twice", () => {
     expect(anchorByStandingCorners(WALL, [WALL[0], WALL[0]])).toBeNull();
   });
 });
 
 describe("rotateAnchor", () => {
-  it("moves the plan with floor coordinates that have turned", () => {
+  test("moves the plan with floor coordinates that have turned", () => {
     const pivot = { x: 1, y: -2 };
     fc.assert(
       fc.property(anchorArbitrary, angleArbitrary, (anchor, angleDeg) => {

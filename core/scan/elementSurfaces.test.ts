@@ -19,7 +19,7 @@ function findTappedElement([x, y, height]) {
 }
 
 describe("findElementOnRay", () => {
-  it.each([
+  test.each([
     ["a wall", [0, 2, 1], "wall", { x: 0, y: 2.5 }],
     ["a door rather than its wall", [2.4, 0, 1], "door", { x: 2.5, y: 0 }],
     ["a window", [3, 5, 1.5], "window", { x: 2.7, y: 5 }],
@@ -32,7 +32,7 @@ describe("findElementOnRay", () => {
     expect(getDistance(getElementPosition(element), position)).toBeCloseTo(0);
   });
 
-  it("finds nothing in the middle of the floor", () => {
+  test("finds nothing in the middle of the floor", () => {
     expect(findTappedElement([2, 2.5, 0])).toBeUndefined();
   });
 });

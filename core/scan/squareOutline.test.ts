@@ -21,7 +21,7 @@ const tappedRoomArbitrary = fc
   );
 
 describe("squareOutline", () => {
-  it("makes every angle of a roughly tapped L a right angle", () => {
+  test("makes every angle of a roughly tapped L a right angle", () => {
     fc.assert(
       fc.property(tappedRoomArbitrary, (corners) => {
         const walls = getPolygonEdges(squareOutline(corners));
@@ -31,7 +31,7 @@ describe("squareOutline", () => {
     );
   });
 
-  it("moves no corner much further than it was mis-tapped", () => {
+  test("moves no corner much further than it was mis-tapped", () => {
     fc.assert(
       fc.property(tappedRoomArbitrary, (corners) => {
         squareOutline(corners).forEach((corner, index) =>
@@ -42,7 +42,7 @@ describe("squareOutline", () => {
   });
 
   // prettier-ignore
-  it.each([
+  test.each([
     ["a cut corner", [[0, 0], [4, 0], [4, 2], [3, 3], [0, 3]]],
     ["a wall 10° out of square", [[0, 0], [5, 0], [5.7, 4], [0, 4]]],
     ["a shallow bay", [[0, 0], [6, 0], [6, 4], [4, 4.6], [2, 4.6], [0, 4]]],
@@ -52,12 +52,12 @@ describe("squareOutline", () => {
     outline.forEach((corner, index) => expect(getDistance(corner, squared[index])).toBeCloseTo(0));
   });
 
-  it("removes a tap in the middle of a straight wall", () => {
+  test("removes a tap in the middle of a straight wall", () => {
     // prettier-ignore
     expect(squareOutline(toPoints([[0, 0], [2, 0.04], [4, 0], [4, 3], [0, 3]]))).toHaveLength(4);
   });
 
-  it("always returns a simple polygon", () => {
+  test("always returns a simple polygon", () => {
     fc.assert(fc.property(outlineArbitrary, (outline) => isSimplePolygon(squareOutline(outline))));
   });
 });

@@ -64,13 +64,13 @@ afterEach(() => {
 });
 
 describe("a camera session in the simulated room", () => {
-  it.each(["camera", "sensors"])("finds north within 1° with poses from the %s", (poseSource) => {
+  test.each(["camera", "sensors"])("finds north within 1° with poses from the %s", (poseSource) => {
     const { getState } = startSession({ poseSource });
     advanceSeconds(15);
     expect(getBearingError(getState())).toBeLessThan(1);
   });
 
-  it.each(["camera", "sensors"])(
+  test.each(["camera", "sensors"])(
     "keeps north after leaving and returning, with the %s",
     (poseSource) => {
       const { getState } = startSession({ poseSource });
@@ -87,13 +87,13 @@ describe("a camera session in the simulated room", () => {
     },
   );
 
-  it("reports an unstable heading under interference", () => {
+  test("reports an unstable heading under interference", () => {
     const { getState } = startSession();
     advanceSeconds(10, { hasInterference: true });
     expect(isHeadingUnstable(getState().estimate!)).toBe(true);
   });
 
-  it("repairs a tracking jump within 5 s", () => {
+  test("repairs a tracking jump within 5 s", () => {
     const { session, getState } = startSession();
     const onDrift = jest.fn();
     session.watchDrift(onDrift);
@@ -104,7 +104,7 @@ describe("a camera session in the simulated room", () => {
     expect(getBearingError(getState())).toBeLessThan(1);
   });
 
-  it("only reports a tracking jump when auto-repair is off", () => {
+  test("only reports a tracking jump when auto-repair is off", () => {
     const { session, getState } = startSession({ isAutoRepairEnabled: false });
     const onDrift = jest.fn();
     session.watchDrift(onDrift);
@@ -115,21 +115,21 @@ describe("a camera session in the simulated room", () => {
     expect(onDrift).not.toHaveBeenCalled();
   });
 
-  it("restarts a frozen camera", () => {
+  test("restarts a frozen camera", () => {
     const { getState } = startSession();
     advanceSeconds(3);
     advanceSeconds(2, { cameraFault: "frozen" });
     expect(getState()).toMatchObject({ stall: null, notice: "restored" });
   });
 
-  it("leaves a frozen camera to the user when auto-repair is off", () => {
+  test("leaves a frozen camera to the user when auto-repair is off", () => {
     const { getState } = startSession({ isAutoRepairEnabled: false });
     advanceSeconds(3);
     advanceSeconds(5, { cameraFault: "frozen" });
     expect(getState()).toMatchObject({ stall: "frozen", view: null });
   });
 
-  it("times out when tracking never starts, and recovers when it does", () => {
+  test("times out when tracking never starts, and recovers when it does", () => {
     const { getState } = startSession();
     advanceSeconds(16, { cameraFault: "noTracking" });
     expect(getState().hasTimedOut).toBe(true);
@@ -137,7 +137,7 @@ describe("a camera session in the simulated room", () => {
     expect(getState().hasTimedOut).toBe(false);
   });
 
-  it("leaves no timer running once stopped", () => {
+  test("leaves no timer running once stopped", () => {
     startSession();
     advanceSeconds(3);
     advanceSeconds(2, { cameraFault: "frozen" });
@@ -147,18 +147,18 @@ describe("a camera session in the simulated room", () => {
 });
 
 describe("findFloorPoint", () => {
-  it("refuses to measure before tracking starts", async () => {
+  test("refuses to measure before tracking starts", async () => {
     expect(await findFloorPoint(startSession().session)).toEqual({ error: "notTracking" });
   });
 
-  it("refuses a point above the horizon", async () => {
+  test("refuses a point above the horizon", async () => {
     const { session } = startSession();
     faceBearing(0, 10);
     advanceSeconds(5);
     expect(await findFloorPoint(session)).toEqual({ error: "notOnFloor" });
   });
 
-  it("refuses a tap outside the reticle without AR", async () => {
+  test("refuses a tap outside the reticle without AR", async () => {
     const { session } = startSession({ poseSource: "sensors" });
     advanceSeconds(2);
     expect(await findFloorPoint(session, { x: 40, y: 700 })).toEqual({ error: "outsideReticle" });
@@ -166,7 +166,7 @@ describe("findFloorPoint", () => {
 });
 
 describe("a room recorder in the simulated room", () => {
-  it("captures the outline and furniture in one tour", async () => {
+  test("captures the outline and furniture in one tour", async () => {
     const { session, recorder } = startSession();
     advanceSeconds(20);
     const { status, layout } = convertRoomPlan(await recorder.finishCapture(session.camera));
@@ -177,7 +177,7 @@ describe("a room recorder in the simulated room", () => {
     );
   });
 
-  it("keeps the walls when Finish is pressed again before any update", async () => {
+  test("keeps the walls when Finish is pressed again before any update", async () => {
     const { session, recorder } = startSession();
     advanceSeconds(20);
     await recorder.finishCapture(session.camera);
@@ -186,7 +186,7 @@ describe("a room recorder in the simulated room", () => {
     expect(layout.plan.outline).toHaveLength(6);
   });
 
-  it("keeps the walls when scanning goes on after Finish", async () => {
+  test("keeps the walls when scanning goes on after Finish", async () => {
     const { session, recorder } = startSession();
     advanceSeconds(20);
     await recorder.finishCapture(session.camera);

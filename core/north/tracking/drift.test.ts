@@ -16,29 +16,29 @@ function getJitteryLatency(timeS) {
 }
 
 describe("a tracking jump", () => {
-  it.each([5.5, -10, 90, 179])("of %d° is reported once, after 3 s", (jumpDeg) => {
+  test.each([5.5, -10, 90, 179])("of %d° is reported once, after 3 s", (jumpDeg) => {
     const { faults } = new SyntheticWalk({ getDriftDeg: createJump(jumpDeg) }).runUntil(20);
     expect(faults).toMatchObject([
       { type: "drift", rotationDeg: expect.closeTo(jumpDeg, 0), timeS: expect.closeTo(13, 0) },
     ]);
   });
 
-  it("of less than 5° is not reported", () => {
+  test("of less than 5° is not reported", () => {
     expect(new SyntheticWalk({ getDriftDeg: createJump(4.5) }).runUntil(20).faults).toEqual([]);
   });
 
-  it("that reverts within 3 s is not reported", () => {
+  test("that reverts within 3 s is not reported", () => {
     const getDriftDeg = (timeS) => (timeS > 10 && timeS < 12.5 ? 20 : 0);
     expect(new SyntheticWalk({ getDriftDeg }).runUntil(20).faults).toEqual([]);
   });
 
-  it("moves the estimate into the new coordinates", () => {
+  test("moves the estimate into the new coordinates", () => {
     expect(
       new SyntheticWalk({ getDriftDeg: createJump(20) }).runUntil(13.2).getError(20),
     ).toBeLessThan(0.2);
   });
 
-  it("is reported with a pivot that carries marked points along", () => {
+  test("is reported with a pivot that carries marked points along", () => {
     const [{ rotationDeg, pivot }] = new SyntheticWalk({ getDriftDeg: createJump(20) }).runUntil(
       14,
     ).faults;
@@ -48,7 +48,7 @@ describe("a tracking jump", () => {
     ).toBeLessThan(0.03);
   });
 
-  it("is reported but not repaired when auto-repair is off", () => {
+  test("is reported but not repaired when auto-repair is off", () => {
     const walk = new SyntheticWalk({
       getDriftDeg: createJump(40, 30),
       isAutoRepairEnabled: false,
@@ -57,7 +57,7 @@ describe("a tracking jump", () => {
     expect(walk.getError(0)).toBeLessThan(1);
   });
 
-  it("is measured across a short loss of tracking", () => {
+  test("is measured across a short loss of tracking", () => {
     const walk = new SyntheticWalk({
       getDriftDeg: createJump(15),
       getTracking: createOutage("excessiveMotion", 9, 11),
@@ -65,7 +65,7 @@ describe("a tracking jump", () => {
     expect(walk.runUntil(20).faults).toMatchObject([{ rotationDeg: expect.closeTo(15, 0) }]);
   });
 
-  it.each([10, 10.4, 10.8, 11.2, 11.6, 12.5])(
+  test.each([10, 10.4, 10.8, 11.2, 11.6, 12.5])(
     "at %d s is measured through camera latency and jitter",
     (startS) => {
       const walk = new SyntheticWalk({
@@ -77,7 +77,7 @@ describe("a tracking jump", () => {
     },
   );
 
-  it("and a second one soon after are both repaired", () => {
+  test("and a second one soon after are both repaired", () => {
     const walk = new SyntheticWalk({
       getDriftDeg: (timeS) => createJump(10)(timeS) + createJump(12, 11.5)(timeS),
     });
@@ -86,7 +86,7 @@ describe("a tracking jump", () => {
 });
 
 describe("drift that the gyroscope cannot see", () => {
-  it("is repaired when tracking creeps past 5° on a steady compass", () => {
+  test("is repaired when tracking creeps past 5° on a steady compass", () => {
     const walk = new SyntheticWalk({
       getPose: (timeS) => getLapPose(Math.min(timeS, 30)),
       getDriftDeg: (timeS) => Math.min(7, Math.max(0, timeS - 30) / 2),
@@ -97,7 +97,7 @@ describe("drift that the gyroscope cannot see", () => {
     expect(walk.getError(7)).toBeLessThan(1.5);
   });
 
-  it("is repaired when the user leaves the app and returns to new coordinates", () => {
+  test("is repaired when the user leaves the app and returns to new coordinates", () => {
     const getTracking = (timeS) =>
       timeS < 20
         ? createOutage("paused", 10, 20)(timeS)
@@ -111,25 +111,25 @@ describe("drift that the gyroscope cannot see", () => {
 });
 
 describe("no drift is reported", () => {
-  it("when the user leaves the app and returns to the same coordinates", () => {
+  test("when the user leaves the app and returns to the same coordinates", () => {
     expect(
       new SyntheticWalk({ getTracking: createOutage("paused", 10, 20) }).runUntil(30).faults,
     ).toEqual([]);
   });
 
-  it("when only the compass turns", () => {
+  test("when only the compass turns", () => {
     expect(
       new SyntheticWalk({ getField: (timeS) => createField(createJump(20)(timeS)) }).runUntil(40)
         .faults,
     ).toEqual([]);
   });
 
-  it("when the user slowly approaches steel", () => {
+  test("when the user slowly approaches steel", () => {
     const getField = (timeS) => createField(timeS / 2, 22 + timeS / 4);
     expect(new SyntheticWalk({ getField }).runUntil(40).faults).toEqual([]);
   });
 
-  it("when the gyroscope sticks", () => {
+  test("when the gyroscope sticks", () => {
     const distortSample = (sample, timeS) =>
       timeS > 5 ? { ...sample, rotationRate: [0, 0, 0] } : sample;
     expect(
@@ -138,7 +138,7 @@ describe("no drift is reported", () => {
     ).toEqual([]);
   });
 
-  it("when the gyroscope spikes", () => {
+  test("when the gyroscope spikes", () => {
     const distortSample = (sample, timeS) =>
       timeS === 10 ? { ...sample, rotationRate: [0, 9, 0] } : sample;
     expect(new SyntheticWalk({ distortSample }).runUntil(20).faults).toEqual([]);
@@ -146,26 +146,26 @@ describe("no drift is reported", () => {
 });
 
 describe("a frozen frame", () => {
-  it("is reported after 1 s", () => {
+  test("is reported after 1 s", () => {
     const { faults } = new SyntheticWalk({ getTracking: createOutage("frozen", 2, 4) }).runUntil(
       10,
     );
     expect(faults).toEqual([{ type: "frozen", timeS: expect.closeTo(3, 0) }]);
   });
 
-  it("is not reported when it lasts less than 1 s", () => {
+  test("is not reported when it lasts less than 1 s", () => {
     expect(
       new SyntheticWalk({ getTracking: createOutage("frozen", 2, 2.9) }).runUntil(5).faults,
     ).toEqual([]);
   });
 
-  it("is reported again when a restart does not help", () => {
+  test("is reported again when a restart does not help", () => {
     expect(
       new SyntheticWalk({ getTracking: createOutage("frozen", 2, 10) }).runUntil(10).faults,
     ).toHaveLength(2);
   });
 
-  it("is not reported before the camera's first frame", () => {
+  test("is not reported before the camera's first frame", () => {
     expect(
       new SyntheticWalk({ getTracking: createOutage("frozen", 0, 4) }).runUntil(5).faults,
     ).toEqual([]);

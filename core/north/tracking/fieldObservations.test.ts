@@ -13,11 +13,11 @@ function createLog(observationCount) {
 }
 
 describe("FieldLog", () => {
-  it("stops growing", () => {
+  test("stops growing", () => {
     expect(createLog(400).getObservations()).toHaveLength(createLog(250).getObservations().length);
   });
 
-  it("keeps every visited position through a long stay at one", () => {
+  test("keeps every visited position through a long stay at one", () => {
     expect(
       new Set(
         createLog(400)

@@ -20,7 +20,7 @@ function getBearingError({ tracker }, timeS) {
 }
 
 describe("north with AR poses", () => {
-  it("is found at any angle, whether the phone is flat, upright, past vertical or in landscape", () => {
+  test("is found at any angle, whether the phone is flat, upright, past vertical or in landscape", () => {
     const pitchArbitrary = fc.constantFrom(-90, -45, 0, 30);
     const rollArbitrary = fc.constantFrom(0, 90, -90, 180);
     fc.assert(
@@ -34,13 +34,13 @@ describe("north with AR poses", () => {
     );
   });
 
-  it("does not flicker when readings straddle 359° and 0°", () => {
+  test("does not flicker when readings straddle 359° and 0°", () => {
     const walk = new SyntheticWalk({ getField: (timeS) => createField(4 * Math.sin(77 * timeS)) });
     for (let timeS = 2; timeS <= 10; timeS += 0.5)
       expect(walk.runUntil(timeS).getError()).toBeLessThan(0.5);
   });
 
-  it("recovers from a start beside a fridge that lasted longer than the walk", () => {
+  test("recovers from a start beside a fridge that lasted longer than the walk", () => {
     const walk = new SyntheticWalk({
       getPose: (timeS) => getLapPose(Math.max(0, timeS - 40)),
       getField: (timeS) => (timeS < 42 ? FRIDGE_FIELD : createField(0)),
@@ -48,7 +48,7 @@ describe("north with AR poses", () => {
     expect(walk.runUntil(60).getError()).toBeLessThan(0.5);
   });
 
-  it("removes most of a hard-iron bias within half a turn", () => {
+  test("removes most of a hard-iron bias within half a turn", () => {
     // Uncorrected, this bias turns a reading by up to 15°.
     const distortSample = (sample) => ({
       ...sample,
@@ -57,20 +57,20 @@ describe("north with AR poses", () => {
     expect(new SyntheticWalk({ distortSample }).runUntil(15).getError()).toBeLessThan(1.5);
   });
 
-  it("removes the error that camera latency adds to a one-way turn", () => {
+  test("removes the error that camera latency adds to a one-way turn", () => {
     expect(
       new SyntheticWalk({ getCameraLatencyS: () => 0.1 }).runUntil(30).getError(),
     ).toBeLessThan(0.6);
   });
 
-  it("is unknown without a magnetometer", () => {
+  test("is unknown without a magnetometer", () => {
     const walk = new SyntheticWalk({
       distortSample: (sample) => ({ ...sample, magneticField: null }),
     });
     expect(walk.runUntil(2).tracker.getEstimate()).toBeNull();
   });
 
-  it("ignores poses while tracking is lost", () => {
+  test("ignores poses while tracking is lost", () => {
     expect(
       new SyntheticWalk({ getTracking: () => "initializing" }).runUntil(2).tracker.getEstimate(),
     ).toBeNull();
@@ -78,23 +78,23 @@ describe("north with AR poses", () => {
 });
 
 describe("accuracy", () => {
-  it("tightens as the user walks", () => {
+  test("tightens as the user walks", () => {
     const walk = new SyntheticWalk();
     const [start, middle, end] = [1, 8, 30].map((timeS) => getAccuracy(walk.runUntil(timeS)));
     expect(middle).toBeLessThan(start);
     expect(end).toBeLessThan(Math.min(middle, 2));
   });
 
-  it("does not tighten while the phone stays on one spot", () => {
+  test("does not tighten while the phone stays on one spot", () => {
     const walk = new SyntheticWalk({ getPose: () => getLapPose(0) });
     expect(getAccuracy(walk.runUntil(1))).toBeCloseTo(getAccuracy(walk.runUntil(30)), 3);
   });
 
-  it("starts stable in an ordinary field", () => {
+  test("starts stable in an ordinary field", () => {
     expect(isHeadingUnstable(new SyntheticWalk().runUntil(0).tracker.getEstimate())).toBe(false);
   });
 
-  it("starts unstable in a field stronger than the Earth's", () => {
+  test("starts unstable in a field stronger than the Earth's", () => {
     const walk = new SyntheticWalk({ getField: () => FRIDGE_FIELD });
     expect(isHeadingUnstable(walk.runUntil(1).tracker.getEstimate())).toBe(true);
   });
@@ -103,11 +103,11 @@ describe("accuracy", () => {
 describe("north without AR", () => {
   const poseSource = "sensors";
 
-  it("follows a turning phone", () => {
+  test("follows a turning phone", () => {
     expect(getBearingError(new SyntheticWalk({ poseSource }).runUntil(20), 20)).toBeLessThan(0.2);
   });
 
-  it("holds its bearing beside a magnet", () => {
+  test("holds its bearing beside a magnet", () => {
     const walk = new SyntheticWalk({
       poseSource,
       getField: (timeS) => (timeS < 15 ? createField(0) : FRIDGE_FIELD),
@@ -115,7 +115,7 @@ describe("north without AR", () => {
     expect(getBearingError(walk.runUntil(20), 20)).toBeLessThan(0.5);
   });
 
-  it("keeps north after the user leaves the app, turns and returns", () => {
+  test("keeps north after the user leaves the app, turns and returns", () => {
     const walk = new SyntheticWalk({
       poseSource,
       getTracking: (timeS) => (timeS > 10 && timeS < 18 ? "paused" : "normal"),
@@ -123,7 +123,7 @@ describe("north without AR", () => {
     expect(getBearingError(walk.runUntil(20), 20)).toBeLessThan(0.5);
   });
 
-  it("settles on the compass when there is no gyroscope", () => {
+  test("settles on the compass when there is no gyroscope", () => {
     const walk = new SyntheticWalk({
       poseSource,
       getPose: (timeS) => getLapPose(Math.min(timeS, 20)),

@@ -21,7 +21,7 @@ function getLabels(view, ring) {
 }
 
 describe("the floor ring", () => {
-  it("has its north on the floor point that lies north of its centre", () => {
+  test("has its north on the floor point that lies north of its centre", () => {
     fc.assert(
       fc.property(angleArbitrary, angleArbitrary, (yawDeg, northAngleDeg) => {
         const view = createTestView(yawDeg, -30, { x: 3, y: 1 });
@@ -38,13 +38,13 @@ describe("the floor ring", () => {
     );
   });
 
-  it("shows the mountain that the camera faces on its far side", () => {
+  test("shows the mountain that the camera faces on its far side", () => {
     const view = createTestView(120, -30);
     const labels = getLabels(view, placeRingAhead(view, ROWS, 30));
     expect(findMinimum(labels, ({ matrix }) => matrix[5])!.text).toBe("Mao");
   });
 
-  it("keeps all 32 labels on screen from a slight tilt to flat", () => {
+  test("keeps all 32 labels on screen from a slight tilt to flat", () => {
     fc.assert(
       fc.property(angleArbitrary, fc.integer({ min: -90, max: -15 }), (yawDeg, pitchDeg) => {
         const view = createTestView(yawDeg, pitchDeg);
@@ -56,14 +56,14 @@ describe("the floor ring", () => {
     );
   });
 
-  it("omits the labels behind a user who stands inside it", () => {
+  test("omits the labels behind a user who stands inside it", () => {
     const ring = { centre: { x: 0, y: 0 }, radius: 3, floorHeight: 0, northAngleDeg: 0 };
     const texts = getLabels(createTestView(0, -20), ring).map(({ text }) => text);
     expect(texts).toContain("Zi");
     expect(texts).not.toContain("Wu");
   });
 
-  it("draws finite paths at any pitch, past vertical included", () => {
+  test("draws finite paths at any pitch, past vertical included", () => {
     fc.assert(
       fc.property(angleArbitrary, angleArbitrary, (yawDeg, pitchDeg) => {
         const view = createTestView(yawDeg, pitchDeg);

@@ -64,13 +64,13 @@ async function scanRectangle() {
 }
 
 describe("the Scan screen", () => {
-  it("keeps RoomPlan's JSON, unmodified, as the mesh file", async () => {
+  test("keeps RoomPlan's JSON, unmodified, as the mesh file", async () => {
     const { files, saveScan } = await scanRectangle();
     const { plan } = await saveScan();
     expect(new TextDecoder().decode(await files.readFile(plan.meshPath!))).toBe(REFINED_JSON);
   });
 
-  it("saves the live room after an error has ended the capture", async () => {
+  test("saves the live room after an error has ended the capture", async () => {
     const { camera, sendEvent, saveScan } = await scanRectangle();
     jest.spyOn(console, "warn").mockImplementationOnce(() => {});
     camera.finishRoom.mockRejectedValue(new Error("no captured data"));
@@ -80,19 +80,19 @@ describe("the Scan screen", () => {
     expect((await saveScan()).plan.outline).toHaveLength(4);
   });
 
-  it("does not claim true north when the compass gave no reading", async () => {
+  test("does not claim true north when the compass gave no reading", async () => {
     const { saveScan } = await scanRectangle();
     expect((await saveScan()).compassMark.source).toBe("magnetic");
   });
 
-  it("goes on capturing when Finish is pressed with nothing captured", async () => {
+  test("goes on capturing when Finish is pressed with nothing captured", async () => {
     const { camera } = await openScan();
     await pressButton("Finish");
     expect(await screen.findByText("Too little captured")).toBeOnTheScreen();
     expect(camera.finishRoom).not.toHaveBeenCalled();
   });
 
-  it("mounts only the plain camera when the user declines to install AR", async () => {
+  test("mounts only the plain camera when the user declines to install AR", async () => {
     await openScan({ ar: "installable", hasRoomCapture: false, hasWorldMaps: false });
     await pressButton("Continue without it");
     expect(await screen.findByTestId("plain-camera")).toBeOnTheScreen();

@@ -40,27 +40,27 @@ async function renderGate(statuses, { answers, overrideDeg = null, hasFix = true
 }
 
 describe("PermissionGate", () => {
-  it("asks for the camera and then for location", async () => {
+  test("asks for the camera and then for location", async () => {
     const permissions = await renderGate(UNDETERMINED);
     await pressButton("Continue");
     await screen.findByText("device 2");
     expect(permissions.request.mock.calls).toEqual([["camera"], ["location"]]);
   });
 
-  it("does not ask for location once the camera is refused", async () => {
+  test("does not ask for location once the camera is refused", async () => {
     const permissions = await renderGate(UNDETERMINED, { answers: { camera: "blocked" } });
     await pressButton("Continue");
     await screen.findByText("The camera is off");
     expect(permissions.request.mock.calls).toEqual([["camera"]]);
   });
 
-  it("asks again where the system allows it", async () => {
+  test("asks again where the system allows it", async () => {
     await renderGate({ ...GRANTED, camera: "denied" });
     await pressButton("Allow camera");
     expect(await screen.findByText("device 2")).toBeOnTheScreen();
   });
 
-  it("stays open when a one-time location permission expires", async () => {
+  test("stays open when a one-time location permission expires", async () => {
     const permissions = await renderGate(GRANTED);
     await screen.findByText("device 2");
     await act(() => permissions.changeInSettings({ location: "undetermined" }));
@@ -68,17 +68,17 @@ describe("PermissionGate", () => {
     expect(screen.getByText("device 2")).toBeOnTheScreen();
   });
 
-  it("prefers the device's declination to the override", async () => {
+  test("prefers the device's declination to the override", async () => {
     await renderGate(GRANTED, { overrideDeg: -4.5 });
     expect(await screen.findByText("device 2")).toBeOnTheScreen();
   });
 
-  it("uses the override while the device has no fix", async () => {
+  test("uses the override while the device has no fix", async () => {
     await renderGate(GRANTED, { overrideDeg: -4.5, hasFix: false });
     expect(await screen.findByText("override -4.5")).toBeOnTheScreen();
   });
 
-  it("stays magnetic when location is refused and the override is declined", async () => {
+  test("stays magnetic when location is refused and the override is declined", async () => {
     await renderGate({ ...GRANTED, location: "blocked" }, { overrideDeg: -4.5 });
     await pressButton("Stay with magnetic north");
     expect(await screen.findByText("magnetic")).toBeOnTheScreen();

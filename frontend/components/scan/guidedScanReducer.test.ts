@@ -17,12 +17,12 @@ function applyActions(...actions: GuidedScanAction[]) {
 }
 
 describe("reduceGuidedScan", () => {
-  it("reopens the loop on undo", () => {
+  test("reopens the loop on undo", () => {
     const { scan } = applyActions(...MARK_CORNERS, { type: "closeLoop" }, { type: "undo" });
     expect(scan).toMatchObject({ isClosed: false, corners: RECTANGLE_OUTLINE });
   });
 
-  it("undoes both sides of a door in one step", () => {
+  test("undoes both sides of a door in one step", () => {
     const { scan } = applyActions(
       ...START_DOOR,
       { type: "addOpeningSide", point: { x: 2, y: 0 } },
@@ -31,16 +31,16 @@ describe("reduceGuidedScan", () => {
     expect(scan).toMatchObject({ isClosed: true, openings: [], pendingSide: null });
   });
 
-  it("forgets the first side when marking is cancelled", () => {
+  test("forgets the first side when marking is cancelled", () => {
     const { scan } = applyActions(...START_DOOR, { type: "setOpeningType", openingType: null });
     expect(scan.pendingSide).toBeNull();
   });
 
-  it("adds one corner for a double tap", () => {
+  test("adds one corner for a double tap", () => {
     expect(applyActions(MARK_CORNERS[0], MARK_CORNERS[0]).scan.corners).toHaveLength(1);
   });
 
-  it("does not move a corner marked between a drift and its repair", () => {
+  test("does not move a corner marked between a drift and its repair", () => {
     const laterPoints = RECTANGLE_OUTLINE.slice(3);
     const { scan } = applyActions(...MARK_CORNERS, {
       type: "repairDrift",
@@ -51,7 +51,7 @@ describe("reduceGuidedScan", () => {
     expect(scan.corners[3]).toEqual(RECTANGLE_OUTLINE[3]);
   });
 
-  it("keeps a drift repair through an undo", () => {
+  test("keeps a drift repair through an undo", () => {
     const { scan } = applyActions(
       ...MARK_CORNERS,
       { type: "repairDrift", rotationDeg: 90, pivot: { x: 0, y: 0 }, laterPoints: [] },

@@ -13,29 +13,29 @@ const MOTION = {
 };
 
 describe("convertDeviceMotion", () => {
-  it.each(["ios", "android"])("returns upward gravity without hand motion on %s", (platform) => {
+  test.each(["ios", "android"])("returns upward gravity without hand motion on %s", (platform) => {
     expect(convertDeviceMotion(MOTION, platform).acceleration).toEqual([0, 9.8, 0]);
   });
 
-  it("reads alpha as the z axis on iOS", () => {
+  test("reads alpha as the z axis on iOS", () => {
     expect(convertDeviceMotion(MOTION, "ios").rotationRate).toEqual([0, Math.PI / 2, Math.PI]);
   });
 
-  it("reads alpha as the x axis on Android", () => {
+  test("reads alpha as the x axis on Android", () => {
     expect(convertDeviceMotion(MOTION, "android").rotationRate).toEqual([Math.PI, Math.PI / 2, 0]);
   });
 
-  it("converts the timestamp from seconds", () => {
+  test("converts the timestamp from seconds", () => {
     expect(convertDeviceMotion(MOTION, "ios").timestampMs).toBe(12_500);
   });
 
-  it.each(Object.keys(MOTION))("returns null for an event without %s", (key) => {
+  test.each(Object.keys(MOTION))("returns null for an event without %s", (key) => {
     expect(convertDeviceMotion({ ...MOTION, [key]: undefined }, "android")).toBeNull();
   });
 });
 
 describe("convertAccelerometer", () => {
-  it.each([
+  test.each([
     ["ios", -1],
     ["android", 1],
   ])("points out of the screen of a phone lying face up on %s", (platform, z) => {
@@ -45,17 +45,17 @@ describe("convertAccelerometer", () => {
 });
 
 describe("convertMagnetometer", () => {
-  it("keeps the axes and the unit", () => {
+  test("keeps the axes and the unit", () => {
     expect(convertMagnetometer({ x: 0, y: 20, z: -40, timestamp: 1 })).toEqual([0, 20, -40]);
   });
 
-  it("returns null for an uncalibrated, all-zero field", () => {
+  test("returns null for an uncalibrated, all-zero field", () => {
     expect(convertMagnetometer({ x: 0, y: 0, z: 0, timestamp: 1 })).toBeNull();
   });
 });
 
 describe("getDeclination", () => {
-  it.each([
+  test.each([
     ["east", 100, 112, 12],
     ["west", 100, 95.5, -4.5],
     ["east across north", 355, 7, 12],

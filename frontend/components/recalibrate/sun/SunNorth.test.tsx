@@ -18,20 +18,20 @@ async function renderSunNorth(location, position) {
 }
 
 describe("SunNorth", () => {
-  it("asks for location and not for the camera", async () => {
+  test("asks for location and not for the camera", async () => {
     const permissions = await renderSunNorth("undetermined", null);
     await pressButton("Continue");
     await screen.findByText("Couldn't find your location");
     expect(permissions.request.mock.calls).toEqual([["location"]]);
   });
 
-  it("leads to Settings when location is blocked", async () => {
+  test("leads to Settings when location is blocked", async () => {
     const permissions = await renderSunNorth("blocked", null);
     await pressButton("Open Settings");
     expect(permissions.openSettings).toHaveBeenCalledTimes(1);
   });
 
-  it("refuses a sighting at night", async () => {
+  test("refuses a sighting at night", async () => {
     const midnightLongitude = 360 - 15 * new Date().getUTCHours();
     await renderSunNorth("granted", { latitude: 0, longitude: midnightLongitude });
     expect(await screen.findByText("The sun is down")).toBeOnTheScreen();
