@@ -49,8 +49,9 @@ function drawDirectionLabels(
     size: getBandWidth(band) * 0.68,
     fill,
   } as const;
-  if (!isChineseLabelLanguage(labelLanguage))
+  if (!isChineseLabelLanguage(labelLanguage)) {
     return [{ ...code, ...positionOnBand(ring, band, bearingDeg) }];
+  }
   return [
     {
       ...positionOnBand(ring, band, bearingDeg, -TRIGRAM_LABEL_OFFSET_DEG),

@@ -41,8 +41,9 @@ function describeCollision(
   const subject = `The ${getKindNoun(item.kind)}`;
   const remedy = "Move it, turn it or make it smaller.";
   const box = expandBox(getFootprint(item), -OVERLAP_TOLERANCE_M);
-  if (walls.some((wall) => doesRayHitBox(wall, box)))
+  if (walls.some((wall) => doesRayHitBox(wall, box))) {
     return { text: `${subject} goes through a wall.`, remedy };
+  }
   const other = pieces.find(({ footprint }) => doBoxesOverlap(footprint, box));
   if (other) return { text: `${subject} overlaps ${getOtherItemNoun(other.item, item)}.`, remedy };
   const isBlockingDoor = getDoorClearances(doors).some((clearance) =>

@@ -51,8 +51,9 @@ export function getAccuracyNote(direction: Direction, accuracyDeg: number): Read
 /** Null when every bearing within `accuracyDeg` is in the same fine division. */
 export function getDivisionCaveat(direction: Direction, accuracyDeg: number): string | null {
   const accuracyText = formatAccuracy(accuracyDeg);
-  if (2 * accuracyDeg > FENJIN_SPAN_DEG)
+  if (2 * accuracyDeg > FENJIN_SPAN_DEG) {
     return `At ${accuracyText}, north is too coarse to be sure of the division.`;
+  }
   const neighbour = [-accuracyDeg, accuracyDeg]
     .map((errorDeg) => getDirection(direction.bearingDeg + errorDeg))
     .find(({ fenjinIndex }) => fenjinIndex !== direction.fenjinIndex);

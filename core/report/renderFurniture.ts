@@ -37,8 +37,9 @@ function renderItemCard(request: ExportRequest, item: FurnitureItem, number: num
     settings: { unit },
   } = request;
   const reading = getItemReading(document, item, roomId);
-  if (reading.status === "blocked")
+  if (reading.status === "blocked") {
     throw new Error('Cannot export with compassMark.source "magnetic"');
+  }
 
   const itemRoomId = findRoomIdAt(document.plan, item.centre);
   const facts = [

@@ -26,8 +26,9 @@ export function getRegionEntries(
 ): ReportEntry[] {
   return getElementsInReadingOrder(document, roomId).map((element, index) => {
     const reading = getReading(document, { kind: "element", elementId: element.id });
-    if (reading.status === "blocked")
+    if (reading.status === "blocked") {
       throw new Error('Cannot export with compassMark.source "magnetic"');
+    }
     return { number: firstNumber + index, element, reading };
   });
 }

@@ -70,8 +70,9 @@ export class SyntheticWalk {
       const timeS = this.sampleCount / SAMPLE_RATE_HZ;
       const tracking = this.script.getTracking?.(timeS) ?? "normal";
       if (tracking === "paused") continue;
-      if (tracking !== "frozen" && this.script.poseSource !== "sensors")
+      if (tracking !== "frozen" && this.script.poseSource !== "sensors") {
         this.addFrame(timeS, tracking);
+      }
       this.addSample(timeS);
     }
     return this;

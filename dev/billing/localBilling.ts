@@ -34,8 +34,9 @@ async function connectToStore(): Promise<void> {
   const { isConnected } = await NetInfo.refresh();
   const { availability } = useLocalBilling.getState();
   if (isConnected === false || availability === "unavailable") throw new Error("Store unreachable");
-  if (availability === "slow")
+  if (availability === "slow") {
     await new Promise((resolve) => setTimeout(resolve, SLOW_STORE_DELAY_MS));
+  }
 }
 
 export function readEntitlement(): Entitlement {

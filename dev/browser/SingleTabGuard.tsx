@@ -21,14 +21,16 @@ export function SingleTabGuard({ children }: Readonly<{ children: ReactNode }>):
     return () => releaseLock?.();
   }, []);
 
-  if (!window.isSecureContext)
+  if (!window.isSecureContext) {
     return (
       <Message>
         Open this preview on localhost: browsers allow its storage only there or over HTTPS.
       </Message>
     );
-  if (status === "blocked")
+  }
+  if (status === "blocked") {
     return <Message>Roomrose is open in another tab. Close that tab to continue here.</Message>;
+  }
   return status === "granted" ? children : null;
 }
 

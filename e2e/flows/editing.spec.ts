@@ -109,8 +109,9 @@ test("the main door is offered again when a room was traced first", async ({ pag
   const locate = await openSampleTraceStep(page);
   await tapButton(page, "Add room");
   await tapPoints(page, locate(610, 280));
-  for (const name of ["Add this room", "Bedroom", "Add all", "Done", "Add all"])
+  for (const name of ["Add this room", "Bedroom", "Add all", "Done", "Add all"]) {
     await tapButton(page, name);
+  }
   await expectText(page, "7 walls · 1 door · 7 windows");
 });
 

@@ -91,12 +91,14 @@ test("doors and windows survive turning the picture", async ({ page }) => {
   const summary = getVisibleText(page, /^\d+ walls · \d+ doors? · \d+ windows$/);
   await openImport(page);
   await tapButton(page, "Try the sample flat");
-  for (const name of ["North is up", "Use this north", "Add all", "Continue"])
+  for (const name of ["North is up", "Use this north", "Add all", "Continue"]) {
     await tapButton(page, name);
+  }
   const summaryBeforeTurn = await summary.innerText();
 
-  for (const name of ["Back", "Back", "Crop or straighten", "Turn", "Done"])
+  for (const name of ["Back", "Back", "Crop or straighten", "Turn", "Done"]) {
     await tapButton(page, name);
+  }
   await tapButton(page, "Use this north");
   await tapButton(page, "Continue");
 

@@ -14,6 +14,7 @@ export function sendMessage(message: WorkerMessage): void {
 
 /** Resets the app's timeout. It is rate-limited, so a loop can call it on every iteration. */
 export function sendHeartbeat(): void {
-  if (performance.now() - lastMessageTime > HEARTBEAT_INTERVAL_MS)
+  if (performance.now() - lastMessageTime > HEARTBEAT_INTERVAL_MS) {
     sendMessage({ type: "heartbeat" });
+  }
 }

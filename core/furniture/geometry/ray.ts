@@ -79,8 +79,9 @@ export function getEntryDistance({ origin, direction, length }: Ray, box: Box): 
   const { centre, front, halfWidth, halfDepth } = box;
   const offsetX = centre.x - origin.x;
   const offsetY = centre.y - origin.y;
-  if (Math.abs(offsetX * direction.y - offsetY * direction.x) > halfWidth + halfDepth)
+  if (Math.abs(offsetX * direction.y - offsetY * direction.x) > halfWidth + halfDepth) {
     return Infinity;
+  }
 
   // A ray parallel to a slab would divide by zero.
   const rateX = direction.x * front.y - direction.y * front.x || Number.EPSILON;

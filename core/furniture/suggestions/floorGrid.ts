@@ -56,8 +56,9 @@ function blockCells({ frame, cellSize, columnCount, rowCount, cells }: FloorGrid
       const x = column * cellSize - centre.x;
       const gapX = Math.max(0, Math.abs(x * cosine - y * sine) - box.halfWidth);
       const gapY = Math.max(0, Math.abs(x * sine + y * cosine) - box.halfDepth);
-      if (gapX * gapX + gapY * gapY < WALKER_RADIUS_M * WALKER_RADIUS_M)
+      if (gapX * gapX + gapY * gapY < WALKER_RADIUS_M * WALKER_RADIUS_M) {
         cells[row * columnCount + column] = BLOCKED;
+      }
     }
   }
 }

@@ -58,8 +58,9 @@ describe("in random rooms, every suggestion", () => {
 
   test("is a valid stored item", () => {
     expect(cases.length).toBeGreaterThan(80);
-    for (const { place } of cases)
+    for (const { place } of cases) {
       expect(furnitureItemSchema.parse(place.item)).toEqual(place.item);
+    }
   });
 
   test("is inside the room", () => {

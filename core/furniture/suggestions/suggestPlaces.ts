@@ -45,8 +45,9 @@ function addMansion(
 ): PersonalCandidate {
   const { item } = candidate;
   // A diner can choose any chair, so a table has no personal direction.
-  if (kua === null || isReadingBlocked(mark) || item.kind === "diningTable")
+  if (kua === null || isReadingBlocked(mark) || item.kind === "diningTable") {
     return { ...candidate, mansion: null };
+  }
   return {
     ...candidate,
     mansion: getMansionAtBearing(kua, getItemDirection(item, mark).bearingDeg),

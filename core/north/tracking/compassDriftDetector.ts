@@ -102,11 +102,13 @@ export class CompassDriftDetector {
 
   private recordComparison(comparison: Comparison, intervalMs: number): void {
     this.comparisons.push(comparison);
-    while (this.comparisons[0].timeMs < comparison.timeMs - 2 * DRIFT_DURATION_MS)
+    while (this.comparisons[0].timeMs < comparison.timeMs - 2 * DRIFT_DURATION_MS) {
       this.comparisons.shift();
+    }
     this.comparedMs = Math.min(this.comparedMs + intervalMs, NOISE_SMOOTHING_MS);
-    if (intervalMs > 0)
+    if (intervalMs > 0) {
       this.noiseDeg += (intervalMs / this.comparedMs) * (comparison.distortionDeg - this.noiseDeg);
+    }
   }
 
   private isDrift(startMs: number, differenceDeg: number): boolean {
@@ -116,8 +118,9 @@ export class CompassDriftDetector {
       this.noiseDeg,
       getMean(during.map(({ distortionDeg }) => distortionDeg)),
     );
-    if (noiseDeg > Math.min(MAX_NOISE_DEG, Math.abs(differenceDeg) / MIN_SIGNAL_TO_NOISE))
+    if (noiseDeg > Math.min(MAX_NOISE_DEG, Math.abs(differenceDeg) / MIN_SIGNAL_TO_NOISE)) {
       return false;
+    }
     if (startMs - this.interruptedAtMs < DRIFT_DURATION_MS) return true;
     if (before.length === 0) return false;
     const changeDeg = getAngleDifference(

@@ -55,8 +55,9 @@ function getSquaredResidual(
   solution: readonly number[],
 ): number {
   let sum = fieldVariance;
-  for (let axis = 0; axis < 3; axis++)
+  for (let axis = 0; axis < 3; axis++) {
     sum += (field[axis] - sumProducts(equations[axis], solution)) ** 2;
+  }
   return sum;
 }
 
@@ -97,8 +98,9 @@ export function fitField(observations: readonly FieldObservation[]): FieldFit {
   const createSystem = (weights: readonly number[]): LeastSquares => {
     const system = new LeastSquares(RIDGE_WEIGHTS);
     observations.forEach(({ field }, index) => {
-      for (let axis = 0; axis < 3; axis++)
+      for (let axis = 0; axis < 3; axis++) {
         system.addEquation(equations[index][axis], field[axis], weights[index]);
+      }
     });
     return system;
   };

@@ -36,8 +36,9 @@ describe("north with AR poses", () => {
 
   test("does not flicker when readings straddle 359° and 0°", () => {
     const walk = new SyntheticWalk({ getField: (timeS) => createField(4 * Math.sin(77 * timeS)) });
-    for (let timeS = 2; timeS <= 10; timeS += 0.5)
+    for (let timeS = 2; timeS <= 10; timeS += 0.5) {
       expect(walk.runUntil(timeS).getError()).toBeLessThan(0.5);
+    }
   });
 
   test("recovers from a start beside a fridge that lasted longer than the walk", () => {

@@ -101,8 +101,9 @@ export class NorthTracker {
     const { previousReading, timeMs, fit } = this;
     const reading = createFieldReading(magneticField, pose, timeMs, previousReading);
     const isBridged = previousReading !== null && reading.intervalMs <= MAX_OUTAGE_MS;
-    if (fit && this.wasTrackingLost && !isBridged)
+    if (fit && this.wasTrackingLost && !isBridged) {
       this.compassDriftDetector.markInterruption(timeMs);
+    }
     this.wasTrackingLost = false;
     this.previousReading = reading;
 

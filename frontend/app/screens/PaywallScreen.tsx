@@ -13,9 +13,9 @@ export function PaywallScreen({
     // A slow purchase can finish after the user has closed this screen.
     if (!navigation.isFocused()) return;
     const destination = params?.destination;
-    if (destination)
+    if (destination) {
       navigation.dispatch(StackActions.replace(destination.name, destination.params));
-    else navigation.goBack();
+    } else navigation.goBack();
   }
 
   return (

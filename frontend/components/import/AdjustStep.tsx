@@ -42,8 +42,9 @@ export function AdjustStep({
   const picture = useUncroppedPicture(draft, adjustment);
 
   function finishStraightening(corners: Quad | null): void {
-    if (corners !== adjustment.corners)
+    if (corners !== adjustment.corners) {
       setAdjustment({ ...adjustment, corners, crop: UNIT_BOUNDS });
+    }
     setIsStraightening(false);
   }
 

@@ -51,8 +51,9 @@ export function ImportFlow(): ReactNode {
     />
   );
 
-  if (progress)
+  if (progress) {
     return <ProgressStep header={renderHeader()} progress={progress} onCancel={resetTask} />;
+  }
   return (
     <>
       <CurrentStep

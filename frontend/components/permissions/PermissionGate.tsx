@@ -66,8 +66,9 @@ export function PermissionGate({
 
   if (!isOpen) {
     const prompt = renderPrompt();
-    if (prompt)
+    if (prompt) {
       return <Page header={<ScreenHeader title="Permissions" onBack={onBack} />}>{prompt}</Page>;
+    }
     setIsOpen(true);
   }
   return <DeclinationContext value={deviceDeclination ?? override}>{children}</DeclinationContext>;

@@ -21,11 +21,12 @@ export function ViewerActions({ space, roomId }: Readonly<Props>): ReactNode {
   function openExport(): void {
     const params = { spaceId, roomId };
     if (canExport) navigation.navigate("Export", params);
-    else
+    else {
       navigation.navigate("Paywall", {
         feature: "export",
         destination: { name: "Export", params },
       });
+    }
   }
 
   return (

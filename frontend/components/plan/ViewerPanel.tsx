@@ -33,8 +33,9 @@ export function ViewerPanel({ document, roomId, choice, onSelect }: Readonly<Pro
   const expandPanel = (): void => setIsExpanded(true);
   const collapsePanel = (): void => setIsExpanded(false);
 
-  if (isExpanded && choice.layer)
+  if (isExpanded && choice.layer) {
     return <LayerSheet layer={choice.layer} onClose={collapsePanel} />;
+  }
   if (isExpanded) {
     const header = (
       <PanelTitle title="All readings">

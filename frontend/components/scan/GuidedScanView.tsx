@@ -29,8 +29,9 @@ interface Props extends ScanDestination {
 }
 
 function getHint({ scan, openingType }: GuidedScanState): string {
-  if (openingType)
+  if (openingType) {
     return `Aim at ${scan.pendingSide ? "the other" : "one"} side of the ${openingType}`;
+  }
   if (scan.isClosed) return "Mark doors and windows, then finish";
   if (scan.corners.length === 0) return "Aim at a floor corner and tap it";
   return scan.corners.length < 3

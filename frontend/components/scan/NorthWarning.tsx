@@ -11,8 +11,9 @@ interface Props {
 
 function getMessage({ estimate, declination }: Props): string | null {
   if (!estimate) return "The compass gave no reading. You will set north yourself after saving.";
-  if (!declination)
+  if (!declination) {
     return "This scan has only magnetic north. You will set true north yourself after saving.";
+  }
   if (!isHeadingUnstable(estimate)) return null;
   return `North is only known to ${formatAccuracy(estimate.accuracyDeg)}. Scan a little longer away from metal, or recalibrate later.`;
 }

@@ -13,8 +13,9 @@ export function RenameSpaceDialog({ space, onClose }: Readonly<Props>): ReactNod
   const { library } = useRuntime();
 
   async function saveName(name: string): Promise<void> {
-    if (name !== space.name)
+    if (name !== space.name) {
       await library.updateSpace(space.id, (document) => renameSpace(document, name));
+    }
     onClose();
   }
 

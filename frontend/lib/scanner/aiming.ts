@@ -21,8 +21,9 @@ export function resolveAim(session: CameraSession, tapPoint?: Point): Aim {
   const centre = getViewCentre(view);
   if (session.poseSource === "camera") return { view, screenPoint: tapPoint ?? centre };
   // Without AR the field of view is only assumed, so only the centre of the picture is exact.
-  if (tapPoint && getDistance(tapPoint, centre) > RETICLE_RADIUS)
+  if (tapPoint && getDistance(tapPoint, centre) > RETICLE_RADIUS) {
     return { error: "outsideReticle" };
+  }
   return { view, screenPoint: centre };
 }
 

@@ -81,11 +81,12 @@ export function SunNorth({ layout, onMeasured, onCancel }: Readonly<NorthMethodP
         permissions.request("location").then(() => refetchStatuses());
       return renderObstacle("permission", <Button label="Continue" onPress={requestLocation} />);
     }
-    if (position === null)
+    if (position === null) {
       return renderObstacle(
         "position",
         <Button label="Try again" onPress={() => refetchPosition()} />,
       );
+    }
     if (visibility === "down" || visibility === "overhead") return renderObstacle(visibility);
     return <LoadingView label="Finding the sun" />;
   }
