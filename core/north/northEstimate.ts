@@ -25,7 +25,7 @@ export interface NorthEstimate {
 }
 
 export function createNorthEstimate(fit: FieldFit): NorthEstimate {
-  const { field, scatterUt, positionCount, unresolvedBiasShare } = fit;
+  const { field, scatterUt, positionCount, unresolvedBiasRatio } = fit;
   const strengthUt = vec3.length(field);
   const interferenceUt =
     strengthUt - clampNumber(strengthUt, MIN_EARTH_FIELD_UT, MAX_EARTH_FIELD_UT);
@@ -33,7 +33,7 @@ export function createNorthEstimate(fit: FieldFit): NorthEstimate {
   const anomalyVariance = scatterUt ** 2 + TYPICAL_ANOMALY_UT ** 2 / positionCount;
   const errorUt = Math.sqrt(
     anomalyVariance / positionCount +
-      unresolvedBiasShare * TYPICAL_BIAS_UT ** 2 +
+      unresolvedBiasRatio * TYPICAL_BIAS_UT ** 2 +
       interferenceUt ** 2,
   );
   const errorDeg = toDegrees(Math.atan2(errorUt, Math.hypot(field[0], field[2])));

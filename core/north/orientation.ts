@@ -88,13 +88,13 @@ function getEdgeAngle(orientation: Quaternion): number {
 export function getPointingAngle(orientation: Quaternion): number {
   const camera = rotateVector(CAMERA_AXIS, orientation);
   const tiltDeg = toDegrees(Math.acos(Math.min(1, Math.abs(camera[1]))));
-  const cameraShare = clampNumber(
+  const cameraWeight = clampNumber(
     (tiltDeg - FLAT_TILT_DEG) / (RAISED_TILT_DEG - FLAT_TILT_DEG),
     0,
     1,
   );
   const edgeAngleDeg = getEdgeAngle(orientation);
   return normalizeAngle(
-    edgeAngleDeg + cameraShare * getAngleDifference(edgeAngleDeg, getFloorAngle(camera)),
+    edgeAngleDeg + cameraWeight * getAngleDifference(edgeAngleDeg, getFloorAngle(camera)),
   );
 }

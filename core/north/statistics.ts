@@ -6,10 +6,10 @@ export function getMean(values: readonly number[]): number {
   return getSum(values) / values.length;
 }
 
-/** The value below which `share` of `values` lie. */
-export function getQuantile(values: readonly number[], share: number): number {
+/** The value below which `fraction` of `values` lie. */
+export function getQuantile(values: readonly number[], fraction: number): number {
   const sorted = Float64Array.from(values).sort();
-  const rank = (sorted.length - 1) * share;
+  const rank = (sorted.length - 1) * fraction;
   const lower = sorted[Math.floor(rank)];
   return lower + (rank % 1) * (sorted[Math.ceil(rank)] - lower);
 }

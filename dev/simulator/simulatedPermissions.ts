@@ -10,7 +10,7 @@ async function getStatus(name: PermissionName): Promise<PermissionStatus> {
   return setting === "granted" || setting === "blocked" ? setting : "undetermined";
 }
 
-async function request(name: PermissionName): Promise<PermissionStatus> {
+async function requestPermission(name: PermissionName): Promise<PermissionStatus> {
   const setting = simulatorSettings.getState()[name];
   const status = setting === "willAllow" || setting === "granted" ? "granted" : "blocked";
   simulatorSettings.setState({ [name]: status });
@@ -29,4 +29,9 @@ function watchChanges(listener: () => void): () => void {
   });
 }
 
-export const simulatedPermissions: Permissions = { getStatus, request, openSettings, watchChanges };
+export const simulatedPermissions: Permissions = {
+  getStatus,
+  request: requestPermission,
+  openSettings,
+  watchChanges,
+};

@@ -13,10 +13,10 @@ import {
 } from "../geometry/ray";
 import {
   CORNER_HALF_ANGLE_DEG,
-  ALIGNED_REACH_M,
+  ALIGNED_RANGE_M,
   DOOR_LINE_WIDTH_RATIO,
   MAX_DOOR_LINE_WIDTH_M,
-  TABLE_CORNER_REACH_M,
+  TABLE_CORNER_RANGE_M,
 } from "../thresholds";
 
 // Adjacent rays are at most 13 cm apart, so no seat fits between two of them.
@@ -59,12 +59,12 @@ export function createCornerBeam(sourceId: string, bisector: Ray, walls: readonl
 
 /** One beam for each corner of `table` that is inside the room. */
 export function createTableBeams(sourceId: string, table: Box, walls: readonly Ray[]): Beam[] {
-  const reach = table.halfWidth + table.halfDepth + TABLE_CORNER_REACH_M;
+  const reach = table.halfWidth + table.halfDepth + TABLE_CORNER_RANGE_M;
   const nearbyWalls = filterNearbyWalls(walls, table.centre, reach);
   return getBoxCorners(table).flatMap((origin, index) => {
     if (!isUnobstructed([table.centre, origin], nearbyWalls)) return [];
     const direction = rotatePoint(table.front, BOX_BISECTORS_DEG[index]);
-    const bisector = { origin, direction, length: TABLE_CORNER_REACH_M };
+    const bisector = { origin, direction, length: TABLE_CORNER_RANGE_M };
     return [createCornerBeam(sourceId, bisector, nearbyWalls)];
   });
 }
@@ -74,7 +74,7 @@ export function createDoorBeam(sourceId: string, opening: Ray, walls: readonly R
   const direction = getInwardNormal(opening);
   const rays = DOOR_SPREAD.map((ratio) => {
     const origin = getRayPoint(opening, (opening.length + ratio * width) / 2);
-    return { origin, direction, length: ALIGNED_REACH_M };
+    return { origin, direction, length: ALIGNED_RANGE_M };
   });
   return createBeam(sourceId, rays, walls);
 }

@@ -20,7 +20,7 @@ import type { PlanElement } from "../../plan/planSchema";
 import { getRegion } from "../../plan/regions";
 import { createRay, getInwardNormal, type Ray } from "../geometry/ray";
 import { findRoomIdAt, getInnerRooms } from "../itemRegion";
-import { MAX_SHARP_ANGLE_DEG, MIN_CORNER_WALL_M, WALL_CORNER_REACH_M } from "../thresholds";
+import { MAX_SHARP_ANGLE_DEG, MIN_CORNER_WALL_M, WALL_CORNER_RANGE_M } from "../thresholds";
 import { createCornerBeam, createDoorBeam, type Beam } from "./beams";
 import { findRoomOpenings, type RoomOpening } from "./roomOpenings";
 
@@ -93,7 +93,7 @@ export function createRoomShell(layout: PlanLayout, roomId: string | null): Room
     const origin = getElementPosition(corner);
     const direction = scalePoint(getFacingVector(corner), -1);
     if (!isFacingFloor(origin, direction)) return [];
-    return [createCornerBeam(corner.id, { origin, direction, length: WALL_CORNER_REACH_M }, walls)];
+    return [createCornerBeam(corner.id, { origin, direction, length: WALL_CORNER_RANGE_M }, walls)];
   });
   return { outline, walls, openings, doors, windows, cornerBeams, containsPoint };
 }

@@ -16,6 +16,6 @@ export function applyRules(piece: Piece, room: RoomModel): ItemFinding[] {
 
   const backing = findBacking(piece, room);
   if (kind === "stove") return [...findings, backing];
-  const isSheltered = backing.type === "solidBacking" && doorLines.length === 0;
-  return [...findings, ...findDoorView(piece, room, isSheltered), backing];
+  const isBackedAndClear = backing.type === "solidBacking" && doorLines.length === 0;
+  return [...findings, ...findDoorView(piece, room, isBackedAndClear), backing];
 }

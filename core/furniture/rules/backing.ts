@@ -6,11 +6,11 @@ import type { Piece } from "../room/piece";
 import { isRayEndingAt, type RoomOpening } from "../room/roomOpenings";
 import type { RoomShell } from "../room/roomShell";
 import {
-  BACKING_REACH_M,
-  DESK_BACKING_REACH_M,
+  BACKING_RANGE_M,
+  DESK_BACKING_RANGE_M,
   MIN_SOLID_RATIO,
   MIN_WINDOW_RATIO,
-  WINDOW_REACH_M,
+  WINDOW_RANGE_M,
 } from "../thresholds";
 import type { ItemFinding } from "./finding";
 
@@ -43,15 +43,15 @@ function isSolidWall(rays: readonly Ray[], { openings }: RoomShell): boolean {
 
 /** What is behind the piece's seat: a window, a solid wall, or neither. */
 export function findBacking({ item, seats: [seat] }: Piece, room: RoomShell): ItemFinding {
-  const radius = seat.halfWidth + seat.halfDepth + Math.max(WINDOW_REACH_M, DESK_BACKING_REACH_M);
+  const radius = seat.halfWidth + seat.halfDepth + Math.max(WINDOW_RANGE_M, DESK_BACKING_RANGE_M);
   const rays = castRaysBehind(seat, filterNearbyWalls(room.walls, seat.centre, radius));
   const getRaysWithin = (reach: number): Ray[] =>
     rays.filter(({ length }) => length <= seat.halfDepth + reach);
 
-  const window = findWindowBehind(getRaysWithin(WINDOW_REACH_M), room);
+  const window = findWindowBehind(getRaysWithin(WINDOW_RANGE_M), room);
   if (window) return { type: "windowBehind", item, line: window.span };
 
-  const reach = item.kind === "desk" ? DESK_BACKING_REACH_M : BACKING_REACH_M;
+  const reach = item.kind === "desk" ? DESK_BACKING_RANGE_M : BACKING_RANGE_M;
   const [backLeft, backRight] = getBoxCorners(seat);
   return {
     type: isSolidWall(getRaysWithin(reach), room) ? "solidBacking" : "noBacking",

@@ -5,7 +5,7 @@ import { traceBeam } from "../room/beams";
 import type { Piece } from "../room/piece";
 import { isRayEndingAt, type RoomOpening } from "../room/roomOpenings";
 import type { RoomDoor, RoomShell } from "../room/roomShell";
-import { DOOR_LINE_REACH_M, MAX_ALIGNED_SKEW_DEG, MIN_ALIGNED_RATIO } from "../thresholds";
+import { DOOR_LINE_RANGE_M, MAX_ALIGNED_SKEW_DEG, MIN_ALIGNED_RATIO } from "../thresholds";
 import type { AlignmentFinding, ItemFinding } from "./finding";
 
 /** The doors that open straight onto `piece`. Furniture is too low to screen a door. */
@@ -13,7 +13,7 @@ export function findDoorLines({ item, footprint, seats }: Piece, room: RoomShell
   const targets = item.kind === "desk" ? [footprint, ...seats] : [footprint];
   return room.doors.flatMap(({ element, centre, beam }) => {
     const hit = traceBeam(beam, targets, []);
-    if (!hit || hit.length > DOOR_LINE_REACH_M) return [];
+    if (!hit || hit.length > DOOR_LINE_RANGE_M) return [];
     const line = { ...hit, origin: centre };
     return [{ type: "doorLine", item, door: element, beam, line }];
   });

@@ -34,17 +34,17 @@ function reportClosest(type: DoorViewFinding["type"], views: DoorView[]): DoorVi
 
 /**
  * A door behind the occupant, no door in view, or else the commanding position. That position
- * also requires `isSheltered`: a solid wall behind, and no door in line.
+ * also requires `isBackedAndClear`: a solid wall behind, and no door in line.
  */
 export function findDoorView(
   piece: Piece,
   room: RoomShell,
-  isSheltered: boolean,
+  isBackedAndClear: boolean,
 ): DoorViewFinding[] {
   const views = room.doors.map((door) => getDoorView(piece, door, room));
   const viewsBehind = views.filter(({ position }) => position === "behind");
   const viewsAhead = views.filter(({ position }) => position === "ahead");
   if (viewsBehind.length > 0) return reportClosest("doorBehind", viewsBehind);
   if (viewsAhead.length === 0) return reportClosest("doorHidden", views);
-  return isSheltered ? reportClosest("commanding", viewsAhead) : [];
+  return isBackedAndClear ? reportClosest("commanding", viewsAhead) : [];
 }

@@ -62,17 +62,17 @@ export function suggestPlaces(
 ): Suggestions {
   const room = getSurroundings(document, item);
   if (room.outline.length === 0) return { places: [], currentBest: null };
-  const personalize = (candidate: Candidate): PersonalCandidate =>
+  const toPersonalCandidate = (candidate: Candidate): PersonalCandidate =>
     addMansion(candidate, kua, document.compassMark);
   const isAccessible = createAccessTest(room);
   const findBestPlace = createPlaceSearch(
-    findFittingCandidates(item, room).map(personalize),
+    findFittingCandidates(item, room).map(toPersonalCandidate),
     room,
     isAccessible,
   );
 
   const current = completeRating(
-    estimateRating(personalize({ item, wall: null, centreOffset: 0 }), room),
+    estimateRating(toPersonalCandidate({ item, wall: null, centreOffset: 0 }), room),
     room,
   );
   const isCurrentValid =

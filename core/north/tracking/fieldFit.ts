@@ -36,7 +36,7 @@ export interface FieldFit {
   /** The effective number of positions, a correlation length apart, that the fit rests on. */
   readonly positionCount: number;
   /** The share of the bias's variance left in the heading: 1 until the device has turned. */
-  readonly unresolvedBiasShare: number;
+  readonly unresolvedBiasRatio: number;
 }
 
 /** One row of coefficients per world axis. The unknowns are the field, the bias and the lag. */
@@ -125,6 +125,6 @@ export function fitField(observations: readonly FieldObservation[]): FieldFit {
       Math.sqrt(getQuantile(getSquaredResiduals(solution), SCATTER_QUANTILE)) /
       QUANTILE_NORMAL_LENGTH,
     positionCount: 1 / sumProducts(weights, sumByCell(observations, weights, CORRELATION_LENGTH_M)),
-    unresolvedBiasShare: Math.max(0, varianceInflation - 1) * BIAS_RIDGE,
+    unresolvedBiasRatio: Math.max(0, varianceInflation - 1) * BIAS_RIDGE,
   };
 }

@@ -48,18 +48,18 @@ function createObservation(reading: FieldReading): FieldObservation {
 
 function extendObservation(observation: FieldObservation, reading: FieldReading): FieldObservation {
   const { field, errorGradients } = createObservation(reading);
-  const share = 1 / (observation.readingCount + 1);
-  const blend = (mean: Vector3, value: Vector3): Vector3 =>
-    toVector3(vec3.lerp([], mean, value, share));
+  const weight = 1 / (observation.readingCount + 1);
+  const updateMean = (mean: Vector3, value: Vector3): Vector3 =>
+    toVector3(vec3.lerp([], mean, value, weight));
   const squaredDeviation = vec3.squaredDistance(observation.field, field);
   return {
     ...observation,
     durationMs: observation.durationMs + reading.intervalMs,
     readingCount: observation.readingCount + 1,
-    field: blend(observation.field, field),
-    fieldVariance: (1 - share) * (observation.fieldVariance + share * squaredDeviation),
+    field: updateMean(observation.field, field),
+    fieldVariance: (1 - weight) * (observation.fieldVariance + weight * squaredDeviation),
     errorGradients: observation.errorGradients.map((mean, index) =>
-      blend(mean, errorGradients[index]),
+      updateMean(mean, errorGradients[index]),
     ),
   };
 }

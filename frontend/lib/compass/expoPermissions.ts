@@ -16,7 +16,7 @@ async function getStatus(name: PermissionName): Promise<PermissionStatus> {
   );
 }
 
-async function request(name: PermissionName): Promise<PermissionStatus> {
+async function requestPermission(name: PermissionName): Promise<PermissionStatus> {
   return convertResponse(
     name === "camera"
       ? await Camera.requestCameraPermissionsAsync()
@@ -34,7 +34,7 @@ function watchChanges(listener: () => void): () => void {
 
 export const expoPermissions: Permissions = {
   getStatus,
-  request,
+  request: requestPermission,
   openSettings: () => Linking.openSettings(),
   watchChanges,
 };

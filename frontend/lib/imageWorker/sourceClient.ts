@@ -31,18 +31,19 @@ export function createSourceClient(
   file: WorkerFile,
   options?: JobOptions,
 ): SourceClient {
-  const enqueue = <Result>(run: (session: WorkerSession) => Promise<Result>): Promise<Result> =>
+  const enqueueJob = <Result>(run: (session: WorkerSession) => Promise<Result>): Promise<Result> =>
     queue.enqueue({ ...options, slot: "source", file, run });
 
   return {
-    countPages: () => enqueue((session) => session.request("countPages", null)),
-    measure: (pageNumber) => enqueue((session) => session.request("measureSource", { pageNumber })),
+    countPages: () => enqueueJob((session) => session.request("countPages", null)),
+    measure: (pageNumber) =>
+      enqueueJob((session) => session.request("measureSource", { pageNumber })),
     detectSlant: (pageNumber) =>
-      enqueue((session) => session.request("detectSlant", { pageNumber })),
+      enqueueJob((session) => session.request("detectSlant", { pageNumber })),
     renderThumbnail: (pageNumber) =>
-      enqueue((session) => session.request("renderThumbnail", { pageNumber })),
+      enqueueJob((session) => session.request("renderThumbnail", { pageNumber })),
     renderPlan: (pageNumber, framing) =>
-      enqueue(async (session) =>
+      enqueueJob(async (session) =>
         downloadOutput(session, await session.request("renderPlan", { pageNumber, framing })),
       ),
   };

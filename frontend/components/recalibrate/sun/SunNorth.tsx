@@ -11,7 +11,7 @@ import { StatusView } from "../../shared/StatusView";
 import { WallStep } from "../WallStep";
 import { SightingView } from "./SightingView";
 
-const OBSTACLES = {
+const UNAVAILABLE_STATES = {
   permission: {
     icon: "map-marker-outline",
     title: "Where is the sun?",
@@ -60,9 +60,9 @@ export function SunNorth({ layout, onMeasured, onCancel }: Readonly<NorthMethodP
     );
   }
 
-  function renderObstacle(name: keyof typeof OBSTACLES, action?: ReactNode): ReactNode {
+  function renderUnavailable(name: keyof typeof UNAVAILABLE_STATES, action?: ReactNode): ReactNode {
     return (
-      <StatusView {...OBSTACLES[name]}>
+      <StatusView {...UNAVAILABLE_STATES[name]}>
         {action}
         <Button label="Choose another way" variant="secondary" onPress={onCancel} />
       </StatusView>
@@ -71,7 +71,7 @@ export function SunNorth({ layout, onMeasured, onCancel }: Readonly<NorthMethodP
 
   function renderStatus(): ReactNode {
     if (statuses?.location === "blocked") {
-      return renderObstacle(
+      return renderUnavailable(
         "permission",
         <Button label="Open Settings" onPress={() => permissions.openSettings()} />,
       );
@@ -79,15 +79,15 @@ export function SunNorth({ layout, onMeasured, onCancel }: Readonly<NorthMethodP
     if (statuses && statuses.location !== "granted") {
       const requestLocation = (): Promise<unknown> =>
         permissions.request("location").then(() => refetchStatuses());
-      return renderObstacle("permission", <Button label="Continue" onPress={requestLocation} />);
+      return renderUnavailable("permission", <Button label="Continue" onPress={requestLocation} />);
     }
     if (position === null) {
-      return renderObstacle(
+      return renderUnavailable(
         "position",
         <Button label="Try again" onPress={() => refetchPosition()} />,
       );
     }
-    if (visibility === "down" || visibility === "overhead") return renderObstacle(visibility);
+    if (visibility === "down" || visibility === "overhead") return renderUnavailable(visibility);
     return <LoadingView label="Finding the sun" />;
   }
 
