@@ -14,9 +14,18 @@ interface Props {
   badge?: ReactNode;
   /** Makes the card a button. */
   onPress?: () => void;
+  /** Replaces the text as the button's name, and makes `message` its hint. */
+  accessibilityLabel?: string;
 }
 
-export function IconCard({ icon, title, message, badge, onPress }: Readonly<Props>): ReactNode {
+export function IconCard({
+  icon,
+  title,
+  message,
+  badge,
+  onPress,
+  accessibilityLabel,
+}: Readonly<Props>): ReactNode {
   const styles = useStyles();
   const card = (
     <Section variant="card">
@@ -33,7 +42,16 @@ export function IconCard({ icon, title, message, badge, onPress }: Readonly<Prop
       </View>
     </Section>
   );
-  return onPress ? <Touchable onPress={() => onPress()}>{card}</Touchable> : card;
+  if (!onPress) return card;
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      accessibilityHint={accessibilityLabel === undefined ? undefined : message}
+      onPress={() => onPress()}
+    >
+      {card}
+    </Touchable>
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({
