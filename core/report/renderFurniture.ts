@@ -15,6 +15,7 @@ import type { ExportRequest } from "./exportRequest";
 import { html, type Html } from "./html";
 import { createSectionFigure } from "./planFigure";
 import { renderFigure } from "./renderFigure";
+import { requireReadyReading } from "./reportEntries";
 
 function renderFindings(lines: readonly FindingText[]): Html[] {
   return lines.map(({ text, remedy }) =>
@@ -36,10 +37,7 @@ function renderItemCard(request: ExportRequest, item: FurnitureItem, number: num
     roomId,
     settings: { unit },
   } = request;
-  const reading = getItemReading(document, item, roomId);
-  if (reading.status === "blocked") {
-    throw new Error('Cannot export with compassMark.source "magnetic"');
-  }
+  const reading = requireReadyReading(getItemReading(document, item, roomId));
 
   const itemRoomId = findRoomIdAt(document.plan, item.centre);
   const facts = [

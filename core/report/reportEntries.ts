@@ -1,7 +1,7 @@
 import { getRegionName } from "../plan/describeRegion";
 import { getRegionIds } from "../plan/regions";
 import { getReading } from "../reading/reading";
-import type { ReadyReading } from "../reading/readingTypes";
+import type { Reading, ReadyReading } from "../reading/readingTypes";
 import { getElementsInReadingOrder } from "../reading/subjects";
 import type { SpaceDocument, SpaceElement } from "../space/documentSchema";
 
@@ -19,6 +19,13 @@ export interface ReportRegion {
 }
 
 /** Throws for a space that has only magnetic north, whose readings must not be exported. */
+export function requireReadyReading(reading: Reading): ReadyReading {
+  if (reading.status === "blocked") {
+    throw new Error('Cannot export with compassMark.source "magnetic"');
+  }
+  return reading;
+}
+
 export function getRegionEntries(
   document: SpaceDocument,
   roomId: string | null,
@@ -26,10 +33,7 @@ export function getRegionEntries(
 ): ReportEntry[] {
   return getElementsInReadingOrder(document, roomId).map((element, index) => {
     const reading = getReading(document, { kind: "element", elementId: element.id });
-    if (reading.status === "blocked") {
-      throw new Error('Cannot export with compassMark.source "magnetic"');
-    }
-    return { number: firstNumber + index, element, reading };
+    return { number: firstNumber + index, element, reading: requireReadyReading(reading) };
   });
 }
 
