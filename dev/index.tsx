@@ -1,4 +1,5 @@
 import "@expo/metro-runtime";
+import "./loadDevStores";
 import { App } from "@roomrose/frontend/app/App";
 import { registerRootComponent } from "expo";
 import type { ReactNode } from "react";
