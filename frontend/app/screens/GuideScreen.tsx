@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { GuideArticle } from "../../components/guide/GuideArticle";
 import { GuideIndex } from "../../components/guide/GuideIndex";
-import { GUIDE_TOPICS } from "../../components/guide/guideTopics";
 import { Page } from "../../components/shared/Page";
 import { ScreenHeader } from "../../components/shared/ScreenHeader";
 import type { ScreenProps } from "../navigation/routes";
@@ -17,8 +16,10 @@ export function GuideScreen({ route, navigation }: ScreenProps<"Guide">): ReactN
   }
   return (
     // The key resets the scroll position when the topic changes.
-    <Page key={topicId} header={<ScreenHeader title={GUIDE_TOPICS[topicId].title} />}>
-      <GuideArticle topicId={topicId} onOpenTopic={(topic) => navigation.setParams({ topic })} />
-    </Page>
+    <GuideArticle
+      key={topicId}
+      topicId={topicId}
+      onOpenTopic={(topic) => navigation.setParams({ topic })}
+    />
   );
 }

@@ -1,14 +1,13 @@
-import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../styles/theme";
 import { AppText } from "../shared/AppText";
 import { Button } from "../shared/Button";
+import { ArticleLayout } from "./ArticleLayout";
 import { GUIDE_TOPIC_IDS, GUIDE_TOPICS, type GuideTopicId } from "./guideTopics";
 import { MountainBrowser } from "./MountainBrowser";
+import { MountainRing } from "./MountainRing";
 import { TopicFigure } from "./TopicFigure";
-
-const MAX_FIGURE_SIZE = 420;
-const MAX_FIGURE_HEIGHT_RATIO = 0.75;
 
 interface Props {
   topicId: GuideTopicId;
@@ -16,19 +15,22 @@ interface Props {
 }
 
 export function GuideArticle({ topicId, onOpenTopic }: Readonly<Props>): ReactNode {
-  const { width, height } = useWindowDimensions();
-  const size = Math.min(MAX_FIGURE_SIZE, width - SPACING.lg * 2, height * MAX_FIGURE_HEIGHT_RATIO);
+  const [mountainIndex, setMountainIndex] = useState(0);
+  const mountainProps = { mountainIndex, onSelect: setMountainIndex };
   const nextTopicId =
     GUIDE_TOPIC_IDS[(GUIDE_TOPIC_IDS.indexOf(topicId) + 1) % GUIDE_TOPIC_IDS.length];
   return (
-    <>
-      {topicId === "mountains" ? (
-        <MountainBrowser size={size} />
-      ) : (
-        <View style={styles.figure}>
+    <ArticleLayout
+      title={GUIDE_TOPICS[topicId].title}
+      renderFigure={(size) =>
+        topicId === "mountains" ? (
+          <MountainRing size={size} {...mountainProps} />
+        ) : (
           <TopicFigure topicId={topicId} size={size} />
-        </View>
-      )}
+        )
+      }
+    >
+      {topicId === "mountains" && <MountainBrowser {...mountainProps} />}
       {GUIDE_TOPICS[topicId].sections.map(([heading, text]) => (
         <View key={heading} style={styles.section}>
           <AppText role="heading" variant="brand">
@@ -44,11 +46,8 @@ export function GuideArticle({ topicId, onOpenTopic }: Readonly<Props>): ReactNo
         variant="secondary"
         onPress={() => onOpenTopic(nextTopicId)}
       />
-    </>
+    </ArticleLayout>
   );
 }
 
-const styles = StyleSheet.create({
-  figure: { alignItems: "center" },
-  section: { gap: SPACING.xs },
-});
+const styles = StyleSheet.create({ section: { gap: SPACING.xs } });
