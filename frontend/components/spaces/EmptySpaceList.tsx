@@ -13,12 +13,12 @@ const HEADER_HEIGHT = 110;
 const TEXT_HEIGHT = 300;
 
 export function EmptySpaceList(): ReactNode {
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const { paddingBottom } = useScreenPadding();
   const isWide = useIsWideLayout();
   const availableSize = isWide
     ? Math.min(width * 0.4, height - HEADER_HEIGHT)
-    : Math.min(width * 0.84, height - HEADER_HEIGHT - TEXT_HEIGHT);
+    : Math.min(width * 0.84, height - HEADER_HEIGHT - TEXT_HEIGHT * fontScale);
   return (
     <ScrollView contentContainerStyle={[styles.content, isWide && styles.wide, { paddingBottom }]}>
       <RingIllustration size={clampNumber(availableSize, 140, 480)} />

@@ -20,10 +20,12 @@ const SOURCE_NAMES = { scan: "Scan", import: "Import" } as const;
 
 interface Props {
   summary: SpaceSummary;
+  /** Puts a large thumbnail above the text, for a tablet's grid. */
+  isTile: boolean;
   onAction: (action: SpaceAction, summary: SpaceSummary) => void;
 }
 
-export function SpaceCard({ summary, onAction }: Readonly<Props>): ReactNode {
+export function SpaceCard({ summary, isTile, onAction }: Readonly<Props>): ReactNode {
   const styles = useStyles();
   const badge = useSyncBadge(summary);
   const swipeable = useRef<SwipeableMethods>(null);
@@ -66,15 +68,15 @@ export function SpaceCard({ summary, onAction }: Readonly<Props>): ReactNode {
       onSwipeableOpenStartDrag={() => setIsSwiped(true)}
       onSwipeableClose={() => setIsSwiped(false)}
     >
-      <View style={styles.card}>
+      <View style={[styles.card, !isTile && styles.rowCard]}>
         <Touchable
           aria-label={`Open ${summary.name}, ${detail}, ${badge.label}`}
           onPress={() => !isSwiped && onAction("open", summary)}
-          style={styles.content}
+          style={[styles.content, !isTile && styles.rowContent]}
         >
-          <SpaceThumbnail summary={summary} />
-          <View style={styles.text}>
-            <AppText variant="subtitle" numberOfLines={2}>
+          <SpaceThumbnail summary={summary} isLarge={isTile} />
+          <View style={[styles.text, !isTile && styles.rowText]}>
+            <AppText variant="subtitle" numberOfLines={isTile ? 1 : 2}>
               {summary.name}
             </AppText>
             <AppText variant="caption" color="secondary">
@@ -85,12 +87,14 @@ export function SpaceCard({ summary, onAction }: Readonly<Props>): ReactNode {
             </Row>
           </View>
         </Touchable>
-        <IconButton
-          icon="dots-vertical"
-          label={`Options for ${summary.name}`}
-          variant="plain"
-          onPress={() => onAction("menu", summary)}
-        />
+        <View style={isTile && styles.tileMenu}>
+          <IconButton
+            icon="dots-vertical"
+            label={`Options for ${summary.name}`}
+            variant="plain"
+            onPress={() => onAction("menu", summary)}
+          />
+        </View>
       </View>
     </Swipeable>
   );
@@ -98,22 +102,17 @@ export function SpaceCard({ summary, onAction }: Readonly<Props>): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   card: {
-    flexDirection: "row",
-    alignItems: "center",
     borderRadius: RADII.card,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  content: {
-    flex: 1,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.md,
-    padding: SPACING.md,
-    paddingRight: 0,
-  },
-  text: { flex: 1, gap: 2 },
+  content: { gap: SPACING.md, padding: SPACING.md },
+  text: { gap: 2 },
+  rowCard: { flexDirection: "row", alignItems: "center" },
+  rowContent: { flex: 1, flexDirection: "row", alignItems: "center", paddingRight: 0 },
+  rowText: { flex: 1 },
+  tileMenu: { position: "absolute", right: 0, bottom: SPACING.xs },
   badge: { marginTop: SPACING.xs },
   swipeActions: { width: 148, paddingHorizontal: SPACING.sm },
 }));

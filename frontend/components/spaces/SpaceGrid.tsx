@@ -12,7 +12,10 @@ import { filterSummaries } from "./filterSummaries";
 import { SpaceCard, type SpaceAction } from "./SpaceCard";
 
 const MIN_SEARCHABLE_COUNT = 7;
-const MIN_COLUMN_WIDTH = 360;
+const MIN_ROW_WIDTH = 360;
+const MIN_TILE_WIDTH = 235;
+/** Tiles need a window whose shorter side is at least this long. */
+const MIN_TILED_WINDOW_SIZE = 600;
 const CELL_PADDING = 6;
 
 interface Props {
@@ -21,16 +24,19 @@ interface Props {
 }
 
 export function SpaceGrid({ summaries, onAction }: Readonly<Props>): ReactNode {
-  const { width } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const { paddingLeft, paddingRight } = useScreenPadding();
   const [query, setQuery] = useState("");
   const isSearchable = summaries.length >= MIN_SEARCHABLE_COUNT || query !== "";
+  const isHeaderInline = width / fontScale >= MIN_ROW_WIDTH * 2;
+  const hasTiles = Math.min(width, height) / fontScale >= MIN_TILED_WINDOW_SIZE;
+  const minColumnWidth = (hasTiles ? MIN_TILE_WIDTH : MIN_ROW_WIDTH) * Math.max(1, fontScale);
 
   return (
     <FlashList
       data={filterSummaries(summaries, query)}
       keyExtractor={({ id }) => id}
-      numColumns={Math.max(1, Math.floor(width / MIN_COLUMN_WIDTH))}
+      numColumns={Math.max(1, Math.floor(width / minColumnWidth))}
       // An opened space moves to the top; the default would scroll it out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
@@ -40,20 +46,22 @@ export function SpaceGrid({ summaries, onAction }: Readonly<Props>): ReactNode {
         paddingRight: paddingRight - CELL_PADDING,
       }}
       ListHeaderComponent={
-        <View style={styles.cell}>
+        <View style={[styles.cell, isHeaderInline && styles.inlineHeader]}>
           <AppText role="heading" variant="display">
             Your spaces
           </AppText>
           {isSearchable && (
-            <TextField
-              label="Search"
-              placeholder="Name of a space"
-              returnKeyType="search"
-              clearButtonMode="always"
-              autoCorrect={false}
-              value={query}
-              onChangeText={setQuery}
-            />
+            <View style={isHeaderInline && styles.inlineSearch}>
+              <TextField
+                label="Search"
+                placeholder="Name of a space"
+                returnKeyType="search"
+                clearButtonMode="always"
+                autoCorrect={false}
+                value={query}
+                onChangeText={setQuery}
+              />
+            </View>
           )}
         </View>
       }
@@ -68,11 +76,15 @@ export function SpaceGrid({ summaries, onAction }: Readonly<Props>): ReactNode {
       }
       renderItem={({ item }) => (
         <View style={styles.cell}>
-          <SpaceCard summary={item} onAction={onAction} />
+          <SpaceCard summary={item} isTile={hasTiles} onAction={onAction} />
         </View>
       )}
     />
   );
 }
 
-const styles = StyleSheet.create({ cell: { gap: SPACING.sm, padding: CELL_PADDING } });
+const styles = StyleSheet.create({
+  cell: { gap: SPACING.sm, padding: CELL_PADDING },
+  inlineHeader: { flexDirection: "row", alignItems: "flex-end", justifyContent: "space-between" },
+  inlineSearch: { width: "40%" },
+});

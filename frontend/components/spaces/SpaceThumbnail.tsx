@@ -6,12 +6,18 @@ import type { SpaceSummary } from "../../lib/storage/spaceRepository";
 import { createThemedStyles, RADII } from "../../styles/theme";
 import { Icon } from "../shared/Icon";
 
-export function SpaceThumbnail({ summary }: Readonly<{ summary: SpaceSummary }>): ReactNode {
+interface Props {
+  summary: SpaceSummary;
+  /** Fills the width of its parent. */
+  isLarge: boolean;
+}
+
+export function SpaceThumbnail({ summary, isLarge }: Readonly<Props>): ReactNode {
   const styles = useStyles();
   const thumbnailUri = useFileUri(summary.thumbnailPath);
   const imageUri = useFileUri(summary.untracedImagePath);
   return (
-    <View aria-hidden style={styles.tile}>
+    <View aria-hidden style={[styles.tile, isLarge && styles.large]}>
       {imageUri && <Image source={imageUri} recyclingKey={imageUri} style={styles.planImage} />}
       {thumbnailUri ? (
         <Image source={thumbnailUri} recyclingKey={thumbnailUri} style={styles.ring} />
@@ -25,12 +31,13 @@ export function SpaceThumbnail({ summary }: Readonly<{ summary: SpaceSummary }>)
 const useStyles = createThemedStyles((colors) => ({
   tile: {
     width: 88,
-    height: 88,
+    aspectRatio: 1,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADII.inset,
     backgroundColor: colors.inset,
   },
-  ring: { width: 84, height: 84 },
-  planImage: { position: "absolute", width: 60, height: 60, borderRadius: RADII.round },
+  large: { width: "100%" },
+  ring: { width: "95%", height: "95%" },
+  planImage: { position: "absolute", width: "68%", height: "68%", borderRadius: RADII.round },
 }));
