@@ -138,4 +138,6 @@ defineScreenshots("editing a scan", async (page, capture) => {
   await page.getByText("Couldn't save").waitFor();
   await measureOutline(page, L_SHAPED_OUTLINE);
   await capture("editor-save-failed");
+  await tapButton(page, "Back");
+  await capture("editor-discard");
 });

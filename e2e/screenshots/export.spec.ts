@@ -27,6 +27,9 @@ const document = createTestDocument({
 defineScreenshots("paywall and export", async (page, capture) => {
   await openApp(page, { documents: [document], dev: { billing: { availability: "unavailable" } } });
   await openSpace(page, "Main bedroom");
+  await tapButton(page, /choose a room/);
+  await capture("viewer-rooms");
+  await tapButton(page, "Close");
   await tapButton(page, "Export");
   await getVisibleText(page, "Store unavailable").waitFor();
   await capture("paywall-unavailable");
@@ -44,4 +47,20 @@ defineScreenshots("paywall and export", async (page, capture) => {
   await (await exportFile(page, "PNG")).saveAs("screenshots/export.png");
   await page.getByRole("switch", { name: "Sector ring" }).tap();
   await capture("export-png-no-ring");
+});
+
+defineScreenshots("export with magnetic north", async (page, capture) => {
+  const north = { planNorthAngleDeg: 24, source: "magnetic" } as const;
+  const documents = [createTestDocument({ name: "Study", north })];
+  await openApp(page, { documents, isSubscriber: true });
+  await openSpace(page, "Study");
+  await tapButton(page, "Export");
+  await capture("export-north-required");
+});
+
+defineScreenshots("active subscription", async (page, capture) => {
+  await openApp(page, { isSubscriber: true });
+  await tapButton(page, "Menu");
+  await tapButton(page, /^Subscription/);
+  await capture("paywall-active");
 });

@@ -1,5 +1,5 @@
 import { createBedroomLayout, createTestDocument } from "@roomrose/core/testing/planFixtures";
-import { openApp, openSpace, tapButton } from "../support/app";
+import { getButton, openApp, openSpace, tapButton } from "../support/app";
 import { tapPlanPoint } from "../support/canvas";
 import { defineScreenshots } from "../support/screenshots";
 
@@ -19,6 +19,15 @@ defineScreenshots("plan viewer", async (page, capture) => {
   await capture("spaces-list");
   await openSpace(page, "Main bedroom");
   await capture("viewer");
+  await tapButton(page, "More");
+  await capture("viewer-menu");
+  await tapButton(page, "Close");
+  // A wide window lists the readings beside the plan.
+  if (await getButton(page, "All readings").isVisible()) {
+    await tapButton(page, "All readings");
+    await capture("viewer-readings");
+    await tapButton(page, "Close");
+  }
   await tapButton(page, "Zoom in");
   await tapButton(page, "Zoom in");
   await capture("viewer-zoomed");
