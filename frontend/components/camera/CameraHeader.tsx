@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { TrackingState } from "@roomrose/core/scan/frame";
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
@@ -38,6 +38,7 @@ export function CameraHeader({ session, hint, onClose, children }: Readonly<Prop
   const { paddingTop, paddingLeft, paddingRight } = useScreenPadding();
   const trackingHint = useStore(session.store, ({ tracking }) => TRACKING_HINTS[tracking]);
   useAnnouncement(trackingHint ?? hint);
+  const isBandCentred = useWindowDimensions().width > SIZES.readableWidth;
   const focusRef = useAutoFocus();
   return (
     <View style={[styles.header, { paddingTop, paddingLeft, paddingRight }]}>
@@ -48,11 +49,12 @@ export function CameraHeader({ session, hint, onClose, children }: Readonly<Prop
       />
       <View style={styles.row}>
         <IconButton icon="close" label="Close camera" onPress={onClose ?? navigation.goBack} />
-        <View role="status" style={styles.band}>
-          <AppText ref={focusRef} variant="label" color="onOverlay" maxFontSizeMultiplier={1.5}>
+        <View role="status" style={[styles.band, !isBandCentred && styles.fullBand]}>
+          <AppText ref={focusRef} variant="label" color="onOverlay">
             {trackingHint ?? hint}
           </AppText>
         </View>
+        {isBandCentred && <View style={styles.spacer} />}
       </View>
       {children}
     </View>
@@ -62,9 +64,17 @@ export function CameraHeader({ session, hint, onClose, children }: Readonly<Prop
 const useStyles = createThemedStyles((colors) => ({
   header: { alignItems: "center", gap: SPACING.sm, pointerEvents: "box-none" },
   scrim: { position: "absolute", top: 0, left: 0, right: 0, pointerEvents: "none" },
-  row: { alignSelf: "stretch", flexDirection: "row", gap: 10 },
+  row: {
+    alignSelf: "stretch",
+    flexDirection: "row",
+    justifyContent: "space-between",
+    gap: 10,
+    pointerEvents: "box-none",
+  },
+  spacer: { width: SIZES.touchTarget },
+  fullBand: { flex: 1 },
   band: {
-    flex: 1,
+    flexShrink: 1,
     minHeight: SIZES.touchTarget,
     justifyContent: "center",
     paddingHorizontal: SPACING.lg,

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useChangeAnnouncement } from "../../hooks/useAnnouncement";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { TEXT_STYLES } from "../../styles/typography";
 import { AppText } from "../shared/AppText";
 import { Icon } from "../shared/Icon";
@@ -18,6 +19,7 @@ interface Props {
 
 /** Reserves two lines for the hint, because a panel that changes height moves the plan. */
 export function PanelHeading({ title, hint, warning, children }: Readonly<Props>): ReactNode {
+  const isLargeText = useIsLargeText();
   const focusRef = usePanelFocusRef();
   useChangeAnnouncement(warning ?? `${title}. ${hint}`);
   return (
@@ -29,7 +31,7 @@ export function PanelHeading({ title, hint, warning, children }: Readonly<Props>
             ref={focusRef}
             role="heading"
             variant="title"
-            numberOfLines={1}
+            numberOfLines={isLargeText ? 2 : 1}
             style={styles.title}
           >
             {title}

@@ -1,14 +1,17 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { useIsWideLayout } from "../../hooks/useIsWideLayout";
 import { useScreenPadding } from "../../hooks/useScreenPadding";
 import { useScrollReset } from "../../hooks/useScrollReset";
 import { SPACING } from "../../styles/theme";
 import { Panel } from "../shared/Panel";
+import { PanelFocusScope } from "../shared/PanelFocusScope";
 import { SidePanel } from "../shared/SidePanel";
 
 const HEIGHT_RATIO = 0.48;
 const MAX_HEIGHT = 440;
+const LARGE_TEXT_HEIGHT_RATIO = 0.58;
 
 interface Props {
   /** The content scrolls back to its top when this changes. */
@@ -23,18 +26,23 @@ export function FixedPanel({ contentKey, tabs, children }: Readonly<Props>): Rea
   const window = useWindowDimensions();
   const { paddingBottom } = useScreenPadding();
   const isWide = useIsWideLayout();
+  const isLargeText = useIsLargeText();
   const scrollViewRef = useScrollReset(contentKey);
 
   if (isWide)
     return (
-      <SidePanel header={tabs} contentKey={contentKey}>
-        {children}
-      </SidePanel>
+      <PanelFocusScope>
+        <SidePanel header={tabs} contentKey={contentKey}>
+          {children}
+        </SidePanel>
+      </PanelFocusScope>
     );
-  const height = Math.min(MAX_HEIGHT, window.height * HEIGHT_RATIO) - paddingBottom;
+  const height = isLargeText
+    ? window.height * LARGE_TEXT_HEIGHT_RATIO
+    : Math.min(MAX_HEIGHT, window.height * HEIGHT_RATIO);
   return (
     <Panel>
-      <View style={[styles.stack, { height }]}>
+      <View style={[styles.stack, { height: height - paddingBottom }]}>
         <ScrollView
           ref={scrollViewRef}
           nestedScrollEnabled

@@ -6,6 +6,7 @@ import { useCanUseFeature } from "../../hooks/useTier";
 import { SIZES, SPACING } from "../../styles/theme";
 import { AppText } from "../shared/AppText";
 import { Icon } from "../shared/Icon";
+import { usePanelFocusRef } from "../shared/PanelFocusScope";
 import { Touchable } from "../shared/Touchable";
 import type { ItemProps } from "./useFurnitureEditor";
 
@@ -40,8 +41,9 @@ interface Props extends ItemProps {
 
 /** The piece's direction, which follows a drag. A press opens the whole reading. */
 export function ItemHeading({ onPress, ...itemProps }: Readonly<Props>): ReactNode {
+  const focusRef = usePanelFocusRef();
   return (
-    <Touchable accessibilityHint="Opens the reading" onPress={() => onPress()} style={styles.row}>
+    <Touchable ref={focusRef} accessibilityHint="Opens the reading" onPress={() => onPress()} style={styles.row}>
       <LiveReading {...itemProps} />
       <Icon name="chevron-right" color="secondary" />
     </Touchable>

@@ -1,5 +1,6 @@
 import type { NumberFieldSchema } from "@roomrose/core/units/textInput";
 import { useState, type ReactNode } from "react";
+import { useChangeAnnouncement } from "../../hooks/useAnnouncement";
 import { createThemedStyles, RADII, SIZES, SPACING } from "../../styles/theme";
 import { AppText } from "../shared/AppText";
 import type { IconName } from "../shared/Icon";
@@ -39,6 +40,7 @@ export function Stepper({
 }: Readonly<Props>): ReactNode {
   const styles = useStyles();
   const [isTyping, setIsTyping] = useState(false);
+  useChangeAnnouncement(`${label} ${valueText}`);
 
   function submitValue(typedValue: number): void {
     onChange(typedValue);

@@ -1,11 +1,11 @@
 import { getElementSegment } from "@roomrose/core/plan/elementGeometry";
 import type { PlanLayout } from "@roomrose/core/plan/layout";
 import type { ReactNode } from "react";
+import { CameraPanel } from "../camera/CameraPanel";
 import { MiniPlan } from "../camera/MiniPlan";
-import { PanelActions } from "../camera/PanelActions";
 import { PanelSummary } from "../camera/PanelSummary";
 import { Button } from "../shared/Button";
-import { Panel } from "../shared/Panel";
+import { ButtonRow } from "../shared/ButtonRow";
 import type { LiveAnchor } from "./useLiveAnchor";
 
 interface Props {
@@ -26,7 +26,7 @@ export function AnchorPanel({ layout, liveAnchor, onUseCorners }: Readonly<Props
 
   if (onUseCorners) {
     return (
-      <Panel
+      <CameraPanel
         footer={
           <Button label="Mark two corners instead" variant="secondary" onPress={onUseCorners} />
         }
@@ -36,15 +36,15 @@ export function AnchorPanel({ layout, liveAnchor, onUseCorners }: Readonly<Props
           title="Finding your place"
           detail="Look slowly round the room until the phone recognises it."
         />
-      </Panel>
+      </CameraPanel>
     );
   }
   return (
-    <Panel
+    <CameraPanel
       footer={
-        <PanelActions
-          actions={[
-            { label: "Another wall", variant: "secondary", onPress: chooseNextWall },
+        <ButtonRow
+          buttons={[
+            { label: "Another wall", onPress: chooseNextWall },
             { label: "Mark corner", icon: "plus", onPress: () => markCorner() },
           ]}
         />
@@ -62,6 +62,6 @@ export function AnchorPanel({ layout, liveAnchor, onUseCorners }: Readonly<Props
         title={leftCorner ? "Now its right corner" : "Face the highlighted wall"}
         detail="Its two floor corners line the saved plan up with the room."
       />
-    </Panel>
+    </CameraPanel>
   );
 }

@@ -1,10 +1,10 @@
 import type { LiveScene } from "@roomrose/core/scan/overlay/liveScene";
 import type { ReactNode } from "react";
 import type { CameraSession } from "../../lib/scanner/CameraSession";
-import { PanelActions, type PanelAction } from "../camera/PanelActions";
+import { CameraPanel } from "../camera/CameraPanel";
 import { PanelSummary } from "../camera/PanelSummary";
 import { TrackedMiniPlan } from "../camera/TrackedMiniPlan";
-import { Panel } from "../shared/Panel";
+import { ButtonRow, type ButtonSpec } from "../shared/ButtonRow";
 
 interface Props {
   session: CameraSession;
@@ -26,12 +26,12 @@ export function LivePanel({
   onRealign,
   onRead,
 }: Readonly<Props>): ReactNode {
-  const actions: PanelAction[] = [
-    { label: "Line up again", variant: "secondary", onPress: onRealign },
+  const buttons: ButtonSpec[] = [
+    { label: "Line up again", onPress: onRealign },
     { label: "Read this", icon: "crosshairs-gps", onPress: onRead },
   ];
   return (
-    <Panel footer={<PanelActions actions={actions} />}>
+    <CameraPanel footer={<ButtonRow buttons={buttons} />}>
       <PanelSummary
         picture={
           <TrackedMiniPlan
@@ -43,6 +43,6 @@ export function LivePanel({
         title={spaceName}
         detail={DETAILS[session.poseSource]}
       />
-    </Panel>
+    </CameraPanel>
   );
 }

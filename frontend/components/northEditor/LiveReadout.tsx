@@ -7,6 +7,7 @@ import Animated, {
 } from "react-native-reanimated";
 import { createThemedStyles } from "../../styles/theme";
 import { getMaxFontScale, TEXT_STYLES } from "../../styles/typography";
+import { useFontScaleLimit } from "../shared/FontScaleLimit";
 import type { NorthReadout } from "./useRingRotation";
 
 // The content of a `Text` is a child node, so only a `TextInput` can change without a render.
@@ -18,6 +19,7 @@ interface Props {
 
 function LiveLine({ readout, line }: Readonly<Props & { line: keyof NorthReadout }>): ReactNode {
   const styles = useStyles();
+  const fontScaleLimit = useFontScaleLimit();
   const animatedProps = useAnimatedProps<TextInputProps & { text: string }>(() => ({
     text: readout.get()?.[line] ?? "",
   }));
@@ -25,7 +27,7 @@ function LiveLine({ readout, line }: Readonly<Props & { line: keyof NorthReadout
     <AnimatedTextInput
       readOnly
       tabIndex={-1}
-      maxFontSizeMultiplier={getMaxFontScale(line)}
+      maxFontSizeMultiplier={Math.min(fontScaleLimit, getMaxFontScale(line))}
       animatedProps={animatedProps}
       style={[styles.line, styles[line]]}
     />

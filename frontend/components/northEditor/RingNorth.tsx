@@ -6,9 +6,10 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useIsWideLayout } from "../../hooks/useIsWideLayout";
 import { SPACING } from "../../styles/theme";
 import { AppText } from "../shared/AppText";
-import { Button } from "../shared/Button";
+import { ButtonRow, type ButtonSpec } from "../shared/ButtonRow";
 import { CanvasScreen } from "../shared/CanvasScreen";
 import { Chip } from "../shared/Chip";
+import { FontScaleLimit } from "../shared/FontScaleLimit";
 import { Panel } from "../shared/Panel";
 import { Row } from "../shared/Row";
 import { AngleControls } from "./AngleControls";
@@ -40,36 +41,31 @@ export function RingNorth({
   onSelectMethod,
   onConfirm,
 }: Readonly<Props>): ReactNode {
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const isWide = useIsWideLayout();
-  const hasHint = isWide || height >= MIN_HINT_WINDOW_HEIGHT;
-  const hasChipIcons = !isWide && width >= MIN_CHIP_ICON_WINDOW_WIDTH;
+  const hasHint = isWide || height / fontScale >= MIN_HINT_WINDOW_HEIGHT;
+  const hasChipIcons = !isWide && width / fontScale >= MIN_CHIP_ICON_WINDOW_WIDTH;
   const angleDeg = north?.planNorthAngleDeg ?? null;
   const setAngle = (nextAngleDeg: number): void => onChange(createManualNorth(nextAngleDeg));
   const rotation = useRingRotation(angleDeg ?? 0, setAngle);
 
-  const footer = (
-    <Row>
-      {!north && <Button label="North is up" variant="secondary" onPress={() => setAngle(0)} />}
-      <Button
-        label="Use this north"
-        isDisabled={!north}
-        onPress={() => north && onConfirm(north)}
-        style={styles.confirm}
-      />
-    </Row>
-  );
+  const buttons: ButtonSpec[] = [
+    ...(north ? [] : [{ label: "North is up", onPress: () => setAngle(0) }]),
+    { label: "Use this north", isDisabled: !north, onPress: () => north && onConfirm(north) },
+  ];
   return (
     <CanvasScreen header={header}>
       <RingCanvas layout={layout} angleDeg={angleDeg ?? 0} rotation={rotation} />
-      <Panel footer={footer}>
+      <Panel footer={<ButtonRow buttons={buttons} />}>
         <View style={styles.content}>
           {hasHint && (
             <AppText variant="caption" color="secondary" isCentred>
               Turn the ring until N points to true north.
             </AppText>
           )}
-          <AngleControls angleDeg={angleDeg} rotation={rotation} onChange={setAngle} />
+          <FontScaleLimit>
+            <AngleControls angleDeg={angleDeg} rotation={rotation} onChange={setAngle} />
+          </FontScaleLimit>
           <Row canWrap style={styles.methods}>
             {methods.map((method) => (
               <Chip
@@ -89,5 +85,4 @@ export function RingNorth({
 const styles = StyleSheet.create({
   content: { gap: SPACING.xs },
   methods: { justifyContent: "center" },
-  confirm: { flex: 1 },
 });

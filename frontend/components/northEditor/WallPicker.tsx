@@ -15,10 +15,10 @@ import {
   type ReferenceLine,
 } from "@roomrose/core/plan/referenceLines";
 import { useMemo, useState, type ReactNode } from "react";
-import { ButtonRow } from "../editor/ButtonRow";
 import { LineCanvas } from "../editor/LineCanvas";
 import { PanelHeading } from "../editor/PanelHeading";
 import { StepButtons } from "../editor/StepButtons";
+import { ButtonRow } from "../shared/ButtonRow";
 import { CanvasScreen } from "../shared/CanvasScreen";
 import { Panel } from "../shared/Panel";
 

@@ -1,6 +1,7 @@
 import type { PaidFeature } from "@roomrose/core/space/tiers";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useAutoFocus } from "../../hooks/useAutoFocus";
 import { SPACING } from "../../styles/theme";
 import { AppText } from "../shared/AppText";
 import { Icon } from "../shared/Icon";
@@ -18,9 +19,10 @@ const BENEFITS: readonly { feature?: PaidFeature; text: string }[] = [
 export function Benefits({
   requestedFeature,
 }: Readonly<{ requestedFeature: PaidFeature | null }>): ReactNode {
+  const focusRef = useAutoFocus();
   return (
     <View style={styles.list}>
-      <AppText role="heading" variant="display">
+      <AppText ref={focusRef} role="heading" variant="display">
         Roomrose Plus
       </AppText>
       {requestedFeature === "multipleSpaces" && (

@@ -2,6 +2,7 @@ import { LinearGradient } from "expo-linear-gradient";
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useIsWideLayout } from "../../hooks/useIsWideLayout";
 import { useScreenPadding } from "../../hooks/useScreenPadding";
 import {
@@ -26,6 +27,7 @@ export function PaywallLayout({ onClose, children }: Readonly<Props>): ReactNode
   const { colors } = useTheme();
   const padding = useScreenPadding();
   const { width, height } = useWindowDimensions();
+  const statusBarHeight = useSafeAreaInsets().top;
   const isWide = useIsWideLayout();
   const ringSize = isWide
     ? Math.min(width * 0.4, height * 0.75)
@@ -34,11 +36,15 @@ export function PaywallLayout({ onClose, children }: Readonly<Props>): ReactNode
   const hero = (
     <LinearGradient
       colors={[colors.lacquerDeep, colors.lacquer]}
+      locations={[0.25, 1]}
       style={[styles.hero, isWide && styles.half, { paddingTop: padding.paddingTop }]}
     >
       <ThemeContext value={LIGHT_THEME}>
         <RingIllustration size={ringSize} />
       </ThemeContext>
+      <View style={[styles.closeButton, { top: padding.paddingTop, left: padding.paddingLeft }]}>
+        <IconButton icon="close" label="Close" onPress={onClose} />
+      </View>
     </LinearGradient>
   );
 
@@ -48,11 +54,10 @@ export function PaywallLayout({ onClose, children }: Readonly<Props>): ReactNode
       {isWide && hero}
       <ScrollView bounces={false} style={styles.half} contentContainerStyle={styles.scrollContent}>
         {!isWide && hero}
-        <View style={[padding, styles.content]}>{children}</View>
+        <View style={[padding, styles.content, isWide && styles.besideHero]}>{children}</View>
       </ScrollView>
-      <View style={[styles.closeButton, { top: padding.paddingTop, left: padding.paddingLeft }]}>
-        <IconButton icon="close" label="Close" onPress={onClose} />
-      </View>
+      {/* Keeps the light status bar legible when the page scrolls under it. */}
+      {!isWide && <View style={[styles.statusBarBackdrop, { height: statusBarHeight }]} />}
     </View>
   );
 }
@@ -69,5 +74,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.md,
     paddingTop: SPACING.xl,
   },
+  besideHero: { paddingLeft: SPACING.xl },
+  statusBarBackdrop: { position: "absolute", width: "100%", backgroundColor: colors.lacquerDeep },
   closeButton: { position: "absolute" },
 }));

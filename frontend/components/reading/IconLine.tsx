@@ -7,14 +7,17 @@ import { Icon, type IconName } from "../shared/Icon";
 
 interface Props {
   icon: IconName;
+  /** What the icon means, for a screen reader. */
+  iconLabel?: string;
   color: ColorName;
   title?: string;
   text: string;
 }
 
-export function IconLine({ icon, color, title, text }: Readonly<Props>): ReactNode {
+export function IconLine({ icon, iconLabel, color, title, text }: Readonly<Props>): ReactNode {
+  const label = [iconLabel, title, text].filter(Boolean).join(": ");
   return (
-    <View style={styles.line}>
+    <View accessible role="group" aria-label={label} style={styles.line}>
       <Icon name={icon} size={19} color={color} />
       <View style={styles.text}>
         {title !== undefined && <AppText variant="label">{title}</AppText>}

@@ -3,10 +3,10 @@ import type { ColorName } from "../../styles/colors";
 import type { IconName } from "../shared/Icon";
 import type { Tone } from "../shared/tones";
 
-export const TONE_ICONS: Record<LayerTone, { icon: IconName; color: ColorName }> = {
-  favourable: { icon: "check-circle", color: "favourable" },
+export const TONE_ICONS: Record<LayerTone, { icon: IconName; color: ColorName; iconLabel?: string }> = {
+  favourable: { icon: "check-circle", color: "favourable", iconLabel: "Favourable" },
   neutral: { icon: "information-outline", color: "secondary" },
-  unfavourable: { icon: "alert", color: "unfavourable" },
+  unfavourable: { icon: "alert", color: "unfavourable", iconLabel: "Unfavourable" },
 };
 
 export const STATUS_TONES: Record<LayerTone, Tone> = {

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { showToast } from "../../hooks/useToast";
 import { SPACING } from "../../styles/theme";
+import { CameraPanel } from "../camera/CameraPanel";
 import { CameraScreen } from "../camera/CameraScreen";
 import { CompassOverlay } from "../camera/CompassOverlay";
 import { PanelSummary } from "../camera/PanelSummary";
@@ -14,7 +15,6 @@ import { useCameraSession } from "../camera/useCameraSession";
 import { Button } from "../shared/Button";
 import { Dialog } from "../shared/Dialog";
 import { DiscardGuard } from "../shared/DiscardGuard";
-import { Panel } from "../shared/Panel";
 import { getDepthScanHint } from "./depthScanHint";
 import { describeSurfaces } from "./describeSurfaces";
 import { describeTappedSurface } from "./describeTappedSurface";
@@ -67,7 +67,7 @@ export function DepthScanView({
       {hasTimedOut && surfaces.length === 0 ? (
         <NoTrackingPanel onUseSensors={onUseSensors} />
       ) : (
-        <Panel>
+        <CameraPanel>
           <PanelSummary
             picture={<TrackedMiniPlan session={session} surfaces={surfaces} />}
             title={describeSurfaces(surfaces, ["wall"]) || "No walls yet"}
@@ -75,7 +75,7 @@ export function DepthScanView({
           >
             <Button label="Finish" onPress={requestFinish} style={styles.finishButton} />
           </PanelSummary>
-        </Panel>
+        </CameraPanel>
       )}
 
       {step.name === "insufficient" && (

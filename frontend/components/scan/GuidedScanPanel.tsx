@@ -7,11 +7,11 @@ import { formatArea, formatLength } from "@roomrose/core/units/length";
 import type { ReactNode } from "react";
 import { useSettings } from "../../hooks/useSettings";
 import type { CameraSession } from "../../lib/scanner/CameraSession";
-import { PanelActions, type PanelAction } from "../camera/PanelActions";
+import { CameraPanel } from "../camera/CameraPanel";
 import { PanelSummary } from "../camera/PanelSummary";
 import { TrackedMiniPlan } from "../camera/TrackedMiniPlan";
+import { ButtonRow, type ButtonSpec } from "../shared/ButtonRow";
 import { IconButton } from "../shared/IconButton";
-import { Panel } from "../shared/Panel";
 import { describeSurfaces } from "./describeSurfaces";
 import type { GuidedScanControls } from "./useGuidedScan";
 
@@ -26,17 +26,16 @@ const GUIDANCE = {
   sensors: "Stand where you see every corner, and turn on the spot.",
 };
 
-function getActions(
+function getButtons(
   { scan, openingType, dispatch, markPoint }: GuidedScanControls,
   onFinish: () => void,
-): PanelAction[] {
+): ButtonSpec[] {
   const setOpeningType = (type: OpeningType | null): void =>
     dispatch({ type: "setOpeningType", openingType: type });
   if (!scan.isClosed) {
     return [
       {
         label: "Close room",
-        variant: "secondary",
         isDisabled: scan.corners.length < 3,
         onPress: () => dispatch({ type: "closeLoop" }),
       },
@@ -45,16 +44,15 @@ function getActions(
   }
   if (openingType) {
     return [
-      { label: "Cancel", variant: "secondary", onPress: () => setOpeningType(null) },
+      { label: "Cancel", onPress: () => setOpeningType(null) },
       { label: "Mark side", icon: "plus", onPress: () => markPoint() },
     ];
   }
   return [
-    { label: "Door", icon: "door", variant: "secondary", onPress: () => setOpeningType("door") },
+    { label: "Door", icon: "door", onPress: () => setOpeningType("door") },
     {
       label: "Window",
       icon: "window-closed-variant",
-      variant: "secondary",
       onPress: () => setOpeningType("window"),
     },
     { label: "Finish", onPress: onFinish },
@@ -82,7 +80,7 @@ export function GuidedScanPanel({ session, controls, onFinish }: Readonly<Props>
   }
 
   return (
-    <Panel footer={<PanelActions actions={getActions(controls, onFinish)} />}>
+    <CameraPanel footer={<ButtonRow buttons={getButtons(controls, onFinish)} />}>
       <PanelSummary
         picture={<TrackedMiniPlan session={session} surfaces={surfaces} />}
         title={getTitle()}
@@ -96,6 +94,6 @@ export function GuidedScanPanel({ session, controls, onFinish }: Readonly<Props>
           onPress={() => dispatch({ type: "undo" })}
         />
       </PanelSummary>
-    </Panel>
+    </CameraPanel>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { createThemedStyles, RADII, SIZES, SPACING } from "../../styles/theme";
 import { AppText } from "./AppText";
+import { FontScaleLimit } from "./FontScaleLimit";
 import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
 
@@ -37,9 +38,11 @@ export function ActionButton({
       <View style={[styles.disc, isOn && styles.discOn]}>
         <Icon name={icon} color={isOn ? "onSelection" : "action"} />
       </View>
-      <AppText variant="captionBold" isCentred>
-        {label}
-      </AppText>
+      <FontScaleLimit>
+        <AppText variant="captionBold" isCentred>
+          {label}
+        </AppText>
+      </FontScaleLimit>
     </Touchable>
   );
 }

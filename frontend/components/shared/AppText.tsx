@@ -3,6 +3,7 @@ import { StyleSheet, Text, type TextProps } from "react-native";
 import type { ColorName } from "../../styles/colors";
 import { useTheme } from "../../styles/theme";
 import { getMaxFontScale, TEXT_STYLES, type TextVariant } from "../../styles/typography";
+import { useFontScaleLimit } from "./FontScaleLimit";
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -19,9 +20,10 @@ export function AppText({
   ...textProps
 }: Readonly<Props>): ReactNode {
   const { colors } = useTheme();
+  const fontScaleLimit = useFontScaleLimit();
   return (
     <Text
-      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      maxFontSizeMultiplier={Math.min(fontScaleLimit, getMaxFontScale(variant))}
       style={[styles[variant], isCentred && styles.centred, { color: colors[color] }, style]}
       {...textProps}
     />

@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
     gap: 5,
     paddingHorizontal: 10,
     paddingVertical: 5,
-    borderRadius: RADII.round,
+    borderRadius: RADII.dialog,
   },
   label: { flexShrink: 1, fontVariant: ["tabular-nums"] },
 });

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
-import { RADII, SPACING, useTheme } from "../../styles/theme";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
+import { RADII, SIZES, SPACING, useTheme } from "../../styles/theme";
 import { AppText } from "./AppText";
 import { FadeIn } from "./FadeIn";
 import { Icon, type IconName } from "./Icon";
@@ -12,7 +13,7 @@ interface Props {
   title?: string;
   message?: string;
   icon?: IconName;
-  /** A control at the trailing edge. */
+  /** A control at the trailing edge, or below large text. */
   children?: ReactNode;
 }
 
@@ -27,6 +28,7 @@ const TONE_ICONS: Record<Tone, IconName> = {
 export function Banner({ tone, title, message, icon, children }: Readonly<Props>): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
+  const isLargeText = useIsLargeText();
   useAnnouncement([title, message].filter(Boolean).join(". "));
   return (
     <FadeIn style={[styles.banner, { backgroundColor: colors[background] }]}>
@@ -38,20 +40,23 @@ export function Banner({ tone, title, message, icon, children }: Readonly<Props>
           </AppText>
         )}
         {message !== undefined && <AppText>{message}</AppText>}
+        {isLargeText && <View style={styles.stackedControl}>{children}</View>}
       </View>
-      {children}
+      {!isLargeText && children}
     </FadeIn>
   );
 }
 
 const styles = StyleSheet.create({
   banner: {
-    alignSelf: "stretch",
+    width: "100%",
+    maxWidth: SIZES.readableWidth,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.md,
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.control,
   },
+  stackedControl: { alignItems: "flex-end" },
   text: { flex: 1, paddingVertical: SPACING.md },
 });

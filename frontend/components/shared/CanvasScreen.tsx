@@ -4,6 +4,7 @@ import { useSafeAreaInsets, type EdgeInsets } from "react-native-safe-area-conte
 import { useIsWideLayout } from "../../hooks/useIsWideLayout";
 import { createThemedStyles, SIZES } from "../../styles/theme";
 import { createSizeListener } from "./createSizeListener";
+import { FontScaleLimit } from "./FontScaleLimit";
 
 interface CanvasScreenLayout {
   /** The edges of the screen that the header, the panel and the safe area cover. */
@@ -62,7 +63,7 @@ export function CanvasScreen({ header, children }: Readonly<Props>): ReactNode {
           style={[styles.header, { right: layout.coveredEdges.right - safeArea.right }]}
           onLayout={createSizeListener(({ height }) => setHeaderHeight(height))}
         >
-          {header}
+          <FontScaleLimit>{header}</FontScaleLimit>
         </View>
         {children}
       </View>

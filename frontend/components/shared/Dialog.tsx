@@ -5,6 +5,7 @@ import { createThemedStyles, RADII, SHADOWS, SIZES, SPACING } from "../../styles
 import { AppText } from "./AppText";
 import { DialogWindow } from "./DialogWindow";
 import { FadeIn } from "./FadeIn";
+import { FontScaleLimit } from "./FontScaleLimit";
 import { IconButton } from "./IconButton";
 
 interface Props {
@@ -26,21 +27,24 @@ export function Dialog({ title, message, onClose, children }: Readonly<Props>): 
   return (
     <DialogWindow label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <FadeIn style={[styles.card, margins]}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            <AppText role="heading" variant="title" isCentred style={styles.title}>
-              {title}
-            </AppText>
-            {message !== undefined && (
-              <AppText color="secondary" isCentred>
-                {message}
+        <FadeIn onAccessibilityEscape={onClose} style={[styles.card, margins]}>
+          {/* A dialog scrolls, so it need not inherit the limit of the header that opened it. */}
+          <FontScaleLimit limit={Infinity}>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              <AppText role="heading" variant="title" isCentred style={styles.title}>
+                {title}
               </AppText>
-            )}
-            {children}
-            <View style={styles.closeButton}>
-              <IconButton icon="close" label="Close" variant="plain" onPress={onClose} />
-            </View>
-          </ScrollView>
+              {message !== undefined && (
+                <AppText color="secondary" isCentred>
+                  {message}
+                </AppText>
+              )}
+              {children}
+              <View style={styles.closeButton}>
+                <IconButton icon="close" label="Close" variant="plain" onPress={onClose} />
+              </View>
+            </ScrollView>
+          </FontScaleLimit>
         </FadeIn>
       </KeyboardAvoidingView>
     </DialogWindow>

@@ -42,9 +42,13 @@ const styles = StyleSheet.create({
   row: {
     minHeight: SIZES.control,
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: SPACING.md,
+    alignContent: "center",
+    justifyContent: "flex-end",
+    columnGap: SPACING.md,
     paddingVertical: SPACING.sm,
   },
-  text: { flex: 1 },
+  // A wide `trailing` wraps instead of squeezing the text.
+  text: { flexGrow: 1, flexBasis: "55%" },
 });

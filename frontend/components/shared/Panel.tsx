@@ -1,11 +1,13 @@
 import type { ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { useIsWideLayout } from "../../hooks/useIsWideLayout";
 import { useScreenPadding } from "../../hooks/useScreenPadding";
 import { createThemedStyles, RADII, SHADOWS, SIZES, SPACING } from "../../styles/theme";
 import { useCanvasScreenLayout } from "./CanvasScreen";
 import { createSizeListener } from "./createSizeListener";
 import { PanelFocusScope } from "./PanelFocusScope";
+import { PanelScrollView } from "./PanelScrollView";
 import { SidePanel } from "./SidePanel";
 
 interface Props {
@@ -28,15 +30,14 @@ function BottomPanel({ footer, children }: Readonly<Props>): ReactNode {
   const styles = useStyles();
   const { paddingBottom } = useScreenPadding();
   const { setBottomPanelHeight } = useCanvasScreenLayout();
+  const isLargeText = useIsLargeText();
   return (
     <View
-      style={[styles.panel, { paddingBottom }]}
+      style={[styles.panel, isLargeText && styles.tall, { paddingBottom }]}
       onLayout={createSizeListener(({ height }) => setBottomPanelHeight(height))}
     >
-      <ScrollView bounces={false} contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
-      {footer !== undefined && <View style={styles.content}>{footer}</View>}
+      <PanelScrollView hasFooter={footer !== undefined}>{children}</PanelScrollView>
+      {footer !== undefined && <View style={styles.footer}>{footer}</View>}
     </View>
   );
 }
@@ -56,5 +57,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
     ...SHADOWS.sheet,
   },
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  tall: { maxHeight: "62%" },
+  footer: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
 }));

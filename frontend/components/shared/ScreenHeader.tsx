@@ -2,9 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useAutoFocus } from "../../hooks/useAutoFocus";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { useScreenPadding } from "../../hooks/useScreenPadding";
-import { createThemedStyles, RADII, SHADOWS, SIZES, SPACING } from "../../styles/theme";
+import { createThemedStyles, SHADOWS, SIZES, SPACING } from "../../styles/theme";
 import { AppText } from "./AppText";
+import { FontScaleLimit } from "./FontScaleLimit";
 import { IconButton } from "./IconButton";
 
 interface Props {
@@ -30,31 +32,40 @@ export function ScreenHeader({
   const navigation = useNavigation();
   const { paddingTop, paddingLeft, paddingRight } = useScreenPadding();
   const isPillCentred = useWindowDimensions().width > SIZES.readableWidth;
+  const isLargeText = useIsLargeText();
   const focusRef = useAutoFocus({ contentKey: title });
   return (
     <View style={[styles.header, { paddingTop, paddingLeft, paddingRight }]}>
       <View style={styles.row}>
         <IconButton icon="arrow-left" label="Back" onPress={onBack ?? navigation.goBack} />
-        <View style={[styles.pill, isPillCentred ? styles.centredPill : styles.fullPill]}>
-          <AppText
-            ref={focusRef}
-            role="heading"
-            variant="subtitle"
-            numberOfLines={1}
-            style={styles.title}
-          >
-            {title}
-          </AppText>
-          {detail !== undefined && (
+        <View
+          style={[
+            styles.pill,
+            isPillCentred ? styles.centredPill : styles.fullPill,
+            isLargeText && styles.wrappingPill,
+          ]}
+        >
+          <FontScaleLimit>
             <AppText
-              variant="captionBold"
-              color="secondary"
-              numberOfLines={1}
-              style={styles.detail}
+              ref={focusRef}
+              role="heading"
+              variant="subtitle"
+              numberOfLines={isLargeText ? 2 : 1}
+              style={styles.title}
             >
-              {detail}
+              {title}
             </AppText>
-          )}
+            {detail !== undefined && (
+              <AppText
+                variant="captionBold"
+                color="secondary"
+                numberOfLines={1}
+                style={styles.detail}
+              >
+                {detail}
+              </AppText>
+            )}
+          </FontScaleLimit>
         </View>
         {actions ?? (isPillCentred && <View style={styles.actionSpacer} />)}
       </View>
@@ -77,19 +88,22 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: "center",
     justifyContent: "space-between",
     gap: 10,
+    pointerEvents: "box-none",
   },
   pill: {
     minHeight: SIZES.touchTarget,
     flexDirection: "row",
     alignItems: "center",
-    borderRadius: RADII.round,
+    justifyContent: "space-between",
+    borderRadius: SIZES.touchTarget / 2,
     backgroundColor: colors.surface,
     ...SHADOWS.floating,
   },
-  fullPill: { flex: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
-  centredPill: { flexShrink: 1, gap: SPACING.lg, paddingHorizontal: SPACING.xl },
+  fullPill: { flex: 1, columnGap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  centredPill: { flexShrink: 1, columnGap: SPACING.lg, paddingHorizontal: SPACING.xl },
+  wrappingPill: { flexWrap: "wrap", alignContent: "center", paddingVertical: SPACING.xs },
   actionSpacer: { width: SIZES.touchTarget },
   title: { flexShrink: 1 },
   // The detail is truncated before the title is.
-  detail: { flexGrow: 1, flexShrink: 1000, textAlign: "right" },
+  detail: { flexShrink: 1000 },
 }));

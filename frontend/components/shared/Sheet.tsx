@@ -85,13 +85,16 @@ interface ContentProps extends Pick<Props, "contentKey" | "children"> {
 function SheetContent({ extraHeight, contentKey, children }: Readonly<ContentProps>): ReactNode {
   const styles = useStyles();
   const { paddingBottom } = useScreenPadding();
-  const { animatedIndex } = useBottomSheet();
+  const { animatedIndex, close } = useBottomSheet();
   const scrollViewRef = useScrollReset(contentKey);
   const visibleAreaStyle = useAnimatedStyle(() => ({
     marginBottom: interpolate(animatedIndex.get(), [0, 1], [extraHeight, 0], "clamp"),
   }));
   return (
-    <Animated.View style={[styles.scrollArea, visibleAreaStyle]}>
+    <Animated.View
+      onAccessibilityEscape={() => close()}
+      style={[styles.scrollArea, visibleAreaStyle]}
+    >
       <ScrollView
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
@@ -110,10 +113,12 @@ function SheetBackground({ style }: Readonly<BottomSheetBackgroundProps>): React
 /** Includes the header, so that all of it drags the sheet. */
 function SheetHandle(): ReactNode {
   const styles = useStyles();
-  const { animatedIndex, snapToIndex } = useBottomSheet();
+  const { animatedIndex, snapToIndex, close } = useBottomSheet();
   return (
     <>
-      <View style={styles.header}>{use(HeaderContext)}</View>
+      <View onAccessibilityEscape={() => close()} style={styles.header}>
+        {use(HeaderContext)}
+      </View>
       <Touchable
         aria-label="Expand or collapse"
         onPress={() => snapToIndex(animatedIndex.get() < 0.5 ? 1 : 0)}

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { useScreenPadding } from "../../hooks/useScreenPadding";
-import { useScrollReset } from "../../hooks/useScrollReset";
 import { createThemedStyles, RADII, SHADOWS, SPACING } from "../../styles/theme";
 import { useCanvasScreenLayout } from "./CanvasScreen";
+import { PanelScrollView } from "./PanelScrollView";
 
 interface Props {
   header?: ReactNode;
@@ -18,20 +18,15 @@ export function SidePanel({ header, footer, contentKey, children }: Readonly<Pro
   const styles = useStyles();
   const { paddingTop, paddingRight, paddingBottom } = useScreenPadding();
   const { sidePanelWidth } = useCanvasScreenLayout();
-  const scrollViewRef = useScrollReset(contentKey);
   return (
     <View
       style={[styles.column, { width: sidePanelWidth, paddingTop, paddingRight, paddingBottom }]}
     >
       <View style={styles.card}>
         {header !== undefined && <View style={styles.content}>{header}</View>}
-        <ScrollView
-          ref={scrollViewRef}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
+        <PanelScrollView contentKey={contentKey} hasFooter={footer !== undefined}>
           {children}
-        </ScrollView>
+        </PanelScrollView>
         {footer !== undefined && <View style={styles.content}>{footer}</View>}
       </View>
     </View>

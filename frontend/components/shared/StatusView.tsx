@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useIsShortWindow } from "../../hooks/useIsShortWindow";
 import { createThemedStyles, RADII, SIZES, SPACING } from "../../styles/theme";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
@@ -22,10 +23,11 @@ export function StatusView({
   children,
 }: Readonly<Props>): ReactNode {
   const styles = useStyles();
+  const isShortWindow = useIsShortWindow();
   return (
     <View style={styles.container}>
       {illustration}
-      {icon && (
+      {icon && !isShortWindow && (
         <View style={styles.disc}>
           <Icon name={icon} size={44} />
         </View>

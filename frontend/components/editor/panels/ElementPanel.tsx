@@ -5,7 +5,7 @@ import { getElementName, getRegionElements } from "@roomrose/core/plan/elements"
 import type { ElementType, PlanElement } from "@roomrose/core/plan/planSchema";
 import type { ReactNode } from "react";
 import { useSettings } from "../../../hooks/useSettings";
-import type { ButtonSpec } from "../ButtonRow";
+import type { ButtonSpec } from "../../shared/ButtonRow";
 import { StepButtons } from "../StepButtons";
 import type { Editor } from "../usePlanEditor";
 import { createExitButton } from "./commonTools";

@@ -4,7 +4,7 @@ import { getRegion } from "@roomrose/core/plan/regions";
 import { useState, type ReactNode } from "react";
 import { useSuggestedOpenings } from "../../../hooks/queries/tracingQueries";
 import { useSettings } from "../../../hooks/useSettings";
-import type { ButtonSpec } from "../ButtonRow";
+import type { ButtonSpec } from "../../shared/ButtonRow";
 import type { Editor } from "../usePlanEditor";
 import { createOpeningTools } from "./commonTools";
 import { OutlineMenu } from "./OutlineMenu";

@@ -2,8 +2,8 @@ import type { ComponentProps, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../../styles/theme";
 import { ActionButton } from "../../shared/ActionButton";
+import { ButtonRow, type ButtonSpec } from "../../shared/ButtonRow";
 import { Panel } from "../../shared/Panel";
-import { ButtonRow, type ButtonSpec } from "../ButtonRow";
 import { PanelHeading } from "../PanelHeading";
 
 export type Tool = ComponentProps<typeof ActionButton>;

@@ -10,15 +10,15 @@ import type { PoseSource } from "../../../lib/scanner/CameraSession";
 import { BearingBadge } from "../../camera/BearingBadge";
 import { CameraBanner } from "../../camera/CameraBanner";
 import { CameraOverlay } from "../../camera/CameraOverlay";
+import { CameraPanel } from "../../camera/CameraPanel";
 import { CameraScreen } from "../../camera/CameraScreen";
 import { CompassOverlay } from "../../camera/CompassOverlay";
 import { MiniPlan } from "../../camera/MiniPlan";
 import { NoTrackingPanel } from "../../camera/NoTrackingPanel";
 import { PanelSummary } from "../../camera/PanelSummary";
 import { useCameraSession } from "../../camera/useCameraSession";
-import { ButtonRow, type ButtonSpec } from "../../editor/ButtonRow";
 import type { NorthMethodProps } from "../../northEditor/northMethod";
-import { Panel } from "../../shared/Panel";
+import { ButtonRow, type ButtonSpec } from "../../shared/ButtonRow";
 import { useHasSettled } from "../useHasSettled";
 import { DeclinationBanner } from "./DeclinationBanner";
 import { usePlanAlignment, type SavedWorld } from "./usePlanAlignment";
@@ -137,7 +137,7 @@ export function CompassView({
       {hasFailed && wall ? (
         <NoTrackingPanel onUseSensors={onFallBack} onBack={onCancel} />
       ) : (
-        <Panel
+        <CameraPanel
           footer={<ButtonRow buttons={[{ label: "Other ways", onPress: onCancel }, action]} />}
         >
           <PanelSummary
@@ -151,7 +151,7 @@ export function CompassView({
             title={title}
             detail={detail}
           />
-        </Panel>
+        </CameraPanel>
       )}
     </CameraScreen>
   );

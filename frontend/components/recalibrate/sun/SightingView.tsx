@@ -11,6 +11,7 @@ import { selectionAsync } from "expo-haptics";
 import { useKeepAwake } from "expo-keep-awake";
 import { useState, type ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
+import { useAnnouncement } from "../../../hooks/useAnnouncement";
 import { showToast } from "../../../hooks/useToast";
 import { PanelHeading } from "../../editor/PanelHeading";
 import { Badge } from "../../shared/Badge";
@@ -91,6 +92,7 @@ export function SightingView({ wall, position, onMeasured, onBack }: Readonly<Pr
   const subject = sighting ? "wall" : target;
   const hasSettled = useHasSettled(sighting ? "wall" : "sighting");
   const isFlat = posture === "flat";
+  useAnnouncement(posture === "noGyroscope" ? null : POSTURE_BADGES[posture].label);
   return (
     <CanvasScreen
       header={

@@ -1,9 +1,9 @@
 import type { ComponentProps, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { SPACING } from "../../styles/theme";
-import { Button } from "../shared/Button";
-import { DoubleTapGuard } from "../shared/DoubleTapGuard";
-import { Row } from "../shared/Row";
+import { Button } from "./Button";
+import { DoubleTapGuard } from "./DoubleTapGuard";
+import { Row } from "./Row";
 
 export type ButtonSpec = ComponentProps<typeof Button>;
 
@@ -26,5 +26,5 @@ export function ButtonRow({ buttons }: Readonly<{ buttons: readonly ButtonSpec[]
 
 const styles = StyleSheet.create({
   row: { rowGap: SPACING.sm },
-  button: { flexGrow: 1, flexShrink: 1 },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.sm },
 });
