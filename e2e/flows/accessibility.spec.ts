@@ -34,11 +34,15 @@ async function submitField(page: Page, name: string, text: string) {
   await page.keyboard.press("Enter");
 }
 
-test("a keyboard alone imports, reads and exports a plan", async ({ page }) => {
+async function importSample(page: Page) {
   await openApp(page, { isSubscriber: true });
   await page.keyboard.press("Tab");
   await pressButton(page, "Import plan");
   await pressButton(page, /^Try the sample flat/);
+}
+
+test("a keyboard alone imports, reads and exports a plan", async ({ page }) => {
+  await importSample(page);
   await pressButton(page, /^North angle/);
   await submitField(page, "North angle", "18");
   await pressButton(page, "Use this north");
@@ -55,7 +59,20 @@ test("a keyboard alone imports, reads and exports a plan", async ({ page }) => {
   await pressButton(page, "Export");
   const download = page.waitForEvent("download", { timeout: 120_000 });
   await pressButton(page, "Export PDF");
-  expect((await download).suggestedFilename()).toMatch(/^Harbour Road.*\.pdf$/);
+  expect((await download).suggestedFilename()).toBe("Roomrose - Harbour Road.pdf");
+});
+
+test("a keyboard alone traces an outline and selects its corners", async ({ page }) => {
+  await importSample(page);
+  await pressButton(page, "North is up");
+  await pressButton(page, "Use this north");
+  await pressButton(page, "Outline");
+  await pressButton(page, /^Trace by hand/);
+  await pressButton(page, "Use a rectangle");
+  await pressButton(page, "Outline");
+  await pressButton(page, /^Adjust with buttons/);
+  await expect(getHeading(page, "Corner 1")).toBeFocused();
+  await expect(page.getByText("90.0° inside")).toBeVisible();
 });
 
 test("a keyboard alone finishes and saves a scan", async ({ page }) => {
