@@ -1,7 +1,8 @@
 import { formatBearing } from "../compass/bearing";
 import { getMountainTrigram } from "../compass/trigrams";
 import { formatAccuracy } from "../reading/accuracyNote";
-import { formatList, formatMountain } from "../reading/wording";
+import { formatMountain } from "../reading/wording";
+import { formatList } from "../text/format";
 import { findAlternativeCharts, findLeanTarget } from "./charts/chartSelection";
 import { getKuaGroup } from "./charts/eightMansions";
 import { getPeriod, type ChartType, type StarChart } from "./charts/flyingStars";

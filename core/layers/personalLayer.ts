@@ -1,5 +1,5 @@
 import { getLuoShuTrigram, getMountainTrigram, TRIGRAMS, type Trigram } from "../compass/trigrams";
-import { capitalizeText } from "../reading/wording";
+import { capitalizeText } from "../text/format";
 import { getKuaGroup, getMansion } from "./charts/eightMansions";
 import { CENTRE_PALACE } from "./charts/luoShu";
 import type { HouseholdMember } from "./household/householdSchema";

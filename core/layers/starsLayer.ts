@@ -1,6 +1,7 @@
 import { getMountainTrigram } from "../compass/trigrams";
-import { capitalizeText, formatMountain } from "../reading/wording";
+import { formatMountain } from "../reading/wording";
 import type { SpaceDocument } from "../space/documentSchema";
+import { capitalizeText } from "../text/format";
 import { getChartHighlights } from "./chartHighlights";
 import { selectChart } from "./charts/chartSelection";
 import { getPeriod, getStarChart, type PalaceStars, type StarChart } from "./charts/flyingStars";

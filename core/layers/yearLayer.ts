@@ -1,6 +1,7 @@
 import { MOUNTAINS, type Mountain } from "../compass/mountains";
 import { getMountainTrigram } from "../compass/trigrams";
-import { capitalizeText, formatList, formatMountain } from "../reading/wording";
+import { formatMountain } from "../reading/wording";
+import { capitalizeText, formatList } from "../text/format";
 import { getAnnualChart, type AnnualChart } from "./charts/annualChart";
 import { getPeriod } from "./charts/flyingStars";
 import type { Palace } from "./charts/luoShu";

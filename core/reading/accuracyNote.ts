@@ -6,8 +6,9 @@ import {
   type Direction,
 } from "../compass/bearing";
 import { getOffsetMountain, type Mountain } from "../compass/mountains";
+import { formatList } from "../text/format";
 import type { ReadingNote } from "./readingTypes";
-import { formatList, formatMountain } from "./wording";
+import { formatMountain } from "./wording";
 
 const MAX_LISTED_MOUNTAINS = 4;
 /** From this accuracy, the two ends of the range can meet in one mountain. */

@@ -1,8 +1,9 @@
 import { MOUNTAINS, type Mountain } from "../compass/mountains";
 import { getMountainTrigram } from "../compass/trigrams";
+import { capitalizeText } from "../text/format";
 import { getFenjinReadings } from "./fenjinReading";
 import type { ReadyReading } from "./readingTypes";
-import { capitalizeText, formatBearingRange, formatMountainDirection } from "./wording";
+import { formatBearingRange, formatMountainDirection } from "./wording";
 
 const KIND_NAMES: Record<Mountain["kind"], string> = {
   stem: "Heavenly stem",

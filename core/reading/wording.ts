@@ -4,16 +4,6 @@ import { getMountainTrigram } from "../compass/trigrams";
 
 export const READING_FOOTER = "Traditional guidance, for reference only";
 
-export function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
-/** Such as "Zi, Gui or Chou". Hermes has no `Intl.ListFormat`. */
-export function formatList(items: readonly string[], conjunction: "and" | "or"): string {
-  if (items.length < 2) return items.join("");
-  return `${items.slice(0, -1).join(", ")} ${conjunction} ${items[items.length - 1]}`;
-}
-
 /** Such as "Si 巳", with a no-break space. */
 export function formatMountain({ name, character }: Mountain): string {
   return `${name}\u00a0${character}`;

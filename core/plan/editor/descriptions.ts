@@ -2,9 +2,9 @@ import { getPlanAngle, normalizeAngle } from "../../geometry/angle";
 import { subtractPoints } from "../../geometry/point";
 import { getSegmentLength } from "../../geometry/segment";
 import type { LengthUnit } from "../../settings/settingsSchema";
+import { formatCounts, formatList } from "../../text/format";
 import type { SuggestedOpening } from "../../tracing/types";
 import { formatLength } from "../../units/length";
-import { formatCount } from "../describeRegion";
 import { getElementSegment } from "../elementGeometry";
 import { hasRealScale } from "../imagePlacement";
 import type { FloorPlan, PlanElement, Room } from "../planSchema";
@@ -29,12 +29,11 @@ export function describeElementSize(
 
 /** Such as "1 door and 4 windows". */
 export function describeSuggestions(suggestions: readonly SuggestedOpening[]): string {
-  return ["door", "window"]
-    .flatMap((noun) => {
-      const count = suggestions.filter(({ kind }) => kind === noun).length;
-      return count === 0 ? [] : [formatCount(count, noun)];
-    })
-    .join(" and ");
+  const counts = formatCounts(
+    ["door", "window"],
+    (noun) => suggestions.filter(({ kind }) => kind === noun).length,
+  );
+  return formatList(counts, "and");
 }
 
 /** Returns `name`, or else the first of "name 2", "name 3"… that no room has. */

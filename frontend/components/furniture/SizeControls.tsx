@@ -2,7 +2,7 @@ import { CATALOGUE } from "@roomrose/core/furniture/catalogue";
 import { resizeItem } from "@roomrose/core/furniture/editing/itemEdits";
 import { createSizeField } from "@roomrose/core/furniture/editing/sizeField";
 import type { FurnitureItem } from "@roomrose/core/furniture/furnitureSchema";
-import { capitalizeText } from "@roomrose/core/reading/wording";
+import { capitalizeText } from "@roomrose/core/text/format";
 import { formatLength } from "@roomrose/core/units/length";
 import type { ReactNode } from "react";
 import { useSettings } from "../../hooks/useSettings";

@@ -1,5 +1,5 @@
 import type { ReadingDetails } from "@roomrose/core/reading/readingTypes";
-import { capitalizeText } from "@roomrose/core/reading/wording";
+import { capitalizeText } from "@roomrose/core/text/format";
 import type { ComponentProps, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../styles/theme";

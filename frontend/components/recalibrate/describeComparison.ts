@@ -1,5 +1,5 @@
 import type { NorthComparison } from "@roomrose/core/north/recalibration";
-import { formatCount } from "@roomrose/core/plan/describeRegion";
+import { formatCount } from "@roomrose/core/text/format";
 
 export const VERDICT_BADGES = {
   agree: { tone: "success", icon: "check-circle", label: "They agree within their accuracy" },

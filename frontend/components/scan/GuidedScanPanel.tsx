@@ -1,8 +1,8 @@
 import { getPolygonArea } from "@roomrose/core/geometry/polygon";
 import { getSegmentLength } from "@roomrose/core/geometry/segment";
-import { formatCount } from "@roomrose/core/plan/describeRegion";
 import type { OpeningType } from "@roomrose/core/plan/openings";
 import { getGuidedSurfaces, getGuidedWalls } from "@roomrose/core/scan/guidedScan";
+import { formatCount } from "@roomrose/core/text/format";
 import { formatArea, formatLength } from "@roomrose/core/units/length";
 import type { ReactNode } from "react";
 import { useSettings } from "../../hooks/useSettings";

@@ -1,4 +1,5 @@
 import { MAX_NAME_LENGTH } from "@roomrose/core/space/name";
+import { capitalizeText } from "@roomrose/core/text/format";
 
 const DEFAULT_NAME = "Floor plan";
 
@@ -12,6 +13,5 @@ export function suggestSpaceName(fileName: string): string {
     .replace(/[\s_-]+/g, " ")
     .trim();
   if (name === "" || GENERATED_NAME_PATTERN.test(name)) return DEFAULT_NAME;
-  const capitalized = name[0].toUpperCase() + name.slice(1);
-  return [...capitalized].slice(0, MAX_NAME_LENGTH).join("");
+  return [...capitalizeText(name)].slice(0, MAX_NAME_LENGTH).join("");
 }

@@ -1,10 +1,10 @@
-import { formatCount } from "@roomrose/core/plan/describeRegion";
 import type { TraceMode } from "@roomrose/core/plan/editor/editorState";
 import {
   closeTrace,
   setTracedCorners,
   traceRectangle,
 } from "@roomrose/core/plan/editor/regionActions";
+import { formatCount } from "@roomrose/core/text/format";
 import type { ReactNode } from "react";
 import type { Editor } from "../usePlanEditor";
 import { createExitButton, createSnapTool } from "./commonTools";
