@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { normalizeAngle, rotatePoint } from "../geometry/angle";
 import { getSegmentMidpoint } from "../geometry/segment";
-import { transformLayout } from "../plan/transformLayout";
+import { transformLayout } from "../plan/edits/transformLayout";
 import { angleArbitrary } from "../testing/arbitraries";
 import { furnishedRoomArbitrary } from "../testing/furnitureArbitraries";
 import { createFurnishedLayout } from "../testing/furnitureFixtures";

@@ -6,11 +6,11 @@ import {
   subtractPoints,
   type Point,
 } from "../geometry/point";
+import { transformLayout } from "../plan/edits/transformLayout";
 import { convertPixelToPlan, convertPlanToPixel, getImagePlacement } from "../plan/imagePlacement";
 import type { PlanLayout } from "../plan/layout";
 import type { FloorPlan } from "../plan/planSchema";
 import { getDefaultCentre, type Region } from "../plan/regions";
-import { transformLayout } from "../plan/transformLayout";
 import type { Framing } from "./framing";
 import { applyHomography, createQuadHomography, invertHomography } from "./homography";
 import { denormalizePoint, normalizePixel } from "./quad";

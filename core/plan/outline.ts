@@ -10,10 +10,10 @@ import {
 import { findMinimum } from "../geometry/scalar";
 import { getDistanceToSegment, getRightNormal, type Segment } from "../geometry/segment";
 import { createId } from "../space/createId";
+import { createIdentity, writeOutlineNodes, type OutlineNode } from "./edits/outlineNodes";
 import { getElementPosition, getFacingVector, isOpening } from "./elementGeometry";
 import { getRegionElements } from "./elements";
 import type { PlanLayout } from "./layout";
-import { createIdentity, writeOutlineNodes, type OutlineNode } from "./outlineNodes";
 import type { PlanElement, Room } from "./planSchema";
 import { updateRegion } from "./regions";
 

@@ -1,11 +1,11 @@
 import { normalizeAngle, rotatePoint } from "../geometry/angle";
 import { scalePoint } from "../geometry/point";
 import { getPolygonEdges } from "../geometry/polygon";
-import type { PlanLayout } from "../plan/layout";
-import { renumberElements } from "../plan/outlineNodes";
-import { transformLayout } from "../plan/transformLayout";
-import { convertFloorToPlan, type PlanAnchor } from "./floor";
 import { getClosestAxisDirection, getDominantAxis } from "../geometry/wallAxis";
+import { renumberElements } from "../plan/edits/outlineNodes";
+import { transformLayout } from "../plan/edits/transformLayout";
+import type { PlanLayout } from "../plan/layout";
+import { convertFloorToPlan, type PlanAnchor } from "./floor";
 
 /** A finished scan, in floor coordinates. */
 export interface FloorScan {

@@ -1,5 +1,5 @@
 import { rotatePoint } from "../../geometry/angle";
-import { transformLayout } from "../../plan/transformLayout";
+import { transformLayout } from "../../plan/edits/transformLayout";
 import {
   createFurnishedLayout,
   createTestItem,

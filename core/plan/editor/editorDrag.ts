@@ -1,11 +1,10 @@
-import type { DragPreview } from "../../drawing/dragPreview";
+import type { DragPreview } from "../../drawing/editor/dragPreview";
 import { addPoints, type Point } from "../../geometry/point";
 import type { Segment } from "../../geometry/segment";
-import { moveCentre } from "../centre";
+import { moveCentre } from "../edits/centre";
 import { getRegionElements } from "../elements";
 import { findElementAt, findPointIndexAt } from "../hitTest";
 import { getRegion } from "../regions";
-import { snapPoint } from "../snapping";
 import {
   applyEdit,
   getSelectedElement,
@@ -15,6 +14,7 @@ import {
 } from "./editorState";
 import { startElementDrag } from "./elementDrag";
 import { setTracedCorners } from "./regionActions";
+import { snapPoint } from "./snapping";
 import { getSnapRadius, getSnapTargets, type TouchContext } from "./touchContext";
 
 interface DragFrame {

@@ -1,9 +1,9 @@
 import type { Point } from "../../geometry/point";
 import type { Polygon } from "../../geometry/polygon";
+import { findLayoutProblem } from "../edits/layoutProblems";
 import { isOpening } from "../elementGeometry";
 import { getRegionElements } from "../elements";
 import type { PlanLayout } from "../layout";
-import { findLayoutProblem } from "../layoutProblems";
 import type { OpeningType } from "../openings";
 import type { PlanElement } from "../planSchema";
 

@@ -2,10 +2,9 @@ import { getDistance, type Point } from "../../geometry/point";
 import { getPolygonArea, isPointInPolygon } from "../../geometry/polygon";
 import { findMinimum } from "../../geometry/scalar";
 import { getDistanceToSegment } from "../../geometry/segment";
-import { moveCentre } from "../centre";
+import { moveCentre } from "../edits/centre";
 import { getRegionElements } from "../elements";
 import { findElementAt, findPointIndexAt } from "../hitTest";
-import { snapPoint } from "../snapping";
 import {
   applyEdit,
   createElementMode,
@@ -16,6 +15,7 @@ import {
 } from "./editorState";
 import { createOpening } from "./elementActions";
 import { closeTrace, setTracedCorners } from "./regionActions";
+import { snapPoint } from "./snapping";
 import { getSnapRadius, getSnapTargets, type TouchContext } from "./touchContext";
 
 // Shares of a fingertip's radius.

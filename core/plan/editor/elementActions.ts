@@ -1,11 +1,11 @@
 import { getDistance, type Point } from "../../geometry/point";
 import { findMinimum } from "../../geometry/scalar";
+import { deleteOpening, getFreeWallPoint, placeOpening } from "../edits/openingEdits";
+import { deleteCorner, insertCorner } from "../edits/outlineEdits";
 import { getElementPosition } from "../elementGeometry";
 import { getRegionElements } from "../elements";
 import { hasRealScale } from "../imagePlacement";
-import { deleteOpening, getFreeWallPoint, placeOpening } from "../openingEdits";
 import type { OpeningType } from "../openings";
-import { deleteCorner, insertCorner } from "../outlineEdits";
 import type { PlanElement } from "../planSchema";
 import {
   applyEdit,

@@ -7,16 +7,16 @@ import {
   getRightNormal,
   type Segment,
 } from "../../geometry/segment";
+import { moveOpeningEnd, slideOpening } from "../edits/openingEdits";
+import { getMovedWallPath, getWallPath, moveCorner, moveWall } from "../edits/outlineEdits";
 import { getElementPosition, getElementSegment } from "../elementGeometry";
 import { findPointIndexAt } from "../hitTest";
 import type { PlanLayout } from "../layout";
-import { moveOpeningEnd, slideOpening } from "../openingEdits";
-import { getMovedWallPath, getWallPath, moveCorner, moveWall } from "../outlineEdits";
 import type { PlanElement } from "../planSchema";
 import { getRegion } from "../regions";
-import { snapPoint, snapWallDistance } from "../snapping";
 import type { EditorDrag } from "./editorDrag";
 import { applyEdit, createElementMode, getSelectedElement, type EditorState } from "./editorState";
+import { snapPoint, snapWallDistance } from "./snapping";
 import { getSnapRadius, getSnapTargets, type TouchContext } from "./touchContext";
 
 /** Returns a test of whether segments cross a wall that does not touch `movingPoints`. */

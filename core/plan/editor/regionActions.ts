@@ -1,10 +1,10 @@
 import { getBoundsCentre } from "../../drawing/viewport";
 import { interpolatePoints, type Point } from "../../geometry/point";
 import type { Polygon } from "../../geometry/polygon";
-import { findOutlineProblem, findPathProblem } from "../layoutProblems";
+import { getBoundsCorners } from "../../north/referenceLines";
+import { findOutlineProblem, findPathProblem } from "../edits/layoutProblems";
 import { addRoom, setRegionOutline } from "../outline";
 import { getPlanBounds } from "../planBounds";
-import { getBoundsCorners } from "../referenceLines";
 import {
   applyEdit,
   OVERVIEW_MODE,

@@ -1,8 +1,8 @@
 import { scalePoint } from "../../geometry/point";
 import { createImageLayout, createTestState, toPairs } from "../../testing/editorFixtures";
 import { RECTANGLE_OUTLINE, toPoints } from "../../testing/planFixtures";
+import { setPlanScale } from "../edits/scale";
 import { getFacingVector, isOpening } from "../elementGeometry";
-import { setPlanScale } from "../scale";
 import { acceptSuggestions, dismissSuggestions, getPendingSuggestions } from "./suggestions";
 
 // prettier-ignore

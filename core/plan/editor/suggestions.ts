@@ -2,10 +2,10 @@ import { getDistance } from "../../geometry/point";
 import { getPolygonEdges, type Polygon } from "../../geometry/polygon";
 import { getDistanceToSegment, getSegmentLength, getSegmentMidpoint } from "../../geometry/segment";
 import type { SuggestedOpening } from "../../tracing/types";
+import { placeOpening } from "../edits/openingEdits";
 import { getElementPosition, getElementSegment, isOpening } from "../elementGeometry";
 import { getRegionElements } from "../elements";
 import { convertPixelToPlan, convertPlanToPixel, getImagePlacement } from "../imagePlacement";
-import { placeOpening } from "../openingEdits";
 import { getRegion } from "../regions";
 import { applyEdit, type EditorState, type EditResult } from "./editorState";
 

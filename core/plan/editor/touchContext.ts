@@ -5,8 +5,8 @@ import { getDominantAxis } from "../../geometry/wallAxis";
 import type { SuggestedOpening } from "../../tracing/types";
 import { getElementSegment } from "../elementGeometry";
 import { getRegion } from "../regions";
-import type { SnapTargets } from "../snapping";
 import type { EditorState } from "./editorState";
+import type { SnapTargets } from "./snapping";
 
 /** A share of a fingertip's radius: about 9 points on the screen, at any zoom. */
 const SNAP_RADIUS_RATIO = 0.4;

@@ -2,7 +2,7 @@ import {
   createGuidesPath,
   createSegmentsPath,
   type DragPreview,
-} from "@roomrose/core/drawing/dragPreview";
+} from "@roomrose/core/drawing/editor/dragPreview";
 import type { FloorPlan } from "@roomrose/core/plan/planSchema";
 import { useImperativeHandle, useRef, type ReactNode, type Ref } from "react";
 import { StyleSheet } from "react-native";

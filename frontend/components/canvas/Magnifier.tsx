@@ -4,7 +4,7 @@ import {
   getWallsNear,
   MAGNIFIER_RADIUS,
   type DragPreview,
-} from "@roomrose/core/drawing/dragPreview";
+} from "@roomrose/core/drawing/editor/dragPreview";
 import { createViewport } from "@roomrose/core/drawing/viewport";
 import type { FloorPlan } from "@roomrose/core/plan/planSchema";
 import { useImperativeHandle, type ReactNode, type Ref } from "react";

@@ -1,4 +1,4 @@
-import { drawEditor } from "@roomrose/core/drawing/drawEditor";
+import { drawEditor } from "@roomrose/core/drawing/editor/drawEditor";
 import { ORIGIN, subtractPoints, type Point } from "@roomrose/core/geometry/point";
 import { getSegmentMidpoint } from "@roomrose/core/geometry/segment";
 import { startEditorDrag } from "@roomrose/core/plan/editor/editorDrag";

@@ -1,5 +1,5 @@
-import { drawEditablePath } from "@roomrose/core/drawing/drawHandles";
 import { drawPlan } from "@roomrose/core/drawing/drawPlan";
+import { drawEditablePath } from "@roomrose/core/drawing/editor/drawHandles";
 import type { Shape } from "@roomrose/core/drawing/shapes";
 import type { DrawingView, Viewport } from "@roomrose/core/drawing/viewport";
 import { addPoints, subtractPoints, type Point } from "@roomrose/core/geometry/point";
@@ -9,11 +9,11 @@ import {
   getSegmentLength,
   type Segment,
 } from "@roomrose/core/geometry/segment";
+import type { ReferenceLine } from "@roomrose/core/north/referenceLines";
+import { snapPoint, type SnapResult } from "@roomrose/core/plan/editor/snapping";
 import { findPointIndexAt } from "@roomrose/core/plan/hitTest";
 import type { PlanLayout } from "@roomrose/core/plan/layout";
 import { getCloseUpBounds, getPlanBounds } from "@roomrose/core/plan/planBounds";
-import type { ReferenceLine } from "@roomrose/core/plan/referenceLines";
-import { snapPoint, type SnapResult } from "@roomrose/core/plan/snapping";
 import { selectionAsync } from "expo-haptics";
 import { useRef, useState, type ReactNode } from "react";
 import { DragLayer } from "../canvas/DragLayer";

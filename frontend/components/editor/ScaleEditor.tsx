@@ -1,8 +1,8 @@
 import { getSegmentLength } from "@roomrose/core/geometry/segment";
+import { getReferenceLines, type ReferenceLine } from "@roomrose/core/north/referenceLines";
+import { setPlanScale } from "@roomrose/core/plan/edits/scale";
 import { hasRealScale } from "@roomrose/core/plan/imagePlacement";
 import type { PlanLayout } from "@roomrose/core/plan/layout";
-import { getReferenceLines, type ReferenceLine } from "@roomrose/core/plan/referenceLines";
-import { setPlanScale } from "@roomrose/core/plan/scale";
 import { formatLength } from "@roomrose/core/units/length";
 import { createLengthField } from "@roomrose/core/units/lengthField";
 import { useMemo, useState, type ReactNode } from "react";

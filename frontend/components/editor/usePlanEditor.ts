@@ -1,4 +1,4 @@
-import type { EditorScene } from "@roomrose/core/drawing/drawEditor";
+import type { EditorScene } from "@roomrose/core/drawing/editor/drawEditor";
 import type { Polygon } from "@roomrose/core/geometry/polygon";
 import {
   applyEdit,

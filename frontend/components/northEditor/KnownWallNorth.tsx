@@ -1,5 +1,5 @@
 import type { Segment } from "@roomrose/core/geometry/segment";
-import { getNorthFromWall } from "@roomrose/core/plan/manualNorth";
+import { getNorthFromWall } from "@roomrose/core/north/manualNorth";
 import { useState, type ReactNode } from "react";
 import { ScreenHeader } from "../shared/ScreenHeader";
 import type { NorthMethodProps } from "./northMethod";

@@ -1,7 +1,7 @@
 import { drawRing } from "@roomrose/core/drawing/drawRing";
 import { drawRingLabels } from "@roomrose/core/drawing/drawRingLabels";
-import { drawDialFace, getDialRing } from "@roomrose/core/drawing/northDial";
 import type { RingGeometry, RingPlacement } from "@roomrose/core/drawing/ringGeometry";
+import { drawDialFace, getDialRing } from "@roomrose/core/north/drawing/northDial";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated";

@@ -3,7 +3,7 @@ import { drawFacingArrow } from "@roomrose/core/drawing/drawSelection";
 import type { Shape } from "@roomrose/core/drawing/shapes";
 import { toScreenPoint, type Viewport } from "@roomrose/core/drawing/viewport";
 import type { Segment } from "@roomrose/core/geometry/segment";
-import { getNorthFromArrow } from "@roomrose/core/plan/manualNorth";
+import { getNorthFromArrow } from "@roomrose/core/north/manualNorth";
 import { useState, type ReactNode } from "react";
 import { LineCanvas } from "../editor/LineCanvas";
 import { PanelHeading } from "../editor/PanelHeading";

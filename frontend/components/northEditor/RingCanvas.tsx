@@ -1,9 +1,9 @@
 import { drawPlan } from "@roomrose/core/drawing/drawPlan";
-import { getDialPlacement, getDialRing } from "@roomrose/core/drawing/northDial";
 import { getRingBounds } from "@roomrose/core/drawing/ringGeometry";
 import { toPlanPoint, type DrawingView } from "@roomrose/core/drawing/viewport";
 import { getAngleDifference, getPlanAngle, toDegrees } from "@roomrose/core/geometry/angle";
 import { getDistance, subtractPoints, type Point } from "@roomrose/core/geometry/point";
+import { getDialPlacement, getDialRing } from "@roomrose/core/north/drawing/northDial";
 import type { PlanLayout } from "@roomrose/core/plan/layout";
 import { memo, useMemo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";

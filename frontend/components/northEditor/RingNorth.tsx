@@ -1,5 +1,5 @@
+import { createManualNorth } from "@roomrose/core/north/manualNorth";
 import type { PlanLayout } from "@roomrose/core/plan/layout";
-import { createManualNorth } from "@roomrose/core/plan/manualNorth";
 import type { NorthMeasurement } from "@roomrose/core/space/document";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";

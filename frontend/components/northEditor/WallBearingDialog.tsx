@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import type { KnownBearing } from "@roomrose/core/plan/manualNorth";
+import type { KnownBearing } from "@roomrose/core/north/manualNorth";
 import { bearingField, declinationField, formatDeclination } from "@roomrose/core/units/angleField";
 import type { ReactNode } from "react";
 import { useController, useForm } from "react-hook-form";

@@ -8,12 +8,12 @@ import {
   reverseSegment,
   type Segment,
 } from "@roomrose/core/geometry/segment";
-import type { PlanLayout } from "@roomrose/core/plan/layout";
 import {
   getReferenceLines,
   orientOutward,
   type ReferenceLine,
-} from "@roomrose/core/plan/referenceLines";
+} from "@roomrose/core/north/referenceLines";
+import type { PlanLayout } from "@roomrose/core/plan/layout";
 import { useMemo, useState, type ReactNode } from "react";
 import { LineCanvas } from "../editor/LineCanvas";
 import { PanelHeading } from "../editor/PanelHeading";

@@ -1,5 +1,5 @@
 import { addPoints } from "@roomrose/core/geometry/point";
-import { moveCentre, resetCentre } from "@roomrose/core/plan/centre";
+import { moveCentre, resetCentre } from "@roomrose/core/plan/edits/centre";
 import { getRegion, isCentreOutside } from "@roomrose/core/plan/regions";
 import type { ReactNode } from "react";
 import { useSettings } from "../../../hooks/useSettings";

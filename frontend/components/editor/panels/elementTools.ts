@@ -2,19 +2,19 @@ import { addPoints, getDotProduct } from "@roomrose/core/geometry/point";
 import { getSegmentDirection } from "@roomrose/core/geometry/segment";
 import { createOpening, splitWall } from "@roomrose/core/plan/editor/elementActions";
 import {
-  getElementPosition,
-  getElementSegment,
-  getFacingVector,
-} from "@roomrose/core/plan/elementGeometry";
-import {
   getFreeWallPoint,
   setMainDoor,
   setOpeningWidth,
   slideOpening,
   switchOpeningType,
-} from "@roomrose/core/plan/openingEdits";
+} from "@roomrose/core/plan/edits/openingEdits";
+import { moveCorner, moveWall } from "@roomrose/core/plan/edits/outlineEdits";
+import {
+  getElementPosition,
+  getElementSegment,
+  getFacingVector,
+} from "@roomrose/core/plan/elementGeometry";
 import { getOpeningWidth } from "@roomrose/core/plan/openings";
-import { moveCorner, moveWall } from "@roomrose/core/plan/outlineEdits";
 import type { PlanElement } from "@roomrose/core/plan/planSchema";
 import type { Editor } from "../usePlanEditor";
 import { createOpeningTools, createSnapTool, OPENING_ICONS } from "./commonTools";

@@ -2,7 +2,7 @@ import type { Segment } from "@roomrose/core/geometry/segment";
 import { resolveNorth } from "@roomrose/core/north/declination";
 import { drawWallGuide } from "@roomrose/core/north/drawing/drawWallGuide";
 import { convertNorthToPlan } from "@roomrose/core/north/planAlignment";
-import { getReferenceLines } from "@roomrose/core/plan/referenceLines";
+import { getReferenceLines } from "@roomrose/core/north/referenceLines";
 import { useEffect, type ReactNode } from "react";
 import { useStore } from "zustand";
 import { useDeclination } from "../../../hooks/useDeclination";

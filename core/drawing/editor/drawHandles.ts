@@ -1,7 +1,7 @@
-import type { Point } from "../geometry/point";
-import { createCirclePath, createLinePath } from "./paths";
-import { createPathShape, type DrawingColor, type Shape } from "./shapes";
-import { toScreenPoint, toScreenPoints, type Viewport } from "./viewport";
+import type { Point } from "../../geometry/point";
+import { createCirclePath, createLinePath } from "../paths";
+import { createPathShape, type DrawingColor, type Shape } from "../shapes";
+import { toScreenPoint, toScreenPoints, type Viewport } from "../viewport";
 
 const HANDLE_RADIUS = 6;
 const HALO_RADIUS = 17;

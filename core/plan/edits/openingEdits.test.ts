@@ -1,6 +1,7 @@
-import { getElementNear, toPairs } from "../testing/editorFixtures";
-import { createTestLayout } from "../testing/planFixtures";
-import { getFacingVector } from "./elementGeometry";
+import { getElementNear, toPairs } from "../../testing/editorFixtures";
+import { createTestLayout } from "../../testing/planFixtures";
+import { getFacingVector } from "../elementGeometry";
+import { addOpening } from "../openings";
 import {
   getFreeWallPoint,
   moveOpeningEnd,
@@ -10,7 +11,6 @@ import {
   slideOpening,
   switchOpeningType,
 } from "./openingEdits";
-import { addOpening } from "./openings";
 
 function createDoor(x, y, width = 1) {
   return { type: "door", roomId: null, position: { x, y }, width };

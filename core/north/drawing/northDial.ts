@@ -1,17 +1,17 @@
-import { getImageBounds } from "../plan/imagePlacement";
-import type { FloorPlan } from "../plan/planSchema";
-import { drawCentreMark } from "./drawPlan";
-import { createRadialPaths, drawRays } from "./drawRays";
-import { createArrowPath } from "./paths";
+import { drawCentreMark } from "../../drawing/drawPlan";
+import { createRadialPaths, drawRays } from "../../drawing/drawRays";
+import { createArrowPath } from "../../drawing/paths";
 import {
   getRingBounds,
   getRingGeometry,
   getRingPlacement,
   type RingGeometry,
   type RingPlacement,
-} from "./ringGeometry";
-import { createPathShape, type Shape } from "./shapes";
-import { fitViewport, getBoundsCentre, type DrawingView } from "./viewport";
+} from "../../drawing/ringGeometry";
+import { createPathShape, type Shape } from "../../drawing/shapes";
+import { fitViewport, getBoundsCentre, type DrawingView } from "../../drawing/viewport";
+import { getImageBounds } from "../../plan/imagePlacement";
+import type { FloorPlan } from "../../plan/planSchema";
 
 /** The face spans the image's longer side, because a printed north arrow lies outside the outline. */
 export function getDialPlacement(plan: FloorPlan): RingPlacement {

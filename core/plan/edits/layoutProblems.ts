@@ -1,11 +1,11 @@
-import { getCrossProduct, type Point } from "../geometry/point";
-import { isSimplePolygon, type Polygon } from "../geometry/polygon";
-import { doSegmentsCross, getPathSegments } from "../geometry/segment";
-import { MAX_ELEMENTS } from "../space/documentSchema";
-import { getRegionElements } from "./elements";
-import type { PlanLayout } from "./layout";
-import { MAX_OUTLINE_CORNERS, MAX_ROOMS } from "./planSchema";
-import { getRegion } from "./regions";
+import { getCrossProduct, type Point } from "../../geometry/point";
+import { isSimplePolygon, type Polygon } from "../../geometry/polygon";
+import { doSegmentsCross, getPathSegments } from "../../geometry/segment";
+import { MAX_ELEMENTS } from "../../space/documentSchema";
+import { getRegionElements } from "../elements";
+import type { PlanLayout } from "../layout";
+import { MAX_OUTLINE_CORNERS, MAX_ROOMS } from "../planSchema";
+import { getRegion } from "../regions";
 
 // Each function returns the reason to show the user, or null when there is no problem.
 

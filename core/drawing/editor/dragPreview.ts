@@ -1,17 +1,17 @@
-import { addPoints, scalePoint, type Point } from "../geometry/point";
-import { getPolygonEdges } from "../geometry/polygon";
-import { clampNumber } from "../geometry/scalar";
-import { getDistanceToSegment, getSegmentDirection, type Segment } from "../geometry/segment";
-import type { FloorPlan } from "../plan/planSchema";
-import type { SnapResult } from "../plan/snapping";
-import { createLinePath } from "./paths";
+import { addPoints, scalePoint, type Point } from "../../geometry/point";
+import { getPolygonEdges } from "../../geometry/polygon";
+import { clampNumber } from "../../geometry/scalar";
+import { getDistanceToSegment, getSegmentDirection, type Segment } from "../../geometry/segment";
+import type { SnapResult } from "../../plan/editor/snapping";
+import type { FloorPlan } from "../../plan/planSchema";
+import { createLinePath } from "../paths";
 import {
   expandBounds,
   toScreenPoint,
   toScreenPoints,
   type DrawingView,
   type Viewport,
-} from "./viewport";
+} from "../viewport";
 
 export const MAGNIFIER_RADIUS = 54;
 /** From the dragged point to the magnifier's centre: enough to clear a fingertip. */

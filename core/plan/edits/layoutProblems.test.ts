@@ -1,9 +1,9 @@
-import { getUnitVector } from "../geometry/angle";
-import { MAX_ELEMENTS } from "../space/documentSchema";
-import { createTestLayout, RECTANGLE_OUTLINE, toPoints } from "../testing/planFixtures";
+import { getUnitVector } from "../../geometry/angle";
+import { MAX_ELEMENTS } from "../../space/documentSchema";
+import { createTestLayout, RECTANGLE_OUTLINE, toPoints } from "../../testing/planFixtures";
+import { addRoom } from "../outline";
+import { MAX_OUTLINE_CORNERS, MAX_ROOMS } from "../planSchema";
 import { findLayoutProblem, findOutlineProblem } from "./layoutProblems";
-import { addRoom } from "./outline";
-import { MAX_OUTLINE_CORNERS, MAX_ROOMS } from "./planSchema";
 
 const layout = addRoom(createTestLayout(), "Study", RECTANGLE_OUTLINE);
 

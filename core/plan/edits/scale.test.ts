@@ -1,9 +1,9 @@
 import fc from "fast-check";
-import { getDistance } from "../geometry/point";
-import { outlineArbitrary } from "../testing/arbitraries";
-import { createImageLayout } from "../testing/editorFixtures";
-import { createTestDocument } from "../testing/planFixtures";
-import { convertPlanToPixel, getImagePlacement, hasRealScale } from "./imagePlacement";
+import { getDistance } from "../../geometry/point";
+import { outlineArbitrary } from "../../testing/arbitraries";
+import { createImageLayout } from "../../testing/editorFixtures";
+import { createTestDocument } from "../../testing/planFixtures";
+import { convertPlanToPixel, getImagePlacement, hasRealScale } from "../imagePlacement";
 import { setPlanScale } from "./scale";
 
 function assertForAnyScale(check) {

@@ -1,6 +1,6 @@
-import type { Point } from "../geometry/point";
-import type { PlanLayout } from "./layout";
-import { getDefaultCentre, getRegion, updateRegion } from "./regions";
+import type { Point } from "../../geometry/point";
+import type { PlanLayout } from "../layout";
+import { getDefaultCentre, getRegion, updateRegion } from "../regions";
 
 export function moveCentre(layout: PlanLayout, roomId: string | null, centre: Point): PlanLayout {
   return { ...layout, plan: updateRegion(layout.plan, roomId, { centre, isCentreManual: true }) };

@@ -1,15 +1,15 @@
-import { interpolatePoints, type Point } from "../geometry/point";
-import { clampNumber, findMinimum } from "../geometry/scalar";
+import { interpolatePoints, type Point } from "../../geometry/point";
+import { clampNumber, findMinimum } from "../../geometry/scalar";
 import {
   getDistanceToSegment,
   getProjectionRatio,
   getSegmentLength,
   getSegmentMidpoint,
   type Segment,
-} from "../geometry/segment";
-import { getElementPosition, getElementSegment, isOpening } from "./elementGeometry";
-import { getRegionElements, updateElement } from "./elements";
-import type { PlanLayout } from "./layout";
+} from "../../geometry/segment";
+import { getElementPosition, getElementSegment, isOpening } from "../elementGeometry";
+import { getRegionElements, updateElement } from "../elements";
+import type { PlanLayout } from "../layout";
 import {
   addOpening,
   fitOpeningToWall,
@@ -17,8 +17,8 @@ import {
   groupOpeningsByWall,
   sortAlongWall,
   type NewOpening,
-} from "./openings";
-import type { PlanElement } from "./planSchema";
+} from "../openings";
+import type { PlanElement } from "../planSchema";
 
 const MIN_OPENING_WIDTH_M = 0.1;
 const ROUNDING_ERROR_M = 1e-9;

@@ -1,7 +1,7 @@
-import { scalePoint } from "../geometry/point";
-import { getSegmentLength, type Segment } from "../geometry/segment";
-import { getImagePlacement } from "./imagePlacement";
-import type { PlanLayout } from "./layout";
+import { scalePoint } from "../../geometry/point";
+import { getSegmentLength, type Segment } from "../../geometry/segment";
+import { getImagePlacement } from "../imagePlacement";
+import type { PlanLayout } from "../layout";
 import { transformLayout } from "./transformLayout";
 
 /** Rescales the plan and its image so that `line`, in plan coordinates, is `lengthM` long. */

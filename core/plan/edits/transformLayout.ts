@@ -1,7 +1,7 @@
-import { getPlanAngle, getUnitVector } from "../geometry/angle";
-import { addPoints, subtractPoints, type Point } from "../geometry/point";
-import type { PlanLayout } from "./layout";
-import type { Region } from "./regions";
+import { getPlanAngle, getUnitVector } from "../../geometry/angle";
+import { addPoints, subtractPoints, type Point } from "../../geometry/point";
+import type { PlanLayout } from "../layout";
+import type { Region } from "../regions";
 
 /**
  * Applies `transformPoint` to all geometry. Furniture keeps its real size.

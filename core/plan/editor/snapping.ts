@@ -1,5 +1,5 @@
-import { getUnitVector } from "../geometry/angle";
-import { areParallel, getDistanceToLine, intersectLines } from "../geometry/line";
+import { getUnitVector } from "../../geometry/angle";
+import { areParallel, getDistanceToLine, intersectLines } from "../../geometry/line";
 import {
   addPoints,
   getDistance,
@@ -7,8 +7,8 @@ import {
   interpolatePoints,
   subtractPoints,
   type Point,
-} from "../geometry/point";
-import { findMinimum } from "../geometry/scalar";
+} from "../../geometry/point";
+import { findMinimum } from "../../geometry/scalar";
 import {
   getDistanceBetweenSegments,
   getDistanceToSegment,
@@ -16,7 +16,7 @@ import {
   getRightNormal,
   getSegmentMidpoint,
   type Segment,
-} from "../geometry/segment";
+} from "../../geometry/segment";
 
 /** Lines that meet at less than this angle give an unstable intersection. */
 const MIN_CORNER_ANGLE_DEG = 20;

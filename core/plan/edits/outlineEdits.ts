@@ -1,13 +1,14 @@
-import { areParallel, intersectLines } from "../geometry/line";
-import { addPoints, getDistance, scalePoint, type Point } from "../geometry/point";
+import { areParallel, intersectLines } from "../../geometry/line";
+import { addPoints, getDistance, scalePoint, type Point } from "../../geometry/point";
 import {
   getDistanceToSegment,
   getProjectionRatio,
   getRightNormal,
   type Segment,
-} from "../geometry/segment";
-import { getElementPosition, getElementSegment } from "./elementGeometry";
-import type { PlanLayout } from "./layout";
+} from "../../geometry/segment";
+import { getElementPosition, getElementSegment } from "../elementGeometry";
+import type { PlanLayout } from "../layout";
+import type { PlanElement } from "../planSchema";
 import {
   createIdentity,
   createOutlineNode,
@@ -15,7 +16,6 @@ import {
   writeOutlineNodes,
   type OutlineNode,
 } from "./outlineNodes";
-import type { PlanElement } from "./planSchema";
 
 // These edits can produce a crossing outline, so that a drag can preview it. Check the result
 // with `findLayoutProblem` before keeping it.

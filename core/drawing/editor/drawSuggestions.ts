@@ -1,9 +1,9 @@
-import { getSegmentMidpoint } from "../geometry/segment";
-import type { SuggestedOpening } from "../tracing/types";
+import { getSegmentMidpoint } from "../../geometry/segment";
+import type { SuggestedOpening } from "../../tracing/types";
+import { drawBadge } from "../drawBadge";
+import { createPathShape, type Shape } from "../shapes";
+import { toScreenPoint, type Viewport } from "../viewport";
 import { createSegmentsPath } from "./dragPreview";
-import { drawBadge } from "./drawBadge";
-import { createPathShape, type Shape } from "./shapes";
-import { toScreenPoint, type Viewport } from "./viewport";
 
 const BADGE_RADIUS = 7;
 const BADGE_LETTERS = { door: "D", window: "W" };

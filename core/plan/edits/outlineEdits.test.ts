@@ -1,12 +1,16 @@
 import fc from "fast-check";
-import { getDistance } from "../geometry/point";
-import { outlineArbitrary } from "../testing/arbitraries";
-import { getElementNear, toPairs } from "../testing/editorFixtures";
-import { createBedroomLayout, createTestLayout, RECTANGLE_OUTLINE } from "../testing/planFixtures";
-import { getElementPosition, getFacingVector, isOpening } from "./elementGeometry";
-import { getRegionElements, setElementLabel } from "./elements";
+import { getDistance } from "../../geometry/point";
+import { outlineArbitrary } from "../../testing/arbitraries";
+import { getElementNear, toPairs } from "../../testing/editorFixtures";
+import {
+  createBedroomLayout,
+  createTestLayout,
+  RECTANGLE_OUTLINE,
+} from "../../testing/planFixtures";
+import { getElementPosition, getFacingVector, isOpening } from "../elementGeometry";
+import { getRegionElements, setElementLabel } from "../elements";
+import { addOpening } from "../openings";
 import { findLayoutProblem } from "./layoutProblems";
-import { addOpening } from "./openings";
 import { deleteCorner, insertCorner, moveCorner, moveWall } from "./outlineEdits";
 
 function getVertices(layout) {

@@ -1,12 +1,12 @@
-import type { Point } from "../geometry/point";
-import { toCounterClockwise } from "../geometry/polygon";
-import { createId } from "../space/createId";
-import { isOpening } from "./elementGeometry";
-import { getRegionElements } from "./elements";
-import type { PlanLayout } from "./layout";
-import { groupOpeningsByWall, refitOpenings } from "./openings";
-import type { PlanElement } from "./planSchema";
-import { getDefaultCentre, getRegion, getRegionIds, updateRegion } from "./regions";
+import type { Point } from "../../geometry/point";
+import { toCounterClockwise } from "../../geometry/polygon";
+import { createId } from "../../space/createId";
+import { isOpening } from "../elementGeometry";
+import { getRegionElements } from "../elements";
+import type { PlanLayout } from "../layout";
+import { groupOpeningsByWall, refitOpenings } from "../openings";
+import type { PlanElement } from "../planSchema";
+import { getDefaultCentre, getRegion, getRegionIds, updateRegion } from "../regions";
 
 export type ElementIdentity = Pick<PlanElement, "id" | "label">;
 

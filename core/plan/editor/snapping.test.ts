@@ -1,11 +1,11 @@
 import fc from "fast-check";
-import { rotatePoint } from "../geometry/angle";
-import { getDistance, ORIGIN } from "../geometry/point";
-import { getPolygonEdges } from "../geometry/polygon";
-import { getDominantAxis } from "../geometry/wallAxis";
-import { angleArbitrary, outlineArbitrary } from "../testing/arbitraries";
-import { toPairs } from "../testing/editorFixtures";
-import { RECTANGLE_OUTLINE, toPoints } from "../testing/planFixtures";
+import { rotatePoint } from "../../geometry/angle";
+import { getDistance, ORIGIN } from "../../geometry/point";
+import { getPolygonEdges } from "../../geometry/polygon";
+import { getDominantAxis } from "../../geometry/wallAxis";
+import { angleArbitrary, outlineArbitrary } from "../../testing/arbitraries";
+import { toPairs } from "../../testing/editorFixtures";
+import { RECTANGLE_OUTLINE, toPoints } from "../../testing/planFixtures";
 import { snapPoint, snapWallDistance } from "./snapping";
 
 const RADIUS = 0.2;

@@ -1,11 +1,11 @@
 import { getDotProduct, subtractPoints, type Point } from "../geometry/point";
 import { getPolygonEdges, type Bounds } from "../geometry/polygon";
 import { getRightNormal, reverseSegment, type Segment } from "../geometry/segment";
-import { getRegionName } from "./describeRegion";
-import { getElementSegment } from "./elementGeometry";
-import { getElementName } from "./elements";
-import { getImageBounds } from "./imagePlacement";
-import type { PlanLayout } from "./layout";
+import { getRegionName } from "../plan/describeRegion";
+import { getElementSegment } from "../plan/elementGeometry";
+import { getElementName } from "../plan/elements";
+import { getImageBounds } from "../plan/imagePlacement";
+import type { PlanLayout } from "../plan/layout";
 
 /** A line whose bearing or length the user knows. It faces along its right normal. */
 export interface ReferenceLine {

@@ -1,8 +1,8 @@
-import { getElementNear } from "../testing/editorFixtures";
-import { createTestLayout, toPoints } from "../testing/planFixtures";
+import { getElementNear } from "../../testing/editorFixtures";
+import { createTestLayout, toPoints } from "../../testing/planFixtures";
+import { isCentreOutside } from "../regions";
 import { moveCentre, resetCentre } from "./centre";
 import { moveWall } from "./outlineEdits";
-import { isCentreOutside } from "./regions";
 
 const layout = createTestLayout();
 const moved = moveCentre(layout, null, { x: 1, y: 1 });
