@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import { createTestDocument, RECTANGLE_OUTLINE } from "@roomrose/core/testing/planFixtures";
 import {
+  expectHeading,
   getButton,
   getVisibleText,
   openApp,
@@ -10,15 +11,13 @@ import {
 } from "../support/app";
 import {
   confirmNorthIsUp,
-  expectHeading,
   measureOutline,
   measureSample,
   openSampleNorthStep,
   startHandTrace,
-  tapPoints,
 } from "../support/editing";
 import { expect, test } from "../support/test";
-import { dragFinger } from "../support/touch";
+import { dragFinger, tapPoints } from "../support/touch";
 
 async function expectText(page: Page, text: string | RegExp) {
   await expect(getVisibleText(page, text)).toBeVisible();

@@ -4,10 +4,17 @@ import { getHandlePoints } from "@roomrose/core/furniture/editing/itemDrag";
 import { rotatePoint } from "@roomrose/core/geometry/angle";
 import { createFurnishedBedroom } from "@roomrose/core/testing/furnitureFixtures";
 import { createBedroomLayout } from "@roomrose/core/testing/planFixtures";
-import { getButton, getVisibleText, openSpace, setDevOption, tapButton } from "../support/app";
+import {
+  fillFields,
+  getButton,
+  getVisibleText,
+  openSpace,
+  setDevOption,
+  tapButton,
+  tapRadio,
+} from "../support/app";
 import { measureViewport, tapPlanPoint } from "../support/canvas";
 import { openFurniture } from "../support/furniture";
-import { fillFields, tapRadio } from "../support/layers";
 import { expect, test } from "../support/test";
 import { dragFinger } from "../support/touch";
 

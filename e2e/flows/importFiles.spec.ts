@@ -2,7 +2,7 @@ import { MAX_PDF_PAGES } from "@roomrose/core/imaging/limits";
 import { MAX_FILE_BYTES } from "@roomrose/core/space/fileName";
 import sharp from "sharp";
 import { TIMEOUT_SECONDS } from "../../frontend/lib/imageWorker/WorkerSession";
-import { getButton, openApp, tapButton } from "../support/app";
+import { expectHeading, getButton, openApp, tapButton } from "../support/app";
 import {
   createPdf,
   rasterizeSample,
@@ -15,7 +15,6 @@ import {
 import {
   expectRefusal,
   finishImport,
-  getStepTitle,
   hangWorkerPage,
   openImport,
   pickFile,
@@ -82,7 +81,7 @@ test("a worker page that hangs is reported and restarted", async ({ page }) => {
   await expectRefusal(page, "took too long");
 
   await pickFile(page, photo);
-  await expect(getStepTitle(page, "Set north")).toBeVisible();
+  await expectHeading(page, "Set north");
 });
 
 test("opening can be cancelled, and the next file opens", async ({ page }) => {
@@ -96,7 +95,7 @@ test("opening can be cancelled, and the next file opens", async ({ page }) => {
   await expect(page.getByText("Couldn't open this file")).toBeHidden();
 
   await tapButton(page, "Try the sample flat");
-  await expect(getStepTitle(page, "Set north")).toBeVisible();
+  await expectHeading(page, "Set north");
 });
 
 test("a PDF imports with the network cut after loading", async ({ page, context }) => {

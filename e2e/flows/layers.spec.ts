@@ -2,10 +2,18 @@ import type { Page } from "@playwright/test";
 import { getPlanAngle } from "@roomrose/core/geometry/angle";
 import { interpolatePoints } from "@roomrose/core/geometry/point";
 import { createBedroomLayout, createTestDocument } from "@roomrose/core/testing/planFixtures";
-import { getButton, getVisibleText, openApp, openSpace, tapButton } from "../support/app";
+import {
+  fillFields,
+  getButton,
+  getVisibleText,
+  openApp,
+  openSpace,
+  tapButton,
+  tapRadio,
+} from "../support/app";
 import { getCanvas, getRingLabelPosition, tapPlanPoint } from "../support/canvas";
 import { exportFile, readPdfText } from "../support/exports";
-import { addExportLayers, addHouseholdMember, fillFields, tapRadio } from "../support/layers";
+import { addExportLayers, addHouseholdMember } from "../support/layers";
 import { expect, test } from "../support/test";
 
 /** North is 30° clockwise from up, so the door in the bottom wall faces 150°, Si. */

@@ -1,17 +1,11 @@
 import type { Page } from "@playwright/test";
 import { getPolarPoint } from "@roomrose/core/drawing/paths";
 import { getDistance } from "@roomrose/core/geometry/point";
-import { getButton, getVisibleText, tapButton } from "../support/app";
-import { getRingLabelPosition } from "../support/canvas";
-import {
-  expectHeading,
-  getRingCentre,
-  measureSample,
-  openSampleNorthStep,
-  tapPoints,
-} from "../support/editing";
+import { expectHeading, getButton, getVisibleText, tapButton } from "../support/app";
+import { getRingCentre, getRingLabelPosition } from "../support/canvas";
+import { measureSample, openSampleNorthStep } from "../support/editing";
 import { expect, test } from "../support/test";
-import { dragFinger, getFingerPair, performGesture } from "../support/touch";
+import { dragFinger, getFingerPair, performGesture, tapPoints } from "../support/touch";
 
 const SAMPLE_NORTH_DEG = 18;
 

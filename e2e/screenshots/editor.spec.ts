@@ -5,18 +5,24 @@ import {
   createTestDocument,
   L_SHAPED_OUTLINE,
 } from "@roomrose/core/testing/planFixtures";
-import { getButton, openApp, openSpace, setDevOption, tapButton } from "../support/app";
+import {
+  expectHeading,
+  getButton,
+  openApp,
+  openSpace,
+  setDevOption,
+  tapButton,
+} from "../support/app";
 import { getRingLabelPosition } from "../support/canvas";
 import {
   confirmNorthIsUp,
-  expectHeading,
   measureOutline,
   measureSample,
   openSampleNorthStep,
   startHandTrace,
-  tapPoints,
 } from "../support/editing";
 import { defineScreenshots } from "../support/screenshots";
+import { tapPoints } from "../support/touch";
 
 /** Runs `inspect` at the end of a drag, before the finger lifts. */
 async function holdDrag(page: Page, start: Point, end: Point, inspect: () => Promise<void>) {

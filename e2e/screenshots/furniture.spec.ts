@@ -3,10 +3,9 @@ import {
   createStudioLayout,
 } from "@roomrose/core/testing/furnitureFixtures";
 import { createBedroomLayout } from "@roomrose/core/testing/planFixtures";
-import { tapButton } from "../support/app";
+import { tapButton, tapRadio } from "../support/app";
 import { getRingLabelPosition } from "../support/canvas";
 import { openFurniture } from "../support/furniture";
-import { tapRadio } from "../support/layers";
 import { defineScreenshots } from "../support/screenshots";
 
 defineScreenshots("furniture", async (page, capture) => {

@@ -1,7 +1,7 @@
 import { createBedroomLayout, createTestDocument } from "@roomrose/core/testing/planFixtures";
-import { openApp, openSpace, tapButton } from "../support/app";
+import { fillFields, openApp, openSpace, tapButton, tapRadio } from "../support/app";
 import { tapPlanPoint } from "../support/canvas";
-import { addHouseholdMember, fillFields, tapRadio } from "../support/layers";
+import { addHouseholdMember } from "../support/layers";
 import { defineScreenshots } from "../support/screenshots";
 
 const home = createTestDocument({

@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from "@playwright/test";
 import type { Settings } from "@roomrose/core/settings/settingsSchema";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
+import { getCanvas } from "./canvas";
 
 export interface AppSetup {
   readonly documents?: readonly SpaceDocument[];
@@ -56,9 +57,24 @@ export function getVisibleText(scope: Page | Locator, text: string | RegExp): Lo
   return scope.getByText(text).filter({ visible: true });
 }
 
+export async function tapRadio(scope: Page | Locator, name: string): Promise<void> {
+  await scope.getByRole("radio", { name, exact: true }).tap();
+}
+
+/** `values` maps each field's label to its text. */
+export async function fillFields(page: Page, values: Record<string, string>): Promise<void> {
+  for (const [name, text] of Object.entries(values)) {
+    await page.getByRole("textbox", { name, exact: true }).fill(text);
+  }
+}
+
+export async function expectHeading(page: Page, name: string | RegExp): Promise<void> {
+  await expect(page.getByRole("heading", { name, exact: true })).toBeVisible();
+}
+
 export async function openSpace(page: Page, name: string): Promise<void> {
   await page.getByRole("button", { name: `Open ${name},` }).tap();
-  await expect(page.getByRole("img", { name: "Floor plan" })).toBeVisible();
+  await expect(getCanvas(page)).toBeVisible();
 }
 
 export async function setDevOption(page: Page, label: string, value: string): Promise<void> {

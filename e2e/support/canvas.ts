@@ -30,6 +30,11 @@ export function getRingLabelPosition(page: Page, label: string): Promise<Point> 
     });
 }
 
+export async function getRingCentre(page: Page): Promise<Point> {
+  const north = await getRingLabelPosition(page, "子");
+  return interpolatePoints(north, await getRingLabelPosition(page, "午"), 0.5);
+}
+
 /** Derives the viewport from where the ring draws 子 and 午, which are opposite each other. */
 export async function measureViewport(
   page: Page,

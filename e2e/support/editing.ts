@@ -1,9 +1,9 @@
 import type { Locator, Page } from "@playwright/test";
 import { fitViewport, toScreenPoint } from "@roomrose/core/drawing/viewport";
-import { interpolatePoints, type Point } from "@roomrose/core/geometry/point";
+import type { Point } from "@roomrose/core/geometry/point";
 import { getBounds, type Bounds, type Polygon } from "@roomrose/core/geometry/polygon";
-import { getButton, tapButton } from "./app";
-import { getCanvas, getRingLabelPosition } from "./canvas";
+import { expectHeading, getButton, tapButton } from "./app";
+import { getCanvas } from "./canvas";
 import { openImport } from "./importing";
 import { expect } from "./test";
 
@@ -39,19 +39,6 @@ export async function measureOutline(page: Page, outline: Polygon): Promise<Poin
   const floor = getCanvas(page).locator('path[fill-opacity="0.08"]');
   const viewport = fitViewport(getBounds(outline), await getSettledBounds(floor));
   return (x, y) => toScreenPoint({ x, y }, viewport);
-}
-
-export async function getRingCentre(page: Page): Promise<Point> {
-  const north = await getRingLabelPosition(page, "子");
-  return interpolatePoints(north, await getRingLabelPosition(page, "午"), 0.5);
-}
-
-export async function tapPoints(page: Page, ...points: Point[]): Promise<void> {
-  for (const { x, y } of points) await page.touchscreen.tap(x, y);
-}
-
-export async function expectHeading(page: Page, name: string | RegExp): Promise<void> {
-  await expect(page.getByRole("heading", { name, exact: true })).toBeVisible();
 }
 
 export async function openSampleNorthStep(page: Page): Promise<void> {

@@ -20,10 +20,6 @@ export async function pickFile(page: Page, file: TestFile | string): Promise<voi
   await (await chooser).setFiles(file);
 }
 
-export function getStepTitle(page: Page, title: string): Locator {
-  return page.getByRole("heading", { name: title, exact: true });
-}
-
 export async function expectRefusal(page: Page, cause: string): Promise<void> {
   const banner = page.getByRole("alert").filter({ hasText: "Couldn't open this file" });
   await expect(banner).toContainText(cause);

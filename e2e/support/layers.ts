@@ -1,16 +1,5 @@
-import { expect, type Locator, type Page } from "@playwright/test";
-import { tapButton } from "./app";
-
-export async function tapRadio(scope: Page | Locator, name: string): Promise<void> {
-  await scope.getByRole("radio", { name, exact: true }).tap();
-}
-
-/** `values` maps each field's label to its text. */
-export async function fillFields(page: Page, values: Record<string, string>): Promise<void> {
-  for (const [name, text] of Object.entries(values)) {
-    await page.getByRole("textbox", { name, exact: true }).fill(text);
-  }
-}
+import { expect, type Page } from "@playwright/test";
+import { fillFields, tapButton, tapRadio } from "./app";
 
 /** Adds a woman born on 20 July 1985, whose Kua number is 9. */
 export async function addHouseholdMember(page: Page, name: string): Promise<void> {

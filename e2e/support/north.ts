@@ -5,7 +5,7 @@ import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import { createBedroomLayout, createTestDocument } from "@roomrose/core/testing/planFixtures";
 import { DEPTH_TOUR } from "../../dev/simulator/phone/tours";
 import { openSpace, tapButton } from "./app";
-import { faceBearing, faceWall } from "./simulator";
+import { faceBearing, faceWall, waitForArrival } from "./simulator";
 
 /** At 15:00 UTC the simulated room stands on the prime meridian. */
 const AFTERNOON = new Date("2027-01-09T15:00:00Z");
@@ -26,7 +26,7 @@ export async function openRecalibrate(page: Page): Promise<void> {
 export async function walkRoundRoom(page: Page): Promise<void> {
   for (const { stance } of DEPTH_TOUR) {
     await page.evaluate((target) => roomSimulator.phone.steer(() => target), stance);
-    await page.waitForFunction(() => roomSimulator.phone.hasArrived());
+    await waitForArrival(page);
   }
 }
 

@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from "@playwright/test";
 import { getVisibleText, tapButton } from "./app";
+import { getCanvas } from "./canvas";
 import { readWallBearings } from "./readings";
 import { aimAt, setSimulator } from "./simulator";
 
@@ -52,7 +53,7 @@ export async function markOpening(
 export async function saveScan(page: Page, name: string): Promise<void> {
   await page.getByRole("textbox", { name: "Name" }).fill(name);
   await tapButton(page, "Save");
-  await expect(page.getByRole("img", { name: "Floor plan" })).toBeVisible();
+  await expect(getCanvas(page)).toBeVisible();
 }
 
 export function getCameraView(page: Page): Locator {

@@ -21,7 +21,7 @@ export function setSimulator(page: Page, settings: Partial<SimulatorSettings>): 
   return page.evaluate((changes) => void roomSimulator.settings.setState(changes), settings);
 }
 
-async function waitForArrival(page: Page): Promise<void> {
+export async function waitForArrival(page: Page): Promise<void> {
   await page.waitForFunction(() => roomSimulator.phone.hasArrived());
 }
 

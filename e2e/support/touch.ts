@@ -33,3 +33,7 @@ export function getFingerPair(centre: Point, radius: number, angleDeg: number): 
     getPolarPoint(centre, radius, fingerDeg),
   );
 }
+
+export async function tapPoints(page: Page, ...points: Point[]): Promise<void> {
+  for (const { x, y } of points) await page.touchscreen.tap(x, y);
+}
