@@ -3,10 +3,10 @@ import type { PlanLayout } from "@roomrose/core/plan/layout";
 import { useState, type ReactNode } from "react";
 import { CanvasScreen } from "../shared/CanvasScreen";
 import { ScreenHeader } from "../shared/ScreenHeader";
+import { UndoButtons } from "../shared/UndoButtons";
 import { EditorCanvas } from "./EditorCanvas";
 import { ModePanel } from "./panels/ModePanel";
 import { ScaleEditor } from "./ScaleEditor";
-import { UndoButtons } from "./UndoButtons";
 import { usePlanEditor, type EditorListeners } from "./usePlanEditor";
 
 interface Props extends EditorListeners {

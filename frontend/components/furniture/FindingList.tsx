@@ -1,7 +1,7 @@
 import type { FindingText } from "@roomrose/core/furniture/describeFinding";
 import { memo, type ReactNode } from "react";
-import { IconLine } from "../reading/IconLine";
 import { TONE_ICONS } from "../reading/toneStyles";
+import { IconLine } from "../shared/IconLine";
 import { Section } from "../shared/Section";
 
 /** Memoized, because a drag keeps recreating the findings and rarely changes their text. */

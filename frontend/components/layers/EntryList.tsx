@@ -1,7 +1,7 @@
 import type { LayerEntry } from "@roomrose/core/layers/layerTypes";
 import type { ReactNode } from "react";
-import { IconLine } from "../reading/IconLine";
 import { TONE_ICONS } from "../reading/toneStyles";
+import { IconLine } from "../shared/IconLine";
 import { Section } from "../shared/Section";
 
 interface Props {

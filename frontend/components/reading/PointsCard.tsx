@@ -4,8 +4,8 @@ import type { ComponentProps, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../styles/theme";
 import { AppText } from "../shared/AppText";
+import { IconLine } from "../shared/IconLine";
 import { Section } from "../shared/Section";
-import { IconLine } from "./IconLine";
 import { TONE_ICONS } from "./toneStyles";
 
 const TONES = ["favourable", "unfavourable"] as const;

@@ -1,8 +1,8 @@
 import type { ReadingDetails, ReadingNote } from "@roomrose/core/reading/readingTypes";
 import type { ReactNode } from "react";
 import type { IconName } from "../shared/Icon";
+import { IconLine } from "../shared/IconLine";
 import { Section } from "../shared/Section";
-import { IconLine } from "./IconLine";
 
 const NOTE_ICONS: Record<ReadingNote["kind"], IconName> = {
   voidLine: "vector-line",

@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import type { AppNavigation } from "../../app/navigation/routes";
 import { Button } from "../shared/Button";
+import { IconLine } from "../shared/IconLine";
 import { Section } from "../shared/Section";
-import { IconLine } from "./IconLine";
 
 interface Props {
   benefits: readonly string[];

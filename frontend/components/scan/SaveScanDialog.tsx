@@ -7,7 +7,7 @@ import { useRuntime } from "../../hooks/useRuntime";
 import { createScannedSpace, replaceWithScan, type FinishedScan } from "../../lib/scanner/saveScan";
 import { Button } from "../shared/Button";
 import { Dialog } from "../shared/Dialog";
-import { NameDialog } from "../spaces/NameDialog";
+import { NameDialog } from "../shared/NameDialog";
 import { NorthWarning } from "./NorthWarning";
 
 export interface ScanDestination {

@@ -2,7 +2,7 @@ import { renameSpace } from "@roomrose/core/space/document";
 import type { Space } from "@roomrose/core/space/documentSchema";
 import type { ReactNode } from "react";
 import { useRuntime } from "../../hooks/useRuntime";
-import { NameDialog } from "./NameDialog";
+import { NameDialog } from "../shared/NameDialog";
 
 interface Props {
   space: Pick<Space, "id" | "name">;

@@ -6,7 +6,7 @@ import { useState, type ReactNode } from "react";
 import { useSettings } from "../../../hooks/useSettings";
 import { IconButton } from "../../shared/IconButton";
 import { MenuDialog, type MenuItem } from "../../shared/MenuDialog";
-import { NameDialog } from "../../spaces/NameDialog";
+import { NameDialog } from "../../shared/NameDialog";
 import type { Editor } from "../usePlanEditor";
 
 /** Renames or deletes the active room, or switches to another region. */

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import type { UndoControls } from "../../hooks/useEditHistory";
-import { IconButton } from "../shared/IconButton";
+import { IconButton } from "./IconButton";
 
 /** Header actions. Redo appears only when it applies, which leaves room for the title. */
 export function UndoButtons({ history }: Readonly<{ history: UndoControls }>): ReactNode {

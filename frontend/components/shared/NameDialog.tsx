@@ -1,6 +1,6 @@
 import { nameSchema } from "@roomrose/core/space/name";
 import type { ReactNode } from "react";
-import { InputDialog } from "../shared/InputDialog";
+import { InputDialog } from "./InputDialog";
 
 interface Props {
   title: string;

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { ColorName } from "../../styles/colors";
 import { SPACING } from "../../styles/theme";
-import { AppText } from "../shared/AppText";
-import { Icon, type IconName } from "../shared/Icon";
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
 
 interface Props {
   icon: IconName;
