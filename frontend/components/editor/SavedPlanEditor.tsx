@@ -3,6 +3,7 @@ import { applyLayout } from "@roomrose/core/space/document";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import { useState, type ReactNode } from "react";
 import { useRuntime } from "../../hooks/useRuntime";
+import { useSave } from "../../hooks/useSave";
 import { DiscardGuard } from "../shared/DiscardGuard";
 import { SaveFailedBanner } from "../shared/SaveFailedBanner";
 import { ScreenHeader } from "../shared/ScreenHeader";
@@ -19,16 +20,13 @@ export function SavedPlanEditor({ document, onSaved }: Readonly<Props>): ReactNo
   const [originalDocument] = useState(document);
   const [hasChanges, setHasChanges] = useState(false);
   const [hasOpenTrace, setHasOpenTrace] = useState(false);
-  const [hasSaveFailed, setHasSaveFailed] = useState(false);
+  const { runSave, hasSaveFailed } = useSave(document.space.id);
 
-  async function saveLayout(layout: PlanLayout): Promise<void> {
-    try {
+  function saveLayout(layout: PlanLayout): Promise<void> {
+    return runSave(async () => {
       if (hasChanges) await library.saveDraft(applyLayout(originalDocument, layout));
       onSaved();
-    } catch (error) {
-      console.warn(`Failed to save space ${document.space.id}`, error);
-      setHasSaveFailed(true);
-    }
+    });
   }
 
   return (

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useRuntime } from "../../hooks/useRuntime";
+import { useSave } from "../../hooks/useSave";
 import { RoomPicker } from "../plan/RoomPicker";
 import { CanvasScreen } from "../shared/CanvasScreen";
 import { DiscardGuard } from "../shared/DiscardGuard";
@@ -24,17 +25,14 @@ export function FurnitureEditor({ onDone, ...initial }: Readonly<Props>): ReactN
   const { document, history, item } = editor;
   const [originalDocument] = useState(document);
   const hasChanges = document !== originalDocument;
-  const [hasSaveFailed, setHasSaveFailed] = useState(false);
+  const { runSave, hasSaveFailed } = useSave(document.space.id);
 
-  const { runAction: saveFurniture, isPending } = useAsyncAction(async () => {
-    try {
+  const { runAction: saveFurniture, isPending } = useAsyncAction(() =>
+    runSave(async () => {
       if (hasChanges) await library.saveDraft(document);
       onDone();
-    } catch (error) {
-      console.warn(`Failed to save the furniture of space ${document.space.id}`, error);
-      setHasSaveFailed(true);
-    }
-  });
+    }),
+  );
 
   const header = (
     <ScreenHeader

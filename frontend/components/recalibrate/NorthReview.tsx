@@ -10,6 +10,7 @@ import type { NorthMeasurement } from "@roomrose/core/space/document";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import { useMemo, useState, type ReactNode } from "react";
 import { useRuntime } from "../../hooks/useRuntime";
+import { useSave } from "../../hooks/useSave";
 import { useScene } from "../../hooks/useScene";
 import { showToast } from "../../hooks/useToast";
 import { PlanCanvas } from "../canvas/PlanCanvas";
@@ -39,7 +40,7 @@ export function NorthReview({ document, north, onBack }: Readonly<Props>): React
   const { library } = useRuntime();
   // A copy, so that the figures hold still while the screen closes after a save.
   const [saved] = useState(document);
-  const [hasSaveFailed, setHasSaveFailed] = useState(false);
+  const { runSave, hasSaveFailed } = useSave(document.space.id);
   const hasSettled = useHasSettled("review");
   const savedScene = useScene(saved, null);
   const scene = useMemo(
@@ -52,17 +53,14 @@ export function NorthReview({ document, north, onBack }: Readonly<Props>): React
     north.source === "manual" &&
     comparison.changeDeg === 0;
 
-  async function saveNorth(): Promise<void> {
-    try {
+  function saveNorth(): Promise<void> {
+    return runSave(async () => {
       await library.updateSpace(saved.space.id, (latest) =>
         replaceNorth(latest, north, new Date()),
       );
       showToast("North replaced. Bearings are updated.");
       navigation.goBack();
-    } catch (error) {
-      console.warn("Failed to save the compass mark", error);
-      setHasSaveFailed(true);
-    }
+    });
   }
 
   const buttons = [
