@@ -8,10 +8,10 @@ import { DiscardGuard } from "../shared/DiscardGuard";
 import { IconButton } from "../shared/IconButton";
 import { SaveFailedBanner } from "../shared/SaveFailedBanner";
 import { ScreenHeader } from "../shared/ScreenHeader";
-import { FloatingUndo } from "./FloatingUndo";
-import { FurnitureCanvas } from "./FurnitureCanvas";
-import { ItemPanel } from "./ItemPanel";
-import { RoomPanel } from "./RoomPanel";
+import { FloatingUndo } from "./canvas/FloatingUndo";
+import { FurnitureCanvas } from "./canvas/FurnitureCanvas";
+import { ItemPanel } from "./panels/ItemPanel";
+import { RoomPanel } from "./panels/RoomPanel";
 import { useFurnitureEditor, type InitialEditorState } from "./useFurnitureEditor";
 
 interface Props extends InitialEditorState {

@@ -10,10 +10,10 @@ import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import Svg from "react-native-svg";
 import { useStore } from "zustand";
-import { SIZES } from "../../styles/theme";
-import { useCanvas } from "../canvas/canvasContext";
-import { ShapeList } from "../canvas/ShapeList";
-import type { ItemProps } from "./useFurnitureEditor";
+import { SIZES } from "../../../styles/theme";
+import { useCanvas } from "../../canvas/canvasContext";
+import { ShapeList } from "../../canvas/ShapeList";
+import type { ItemProps } from "../useFurnitureEditor";
 
 /** Points per metre of the animated transform. It is constant, so a zoom never makes the piece jump. */
 const REFERENCE_SCALE = 100;

@@ -3,13 +3,13 @@ import type { FurnitureKind } from "@roomrose/core/furniture/furnitureSchema";
 import { getRegionItems } from "@roomrose/core/furniture/itemRegion";
 import { useRef, useState, type ReactNode } from "react";
 import { ScrollView, View, type LayoutChangeEvent } from "react-native";
-import { Chip } from "../shared/Chip";
-import { Dialog } from "../shared/Dialog";
-import { IconButton } from "../shared/IconButton";
-import { Row } from "../shared/Row";
+import { Chip } from "../../shared/Chip";
+import { Dialog } from "../../shared/Dialog";
+import { IconButton } from "../../shared/IconButton";
+import { Row } from "../../shared/Row";
+import { KIND_ICONS } from "../kindIcons";
+import type { FurnitureEditorState } from "../useFurnitureEditor";
 import { KindGrid } from "./KindGrid";
-import { KIND_ICONS } from "./kindIcons";
-import type { FurnitureEditorState } from "./useFurnitureEditor";
 
 /** Keeps the chip before the selected one in view. */
 const SCROLL_MARGIN = 100;

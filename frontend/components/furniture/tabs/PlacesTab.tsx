@@ -1,13 +1,13 @@
 import { summarizeSuggestions } from "@roomrose/core/furniture/suggestions/describeSuggestions";
 import type { ReactNode } from "react";
-import { MemberChips } from "../household/MemberChips";
-import { ReadingFooter } from "../reading/ReadingFooter";
-import { AppText } from "../shared/AppText";
-import { Banner } from "../shared/Banner";
-import { Section } from "../shared/Section";
-import { FurnitureUnlockCard } from "./FurnitureUnlockCard";
+import { MemberChips } from "../../household/MemberChips";
+import { ReadingFooter } from "../../reading/ReadingFooter";
+import { AppText } from "../../shared/AppText";
+import { Banner } from "../../shared/Banner";
+import { Section } from "../../shared/Section";
+import { FurnitureUnlockCard } from "../FurnitureUnlockCard";
+import type { ItemProps } from "../useFurnitureEditor";
 import { PlaceCard } from "./PlaceCard";
-import type { ItemProps } from "./useFurnitureEditor";
 
 export function PlacesTab({ editor, item }: Readonly<ItemProps>): ReactNode {
   const { document, suggestions } = editor;

@@ -1,10 +1,10 @@
 import { setCupboardDoor } from "@roomrose/core/furniture/editing/layoutEdits";
 import { getElementName, getRegionElements } from "@roomrose/core/plan/elements";
 import type { ReactNode } from "react";
-import { AppText } from "../shared/AppText";
-import { Section } from "../shared/Section";
-import { SwitchRow } from "../shared/SwitchRow";
-import type { FurnitureEditorState } from "./useFurnitureEditor";
+import { AppText } from "../../shared/AppText";
+import { Section } from "../../shared/Section";
+import { SwitchRow } from "../../shared/SwitchRow";
+import type { FurnitureEditorState } from "../useFurnitureEditor";
 
 /** Marks the doors that lead only into a cupboard. Renders nothing for a room with one door. */
 export function CupboardDoors({ editor }: Readonly<{ editor: FurnitureEditorState }>): ReactNode {

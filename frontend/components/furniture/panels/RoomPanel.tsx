@@ -3,18 +3,18 @@ import { getRoomFindings } from "@roomrose/core/furniture/findings";
 import { getRegionItems } from "@roomrose/core/furniture/itemRegion";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useSettings } from "../../hooks/useSettings";
-import { ReadingFooter } from "../reading/ReadingFooter";
-import { PanelTitle } from "../shared/PanelTitle";
+import { useSettings } from "../../../hooks/useSettings";
+import { ReadingFooter } from "../../reading/ReadingFooter";
+import { PanelTitle } from "../../shared/PanelTitle";
+import { FindingList } from "../FindingList";
+import { FurnitureUnlockCard } from "../FurnitureUnlockCard";
+import { useFindingFilter } from "../useFindingFilter";
+import type { FurnitureEditorState } from "../useFurnitureEditor";
 import { CupboardDoors } from "./CupboardDoors";
-import { FindingList } from "./FindingList";
 import { FixedPanel } from "./FixedPanel";
-import { FurnitureUnlockCard } from "./FurnitureUnlockCard";
 import { ItemChips } from "./ItemChips";
 import { ItemRow } from "./ItemRow";
 import { KindGrid } from "./KindGrid";
-import { useFindingFilter } from "./useFindingFilter";
-import type { FurnitureEditorState } from "./useFurnitureEditor";
 
 /** What accompanies the plan while no piece is selected. */
 export function RoomPanel({ editor }: Readonly<{ editor: FurnitureEditorState }>): ReactNode {

@@ -3,18 +3,17 @@ import { moveItem, turnItem } from "@roomrose/core/furniture/editing/itemEdits";
 import { removeItem } from "@roomrose/core/furniture/editing/layoutEdits";
 import { backOntoWall, keepInsideWalls } from "@roomrose/core/furniture/editing/snapToWalls";
 import { getSurroundings } from "@roomrose/core/furniture/room/roomModel";
-import { nameSchema } from "@roomrose/core/space/name";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useSettings } from "../../hooks/useSettings";
-import { SPACING } from "../../styles/theme";
-import { createNudgeTools, NUDGE_DISTANCES_M } from "../editor/panels/nudgeTools";
-import type { Tool } from "../editor/panels/ToolPanel";
-import { ActionButton } from "../shared/ActionButton";
-import { InputDialog } from "../shared/InputDialog";
+import { useSettings } from "../../../hooks/useSettings";
+import { SPACING } from "../../../styles/theme";
+import { createNudgeTools, NUDGE_DISTANCES_M } from "../../editor/panels/nudgeTools";
+import type { Tool } from "../../editor/panels/ToolPanel";
+import { ActionButton } from "../../shared/ActionButton";
+import { NameDialog } from "../../shared/NameDialog";
+import type { ItemProps } from "../useFurnitureEditor";
 import { FacingStepper } from "./FacingStepper";
 import { SizeControls } from "./SizeControls";
-import type { ItemProps } from "./useFurnitureEditor";
 
 /** A labelled control for everything that a gesture does, and for exact values. */
 export function AdjustTab({ editor, item }: Readonly<ItemProps>): ReactNode {
@@ -66,11 +65,9 @@ export function AdjustTab({ editor, item }: Readonly<ItemProps>): ReactNode {
         onChange={(resized) => updateItem(keepInsideWalls(resized, walls))}
       />
       {isRenaming && (
-        <InputDialog
+        <NameDialog
           title="Name this piece"
-          field={{ label: "Name" }}
-          schema={nameSchema}
-          initialText={item.label ?? CATALOGUE[item.kind].name}
+          initialName={item.label ?? CATALOGUE[item.kind].name}
           onSubmit={renameItem}
           onCancel={() => setIsRenaming(false)}
         />

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import type { UndoControls } from "../../hooks/useEditHistory";
-import { SPACING } from "../../styles/theme";
-import { useCanvasScreenLayout } from "../shared/CanvasScreen";
-import { UndoButtons } from "../shared/UndoButtons";
+import type { UndoControls } from "../../../hooks/useEditHistory";
+import { SPACING } from "../../../styles/theme";
+import { useCanvasScreenLayout } from "../../shared/CanvasScreen";
+import { UndoButtons } from "../../shared/UndoButtons";
 
 /** Opposite the zoom button, because the header of a small phone has no room beside Save. */
 export function FloatingUndo({ history }: Readonly<{ history: UndoControls }>): ReactNode {

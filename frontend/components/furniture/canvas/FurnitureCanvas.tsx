@@ -14,13 +14,13 @@ import { isReadingBlocked } from "@roomrose/core/reading/directionReading";
 import { selectionAsync } from "expo-haptics";
 import { useMemo, type ReactNode } from "react";
 import { useStore } from "zustand";
-import { useScene } from "../../hooks/useScene";
-import { PlanCanvas } from "../canvas/PlanCanvas";
-import { SceneLayer } from "../canvas/SceneLayer";
-import type { CanvasDrag } from "../canvas/useCanvasGesture";
+import { useScene } from "../../../hooks/useScene";
+import { PlanCanvas } from "../../canvas/PlanCanvas";
+import { SceneLayer } from "../../canvas/SceneLayer";
+import type { CanvasDrag } from "../../canvas/useCanvasGesture";
+import type { FurnitureEditorState } from "../useFurnitureEditor";
 import { RoomFindingsLayer, ItemFindingsLayer } from "./FindingLayers";
 import { ItemSprite } from "./ItemSprite";
-import type { FurnitureEditorState } from "./useFurnitureEditor";
 
 interface Props {
   editor: FurnitureEditorState;

@@ -1,16 +1,16 @@
 import type { ReadingSubject } from "@roomrose/core/reading/readingTypes";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
-import { ReadingSheet } from "../reading/ReadingSheet";
-import { SegmentedControl, type SegmentOption } from "../shared/SegmentedControl";
-import { AdjustTab } from "./AdjustTab";
-import { FindingsTab } from "./FindingsTab";
+import { ReadingSheet } from "../../reading/ReadingSheet";
+import { SegmentedControl, type SegmentOption } from "../../shared/SegmentedControl";
+import { ItemReadingSheet } from "../ItemReadingSheet";
+import { AdjustTab } from "../tabs/AdjustTab";
+import { FindingsTab } from "../tabs/FindingsTab";
+import { PlacesTab } from "../tabs/PlacesTab";
+import type { ItemProps, ItemTab } from "../useFurnitureEditor";
 import { FixedPanel } from "./FixedPanel";
 import { ItemChips } from "./ItemChips";
 import { ItemHeading } from "./ItemHeading";
-import { ItemReadingSheet } from "./ItemReadingSheet";
-import { PlacesTab } from "./PlacesTab";
-import type { ItemProps, ItemTab } from "./useFurnitureEditor";
 
 const TAB_OPTIONS: readonly SegmentOption<ItemTab>[] = [
   { value: "findings", label: "Findings" },

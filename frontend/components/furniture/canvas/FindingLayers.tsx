@@ -6,9 +6,9 @@ import type { Finding } from "@roomrose/core/furniture/rules/finding";
 import type { PlanLayout } from "@roomrose/core/plan/layout";
 import { useMemo, type ReactNode } from "react";
 import { useStore } from "zustand";
-import { DrawingLayer } from "../canvas/DrawingLayer";
-import { useFindingFilter } from "./useFindingFilter";
-import type { ItemProps } from "./useFurnitureEditor";
+import { DrawingLayer } from "../../canvas/DrawingLayer";
+import { useFindingFilter } from "../useFindingFilter";
+import type { ItemProps } from "../useFurnitureEditor";
 
 interface ItemFindingsProps extends ItemProps {
   places: readonly FurnitureItem[];

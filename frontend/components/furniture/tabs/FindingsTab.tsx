@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
-import { ReadingFooter } from "../reading/ReadingFooter";
-import { FurnitureUnlockCard } from "./FurnitureUnlockCard";
-import { ItemFindings } from "./ItemFindings";
+import { ReadingFooter } from "../../reading/ReadingFooter";
+import { FurnitureUnlockCard } from "../FurnitureUnlockCard";
+import { ItemFindings } from "../ItemFindings";
+import type { ItemProps } from "../useFurnitureEditor";
 import { PlaceCard } from "./PlaceCard";
-import type { ItemProps } from "./useFurnitureEditor";
 
 function LiveFindings({ editor, item }: Readonly<ItemProps>): ReactNode {
   return <ItemFindings layout={editor.document} item={useStore(editor.drag.sampleStore) ?? item} />;

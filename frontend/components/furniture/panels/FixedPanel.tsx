@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
-import { useIsLargeText } from "../../hooks/useIsLargeText";
-import { useIsWideLayout } from "../../hooks/useIsWideLayout";
-import { useScreenPadding } from "../../hooks/useScreenPadding";
-import { useScrollReset } from "../../hooks/useScrollReset";
-import { SPACING } from "../../styles/theme";
-import { Panel } from "../shared/Panel";
-import { PanelFocusScope } from "../shared/PanelFocusScope";
-import { SidePanel } from "../shared/SidePanel";
+import { useIsLargeText } from "../../../hooks/useIsLargeText";
+import { useIsWideLayout } from "../../../hooks/useIsWideLayout";
+import { useScreenPadding } from "../../../hooks/useScreenPadding";
+import { useScrollReset } from "../../../hooks/useScrollReset";
+import { SPACING } from "../../../styles/theme";
+import { Panel } from "../../shared/Panel";
+import { PanelFocusScope } from "../../shared/PanelFocusScope";
+import { SidePanel } from "../../shared/SidePanel";
 
 const HEIGHT_RATIO = 0.48;
 const MAX_HEIGHT = 440;

@@ -1,14 +1,14 @@
 import type { NumberFieldSchema } from "@roomrose/core/units/textInput";
 import { useState, type ReactNode } from "react";
-import { useChangeAnnouncement } from "../../hooks/useAnnouncement";
-import { createThemedStyles, RADII, SIZES, SPACING } from "../../styles/theme";
-import { AppText } from "../shared/AppText";
-import type { IconName } from "../shared/Icon";
-import { IconButton } from "../shared/IconButton";
-import { InputDialog } from "../shared/InputDialog";
-import { Row } from "../shared/Row";
-import { MEASUREMENT_INPUT_PROPS } from "../shared/TextField";
-import { Touchable } from "../shared/Touchable";
+import { useChangeAnnouncement } from "../../../hooks/useAnnouncement";
+import { createThemedStyles, RADII, SIZES, SPACING } from "../../../styles/theme";
+import { AppText } from "../../shared/AppText";
+import type { IconName } from "../../shared/Icon";
+import { IconButton } from "../../shared/IconButton";
+import { InputDialog } from "../../shared/InputDialog";
+import { Row } from "../../shared/Row";
+import { MEASUREMENT_INPUT_PROPS } from "../../shared/TextField";
+import { Touchable } from "../../shared/Touchable";
 
 interface StepButton {
   readonly icon: IconName;

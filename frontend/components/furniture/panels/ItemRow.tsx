@@ -1,12 +1,12 @@
 import { getItemName } from "@roomrose/core/furniture/catalogue";
 import { describeItem } from "@roomrose/core/furniture/describeItem";
 import type { ReactNode } from "react";
-import { useSettings } from "../../hooks/useSettings";
-import { Badge } from "../shared/Badge";
-import { ListRow } from "../shared/ListRow";
-import { KIND_ICONS } from "./kindIcons";
-import { useFindingFilter } from "./useFindingFilter";
-import type { ItemProps } from "./useFurnitureEditor";
+import { useSettings } from "../../../hooks/useSettings";
+import { Badge } from "../../shared/Badge";
+import { ListRow } from "../../shared/ListRow";
+import { KIND_ICONS } from "../kindIcons";
+import { useFindingFilter } from "../useFindingFilter";
+import type { ItemProps } from "../useFurnitureEditor";
 
 /** A piece with its first finding and its number of drawbacks. */
 export function ItemRow({ editor, item }: Readonly<ItemProps>): ReactNode {

@@ -2,13 +2,13 @@ import { getItemReading } from "@roomrose/core/furniture/itemReading";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
-import { useCanUseFeature } from "../../hooks/useTier";
-import { SIZES, SPACING } from "../../styles/theme";
-import { AppText } from "../shared/AppText";
-import { Icon } from "../shared/Icon";
-import { usePanelFocusRef } from "../shared/PanelFocusScope";
-import { Touchable } from "../shared/Touchable";
-import type { ItemProps } from "./useFurnitureEditor";
+import { useCanUseFeature } from "../../../hooks/useTier";
+import { SIZES, SPACING } from "../../../styles/theme";
+import { AppText } from "../../shared/AppText";
+import { Icon } from "../../shared/Icon";
+import { usePanelFocusRef } from "../../shared/PanelFocusScope";
+import { Touchable } from "../../shared/Touchable";
+import type { ItemProps } from "../useFurnitureEditor";
 
 function LiveReading({ editor, item }: Readonly<ItemProps>): ReactNode {
   const { document, roomId, drag } = editor;
@@ -43,7 +43,12 @@ interface Props extends ItemProps {
 export function ItemHeading({ onPress, ...itemProps }: Readonly<Props>): ReactNode {
   const focusRef = usePanelFocusRef();
   return (
-    <Touchable ref={focusRef} accessibilityHint="Opens the reading" onPress={() => onPress()} style={styles.row}>
+    <Touchable
+      ref={focusRef}
+      accessibilityHint="Opens the reading"
+      onPress={() => onPress()}
+      style={styles.row}
+    >
       <LiveReading {...itemProps} />
       <Icon name="chevron-right" color="secondary" />
     </Touchable>

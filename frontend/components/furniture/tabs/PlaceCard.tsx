@@ -2,17 +2,17 @@ import { describePlace } from "@roomrose/core/furniture/suggestions/describeSugg
 import type { RatedCandidate } from "@roomrose/core/furniture/suggestions/rateCandidate";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useSelectedMember } from "../../hooks/useHousehold";
-import { useSettings } from "../../hooks/useSettings";
-import { createThemedStyles, RADII, SIZES, SPACING } from "../../styles/theme";
-import { TONE_ICONS } from "../reading/toneStyles";
-import { AppText } from "../shared/AppText";
-import { Button } from "../shared/Button";
-import { IconLine } from "../shared/IconLine";
-import { Row } from "../shared/Row";
-import { Section } from "../shared/Section";
-import { Touchable } from "../shared/Touchable";
-import type { ItemProps } from "./useFurnitureEditor";
+import { useSelectedMember } from "../../../hooks/useHousehold";
+import { useSettings } from "../../../hooks/useSettings";
+import { createThemedStyles, RADII, SIZES, SPACING } from "../../../styles/theme";
+import { TONE_ICONS } from "../../reading/toneStyles";
+import { AppText } from "../../shared/AppText";
+import { Button } from "../../shared/Button";
+import { IconLine } from "../../shared/IconLine";
+import { Row } from "../../shared/Row";
+import { Section } from "../../shared/Section";
+import { Touchable } from "../../shared/Touchable";
+import type { ItemProps } from "../useFurnitureEditor";
 
 interface Props extends ItemProps {
   place: RatedCandidate;

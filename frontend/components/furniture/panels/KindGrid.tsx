@@ -4,10 +4,10 @@ import { furnitureItemSchema, type FurnitureKind } from "@roomrose/core/furnitur
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import Svg from "react-native-svg";
-import { createThemedStyles, RADII, SPACING, useTheme } from "../../styles/theme";
-import { ShapeList } from "../canvas/ShapeList";
-import { AppText } from "../shared/AppText";
-import { Touchable } from "../shared/Touchable";
+import { createThemedStyles, RADII, SPACING, useTheme } from "../../../styles/theme";
+import { ShapeList } from "../../canvas/ShapeList";
+import { AppText } from "../../shared/AppText";
+import { Touchable } from "../../shared/Touchable";
 
 const SYMBOL_SIZE = 72;
 
