@@ -1,7 +1,7 @@
 import { getPlanAngle } from "@roomrose/core/geometry/angle";
 import { getRightNormal } from "@roomrose/core/geometry/segment";
-import { SimulatedArSession, type ArSessionOptions } from "./phone/SimulatedArSession";
-import { SimulatedPhone } from "./phone/SimulatedPhone";
+import { SimulatedArSession, type ArSessionOptions } from "./phone/simulatedArSession";
+import { SimulatedPhone } from "./phone/simulatedPhone";
 import { AIM_TARGETS } from "./phone/tours";
 import { ROOM_NORTH_ANGLE_DEG, ROOM_WALLS } from "./room/roomLayout";
 import { simulatorSettings } from "./simulatorSettings";

@@ -11,7 +11,7 @@ import {
   useState,
   type ReactElement,
 } from "react";
-import type { SimulatedArSession } from "./phone/SimulatedArSession";
+import type { SimulatedArSession } from "./phone/simulatedArSession";
 import { DEPTH_TOUR, GUIDED_TOUR } from "./phone/tours";
 import { createArSession } from "./phoneControls";
 import { RoomPicture } from "./RoomPicture";

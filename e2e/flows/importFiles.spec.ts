@@ -1,7 +1,7 @@
 import { MAX_PDF_PAGES } from "@roomrose/core/imaging/limits";
 import { MAX_FILE_BYTES } from "@roomrose/core/space/fileName";
+import { TIMEOUT_SECONDS } from "@roomrose/frontend/lib/imageWorker/workerSession";
 import sharp from "sharp";
-import { TIMEOUT_SECONDS } from "../../frontend/lib/imageWorker/WorkerSession";
 import { expectHeading, getButton, openApp, tapButton } from "../support/app";
 import {
   createPdf,

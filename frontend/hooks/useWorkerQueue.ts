@@ -1,5 +1,5 @@
 import { createContext, use } from "react";
-import type { WorkerQueue } from "../lib/imageWorker/WorkerQueue";
+import type { WorkerQueue } from "../lib/imageWorker/workerQueue";
 
 export const WorkerQueueContext = createContext<WorkerQueue | null>(null);
 

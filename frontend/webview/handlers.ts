@@ -19,7 +19,7 @@ import {
   type WorkerRequest,
 } from "../lib/imageWorker/protocol";
 import { convertToJpeg, readPixels, releaseRaster } from "./canvas";
-import { decodePicture, Source } from "./Source";
+import { decodePicture, Source } from "./source";
 
 type Handlers = {
   [Name in MethodName]: (params: MethodParams<Name>) => Promise<MethodResult<Name>>;

@@ -1,5 +1,5 @@
 import type { WorkerRequest } from "../lib/imageWorker/protocol";
-import { WorkerError } from "../lib/imageWorker/WorkerError";
+import { WorkerError } from "../lib/imageWorker/workerError";
 import { sendMessage } from "./bridge";
 import { handleRequest } from "./handlers";
 

@@ -8,7 +8,7 @@ import {
   type PDFDocumentProxy,
   type PDFPageProxy,
 } from "pdfjs-dist/legacy/build/pdf.mjs";
-import { WorkerError } from "../lib/imageWorker/WorkerError";
+import { WorkerError } from "../lib/imageWorker/workerError";
 import { sendHeartbeat } from "./bridge";
 import { createContext, getAffineTransform } from "./canvas";
 

@@ -7,7 +7,7 @@ import type { Vector3 } from "@roomrose/core/scan/frame";
 import { quat } from "gl-matrix";
 import { ROOM_NORTH_ANGLE_DEG } from "../room/roomLayout";
 import type { NoiseSource } from "./noise";
-import { STEP_MS, type PhoneStep } from "./SimulatedPhone";
+import { STEP_MS, type PhoneStep } from "./simulatedPhone";
 import { getStancePose } from "./stance";
 
 export const DECLINATION_DEG = -4.5;

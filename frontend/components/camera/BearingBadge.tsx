@@ -5,7 +5,7 @@ import { describeNorthSource } from "@roomrose/core/space/describeNorthSource";
 import type { NorthMeasurement } from "@roomrose/core/space/document";
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
-import type { CameraSession, CameraState } from "../../lib/scanner/CameraSession";
+import type { CameraSession, CameraState } from "../../lib/scanner/cameraSession";
 import { Badge } from "../shared/Badge";
 import type { Tone } from "../shared/tones";
 

@@ -1,7 +1,7 @@
 import { isHeadingUnstable } from "@roomrose/core/north/northEstimate";
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
-import type { CameraSession, CameraState } from "../../lib/scanner/CameraSession";
+import type { CameraSession, CameraState } from "../../lib/scanner/cameraSession";
 import type { ScannerErrorCode } from "../../lib/scanner/scanner";
 import { Banner } from "../shared/Banner";
 import { Button } from "../shared/Button";

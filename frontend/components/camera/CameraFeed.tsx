@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useStore } from "zustand";
 import { useServices } from "../../hooks/useRuntime";
-import type { CameraSession } from "../../lib/scanner/CameraSession";
+import type { CameraSession } from "../../lib/scanner/cameraSession";
 import type { ArCameraHandle, ArCameraProps } from "../../lib/scanner/scanner";
 import { DARK_COLORS } from "../../styles/colors";
 import { createSizeListener } from "../shared/createSizeListener";

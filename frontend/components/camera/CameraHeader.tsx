@@ -8,7 +8,7 @@ import { useStore } from "zustand";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useAutoFocus } from "../../hooks/useAutoFocus";
 import { useScreenPadding } from "../../hooks/useScreenPadding";
-import type { CameraSession } from "../../lib/scanner/CameraSession";
+import type { CameraSession } from "../../lib/scanner/cameraSession";
 import { createThemedStyles, SIZES, SPACING, useTheme } from "../../styles/theme";
 import { AppText } from "../shared/AppText";
 import { IconButton } from "../shared/IconButton";

@@ -6,7 +6,7 @@ import type { TrackedView } from "@roomrose/core/scan/trackedView";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
-import type { CameraSession } from "../../lib/scanner/CameraSession";
+import type { CameraSession } from "../../lib/scanner/cameraSession";
 import { ShapeList } from "../canvas/ShapeList";
 import { CAMERA_PALETTE } from "./cameraPalette";
 import { FloorRingView } from "./FloorRingView";

@@ -1,7 +1,7 @@
-import type { MiniPlanContent } from "@roomrose/core/scan/overlay/drawMiniPlan";
 import { getClosestAxisDirection, getDominantAxis } from "@roomrose/core/geometry/wallAxis";
+import type { MiniPlanContent } from "@roomrose/core/scan/overlay/drawMiniPlan";
 import { useEffect, useMemo, useState, type ReactNode } from "react";
-import type { CameraSession, CameraState } from "../../lib/scanner/CameraSession";
+import type { CameraSession, CameraState } from "../../lib/scanner/cameraSession";
 import { MiniPlan } from "./MiniPlan";
 
 interface Props extends Omit<MiniPlanContent, "user"> {

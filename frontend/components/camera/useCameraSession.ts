@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 import { useServices } from "../../hooks/useRuntime";
 import { useSettings } from "../../hooks/useSettings";
-import { CameraSession, type PoseSource } from "../../lib/scanner/CameraSession";
+import { CameraSession, type PoseSource } from "../../lib/scanner/cameraSession";
 
 /** One session, with one world frame, for the life of the component. Remount it for a new one. */
 export function useCameraSession(poseSource: PoseSource): CameraSession {

@@ -1,5 +1,5 @@
 import { useCallback, useSyncExternalStore } from "react";
-import type { CameraSession, CameraState } from "../../lib/scanner/CameraSession";
+import type { CameraSession, CameraState } from "../../lib/scanner/cameraSession";
 
 /** Renders at most once per display frame, so a slow phone skips poses and does not queue them. */
 export function useFrameState({ store }: CameraSession): CameraState {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useServices } from "../../hooks/useRuntime";
 import { WorkerQueueContext } from "../../hooks/useWorkerQueue";
-import { WorkerQueue } from "../../lib/imageWorker/WorkerQueue";
+import { WorkerQueue } from "../../lib/imageWorker/workerQueue";
 
 /** Hosts the worker page for a screen. The page loads on first use and unloads with the screen. */
 export function ImageWorkerProvider({ children }: Readonly<{ children: ReactNode }>): ReactNode {

@@ -3,7 +3,7 @@ import { EMPTY_GUIDED_SCAN } from "@roomrose/core/scan/guidedScan";
 import { drawGuidedScan } from "@roomrose/core/scan/overlay/drawGuidedScan";
 import type { ReactNode } from "react";
 import { useSettings } from "../../hooks/useSettings";
-import type { CameraSession } from "../../lib/scanner/CameraSession";
+import type { CameraSession } from "../../lib/scanner/cameraSession";
 import { CameraOverlay } from "../camera/CameraOverlay";
 
 interface Props {

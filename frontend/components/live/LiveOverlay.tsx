@@ -5,7 +5,7 @@ import { drawFloorWarnings } from "@roomrose/core/scan/overlay/floorWarnings";
 import { drawLiveScene, type LiveScene } from "@roomrose/core/scan/overlay/liveScene";
 import type { ReactNode } from "react";
 import { useSettings } from "../../hooks/useSettings";
-import type { CameraSession } from "../../lib/scanner/CameraSession";
+import type { CameraSession } from "../../lib/scanner/cameraSession";
 import { CameraOverlay } from "../camera/CameraOverlay";
 
 interface Props {

@@ -1,6 +1,6 @@
 import type { LiveScene } from "@roomrose/core/scan/overlay/liveScene";
 import type { ReactNode } from "react";
-import type { CameraSession } from "../../lib/scanner/CameraSession";
+import type { CameraSession } from "../../lib/scanner/cameraSession";
 import { CameraPanel } from "../camera/CameraPanel";
 import { PanelSummary } from "../camera/PanelSummary";
 import { TrackedMiniPlan } from "../camera/TrackedMiniPlan";

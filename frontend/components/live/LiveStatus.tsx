@@ -3,7 +3,7 @@ import type { LiveScene } from "@roomrose/core/scan/overlay/liveScene";
 import type { CompassMark } from "@roomrose/core/space/documentSchema";
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
-import type { CameraSession } from "../../lib/scanner/CameraSession";
+import type { CameraSession } from "../../lib/scanner/cameraSession";
 import { BearingBadge } from "../camera/BearingBadge";
 import { Banner } from "../shared/Banner";
 

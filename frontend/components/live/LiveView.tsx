@@ -8,7 +8,7 @@ import { selectionAsync } from "expo-haptics";
 import { useEffect, useState, type ReactNode } from "react";
 import { useStore } from "zustand";
 import { showToast } from "../../hooks/useToast";
-import type { PoseSource } from "../../lib/scanner/CameraSession";
+import type { PoseSource } from "../../lib/scanner/cameraSession";
 import { CameraBanner } from "../camera/CameraBanner";
 import { CameraScreen } from "../camera/CameraScreen";
 import { MARKING_MESSAGES } from "../camera/markingMessages";

@@ -7,7 +7,7 @@ import { anchorByCorners, anchorByStandingCorners } from "@roomrose/core/scan/co
 import { rotateAnchor, type PlanAnchor } from "@roomrose/core/scan/floor";
 import { useEffect, useState } from "react";
 import { findFloorPoint } from "../../lib/scanner/aiming";
-import type { CameraSession } from "../../lib/scanner/CameraSession";
+import type { CameraSession } from "../../lib/scanner/cameraSession";
 import type { MarkingError } from "../camera/markingMessages";
 
 interface AnchorProgress {

@@ -5,7 +5,7 @@ import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import { useMemo } from "react";
 import { useStore } from "zustand";
 import { useSettings } from "../../hooks/useSettings";
-import type { CameraSession } from "../../lib/scanner/CameraSession";
+import type { CameraSession } from "../../lib/scanner/cameraSession";
 
 /** The scene of the room that the user stands in, or else of the whole plan. */
 export function useLiveScene(

@@ -5,7 +5,7 @@ import {
 } from "@roomrose/core/scan/guidedScan";
 import { correctForHeight } from "@roomrose/core/scan/standingPose";
 import { useState, type ReactNode } from "react";
-import type { CameraSession } from "../../lib/scanner/CameraSession";
+import type { CameraSession } from "../../lib/scanner/cameraSession";
 import type { SessionSnapshot } from "../../lib/scanner/saveScan";
 import { SwitchRow } from "../shared/SwitchRow";
 import { SaveScanDialog, type ScanDestination } from "./SaveScanDialog";

@@ -6,7 +6,7 @@ import { formatCount } from "@roomrose/core/text/format";
 import { formatArea, formatLength } from "@roomrose/core/units/length";
 import type { ReactNode } from "react";
 import { useSettings } from "../../hooks/useSettings";
-import type { CameraSession } from "../../lib/scanner/CameraSession";
+import type { CameraSession } from "../../lib/scanner/cameraSession";
 import { CameraPanel } from "../camera/CameraPanel";
 import { PanelSummary } from "../camera/PanelSummary";
 import { TrackedMiniPlan } from "../camera/TrackedMiniPlan";

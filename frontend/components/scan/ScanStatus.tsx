@@ -1,6 +1,6 @@
 import { resolveNorth, type Declination } from "@roomrose/core/north/declination";
 import type { ReactNode } from "react";
-import type { CameraSession } from "../../lib/scanner/CameraSession";
+import type { CameraSession } from "../../lib/scanner/cameraSession";
 import { BearingBadge } from "../camera/BearingBadge";
 import { CameraBanner } from "../camera/CameraBanner";
 

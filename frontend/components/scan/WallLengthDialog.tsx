@@ -7,7 +7,7 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { z } from "zod";
 import { useSettings } from "../../hooks/useSettings";
-import type { CameraSession } from "../../lib/scanner/CameraSession";
+import type { CameraSession } from "../../lib/scanner/cameraSession";
 import { TrackedMiniPlan } from "../camera/TrackedMiniPlan";
 import { Button } from "../shared/Button";
 import { InputDialog } from "../shared/InputDialog";

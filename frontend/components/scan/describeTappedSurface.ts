@@ -7,7 +7,7 @@ import { formatMountain } from "@roomrose/core/reading/wording";
 import { getViewRay } from "@roomrose/core/scan/camera";
 import { toFloorPoint } from "@roomrose/core/scan/floor";
 import { findSurfaceHit, type Surface } from "@roomrose/core/scan/surfaces";
-import type { CameraState } from "../../lib/scanner/CameraSession";
+import type { CameraState } from "../../lib/scanner/cameraSession";
 
 /** A one-line reading of the surface under `screenPoint`, or null when there is none. */
 export function describeTappedSurface(

@@ -2,8 +2,8 @@ import { convertRoomPlan } from "@roomrose/core/scan/roomplan/convertRoomPlan";
 import { parseLiveRoom } from "@roomrose/core/scan/roomplan/liveRoom";
 import type { Surface } from "@roomrose/core/scan/surfaces";
 import { useEffect, useState } from "react";
-import type { CameraSession } from "../../lib/scanner/CameraSession";
-import { RoomRecorder } from "../../lib/scanner/RoomRecorder";
+import type { CameraSession } from "../../lib/scanner/cameraSession";
+import { RoomRecorder } from "../../lib/scanner/roomRecorder";
 import { takeSnapshot, type FinishedScan } from "../../lib/scanner/saveScan";
 
 type DepthScanStep =

@@ -5,7 +5,7 @@ import { findSurfaceHit } from "@roomrose/core/scan/surfaces";
 import { selectionAsync } from "expo-haptics";
 import { useEffect, useReducer, useRef } from "react";
 import { findFloorPoint, resolveAim } from "../../lib/scanner/aiming";
-import type { CameraSession } from "../../lib/scanner/CameraSession";
+import type { CameraSession } from "../../lib/scanner/cameraSession";
 import {
   INITIAL_GUIDED_STATE,
   reduceGuidedScan,

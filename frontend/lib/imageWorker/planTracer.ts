@@ -10,7 +10,7 @@ import type { FloorPlan } from "@roomrose/core/plan/planSchema";
 import type { SuggestedOpening } from "@roomrose/core/tracing/types";
 import type { FileStore } from "../storage/fileStore";
 import type { MethodName, MethodParams, MethodResult, PlanTrace } from "./protocol";
-import type { WorkerQueue } from "./WorkerQueue";
+import type { WorkerQueue } from "./workerQueue";
 
 /**
  * Traces one plan image in the worker page. Arguments and results are in plan coordinates.

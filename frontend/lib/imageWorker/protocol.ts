@@ -5,7 +5,7 @@ import type { Framing } from "@roomrose/core/imaging/framing";
 import type { Quad } from "@roomrose/core/imaging/quad";
 import type { Size } from "@roomrose/core/tracing/raster/raster";
 import type { SuggestedOpening, TracedOutline } from "@roomrose/core/tracing/types";
-import type { WorkerErrorCode } from "./WorkerError";
+import type { WorkerErrorCode } from "./workerError";
 
 /** A WebView copies each message several times, so a whole file in one can exhaust a phone. */
 export const CHUNK_BYTES = 192 * 1024;

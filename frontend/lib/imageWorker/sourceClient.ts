@@ -4,8 +4,8 @@ import type { Size } from "@roomrose/core/tracing/raster/raster";
 import { toByteArray } from "base64-js";
 import type { FileBytes } from "../storage/fileStore";
 import { CHUNK_BYTES } from "./protocol";
-import type { JobOptions, WorkerFile, WorkerQueue } from "./WorkerQueue";
-import type { WorkerSession } from "./WorkerSession";
+import type { JobOptions, WorkerFile, WorkerQueue } from "./workerQueue";
+import type { WorkerSession } from "./workerSession";
 
 /** The worker page's operations on a picked file. `pageNumber` is one-based, or null for a photo. */
 export interface SourceClient {

@@ -1,4 +1,4 @@
-import { WorkerError, type WorkerErrorCode } from "../imageWorker/WorkerError";
+import { WorkerError, type WorkerErrorCode } from "../imageWorker/workerError";
 
 /** A refusal. `message` is displayed to the user as the cause. */
 export class ImportError extends Error {

@@ -1,5 +1,5 @@
 import type { ComponentType } from "react";
-import type { WorkerPort } from "../imageWorker/WorkerSession";
+import type { WorkerPort } from "../imageWorker/workerSession";
 import type { FileBytes } from "../storage/fileStore";
 import type { PhotoHeader } from "./fileHeader";
 

@@ -1,5 +1,5 @@
 import { createSourceClient, type SourceClient } from "../imageWorker/sourceClient";
-import type { WorkerFile, WorkerQueue } from "../imageWorker/WorkerQueue";
+import type { WorkerFile, WorkerQueue } from "../imageWorker/workerQueue";
 import type { FileStore } from "../storage/fileStore";
 import type { ImportServices } from "./importServices";
 

@@ -1,7 +1,7 @@
 import { MAX_PDF_PAGES, MAX_PHOTO_PIXELS, MAX_SOURCE_SIDE_PX } from "@roomrose/core/imaging/limits";
 import { createId } from "@roomrose/core/space/createId";
 import { MAX_FILE_BYTES } from "@roomrose/core/space/fileName";
-import type { WorkerFile } from "../imageWorker/WorkerQueue";
+import type { WorkerFile } from "../imageWorker/workerQueue";
 import type { FileBytes } from "../storage/fileStore";
 import { hasPdfSignature, readPhotoHeader, type PhotoHeader } from "./fileHeader";
 import { DAMAGED_FILE_CAUSE, ImportError } from "./importErrors";

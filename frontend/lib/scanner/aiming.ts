@@ -2,7 +2,7 @@ import { getDistance, type Point } from "@roomrose/core/geometry/point";
 import { getViewCentre, getViewRay, intersectFloor } from "@roomrose/core/scan/camera";
 import { toFloorPoint } from "@roomrose/core/scan/floor";
 import type { TrackedView } from "@roomrose/core/scan/trackedView";
-import type { CameraSession } from "./CameraSession";
+import type { CameraSession } from "./cameraSession";
 
 export type AimError = "notTracking" | "outsideReticle" | "notOnFloor";
 

@@ -10,7 +10,7 @@ import {
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import type { Runtime } from "../runtime";
 import type { FileBytes, FileStore } from "../storage/fileStore";
-import type { CameraSession } from "./CameraSession";
+import type { CameraSession } from "./cameraSession";
 
 /** Taken with the geometry, because a later drift repair changes the session's coordinates. */
 export interface SessionSnapshot {

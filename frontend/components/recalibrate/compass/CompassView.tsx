@@ -6,7 +6,7 @@ import { getReferenceLines } from "@roomrose/core/north/referenceLines";
 import { useEffect, type ReactNode } from "react";
 import { useStore } from "zustand";
 import { useDeclination } from "../../../hooks/useDeclination";
-import type { PoseSource } from "../../../lib/scanner/CameraSession";
+import type { PoseSource } from "../../../lib/scanner/cameraSession";
 import { BearingBadge } from "../../camera/BearingBadge";
 import { CameraBanner } from "../../camera/CameraBanner";
 import { CameraOverlay } from "../../camera/CameraOverlay";

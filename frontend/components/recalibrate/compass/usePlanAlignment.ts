@@ -8,7 +8,7 @@ import type { PlanAnchor } from "@roomrose/core/scan/floor";
 import { selectionAsync } from "expo-haptics";
 import { useEffect, useState } from "react";
 import { useStore } from "zustand";
-import type { CameraSession } from "../../../lib/scanner/CameraSession";
+import type { CameraSession } from "../../../lib/scanner/cameraSession";
 
 export interface SavedWorld {
   readonly uri: string;

@@ -17,8 +17,8 @@ import { createSurface, findSurfaceHit } from "@roomrose/core/scan/surfaces";
 import type { ArCameraHandle, ArCameraProps } from "@roomrose/frontend/lib/scanner/scanner";
 import { ROOM_WALLS } from "../room/roomLayout";
 import { simulatorSettings } from "../simulatorSettings";
-import { POSITION_NOISE_M, RoomCapture } from "./RoomCapture";
-import type { PhoneStep, SimulatedPhone } from "./SimulatedPhone";
+import { POSITION_NOISE_M, RoomCapture } from "./roomCapture";
+import type { PhoneStep, SimulatedPhone } from "./simulatedPhone";
 import { getStancePose, PHONE_HEIGHT_M } from "./stance";
 
 export interface ArSessionOptions extends Omit<ArCameraProps, "ref"> {

@@ -3,8 +3,8 @@ import { fromByteArray } from "base64-js";
 import { createStore } from "zustand";
 import type { FileBytes } from "../storage/fileStore";
 import { CHUNK_BYTES, type FileSlot } from "./protocol";
-import { WorkerError } from "./WorkerError";
-import { WorkerSession } from "./WorkerSession";
+import { WorkerError } from "./workerError";
+import { WorkerSession } from "./workerSession";
 
 export interface WorkerFile {
   /** Files with equal ids have equal content. */

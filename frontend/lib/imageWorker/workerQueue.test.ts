@@ -1,7 +1,7 @@
 import { CHUNK_BYTES, type WorkerMessage } from "./protocol";
 import { createSourceClient } from "./sourceClient";
-import { WorkerQueue, type JobOptions } from "./WorkerQueue";
-import { TIMEOUT_SECONDS } from "./WorkerSession";
+import { WorkerQueue, type JobOptions } from "./workerQueue";
+import { TIMEOUT_SECONDS } from "./workerSession";
 
 const PAGE_COUNT = 3;
 const FILE_BYTES = Uint8Array.from({ length: CHUNK_BYTES * 2.5 }, (_, index) => index % 251);

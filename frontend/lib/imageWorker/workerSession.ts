@@ -1,5 +1,5 @@
 import type { MethodName, MethodParams, MethodResult, WorkerMessage } from "./protocol";
-import { WorkerError } from "./WorkerError";
+import { WorkerError } from "./workerError";
 
 /** How long the page may be silent while a request is in flight. */
 export const TIMEOUT_SECONDS = 20;
