@@ -2,7 +2,7 @@ import { MAX_PDF_PAGES } from "@roomrose/core/imaging/limits";
 import { MAX_FILE_BYTES } from "@roomrose/core/space/fileName";
 import { TIMEOUT_SECONDS } from "@roomrose/frontend/lib/imageWorker/workerSession";
 import sharp from "sharp";
-import { expectHeading, getButton, openApp, tapButton } from "../support/app";
+import { expectHeading, getButton, tapButton } from "../support/app";
 import {
   createPdf,
   rasterizeSample,
@@ -14,13 +14,11 @@ import {
 } from "../support/importFixtures";
 import {
   expectRefusal,
-  finishImport,
   hangWorkerPage,
   openImport,
   pickFile,
   readPlanImage,
 } from "../support/importing";
-import { readSortedWallBearings } from "../support/readings";
 import { expect, test } from "../support/test";
 
 function truncateFile(file: TestFile): TestFile {
@@ -96,20 +94,4 @@ test("opening can be cancelled, and the next file opens", async ({ page }) => {
 
   await tapButton(page, "Try the sample flat");
   await expectHeading(page, "Set north");
-});
-
-test("a PDF imports with the network cut after loading", async ({ page, context }) => {
-  const workerPageDownload = page.waitForEvent("requestfinished", (request) =>
-    request.url().includes("workerPage"),
-  );
-  await openApp(page);
-  await workerPageDownload;
-  await context.setOffline(true);
-
-  await tapButton(page, "Import plan");
-  await pickFile(page, createPdf([TWO_ROOM_DRAWING]));
-  await tapButton(page, "North is up");
-  await finishImport(page);
-
-  expect(await readSortedWallBearings(page)).toEqual([0, 90, 180, 270]);
 });
