@@ -3,7 +3,8 @@ import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useScreenPadding } from "../../hooks/useScreenPadding";
 import type { PlanSource } from "../../lib/import/loadSource";
-import { SPACING } from "../../styles/theme";
+import { SIZES, SPACING } from "../../styles/theme";
+import { Button } from "../shared/Button";
 import { PageCard } from "./PageCard";
 
 const MAX_CARD_WIDTH = 280;
@@ -25,13 +26,24 @@ export function PageStep({ header, source, onSelect }: Readonly<Props>): ReactNo
         data={pageNumbers}
         keyExtractor={String}
         numColumns={Math.ceil(width / MAX_CARD_WIDTH)}
-        contentContainerStyle={{ ...padding, paddingTop: SPACING.md }}
+        contentContainerStyle={{ ...padding, paddingTop: SPACING.md, paddingBottom: 0 }}
         renderItem={({ item }) => (
           <PageCard source={source} pageNumber={item} onPress={() => onSelect(item)} />
         )}
       />
+      <View style={[padding, styles.footer]}>
+        <Button label="Use the first page" onPress={() => onSelect(1)} />
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1 } });
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  footer: {
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: SIZES.readableWidth,
+    paddingTop: SPACING.sm,
+  },
+});
