@@ -1,13 +1,16 @@
 import { rotatePoint } from "../../geometry/angle";
 import { addPoints } from "../../geometry/point";
+import { addRoom } from "../../plan/outline";
 import { createFurnishedLayout, createTestItem } from "../../testing/furnitureFixtures";
 import {
   createBedroomLayout,
   createTestDocument,
   RECTANGLE_OUTLINE,
+  toPoints,
 } from "../../testing/planFixtures";
 import { describeItem } from "../describeItem";
 import { getItemDirection } from "../itemReading";
+import { findRoomIdAt } from "../itemRegion";
 import { getSurroundings } from "../room/roomModel";
 import { findItemAt } from "./hitTest";
 import { createHandleDrag, createMoveDrag, getHandlePoints } from "./itemDrag";
@@ -93,6 +96,18 @@ test("new pieces do not collide while there is free floor", () => {
   );
   const lines = layout.furniture.flatMap((item) => describeItem(layout, item, "m", () => false));
   expect(lines.filter(({ remedy }) => remedy !== null)).toEqual([]);
+});
+
+test.each([
+  ["bed", "Main bedroom"],
+  ["stove", "Hall"],
+])("a %s added to the whole plan goes in the room named %s", (kind, expectedName) => {
+  // prettier-ignore
+  const withHall = addRoom(createBedroomLayout(), "Hall", toPoints([[0, 0], [3, 0], [3, 5], [0, 5]]));
+  // prettier-ignore
+  const layout = addRoom(withHall, "Main bedroom", toPoints([[3, 2], [5.4, 2], [5.4, 5], [3, 5]]));
+  const roomId = findRoomIdAt(layout.plan, createPlacedItem(layout, null, kind).centre);
+  expect(layout.plan.rooms.find(({ id }) => id === roomId).name).toBe(expectedName);
 });
 
 test("findItemAt prefers the smaller of two overlapping pieces", () => {

@@ -128,8 +128,9 @@ export function summarizeSuggestions(
     return `Trace the walls in Edit to find the best places for the ${noun}.`;
   }
   if (currentBest) {
+    const hint = document.furniture.length > 1 ? " Moving another piece may help." : "";
     return hasDrawback(currentBest)
-      ? `Every place in this room has a drawback, and none is better than where the ${noun} is now. Moving another piece may make room.`
+      ? `Every place in this room has a drawback, and none is better than where the ${noun} is now.${hint}`
       : `The ${noun} is already in one of the best places.`;
   }
   if (places.length === 0) {
