@@ -15,8 +15,16 @@ const state = createTestState(createImageLayout());
 test("accepted suggestions face outward, whichever way their segments run", () => {
   const openings = acceptSuggestions(state, SUGGESTIONS).layout.elements.filter(isOpening);
   // prettier-ignore
-  expect(toPairs(openings.map(getFacingVector))).toEqual([[0, -1], [1, 0]]);
+  expect(toPairs(openings.map(getFacingVector))).toEqual([[1, 0], [0, -1]]);
 });
+
+test.each([[SUGGESTIONS], [[...SUGGESTIONS].reverse()]])(
+  "accepted suggestions follow the order of the walls (%#)",
+  (suggestions) => {
+    const openings = acceptSuggestions(state, suggestions).layout.elements.filter(isOpening);
+    expect(openings.map(({ type }) => type)).toEqual(["window", "door"]);
+  },
+);
 
 test.each([
   ["accepted", acceptSuggestions],

@@ -6,6 +6,7 @@ import { placeOpening } from "../edits/openingEdits";
 import { getElementPosition, getElementSegment, isOpening } from "../elementGeometry";
 import { getRegionElements } from "../elements";
 import { convertPixelToPlan, convertPlanToPixel, getImagePlacement } from "../imagePlacement";
+import { getClosestWall } from "../openings";
 import { getRegion } from "../regions";
 import { applyEdit, type EditorState, type EditResult } from "./editorState";
 
@@ -61,7 +62,15 @@ export function acceptSuggestions(
   state: EditorState,
   suggestions: readonly SuggestedOpening[],
 ): EditResult {
-  const layout = suggestions.reduce((current, { kind, segment }) => {
+  const walls = getRegionElements(state.layout.elements, state.roomId, "wall");
+  // Openings are numbered in the order of insertion, which should follow the walls' numbers.
+  const sortedSuggestions = suggestions
+    .map((suggestion) => ({
+      ...suggestion,
+      wallIndex: walls.indexOf(getClosestWall(walls, getSegmentMidpoint(suggestion.segment))),
+    }))
+    .sort((a, b) => a.wallIndex - b.wallIndex);
+  const layout = sortedSuggestions.reduce((current, { kind, segment }) => {
     const position = getSegmentMidpoint(segment);
     const width = getSegmentLength(segment);
     return placeOpening(current, { type: kind, roomId: state.roomId, position, width }) ?? current;
