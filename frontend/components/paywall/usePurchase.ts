@@ -1,6 +1,7 @@
 import { getTier, type Entitlement } from "@roomrose/core/space/tiers";
 import { useState } from "react";
 import { useRuntime } from "../../hooks/useRuntime";
+import { showToast } from "../../hooks/useToast";
 import type { Billing } from "../../lib/billing/billing";
 
 export type PurchaseProblem = "cancelled" | "refused" | "nothingToRestore" | "unavailable";
@@ -32,6 +33,7 @@ export function usePurchase(onSubscribed: () => void): Purchase {
     }
     // The store holds the purchase, so a failed write is repaired by the next refresh.
     await entitlement.saveValue(result).catch(console.warn);
+    showToast("Welcome to Roomrose Plus.");
     onSubscribed();
   }
 
