@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 import { createTestDocument } from "@roomrose/core/testing/planFixtures";
-import { getButton, openApp, tapButton } from "../support/app";
-import { confirmNorthIsUp, expectHeading, openSampleNorthStep } from "../support/editing";
+import { expectHeading, getButton, openApp, tapButton } from "../support/app";
+import { confirmNorthIsUp, openSampleNorthStep } from "../support/editing";
 import { captureWholeRoom, startScan } from "../support/scan";
 import { openAppInRoom } from "../support/simulator";
 import { expect, test } from "../support/test";

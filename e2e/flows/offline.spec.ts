@@ -1,10 +1,9 @@
 import type { Page } from "@playwright/test";
 import sharp from "sharp";
-import { getVisibleText, tapButton } from "../support/app";
+import { getVisibleText, tapButton, tapRadio } from "../support/app";
 import { exportFile } from "../support/exports";
 import { createPdf, TWO_ROOM_DRAWING } from "../support/importFixtures";
 import { finishImport, pickFile } from "../support/importing";
-import { tapRadio } from "../support/layers";
 import { captureWholeRoom, saveScan, startScan } from "../support/scan";
 import { openAppInRoom } from "../support/simulator";
 import { expect, test } from "../support/test";
