@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { createThemedStyles, RADII, SPACING } from "../../styles/theme";
 import { AppText } from "../shared/AppText";
 import { Icon } from "../shared/Icon";
+import { RowText } from "../shared/RowText";
 import { Touchable } from "../shared/Touchable";
 import { GUIDE_TOPIC_IDS, GUIDE_TOPICS, type GuideTopicId } from "./guideTopics";
 
@@ -24,12 +25,7 @@ export function GuideIndex({ onOpenTopic }: Readonly<Props>): ReactNode {
             <View style={styles.tile}>
               <Icon name={icon} size={28} color="onLacquer" />
             </View>
-            <View style={styles.text}>
-              <AppText variant="subtitle">{title}</AppText>
-              <AppText variant="caption" color="secondary">
-                {summary}
-              </AppText>
-            </View>
+            <RowText label={title} detail={summary} style={styles.text} />
             <Icon name="chevron-right" color="secondary" />
           </Touchable>
         );

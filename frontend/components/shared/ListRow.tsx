@@ -1,8 +1,8 @@
 import type { ReactNode, Ref } from "react";
 import { StyleSheet, View } from "react-native";
 import { SIZES, SPACING } from "../../styles/theme";
-import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
+import { RowText } from "./RowText";
 import { Touchable } from "./Touchable";
 
 interface Props {
@@ -25,14 +25,7 @@ export function ListRow({
   return (
     <Touchable ref={ref} onPress={() => onPress()} style={styles.row}>
       {icon && <Icon name={icon} />}
-      <View style={styles.text}>
-        <AppText variant="subtitle">{label}</AppText>
-        {detail !== undefined && (
-          <AppText variant="caption" color="secondary">
-            {detail}
-          </AppText>
-        )}
-      </View>
+      <RowText label={label} detail={detail} style={styles.text} />
       {trailing}
     </Touchable>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { createThemedStyles, RADII, SIZES, SPACING } from "../../styles/theme";
-import { AppText } from "./AppText";
+import { RowText } from "./RowText";
 import { Touchable } from "./Touchable";
 
 interface Props {
@@ -21,14 +21,7 @@ export function SwitchRow({ label, detail, value, onChange }: Readonly<Props>): 
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      <View style={styles.text}>
-        <AppText variant="subtitle">{label}</AppText>
-        {detail !== undefined && (
-          <AppText variant="caption" color="secondary">
-            {detail}
-          </AppText>
-        )}
-      </View>
+      <RowText label={label} detail={detail} style={styles.text} />
       <View style={[styles.track, value && styles.trackOn]}>
         <View style={[styles.thumb, value && styles.thumbOn]} />
       </View>
