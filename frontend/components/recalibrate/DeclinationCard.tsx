@@ -1,9 +1,8 @@
-import { declinationField, formatDeclination } from "@roomrose/core/units/angleField";
+import { formatDeclination } from "@roomrose/core/units/angleField";
 import { useState, type ReactNode } from "react";
 import { useSettings } from "../../hooks/useSettings";
+import { DeclinationDialog } from "../settings/DeclinationDialog";
 import { IconCard } from "../shared/IconCard";
-import { InputDialog } from "../shared/InputDialog";
-import { MEASUREMENT_INPUT_PROPS } from "../shared/TextField";
 
 interface Props {
   onSubmit: (declinationDeg: number) => void;
@@ -33,15 +32,9 @@ export function DeclinationCard({ onSubmit }: Readonly<Props>): ReactNode {
         onPress={() => setIsDialogOpen(true)}
       />
       {isDialogOpen && (
-        <InputDialog
+        <DeclinationDialog
           title="Enter the declination"
           message="This is how far magnetic north lies from true north. Search the web for “magnetic declination” and the name of your town."
-          field={{
-            label: "Declination",
-            hint: "For example 4.5 W, -4.5 or 2.1 E.",
-            ...MEASUREMENT_INPUT_PROPS,
-          }}
-          schema={declinationField}
           submitLabel="Correct north"
           onSubmit={onSubmit}
           onCancel={() => setIsDialogOpen(false)}

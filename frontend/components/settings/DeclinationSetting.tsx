@@ -1,10 +1,9 @@
-import { declinationField, formatDeclination } from "@roomrose/core/units/angleField";
+import { formatDeclination } from "@roomrose/core/units/angleField";
 import { useState, type ReactNode } from "react";
 import { AppText } from "../shared/AppText";
 import { Button } from "../shared/Button";
-import { InputDialog } from "../shared/InputDialog";
 import { ListRow } from "../shared/ListRow";
-import { MEASUREMENT_INPUT_PROPS } from "../shared/TextField";
+import { DeclinationDialog } from "./DeclinationDialog";
 
 interface Props {
   declinationDeg: number | null;
@@ -33,15 +32,9 @@ export function DeclinationSetting({ declinationDeg, onChange }: Readonly<Props>
         onPress={() => setIsEditing(true)}
       />
       {isEditing && (
-        <InputDialog
+        <DeclinationDialog
           title="Declination override"
           message="Declination is how far magnetic north lies east or west of true north where you are. Saved spaces keep their north."
-          field={{
-            label: "Declination",
-            hint: "For example 4.5 W, -4.5 or 2.1 E.",
-            ...MEASUREMENT_INPUT_PROPS,
-          }}
-          schema={declinationField}
           initialText={text}
           onSubmit={submitValue}
           onCancel={() => setIsEditing(false)}
@@ -49,7 +42,7 @@ export function DeclinationSetting({ declinationDeg, onChange }: Readonly<Props>
           {declinationDeg !== null && (
             <Button label="Remove override" variant="secondary" onPress={() => submitValue(null)} />
           )}
-        </InputDialog>
+        </DeclinationDialog>
       )}
     </>
   );
