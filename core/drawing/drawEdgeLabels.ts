@@ -1,9 +1,9 @@
 import { MOUNTAIN_SPAN_DEG } from "../compass/bearing";
-import { getMountainLabel, MOUNTAINS } from "../compass/mountains";
+import { MOUNTAINS } from "../compass/mountains";
 import { ORIGIN, type Point } from "../geometry/point";
 import type { Bounds } from "../geometry/polygon";
 import type { LabelLanguage } from "../settings/settingsSchema";
-import { isChineseLabelLanguage } from "./drawRingLabels";
+import { getMountainText, isChineseLabelLanguage } from "./mountainText";
 import { createCirclePath, getPolarPoint } from "./paths";
 import { getBandMidRadius, getRingPoint, type RingGeometry } from "./ringGeometry";
 import { createPathShape, type Shape } from "./shapes";
@@ -71,11 +71,9 @@ export function drawEdgeLabels(
       }),
       {
         kind: "text",
-        text: getMountainLabel(index, labelLanguage),
+        ...getMountainText(index, labelLanguage),
         position,
-        font: isChinese ? "serif" : "sansBold",
         size: isChinese ? 16 : 10,
-        fill: "ringText",
       },
     ];
   });

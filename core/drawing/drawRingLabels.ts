@@ -1,8 +1,9 @@
 import { MOUNTAIN_SPAN_DEG } from "../compass/bearing";
-import { getMountainLabel, MOUNTAINS } from "../compass/mountains";
+import { MOUNTAINS } from "../compass/mountains";
 import { getTrigramCharacter, TRIGRAM_SPAN_DEG, TRIGRAMS, type Trigram } from "../compass/trigrams";
 import { getAngleDifference } from "../geometry/angle";
 import type { LabelLanguage } from "../settings/settingsSchema";
+import { getMountainText, isChineseLabelLanguage } from "./mountainText";
 import {
   getBandMidRadius,
   getBandWidth,
@@ -14,10 +15,6 @@ import type { TextShape } from "./shapes";
 
 /** The angle between the centre of a direction and each of its two labels. */
 const TRIGRAM_LABEL_OFFSET_DEG = 3.6;
-
-export function isChineseLabelLanguage(labelLanguage: LabelLanguage): boolean {
-  return labelLanguage === "traditional" || labelLanguage === "simplified";
-}
 
 /** Text follows the band, and is flipped in the lower half so that it is never upside down. */
 function positionOnBand(
@@ -68,10 +65,8 @@ export function drawRingLabels(ring: RingGeometry, labelLanguage: LabelLanguage)
   const isChinese = isChineseLabelLanguage(labelLanguage);
   const mountainLabels = MOUNTAINS.map(({ index }): TextShape => ({
     ...positionOnBand(ring, ring.mountainBand, index * MOUNTAIN_SPAN_DEG),
-    text: getMountainLabel(index, labelLanguage),
-    font: isChinese ? "serif" : "sansBold",
+    ...getMountainText(index, labelLanguage),
     size: getBandWidth(ring.mountainBand) * (isChinese ? 0.68 : 0.5),
-    fill: "ringText",
   }));
   return [
     ...mountainLabels,

@@ -1,7 +1,7 @@
 import { MOUNTAIN_SPAN_DEG } from "../../compass/bearing";
-import { getMountainLabel, MOUNTAINS } from "../../compass/mountains";
+import { MOUNTAINS } from "../../compass/mountains";
 import { TRIGRAM_SPAN_DEG, TRIGRAMS } from "../../compass/trigrams";
-import { isChineseLabelLanguage } from "../../drawing/drawRingLabels";
+import { getMountainText, isChineseLabelLanguage } from "../../drawing/mountainText";
 import { getBandMidRadius, type Band } from "../../drawing/ringGeometry";
 import type { TextShape } from "../../drawing/shapes";
 import { addPoints } from "../../geometry/point";
@@ -54,11 +54,7 @@ export function getFloorRingLabels(
   const isChinese = isChineseLabelLanguage(labelLanguage);
   const mountainLabels = MOUNTAINS.flatMap(({ index }) =>
     placeLabel(
-      {
-        text: getMountainLabel(index, labelLanguage),
-        font: isChinese ? "serif" : "sansBold",
-        fill: "ringText",
-      },
+      getMountainText(index, labelLanguage),
       MOUNTAIN_BAND,
       index * MOUNTAIN_SPAN_DEG,
       isChinese ? 0.135 : 0.076,

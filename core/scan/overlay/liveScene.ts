@@ -1,7 +1,7 @@
 import { MOUNTAIN_SPAN_DEG } from "../../compass/bearing";
-import { getMountainLabel, MOUNTAINS } from "../../compass/mountains";
+import { MOUNTAINS } from "../../compass/mountains";
 import { MOUNTAIN_BOUNDARIES_DEG } from "../../drawing/drawRays";
-import { isChineseLabelLanguage } from "../../drawing/drawRingLabels";
+import { getMountainText, isChineseLabelLanguage } from "../../drawing/mountainText";
 import { createCirclePath } from "../../drawing/paths";
 import { createPathShape, type Shape, type TextShape } from "../../drawing/shapes";
 import type { CornerWarning } from "../../furniture/cornerWarnings";
@@ -88,9 +88,8 @@ export function drawLiveScene(
   const labels = mountainPoints.flatMap((point, index): TextShape[] => {
     const position = projectPoint(view, toWorldPoint(point, floorHeight));
     if (!position || Math.abs(position.x - view.width / 2) > view.width) return [];
-    const text = getMountainLabel(index, labelLanguage);
-    const font = isChinese ? "serif" : "sansBold";
-    return [{ kind: "text", text, position, font, size: isChinese ? 19 : 11, fill: "ringText" }];
+    const size = isChinese ? 19 : 11;
+    return [{ kind: "text", ...getMountainText(index, labelLanguage), position, size }];
   });
   const rayPaths = rays.map((ray) => createFloorLinePath(view, ray, floorHeight));
   const markerPaths = labels.map(({ position }) => createCirclePath(position, MARKER_RADIUS));
