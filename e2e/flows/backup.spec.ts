@@ -4,7 +4,7 @@ import { getButton, getVisibleText, openSpace, tapButton } from "../support/app"
 import { rasterizeSample, toPhotoFile } from "../support/importFixtures";
 import { finishImport, pickFile, readPlanImage, typeNorthAngle } from "../support/importing";
 import { readSortedWallBearings } from "../support/readings";
-import { captureWholeRoom, saveScan, startScan } from "../support/scan";
+import { scanAndSaveRoom } from "../support/scan";
 import { openAppInRoom } from "../support/simulator";
 import { expect } from "../support/test";
 
@@ -24,10 +24,7 @@ test("a scan reaches a fresh device with the same bearings, and without its loca
   await connectToApi(page, api);
   await openAppInRoom(page);
   await signIn(page, api);
-  await startScan(page);
-  await captureWholeRoom(page);
-  await tapButton(page, "Finish");
-  await saveScan(page, "Main bedroom");
+  await scanAndSaveRoom(page, "Main bedroom");
   await expect(getVisibleText(page, /^True north/)).toBeVisible();
 
   await openConnectedApp(secondPage, api);

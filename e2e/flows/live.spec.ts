@@ -2,12 +2,10 @@ import type { Page } from "@playwright/test";
 import { createBedroomLayout, createTestDocument } from "@roomrose/core/testing/planFixtures";
 import { getVisibleText, openSpace, tapButton } from "../support/app";
 import {
-  captureWholeRoom,
   getCameraView,
   markCorners,
   readRoomBearings,
-  saveScan,
-  startScan,
+  scanAndSaveRoom,
   waitForCompass,
 } from "../support/scan";
 import {
@@ -40,10 +38,7 @@ async function openLive(page: Page, device: "ar" | "sensors") {
 
 test("Live finds the saved world, and neither it nor reopening changes north", async ({ page }) => {
   await openAppInRoom(page);
-  await startScan(page);
-  await captureWholeRoom(page);
-  await tapButton(page, "Finish");
-  await saveScan(page, "Main bedroom");
+  await scanAndSaveRoom(page, "Main bedroom");
   const savedBearings = await readRoomBearings(page);
 
   await setSimulator(page, { hasInterference: true });

@@ -4,7 +4,7 @@ import { getVisibleText, tapButton, tapRadio } from "../support/app";
 import { exportFile } from "../support/exports";
 import { createPdf, TWO_ROOM_DRAWING } from "../support/importFixtures";
 import { finishImport, pickFile } from "../support/importing";
-import { captureWholeRoom, saveScan, startScan } from "../support/scan";
+import { scanAndSaveRoom } from "../support/scan";
 import { openAppInRoom } from "../support/simulator";
 import { expect, test } from "../support/test";
 
@@ -31,10 +31,7 @@ test.beforeEach(async ({ page, context }) => {
 });
 
 test("a room is scanned, read, furnished and exported with the network cut", async ({ page }) => {
-  await startScan(page);
-  await captureWholeRoom(page);
-  await tapButton(page, "Finish");
-  await saveScan(page, "Bedroom");
+  await scanAndSaveRoom(page, "Bedroom");
 
   await openFirstWallReading(page);
   await expect(page.getByRole("heading", { name: "Unfavourable" })).toBeVisible();

@@ -11,7 +11,7 @@ import {
   setAfternoon,
   walkRoundRoom,
 } from "../support/north";
-import { captureWholeRoom, saveScan, startScan } from "../support/scan";
+import { scanAndSaveRoom } from "../support/scan";
 import { faceWall, jumpTracking, openAppInRoom, setSimulator } from "../support/simulator";
 import { expect, test } from "../support/test";
 
@@ -55,10 +55,7 @@ test("a saved world needs no wall, and a wall is offered when it is not found", 
   page,
 }) => {
   await openAppInRoom(page);
-  await startScan(page);
-  await captureWholeRoom(page);
-  await tapButton(page, "Finish");
-  await saveScan(page, "Bedroom");
+  await scanAndSaveRoom(page, "Bedroom");
 
   await tapButton(page, "Recalibrate");
   await expect(getButton(page, "Done")).toBeEnabled();

@@ -10,6 +10,7 @@ import {
   markOpening,
   readRoomBearings,
   saveScan,
+  scanAndSaveRoom,
   startScan,
   waitForCompass,
 } from "../support/scan";
@@ -37,10 +38,7 @@ test("Acceptance check 2: a depth scan gives the outline, the ring and every bea
   page,
 }) => {
   await openAppInRoom(page);
-  await startScan(page);
-  await captureWholeRoom(page);
-  await tapButton(page, "Finish");
-  await saveScan(page, "Main bedroom");
+  await scanAndSaveRoom(page, "Main bedroom");
 
   await expect(page.getByText("6 walls · 1 door · 2 windows")).toBeVisible();
   await expectRing(getCanvas(page));

@@ -56,6 +56,14 @@ export async function saveScan(page: Page, name: string): Promise<void> {
   await expect(getCanvas(page)).toBeVisible();
 }
 
+/** Goes from the space list to the Plan Viewer through a depth scan. */
+export async function scanAndSaveRoom(page: Page, name: string): Promise<void> {
+  await startScan(page);
+  await captureWholeRoom(page);
+  await tapButton(page, "Finish");
+  await saveScan(page, name);
+}
+
 export function getCameraView(page: Page): Locator {
   return page.getByRole("img", { name: "Camera view" });
 }
