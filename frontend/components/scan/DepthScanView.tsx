@@ -3,23 +3,22 @@ import { drawSurfaces } from "@roomrose/core/scan/overlay/drawSurfaces";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
-import { showToast } from "../../hooks/useToast";
 import { SPACING } from "../../styles/theme";
 import { CameraPanel } from "../camera/CameraPanel";
 import { CameraScreen } from "../camera/CameraScreen";
 import { CompassOverlay } from "../camera/CompassOverlay";
+import { NoTrackingPanel } from "../camera/NoTrackingPanel";
 import { PanelSummary } from "../camera/PanelSummary";
 import { TrackedMiniPlan } from "../camera/TrackedMiniPlan";
-import { NoTrackingPanel } from "../camera/NoTrackingPanel";
 import { useCameraSession } from "../camera/useCameraSession";
 import { Button } from "../shared/Button";
 import { Dialog } from "../shared/Dialog";
 import { DiscardGuard } from "../shared/DiscardGuard";
 import { getDepthScanHint } from "./depthScanHint";
 import { describeSurfaces } from "./describeSurfaces";
-import { describeTappedSurface } from "./describeTappedSurface";
 import { SaveScanDialog, type ScanDestination } from "./SaveScanDialog";
 import { ScanStatus } from "./ScanStatus";
+import { showSurfaceReading } from "./showSurfaceReading";
 import { useDepthScan } from "./useDepthScan";
 
 interface Props extends ScanDestination {
@@ -39,13 +38,7 @@ export function DepthScanView({
     useDepthScan(session);
 
   function showQuickReading(screenPoint: Point): void {
-    const text = describeTappedSurface(
-      session.store.getState(),
-      screenPoint,
-      surfaces,
-      declination,
-    );
-    if (text) showToast(text);
+    showSurfaceReading(session, screenPoint, surfaces, declination);
   }
 
   return (

@@ -4,7 +4,6 @@ import { drawGuidedScan } from "@roomrose/core/scan/overlay/drawGuidedScan";
 import { useState, type ReactNode } from "react";
 import { useStore } from "zustand";
 import { useSettings } from "../../hooks/useSettings";
-import { showToast } from "../../hooks/useToast";
 import type { PoseSource } from "../../lib/scanner/cameraSession";
 import { takeSnapshot } from "../../lib/scanner/saveScan";
 import { CameraScreen } from "../camera/CameraScreen";
@@ -15,12 +14,12 @@ import { Reticle } from "../camera/Reticle";
 import { useCameraSession } from "../camera/useCameraSession";
 import { Banner } from "../shared/Banner";
 import { DiscardGuard } from "../shared/DiscardGuard";
-import { describeTappedSurface } from "./describeTappedSurface";
 import { FinishGuidedScan, type GuidedSnapshot } from "./FinishGuidedScan";
 import { GuidedScanPanel } from "./GuidedScanPanel";
 import type { GuidedScanState } from "./guidedScanReducer";
 import type { ScanDestination } from "./SaveScanDialog";
 import { ScanStatus } from "./ScanStatus";
+import { showSurfaceReading } from "./showSurfaceReading";
 import { useGuidedScan } from "./useGuidedScan";
 
 interface Props extends ScanDestination {
@@ -57,13 +56,7 @@ export function GuidedScanView({
 
   function showQuickReading(screenPoint: Point): void {
     const surfaces = getGuidedSurfaces(scan, session.floorHeight);
-    const text = describeTappedSurface(
-      session.store.getState(),
-      screenPoint,
-      surfaces,
-      declination,
-    );
-    if (text) showToast(text);
+    showSurfaceReading(session, screenPoint, surfaces, declination);
   }
 
   function finishScan(): void {

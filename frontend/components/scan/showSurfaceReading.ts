@@ -7,10 +7,11 @@ import { formatMountain } from "@roomrose/core/reading/wording";
 import { getViewRay } from "@roomrose/core/scan/camera";
 import { toFloorPoint } from "@roomrose/core/scan/floor";
 import { findSurfaceHit, type Surface } from "@roomrose/core/scan/surfaces";
-import type { CameraState } from "../../lib/scanner/cameraSession";
+import { showToast } from "../../hooks/useToast";
+import type { CameraSession, CameraState } from "../../lib/scanner/cameraSession";
 
 /** A one-line reading of the surface under `screenPoint`, or null when there is none. */
-export function describeTappedSurface(
+function describeTappedSurface(
   { view, estimate }: CameraState,
   screenPoint: Point,
   surfaces: readonly Surface[],
@@ -28,4 +29,14 @@ export function describeTappedSurface(
   const outward = scalePoint(normal, Math.sign(getDotProduct(normal, toFloorPoint(ray.direction))));
   const { bearingDeg, mountainIndex } = getVectorDirection(outward, planNorthAngleDeg);
   return `This ${surface.kind} faces ${formatBearing(bearingDeg)} · ${formatMountain(MOUNTAINS[mountainIndex])}`;
+}
+
+export function showSurfaceReading(
+  session: CameraSession,
+  screenPoint: Point,
+  surfaces: readonly Surface[],
+  declination: Declination | null,
+): void {
+  const text = describeTappedSurface(session.store.getState(), screenPoint, surfaces, declination);
+  if (text) showToast(text);
 }
