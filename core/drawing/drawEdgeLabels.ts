@@ -1,13 +1,13 @@
 import { MOUNTAIN_SPAN_DEG } from "../compass/bearing";
 import { MOUNTAINS } from "../compass/mountains";
+import { expandBounds, isPointInBounds, type Bounds } from "../geometry/bounds";
 import { ORIGIN, type Point } from "../geometry/point";
-import type { Bounds } from "../geometry/polygon";
 import type { LabelLanguage } from "../settings/settingsSchema";
 import { getMountainText, isChineseLabelLanguage } from "./mountainText";
 import { createCirclePath, getPolarPoint } from "./paths";
 import { getBandMidRadius, getRingPoint, type RingGeometry } from "./ringGeometry";
 import { createPathShape, type Shape } from "./shapes";
-import { expandBounds, isPointInBounds, type DrawingView } from "./viewport";
+import type { DrawingView } from "./viewport";
 
 const BADGE_RADIUS = 15;
 /** Closer to the centre than this, badges that are 15° apart overlap. */

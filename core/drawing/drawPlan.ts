@@ -1,6 +1,6 @@
 import { getPlanAngle } from "../geometry/angle";
+import { getBounds } from "../geometry/bounds";
 import { addPoints, getDistance, scalePoint, type Point } from "../geometry/point";
-import { getBounds } from "../geometry/polygon";
 import { getSegmentDirection, getSegmentLength } from "../geometry/segment";
 import { getElementSegment, getFacingVector, isOpening } from "../plan/elementGeometry";
 import type { PlanLayout } from "../plan/layout";

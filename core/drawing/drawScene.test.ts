@@ -1,12 +1,13 @@
 import fc from "fast-check";
 import { getVectorDirection } from "../compass/bearing";
 import { MOUNTAINS } from "../compass/mountains";
+import { isPointInBounds } from "../geometry/bounds";
 import { subtractPoints } from "../geometry/point";
 import { angleArbitrary } from "../testing/arbitraries";
 import { createBedroomLayout } from "../testing/planFixtures";
 import { drawScene } from "./drawScene";
 import { getRingBounds, getRingPlacement } from "./ringGeometry";
-import { createSquareView, isPointInBounds, toPlanPoint } from "./viewport";
+import { createSquareView, toPlanPoint } from "./viewport";
 import { getZoomViewport } from "./zoom";
 
 const layout = createBedroomLayout();

@@ -1,10 +1,10 @@
+import { expandBounds, getBoundsCorners, type Bounds } from "../geometry/bounds";
 import { getDistance, type Point } from "../geometry/point";
-import type { Bounds } from "../geometry/polygon";
 import { getImageBounds } from "../plan/imagePlacement";
 import type { FloorPlan } from "../plan/planSchema";
 import { getRegion } from "../plan/regions";
 import { createSectorPath, getPolarPoint } from "./paths";
-import { expandBounds, toScreenPoint, type Viewport } from "./viewport";
+import { toScreenPoint, type Viewport } from "./viewport";
 
 /** Where the ring sits on the plan, in metres. */
 export interface RingPlacement {
@@ -35,9 +35,7 @@ const MAX_RIM_WIDTH = 150;
 
 function getImageCorners(plan: FloorPlan): Point[] {
   const bounds = getImageBounds(plan);
-  if (!bounds) return [];
-  const { min, max } = bounds;
-  return [min, max, { x: min.x, y: max.y }, { x: max.x, y: min.y }];
+  return bounds ? getBoundsCorners(bounds) : [];
 }
 
 /** The ring encloses the region's outline or, when it has none, the plan's image. */

@@ -1,5 +1,5 @@
-import { interpolatePoints, type Point } from "../geometry/point";
-import type { Bounds } from "../geometry/polygon";
+import { getBoundsCentre, type Bounds } from "../geometry/bounds";
+import type { Point } from "../geometry/point";
 
 /** Maps the plan (metres, +y up) to the screen (points, +y down). */
 export type Viewport = {
@@ -29,22 +29,6 @@ export function toScreenPoints(points: readonly Point[], viewport: Viewport): Po
 
 export function toPlanPoint(point: Point, { scale, originX, originY }: Viewport): Point {
   return { x: (point.x - originX) / scale, y: (originY - point.y) / scale };
-}
-
-export function getBoundsCentre({ min, max }: Bounds): Point {
-  return interpolatePoints(min, max, 0.5);
-}
-
-/** A negative `margin` shrinks `bounds`. */
-export function expandBounds({ min, max }: Bounds, margin: number): Bounds {
-  return {
-    min: { x: min.x - margin, y: min.y - margin },
-    max: { x: max.x + margin, y: max.y + margin },
-  };
-}
-
-export function isPointInBounds({ x, y }: Point, { min, max }: Bounds): boolean {
-  return x >= min.x && x <= max.x && y >= min.y && y <= max.y;
 }
 
 /** The viewport with the given `scale` that puts `planPoint` at `screenPoint`. */

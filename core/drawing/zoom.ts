@@ -1,13 +1,7 @@
+import { getBoundsCentre, type Bounds } from "../geometry/bounds";
 import type { Point } from "../geometry/point";
-import type { Bounds } from "../geometry/polygon";
 import { clampNumber } from "../geometry/scalar";
-import {
-  createViewport,
-  fitViewport,
-  getBoundsCentre,
-  toPlanPoint,
-  type Viewport,
-} from "./viewport";
+import { createViewport, fitViewport, toPlanPoint, type Viewport } from "./viewport";
 
 export const MAX_ZOOM_FACTOR = 16;
 /** A pinch that ends below this factor returns to the fitted view. */

@@ -1,12 +1,6 @@
-import { getBoundsCentre, isPointInBounds } from "../drawing/viewport";
+import { getBounds, getBoundsCentre, isPointInBounds, type Bounds } from "../geometry/bounds";
 import type { Point } from "../geometry/point";
-import {
-  getBounds,
-  getPolygonArea,
-  getPolygonCentroid,
-  isPointInPolygon,
-  type Bounds,
-} from "../geometry/polygon";
+import { getPolygonArea, getPolygonCentroid, isPointInPolygon } from "../geometry/polygon";
 import type { PlanLayout } from "../plan/layout";
 import type { FloorPlan, Room } from "../plan/planSchema";
 import type { FurnitureItem } from "./furnitureSchema";

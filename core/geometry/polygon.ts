@@ -5,11 +5,6 @@ import { getDistanceBetweenSegments, getDistanceToSegment, type Segment } from "
 /** Vertices in order, without a repeat of the first at the end. */
 export type Polygon = readonly Point[];
 
-export interface Bounds {
-  readonly min: Point;
-  readonly max: Point;
-}
-
 /** Edges closer than this are treated as touching. */
 const CONTACT_DISTANCE = 1e-6;
 
@@ -42,15 +37,6 @@ export function isPointInPolygon(point: Point, polygon: Polygon): boolean {
 /** Edge `i` runs from vertex `i` to the next vertex. */
 export function getPolygonEdges(polygon: Polygon): Segment[] {
   return polygon.map((vertex, index) => [vertex, polygon[(index + 1) % polygon.length]]);
-}
-
-export function getBounds(points: readonly Point[]): Bounds {
-  const xs = points.map((point) => point.x);
-  const ys = points.map((point) => point.y);
-  return {
-    min: { x: Math.min(...xs), y: Math.min(...ys) },
-    max: { x: Math.max(...xs), y: Math.max(...ys) },
-  };
 }
 
 /** True when consecutive edges overlap, or either has no length. */

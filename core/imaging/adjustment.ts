@@ -1,5 +1,6 @@
+import { getBounds, type Bounds } from "../geometry/bounds";
 import type { Point } from "../geometry/point";
-import { getBounds, getPolygonEdges, type Bounds } from "../geometry/polygon";
+import { getPolygonEdges } from "../geometry/polygon";
 import { clampNumber } from "../geometry/scalar";
 import { getSegmentLength } from "../geometry/segment";
 import { convertBoundsToQuad, isConvexQuad, mapQuad, UNIT_BOUNDS, type Quad } from "./quad";

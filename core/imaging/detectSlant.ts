@@ -1,6 +1,7 @@
 import { toRadians } from "../geometry/angle";
+import { getBounds } from "../geometry/bounds";
 import { getDotProduct, ORIGIN, type Point } from "../geometry/point";
-import { getBounds, getPolygonEdges } from "../geometry/polygon";
+import { getPolygonEdges } from "../geometry/polygon";
 import { getSegmentDirection } from "../geometry/segment";
 import type { RgbaPicture } from "../tracing/types";
 import { extendToSheet } from "./extendToSheet";

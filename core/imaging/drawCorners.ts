@@ -1,8 +1,6 @@
 import { createCirclePath, createLinePath, createPolygonPath } from "../drawing/paths";
 import { createPathShape, type Shape } from "../drawing/shapes";
-import { expandBounds } from "../drawing/viewport";
-import { getDistance } from "../geometry/point";
-import { getBounds, type Bounds } from "../geometry/polygon";
+import { expandBounds, getBounds, getBoundsDiagonal, type Bounds } from "../geometry/bounds";
 import { applyHomography, createQuadHomography } from "./homography";
 import type { Quad } from "./quad";
 
@@ -15,10 +13,10 @@ const FRAME_MARGIN_RATIO = 0.35;
 /** The area to show: the whole image, or the surroundings of a frame that is much smaller. */
 export function getCornerViewBounds(corners: Quad, imageCorners: Quad): Bounds {
   const addMargin = (bounds: Bounds, ratio: number): Bounds =>
-    expandBounds(bounds, ratio * getDistance(bounds.min, bounds.max));
+    expandBounds(bounds, ratio * getBoundsDiagonal(bounds));
   const whole = addMargin(getBounds([...imageCorners, ...corners]), IMAGE_MARGIN_RATIO);
   const close = addMargin(getBounds(corners), FRAME_MARGIN_RATIO);
-  return getDistance(close.min, close.max) < getDistance(whole.min, whole.max) ? close : whole;
+  return getBoundsDiagonal(close) < getBoundsDiagonal(whole) ? close : whole;
 }
 
 /** In perspective, so the lines run along the walls when the corners are right. */

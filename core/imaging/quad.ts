@@ -1,5 +1,6 @@
+import type { Bounds } from "../geometry/bounds";
 import { getCrossProduct, ORIGIN, type Point } from "../geometry/point";
-import { getPolygonEdges, type Bounds } from "../geometry/polygon";
+import { getPolygonEdges } from "../geometry/polygon";
 import { getSegmentDirection } from "../geometry/segment";
 import type { Size } from "../tracing/raster/raster";
 

@@ -1,5 +1,6 @@
+import { getBoundsCorners } from "../geometry/bounds";
 import { getDotProduct, subtractPoints, type Point } from "../geometry/point";
-import { getPolygonEdges, type Bounds } from "../geometry/polygon";
+import { getPolygonEdges } from "../geometry/polygon";
 import { getRightNormal, reverseSegment, type Segment } from "../geometry/segment";
 import { getRegionName } from "../plan/describeRegion";
 import { getElementSegment } from "../plan/elementGeometry";
@@ -15,11 +16,6 @@ export interface ReferenceLine {
 }
 
 const IMAGE_EDGE_NAMES = ["Top of plan", "Left of plan", "Bottom of plan", "Right of plan"];
-
-/** Counter-clockwise from the top right. */
-export function getBoundsCorners({ min, max }: Bounds): Point[] {
-  return [max, { x: min.x, y: max.y }, min, { x: max.x, y: min.y }];
-}
 
 /** Every wall or, when nothing has been traced, the four edges of the image. */
 export function getReferenceLines({ plan, elements }: PlanLayout): ReferenceLine[] {

@@ -1,5 +1,5 @@
+import type { Bounds } from "../geometry/bounds";
 import { ORIGIN, type Point } from "../geometry/point";
-import type { Bounds } from "../geometry/polygon";
 import type { FloorPlan } from "./planSchema";
 
 /** The length assigned to the longer side of an image that has no scale. */

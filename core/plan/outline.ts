@@ -1,6 +1,6 @@
+import { getBounds, getBoundsDiagonal } from "../geometry/bounds";
 import { getDistance, getDotProduct } from "../geometry/point";
 import {
-  getBounds,
   getPolygonCentroid,
   getPolygonEdges,
   isSimplePolygon,
@@ -32,8 +32,7 @@ function getMatchDistance(element: PlanElement, edge: Segment): number {
 /** Gives each edge of `outline` the previous corner, wall and openings that it retraces. */
 function matchOutlineNodes(outline: Polygon, previous: readonly PlanElement[]): OutlineNode[] {
   const edges = getPolygonEdges(toCounterClockwise(outline));
-  const { min, max } = getBounds(outline);
-  const maxDistance = getDistance(min, max) * MAX_MATCH_DISTANCE_RATIO;
+  const maxDistance = getBoundsDiagonal(getBounds(outline)) * MAX_MATCH_DISTANCE_RATIO;
   const closestEdges = previous.map((element) =>
     findMinimum(edges, (edge) => getMatchDistance(element, edge)),
   );

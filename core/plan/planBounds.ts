@@ -1,6 +1,5 @@
-import { expandBounds } from "../drawing/viewport";
-import { getDistance } from "../geometry/point";
-import { getBounds, type Bounds, type Polygon } from "../geometry/polygon";
+import { expandBounds, getBounds, getBoundsDiagonal, type Bounds } from "../geometry/bounds";
+import type { Polygon } from "../geometry/polygon";
 import { getImageBounds } from "./imagePlacement";
 import type { FloorPlan } from "./planSchema";
 
@@ -21,7 +20,7 @@ export function getPlanBounds(plan: FloorPlan, initialOutline: Polygon = []): Bo
     ...(imageBounds ? [imageBounds.min, imageBounds.max] : initialOutline),
     ...[plan, ...plan.rooms].flatMap(({ outline, centre }) => [...outline, centre]),
   ]);
-  const diagonal = getDistance(bounds.min, bounds.max);
+  const diagonal = getBoundsDiagonal(bounds);
   const marginRatio = imageBounds ? IMAGE_MARGIN_RATIO : OUTLINE_MARGIN_RATIO;
   return expandBounds(bounds, diagonal > 0 ? diagonal * marginRatio : EMPTY_PLAN_MARGIN_M);
 }
@@ -31,7 +30,7 @@ export function getCloseUpBounds(plan: FloorPlan): Bounds | undefined {
   const imageBounds = getImageBounds(plan);
   if (!imageBounds || plan.outline.length === 0) return undefined;
   const bounds = getBounds(plan.outline);
-  const diagonal = getDistance(bounds.min, bounds.max);
-  const isSmall = diagonal < getDistance(imageBounds.min, imageBounds.max) * SMALL_OUTLINE_RATIO;
+  const diagonal = getBoundsDiagonal(bounds);
+  const isSmall = diagonal < getBoundsDiagonal(imageBounds) * SMALL_OUTLINE_RATIO;
   return isSmall ? expandBounds(bounds, diagonal * OUTLINE_MARGIN_RATIO) : undefined;
 }

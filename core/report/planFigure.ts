@@ -8,10 +8,11 @@ import {
 } from "../drawing/paths";
 import { getRingBounds, getRingPlacement } from "../drawing/ringGeometry";
 import { createPathShape, type Shape } from "../drawing/shapes";
-import { expandBounds, fitViewport, toScreenRect } from "../drawing/viewport";
+import { fitViewport, toScreenRect } from "../drawing/viewport";
 import { drawFurniture } from "../furniture/drawing/drawFurniture";
+import { expandBounds, getBounds, type Bounds } from "../geometry/bounds";
 import { ORIGIN } from "../geometry/point";
-import { getBounds, isPointInPolygon, type Bounds } from "../geometry/polygon";
+import { isPointInPolygon } from "../geometry/polygon";
 import { getImageBounds } from "../plan/imagePlacement";
 import type { PlanLayout } from "../plan/layout";
 import { getRegionElements } from "../plan/elements";

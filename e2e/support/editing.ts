@@ -1,7 +1,8 @@
 import type { Locator, Page } from "@playwright/test";
 import { fitViewport, toScreenPoint } from "@roomrose/core/drawing/viewport";
+import { getBounds, type Bounds } from "@roomrose/core/geometry/bounds";
 import type { Point } from "@roomrose/core/geometry/point";
-import { getBounds, type Bounds, type Polygon } from "@roomrose/core/geometry/polygon";
+import type { Polygon } from "@roomrose/core/geometry/polygon";
 import { expectHeading, getButton, tapButton } from "./app";
 import { getCanvas } from "./canvas";
 import { openImport } from "./importing";

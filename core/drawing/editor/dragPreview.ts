@@ -1,3 +1,4 @@
+import { expandBounds } from "../../geometry/bounds";
 import { addPoints, scalePoint, type Point } from "../../geometry/point";
 import { getPolygonEdges } from "../../geometry/polygon";
 import { clampNumber } from "../../geometry/scalar";
@@ -5,13 +6,7 @@ import { getDistanceToSegment, getSegmentDirection, type Segment } from "../../g
 import type { SnapResult } from "../../plan/editor/snapping";
 import type { FloorPlan } from "../../plan/planSchema";
 import { createLinePath } from "../paths";
-import {
-  expandBounds,
-  toScreenPoint,
-  toScreenPoints,
-  type DrawingView,
-  type Viewport,
-} from "../viewport";
+import { toScreenPoint, toScreenPoints, type DrawingView, type Viewport } from "../viewport";
 
 export const MAGNIFIER_RADIUS = 54;
 /** From the dragged point to the magnifier's centre: enough to clear a fingertip. */

@@ -1,7 +1,8 @@
 import { createPathShape, type PathStyle, type Shape } from "../../drawing/shapes";
-import { createSquareView, expandBounds, type Viewport } from "../../drawing/viewport";
+import { createSquareView, type Viewport } from "../../drawing/viewport";
+import { expandBounds, getBounds } from "../../geometry/bounds";
 import { ORIGIN } from "../../geometry/point";
-import { getBounds, isPointInPolygon } from "../../geometry/polygon";
+import { isPointInPolygon } from "../../geometry/polygon";
 import { clampNumber } from "../../geometry/scalar";
 import type { FloorPlan } from "../../plan/planSchema";
 import { getRegion } from "../../plan/regions";

@@ -1,6 +1,5 @@
-import { expandBounds, isPointInBounds } from "../../drawing/viewport";
+import { expandBounds, getBounds, isPointInBounds } from "../../geometry/bounds";
 import { getDistance, getDotProduct, type Point } from "../../geometry/point";
-import { getBounds } from "../../geometry/polygon";
 import { findMinimum } from "../../geometry/scalar";
 import {
   getClosestPointOnSegment,

@@ -1,6 +1,6 @@
-import { getBoundsCentre } from "../../drawing/viewport";
 import { getUnitVector, rotatePoint } from "../../geometry/angle";
-import { getBounds, getPolygonEdges, type Polygon } from "../../geometry/polygon";
+import { getBounds, getBoundsCentre } from "../../geometry/bounds";
+import { getPolygonEdges, type Polygon } from "../../geometry/polygon";
 import { getDominantAxis } from "../../geometry/wallAxis";
 import type { Box } from "../geometry/box";
 

@@ -9,7 +9,8 @@ import {
   type RingPlacement,
 } from "../../drawing/ringGeometry";
 import { createPathShape, type Shape } from "../../drawing/shapes";
-import { fitViewport, getBoundsCentre, type DrawingView } from "../../drawing/viewport";
+import { fitViewport, type DrawingView } from "../../drawing/viewport";
+import { getBoundsCentre } from "../../geometry/bounds";
 import { getImageBounds } from "../../plan/imagePlacement";
 import type { FloorPlan } from "../../plan/planSchema";
 

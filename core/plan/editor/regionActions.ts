@@ -1,7 +1,6 @@
-import { getBoundsCentre } from "../../drawing/viewport";
+import { getBoundsCentre, getBoundsCorners } from "../../geometry/bounds";
 import { interpolatePoints, type Point } from "../../geometry/point";
 import type { Polygon } from "../../geometry/polygon";
-import { getBoundsCorners } from "../../north/referenceLines";
 import { findOutlineProblem, findPathProblem } from "../edits/layoutProblems";
 import { addRoom, setRegionOutline } from "../outline";
 import { getPlanBounds } from "../planBounds";

@@ -1,9 +1,9 @@
 import { createCirclePath, createLinePath, createSectorPath } from "../../drawing/paths";
 import { createPathShape, type Shape } from "../../drawing/shapes";
-import { createSquareView, expandBounds, toScreenPoint } from "../../drawing/viewport";
+import { createSquareView, toScreenPoint } from "../../drawing/viewport";
 import { rotatePoint } from "../../geometry/angle";
+import { expandBounds, getBounds } from "../../geometry/bounds";
 import type { Point } from "../../geometry/point";
-import { getBounds } from "../../geometry/polygon";
 import type { Segment } from "../../geometry/segment";
 import type { Surface } from "../surfaces";
 import type { TrackedView } from "../trackedView";

@@ -1,6 +1,6 @@
 import { rotatePoint } from "../../geometry/angle";
+import { getBounds } from "../../geometry/bounds";
 import { addPoints, scalePoint, subtractPoints, type Point } from "../../geometry/point";
-import { getBounds } from "../../geometry/polygon";
 import { createRaster, type Raster, type Size } from "../raster/raster";
 import { shrinkRaster } from "./greyscale";
 

@@ -1,5 +1,6 @@
+import { getBounds } from "../../geometry/bounds";
 import { interpolatePoints, type Point } from "../../geometry/point";
-import { getBounds, getPolygonEdges } from "../../geometry/polygon";
+import { getPolygonEdges } from "../../geometry/polygon";
 import { getRightNormal, getSegmentLength, type Segment } from "../../geometry/segment";
 import { movePoint } from "../vectors";
 import { fillRun, isPixelSet, type Mask } from "./mask";

@@ -1,5 +1,5 @@
+import { getBounds } from "../../geometry/bounds";
 import { getDotProduct, getCrossProduct, subtractPoints, type Point } from "../../geometry/point";
-import { getBounds } from "../../geometry/polygon";
 import { clampNumber } from "../../geometry/scalar";
 import { getSegmentDirection, getSegmentLength, type Segment } from "../../geometry/segment";
 import type { Size } from "../raster/raster";

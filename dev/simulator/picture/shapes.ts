@@ -1,6 +1,6 @@
 import { rotatePoint } from "@roomrose/core/geometry/angle";
+import { getBounds } from "@roomrose/core/geometry/bounds";
 import { addPoints, type Point } from "@roomrose/core/geometry/point";
-import { getBounds } from "@roomrose/core/geometry/polygon";
 import { toWorldPoint } from "@roomrose/core/scan/floor";
 import type { Vector3 } from "@roomrose/core/scan/frame";
 

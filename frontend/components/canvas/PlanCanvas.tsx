@@ -1,6 +1,6 @@
-import { expandBounds, isPointInBounds, toScreenPoint } from "@roomrose/core/drawing/viewport";
+import { toScreenPoint } from "@roomrose/core/drawing/viewport";
+import { expandBounds, isPointInBounds, type Bounds } from "@roomrose/core/geometry/bounds";
 import type { Point } from "@roomrose/core/geometry/point";
-import type { Bounds } from "@roomrose/core/geometry/polygon";
 import type { FloorPlan } from "@roomrose/core/plan/planSchema";
 import {
   useDeferredValue,

@@ -1,5 +1,4 @@
-import { getBoundsCentre } from "@roomrose/core/drawing/viewport";
-import type { Bounds } from "@roomrose/core/geometry/polygon";
+import { getBoundsCentre, type Bounds } from "@roomrose/core/geometry/bounds";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SIZES, SPACING } from "../../styles/theme";

@@ -7,8 +7,8 @@ import {
   translateViewport,
   type Zoom,
 } from "@roomrose/core/drawing/zoom";
+import type { Bounds } from "@roomrose/core/geometry/bounds";
 import type { Point } from "@roomrose/core/geometry/point";
-import type { Bounds } from "@roomrose/core/geometry/polygon";
 import { useLayoutEffect, useMemo, useRef, useState } from "react";
 import { Easing, useSharedValue, withTiming, type SharedValue } from "react-native-reanimated";
 

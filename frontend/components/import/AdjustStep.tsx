@@ -1,4 +1,4 @@
-import { getBounds } from "@roomrose/core/geometry/polygon";
+import { getBounds } from "@roomrose/core/geometry/bounds";
 import {
   moveCropCorner,
   NO_ADJUSTMENT,
