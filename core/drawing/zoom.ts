@@ -1,6 +1,6 @@
 import { getBoundsCentre, type Bounds } from "../geometry/bounds";
 import type { Point } from "../geometry/point";
-import { clampNumber } from "../geometry/scalar";
+import { clampNumber } from "../math/scalar";
 import { createViewport, fitViewport, toPlanPoint, type Viewport } from "./viewport";
 
 export const MAX_ZOOM_FACTOR = 16;

@@ -1,5 +1,5 @@
 import { getUnitVector } from "../geometry/angle";
-import { clampNumber } from "../geometry/scalar";
+import { clampNumber } from "../math/scalar";
 import type { FurnitureItem } from "./furnitureSchema";
 import { getBoxPoint, type Box } from "./geometry/box";
 

@@ -1,4 +1,4 @@
-import { clampNumber } from "./scalar";
+import { clampNumber } from "../math/scalar";
 import {
   getCrossProduct,
   getDistance,

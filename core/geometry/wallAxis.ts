@@ -1,5 +1,5 @@
+import { findMinimum } from "../math/scalar";
 import { getAngleDifference, getPlanAngle } from "./angle";
-import { findMinimum } from "./scalar";
 import { getSegmentDirection, getSegmentLength, type Segment } from "./segment";
 
 /** A wall of any length counts as square within this angle. */

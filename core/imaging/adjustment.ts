@@ -1,8 +1,8 @@
 import { getBounds, type Bounds } from "../geometry/bounds";
 import type { Point } from "../geometry/point";
 import { getPolygonEdges } from "../geometry/polygon";
-import { clampNumber } from "../geometry/scalar";
 import { getSegmentLength } from "../geometry/segment";
+import { clampNumber } from "../math/scalar";
 import { convertBoundsToQuad, isConvexQuad, mapQuad, UNIT_BOUNDS, type Quad } from "./quad";
 
 /** The edits between a source and its plan image, applied in field order. All are normalised. */

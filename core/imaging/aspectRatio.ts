@@ -1,6 +1,6 @@
 import { vec3 } from "gl-matrix";
 import { toDegrees } from "../geometry/angle";
-import { findMinimum } from "../geometry/scalar";
+import { findMinimum } from "../math/scalar";
 import type { Size } from "../tracing/raster/raster";
 import { createQuadHomography } from "./homography";
 import { mapQuad, type Quad } from "./quad";

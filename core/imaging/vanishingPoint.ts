@@ -7,13 +7,13 @@ import {
   ORIGIN,
   type Point,
 } from "../geometry/point";
-import { findMinimum } from "../geometry/scalar";
 import {
   getSegmentDirection,
   getSegmentLength,
   getSegmentMidpoint,
   type Segment,
 } from "../geometry/segment";
+import { findMinimum } from "../math/scalar";
 
 /** A straight edge, with the origin at the picture's centre and its diagonal as the unit. */
 export interface Line {

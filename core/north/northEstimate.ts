@@ -1,6 +1,6 @@
 import { vec3 } from "gl-matrix";
 import { toDegrees } from "../geometry/angle";
-import { clampNumber } from "../geometry/scalar";
+import { clampNumber } from "../math/scalar";
 import { getFloorAngle } from "./orientation";
 import type { FieldFit } from "./tracking/fieldFit";
 

@@ -6,7 +6,7 @@ import {
   toDegrees,
   toRadians,
 } from "../geometry/angle";
-import { clampNumber } from "../geometry/scalar";
+import { clampNumber } from "../math/scalar";
 import { toFloorPoint } from "../scan/floor";
 import type { Quaternion, Vector3 } from "../scan/frame";
 

@@ -1,6 +1,6 @@
 import { getDistance, getDotProduct, subtractPoints, type Point } from "../geometry/point";
-import { findMinimum } from "../geometry/scalar";
 import { getDistanceToSegment } from "../geometry/segment";
+import { findMinimum } from "../math/scalar";
 import {
   getElementPosition,
   getElementSegment,

@@ -1,11 +1,11 @@
 import { interpolatePoints, type Point } from "../geometry/point";
-import { clampNumber, findMinimum } from "../geometry/scalar";
 import {
   getDistanceToSegment,
   getProjectionRatio,
   getSegmentLength,
   type Segment,
 } from "../geometry/segment";
+import { clampNumber, findMinimum } from "../math/scalar";
 import { createId } from "../space/createId";
 import { getElementPosition, getElementSegment } from "./elementGeometry";
 import { getRegionElements } from "./elements";

@@ -7,8 +7,8 @@ import {
   toCounterClockwise,
   type Polygon,
 } from "../geometry/polygon";
-import { findMinimum } from "../geometry/scalar";
 import { getDistanceToSegment, getRightNormal, type Segment } from "../geometry/segment";
+import { findMinimum } from "../math/scalar";
 import { createId } from "../space/createId";
 import { createIdentity, writeOutlineNodes, type OutlineNode } from "./edits/outlineNodes";
 import { getElementPosition, getFacingVector, isOpening } from "./elementGeometry";

@@ -4,8 +4,8 @@ import { createPathShape, type DrawingColor, type Shape } from "../drawing/shape
 import { toScreenPoint, type Viewport } from "../drawing/viewport";
 import { getPlanAngle } from "../geometry/angle";
 import { getDistance, interpolatePoints, type Point } from "../geometry/point";
-import { findMinimum } from "../geometry/scalar";
 import { getDistanceToSegment } from "../geometry/segment";
+import { findMinimum } from "../math/scalar";
 import {
   getElementPosition,
   getElementSegment,

@@ -1,6 +1,6 @@
 import { getDistance } from "../geometry/point";
-import { findMinimum } from "../geometry/scalar";
 import { getSegmentLength } from "../geometry/segment";
+import { findMinimum } from "../math/scalar";
 import { getElementPosition, getElementSegment } from "../plan/elementGeometry";
 import type { PlanElement } from "../plan/planSchema";
 import type { Ray } from "./camera";

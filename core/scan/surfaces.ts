@@ -1,6 +1,6 @@
 import { getCrossProduct, subtractPoints, type Point } from "../geometry/point";
-import { findMinimum } from "../geometry/scalar";
 import type { Segment } from "../geometry/segment";
+import { findMinimum } from "../math/scalar";
 import { getRayPoint, type Ray } from "./camera";
 import { toFloorPoint, toWorldPoint } from "./floor";
 import type { Vector3 } from "./frame";

@@ -1,7 +1,7 @@
 import { getUnitVector } from "@roomrose/core/geometry/angle";
 import { addPoints, scalePoint } from "@roomrose/core/geometry/point";
-import { clampNumber } from "@roomrose/core/geometry/scalar";
 import { getDistanceToSegment } from "@roomrose/core/geometry/segment";
+import { clampNumber } from "@roomrose/core/math/scalar";
 import { aimAt, phone } from "./phoneControls";
 import { ROOM_CORNERS, ROOM_WALLS } from "./room/roomLayout";
 

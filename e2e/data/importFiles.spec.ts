@@ -3,7 +3,7 @@ import { getSegmentLength } from "@roomrose/core/geometry/segment";
 import { scaleToLongSide } from "@roomrose/core/imaging/framing";
 import { MAX_PLAN_SIDE_PX } from "@roomrose/core/imaging/limits";
 import { findLineSegments } from "@roomrose/core/imaging/lineSegments";
-import { getMean } from "@roomrose/core/north/statistics";
+import { getMean } from "@roomrose/core/math/statistics";
 import { getSquareErrorDeg } from "@roomrose/core/testing/photoFixtures";
 import { readFileSync } from "node:fs";
 import path from "node:path";

@@ -1,8 +1,8 @@
 import { expandBounds } from "../../geometry/bounds";
 import { addPoints, scalePoint, type Point } from "../../geometry/point";
 import { getPolygonEdges } from "../../geometry/polygon";
-import { clampNumber } from "../../geometry/scalar";
 import { getDistanceToSegment, getSegmentDirection, type Segment } from "../../geometry/segment";
+import { clampNumber } from "../../math/scalar";
 import type { SnapResult } from "../../plan/editor/snapping";
 import type { FloorPlan } from "../../plan/planSchema";
 import { createLinePath } from "../paths";

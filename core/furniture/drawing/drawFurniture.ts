@@ -3,7 +3,7 @@ import { createSquareView, type Viewport } from "../../drawing/viewport";
 import { expandBounds, getBounds } from "../../geometry/bounds";
 import { ORIGIN } from "../../geometry/point";
 import { isPointInPolygon } from "../../geometry/polygon";
-import { clampNumber } from "../../geometry/scalar";
+import { clampNumber } from "../../math/scalar";
 import type { FloorPlan } from "../../plan/planSchema";
 import { getRegion } from "../../plan/regions";
 import { createItem } from "../catalogue";

@@ -1,4 +1,4 @@
-import { clampNumber } from "../../geometry/scalar";
+import { clampNumber } from "../../math/scalar";
 import type { FurnitureItem, FurnitureKind } from "../furnitureSchema";
 import { MIN_DOUBLE_BED_WIDTH_M } from "../thresholds";
 import type { SymbolPen } from "./symbolPen";

@@ -1,5 +1,5 @@
 import type { Point } from "../../geometry/point";
-import { findMinimum } from "../../geometry/scalar";
+import { findMinimum } from "../../math/scalar";
 import { getEnvelope } from "../footprint";
 import type { FurnitureItem } from "../furnitureSchema";
 import { getDistanceToBox } from "../geometry/box";

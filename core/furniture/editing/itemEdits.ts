@@ -1,6 +1,6 @@
 import { normalizeAngle } from "../../geometry/angle";
 import { addPoints, type Point } from "../../geometry/point";
-import { clampNumber } from "../../geometry/scalar";
+import { clampNumber } from "../../math/scalar";
 import type { CompassMark } from "../../space/documentSchema";
 import { getFootprint } from "../footprint";
 import type { FurnitureItem } from "../furnitureSchema";

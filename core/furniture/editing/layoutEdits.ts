@@ -1,5 +1,5 @@
 import { getPolygonArea } from "../../geometry/polygon";
-import { findMinimum } from "../../geometry/scalar";
+import { findMinimum } from "../../math/scalar";
 import { updateElement } from "../../plan/elements";
 import type { PlanLayout } from "../../plan/layout";
 import type { Room } from "../../plan/planSchema";

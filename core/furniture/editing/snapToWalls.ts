@@ -1,8 +1,8 @@
 import { getPlanAngle } from "../../geometry/angle";
 import { addPoints, getDotProduct, scalePoint, subtractPoints } from "../../geometry/point";
-import { findMinimum } from "../../geometry/scalar";
 import { getDistanceToSegment } from "../../geometry/segment";
 import { getAxisDeviation } from "../../geometry/wallAxis";
+import { findMinimum } from "../../math/scalar";
 import { getEnvelope, getFootprint } from "../footprint";
 import type { FurnitureItem } from "../furnitureSchema";
 import { getBoxExtent, type Box } from "../geometry/box";

@@ -1,6 +1,5 @@
 import { expandBounds, getBounds, isPointInBounds } from "../../geometry/bounds";
 import { getDistance, getDotProduct, type Point } from "../../geometry/point";
-import { findMinimum } from "../../geometry/scalar";
 import {
   getClosestPointOnSegment,
   getDistanceToSegment,
@@ -8,6 +7,7 @@ import {
   getSegmentMidpoint,
   type Segment,
 } from "../../geometry/segment";
+import { findMinimum } from "../../math/scalar";
 import { getElementPosition, getElementSegment, isOpening } from "../../plan/elementGeometry";
 import type { PlanElement } from "../../plan/planSchema";
 import {

@@ -1,5 +1,5 @@
 import { scalePoint } from "../../geometry/point";
-import { findMinimum } from "../../geometry/scalar";
+import { findMinimum } from "../../math/scalar";
 import { getBoxCorners, getBoxPoint, type Box } from "../geometry/box";
 import { clipRay, createRay, createSpread, filterNearbyWalls, type Ray } from "../geometry/ray";
 import type { Piece } from "../room/piece";

@@ -1,6 +1,6 @@
 import { toRadians } from "../../geometry/angle";
 import { getDotProduct } from "../../geometry/point";
-import { findMinimum } from "../../geometry/scalar";
+import { findMinimum } from "../../math/scalar";
 import { getBoxPoint } from "../geometry/box";
 import { createRay, isUnobstructed } from "../geometry/ray";
 import type { Piece } from "../room/piece";

@@ -1,5 +1,5 @@
 import { addPoints, scalePoint, type Point } from "../../geometry/point";
-import { findMinimum } from "../../geometry/scalar";
+import { findMinimum } from "../../math/scalar";
 import type { FurnitureItem } from "../furnitureSchema";
 import { doBoxesOverlap, getBoxPoint, type Box } from "../geometry/box";
 import {

@@ -1,9 +1,9 @@
 import { vec3 } from "gl-matrix";
 import { getAngleDifference, toDegrees } from "../../geometry/angle";
+import { getMean } from "../../math/statistics";
 import { toFloorPoint } from "../../scan/floor";
 import type { Vector3 } from "../../scan/frame";
 import { getFloorAngle, toVector3 } from "../orientation";
-import { getMean } from "../statistics";
 import { DRIFT_DURATION_MS, DRIFT_THRESHOLD_DEG, type Drift } from "./drift";
 import type { FieldReading } from "./fieldReading";
 

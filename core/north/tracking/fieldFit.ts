@@ -1,9 +1,9 @@
 import { vec3 } from "gl-matrix";
+import { LeastSquares, sumProducts } from "../../math/leastSquares";
+import { getMean, getMedian, getQuantile, getSum } from "../../math/statistics";
 import type { Vector3 } from "../../scan/frame";
 import { toVector3, UP } from "../orientation";
-import { getMean, getMedian, getQuantile, getSum } from "../statistics";
 import { getDensities, sumByCell, type FieldObservation } from "./fieldObservations";
-import { LeastSquares, sumProducts } from "./leastSquares";
 
 const AXES = [0, 1, 2];
 const MAX_ITERATION_COUNT = 10;

@@ -6,6 +6,7 @@ import {
   subtractPoints,
   type Point,
 } from "../../geometry/point";
+import { getSum } from "../../math/statistics";
 import { toFloorPoint } from "../../scan/floor";
 import type { DevicePose, Quaternion } from "../../scan/frame";
 import {
@@ -15,7 +16,6 @@ import {
   rotateVector,
 } from "../orientation";
 import type { SensorStep } from "../sensorSample";
-import { getSum } from "../statistics";
 import { DRIFT_DURATION_MS, DRIFT_THRESHOLD_DEG, type Drift } from "./drift";
 import {
   measureJump,

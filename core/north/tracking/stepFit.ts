@@ -1,4 +1,4 @@
-import { LeastSquares, sumProducts } from "./leastSquares";
+import { LeastSquares, sumProducts } from "../../math/leastSquares";
 
 /** For the offset, the bias, the latency between two sensors, and the step. */
 const RIDGE_WEIGHTS = [0, 0, 100, 0];

@@ -1,7 +1,7 @@
 import { getDistance, type Point } from "../../geometry/point";
 import { getPolygonArea, isPointInPolygon } from "../../geometry/polygon";
-import { findMinimum } from "../../geometry/scalar";
 import { getDistanceToSegment } from "../../geometry/segment";
+import { findMinimum } from "../../math/scalar";
 import { moveCentre } from "../edits/centre";
 import { getRegionElements } from "../elements";
 import { findElementAt, findPointIndexAt } from "../hitTest";

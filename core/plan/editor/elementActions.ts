@@ -1,5 +1,5 @@
 import { getDistance, type Point } from "../../geometry/point";
-import { findMinimum } from "../../geometry/scalar";
+import { findMinimum } from "../../math/scalar";
 import { deleteOpening, getFreeWallPoint, placeOpening } from "../edits/openingEdits";
 import { deleteCorner, insertCorner } from "../edits/outlineEdits";
 import { getElementPosition } from "../elementGeometry";

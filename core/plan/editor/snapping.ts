@@ -8,7 +8,6 @@ import {
   subtractPoints,
   type Point,
 } from "../../geometry/point";
-import { findMinimum } from "../../geometry/scalar";
 import {
   getDistanceBetweenSegments,
   getDistanceToSegment,
@@ -17,6 +16,7 @@ import {
   getSegmentMidpoint,
   type Segment,
 } from "../../geometry/segment";
+import { findMinimum } from "../../math/scalar";
 
 /** Lines that meet at less than this angle give an unstable intersection. */
 const MIN_CORNER_ANGLE_DEG = 20;

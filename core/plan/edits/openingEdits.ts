@@ -1,5 +1,4 @@
 import { interpolatePoints, type Point } from "../../geometry/point";
-import { clampNumber, findMinimum } from "../../geometry/scalar";
 import {
   getDistanceToSegment,
   getProjectionRatio,
@@ -7,6 +6,7 @@ import {
   getSegmentMidpoint,
   type Segment,
 } from "../../geometry/segment";
+import { clampNumber, findMinimum } from "../../math/scalar";
 import { getElementPosition, getElementSegment, isOpening } from "../elementGeometry";
 import { getRegionElements, updateElement } from "../elements";
 import type { PlanLayout } from "../layout";

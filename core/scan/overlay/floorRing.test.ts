@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { getUnitVector } from "../../geometry/angle";
 import { addPoints, getDistance, scalePoint } from "../../geometry/point";
-import { findMinimum } from "../../geometry/scalar";
+import { findMinimum } from "../../math/scalar";
 import { angleArbitrary } from "../../testing/arbitraries";
 import { createTestView } from "../../testing/cameraFixtures";
 import { toWorldPoint } from "../floor";

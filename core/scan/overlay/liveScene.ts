@@ -7,8 +7,8 @@ import { createPathShape, type Shape, type TextShape } from "../../drawing/shape
 import type { CornerWarning } from "../../furniture/cornerWarnings";
 import { getUnitVector } from "../../geometry/angle";
 import { addPoints, scalePoint, type Point } from "../../geometry/point";
-import { clampNumber } from "../../geometry/scalar";
 import { getDistanceToSegment, type Segment } from "../../geometry/segment";
+import { clampNumber } from "../../math/scalar";
 import { getRegionElements } from "../../plan/elements";
 import { getRegion } from "../../plan/regions";
 import type { LabelLanguage, LengthUnit } from "../../settings/settingsSchema";

@@ -1,6 +1,5 @@
 import { areParallel } from "../../geometry/line";
 import { getPolygonEdges, type Polygon } from "../../geometry/polygon";
-import { findMinimum } from "../../geometry/scalar";
 import {
   getClosestPointOnSegment,
   getDistanceToSegment,
@@ -9,6 +8,7 @@ import {
   isNearSegment,
   type Segment,
 } from "../../geometry/segment";
+import { findMinimum } from "../../math/scalar";
 import type { PlanLayout } from "../../plan/layout";
 import { addOpening, type NewOpening } from "../../plan/openings";
 import type { CapturedRoom, CapturedSurface } from "./capturedRoom";

@@ -1,11 +1,11 @@
 import { getPolygonEdges, isPointInPolygon } from "../../geometry/polygon";
-import { findMinimum } from "../../geometry/scalar";
 import {
   getSegmentMidpoint,
   getTotalLength,
   isNearSegment,
   type Segment,
 } from "../../geometry/segment";
+import { findMinimum } from "../../math/scalar";
 import { MAX_WALL_THICKNESS_M } from "./joinWalls";
 import { findEnclosures, splitAtJunctions, VERTEX_TOLERANCE_M } from "./planarGraph";
 import { findClosures } from "./rays";

@@ -6,7 +6,6 @@ import {
   intersectLines,
 } from "../../geometry/line";
 import { getDistance, type Point } from "../../geometry/point";
-import { findMinimum } from "../../geometry/scalar";
 import {
   areBoundsWithin,
   getDistanceToSegment,
@@ -14,6 +13,7 @@ import {
   isNearSegment,
   type Segment,
 } from "../../geometry/segment";
+import { findMinimum } from "../../math/scalar";
 
 /** Walls that end within this distance of each other are meant to meet. */
 export const JOIN_DISTANCE_M = 0.3;

@@ -1,6 +1,5 @@
 import { rotatePoint } from "../../geometry/angle";
 import { areParallel, getOffsetAlongLine, intersectLines } from "../../geometry/line";
-import { findMinimum } from "../../geometry/scalar";
 import {
   getClosestPointOnSegment,
   getPathSegments,
@@ -10,6 +9,7 @@ import {
   isNearSegment,
   type Segment,
 } from "../../geometry/segment";
+import { findMinimum } from "../../math/scalar";
 import { JOIN_DISTANCE_M, MAX_WALL_THICKNESS_M, PARALLEL_TOLERANCE_DEG } from "./joinWalls";
 import { VERTEX_TOLERANCE_M } from "./planarGraph";
 

@@ -1,3 +1,4 @@
+import type { FurnitureItem, FurnitureKind } from "../../furniture/furnitureSchema";
 import {
   getAngleDifference,
   getPlanAngle,
@@ -5,8 +6,7 @@ import {
   rotatePoint,
 } from "../../geometry/angle";
 import { subtractPoints, type Point } from "../../geometry/point";
-import { findMinimum } from "../../geometry/scalar";
-import type { FurnitureItem, FurnitureKind } from "../../furniture/furnitureSchema";
+import { findMinimum } from "../../math/scalar";
 import { createId } from "../../space/createId";
 import type { CapturedObject } from "./capturedRoom";
 import { getFloorPoint } from "./surfaceGeometry";

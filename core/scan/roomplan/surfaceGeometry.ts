@@ -1,8 +1,8 @@
 import { vec3 } from "gl-matrix";
 import { toRadians } from "../../geometry/angle";
 import { getDistance, type Point } from "../../geometry/point";
-import { findMinimum } from "../../geometry/scalar";
 import { getPathSegments, type Segment } from "../../geometry/segment";
+import { findMinimum } from "../../math/scalar";
 import { toFloorPoint } from "../floor";
 import type { Vector3 } from "../frame";
 import type { CapturedBox, CapturedSurface } from "./capturedRoom";

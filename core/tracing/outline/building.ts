@@ -1,5 +1,5 @@
 import { getPolygonArea, getPolygonEdges, type Polygon } from "../../geometry/polygon";
-import { findMinimum } from "../../geometry/scalar";
+import { findMinimum } from "../../math/scalar";
 import { PLAN_SIZE } from "../picture/frame";
 import { fitPolygon } from "../polygon/fitPolygon";
 import { keepLongComponents } from "../raster/components";

@@ -1,4 +1,4 @@
-import { getSum } from "../../north/statistics";
+import { getSum } from "../../math/statistics";
 import { findComponents, getValues, type Component } from "../raster/components";
 import { thresholdRaster } from "../raster/mask";
 import type { Raster } from "../raster/raster";

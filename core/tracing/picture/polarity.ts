@@ -1,4 +1,4 @@
-import { getMedian } from "../../north/statistics";
+import { getMedian } from "../../math/statistics";
 import type { Raster } from "../raster/raster";
 
 /** Tiles are wide enough that the background, not a wall, is the median of each. */

@@ -1,6 +1,6 @@
 import { getUnitVector } from "../../geometry/angle";
 import type { Point } from "../../geometry/point";
-import { findMinimum } from "../../geometry/scalar";
+import { findMinimum } from "../../math/scalar";
 import type { Raster } from "../raster/raster";
 
 /** An edge counts once for each step of its contrast, so walls outvote hatching and tiles. */

@@ -6,9 +6,9 @@ import {
   subtractPoints,
   type Point,
 } from "../../geometry/point";
-import { findMinimum } from "../../geometry/scalar";
 import { getSegmentDirection, type Segment } from "../../geometry/segment";
-import { getMean } from "../../north/statistics";
+import { findMinimum } from "../../math/scalar";
+import { getMean } from "../../math/statistics";
 import { getNearestAxis, movePoint } from "../vectors";
 
 /** Candidate lines pass through this many points, evenly spread along the stretch. */

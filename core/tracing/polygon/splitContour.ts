@@ -1,6 +1,6 @@
 import simplify from "simplify-js";
 import type { Point } from "../../geometry/point";
-import { findMinimum } from "../../geometry/scalar";
+import { findMinimum } from "../../math/scalar";
 
 /** A slanted side has one more free parameter than a square one, so it costs more. */
 const SLANT_COST_FACTOR = 1.8;

@@ -1,4 +1,4 @@
-import { findMinimum } from "../../geometry/scalar";
+import { findMinimum } from "../../math/scalar";
 import { createMask, fillRun, getRuns, invertMask, isPixelSet, type Mask, type Run } from "./mask";
 import type { Raster, Size } from "./raster";
 

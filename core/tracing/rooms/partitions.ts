@@ -1,5 +1,6 @@
-import { clampNumber } from "../../geometry/scalar";
-import { getMedian, getSum } from "../../north/statistics";
+import { clampNumber } from "../../math/scalar";
+import { getMedian, getSum } from "../../math/statistics";
+import type { Building } from "../outline/building";
 import {
   countOverlap,
   drawComponents,
@@ -19,7 +20,6 @@ import {
 } from "../raster/mask";
 import { closeMask, dilateMask, erodeMask } from "../raster/morphology";
 import type { Raster } from "../raster/raster";
-import type { Building } from "../outline/building";
 import { estimateWallTone, findHistogramLevel, type Drawing } from "../walls/strokes";
 import { findHollowWalls, findSolidWalls } from "../walls/wallLayers";
 import { weighStrokes, WEIGHT_UNIT } from "./strokeWeights";

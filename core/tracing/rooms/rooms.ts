@@ -1,6 +1,6 @@
 import type { Point } from "../../geometry/point";
 import type { Polygon } from "../../geometry/polygon";
-import { findMinimum } from "../../geometry/scalar";
+import { findMinimum } from "../../math/scalar";
 import type { Building } from "../outline/building";
 import { fitPolygon } from "../polygon/fitPolygon";
 import {

@@ -1,7 +1,7 @@
 import { getBounds } from "../../geometry/bounds";
 import { getDotProduct, getCrossProduct, subtractPoints, type Point } from "../../geometry/point";
-import { clampNumber } from "../../geometry/scalar";
 import { getSegmentDirection, getSegmentLength, type Segment } from "../../geometry/segment";
+import { clampNumber } from "../../math/scalar";
 import type { Size } from "../raster/raster";
 import type { RgbaPicture } from "../types";
 

@@ -1,4 +1,4 @@
-import { getMedian } from "../../north/statistics";
+import { getMedian } from "../../math/statistics";
 import type { Mask } from "../raster/mask";
 import type { Gap } from "./gaps";
 import { getLineCoverage, getSwingCoverage } from "./symbols";

@@ -1,4 +1,4 @@
-import { getMean } from "../../north/statistics";
+import { getMean } from "../../math/statistics";
 import {
   countOverlap,
   filterComponents,

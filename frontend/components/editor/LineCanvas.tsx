@@ -3,12 +3,12 @@ import { drawEditablePath } from "@roomrose/core/drawing/editor/drawHandles";
 import type { Shape } from "@roomrose/core/drawing/shapes";
 import type { DrawingView, Viewport } from "@roomrose/core/drawing/viewport";
 import { addPoints, subtractPoints, type Point } from "@roomrose/core/geometry/point";
-import { findMinimum } from "@roomrose/core/geometry/scalar";
 import {
   getDistanceToSegment,
   getSegmentLength,
   type Segment,
 } from "@roomrose/core/geometry/segment";
+import { findMinimum } from "@roomrose/core/math/scalar";
 import type { ReferenceLine } from "@roomrose/core/north/referenceLines";
 import { snapPoint, type SnapResult } from "@roomrose/core/plan/editor/snapping";
 import { findPointIndexAt } from "@roomrose/core/plan/hitTest";

@@ -1,8 +1,7 @@
-import { toScreenPoint, type DrawingView } from "@roomrose/core/drawing/viewport";
 import type { Shape } from "@roomrose/core/drawing/shapes";
+import { toScreenPoint, type DrawingView } from "@roomrose/core/drawing/viewport";
 import { addPoints, getDistance, subtractPoints, type Point } from "@roomrose/core/geometry/point";
 import { getPolygonEdges } from "@roomrose/core/geometry/polygon";
-import { findMinimum } from "@roomrose/core/geometry/scalar";
 import { drawCorners, getCornerViewBounds } from "@roomrose/core/imaging/drawCorners";
 import {
   denormalizePoint,
@@ -11,6 +10,7 @@ import {
   UNIT_QUAD,
   type Quad,
 } from "@roomrose/core/imaging/quad";
+import { findMinimum } from "@roomrose/core/math/scalar";
 import {
   convertPixelToPlan,
   convertPlanToPixel,

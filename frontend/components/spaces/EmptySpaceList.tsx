@@ -1,4 +1,4 @@
-import { clampNumber } from "@roomrose/core/geometry/scalar";
+import { clampNumber } from "@roomrose/core/math/scalar";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useIsWideLayout } from "../../hooks/useIsWideLayout";
