@@ -5,6 +5,15 @@ import { getChromiumLaunchOptions } from "../chromium";
 
 const LOCAL_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
+function launchBrowser(): Promise<Browser> {
+  // Playwright's handlers for these signals close the browser but keep this process running.
+  return chromium.launch({
+    ...getChromiumLaunchOptions(),
+    handleSIGTERM: false,
+    handleSIGHUP: false,
+  });
+}
+
 async function printRequestBody(browser: Browser, request: IncomingMessage): Promise<Buffer> {
   // A report is self-contained, so the page gets neither scripts nor a network.
   const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
@@ -28,7 +37,7 @@ export function createPrintServer(): Server {
     }
     response.setHeader("Access-Control-Allow-Origin", origin);
     try {
-      browser ??= chromium.launch(getChromiumLaunchOptions());
+      browser ??= launchBrowser();
       const pdf = await printRequestBody(await browser, request);
       response.writeHead(200, { "Content-Type": "application/pdf" }).end(pdf);
     } catch (error) {
