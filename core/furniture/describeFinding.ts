@@ -110,7 +110,7 @@ export function describeFinding(
       };
     case "doorHidden":
       return {
-        text: `You can’t see ${getDoorName(finding.door)} from the ${noun}.`,
+        text: `You can't see ${getDoorName(finding.door)} from the ${noun}.`,
         remedy: "Turn it towards the door, or hang a mirror that shows the door.",
       };
     case "windowBehind":

@@ -30,12 +30,12 @@ const CHART_TYPE_ENTRIES: Record<ChartType, LayerEntry> = {
   doubleFacing: {
     tone: "neutral",
     title: "Double stars at the facing",
-    text: "Both of the period’s own stars are at the front, which suits open space with something solid beyond it.",
+    text: "Both of the period's own stars are at the front, which suits open space with something solid beyond it.",
   },
   doubleSitting: {
     tone: "neutral",
     title: "Double stars at the sitting",
-    text: "Both of the period’s own stars are at the back, which suits a garden or well-used room there.",
+    text: "Both of the period's own stars are at the back, which suits a garden or well-used room there.",
   },
   irregular: {
     tone: "neutral",

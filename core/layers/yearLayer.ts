@@ -26,7 +26,7 @@ function getAfflictions({ taiSui, suiPo, sanSha }: AnnualChart): Affliction[] {
     {
       name: "Tai Sui",
       mountains: [taiSui],
-      text: "The seat of the year’s own animal. Custom leaves it undisturbed, so put off drilling or digging here.",
+      text: "The seat of the year's own animal. Custom leaves it undisturbed, so put off drilling or digging here.",
     },
     {
       name: "Sui Po",
@@ -36,7 +36,7 @@ function getAfflictions({ taiSui, suiPo, sanSha }: AnnualChart): Affliction[] {
     {
       name: "San Sha",
       mountains: sanSha,
-      text: "The side at odds with the year’s element. Tradition avoids starting building work here.",
+      text: "The side at odds with the year's element. Tradition avoids starting building work here.",
     },
   ];
 }
@@ -53,7 +53,7 @@ function getSquare(palace: Palace, star: number, period: number): LayerSquare {
       "The star that tradition most likes left alone. Keep noise and building work away for the year.";
     return { palace, rows: ["5", "Yellow"], entry: { tone: "unfavourable", title, text } };
   }
-  const text = `The year’s visiting star ${describeStar(star, period)}.`;
+  const text = `The year's visiting star ${describeStar(star, period)}.`;
   return { palace, rows: [String(star)], entry: { tone: getStarTone(star, period), title, text } };
 }
 

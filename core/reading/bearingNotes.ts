@@ -50,7 +50,7 @@ export function getMagneticNote(bearingDeg: number, declinationDeg: number): Rea
     kind: "magnetic",
     title: `Magnetic luopan: ${formatBearing(magneticDeg)} · ${formatMountain(mountain)}`,
     text:
-      "A luopan, the traditional compass, follows magnetic north. With this place’s declination " +
+      "A luopan, the traditional compass, follows magnetic north. With this place's declination " +
       `of ${formatDeclination(declinationDeg)}, it would give ${comparison}.`,
   };
 }

@@ -11,7 +11,7 @@ function describeGrade(fenjin: Fenjin, mountainIndex: number): string {
       return "A “thriving” division: one of the two that tradition prefers in each mountain.";
     case "tortoiseShell":
       return (
-        "The mountain’s centre, common and no cause for concern. Schools differ: " +
+        "The mountain's centre, common and no cause for concern. Schools differ: " +
         `Xuan Kong accepts it, while San He prefers ${beforeDeg}° or ${afterDeg}°.`
       );
     case "solitary":

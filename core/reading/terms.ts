@@ -38,7 +38,7 @@ export const TERMS = {
   kua: {
     name: "Kua number",
     definition:
-      "A person’s own trigram, worked out from year of birth and sex. It puts them in the east or the west group, and makes four of the eight directions favourable to them.",
+      "A person's own trigram, worked out from year of birth and sex. It puts them in the east or the west group, and makes four of the eight directions favourable to them.",
   },
   flyingStars: {
     name: "Flying Stars",

@@ -78,7 +78,7 @@ export function renderFurnitureSection(request: ExportRequest, theme: DrawingThe
     <h2>${items.length > 0 ? "Furniture" : "Lines through the room"}</h2>
     <p>
       Shading and dotted lines mark what to check. Tradition gives no distances, so they are
-      Roomrose’s own.
+      Roomrose's own.
     </p>
     ${renderFigure(createSectionFigure({ ...request, includeRing: false, overlay }, []), "furniture", theme)}
     ${items.map((item, index) => renderItemCard(request, item, index + 1))}

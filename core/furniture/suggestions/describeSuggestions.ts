@@ -87,7 +87,7 @@ function describeClearance({ findings, item }: RatedCandidate, document: SpaceDo
   const hasDoor = getSurroundings(document, item).doors.length > 0;
   const avoided = [
     ...(types.has("sharpCorner") ? [] : ["sharp corners"]),
-    ...(!hasDoor || types.has("doorLine") || types.has("commanding") ? [] : ["the door’s line"]),
+    ...(!hasDoor || types.has("doorLine") || types.has("commanding") ? [] : ["the door's line"]),
   ];
   return avoided.length > 0 ? [`Clear of ${avoided.join(" and of ")}.`] : [];
 }

@@ -31,11 +31,11 @@ export const GUIDE_TOPICS: Record<GuideTopicId, GuideTopic> = {
       ],
       [
         "Three to a trigram",
-        "Each of the eight main directions is a trigram, shown on the ring’s inner band. It holds three mountains, numbered clockwise: due north is N2, between N1 and N3.",
+        "Each of the eight main directions is a trigram, shown on the ring's inner band. It holds three mountains, numbered clockwise: due north is N2, between N1 and N3.",
       ],
       [
         "A day and a year",
-        "The circle is also a clock and a calendar. North is midnight and winter, east is sunrise and spring, and much of each mountain’s character comes from its moment.",
+        "The circle is also a clock and a calendar. North is midnight and winter, east is sunrise and spring, and much of each mountain's character comes from its moment.",
       ],
     ],
   },
@@ -46,7 +46,7 @@ export const GUIDE_TOPICS: Record<GuideTopicId, GuideTopic> = {
     sections: [
       [
         "Five to a mountain",
-        "The ring’s outer band divides each mountain into five, numbered 0 to 4 clockwise. Tradition prefers 1 and 3, drawn in darker brass. They matter most where you can choose the angle, as with a desk or a bed.",
+        "The ring's outer band divides each mountain into five, numbered 0 to 4 clockwise. Tradition prefers 1 and 3, drawn in darker brass. They matter most where you can choose the angle, as with a desk or a bed.",
       ],
       [
         "The exact centre",
@@ -69,7 +69,7 @@ export const GUIDE_TOPICS: Record<GuideTopicId, GuideTopic> = {
       ],
       [
         "Roomrose uses true north",
-        "So do maps and most architects’ plans. Many practitioners read a magnetic luopan, and may name the next mountain along. Where the declination is known, the full reading gives both.",
+        "So do maps and most architects' plans. Many practitioners read a magnetic luopan, and may name the next mountain along. Where the declination is known, the full reading gives both.",
       ],
       [
         "What ± means",
@@ -145,15 +145,15 @@ export const GUIDE_TOPICS: Record<GuideTopicId, GuideTopic> = {
       ],
       [
         "Your household",
-        "Roomrose never uploads names or birth details. An export shows a person’s name and directions only when you choose to add them, and never their birth date.",
+        "Roomrose never uploads names or birth details. An export shows a person's name and directions only when you choose to add them, and never their birth date.",
       ],
       [
         "If you sign in",
         "Your spaces, with their plans and pictures, are backed up to your account so that your other devices have them. Deleting a space deletes its backup too. Everything else works without an account.",
       ],
       [
-        "Your phone’s own backup",
-        "A backup of a whole iPhone or iPad includes your spaces, each with its latitude to the nearest degree and the camera’s map of the room. An Android backup includes no spaces. Neither includes your household.",
+        "Your phone's own backup",
+        "A backup of a whole iPhone or iPad includes your spaces, each with its latitude to the nearest degree and the camera's map of the room. An Android backup includes no spaces. Neither includes your household.",
       ],
     ],
   },

@@ -20,7 +20,7 @@ export const LAYER_DESCRIPTIONS: Record<LayerKind, LayerDescription> = {
   stars: {
     label: "Stars",
     title: "Flying Stars",
-    benefits: ["This home’s own chart, drawn on the plan", "Where to rest and where to be busy"],
+    benefits: ["This home's own chart, drawn on the plan", "Where to rest and where to be busy"],
     termIds: ["flyingStars", "palace", "sitting"],
   },
   year: {
