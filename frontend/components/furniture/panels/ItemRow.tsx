@@ -2,6 +2,7 @@ import { getItemName } from "@roomrose/core/furniture/catalogue";
 import { describeItem } from "@roomrose/core/furniture/describeItem";
 import type { ReactNode } from "react";
 import { useSettings } from "../../../hooks/useSettings";
+import { useCanUseFeature } from "../../../hooks/useTier";
 import { Badge } from "../../shared/Badge";
 import { ListRow } from "../../shared/ListRow";
 import { KIND_ICONS } from "../kindIcons";
@@ -13,6 +14,8 @@ export function ItemRow({ editor, item }: Readonly<ItemProps>): ReactNode {
   const { document, selectItem } = editor;
   const lines = describeItem(document, item, useSettings().unit, useFindingFilter());
   const drawbackCount = lines.filter(({ remedy }) => remedy !== null).length;
+  // The free tier runs only the corner check, which is too little to call a piece clear.
+  const hasEveryCheck = useCanUseFeature("fullReading");
   return (
     <ListRow
       icon={KIND_ICONS[item.kind]}
@@ -22,7 +25,7 @@ export function ItemRow({ editor, item }: Readonly<ItemProps>): ReactNode {
         drawbackCount > 0 ? (
           <Badge tone="warning" icon="alert" label={`${drawbackCount} to check`} />
         ) : (
-          <Badge tone="success" icon="check-circle" label="Clear" />
+          hasEveryCheck && <Badge tone="success" icon="check-circle" label="Clear" />
         )
       }
       onPress={() => selectItem(item.id)}
