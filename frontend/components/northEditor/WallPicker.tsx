@@ -4,6 +4,7 @@ import { toScreenPoint, type Viewport } from "@roomrose/core/drawing/viewport";
 import { getPlanAngle } from "@roomrose/core/geometry/angle";
 import {
   getRightNormal,
+  getSegmentLength,
   getSegmentMidpoint,
   reverseSegment,
   type Segment,
@@ -37,6 +38,12 @@ function drawWallFacing(wall: Segment, viewport: Viewport): Shape[] {
   return drawFacingArrow(midpoint, getPlanAngle(getRightNormal(wall)));
 }
 
+/** A long wall is easier to face squarely. */
+function findFirstLongWall(walls: readonly ReferenceLine[]): ReferenceLine | undefined {
+  const maxLength = Math.max(...walls.map(({ segment }) => getSegmentLength(segment)));
+  return walls.find(({ segment }) => getSegmentLength(segment) >= maxLength / 2);
+}
+
 /** A full screen on which the user chooses one wall, which need not have been traced. */
 export function WallPicker({
   header,
@@ -47,7 +54,7 @@ export function WallPicker({
   onConfirm,
 }: Readonly<Props>): ReactNode {
   const walls = useMemo(() => getReferenceLines(layout), [layout]);
-  const [wall, setWall] = useState(isPreselected ? walls.at(0) : undefined);
+  const [wall, setWall] = useState(isPreselected ? findFirstLongWall(walls) : undefined);
 
   function selectLine(line: ReferenceLine): void {
     const isDrawn = line.name === null;
