@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useAutoFocus } from "../../hooks/useAutoFocus";
+import { useBackButton } from "../../hooks/useBackButton";
 import { useScreenPadding } from "../../hooks/useScreenPadding";
 import type { CameraSession } from "../../lib/scanner/cameraSession";
 import { createThemedStyles, SIZES, SPACING, useTheme } from "../../styles/theme";
@@ -40,6 +41,7 @@ export function CameraHeader({ session, hint, onClose, children }: Readonly<Prop
   useAnnouncement(trackingHint ?? hint);
   const isBandCentred = useWindowDimensions().width > SIZES.readableWidth;
   const focusRef = useAutoFocus();
+  useBackButton(onClose);
   return (
     <View style={[styles.header, { paddingTop, paddingLeft, paddingRight }]}>
       {/* Keeps the status bar legible over a pale ceiling. */}

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useAutoFocus } from "../../hooks/useAutoFocus";
+import { useBackButton } from "../../hooks/useBackButton";
 import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { useScreenPadding } from "../../hooks/useScreenPadding";
 import { createThemedStyles, SHADOWS, SIZES, SPACING } from "../../styles/theme";
@@ -13,7 +14,7 @@ interface Props {
   title: string;
   /** Secondary text at the end of the title pill, such as "Step 2 of 4". */
   detail?: string;
-  /** Defaults to navigating back. */
+  /** Also handles Android's back button. Defaults to navigating back. */
   onBack?: () => void;
   /** Buttons after the title pill. */
   actions?: ReactNode;
@@ -34,6 +35,7 @@ export function ScreenHeader({
   const isPillCentred = useWindowDimensions().width > SIZES.readableWidth;
   const isLargeText = useIsLargeText();
   const focusRef = useAutoFocus({ contentKey: title });
+  useBackButton(onBack);
   return (
     <View style={[styles.header, { paddingTop, paddingLeft, paddingRight }]}>
       <View style={styles.row}>
