@@ -34,8 +34,9 @@ export class FaultyNetwork {
     const fault = this.hasFaults ? this.random.drawWeighted(weights) : "none";
     this.countEvent(fault === "none" ? "cleanRequest" : fault);
 
-    if (fault === "lateRequest" || fault === "repeatedRequest")
+    if (fault === "lateRequest" || fault === "repeatedRequest") {
       this.heldRequests.push(deliverRequest);
+    }
     if (fault === "lateRequest" || fault === "lostRequest") throw new Error(fault);
     if (fault === "slowRequest") await this.runConcurrentAction();
     const response = await deliverRequest();

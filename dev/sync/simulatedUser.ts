@@ -44,8 +44,9 @@ export class SimulatedUser {
     const document = await this.pickDocument(device, owner);
     if (!document) return;
     this.drafts.set(device.app, document);
-    for (const fileName of getRecordFileNames(document))
+    for (const fileName of getRecordFileNames(document)) {
       await device.app.sync.downloadFile(fileName);
+    }
   }
 
   /** Sync may have replaced or deleted the space since `openEditor`. */

@@ -40,8 +40,9 @@ test("a reload during an import or a scan leaves only the saved space's files", 
 }) => {
   const savedFiles = await openAppWithSavedImport(page);
 
-  for (const name of ["Back", "Import plan", "Try the sample flat", "North is up"])
+  for (const name of ["Back", "Import plan", "Try the sample flat", "North is up"]) {
     await tapButton(page, name);
+  }
   expect((await listStoredFiles(page)).length).toBeGreaterThan(savedFiles.length);
   await expectReloadToKeepOnly(page, savedFiles);
 

@@ -66,14 +66,16 @@ export function GuidedScanPanel({ session, controls, onFinish }: Readonly<Props>
 
   function getTitle(): string {
     const { corners, isClosed } = scan;
-    if (!isClosed)
+    if (!isClosed) {
       return corners.length > 0 ? formatCount(corners.length, "corner") : "Mark the corners";
+    }
     return `${formatCount(corners.length, "wall")} · ${formatArea(getPolygonArea(corners), unit)}`;
   }
 
   function getDetail(): string {
-    if (scan.isClosed)
+    if (scan.isClosed) {
       return describeSurfaces(surfaces, ["door", "window"]) || "No doors or windows yet";
+    }
     const lastWall = getGuidedWalls(scan).at(-1);
     if (!lastWall) return GUIDANCE[session.poseSource];
     return `Last wall ${formatLength(getSegmentLength(lastWall), unit)}`;

@@ -46,8 +46,9 @@ export class SyncRunner {
         const previousCursor = checkpoint.store.getState()?.cursor;
         await pullChanges(context, checkpoint);
         // Another device may have uploaded the files that a space is waiting for.
-        if (checkpoint.store.getState()?.cursor !== previousCursor)
+        if (checkpoint.store.getState()?.cursor !== previousCursor) {
           this.queue.clearRefusals("awaitingFiles");
+        }
         const refusal = await this.queue.pushPending(context);
         await this.recordSyncTime();
         const needsUpdate = checkpoint.store.getState()?.hasNewerRecords;

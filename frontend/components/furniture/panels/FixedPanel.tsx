@@ -29,7 +29,7 @@ export function FixedPanel({ contentKey, tabs, children }: Readonly<Props>): Rea
   const isLargeText = useIsLargeText();
   const scrollViewRef = useScrollReset(contentKey);
 
-  if (isWide)
+  if (isWide) {
     return (
       <PanelFocusScope>
         <SidePanel header={tabs} contentKey={contentKey}>
@@ -37,6 +37,7 @@ export function FixedPanel({ contentKey, tabs, children }: Readonly<Props>): Rea
         </SidePanel>
       </PanelFocusScope>
     );
+  }
   const height = isLargeText
     ? window.height * LARGE_TEXT_HEIGHT_RATIO
     : Math.min(MAX_HEIGHT, window.height * HEIGHT_RATIO);

@@ -83,8 +83,9 @@ export function CompassView({
 
   function finishMeasuring(): void {
     const { estimate } = session.store.getState();
-    if (estimate && alignment)
+    if (estimate && alignment) {
       onMeasured(convertNorthToPlan(resolveNorth(estimate, declination), alignment));
+    }
   }
 
   function getStage(): [content: (typeof STAGES)["facing"], action: ButtonSpec] {

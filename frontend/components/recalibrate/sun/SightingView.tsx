@@ -83,10 +83,11 @@ export function SightingView({ wall, position, onMeasured, onBack }: Readonly<Pr
     const pointingDeg = getPointingDeg();
     const date = new Date();
     if (!sighting) setSighting({ target, pointingDeg, position, date, isLandscape });
-    else
+    else {
       onMeasured(
         convertNorthToPlan(resolveSunSighting(sighting, date), alignByWall(wall, pointingDeg)),
       );
+    }
   }
 
   const subject = sighting ? "wall" : target;
