@@ -12,7 +12,7 @@ import {
 } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
-import { SPACING } from "../../styles/theme";
+import { SIZES, SPACING } from "../../styles/theme";
 import { useCanvasScreenLayout } from "../shared/CanvasScreen";
 import { createSizeListener, type Size } from "../shared/createSizeListener";
 import { CanvasContext } from "./canvasContext";
@@ -31,6 +31,8 @@ interface Props extends CanvasHandlers {
   initialBounds?: Bounds;
   /** A plan point to bring into view when it changes, such as the selected element. */
   focusPoint?: Point;
+  /** Fits `bounds` clear of the zoom button, for content with a handle in that corner. */
+  avoidsZoomButton?: boolean;
   accessibilityLabel: string;
   /** Layers, which read the view from `useCanvas`. */
   children: ReactNode;
@@ -55,6 +57,7 @@ function MeasuredCanvas({
   bounds: { min, max },
   initialBounds,
   focusPoint,
+  avoidsZoomButton = false,
   accessibilityLabel,
   children,
   fixedLayer,
@@ -66,13 +69,14 @@ function MeasuredCanvas({
     () => ({ min: { x: min.x, y: min.y }, max: { x: max.x, y: max.y } }),
     [min.x, min.y, max.x, max.y],
   );
+  const sideMargin = avoidsZoomButton ? SIZES.touchTarget + SPACING.lg : 0;
   const visibleBounds = useMemo(() => {
     const uncovered = {
-      min: { x: left, y: top },
-      max: { x: size.width - right, y: size.height - bottom },
+      min: { x: left + sideMargin, y: top },
+      max: { x: size.width - right - sideMargin, y: size.height - bottom },
     };
     return expandBounds(uncovered, -SPACING.xs);
-  }, [top, right, bottom, left, size]);
+  }, [top, right, bottom, left, size, sideMargin]);
 
   const controller = useViewport(planBounds, visibleBounds, initialBounds);
   const { drawnViewport, displayedViewport, zoom } = controller;

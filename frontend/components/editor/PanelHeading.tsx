@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useChangeAnnouncement } from "../../hooks/useAnnouncement";
 import { useIsLargeText } from "../../hooks/useIsLargeText";
-import { TEXT_STYLES } from "../../styles/typography";
+import { getMaxFontScale, TEXT_STYLES } from "../../styles/typography";
 import { AppText } from "../shared/AppText";
 import { Icon } from "../shared/Icon";
 import { usePanelFocusRef } from "../shared/PanelFocusScope";
@@ -17,8 +17,15 @@ interface Props {
   children?: ReactNode;
 }
 
-/** Reserves two lines for the hint, because a panel that changes height moves the plan. */
+/** Two lines at the default size. Larger text has both taller lines and more of them. */
+function getHintHeight(fontScale: number): number {
+  const scale = Math.min(fontScale, getMaxFontScale("caption"));
+  return TEXT_STYLES.caption.lineHeight * scale * Math.round(2 * scale);
+}
+
+/** Reserves space for the hint, because a panel that changes height moves the plan. */
 export function PanelHeading({ title, hint, warning, children }: Readonly<Props>): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const isLargeText = useIsLargeText();
   const focusRef = usePanelFocusRef();
   useChangeAnnouncement(warning ?? `${title}. ${hint}`);
@@ -41,7 +48,7 @@ export function PanelHeading({ title, hint, warning, children }: Readonly<Props>
           role={warning ? "alert" : undefined}
           variant="caption"
           color={warning ? "unfavourable" : "secondary"}
-          style={styles.hint}
+          style={{ minHeight: getHintHeight(fontScale) }}
         >
           {warning ?? hint}
         </AppText>
@@ -55,5 +62,4 @@ const styles = StyleSheet.create({
   heading: { alignItems: "flex-start" },
   text: { flex: 1, gap: 2 },
   title: { flexShrink: 1 },
-  hint: { minHeight: TEXT_STYLES.caption.lineHeight * 2 },
 });

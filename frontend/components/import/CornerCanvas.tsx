@@ -18,6 +18,7 @@ import {
 } from "@roomrose/core/plan/imagePlacement";
 import type { FloorPlan } from "@roomrose/core/plan/planSchema";
 import { useMemo, useRef, type ReactNode } from "react";
+import { useIsShortWindow } from "../../hooks/useIsShortWindow";
 import { createPictureLayout, type PlanPicture } from "../../lib/import/planPicture";
 import { useCanvas } from "../canvas/canvasContext";
 import { DragLayer } from "../canvas/DragLayer";
@@ -43,6 +44,8 @@ export function CornerCanvas({
 }: Readonly<Props>): ReactNode {
   const { plan } = useMemo(() => createPictureLayout(picture), [picture]);
   const dragDisplay = useRef<DragDisplay>(null);
+  // In a taller window there is space for the button below the picture.
+  const isShortWindow = useIsShortWindow();
   const placement = getImagePlacement(plan);
   if (!placement) return null;
 
@@ -96,6 +99,7 @@ export function CornerCanvas({
     <PlanCanvas
       plan={plan}
       bounds={getCornerViewBounds(mapQuad(corners, toPlan), mapQuad(UNIT_QUAD, toPlan))}
+      avoidsZoomButton={isShortWindow}
       accessibilityLabel="Picture with four corners"
       onTap={selectCornerAt}
       onDragStart={startDrag}

@@ -3,6 +3,7 @@ import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useIsShortWindow } from "../../hooks/useIsShortWindow";
 import { useIsWideLayout } from "../../hooks/useIsWideLayout";
 import { useScreenPadding } from "../../hooks/useScreenPadding";
 import {
@@ -29,9 +30,10 @@ export function PaywallLayout({ onClose, children }: Readonly<Props>): ReactNode
   const { width, height } = useWindowDimensions();
   const statusBarHeight = useSafeAreaInsets().top;
   const isWide = useIsWideLayout();
+  const isShortWindow = useIsShortWindow();
   const ringSize = isWide
     ? Math.min(width * 0.4, height * 0.75)
-    : Math.min(width * 0.58, height * 0.32);
+    : Math.min(width * 0.58, height * (isShortWindow ? 0.18 : 0.27));
 
   const hero = (
     <LinearGradient

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import type { SubscriptionPlan } from "../../lib/billing/billing";
 import { createThemedStyles, RADII, SPACING } from "../../styles/theme";
 import { AppText } from "../shared/AppText";
@@ -13,6 +14,7 @@ interface Props {
 
 export function PlanOption({ plan, isSelected, onPress }: Readonly<Props>): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       role="radio"
@@ -24,7 +26,9 @@ export function PlanOption({ plan, isSelected, onPress }: Readonly<Props>): Reac
       <AppText variant="subtitle" style={styles.title}>
         {plan.title}
       </AppText>
-      <AppText>{`${plan.price} a ${plan.period}`}</AppText>
+      <AppText
+        style={isLargeText && styles.stackedPrice}
+      >{`${plan.price} a ${plan.period}`}</AppText>
     </Touchable>
   );
 }
@@ -34,7 +38,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    gap: SPACING.md,
+    columnGap: SPACING.md,
     padding: SPACING.lg,
     borderRadius: RADII.card,
     borderWidth: 2,
@@ -42,5 +46,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.action },
+  stackedPrice: { width: "100%" },
   title: { flexGrow: 1 },
 }));

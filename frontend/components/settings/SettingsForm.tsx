@@ -38,7 +38,8 @@ const UNIT_OPTIONS: SegmentOption<LengthUnit>[] = [
 export function SettingsForm(): ReactNode {
   const { saveValue } = useRuntime().settings;
   const settings = useSettings();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const previewSize = Math.min(MAX_PREVIEW_SIZE, width - SPACING.lg * 4, height * 0.38);
 
   function updateSettings(changes: Partial<Settings>): void {
     saveValue({ ...settings, ...changes }).catch(() =>
@@ -50,7 +51,7 @@ export function SettingsForm(): ReactNode {
     <>
       <Section variant="card" title="Sector labels">
         <View style={styles.preview}>
-          <RingIllustration size={Math.min(MAX_PREVIEW_SIZE, width - SPACING.lg * 4)} />
+          <RingIllustration size={previewSize} />
         </View>
         <SegmentedControl
           label="Sector labels"

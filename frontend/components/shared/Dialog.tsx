@@ -27,7 +27,7 @@ export function Dialog({ title, message, onClose, children }: Readonly<Props>): 
   return (
     <DialogWindow label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <FadeIn onAccessibilityEscape={onClose} style={[styles.card, margins]}>
+        <FadeIn style={[styles.card, margins]}>
           {/* A dialog scrolls, so it need not inherit the limit of the header that opened it. */}
           <FontScaleLimit limit={Infinity}>
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

@@ -26,26 +26,37 @@ export function SegmentedControl<Value>({
   onChange,
 }: Readonly<Props<Value>>): ReactNode {
   const styles = useStyles();
+
+  function renderSegment(option: SegmentOption<Value>): ReactNode {
+    const isSelected = option.value === value;
+    const contentColor = isSelected ? "onAction" : "text";
+    return (
+      <Touchable
+        key={option.label}
+        role="radio"
+        aria-checked={isSelected}
+        onPress={() => onChange(option.value)}
+        style={[styles.segment, isSelected && styles.selected]}
+      >
+        {option.icon && <Icon name={option.icon} size={18} color={contentColor} />}
+        <AppText variant="label" color={contentColor}>
+          {option.label}
+        </AppText>
+      </Touchable>
+    );
+  }
+
+  // Segments wrap in pairs, so that four make two rows of two.
+  const pairs = options.flatMap((_, index) =>
+    index % 2 === 0 ? [options.slice(index, index + 2)] : [],
+  );
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        const contentColor = isSelected ? "onAction" : "text";
-        return (
-          <Touchable
-            key={option.label}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
-          >
-            {option.icon && <Icon name={option.icon} size={18} color={contentColor} />}
-            <AppText variant="label" color={contentColor}>
-              {option.label}
-            </AppText>
-          </Touchable>
-        );
-      })}
+      {pairs.map((pair) => (
+        <View key={pair[0].label} style={[styles.pair, { flexGrow: pair.length }]}>
+          {pair.map(renderSegment)}
+        </View>
+      ))}
     </View>
   );
 }
@@ -58,6 +69,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.control,
     backgroundColor: colors.chip,
   },
+  pair: { maxWidth: "100%", flexDirection: "row", flexWrap: "wrap" },
   segment: {
     flexGrow: 1,
     minHeight: SIZES.touchTarget,
