@@ -3,6 +3,7 @@ import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { View, type StyleProp, type ViewStyle } from "react-native";
 import logo from "../../assets/splash-icon.png";
+import { useIsShortWindow } from "../../hooks/useIsShortWindow";
 import { useSession } from "../../hooks/useSession";
 import { useTier } from "../../hooks/useTier";
 import { createThemedStyles, RADII, SPACING, useTheme } from "../../styles/theme";
@@ -17,18 +18,21 @@ export function AccountHeader({ style }: Readonly<{ style: StyleProp<ViewStyle> 
   const { colors } = useTheme();
   const session = useSession();
   const tier = useTier();
+  const isShortWindow = useIsShortWindow();
   return (
     <LinearGradient colors={[colors.lacquerDeep, colors.lacquer]} style={[styles.header, style]}>
       <Image source={logo} accessibilityLabel="" style={styles.watermark} />
-      <View aria-hidden style={styles.avatar}>
-        {session ? (
-          <AppText variant="display" color="onBrass" allowFontScaling={false}>
-            {session.email[0].toUpperCase()}
-          </AppText>
-        ) : (
-          <Icon name="account-outline" size={34} color="onBrass" />
-        )}
-      </View>
+      {!isShortWindow && (
+        <View aria-hidden style={styles.avatar}>
+          {session ? (
+            <AppText variant="display" color="onBrass" allowFontScaling={false}>
+              {session.email[0].toUpperCase()}
+            </AppText>
+          ) : (
+            <Icon name="account-outline" size={34} color="onBrass" />
+          )}
+        </View>
+      )}
       <AppText variant="subtitle" color="onLacquer" numberOfLines={2}>
         {session?.email ?? "Not signed in"}
       </AppText>

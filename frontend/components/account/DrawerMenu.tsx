@@ -4,6 +4,7 @@ import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { AppNavigation } from "../../app/navigation/routes";
 import { useAutoFocus } from "../../hooks/useAutoFocus";
+import { useIsShortWindow } from "../../hooks/useIsShortWindow";
 import { useSyncStatus } from "../../hooks/useSyncStatus";
 import { useTier } from "../../hooks/useTier";
 import { createThemedStyles, RADII, SPACING } from "../../styles/theme";
@@ -21,6 +22,7 @@ export function DrawerMenu({ onClose }: Readonly<{ onClose: () => void }>): Reac
   const { top, left, bottom } = useSafeAreaInsets();
   const status = useSyncStatus();
   const isSubscriber = useTier() === "subscriber";
+  const isShortWindow = useIsShortWindow();
   const focusRef = useAutoFocus();
 
   function openScreen(destination: Destination): void {
@@ -28,6 +30,14 @@ export function DrawerMenu({ onClose }: Readonly<{ onClose: () => void }>): Reac
     navigation.navigate(destination);
   }
 
+  const footer = status === "signedOut" && (
+    <View style={[styles.footer, { marginLeft: left }]}>
+      <Button label="Sign in" icon="login" onPress={() => openScreen("SignIn")} />
+      <AppText variant="caption" color="secondary" isCentred>
+        Free backup and sync
+      </AppText>
+    </View>
+  );
   return (
     <View role="navigation" style={[styles.menu, { paddingBottom: bottom }]}>
       <ScrollView bounces={false}>
@@ -71,15 +81,9 @@ export function DrawerMenu({ onClose }: Readonly<{ onClose: () => void }>): Reac
             />
           </View>
         </View>
+        {isShortWindow && footer}
       </ScrollView>
-      {status === "signedOut" && (
-        <View style={[styles.footer, { marginLeft: left }]}>
-          <Button label="Sign in" icon="login" onPress={() => openScreen("SignIn")} />
-          <AppText variant="caption" color="secondary" isCentred>
-            Free backup and sync
-          </AppText>
-        </View>
-      )}
+      {!isShortWindow && footer}
     </View>
   );
 }

@@ -15,7 +15,8 @@ interface CanvasScreenLayout {
   readonly setBottomPanelHeight: (height: number) => void;
 }
 
-const MAX_SIDE_PANEL_RATIO = 0.44;
+/** Of the safe width. It leaves the camera's reticle, at the centre, uncovered. */
+const MAX_SIDE_PANEL_RATIO = 0.46;
 
 const CanvasScreenContext = createContext<CanvasScreenLayout | null>(null);
 
@@ -41,8 +42,9 @@ export function CanvasScreen({ header, children }: Readonly<Props>): ReactNode {
   const [bottomPanelHeight, setBottomPanelHeight] = useState(0);
 
   const layout = useMemo((): CanvasScreenLayout => {
+    const safeWidth = width - safeArea.left - safeArea.right;
     const sidePanelWidth =
-      Math.min(SIZES.sidePanelWidth, width * MAX_SIDE_PANEL_RATIO) + safeArea.right;
+      Math.min(SIZES.sidePanelWidth, safeWidth * MAX_SIDE_PANEL_RATIO) + safeArea.right;
     return {
       coveredEdges: {
         top: headerHeight,

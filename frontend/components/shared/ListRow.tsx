@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   // A wide `trailing` wraps instead of squeezing the text.
-  text: { flexGrow: 1, flexBasis: "55%" },
+  text: { flexGrow: 1, flexBasis: "45%" },
 });
