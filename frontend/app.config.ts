@@ -5,7 +5,7 @@ const ASSETS = "../frontend/assets";
 const CAMERA_PERMISSION = "Roomrose uses the camera to scan rooms and photograph floor plans.";
 const PHOTOS_PERMISSION = "Roomrose opens the floor plan that you choose from your photos.";
 const LOCATION_PERMISSION =
-  "Roomrose uses your location only to find true north. It never leaves this device.";
+  "Roomrose uses your location only to find true north. It is never uploaded.";
 
 const config: ExpoConfig = {
   name: "Roomrose",

@@ -1,6 +1,7 @@
 import { MAX_PDF_PAGES } from "@roomrose/core/imaging/limits";
 import { MAX_FILE_BYTES } from "@roomrose/core/space/fileName";
 import { TIMEOUT_SECONDS } from "@roomrose/frontend/lib/imageWorker/workerSession";
+import { writeFile } from "node:fs/promises";
 import sharp from "sharp";
 import { expectHeading, getButton, tapButton } from "../support/app";
 import {
@@ -32,10 +33,13 @@ async function createOversizedPng(): Promise<TestFile> {
   return file;
 }
 
-test("a file that can't be opened is refused with its cause", async ({ page }) => {
+test("a file that can't be opened is refused with its cause", async ({ page }, testInfo) => {
+  // Playwright passes a buffer through the page as base64, which is very slow at this size.
+  const oversizedPath = testInfo.outputPath("oversized.pdf");
+  await writeFile(oversizedPath, Buffer.concat([readSamplePdf()], MAX_FILE_BYTES + 1));
   // Consecutive cases have different causes, so none can match the previous banner.
-  const refusals: [TestFile, string][] = [
-    [toPdfFile(Buffer.concat([readSamplePdf()], MAX_FILE_BYTES + 1)), "larger than 30 MB"],
+  const refusals: [TestFile | string, string][] = [
+    [oversizedPath, "larger than 30 MB"],
     [createPdf([TWO_ROOM_DRAWING], { needsPassword: true }), "needs a password"],
     [truncateFile(toPdfFile(readSamplePdf())), "damaged or incomplete"],
     [createPdf(Array(MAX_PDF_PAGES + 1).fill("")), "more than 500 pages"],

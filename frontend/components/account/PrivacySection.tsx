@@ -13,7 +13,7 @@ const ITEMS = [
   },
   {
     icon: "cellphone-lock",
-    title: "Only on this device",
+    title: "Never sent to Roomrose",
     text: "Your location, the camera's map of each room, birth details and settings.",
   },
 ] as const;

@@ -47,7 +47,7 @@ export function PermissionRequest({ statuses, onAnswered }: Readonly<Props>): Re
       <IconCard
         icon="map-marker-outline"
         title="Location, while using"
-        message="Turns magnetic north into true north. It never leaves this device."
+        message="Turns magnetic north into true north. It is never uploaded."
         badge={statuses.location === "granted" && allowedBadge}
       />
       <Button label="Continue" onPress={requestPermissions} />

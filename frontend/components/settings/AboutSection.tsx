@@ -8,7 +8,7 @@ export function AboutSection(): ReactNode {
   return (
     <Section variant="card" title={`Roomrose ${Constants.expoConfig?.version ?? ""}`}>
       <AppText variant="caption" color="secondary">
-        Your location is used only to work out true north, and never leaves this device.
+        Your location is used only to work out true north, and is never uploaded.
       </AppText>
       {/* ARCore's terms require this notice. */}
       {Platform.OS === "android" && (

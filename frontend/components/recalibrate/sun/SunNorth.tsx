@@ -16,7 +16,7 @@ const UNAVAILABLE_STATES = {
     icon: "map-marker-outline",
     title: "Where is the sun?",
     message:
-      "Roomrose works that out from the time and your location. Your location never leaves this device.",
+      "Roomrose works that out from the time and your location. Your location is never uploaded.",
   },
   position: {
     icon: "map-marker-question-outline",
