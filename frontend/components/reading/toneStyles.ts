@@ -3,7 +3,10 @@ import type { ColorName } from "../../styles/colors";
 import type { IconName } from "../shared/Icon";
 import type { Tone } from "../shared/tones";
 
-export const TONE_ICONS: Record<LayerTone, { icon: IconName; color: ColorName; iconLabel?: string }> = {
+export const TONE_ICONS: Record<
+  LayerTone,
+  { icon: IconName; color: ColorName; iconLabel?: string }
+> = {
   favourable: { icon: "check-circle", color: "favourable", iconLabel: "Favourable" },
   neutral: { icon: "information-outline", color: "secondary" },
   unfavourable: { icon: "alert", color: "unfavourable", iconLabel: "Unfavourable" },
