@@ -1,5 +1,4 @@
 import type { Page } from "@playwright/test";
-import { interpolatePoints } from "@roomrose/core/geometry/point";
 import { createExampleRoom } from "@roomrose/core/plan/exampleRoom";
 import { createTestDocument, createTestLayout } from "@roomrose/core/testing/planFixtures";
 import {
@@ -10,7 +9,7 @@ import {
   setDevOption,
   tapButton,
 } from "../support/app";
-import { getRingLabelPosition, tapPlanPoint } from "../support/canvas";
+import { getRingCentre, getRingLabelPosition, tapPlanPoint } from "../support/canvas";
 import { expect, test } from "../support/test";
 
 const layout = createTestLayout();
@@ -56,12 +55,13 @@ test("with north at 30°, a plan-east wall reads Yin, which the ring draws due r
   await readEastWall(page, 30);
   await expect(getHeading(page, "60.0° · Yin")).toBeInViewport();
 
-  const zi = await getRingLabelPosition(page, "子");
-  const wu = await getRingLabelPosition(page, "午");
-  const yin = await getRingLabelPosition(page, "寅");
-  const centre = interpolatePoints(zi, wu, 0.5);
-  expect(yin.x).toBeGreaterThan(centre.x);
-  expect(yin.y).toBeCloseTo(centre.y, 0);
+  // The plan moves to make room for the sheet, possibly between two measurements.
+  await expect(async () => {
+    const centre = await getRingCentre(page);
+    const yin = await getRingLabelPosition(page, "寅");
+    expect(yin.x).toBeGreaterThan(centre.x);
+    expect(yin.y).toBeCloseTo(centre.y, 0);
+  }).toPass({ timeout: 30_000 });
 });
 
 test("a free reading withholds the details and links to the paywall", async ({ page }) => {
