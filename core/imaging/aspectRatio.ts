@@ -1,7 +1,7 @@
 import { vec3 } from "gl-matrix";
 import { toDegrees } from "../geometry/angle";
+import type { Size } from "../geometry/size";
 import { findMinimum } from "../math/scalar";
-import type { Size } from "../tracing/raster/raster";
 import { createQuadHomography } from "./homography";
 import { mapQuad, type Quad } from "./quad";
 

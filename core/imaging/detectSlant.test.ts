@@ -2,6 +2,7 @@ import fc from "fast-check";
 import sharp from "sharp";
 import { getDistance } from "../geometry/point";
 import { isPointInPolygon } from "../geometry/polygon";
+import type { Size } from "../geometry/size";
 import { angleArbitrary } from "../testing/arbitraries";
 import {
   createPhoto,
@@ -9,7 +10,6 @@ import {
   PHOTO_SIZE,
   projectSheet,
 } from "../testing/photoFixtures";
-import type { Size } from "../tracing/raster/raster";
 import { detectSlant } from "./detectSlant";
 import { applyHomography, createQuadHomography } from "./homography";
 import { denormalizeQuad } from "./quad";

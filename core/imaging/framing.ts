@@ -1,5 +1,5 @@
 import { getPolygonArea } from "../geometry/polygon";
-import type { Size } from "../tracing/raster/raster";
+import type { Size } from "../geometry/size";
 import type { Adjustment } from "./adjustment";
 import { estimateAspectRatio } from "./aspectRatio";
 import { applyHomography, createQuadHomography } from "./homography";

@@ -2,7 +2,7 @@ import type { Bounds } from "../geometry/bounds";
 import { getCrossProduct, ORIGIN, type Point } from "../geometry/point";
 import { getPolygonEdges } from "../geometry/polygon";
 import { getSegmentDirection } from "../geometry/segment";
-import type { Size } from "../tracing/raster/raster";
+import type { Size } from "../geometry/size";
 
 /** Clockwise on screen (+y down). */
 export type Quad = readonly [

@@ -1,16 +1,12 @@
 import { mat3, mat4, quat, vec3 } from "gl-matrix";
 import { toRadians } from "../geometry/angle";
 import type { Point } from "../geometry/point";
+import type { Size } from "../geometry/size";
 import { toFloorPoint } from "./floor";
 import type { DevicePose, Matrix4, Vector3 } from "./frame";
 
-export interface ViewSize {
-  readonly width: number;
-  readonly height: number;
-}
-
 /** Screen points are measured from the view's top left, with +y down. */
-export interface CameraView extends ViewSize {
+export interface CameraView extends Size {
   readonly viewProjection: Matrix4;
 }
 
@@ -32,7 +28,7 @@ const MAX_FLOOR_DEPTH_M = 15;
  */
 export function createViewProjection(
   { position, orientation }: DevicePose,
-  { width, height }: ViewSize,
+  { width, height }: Size,
   screenRotationDeg = 0,
 ): Matrix4 {
   const halfLongSide = Math.tan(toRadians(TYPICAL_FIELD_OF_VIEW_DEG / 2));
@@ -44,7 +40,7 @@ export function createViewProjection(
   return Array.from(mat4.multiply([], projection, view));
 }
 
-export function getViewCentre({ width, height }: ViewSize): Point {
+export function getViewCentre({ width, height }: Size): Point {
   return { x: width / 2, y: height / 2 };
 }
 

@@ -1,6 +1,7 @@
 import type { Point } from "../geometry/point";
+import type { Size } from "../geometry/size";
 import { getPointingAngle, rotateVector } from "../north/orientation";
-import { createViewProjection, type CameraView, type ViewSize } from "./camera";
+import { createViewProjection, type CameraView } from "./camera";
 import { toFloorPoint } from "./floor";
 import type { ArFrame, Quaternion } from "./frame";
 import { createStandingPose, STANDING_FLOOR_HEIGHT } from "./standingPose";
@@ -16,7 +17,7 @@ export interface TrackedView extends CameraView {
   readonly isFloorPending: boolean;
 }
 
-export function createArView(frame: ArFrame, size: ViewSize): TrackedView {
+export function createArView(frame: ArFrame, size: Size): TrackedView {
   return {
     ...size,
     viewProjection: frame.viewProjection,
@@ -28,14 +29,14 @@ export function createArView(frame: ArFrame, size: ViewSize): TrackedView {
 }
 
 /** A landscape view has whichever edge of the device is highest at its top. */
-function getScreenRotation(orientation: Quaternion, { width, height }: ViewSize): number {
+function getScreenRotation(orientation: Quaternion, { width, height }: Size): number {
   if (width <= height) return 0;
   const [, rightEdgeHeight] = rotateVector([1, 0, 0], orientation);
   const [, topEdgeHeight] = rotateVector([0, 1, 0], orientation);
   return 90 * Math.round(Math.atan2(rightEdgeHeight, topEdgeHeight) / (Math.PI / 2));
 }
 
-export function createStandingView(orientation: Quaternion, size: ViewSize): TrackedView {
+export function createStandingView(orientation: Quaternion, size: Size): TrackedView {
   const pose = createStandingPose(orientation);
   return {
     ...size,

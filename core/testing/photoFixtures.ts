@@ -1,11 +1,11 @@
 import { getPlanAngle, rotatePoint, toRadians } from "../geometry/angle";
 import { getPolygonEdges } from "../geometry/polygon";
 import { getSegmentDirection, getSegmentLength, type Segment } from "../geometry/segment";
+import type { Size } from "../geometry/size";
 import { estimateAspectRatio } from "../imaging/aspectRatio";
 import { applyHomography, createQuadHomography, invertHomography } from "../imaging/homography";
 import { denormalizeQuad, mapQuad, UNIT_QUAD, type Quad } from "../imaging/quad";
 import { warpPicture } from "../imaging/warpPicture";
-import type { Size } from "../tracing/raster/raster";
 import type { RgbaPicture } from "../tracing/types";
 
 export const PHOTO_SIZE: Size = { width: 1000, height: 750 };

@@ -1,9 +1,9 @@
+import type { Size } from "@roomrose/core/geometry/size";
 import type { Framing } from "@roomrose/core/imaging/framing";
 import { createQuadHomography } from "@roomrose/core/imaging/homography";
 import { denormalizeQuad, isAxisAligned, UNIT_QUAD } from "@roomrose/core/imaging/quad";
 import { warpPicture } from "@roomrose/core/imaging/warpPicture";
 import { getPolygonArea } from "@roomrose/core/geometry/polygon";
-import type { Size } from "@roomrose/core/tracing/raster/raster";
 
 export type Raster = ImageBitmap | HTMLCanvasElement;
 

@@ -1,5 +1,5 @@
+import type { Size } from "@roomrose/core/geometry/size";
 import type { Framing } from "@roomrose/core/imaging/framing";
-import type { Size } from "@roomrose/core/tracing/raster/raster";
 import { toByteArray } from "base64-js";
 import {
   getDocument,

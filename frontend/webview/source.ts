@@ -1,8 +1,8 @@
 import { getPolygonArea } from "@roomrose/core/geometry/polygon";
+import type { Size } from "@roomrose/core/geometry/size";
 import { scaleToLongSide, type Framing } from "@roomrose/core/imaging/framing";
 import { MAX_PLAN_SIDE_PX } from "@roomrose/core/imaging/limits";
 import { isAxisAligned, UNIT_QUAD } from "@roomrose/core/imaging/quad";
-import type { Size } from "@roomrose/core/tracing/raster/raster";
 import type { PDFDocumentProxy, PDFPageProxy } from "pdfjs-dist/legacy/build/pdf.mjs";
 import { WorkerError } from "../lib/imageWorker/workerError";
 import { drawFraming, releaseRaster, type Raster } from "./canvas";

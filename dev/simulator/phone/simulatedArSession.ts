@@ -1,10 +1,10 @@
 import { addPoints } from "@roomrose/core/geometry/point";
+import type { Size } from "@roomrose/core/geometry/size";
 import {
   createViewProjection,
   getRayPoint,
   getViewRay,
   intersectFloor,
-  type ViewSize,
 } from "@roomrose/core/scan/camera";
 import {
   convertPlanToFloor,
@@ -22,7 +22,7 @@ import type { PhoneStep, SimulatedPhone } from "./simulatedPhone";
 import { getStancePose, PHONE_HEIGHT_M } from "./stance";
 
 export interface ArSessionOptions extends Omit<ArCameraProps, "ref"> {
-  readonly getSize: () => ViewSize;
+  readonly getSize: () => Size;
 }
 
 const STARTUP_STEPS = 20;

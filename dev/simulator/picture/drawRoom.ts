@@ -1,4 +1,5 @@
-import { createViewProjection, type ViewSize } from "@roomrose/core/scan/camera";
+import type { Size } from "@roomrose/core/geometry/size";
+import { createViewProjection } from "@roomrose/core/scan/camera";
 import type { DevicePose, Vector3 } from "@roomrose/core/scan/frame";
 import { projectPolygon } from "@roomrose/core/scan/projection";
 import { buildSolidTree, sortBackToFront } from "./depthOrder";
@@ -16,11 +17,7 @@ function isFacingEye({ normal, vertices: [[x, y, z]] }: Face, eye: Vector3): boo
 }
 
 /** Paints the room, back to front, as seen from `pose` in room coordinates. */
-export function drawRoom(
-  context: CanvasRenderingContext2D,
-  pose: DevicePose,
-  size: ViewSize,
-): void {
+export function drawRoom(context: CanvasRenderingContext2D, pose: DevicePose, size: Size): void {
   const view = { ...size, viewProjection: createViewProjection(pose, size) };
   const solidFaces = sortBackToFront(SOLID_TREE, pose.position).flatMap(({ faces }) => faces);
 

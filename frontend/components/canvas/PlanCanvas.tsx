@@ -1,6 +1,7 @@
 import { toScreenPoint } from "@roomrose/core/drawing/viewport";
 import { expandBounds, isPointInBounds, type Bounds } from "@roomrose/core/geometry/bounds";
 import type { Point } from "@roomrose/core/geometry/point";
+import type { Size } from "@roomrose/core/geometry/size";
 import type { FloorPlan } from "@roomrose/core/plan/planSchema";
 import {
   useDeferredValue,
@@ -14,7 +15,7 @@ import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { SIZES, SPACING } from "../../styles/theme";
 import { useCanvasScreenLayout } from "../shared/CanvasScreen";
-import { createSizeListener, type Size } from "../shared/createSizeListener";
+import { createSizeListener } from "../shared/createSizeListener";
 import { CanvasContext } from "./canvasContext";
 import { useCanvasGesture, type CanvasHandlers } from "./useCanvasGesture";
 import { usePlanPalette } from "./usePlanPalette";

@@ -1,7 +1,7 @@
 import type { DrawingPalette } from "@roomrose/core/drawing/shapes";
 import type { DrawingView } from "@roomrose/core/drawing/viewport";
+import type { Size } from "@roomrose/core/geometry/size";
 import { createContext, use } from "react";
-import type { Size } from "../shared/createSizeListener";
 
 interface CanvasState {
   /** Changes when a gesture ends, never during one. */

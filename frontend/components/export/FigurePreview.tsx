@@ -1,3 +1,4 @@
+import type { Size } from "@roomrose/core/geometry/size";
 import type { Figure } from "@roomrose/core/report/planFigure";
 import { useId, useState, type ReactNode, type Ref } from "react";
 import { PixelRatio, View } from "react-native";
@@ -7,7 +8,7 @@ import { LIGHT_PALETTE } from "../../styles/colors";
 import { createThemedStyles, SHADOWS, SPACING } from "../../styles/theme";
 import { ShapeList } from "../canvas/ShapeList";
 import { useCanvasScreenLayout } from "../shared/CanvasScreen";
-import { createSizeListener, type Size } from "../shared/createSizeListener";
+import { createSizeListener } from "../shared/createSizeListener";
 
 interface Props {
   figure: Figure;

@@ -1,9 +1,5 @@
+import type { Size } from "@roomrose/core/geometry/size";
 import type { LayoutChangeEvent } from "react-native";
-
-export interface Size {
-  readonly width: number;
-  readonly height: number;
-}
 
 /** An `onLayout` handler that ignores the empty layout reported while a screen is hidden. */
 export function createSizeListener(

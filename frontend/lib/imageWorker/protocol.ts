@@ -1,9 +1,9 @@
 import type { Point } from "@roomrose/core/geometry/point";
 import type { Polygon } from "@roomrose/core/geometry/polygon";
 import type { Segment } from "@roomrose/core/geometry/segment";
+import type { Size } from "@roomrose/core/geometry/size";
 import type { Framing } from "@roomrose/core/imaging/framing";
 import type { Quad } from "@roomrose/core/imaging/quad";
-import type { Size } from "@roomrose/core/tracing/raster/raster";
 import type { SuggestedOpening, TracedOutline } from "@roomrose/core/tracing/types";
 import type { WorkerErrorCode } from "./workerError";
 

@@ -1,6 +1,6 @@
+import type { Size } from "@roomrose/core/geometry/size";
 import type { Framing } from "@roomrose/core/imaging/framing";
 import type { Quad } from "@roomrose/core/imaging/quad";
-import type { Size } from "@roomrose/core/tracing/raster/raster";
 import { toByteArray } from "base64-js";
 import type { FileBytes } from "../storage/fileStore";
 import { CHUNK_BYTES } from "./protocol";

@@ -1,4 +1,4 @@
-import type { Size } from "@roomrose/core/tracing/raster/raster";
+import type { Size } from "@roomrose/core/geometry/size";
 import { imageMeta } from "image-meta";
 
 /** The size is as stored, before any rotation that the metadata asks for. */

@@ -1,8 +1,8 @@
 import type { Point } from "@roomrose/core/geometry/point";
+import type { Size } from "@roomrose/core/geometry/size";
 import type { NorthEstimate } from "@roomrose/core/north/northEstimate";
 import type { SensorSample } from "@roomrose/core/north/sensorSample";
 import { NorthTracker, type TrackingFault } from "@roomrose/core/north/tracking/northTracker";
-import type { ViewSize } from "@roomrose/core/scan/camera";
 import type { ArFrame, TrackingState } from "@roomrose/core/scan/frame";
 import { STANDING_FLOOR_HEIGHT } from "@roomrose/core/scan/standingPose";
 import {
@@ -61,7 +61,7 @@ export class CameraSession {
 
   private readonly tracker: NorthTracker;
   private readonly driftListeners = new Set<DriftListener>();
-  private size: ViewSize | null = null;
+  private size: Size | null = null;
   private frameTimestampMs: number | null = null;
   private trackingTimer: ReturnType<typeof setTimeout> | undefined;
   private noticeTimer: ReturnType<typeof setTimeout> | undefined;
@@ -92,7 +92,7 @@ export class CameraSession {
     this.camera = camera;
   }
 
-  setViewSize(size: ViewSize): void {
+  setViewSize(size: Size): void {
     this.size = size;
   }
 
