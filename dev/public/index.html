@@ -27,9 +27,11 @@
       [tabindex]:focus-visible:not(input) {
         outline: 3px solid light-dark(#2464a8, #7db4f0);
         outline-offset: -2px;
+        box-shadow: inset 0 0 0 4px light-dark(#ffffff, #191413);
       }
       [role="heading"][tabindex]:focus-visible:not(input) {
-        outline-offset: 0;
+        outline-offset: 2px;
+        box-shadow: none;
         border-radius: 4px;
       }
     </style>

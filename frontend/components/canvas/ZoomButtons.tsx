@@ -7,11 +7,21 @@ import { IconButton } from "../shared/IconButton";
 import type { ViewportController } from "./useViewport";
 
 const ZOOM_STEP = 1.6;
+const BUTTON_PITCH = SIZES.touchTarget + SPACING.sm;
+const STACK_LENGTH = BUTTON_PITCH * 3;
+
+/** True when a column of buttons would reach under the header. */
+function needsRow({ min, max }: Bounds): boolean {
+  return max.y - min.y < STACK_LENGTH;
+}
 
 /** The screen area that the three buttons cover while the plan is zoomed. */
-export function getZoomButtonBounds({ max }: Bounds): Bounds {
-  const buttonPitch = SIZES.touchTarget + SPACING.sm;
-  return { min: { x: max.x - buttonPitch - SPACING.sm, y: max.y - buttonPitch * 3 }, max };
+export function getZoomButtonBounds(visibleBounds: Bounds): Bounds {
+  const { max } = visibleBounds;
+  const [width, height] = needsRow(visibleBounds)
+    ? [STACK_LENGTH, BUTTON_PITCH]
+    : [BUTTON_PITCH, STACK_LENGTH];
+  return { min: { x: max.x - width - SPACING.sm, y: max.y - height }, max };
 }
 
 interface Props {
@@ -28,7 +38,13 @@ export function ZoomButtons({ controller, visibleBounds }: Readonly<Props>): Rea
   }
 
   return (
-    <View style={[styles.stack, { right: right + SPACING.lg, bottom: bottom + SPACING.md }]}>
+    <View
+      style={[
+        styles.stack,
+        needsRow(visibleBounds) && styles.row,
+        { right: right + SPACING.lg, bottom: bottom + SPACING.md },
+      ]}
+    >
       {controller.zoom && (
         <>
           <IconButton
@@ -48,4 +64,7 @@ export function ZoomButtons({ controller, visibleBounds }: Readonly<Props>): Rea
   );
 }
 
-const styles = StyleSheet.create({ stack: { position: "absolute", gap: SPACING.sm } });
+const styles = StyleSheet.create({
+  stack: { position: "absolute", gap: SPACING.sm },
+  row: { flexDirection: "row" },
+});

@@ -3,7 +3,6 @@ import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useIsShortWindow } from "../../hooks/useIsShortWindow";
 import { useIsWideLayout } from "../../hooks/useIsWideLayout";
 import { useScreenPadding } from "../../hooks/useScreenPadding";
 import {
@@ -16,6 +15,10 @@ import {
 } from "../../styles/theme";
 import { RingIllustration } from "../canvas/RingIllustration";
 import { IconButton } from "../shared/IconButton";
+
+const MIN_RING_SIZE = 104;
+/** The height of everything but the ring, on a phone. */
+const CONTENT_HEIGHT = 615;
 
 interface Props {
   onClose: () => void;
@@ -30,10 +33,9 @@ export function PaywallLayout({ onClose, children }: Readonly<Props>): ReactNode
   const { width, height } = useWindowDimensions();
   const statusBarHeight = useSafeAreaInsets().top;
   const isWide = useIsWideLayout();
-  const isShortWindow = useIsShortWindow();
   const ringSize = isWide
     ? Math.min(width * 0.4, height * 0.75)
-    : Math.min(width * 0.58, height * (isShortWindow ? 0.18 : 0.27));
+    : Math.min(width * 0.58, Math.max(MIN_RING_SIZE, height - CONTENT_HEIGHT));
 
   const hero = (
     <LinearGradient

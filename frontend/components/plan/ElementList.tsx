@@ -13,6 +13,7 @@ import { getElementsInReadingOrder } from "@roomrose/core/reading/subjects";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { createThemedStyles, SIZES, SPACING } from "../../styles/theme";
 import { FONT_FAMILIES } from "../../styles/typography";
 import { KIND_ICONS } from "../furniture/kindIcons";
@@ -85,6 +86,7 @@ interface Props {
 
 export function ElementList({ document, roomId, onSelect }: Readonly<Props>): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const entries = [...getElementEntries(document, roomId), ...getItemEntries(document, roomId)];
   const hasBearings = !isReadingBlocked(document.compassMark);
@@ -95,15 +97,17 @@ export function ElementList({ document, roomId, onSelect }: Readonly<Props>): Re
         .map(({ selection, icon, name, bearingDeg, mountain }, index) => (
           <Touchable key={index} onPress={() => onSelect(selection)} style={styles.row}>
             <Icon name={icon} size={20} color="secondary" />
-            <AppText variant="label" style={styles.name}>
-              {name}
-            </AppText>
-            {hasBearings && (
-              <AppText
-                color="secondary"
-                style={styles.bearing}
-              >{`${formatBearing(bearingDeg)} · ${mountain.name}`}</AppText>
-            )}
+            <View style={[styles.text, !isLargeText && styles.inlineText]}>
+              <AppText variant="label" style={styles.name}>
+                {name}
+              </AppText>
+              {hasBearings && (
+                <AppText
+                  color="secondary"
+                  style={styles.bearing}
+                >{`${formatBearing(bearingDeg)} · ${mountain.name}`}</AppText>
+              )}
+            </View>
             {hasBearings && (
               <AppText aria-hidden color="action" style={styles.character}>
                 {mountain.character}
@@ -131,7 +135,14 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  name: { flex: 1 },
-  bearing: { flexShrink: 1, fontVariant: ["tabular-nums"] },
+  text: { flex: 1 },
+  inlineText: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: SPACING.md,
+  },
+  name: { flexShrink: 1 },
+  bearing: { fontVariant: ["tabular-nums"] },
   character: { fontFamily: FONT_FAMILIES.serif, fontSize: 20, lineHeight: 28 },
 }));

@@ -45,7 +45,12 @@ export function Chip({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  touchTarget: { minHeight: SIZES.touchTarget, maxWidth: "100%", justifyContent: "center" },
+  touchTarget: {
+    minHeight: SIZES.touchTarget,
+    maxWidth: "100%",
+    justifyContent: "center",
+    paddingVertical: SPACING.xs,
+  },
   chip: {
     minWidth: SIZES.touchTarget,
     flexDirection: "row",

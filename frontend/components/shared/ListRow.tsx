@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, type View } from "react-native";
 import { SIZES, SPACING } from "../../styles/theme";
 import { Icon, type IconName } from "./Icon";
 import { RowText } from "./RowText";

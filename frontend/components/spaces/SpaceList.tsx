@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 import type { AppNavigation } from "../../app/navigation/routes";
 import { useRuntime } from "../../hooks/useRuntime";
@@ -23,6 +23,7 @@ export function SpaceList({ onOpenMenu }: Readonly<{ onOpenMenu: () => void }>):
   const styles = useStyles();
   const navigation = useNavigation<AppNavigation>();
   const padding = useScreenPadding();
+  const { fontScale } = useWindowDimensions();
   const summaries = useStore(useRuntime().library.store, (state) => state.summaries);
   const [dialog, setDialog] = useState<{ action: SpaceAction; space: SpaceSummary } | null>(null);
   const closeDialog = (): void => setDialog(null);
@@ -50,7 +51,10 @@ export function SpaceList({ onOpenMenu }: Readonly<{ onOpenMenu: () => void }>):
       ) : (
         <>
           <SpaceGrid summaries={summaries} onAction={handleAction} />
-          <Row canWrap style={[padding, styles.footer]}>
+          <Row
+            canWrap
+            style={[padding, styles.footer, { maxWidth: SIZES.readableWidth * fontScale }]}
+          >
             <NewSpaceButtons spaceCount={summaries.length} />
           </Row>
         </>
@@ -90,7 +94,6 @@ const useStyles = createThemedStyles((colors) => ({
   footer: {
     alignSelf: "center",
     width: "100%",
-    maxWidth: SIZES.readableWidth,
     rowGap: SPACING.sm,
     paddingTop: SPACING.md,
   },
