@@ -26,7 +26,6 @@ import { SaveFailedBanner } from "../shared/SaveFailedBanner";
 import { ScreenHeader } from "../shared/ScreenHeader";
 import { describeEffect, describeTurn, VERDICT_BADGES } from "./describeComparison";
 import { NorthTile } from "./NorthTile";
-import { useHasSettled } from "./useHasSettled";
 
 interface Props {
   document: SpaceDocument;
@@ -41,7 +40,6 @@ export function NorthReview({ document, north, onBack }: Readonly<Props>): React
   // A copy, so that the figures hold still while the screen closes after a save.
   const [saved] = useState(document);
   const { runSave, hasSaveFailed } = useSave(document.space.id);
-  const hasSettled = useHasSettled("review");
   const savedScene = useScene(saved, null);
   const scene = useMemo(
     () => ({ ...savedScene, northAngleDeg: north.planNorthAngleDeg }),
@@ -64,8 +62,8 @@ export function NorthReview({ document, north, onBack }: Readonly<Props>): React
   }
 
   const buttons = [
-    { label: "Keep saved", isDisabled: !hasSettled, onPress: navigation.goBack },
-    { label: "Replace", isDisabled: !hasSettled, onPress: saveNorth },
+    { label: "Keep saved", onPress: navigation.goBack },
+    { label: "Replace", onPress: saveNorth },
   ];
 
   return (

@@ -19,7 +19,6 @@ import { PanelSummary } from "../../camera/PanelSummary";
 import { useCameraSession } from "../../camera/useCameraSession";
 import type { NorthMethodProps } from "../../northEditor/northMethod";
 import { ButtonRow, type ButtonSpec } from "../../shared/ButtonRow";
-import { useHasSettled } from "../useHasSettled";
 import { DeclinationBanner } from "./DeclinationBanner";
 import { usePlanAlignment, type SavedWorld } from "./usePlanAlignment";
 
@@ -69,7 +68,6 @@ export function CompassView({
   const session = useCameraSession(poseSource);
   const declination = useDeclination();
   const { alignment, alignToWall } = usePlanAlignment(session, savedWorld);
-  const hasSettled = useHasSettled(alignment ? "measuring" : "aligning");
   const isTracking = useStore(session.store, ({ view }) => view !== null);
   const hasEstimate = useStore(session.store, ({ estimate }) => estimate !== null);
   const hasFailed = useStore(
@@ -90,7 +88,7 @@ export function CompassView({
 
   function getStage(): [content: (typeof STAGES)["facing"], action: ButtonSpec] {
     if (alignment) {
-      const isDisabled = !hasEstimate || !declination || !hasSettled;
+      const isDisabled = !hasEstimate || !declination;
       const content = poseSource === "camera" ? STAGES.walking : STAGES.turning;
       return [content, { label: "Done", isDisabled, onPress: finishMeasuring }];
     }
@@ -99,7 +97,7 @@ export function CompassView({
         STAGES.facing,
         {
           label: "I'm facing it",
-          isDisabled: !isTracking || !hasSettled,
+          isDisabled: !isTracking,
           onPress: () => alignToWall(wall),
         },
       ];

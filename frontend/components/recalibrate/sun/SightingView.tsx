@@ -16,12 +16,11 @@ import { showToast } from "../../../hooks/useToast";
 import { PanelHeading } from "../../editor/PanelHeading";
 import { Badge } from "../../shared/Badge";
 import { Banner } from "../../shared/Banner";
-import { Button } from "../../shared/Button";
+import { ButtonRow } from "../../shared/ButtonRow";
 import { CanvasScreen } from "../../shared/CanvasScreen";
 import { Panel } from "../../shared/Panel";
 import { ScreenHeader } from "../../shared/ScreenHeader";
 import { SegmentedControl, type SegmentOption } from "../../shared/SegmentedControl";
-import { useHasSettled } from "../useHasSettled";
 import { SightingDial } from "./SightingDial";
 import { useFlatPointing } from "./useFlatPointing";
 
@@ -91,7 +90,6 @@ export function SightingView({ wall, position, onMeasured, onBack }: Readonly<Pr
   }
 
   const subject = sighting ? "wall" : target;
-  const hasSettled = useHasSettled(sighting ? "wall" : "sighting");
   const isFlat = posture === "flat";
   useAnnouncement(posture === "noGyroscope" ? null : POSTURE_BADGES[posture].label);
   return (
@@ -116,10 +114,14 @@ export function SightingView({ wall, position, onMeasured, onBack }: Readonly<Pr
       <SightingDial subject={subject} isFlat={isFlat} />
       <Panel
         footer={
-          <Button
-            label={sighting ? "It's against the wall" : "It's lined up"}
-            isDisabled={!isFlat || !hasSettled}
-            onPress={takeDirection}
+          <ButtonRow
+            buttons={[
+              {
+                label: sighting ? "It's against the wall" : "It's lined up",
+                isDisabled: !isFlat,
+                onPress: takeDirection,
+              },
+            ]}
           />
         }
       >
