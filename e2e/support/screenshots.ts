@@ -34,7 +34,22 @@ const VARIANTS: Record<string, Variant> = {
 
 type CaptureScreen = (name: string) => Promise<void>;
 
+/** Waits for sheets and deferred drawings. A camera view never settles, hence the frame limit. */
+function waitForStableDom(page: Page): Promise<void> {
+  return page.evaluate(async () => {
+    let stableFrameCount = 0;
+    const observer = new MutationObserver(() => (stableFrameCount = 0));
+    observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+    for (let frameCount = 0; frameCount < 30 && stableFrameCount < 8; frameCount++) {
+      await new Promise(requestAnimationFrame);
+      stableFrameCount++;
+    }
+    observer.disconnect();
+  });
+}
+
 async function captureScreen(page: Page, filePath: string): Promise<void> {
+  await waitForStableDom(page);
   await page.evaluate(async () => {
     for (const image of document.images) {
       // A lazy image that is out of view would never finish decoding.
