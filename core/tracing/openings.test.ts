@@ -1,8 +1,16 @@
-import { getDistance } from "../geometry/point";
+import { getDistance, scalePoint, type Point } from "../geometry/point";
 import type { Segment } from "../geometry/segment";
+import { drawPicture, type Stroke } from "./testing/drawPicture";
 import { analyzeStrokes, createFlat, createFlatWalls, FLAT, WALL_THICKNESS } from "./testing/flat";
-import { createGap, parsePoints } from "./testing/planStrokes";
-import { suggestOpenings } from "./tracer";
+import {
+  createGap,
+  createWindow,
+  fillWalls,
+  parsePoints,
+  parseSegment,
+  transformStrokes,
+} from "./testing/planStrokes";
+import { analyzePicture, suggestOpenings } from "./tracer";
 import type { SuggestedOpening } from "./types";
 
 function expectOpenings(
@@ -16,6 +24,28 @@ function expectOpenings(
     );
     expect(match?.kind).toBe(kind);
   }
+}
+
+function createNorthPane([start, end]: Segment, width: number): Stroke {
+  const y = start.y + WALL_THICKNESS / 2;
+  return {
+    segment: [
+      { x: start.x, y },
+      { x: end.x, y },
+    ],
+    width,
+  };
+}
+
+function enlargePoint(point: Point) {
+  return scalePoint(point, 2);
+}
+
+/** Draws the flat at twice its size, at which panes are resolved. */
+function suggestHollowWallOpenings(line: Stroke) {
+  const strokes = transformStrokes([...fillWalls(createFlatWalls(), 255), line], enlargePoint, 2);
+  const analysis = analyzePicture(drawPicture({ width: 1300, height: 1200 }, strokes));
+  return suggestOpenings(analysis, FLAT.outline.map(enlargePoint));
 }
 
 describe("suggestOpenings", () => {
@@ -45,6 +75,29 @@ describe("suggestOpenings", () => {
       createGap(FLAT.frontDoor, WALL_THICKNESS),
     ]);
     expectOpenings(suggestOpenings(analysis, FLAT.outline), [["door", FLAT.frontDoor]]);
+  });
+
+  it("takes a threshold without glazing for a door when the windows have glazing", () => {
+    const windows = ["160,170 220,170", "360,170 420,170", "480,170 540,170"].map(parseSegment);
+    const analysis = analyzeStrokes([
+      ...createFlatWalls(),
+      ...[...windows, FLAT.frontDoor].flatMap((face) => createWindow(face, WALL_THICKNESS)),
+      ...windows.map((face) => createNorthPane(face, 0.6)),
+    ]);
+    const kinds = suggestOpenings(analysis, FLAT.outline).map(({ kind }) => kind);
+    expect(kinds).toEqual(["window", "window", "window", "door"]);
+  });
+
+  it("finds a window that is only a pane inside a hollow wall", () => {
+    const [start, end] = FLAT.window.map(enlargePoint);
+    expectOpenings(suggestHollowWallOpenings(createNorthPane(FLAT.window, 1.5)), [
+      ["window", [start, end]],
+    ]);
+  });
+
+  it("does not take a layer that runs the length of a hollow wall for a pane", () => {
+    const layer = createNorthPane(parseSegment("120,170 600,170"), 1.5);
+    expect(suggestHollowWallOpenings(layer)).toEqual([]);
   });
 
   it("tolerates an outline traced by hand a little off the walls", () => {

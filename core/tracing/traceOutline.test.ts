@@ -3,7 +3,7 @@ import { rotatePoint } from "../geometry/angle";
 import { getDistance, scalePoint, type Point } from "../geometry/point";
 import { getPolygonEdges, isSimplePolygon, type Polygon } from "../geometry/polygon";
 import { getDistanceToSegment, getSegmentMidpoint } from "../geometry/segment";
-import { drawPicture, recolourPicture, type Colour, type Stroke } from "./testing/drawPicture";
+import { drawPicture, recolourPicture, type Colour } from "./testing/drawPicture";
 import {
   analyzeStrokes,
   createFlat,
@@ -19,6 +19,7 @@ import {
   fillWalls,
   parsePoints,
   parseSegment,
+  transformStrokes,
 } from "./testing/planStrokes";
 import { analyzePicture, getWallLines, traceOutline, type PlanAnalysis } from "./tracer";
 
@@ -29,14 +30,6 @@ function expectCorners(analysis: PlanAnalysis, expected: Polygon, maxError = 2) 
     const error = Math.min(...polygon!.map((point) => getDistance(point, corner)));
     expect(error).toBeLessThan(maxError);
   }
-}
-
-function transformStrokes(strokes: Stroke[], transform: (point: Point) => Point, scale = 1) {
-  return strokes.map(({ segment, width, tone }): Stroke => ({
-    segment: [transform(segment[0]), transform(segment[1])],
-    width: width * scale,
-    tone,
-  }));
 }
 
 describe("traceOutline", () => {
@@ -58,6 +51,15 @@ describe("traceOutline", () => {
         },
       ),
       { numRuns: 8 },
+    );
+  });
+
+  it("follows hollow walls whose inner face has a break", () => {
+    const crack = createGap(parseSegment("500,180 503,180"), 2);
+    const plot = createWalls(parsePoints("70,120 650,120 650,600 70,600"), 1.5);
+    expectCorners(
+      analyzeStrokes([...plot, ...fillWalls(createFlatWalls(), 255), crack]),
+      FLAT.outline,
     );
   });
 

@@ -2,6 +2,7 @@ import fc from "fast-check";
 import { analyzeStrokes, createFlat, createFlatWalls, FLAT, WALL_THICKNESS } from "./testing/flat";
 import { getIntersectionOverUnion } from "./testing/overlap";
 import {
+  createDoor,
   createGap,
   createWalls,
   fillWalls,
@@ -54,6 +55,59 @@ describe("traceRoom", () => {
   ])("traces the whole of a room that has %s", (_, strokes) => {
     const room = traceRoom(analyzeStrokes(strokes), WEST_TAP);
     expect(getIntersectionOverUnion(room, FLAT.westRoom)).toBeGreaterThan(0.97);
+  });
+
+  it("follows a partition as thin as the furniture when it has a door", () => {
+    const partition = { segment: parseSegment("318,176 318,544"), width: 0.6 };
+    const analysis = analyzeStrokes([
+      ...createWalls(FLAT.outline, WALL_THICKNESS),
+      partition,
+      ...createDoor(parseSegment("318,340 318,380"), 0),
+    ]);
+    expect(getIntersectionOverUnion(traceRoom(analysis, WEST_TAP), FLAT.westRoom)).toBeGreaterThan(
+      0.97,
+    );
+  });
+
+  it("crosses a thin line that has no door", () => {
+    const line = { segment: parseSegment("318,176 318,544"), width: 0.6 };
+    const analysis = analyzeStrokes([...createWalls(FLAT.outline, WALL_THICKNESS), line]);
+    expect(traceRoom(analysis, WEST_TAP)).toHaveLength(FLAT.outline.length);
+  });
+
+  it("ends at an opening whose jambs are not in line", () => {
+    const partitions = ["320,176 320,320", "280,380 280,544"].map((line) => ({
+      segment: parseSegment(line),
+      width: 4,
+    }));
+    const analysis = analyzeStrokes([...createWalls(FLAT.outline, WALL_THICKNESS), ...partitions]);
+    const expected = parsePoints("132,182 318,182 318,320 278,380 278,538 132,538");
+    expect(getIntersectionOverUnion(traceRoom(analysis, WEST_TAP), expected)).toBeGreaterThan(0.97);
+  });
+
+  it("ends at a door that is drawn ajar across a corridor", () => {
+    const corridorWall = { segment: parseSegment("174,176 174,544"), width: 4 };
+    const door = ["132,300 166.6,320", "166.6,320 172,300"].map((line) => ({
+      segment: parseSegment(line),
+      width: 0.6,
+    }));
+    const analysis = analyzeStrokes([...createFlatWalls(), corridorWall, ...door]);
+    const expected = parsePoints("132,182 172,182 172,300 132,300");
+    expect(
+      getIntersectionOverUnion(traceRoom(analysis, { x: 150, y: 240 }), expected),
+    ).toBeGreaterThan(0.95);
+  });
+
+  it("includes a recess that only a line divides from the room", () => {
+    const stubs = ["126,210 160,210", "290,210 320,210"].map((line) => ({
+      segment: parseSegment(line),
+      width: 4,
+    }));
+    const front = { segment: parseSegment("160,210 290,210"), width: 0.6 };
+    const analysis = analyzeStrokes([...createFlat(), ...stubs, front]);
+    expect(getIntersectionOverUnion(traceRoom(analysis, WEST_TAP), FLAT.westRoom)).toBeGreaterThan(
+      0.97,
+    );
   });
 
   it("traces a balcony that only a line encloses", () => {

@@ -39,7 +39,9 @@ export function analyzePicture(picture: RgbaPicture): PlanAnalysis {
   if (!plan) return { plan: null };
   const getAllWalls = memoize(() => findAllWalls(plan.drawing, plan.building));
   const getFloorAreas = memoize(() => findFloorAreas(plan.building, getAllWalls()));
-  const getOpeningLayers = memoize(() => createOpeningLayers(plan.building, getAllWalls()));
+  const getOpeningLayers = memoize(() =>
+    createOpeningLayers(plan.drawing, plan.building, getAllWalls()),
+  );
   return { plan: { ...plan, getAllWalls, getFloorAreas, getOpeningLayers } };
 }
 

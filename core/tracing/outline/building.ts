@@ -9,6 +9,7 @@ import { sampleSegment } from "../raster/sampling";
 import { closeOpenings } from "../walls/closeOpenings";
 import type { Drawing } from "../walls/strokes";
 import {
+  findBrokenHollowWalls,
   findHollowWalls,
   findLineWalls,
   findSolidWalls,
@@ -43,6 +44,8 @@ export interface Building {
   readonly outline: Polygon;
   /** The share of the outline that runs along walls. */
   readonly wallSupport: number;
+  /** The share of the long walls that the tightest outline leaves out. */
+  readonly strayWallShare: number;
   readonly isConfident: boolean;
 }
 
@@ -66,7 +69,7 @@ function isPlausible({ outline, wallSupport }: Pick<Building, "outline" | "wallS
 function traceBuilding(layers: WallLayers): Building | null {
   const { thickness } = layers;
   const closedWalls = closeFacades(
-    { walls: closeOpenings(layers, layers.lines), thickness },
+    { walls: closeOpenings(layers, layers.lines).mask, thickness },
     layers.lines,
   );
   const tightFootprint = findFootprint(layers, closedWalls);
@@ -89,32 +92,49 @@ function traceBuilding(layers: WallLayers): Building | null {
     outline.length <= CONFIDENT.maxCornerCount &&
     countPixels(layers.walls) <= CONFIDENT.maxWallAreaShare * getPolygonArea(outline) &&
     getSupport(outline, closedWalls) >= CONFIDENT.minClosedSupport[layers.style];
-  return { layers, footprint, outline, wallSupport, isConfident };
+  return { layers, footprint, outline, wallSupport, strayWallShare, isConfident };
 }
 
-/** Readings of the drawing's walls, likeliest first. Each is computed only when it is needed. */
+/** Readings of the drawing's thick walls, likeliest first. Each is computed only when needed. */
 function* proposeWallLayers(drawing: Drawing): Generator<WallLayers | null> {
   const solid = findSolidWalls(drawing);
   const solidThickness = solid?.thickness ?? 0;
-  const hollow = solidThickness <= HOLLOW_WALL.maxFaceThickness ? findHollowWalls(drawing) : null;
-  if (hollow && hollow.thickness >= HOLLOW_WALL.minThicknessRatio * solidThickness) yield hollow;
-  yield solid;
-  yield findLineWalls(drawing);
+  if (solidThickness > HOLLOW_WALL.maxFaceThickness) {
+    yield solid;
+    yield findHollowWalls(drawing);
+    return;
+  }
+  const hollow = findHollowWalls(drawing);
+  const isHollow = hollow && hollow.thickness >= HOLLOW_WALL.minThicknessRatio * solidThickness;
+  yield* isHollow ? [hollow, solid] : [solid, hollow];
+  yield findBrokenHollowWalls(drawing);
 }
 
-/** The first plausible building, or else the best supported one, or null when there is none. */
+/** A plausible building, if possible one that takes in its walls, or else the best supported one. */
+function selectBuilding(buildings: readonly Building[]): Building | null {
+  const plausibleBuildings = buildings.filter(isPlausible);
+  return (
+    plausibleBuildings.find(({ strayWallShare }) => strayWallShare <= MAX_STRAY_WALL_SHARE) ??
+    plausibleBuildings[0] ??
+    findMinimum(buildings, ({ outline, wallSupport }) => -wallSupport * getPolygonArea(outline)) ??
+    null
+  );
+}
+
+/** The first confident building, or else the best doubtful one, or null when there is none. */
 export function findBuilding(drawing: Drawing): Building | null {
-  const doubtfulBuildings: Building[] = [];
+  const buildings: Building[] = [];
   for (const layers of proposeWallLayers(drawing)) {
     const building = layers && traceBuilding(layers);
     if (!building) continue;
-    if (isPlausible(building)) return building;
-    doubtfulBuildings.push(building);
+    // Solid walls also pass as hollow ones, with their windows and the furniture filled in.
+    const isSolid =
+      buildings.length === 0 && building.layers.style === "solid" && isPlausible(building);
+    if (building.isConfident || isSolid) return building;
+    buildings.push(building);
   }
-  return (
-    findMinimum(
-      doubtfulBuildings,
-      ({ outline, wallSupport }) => -wallSupport * getPolygonArea(outline),
-    ) ?? null
-  );
+  if (buildings.some(isPlausible)) return selectBuilding(buildings);
+  const lineLayers = findLineWalls(drawing);
+  const lineBuilding = lineLayers && traceBuilding(lineLayers);
+  return selectBuilding(lineBuilding ? [...buildings, lineBuilding] : buildings);
 }

@@ -6,7 +6,7 @@ import type { Raster } from "../raster/raster";
 /** An edge counts once for each step of its contrast, so walls outvote hatching and tiles. */
 const CONTRAST_STEP = 50;
 const MAX_SAMPLE_COUNT = 4000;
-const ROUGH_SAMPLE_COUNT = 1000;
+const ROUGH_SAMPLE_COUNT = 2000;
 /** Its multiples spread evenly over [0, 1) without a period that could alias with the pixel grid. */
 const GOLDEN_RATIO = (Math.sqrt(5) - 1) / 2;
 

@@ -1,3 +1,4 @@
+import type { Point } from "../../geometry/point";
 import { findMinimum } from "../../math/scalar";
 import { createMask, fillRun, getRuns, invertMask, isPixelSet, type Mask, type Run } from "./mask";
 import type { Raster, Size } from "./raster";
@@ -50,6 +51,15 @@ function groupRuns(runs: readonly Run[], parents: number[]): Component[] {
     component.bottom = run.y + 1;
   });
   return [...components.values()];
+}
+
+export function findComponentAt(
+  components: readonly Component[],
+  { x, y }: Point,
+): Component | undefined {
+  return components.find(({ runs }) =>
+    runs.some((run) => run.y === Math.floor(y) && run.start <= x && x < run.end),
+  );
 }
 
 export function drawComponents(components: readonly Component[], size: Size): Mask {

@@ -40,6 +40,10 @@ export function fillRun({ words, wordsPerRow }: Mask, { y, start, end }: Run): v
   }
 }
 
+export function setPixel(mask: Mask, { x, y }: Point): void {
+  fillRun(mask, { y, start: x, end: x + 1 });
+}
+
 /** The runs of set pixels, from the top row down and from left to right. */
 export function getRuns({ words, wordsPerRow, height }: Mask): Run[] {
   const runs: Run[] = [];
@@ -76,6 +80,12 @@ export function thresholdRaster(raster: Raster, minValue: number): Mask {
     }
   }
   return mask;
+}
+
+/** The runs of true values in `flags`. */
+export function getFlagRuns(flags: readonly boolean[]): Run[] {
+  const data = Uint8Array.from(flags, Number);
+  return getRuns(thresholdRaster({ data, width: flags.length, height: 1 }, 1));
 }
 
 export function copyMask(mask: Mask): Mask {

@@ -3,7 +3,7 @@ import { interpolatePoints, type Point } from "../../geometry/point";
 import { getPolygonEdges } from "../../geometry/polygon";
 import { getRightNormal, getSegmentLength, type Segment } from "../../geometry/segment";
 import { movePoint } from "../vectors";
-import { fillRun, isPixelSet, type Mask } from "./mask";
+import { containsPoint, fillRun, isPixelSet, type Mask } from "./mask";
 
 /** The midpoints of equal parts of `segment`, each at most `spacing` long. */
 export function sampleSegment(segment: Segment, spacing = 1): Point[] {
@@ -13,6 +13,12 @@ export function sampleSegment(segment: Segment, spacing = 1): Point[] {
     points.push(interpolatePoints(segment[0], segment[1], (index + 0.5) / count));
   }
   return points;
+}
+
+/** The share of `segment` that lies on set pixels. */
+export function getSegmentCoverage(mask: Mask, segment: Segment): number {
+  const points = sampleSegment(segment);
+  return points.filter((point) => containsPoint(mask, point)).length / points.length;
 }
 
 /** The number of unit steps to the first pixel that has `value`, or Infinity past `maxDistance`. */

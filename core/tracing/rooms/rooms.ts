@@ -7,16 +7,17 @@ import {
   countOverlap,
   drawComponents,
   fillHoles,
-  findComponents,
+  keepLargestComponent,
   type Component,
 } from "../raster/components";
-import { countPixels, subtractMasks, uniteMasks, type Mask } from "../raster/mask";
-import { closeMask, dilateMask, erodeMask, openMask } from "../raster/morphology";
+import { countPixels, uniteMasks, type Mask } from "../raster/mask";
+import { closeMask, dilateMask, erodeMask } from "../raster/morphology";
 import { closeOpenings } from "../walls/closeOpenings";
+import { attachAlcoves, type FloorArea } from "./alcoves";
+import { splitFloor } from "./floor";
+import { findLinePartitions } from "./linePartitions";
+import { splitAtNecks } from "./necks";
 
-/** Floor does not continue through a narrower passage. Outdoors, that leaves out roof overhangs. */
-const MIN_PASSAGE_WIDTH = { indoors: 10, outdoors: 20 };
-const MIN_ROOM_AREA = 300;
 /** Where an outer opening stayed unclosed, the room ends this far inside the outline. */
 const OUTLINE_INSET_PER_THICKNESS = 0.4;
 const MAX_LINE_BREAK = 5;
@@ -28,30 +29,25 @@ const MAX_INTRUSION_WIDTH = 20;
 const ROOM_DETAIL = { max: 14, perSideLength: 1 / 6 };
 
 /** Areas of floor in groups. A tap is looked up in one group after another. */
-export type FloorAreas = readonly (readonly Component[])[];
-
-function splitFloor(floor: Mask, barriers: Mask, minPassageWidth: number): Component[] {
-  const areas = findComponents(openMask(subtractMasks(floor, barriers), minPassageWidth));
-  return areas.filter(({ area }) => area >= MIN_ROOM_AREA);
-}
+export type FloorAreas = readonly (readonly FloorArea[])[];
 
 /** The building's rooms, then any other walled rooms, then balconies, which only lines enclose. */
 export function findFloorAreas({ layers, footprint }: Building, allWalls: Mask): FloorAreas {
   const { thickness, lines } = layers;
   const closedWalls = closeOpenings({ walls: allWalls, thickness }, lines);
   const interior = erodeMask(footprint, OUTLINE_INSET_PER_THICKNESS * thickness);
-  const insideLines = fillHoles(closeMask(uniteMasks(lines, closedWalls), MAX_LINE_BREAK));
-  const outdoorAreas = splitFloor(
-    insideLines,
-    uniteMasks(footprint, closedWalls),
-    MIN_PASSAGE_WIDTH.outdoors,
+  const linePartitions = findLinePartitions(interior, lines, allWalls, closedWalls);
+  const rooms = splitFloor(interior, uniteMasks(closedWalls.mask, linePartitions)).flatMap((area) =>
+    splitAtNecks(area, interior, closedWalls.doorWidth),
   );
+  const insideLines = fillHoles(closeMask(uniteMasks(lines, closedWalls.mask), MAX_LINE_BREAK));
+  const outdoorAreas = splitFloor(insideLines, uniteMasks(footprint, closedWalls.mask), "outdoors");
   const besideBuilding = dilateMask(footprint, MAX_LINE_BREAK);
   // A larger area is the paper inside a sheet's border.
   const maxArea = countPixels(footprint);
   return [
-    splitFloor(interior, closedWalls, MIN_PASSAGE_WIDTH.indoors),
-    splitFloor(fillHoles(closedWalls), closedWalls, MIN_PASSAGE_WIDTH.indoors),
+    attachAlcoves(rooms, closedWalls),
+    splitFloor(fillHoles(closedWalls.mask), closedWalls.mask),
     outdoorAreas.filter((area) => countOverlap(area, besideBuilding) > 0),
   ].map((areas) => areas.filter(({ area }) => area <= maxArea));
 }
@@ -72,7 +68,8 @@ export function findRoom(
   for (const areas of floorAreas) {
     const nearest = findMinimum(areas, (area) => getDistanceToArea(tap, area));
     if (!nearest || getDistanceToArea(tap, nearest) > MAX_TAP_DISTANCE) continue;
-    const room = closeMask(drawComponents([nearest], footprint), MAX_INTRUSION_WIDTH);
+    const floor = drawComponents([nearest, ...(nearest.alcoves ?? [])], footprint);
+    const room = keepLargestComponent(closeMask(floor, MAX_INTRUSION_WIDTH));
     const detail = Math.min(ROOM_DETAIL.max, ROOM_DETAIL.perSideLength * Math.sqrt(nearest.area));
     return fitPolygon(room, { detail, recessDepth: detail });
   }

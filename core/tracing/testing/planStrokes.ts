@@ -67,3 +67,15 @@ export function createDoor(face: Segment, thickness: number): Stroke[] {
   const lines = getPolygonEdges([...arc, hinge]).slice(0, -1);
   return [createGap(face, thickness), ...lines.map((segment) => ({ segment, width: 0.6 }))];
 }
+
+export function transformStrokes(
+  strokes: readonly Stroke[],
+  transform: (point: Point) => Point,
+  scale = 1,
+): Stroke[] {
+  return strokes.map(({ segment, width, tone }) => ({
+    segment: [transform(segment[0]), transform(segment[1])],
+    width: width * scale,
+    tone,
+  }));
+}

@@ -3,7 +3,7 @@ import { doSegmentsCross, getDistanceToSegment, type Segment } from "../../geome
 import { copyMask, type Mask } from "../raster/mask";
 import { drawSegment } from "../raster/sampling";
 import { movePoint } from "../vectors";
-import { rankBridges, type Bridge } from "./gapEvidence";
+import { rankBridges, type Bridge, type RankedBridges } from "./gapEvidence";
 import { findGaps, type Gap } from "./gaps";
 import { findSymbols } from "./symbols";
 import type { WallMask } from "./tips";
@@ -11,10 +11,15 @@ import type { WallMask } from "./tips";
 const MIN_PARALLEL_COSINE = 0.9;
 /** Bridges that cross this near an end only meet there. */
 const JUNCTION_LENGTH = 5;
-/** With a lower score, a bridge cannot start at a tip that a better bridge already explains. */
+/** With a lower score, a bridge cannot use a tip that a better bridge already explains. */
 const MIN_SHARED_TIP_SCORE = 3.75;
 /** Drawn past each end of a gap, to cover the rounding of its tips. */
 const OVERLAP = 2;
+
+export interface ClosedWalls extends RankedBridges {
+  /** The walls with every bridge filled in. */
+  readonly mask: Mask;
+}
 
 function trimJunctions({ segment, near, far }: Gap): Segment {
   return [
@@ -30,7 +35,9 @@ function isExcludedBy(bridge: Bridge, better: Bridge): boolean {
   return (
     doSegmentsCross(trimJunctions(bridge), trimJunctions(better)) ||
     (bridge.score < MIN_SHARED_TIP_SCORE &&
-      getDistanceToSegment(bridge.near.point, better.segment) < contactDistance)
+      [bridge.near, bridge.far].some(
+        ({ point }) => getDistanceToSegment(point, better.segment) < contactDistance,
+      ))
   );
 }
 
@@ -59,11 +66,17 @@ function fillGaps(walls: Mask, gaps: readonly Gap[]): Mask {
  * The walls with their doors and windows filled in. The clear openings are filled first, so that
  * the second pass no longer sees their jambs as loose ends, and can end a gap on one of them.
  */
-export function closeOpenings({ walls, thickness }: WallMask, lines: Mask): Mask {
+export function closeOpenings({ walls, thickness }: WallMask, lines: Mask): ClosedWalls {
   const symbols = findSymbols(lines, walls);
-  const findBridges = (mask: Mask): Bridge[] =>
+  const findBridges = (mask: Mask): RankedBridges =>
     rankBridges(findGaps({ walls: mask, thickness }), symbols);
-  const clearBridges = findBridges(walls).filter((bridge) => bridge.isClear);
-  const partlyClosed = fillGaps(walls, removeConflicts(clearBridges));
-  return fillGaps(partlyClosed, removeConflicts(findBridges(partlyClosed)));
+  const { bridges, doorWidth } = findBridges(walls);
+  const clearBridges = removeConflicts(bridges.filter((bridge) => bridge.isClear));
+  const partlyClosed = fillGaps(walls, clearBridges);
+  const otherBridges = removeConflicts(findBridges(partlyClosed).bridges);
+  return {
+    mask: fillGaps(partlyClosed, otherBridges),
+    bridges: [...clearBridges, ...otherBridges],
+    doorWidth,
+  };
 }

@@ -35,6 +35,8 @@ const DOOR_WIDTH = { min: 22, minDouble: 36, minTypical: 40, default: 65, max: 1
 /** In door widths. */
 const SINGLE_DOOR = { min: 0.6, max: 1.45 };
 const MIN_COVERAGE = { swingAtJamb: 0.8, swingAtCorner: 0.95, line: 0.9 };
+/** The product of a direction's sine and cosine at 12° off an axis. */
+const MIN_SLANT = 0.2;
 const MIN_DOOR_COUNT = 3;
 /** Shorter projections that face each other across a room are dimension arrows or pilasters. */
 const MIN_WALL_LENGTH_AT_WIDE_GAP = 25;
@@ -46,6 +48,12 @@ export interface Bridge extends Gap {
   readonly score: number;
   /** True when the evidence stands whatever other gaps turn out to be. */
   readonly isClear: boolean;
+}
+
+export interface RankedBridges {
+  readonly bridges: readonly Bridge[];
+  /** The typical width of the drawing's doors. */
+  readonly doorWidth: number;
 }
 
 interface MeasuredGap extends Gap {
@@ -74,8 +82,12 @@ function findEvidence(
 ): Bridge["evidence"] | null {
   const { near, far } = gap;
   if (gap.length <= MAX_CRACK_LENGTH) return "crack";
-  const minSwing = near.shape === "corner" ? MIN_COVERAGE.swingAtCorner : MIN_COVERAGE.swingAtJamb;
+  const hasJambs = near.shape !== "corner" && far.shape !== "face";
+  const minSwing = hasJambs ? MIN_COVERAGE.swingAtJamb : MIN_COVERAGE.swingAtCorner;
   if (doorWidths >= SINGLE_DOOR.min && gap.swingCoverage >= minSwing) return "swing";
+  // A slanted wall usually cuts off a corner, so its continuation would cross a room.
+  const isSlanted = Math.abs(near.direction.x * near.direction.y) > MIN_SLANT;
+  if (isSlanted && (far.shape === "face" || far.shape === "corner")) return null;
   const isWithin = (limits: LimitTable): boolean =>
     doorWidths <= (limits[near.shape][far.shape] ?? 0);
   if (isWithin(MAX_LINED_GAP) && getLineCoverage(symbols, gap) >= MIN_COVERAGE.line) return "line";
@@ -84,7 +96,7 @@ function findEvidence(
 }
 
 /** The gaps that look like openings, most convincing first. */
-export function rankBridges(gaps: readonly Gap[], symbols: Mask): Bridge[] {
+export function rankBridges(gaps: readonly Gap[], symbols: Mask): RankedBridges {
   const measuredGaps = gaps.map((gap) => ({ ...gap, swingCoverage: measureSwing(gap, symbols) }));
   const doorWidth = estimateDoorWidth(measuredGaps);
   const bridges = measuredGaps.flatMap((gap): Bridge[] => {
@@ -104,5 +116,5 @@ export function rankBridges(gaps: readonly Gap[], symbols: Mask): Bridge[] {
       },
     ];
   });
-  return bridges.sort((a, b) => b.score - a.score);
+  return { bridges: bridges.sort((a, b) => b.score - a.score), doorWidth };
 }

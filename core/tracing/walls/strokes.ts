@@ -9,7 +9,7 @@ const MIN_WALL_LENGTH = { forTone: 1.5 * PLAN_SIZE, forThickness: 1.2 * PLAN_SIZ
 const MAX_WALL_THICKNESS = 48;
 const MIN_LINE_CONTRAST = 18;
 /** Fainter lines differ from compression noise only by their length. */
-const FAINT_LINE = { minContrast: 8, minLength: 30 };
+const FAINT_LINE = { minContrast: 5, minLength: 30 };
 /** How far from its middle a thin line has faded to the background. */
 const LINE_RADIUS = { min: 3, perBlur: 1.8 };
 

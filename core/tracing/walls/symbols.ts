@@ -16,7 +16,7 @@ const LEAF_RADIUS = { minShare: 0.82, maxShare: 1.08, step: 1.5 };
 /** A swing is empty inside. Hatching and text, which match any arc, are not. */
 const CLUTTER = { radiusShares: [0.5, 0.65], allowedCoverage: 0.3 };
 
-interface Swing {
+export interface Swing {
   readonly hinge: Point;
   /** The directions of the leaf when it is shut, and when it is open. */
   readonly shut: Point;
@@ -42,14 +42,20 @@ export function getLineCoverage(symbols: Mask, { segment, thickness }: WallSpan)
   return bestCount / Math.max(1, points.length);
 }
 
-function getArcCoverage(symbols: Mask, { hinge, shut, open }: Swing, radius: number): number {
+/** The share of `samples`, which are unit vectors along an arc, that are drawn at `radius`. */
+export function getArcCoverage(
+  symbols: Mask,
+  { hinge, shut, open }: Swing,
+  radius: number,
+  samples: readonly Point[] = ARC_SAMPLES,
+): number {
   let hitCount = 0;
-  for (const { x: sin, y: cos } of ARC_SAMPLES) {
+  for (const { x: sin, y: cos } of samples) {
     const x = hinge.x + radius * (shut.x * cos + open.x * sin);
     const y = hinge.y + radius * (shut.y * cos + open.y * sin);
     if (isPixelSet(symbols, x, y)) hitCount++;
   }
-  return hitCount / ARC_SAMPLES.length;
+  return hitCount / samples.length;
 }
 
 /** Tries the hinge at both faces of the wall and between them. */

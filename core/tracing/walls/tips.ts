@@ -109,7 +109,7 @@ export function describeTip(mask: WallMask, point: Point, direction: Point): Wal
   return { shape, point, direction, width: 0, length: 0 };
 }
 
-function getFaceDirection(face: Segment): Point {
+export function getFaceDirection(face: Segment): Point {
   const direction = getSegmentDirection(face);
   const length = getSegmentLength(face);
   const offset = length * Math.min(Math.abs(direction.x), Math.abs(direction.y));

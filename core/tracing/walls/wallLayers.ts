@@ -7,7 +7,7 @@ import {
   keepLongComponents,
 } from "../raster/components";
 import { intersectMasks, invertMask, thresholdRaster, uniteMasks, type Mask } from "../raster/mask";
-import { dilateMask, erodeMask, openMask } from "../raster/morphology";
+import { closeMask, dilateMask, erodeMask, openMask } from "../raster/morphology";
 import { estimateWallThickness, estimateWallTone, type Drawing } from "./strokes";
 
 /** Thinner strokes are lines, lettering or partitions. */
@@ -29,6 +29,7 @@ const MAX_BROAD_SHARE = { short: 0.002, long: 0.2 };
 /** Smaller closed shapes are letters. */
 const MIN_HOLLOW_PIER_EXTENT = 28;
 const OUTER_HOLLOW_WALL: HollowWallSize = { minThickness: MIN_WALL_THICKNESS, maxCavityWidth: 18 };
+const MAX_OPEN_CAVITY_WIDTH = 22;
 
 /** One reading of which strokes in a drawing are its walls. */
 export interface WallLayers {
@@ -111,6 +112,20 @@ export function findHollowWalls(drawing: Drawing, size = OUTER_HOLLOW_WALL): Wal
   const strokes = uniteMasks(faces, cavities);
   return rejectThinWalls(
     separateWalls(drawing, { style: "hollow", tone, strokes }, size.minThickness),
+  );
+}
+
+/** Fills every narrow space between long lines, so a break in a face does not empty its wall. */
+export function findBrokenHollowWalls(drawing: Drawing): WallLayers | null {
+  const tone = estimateWallTone(drawing.ink, 2);
+  if (tone < MIN_TONE.line) return null;
+  const faces = keepLongComponents(
+    thresholdRaster(drawing.ink, STROKE_THRESHOLD.blurredHollow * tone),
+    LONG_WALL_EXTENT,
+  );
+  const strokes = closeMask(faces, MAX_OPEN_CAVITY_WIDTH);
+  return rejectThinWalls(
+    separateWalls(drawing, { style: "hollow", tone, strokes }, MIN_WALL_THICKNESS),
   );
 }
 
