@@ -9,11 +9,13 @@ import { ShapeList } from "./ShapeList";
 const OVERSCAN = 160;
 
 interface Props {
+  /** Drawn below the result of `draw`, and rendered again only when the array changes. */
+  baseShapes?: readonly Shape[];
   draw: (view: DrawingView) => readonly Shape[];
 }
 
 /** A vector layer of a `PlanCanvas`. Each layer costs a screen-sized bitmap on a phone. */
-export function DrawingLayer({ draw }: Readonly<Props>): ReactNode {
+export function DrawingLayer({ baseShapes, draw }: Readonly<Props>): ReactNode {
   const { view, size, palette } = useCanvas();
   const width = Math.round(size.width) + OVERSCAN * 2;
   const height = Math.round(size.height) + OVERSCAN * 2;
@@ -24,6 +26,7 @@ export function DrawingLayer({ draw }: Readonly<Props>): ReactNode {
       viewBox={`${-OVERSCAN} ${-OVERSCAN} ${width} ${height}`}
       style={{ position: "absolute", left: -OVERSCAN, top: -OVERSCAN }}
     >
+      {baseShapes && <ShapeList shapes={baseShapes} palette={palette} />}
       <ShapeList shapes={draw(view)} palette={palette} />
     </Svg>
   );

@@ -22,7 +22,7 @@ export function SceneLayer({ scene, overlay }: Readonly<Props>): ReactNode {
   return (
     <>
       <RingFace plan={scene.layout.plan} ring={ring} viewport={view.viewport} />
-      <DrawingLayer draw={() => [...sceneShapes, ...(overlay?.(ring, view) ?? [])]} />
+      <DrawingLayer baseShapes={sceneShapes} draw={() => overlay?.(ring, view) ?? []} />
     </>
   );
 }

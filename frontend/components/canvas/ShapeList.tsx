@@ -14,7 +14,7 @@ interface Props {
 }
 
 /** Renders `shapes` inside an `Svg`. */
-export function ShapeList({ shapes, palette }: Readonly<Props>): ReactNode {
+export const ShapeList = memo(function ShapeList({ shapes, palette }: Readonly<Props>): ReactNode {
   const theme = { palette, fontFamilies: FONT_FAMILIES };
   return shapes.map((shape, index) => {
     if (shape.kind === "text") {
@@ -28,4 +28,4 @@ export function ShapeList({ shapes, palette }: Readonly<Props>): ReactNode {
       <MemoizedPath key={index} {...getPathAttributes(shape, theme)} />
     );
   });
-}
+});

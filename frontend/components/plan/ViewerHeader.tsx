@@ -1,5 +1,5 @@
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { ConflictDialog } from "../account/ConflictDialog";
 import { PictureStatusBadge } from "../account/PictureStatusBadge";
@@ -15,7 +15,11 @@ interface Props {
   onRoomChange: (roomId: string | null) => void;
 }
 
-export function ViewerHeader({ document, roomId, onRoomChange }: Readonly<Props>): ReactNode {
+export const ViewerHeader = memo(function ViewerHeader({
+  document,
+  roomId,
+  onRoomChange,
+}: Readonly<Props>): ReactNode {
   return (
     <ScreenHeader title={document.space.name} actions={<ViewerMenu space={document.space} />}>
       <Row canWrap style={styles.status}>
@@ -26,7 +30,7 @@ export function ViewerHeader({ document, roomId, onRoomChange }: Readonly<Props>
       {document.space.syncState === "conflict" && <ConflictDialog document={document} />}
     </ScreenHeader>
   );
-}
+});
 
 const styles = StyleSheet.create({
   status: { minHeight: 36, maxWidth: "100%", alignContent: "center", justifyContent: "center" },

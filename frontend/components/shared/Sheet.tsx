@@ -1,5 +1,5 @@
 import BottomSheet, { useBottomSheet, type BottomSheetBackgroundProps } from "@gorhom/bottom-sheet";
-import { createContext, use, useLayoutEffect, useMemo, type ReactNode } from "react";
+import { createContext, startTransition, use, useEffect, useMemo, type ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import Animated, { interpolate, useAnimatedStyle } from "react-native-reanimated";
 import { useBackButton } from "../../hooks/useBackButton";
@@ -8,6 +8,7 @@ import { useScreenPadding } from "../../hooks/useScreenPadding";
 import { useScrollReset } from "../../hooks/useScrollReset";
 import { createThemedStyles, RADII, SHADOWS, SIZES, SPACING } from "../../styles/theme";
 import { useCanvasScreenLayout } from "./CanvasScreen";
+import { Deferred } from "./Deferred";
 import { PanelFocusScope } from "./PanelFocusScope";
 import { SidePanel } from "./SidePanel";
 import { Touchable } from "./Touchable";
@@ -50,7 +51,11 @@ function DraggableSheet({ header, onClose, contentKey, children }: Readonly<Prop
   const expandedHeight = Math.max(height, window.height - coveredEdges.top - SPACING.sm);
   const snapPoints = useMemo(() => [height, expandedHeight], [height, expandedHeight]);
   useBackButton(onClose);
-  useLayoutEffect(() => setBottomPanelHeight(height), [height, setBottomPanelHeight]);
+  // Refitting the plan is a transition, so that it does not delay the sheet's first frame.
+  useEffect(
+    () => startTransition(() => setBottomPanelHeight(height)),
+    [height, setBottomPanelHeight],
+  );
 
   return (
     <HeaderContext value={header}>
@@ -100,7 +105,8 @@ function SheetContent({ extraHeight, contentKey, children }: Readonly<ContentPro
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom }]}
       >
-        {children}
+        {/* The sheet starts below the screen, and its header rises into view first. */}
+        <Deferred>{children}</Deferred>
       </ScrollView>
     </Animated.View>
   );
