@@ -8,7 +8,7 @@ export type Polygon = readonly Point[];
 /** Edges closer than this are treated as touching. */
 const CONTACT_DISTANCE = 1e-6;
 
-function toCoordinatePairs(polygon: Polygon): [number, number][] {
+export function toCoordinatePairs(polygon: Polygon): [number, number][] {
   return polygon.map(({ x, y }) => [x, y]);
 }
 

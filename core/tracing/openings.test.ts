@@ -51,7 +51,7 @@ function suggestHollowWallOpenings(line: Stroke) {
 describe("suggestOpenings", () => {
   const flat = analyzeStrokes(createFlat());
 
-  it.each([
+  test.each([
     ["clockwise", FLAT.outline],
     ["anticlockwise", [...FLAT.outline].reverse()],
   ])("tells the door from the window on an outline that runs %s", (_, outline) => {
@@ -61,7 +61,7 @@ describe("suggestOpenings", () => {
     ]);
   });
 
-  it("finds a room's openings in both outer walls and partitions", () => {
+  test("finds a room's openings in both outer walls and partitions", () => {
     const [start, end] = FLAT.window.map(({ x, y }) => ({ x, y: y + WALL_THICKNESS }));
     expectOpenings(suggestOpenings(flat, FLAT.eastRoom), [
       ["door", FLAT.innerDoor],
@@ -69,7 +69,7 @@ describe("suggestOpenings", () => {
     ]);
   });
 
-  it("takes an empty gap of a door's width for a door", () => {
+  test("takes an empty gap of a door's width for a door", () => {
     const analysis = analyzeStrokes([
       ...createFlatWalls(),
       createGap(FLAT.frontDoor, WALL_THICKNESS),
@@ -77,7 +77,7 @@ describe("suggestOpenings", () => {
     expectOpenings(suggestOpenings(analysis, FLAT.outline), [["door", FLAT.frontDoor]]);
   });
 
-  it("takes a threshold without glazing for a door when the windows have glazing", () => {
+  test("takes a threshold without glazing for a door when the windows have glazing", () => {
     const windows = ["160,170 220,170", "360,170 420,170", "480,170 540,170"].map(parseSegment);
     const analysis = analyzeStrokes([
       ...createFlatWalls(),
@@ -88,28 +88,28 @@ describe("suggestOpenings", () => {
     expect(kinds).toEqual(["window", "window", "window", "door"]);
   });
 
-  it("finds a window that is only a pane inside a hollow wall", () => {
+  test("finds a window that is only a pane inside a hollow wall", () => {
     const [start, end] = FLAT.window.map(enlargePoint);
     expectOpenings(suggestHollowWallOpenings(createNorthPane(FLAT.window, 1.5)), [
       ["window", [start, end]],
     ]);
   });
 
-  it("does not take a layer that runs the length of a hollow wall for a pane", () => {
+  test("does not take a layer that runs the length of a hollow wall for a pane", () => {
     const layer = createNorthPane(parseSegment("120,170 600,170"), 1.5);
     expect(suggestHollowWallOpenings(layer)).toEqual([]);
   });
 
-  it("tolerates an outline traced by hand a little off the walls", () => {
+  test("tolerates an outline traced by hand a little off the walls", () => {
     const outline = parsePoints("123,173 597,174 602,397 397,402 402,547 118,546");
     expect(suggestOpenings(flat, outline).map(({ kind }) => kind)).toEqual(["window", "door"]);
   });
 
-  it("suggests nothing in unbroken walls", () => {
+  test("suggests nothing in unbroken walls", () => {
     expect(suggestOpenings(analyzeStrokes(createFlatWalls()), FLAT.outline)).toEqual([]);
   });
 
-  it("suggests nothing on edges drawn across open floor", () => {
+  test("suggests nothing on edges drawn across open floor", () => {
     expect(suggestOpenings(flat, parsePoints("400,230 540,230 540,340 400,340"))).toEqual([]);
   });
 });

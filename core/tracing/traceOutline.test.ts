@@ -33,11 +33,11 @@ function expectCorners(analysis: PlanAnalysis, expected: Polygon, maxError = 2) 
 }
 
 describe("traceOutline", () => {
-  it("follows the outer faces of the walls, straight past doors and windows", () => {
+  test("follows the outer faces of the walls, straight past doors and windows", () => {
     expectCorners(analyzeStrokes(createFlat()), FLAT.outline, 1);
   });
 
-  it("finds the same corners at any rotation and size", () => {
+  test("finds the same corners at any rotation and size", () => {
     const centre = { x: 360, y: 360 };
     fc.assert(
       fc.property(
@@ -54,7 +54,7 @@ describe("traceOutline", () => {
     );
   });
 
-  it("follows hollow walls whose inner face has a break", () => {
+  test("follows hollow walls whose inner face has a break", () => {
     const crack = createGap(parseSegment("500,180 503,180"), 2);
     const plot = createWalls(parsePoints("70,120 650,120 650,600 70,600"), 1.5);
     expectCorners(
@@ -63,7 +63,7 @@ describe("traceOutline", () => {
     );
   });
 
-  it("gives corners in the pixels of a picture that it had to scale down", () => {
+  test("gives corners in the pixels of a picture that it had to scale down", () => {
     const enlarge = (point: Point) => scalePoint(point, 2);
     const picture = drawPicture(
       { width: 2200, height: 1200 },
@@ -72,7 +72,7 @@ describe("traceOutline", () => {
     expectCorners(analyzePicture(picture), FLAT.outline.map(enlarge));
   });
 
-  it.each([
+  test.each([
     ["a cut corner", "220,170 600,170 600,550 120,550 120,270"],
     ["a wall 2° out of square", "120,170 587,170 600,550 120,550"],
     ["a wing turned 45°", "120,170 500,170 500,300 620,420 500,540 380,420 120,420"],
@@ -82,7 +82,7 @@ describe("traceOutline", () => {
     expectCorners(analyzeStrokes(createWalls(outline, WALL_THICKNESS)), outline);
   });
 
-  it.each([
+  test.each([
     ["hollow walls", createFlat(fillWalls(createFlatWalls(), 255))],
     ["grey walls with black faces", createFlat(fillWalls(createFlatWalls(), 170))],
     ["pale grey walls", createFlat(createWalls(FLAT.outline, WALL_THICKNESS, 180))],
@@ -91,7 +91,7 @@ describe("traceOutline", () => {
     expectCorners(analyzeStrokes(strokes), FLAT.outline);
   });
 
-  it.each([
+  test.each([
     ["a window as wide as its room", createWindow(parseSegment("120,530 120,190"), WALL_THICKNESS)],
     [
       "a doorway with nothing drawn in it",
@@ -107,7 +107,7 @@ describe("traceOutline", () => {
     expectCorners(analyzeStrokes([...createFlat(), ...strokes]), FLAT.outline);
   });
 
-  it.each([
+  test.each([
     ["a roof line", createWalls(parsePoints("95,145 625,145 625,425 425,425 425,575 95,575"), 0.6)],
     ["a terrace", createWalls(parsePoints("400,400 600,400 600,550 400,550"), 0.6)],
     ["a bold sheet border", createWalls(parsePoints("20,20 700,20 700,700 20,700"), 5)],
@@ -143,13 +143,13 @@ describe("traceOutline", () => {
     expectCorners(analyzePicture(picture), FLAT.outline);
   });
 
-  it("traces walls that touch the picture's edges", () => {
+  test("traces walls that touch the picture's edges", () => {
     const outline = parsePoints("0,0 400,0 400,300 0,300");
     const picture = drawPicture({ width: 400, height: 300 }, createWalls(outline, WALL_THICKNESS));
     expectCorners(analyzePicture(picture), outline);
   });
 
-  it.each([
+  test.each([
     [300, 200],
     [1, 1],
     [4096, 1],
@@ -158,7 +158,7 @@ describe("traceOutline", () => {
     expect(traceOutline(analysis)).toEqual({ polygon: null, isConfident: false });
   });
 
-  it("gives a simple polygon or none for any scribble", () => {
+  test("gives a simple polygon or none for any scribble", () => {
     const point = fc.record({ x: fc.nat(200), y: fc.nat(200) });
     const stroke = fc.record({
       segment: fc.tuple(point, point),
@@ -177,11 +177,11 @@ describe("traceOutline", () => {
 });
 
 describe("isConfident", () => {
-  it("is true for one building with walls all round", () => {
+  test("is true for one building with walls all round", () => {
     expect(traceOutline(analyzeStrokes(createFlat())).isConfident).toBe(true);
   });
 
-  it.each([
+  test.each([
     [
       "two storeys on one sheet",
       ["40,200 340,200 340,500 40,500", "400,200 680,200 680,500 400,500"].flatMap((corners) =>
@@ -205,13 +205,13 @@ describe("getWallLines", () => {
   const getDistanceToLines = (point: Point) =>
     Math.min(...lines.map((line) => getDistanceToSegment(point, line)));
 
-  it("has a line on both faces of every wall and partition", () => {
+  test("has a line on both faces of every wall and partition", () => {
     for (const face of [FLAT.outline, FLAT.westRoom, FLAT.eastRoom].flatMap(getPolygonEdges)) {
       expect(getDistanceToLines(getSegmentMidpoint(face))).toBeLessThan(1);
     }
   });
 
-  it("has none on a dimension line", () => {
+  test("has none on a dimension line", () => {
     expect(getDistanceToLines({ x: 360, y: 130 })).toBeGreaterThan(30);
   });
 });

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { analyzeStrokes, createFlat, createFlatWalls, FLAT, WALL_THICKNESS } from "./testing/flat";
-import { getIntersectionOverUnion } from "./testing/overlap";
+import { getIntersectionOverUnion } from "../testing/overlap";
 import {
   createDoor,
   createGap,
@@ -21,13 +21,13 @@ const BOLD_LABEL = Array.from({ length: 10 }, (_, index) => 142 + 17 * index)
 describe("traceRoom", () => {
   const flat = analyzeStrokes(createFlat());
 
-  it("follows the inner faces of an L-shaped room with six corners", () => {
+  test("follows the inner faces of an L-shaped room with six corners", () => {
     const room = traceRoom(flat, { x: 480, y: 280 });
     expect(room).toHaveLength(6);
     expect(getIntersectionOverUnion(room, FLAT.eastRoom)).toBeGreaterThan(0.98);
   });
 
-  it("gives the same room wherever it is tapped", () => {
+  test("gives the same room wherever it is tapped", () => {
     const expected = traceRoom(flat, WEST_TAP);
     const tap = fc.record({
       x: fc.integer({ min: 133, max: 317 }),
@@ -41,7 +41,7 @@ describe("traceRoom", () => {
     );
   });
 
-  it.each([
+  test.each([
     ["a partition a sixth as thick as the walls", createFlat(createFlatWalls(2))],
     ["a doorway with no door drawn", [...createFlatWalls(), createGap(FLAT.innerDoor, 4)]],
     ["hollow walls", fillWalls(createFlatWalls(5), 255)],
@@ -57,7 +57,7 @@ describe("traceRoom", () => {
     expect(getIntersectionOverUnion(room, FLAT.westRoom)).toBeGreaterThan(0.97);
   });
 
-  it("follows a partition as thin as the furniture when it has a door", () => {
+  test("follows a partition as thin as the furniture when it has a door", () => {
     const partition = { segment: parseSegment("318,176 318,544"), width: 0.6 };
     const analysis = analyzeStrokes([
       ...createWalls(FLAT.outline, WALL_THICKNESS),
@@ -69,13 +69,13 @@ describe("traceRoom", () => {
     );
   });
 
-  it("crosses a thin line that has no door", () => {
+  test("crosses a thin line that has no door", () => {
     const line = { segment: parseSegment("318,176 318,544"), width: 0.6 };
     const analysis = analyzeStrokes([...createWalls(FLAT.outline, WALL_THICKNESS), line]);
     expect(traceRoom(analysis, WEST_TAP)).toHaveLength(FLAT.outline.length);
   });
 
-  it("ends at an opening whose jambs are not in line", () => {
+  test("ends at an opening whose jambs are not in line", () => {
     const partitions = ["320,176 320,320", "280,380 280,544"].map((line) => ({
       segment: parseSegment(line),
       width: 4,
@@ -85,7 +85,7 @@ describe("traceRoom", () => {
     expect(getIntersectionOverUnion(traceRoom(analysis, WEST_TAP), expected)).toBeGreaterThan(0.97);
   });
 
-  it("ends at a door that is drawn ajar across a corridor", () => {
+  test("ends at a door that is drawn ajar across a corridor", () => {
     const corridorWall = { segment: parseSegment("174,176 174,544"), width: 4 };
     const door = ["132,300 166.6,320", "166.6,320 172,300"].map((line) => ({
       segment: parseSegment(line),
@@ -98,7 +98,7 @@ describe("traceRoom", () => {
     ).toBeGreaterThan(0.95);
   });
 
-  it("includes a recess that only a line divides from the room", () => {
+  test("includes a recess that only a line divides from the room", () => {
     const stubs = ["126,210 160,210", "290,210 320,210"].map((line) => ({
       segment: parseSegment(line),
       width: 4,
@@ -110,7 +110,7 @@ describe("traceRoom", () => {
     );
   });
 
-  it("traces a balcony that only a line encloses", () => {
+  test("traces a balcony that only a line encloses", () => {
     const balcony = parsePoints("400,400 600,400 600,550 400,550");
     const analysis = analyzeStrokes([...createWalls(balcony, 0.6), ...createFlat()]);
     expect(
@@ -118,14 +118,14 @@ describe("traceRoom", () => {
     ).toBeGreaterThan(0.95);
   });
 
-  it("does not take the garden inside a plot boundary for a room", () => {
+  test("does not take the garden inside a plot boundary for a room", () => {
     const plot = createWalls(parsePoints("100,100 620,100 620,620 100,620"), 0.6);
     const house = parsePoints("120,120 600,120 600,250 250,250 250,600 120,600");
     const analysis = analyzeStrokes([...plot, ...createWalls(house, WALL_THICKNESS)]);
     expect(traceRoom(analysis, { x: 450, y: 450 })).toBeNull();
   });
 
-  it("traces a room of a second storey that the outline leaves out", () => {
+  test("traces a room of a second storey that the outline leaves out", () => {
     const storeys = ["40,200 340,200 340,500 40,500", "480,200 680,200 680,500 480,500"];
     const analysis = analyzeStrokes(
       storeys.flatMap((corners) => createWalls(parsePoints(corners), WALL_THICKNESS)),
@@ -136,7 +136,7 @@ describe("traceRoom", () => {
     ).toBeGreaterThan(0.97);
   });
 
-  it.each([
+  test.each([
     { x: 520, y: 500 },
     { x: -50, y: 9000 },
   ])("finds no room outside the building at %j", (tap) => {

@@ -1,5 +1,5 @@
 import { createMask, fillRun, getRuns, isPixelSet, type Mask } from "../raster/mask";
-import type { Size } from "../raster/raster";
+import type { Size } from "../../geometry/size";
 
 /** The footprint is decided on square cells with this many pixels a side. */
 export const CELL_SIZE = 5;

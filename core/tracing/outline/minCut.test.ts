@@ -13,7 +13,7 @@ function scoreRegion({ gains, borderCosts }: CutProblem, cells: number[]) {
 }
 
 describe("findBestRegion", () => {
-  it("scores as high as the best of all possible regions", () => {
+  test("scores as high as the best of all possible regions", () => {
     const lengths = { minLength: SIDE ** 2, maxLength: SIDE ** 2 };
     const allRegions = Array.from({ length: 2 ** INNER_CELLS.length }, (_, bits) =>
       INNER_CELLS.filter((_, index) => bits & (1 << index)),

@@ -1,5 +1,6 @@
 import { thresholdRaster, type Mask } from "../raster/mask";
-import { createRaster, type Size } from "../raster/raster";
+import type { Size } from "../../geometry/size";
+import { createRaster } from "../raster/raster";
 
 /** A labelling problem on a grid. Its outermost cells are always left out of the region. */
 export interface CutProblem extends Size {

@@ -1,7 +1,8 @@
 import { rotatePoint } from "../../geometry/angle";
 import { getBounds } from "../../geometry/bounds";
 import { addPoints, scalePoint, subtractPoints, type Point } from "../../geometry/point";
-import { createRaster, type Raster, type Size } from "../raster/raster";
+import type { Size } from "../../geometry/size";
+import { createRaster, type Raster } from "../raster/raster";
 import { shrinkRaster } from "./greyscale";
 
 /**

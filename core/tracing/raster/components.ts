@@ -1,7 +1,8 @@
 import type { Point } from "../../geometry/point";
 import { findMinimum } from "../../math/scalar";
 import { createMask, fillRun, getRuns, invertMask, isPixelSet, type Mask, type Run } from "./mask";
-import type { Raster, Size } from "./raster";
+import type { Size } from "../../geometry/size";
+import type { Raster } from "./raster";
 
 /** A 4-connected set of pixels. `right` and `bottom` are exclusive. */
 export interface Component {

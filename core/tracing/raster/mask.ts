@@ -1,5 +1,6 @@
 import type { Point } from "../../geometry/point";
-import type { Raster, Size } from "./raster";
+import type { Size } from "../../geometry/size";
+import type { Raster } from "./raster";
 
 /**
  * One bit a pixel, so that set operations and morphology handle 32 pixels a step. Pixel `x` of a

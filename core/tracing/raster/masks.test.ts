@@ -29,7 +29,7 @@ function parseMask(...rows: string[]) {
 }
 
 describe("masks", () => {
-  it("can be rebuilt from their runs", () => {
+  test("can be rebuilt from their runs", () => {
     fc.assert(
       fc.property(anyMask, (mask) => {
         const copy = createMask(mask);
@@ -39,7 +39,7 @@ describe("masks", () => {
     );
   });
 
-  it("share every pixel with their inverse", () => {
+  test("share every pixel with their inverse", () => {
     fc.assert(
       fc.property(
         anyMask,
@@ -50,7 +50,7 @@ describe("masks", () => {
 });
 
 describe("morphology", () => {
-  it("dilates to exactly the pixels within the radius of a set pixel", () => {
+  test("dilates to exactly the pixels within the radius of a set pixel", () => {
     fc.assert(
       fc.property(anyMask, fc.oneof(fc.nat(4), fc.nat(70)), (mask, radius) => {
         const expected = createMask(mask);
@@ -66,18 +66,18 @@ describe("morphology", () => {
     );
   });
 
-  it("opens away a line without moving the block that it touches", () => {
+  test("opens away a line without moving the block that it touches", () => {
     const mask = parseMask(".......", ".##....", ".#####.", ".......");
     expect(openMask(mask, 2)).toEqual(parseMask(".......", ".##....", ".##....", "......."));
   });
 
-  it("closes only the gaps that are narrower than the square", () => {
+  test("closes only the gaps that are narrower than the square", () => {
     expect(closeMask(parseMask("#..#...#"), 3)).toEqual(parseMask("####...#"));
   });
 });
 
 describe("components", () => {
-  it("cover the mask exactly", () => {
+  test("cover the mask exactly", () => {
     fc.assert(
       fc.property(anyMask, (mask) => {
         expect(drawComponents(findComponents(mask), mask)).toEqual(mask);
@@ -85,19 +85,19 @@ describe("components", () => {
     );
   });
 
-  it("join along edges but not at corners", () => {
+  test("join along edges but not at corners", () => {
     const components = findComponents(parseMask("#.#.", "###.", "...#"));
     expect(components.map(({ area }) => area)).toEqual([5, 1]);
   });
 
-  it("have their holes filled, but not bays that reach the border", () => {
+  test("have their holes filled, but not bays that reach the border", () => {
     const filled = fillHoles(parseMask("#####", "#.#..", "#####"));
     expect([isPixelSet(filled, 1, 1), isPixelSet(filled, 3, 1)]).toEqual([true, false]);
   });
 });
 
 describe("traceContours", () => {
-  it("encloses exactly the set pixels, with holes wound the other way", () => {
+  test("encloses exactly the set pixels, with holes wound the other way", () => {
     fc.assert(
       fc.property(anyMask, (mask) => {
         const areas = traceContours(mask).map(

@@ -1,7 +1,4 @@
-export interface Size {
-  readonly width: number;
-  readonly height: number;
-}
+import type { Size } from "../../geometry/size";
 
 /** One byte a pixel, row by row. Pixel (x, y) covers the square from (x, y) to (x + 1, y + 1). */
 export interface Raster extends Size {

@@ -12,7 +12,7 @@ function createTarget(x: number, y: number) {
 }
 
 describe("findShortestPath", () => {
-  it("takes the Manhattan distance where there is no obstacle", () => {
+  test("takes the Manhattan distance where there is no obstacle", () => {
     const coordinate = fc.integer({ min: 0, max: 39 });
     fc.assert(
       fc.property(coordinate, coordinate, (x, y) => {
@@ -23,7 +23,7 @@ describe("findShortestPath", () => {
     );
   });
 
-  it("goes around an obstacle", () => {
+  test("goes around an obstacle", () => {
     const obstacle = createMask(SIZE);
     fillRun(obstacle, { y: 1, start: 0, end: 10 });
     const path = findShortestPath(
@@ -35,7 +35,7 @@ describe("findShortestPath", () => {
     expect(path).toContainEqual({ x: 10, y: 1 });
   });
 
-  it("returns null when the target is beyond maxLength", () => {
+  test("returns null when the target is beyond maxLength", () => {
     expect(findShortestPath(EVERY_PIXEL, { x: 0, y: 0 }, createTarget(5, 0), 4)).toBeNull();
   });
 });

@@ -6,7 +6,7 @@ import { countOverlap, drawComponents, findComponents, type Component } from "..
 import { traceContours } from "../raster/contours";
 import { containsPoint, createMask, subtractMasks, type Mask } from "../raster/mask";
 import { erodeMask } from "../raster/morphology";
-import type { Size } from "../raster/raster";
+import type { Size } from "../../geometry/size";
 import { drawSegment, sampleSegment } from "../raster/sampling";
 import { movePoint } from "../vectors";
 

@@ -2,7 +2,7 @@ import { getBounds } from "../../geometry/bounds";
 import { getDotProduct, getCrossProduct, subtractPoints, type Point } from "../../geometry/point";
 import { getSegmentDirection, getSegmentLength, type Segment } from "../../geometry/segment";
 import { clampNumber } from "../../math/scalar";
-import type { Size } from "../raster/raster";
+import type { Size } from "../../geometry/size";
 import type { RgbaPicture } from "../types";
 
 /** A straight stroke with flat ends. */
