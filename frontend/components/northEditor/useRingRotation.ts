@@ -2,6 +2,9 @@ import { formatBearing } from "@roomrose/core/compass/bearing";
 import { useLayoutEffect, useRef } from "react";
 import { useSharedValue, type SharedValue } from "react-native-reanimated";
 
+/** Changing text costs a layout, so the figure updates less often than the ring turns. */
+const READOUT_INTERVAL_MS = 80;
+
 export interface NorthReadout {
   readonly figure: string;
   readonly caption: string;
@@ -31,8 +34,14 @@ export function useRingRotation(
   const displayedAngleDeg = useSharedValue(angleDeg);
   const liveReadout = useSharedValue<NorthReadout | null>(null);
   const gestureAngleDeg = useRef<number | null>(null);
+  const readoutTimer = useRef<ReturnType<typeof setTimeout>>(null);
 
   useLayoutEffect(() => displayedAngleDeg.set(angleDeg), [angleDeg, displayedAngleDeg]);
+
+  function updateReadout(): void {
+    readoutTimer.current = null;
+    if (gestureAngleDeg.current !== null) liveReadout.set(getNorthReadout(gestureAngleDeg.current));
+  }
 
   return {
     displayedAngleDeg,
@@ -40,7 +49,7 @@ export function useRingRotation(
     turnBy(changeDeg) {
       gestureAngleDeg.current = (gestureAngleDeg.current ?? angleDeg) + changeDeg;
       displayedAngleDeg.set(gestureAngleDeg.current);
-      liveReadout.set(getNorthReadout(gestureAngleDeg.current));
+      readoutTimer.current ??= setTimeout(updateReadout, READOUT_INTERVAL_MS);
     },
     commitTurn() {
       if (gestureAngleDeg.current === null) return;
