@@ -1,3 +1,4 @@
+import { drawFixedObjects } from "../furniture/drawing/drawFixedObjects";
 import { drawFurniture } from "../furniture/drawing/drawFurniture";
 import type { PlanLayout } from "../plan/layout";
 import type { LabelLanguage } from "../settings/settingsSchema";
@@ -39,6 +40,7 @@ export function drawScene(scene: Scene, view: DrawingView): Shape[] {
   const ring = getSceneRing(scene, viewport);
   const shapes = [
     ...drawRays(ring, scene.showFenjin),
+    ...drawFixedObjects(layout, viewport),
     ...drawFurniture(layout.furniture, layout.plan, viewport),
     ...drawPlan(layout, viewport),
     ...drawCentreMark(ring.centre),

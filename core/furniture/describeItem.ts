@@ -36,7 +36,7 @@ function describeMissingInput(
 
 function describeCollision(
   item: FurnitureItem,
-  { walls, doors, pieces }: RoomModel,
+  { walls, doors, pieces, fixedObjects }: RoomModel,
 ): FindingText | null {
   const subject = `The ${getKindNoun(item.kind)}`;
   const remedy = "Move it, turn it or make it smaller.";
@@ -46,6 +46,8 @@ function describeCollision(
   }
   const other = pieces.find(({ footprint }) => doBoxesOverlap(footprint, box));
   if (other) return { text: `${subject} overlaps ${getOtherItemNoun(other.item, item)}.`, remedy };
+  const fixedObject = fixedObjects.find(({ footprint }) => doBoxesOverlap(footprint, box));
+  if (fixedObject) return { text: `${subject} overlaps ${fixedObject.noun}.`, remedy };
   const isBlockingDoor = getDoorClearances(doors).some((clearance) =>
     doBoxesOverlap(clearance, box),
   );

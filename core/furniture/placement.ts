@@ -32,10 +32,11 @@ export function getDoorClearances(openings: readonly RoomOpening[]): Box[] {
     });
 }
 
-/** Returns a test for whether a box is inside `room` and clear of its furniture and doors. */
+/** Returns a test for whether a box is inside `room` and clear of its contents and doors. */
 export function createFitTest(room: RoomModel): (box: Box) => boolean {
   const obstacles = [
     ...room.pieces.map(({ envelope }) => envelope),
+    ...room.fixedObjects.map(({ footprint }) => footprint),
     ...getDoorClearances(room.openings),
   ];
   return (box) =>

@@ -1,3 +1,4 @@
+import type { FixedObject } from "../furniture/fixedObject";
 import type { FurnitureItem } from "../furniture/furnitureSchema";
 import { ORIGIN } from "../geometry/point";
 import { createId } from "../space/createId";
@@ -9,6 +10,8 @@ export interface PlanLayout {
   readonly plan: FloorPlan;
   readonly elements: readonly PlanElement[];
   readonly furniture: readonly FurnitureItem[];
+  /** Read from the file of a depth scan. They are not part of the stored document. */
+  readonly fixedObjects?: readonly FixedObject[];
 }
 
 type SourceField = "imagePath" | "imageSizePx" | "pdfPath" | "pdfPage" | "meshPath";

@@ -9,6 +9,7 @@ import {
 import { getRingBounds, getRingPlacement } from "../drawing/ringGeometry";
 import { createPathShape, type Shape } from "../drawing/shapes";
 import { fitViewport, toScreenRect } from "../drawing/viewport";
+import { drawFixedObjects } from "../furniture/drawing/drawFixedObjects";
 import { drawFurniture } from "../furniture/drawing/drawFurniture";
 import { expandBounds, getBounds, type Bounds } from "../geometry/bounds";
 import { ORIGIN } from "../geometry/point";
@@ -42,6 +43,9 @@ function isolateRegion(layout: PlanLayout, roomId: string | null): PlanLayout {
     plan: { ...layout.plan, outline, centre, rooms: [] },
     elements: getRegionElements(layout.elements, roomId),
     furniture: layout.furniture.filter((item) => isPointInPolygon(item.centre, outline)),
+    fixedObjects: layout.fixedObjects?.filter(({ footprint }) =>
+      isPointInPolygon(footprint.centre, outline),
+    ),
   };
 }
 
@@ -99,6 +103,7 @@ export function drawPlanInArea(
   const sceneShapes = includeRing
     ? drawScene(scene, view)
     : [
+        ...drawFixedObjects(layout, viewport),
         ...drawFurniture(layout.furniture, plan, viewport),
         ...drawPlan(layout, viewport),
         ...drawRoomNames(includeLabels ? plan.rooms : [], viewport),

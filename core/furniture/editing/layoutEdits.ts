@@ -6,7 +6,7 @@ import type { Room } from "../../plan/planSchema";
 import { getRegion } from "../../plan/regions";
 import { createItem } from "../catalogue";
 import type { FurnitureItem, FurnitureKind } from "../furnitureSchema";
-import { getRoomModel } from "../room/roomModel";
+import { getSurroundings } from "../room/roomModel";
 import { findFittingCandidates } from "../suggestions/candidates";
 
 const ROOM_NAME_PATTERNS: Record<FurnitureKind, RegExp> = {
@@ -38,7 +38,7 @@ export function createPlacedItem(
 ): FurnitureItem {
   const regionId = roomId ?? findDefaultRoom(layout.plan.rooms, kind)?.id ?? null;
   const item = createItem(kind, getRegion(layout.plan, regionId).centre);
-  const candidates = findFittingCandidates(item, getRoomModel(layout, regionId));
+  const candidates = findFittingCandidates(item, getSurroundings(layout, item, regionId));
   // Prefers the middle of a long wall.
   const best = findMinimum(
     candidates,

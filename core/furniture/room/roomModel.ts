@@ -1,4 +1,5 @@
 import type { PlanLayout } from "../../plan/layout";
+import { isObstacleFor, type FixedObject } from "../fixedObject";
 import type { FurnitureItem } from "../furnitureSchema";
 import { findRoomIdAt } from "../itemRegion";
 import { createTableBeams, type Beam } from "./beams";
@@ -8,6 +9,7 @@ import { createRoomShell, type RoomShell } from "./roomShell";
 /** A room with its furniture. */
 export interface RoomModel extends RoomShell {
   readonly pieces: readonly Piece[];
+  readonly fixedObjects: readonly FixedObject[];
   readonly tableBeams: readonly Beam[];
 }
 
@@ -22,7 +24,10 @@ function createRoomModel(layout: PlanLayout, roomId: string | null): RoomModel {
   const tableBeams = pieces
     .filter(({ item }) => hasSharpCorners(item))
     .flatMap(({ item, footprint }) => createTableBeams(item.id, footprint, shell.walls));
-  return { ...shell, pieces, tableBeams };
+  const fixedObjects = (layout.fixedObjects ?? []).filter(
+    ({ footprint }) => findRoomIdAt(layout.plan, footprint.centre) === roomId,
+  );
+  return { ...shell, pieces, fixedObjects, tableBeams };
 }
 
 export function getRoomModel(layout: PlanLayout, roomId: string | null): RoomModel {
@@ -33,8 +38,14 @@ export function getRoomModel(layout: PlanLayout, roomId: string | null): RoomMod
 }
 
 /** The room that `item` stands in, without `item`. Its pose may differ from the one in `layout`. */
-export function getSurroundings(layout: PlanLayout, item: FurnitureItem): RoomModel {
-  return omitItem(getRoomModel(layout, findRoomIdAt(layout.plan, item.centre)), item.id);
+export function getSurroundings(
+  layout: PlanLayout,
+  item: FurnitureItem,
+  roomId: string | null = findRoomIdAt(layout.plan, item.centre),
+): RoomModel {
+  const room = omitItem(getRoomModel(layout, roomId), item.id);
+  const fixedObjects = room.fixedObjects.filter((object) => isObstacleFor(item.kind, object));
+  return { ...room, fixedObjects };
 }
 
 export function omitItem(room: RoomModel, itemId: string): RoomModel {

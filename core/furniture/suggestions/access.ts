@@ -51,7 +51,11 @@ function getSolidParts({ item, footprint, seats, envelope }: Piece): readonly Bo
   return item.kind === "desk" ? [footprint, ...seats] : [envelope];
 }
 
-function canStandAt(point: Point, piece: Piece, { walls, pieces }: RoomModel): boolean {
+function canStandAt(
+  point: Point,
+  piece: Piece,
+  { walls, pieces, fixedObjects }: RoomModel,
+): boolean {
   const radius = WALKWAY_WIDTH_M / 2;
   const person = {
     centre: point,
@@ -63,6 +67,7 @@ function canStandAt(point: Point, piece: Piece, { walls, pieces }: RoomModel): b
   return (
     !walls.some((wall) => doesRayHitBox(wall, person)) &&
     !pieces.some((other) => isInTheWay(other.envelope) && getSolidParts(other).some(isInTheWay)) &&
+    !fixedObjects.some(({ footprint }) => isInTheWay(footprint)) &&
     isUnobstructed([piece.item.centre, point], walls)
   );
 }
@@ -103,6 +108,7 @@ export function createAccessTest(room: RoomModel): (piece: Piece) => boolean {
   const grid = addObstacles(createFloorGrid(getRoomBounds(room.outline)), [
     ...room.walls.map(toWallBox),
     ...room.pieces.flatMap(getSolidParts),
+    ...room.fixedObjects.map(({ footprint }) => footprint),
   ]);
   const getDoorCells = (door: RoomOpening): number[] =>
     getCellIndexes(grid, getDoorApproaches(door));

@@ -24,10 +24,10 @@ export function getFloorPolygon(floor: CapturedSurface): Point[] {
   return floor.polygonCorners.map((corner) => getFloorPoint(floor, corner));
 }
 
-/** World y of the lower and upper edges of an upright surface. */
-export function getVerticalExtent(surface: CapturedSurface): { bottom: number; top: number } {
-  const [, centre] = transformToWorld(surface, [0, 0, 0]);
-  const halfHeight = surface.dimensions[1] / 2;
+/** World y of the lower and upper edges of an upright box. */
+export function getVerticalExtent(box: CapturedBox): { bottom: number; top: number } {
+  const [, centre] = transformToWorld(box, [0, 0, 0]);
+  const halfHeight = box.dimensions[1] / 2;
   return { bottom: centre - halfHeight, top: centre + halfHeight };
 }
 

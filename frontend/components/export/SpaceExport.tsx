@@ -7,6 +7,7 @@ import { format as formatDate } from "date-fns/format";
 import { useMemo, useState, type ReactNode } from "react";
 import type { View } from "react-native";
 import { useFileUri } from "../../hooks/queries/fileQueries";
+import { useFixedObjects } from "../../hooks/useFixedObjects";
 import { useHousehold } from "../../hooks/useHousehold";
 import { useServices } from "../../hooks/useRuntime";
 import { useSettings } from "../../hooks/useSettings";
@@ -27,7 +28,8 @@ interface Props {
   roomId: string | null;
 }
 
-export function SpaceExport({ document, roomId }: Readonly<Props>): ReactNode {
+export function SpaceExport({ document: storedDocument, roomId }: Readonly<Props>): ReactNode {
+  const document = useFixedObjects(storedDocument);
   const { exporter } = useServices();
   const settings = useSettings();
   const { imagePath } = document.plan;

@@ -22,14 +22,14 @@ interface Props extends InitialEditorState {
 export function FurnitureEditor({ onDone, ...initial }: Readonly<Props>): ReactNode {
   const { library } = useRuntime();
   const editor = useFurnitureEditor(initial);
-  const { document, history, item } = editor;
-  const [originalDocument] = useState(document);
-  const hasChanges = document !== originalDocument;
+  const { draft, document, history, item } = editor;
+  const [originalDraft] = useState(draft);
+  const hasChanges = draft !== originalDraft;
   const { runSave, hasSaveFailed } = useSave(document.space.id);
 
   const { runAction: saveFurniture, isPending } = useAsyncAction(() =>
     runSave(async () => {
-      if (hasChanges) await library.saveDraft(document);
+      if (hasChanges) await library.saveDraft(draft);
       onDone();
     }),
   );

@@ -13,6 +13,7 @@ import { applyLayout } from "@roomrose/core/space/document";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import { useMemo, useState } from "react";
 import { useEditHistory, type UndoControls } from "../../hooks/useEditHistory";
+import { useFixedObjects } from "../../hooks/useFixedObjects";
 import { useSelectedMember } from "../../hooks/useHousehold";
 import { useCanUseFeature } from "../../hooks/useTier";
 import { showToast } from "../../hooks/useToast";
@@ -27,8 +28,10 @@ export interface InitialEditorState {
 }
 
 export interface FurnitureEditorState {
-  /** The unsaved draft. */
-  readonly document: SpaceDocument;
+  /** The unsaved document, in its stored form. */
+  readonly draft: SpaceDocument;
+  /** `draft` with the fixed objects of its scan, for drawing and for the rules. */
+  readonly document: SpaceDocument & PlanLayout;
   readonly history: UndoControls;
   readonly roomId: string | null;
   /** The selected piece. */
@@ -63,7 +66,7 @@ export function useFurnitureEditor(initial: InitialEditorState): FurnitureEditor
   const [placeIndex, setPlaceIndex] = useState(0);
   const [drag] = useState(createDragTracker);
   const history = useEditHistory(initial.document, { onChange: () => setPlaceIndex(0) });
-  const document = history.value;
+  const document = useFixedObjects(history.value);
   const item = document.furniture.find(({ id }) => id === itemId) ?? null;
 
   const kua = useSelectedMember()?.kua ?? null;
@@ -87,6 +90,7 @@ export function useFurnitureEditor(initial: InitialEditorState): FurnitureEditor
   }
 
   return {
+    draft: history.value,
     document,
     history,
     roomId,

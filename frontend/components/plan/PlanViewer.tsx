@@ -9,6 +9,7 @@ import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import { selectionAsync } from "expo-haptics";
 import { useDeferredValue, type ReactNode } from "react";
 import type { AppNavigation } from "../../app/navigation/routes";
+import { useFixedObjects } from "../../hooks/useFixedObjects";
 import { useScene } from "../../hooks/useScene";
 import { PlanCanvas } from "../canvas/PlanCanvas";
 import { SceneLayer } from "../canvas/SceneLayer";
@@ -21,7 +22,8 @@ import { useViewerSelection } from "./useViewerSelection";
 import { ViewerHeader } from "./ViewerHeader";
 import { ViewerPanel } from "./ViewerPanel";
 
-export function PlanViewer({ document }: Readonly<{ document: SpaceDocument }>): ReactNode {
+export function PlanViewer(props: Readonly<{ document: SpaceDocument }>): ReactNode {
+  const document = useFixedObjects(props.document);
   const navigation = useNavigation<AppNavigation>();
   const selection = useViewerSelection(document);
   const { roomId, subject, element, item, mountainIndex, selectRoom, setSelection } = selection;

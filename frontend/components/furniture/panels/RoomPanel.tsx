@@ -5,7 +5,9 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSettings } from "../../../hooks/useSettings";
 import { ReadingFooter } from "../../reading/ReadingFooter";
+import { IconLine } from "../../shared/IconLine";
 import { PanelTitle } from "../../shared/PanelTitle";
+import { Section } from "../../shared/Section";
 import { FindingList } from "../FindingList";
 import { FurnitureUnlockCard } from "../FurnitureUnlockCard";
 import { useFindingFilter } from "../useFindingFilter";
@@ -48,6 +50,16 @@ export function RoomPanel({ editor }: Readonly<{ editor: FurnitureEditorState }>
         title="Doors and windows"
         lines={roomFindings.map((finding) => describeFinding(finding, document, unit))}
       />
+      {Boolean(document.fixedObjects?.length) && (
+        <Section>
+          <IconLine
+            icon="close-box-outline"
+            color="secondary"
+            title="Crossed boxes stay where they are"
+            text="They are cupboards, shelves and fittings from the scan. Suggested places keep clear of them."
+          />
+        </Section>
+      )}
       <CupboardDoors editor={editor} />
       <ReadingFooter />
     </FixedPanel>
