@@ -2,7 +2,12 @@ import { getPlanAngle } from "../geometry/angle";
 import { getBounds } from "../geometry/bounds";
 import { addPoints, getDistance, scalePoint, type Point } from "../geometry/point";
 import { getSegmentDirection, getSegmentLength } from "../geometry/segment";
-import { getElementSegment, getFacingVector, isOpening } from "../plan/elementGeometry";
+import {
+  getElementPosition,
+  getElementSegment,
+  getFacingVector,
+  isOpening,
+} from "../plan/elementGeometry";
 import type { PlanLayout } from "../plan/layout";
 import type { PlanElement, Room } from "../plan/planSchema";
 import { createArcPath, createCirclePath, createLinePath, createPolygonPath } from "./paths";
@@ -17,6 +22,7 @@ const TRACED_WIDTH_RATIO = 0.5;
 const OPENING_WIDTH = 5.5;
 /** A wider door slides or has two leaves, so a single swing would misrepresent it. */
 const MAX_LEAF_WIDTH_M = 1.25;
+const SAME_DOOR_DISTANCE_M = 0.3;
 const ROOM_NAME_SIZE = 10;
 const ROOM_NAME_OFFSET = 14;
 
@@ -39,6 +45,16 @@ function createDoorSwingPath(door: PlanElement, viewport: Viewport): string {
   );
 }
 
+/** A door between two rooms is an element of both, and has only one leaf. */
+function omitRepeatedDoors(doors: readonly PlanElement[]): PlanElement[] {
+  const positions = doors.map(getElementPosition);
+  return doors.filter((_door, index) =>
+    positions
+      .slice(0, index)
+      .every((position) => getDistance(position, positions[index]) > SAME_DOOR_DISTANCE_M),
+  );
+}
+
 function drawOpenings({ plan, elements }: PlanLayout, viewport: Viewport): Shape[] {
   const openings = elements.filter(isOpening);
   const doors = openings.filter(({ type }) => type === "door");
@@ -54,7 +70,7 @@ function drawOpenings({ plan, elements }: PlanLayout, viewport: Viewport): Shape
           createPathShape(doorPaths, { stroke: "face", strokeWidth: OPENING_WIDTH }),
           createPathShape(doorPaths, { stroke: "door", strokeWidth: 1, dash: "2 2" }),
           createPathShape(
-            doors.map((door) => createDoorSwingPath(door, viewport)),
+            omitRepeatedDoors(doors).map((door) => createDoorSwingPath(door, viewport)),
             { stroke: "door", strokeWidth: 1.4 },
           ),
         ]
@@ -98,7 +114,7 @@ export function drawRoomNames(rooms: readonly Room[], viewport: Viewport): Shape
         strokeOpacity: 0.9,
         lineCap: "round",
       }),
-      { kind: "text", text: name, position, size: ROOM_NAME_SIZE, font: "sansBold", fill: "wall" },
+      { kind: "text", text: name, position, size: ROOM_NAME_SIZE, font: "userText", fill: "wall" },
     ];
   });
 }

@@ -25,7 +25,8 @@ export type DrawingColor =
 
 export type DrawingPalette = Readonly<Record<DrawingColor, string>>;
 
-export type DrawingFont = "sans" | "sansBold" | "serif";
+/** `userText` is a bold sans that takes every character it lacks from the system's fonts. */
+export type DrawingFont = "sans" | "sansBold" | "serif" | "userText";
 
 export interface PathStyle {
   readonly fill?: DrawingColor;

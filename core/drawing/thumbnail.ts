@@ -8,7 +8,12 @@ import { createSquareView } from "./viewport";
 
 /** Displayed at a third of this size, which thins the strokes in proportion. */
 const THUMBNAIL_SIZE = 240;
-const GENERIC_FONTS = { sans: "sans-serif", sansBold: "sans-serif", serif: "serif" };
+const GENERIC_FONTS = {
+  sans: "sans-serif",
+  sansBold: "sans-serif",
+  serif: "serif",
+  userText: "sans-serif",
+};
 
 /** An SVG with no text, so that it needs no font. With no outline, the face is transparent. */
 export function createThumbnailSvg(document: SpaceDocument, palette: DrawingPalette): string {

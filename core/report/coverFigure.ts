@@ -1,11 +1,12 @@
 import { formatBearing } from "../compass/bearing";
 import { createLinePath } from "../drawing/paths";
 import { createPathShape, type Shape, type TextShape } from "../drawing/shapes";
-import { estimateTextWidth } from "../drawing/textWidth";
+import { fitTextSize } from "../drawing/textWidth";
 import { describeRegion, getRegionName } from "../plan/describeRegion";
 import { formatMountain, READING_FOOTER } from "../reading/wording";
 import { describeNorthSource } from "../space/describeNorthSource";
 import { drawNumberBadge } from "./drawEntryNumbers";
+import { drawTitle } from "./drawTitle";
 import type { ExportRequest } from "./exportRequest";
 import { drawPlanInArea, type Figure } from "./planFigure";
 import { getRegionEntries, type ReportEntry } from "./reportEntries";
@@ -13,6 +14,8 @@ import { getRegionEntries, type ReportEntry } from "./reportEntries";
 const WIDTH = 720;
 const MARGIN = 30;
 const CONTENT_WIDTH = WIDTH - MARGIN * 2;
+/** Allows for capitals, which are wider than the estimate. */
+const MAX_TEXT_WIDTH = CONTENT_WIDTH * 0.8;
 const PLAN_AREA = {
   min: { x: MARGIN, y: 132 },
   max: { x: WIDTH - MARGIN, y: 132 + CONTENT_WIDTH },
@@ -26,13 +29,8 @@ const FOOTER_HEIGHT = 56;
 
 type TextStyle = Pick<TextShape, "size" | "font" | "fill">;
 
-function fitTextSize(text: string, size: number, maxWidth: number): number {
-  return Math.min(size, (size * maxWidth) / estimateTextWidth(text, size));
-}
-
 function drawCentredLine(text: string, y: number, style: TextStyle): TextShape {
-  // The reduced width allows for capitals, which are wider than the estimate.
-  const size = fitTextSize(text, style.size, CONTENT_WIDTH * 0.8);
+  const size = fitTextSize(text, style.size, MAX_TEXT_WIDTH);
   return { kind: "text", text, position: { x: WIDTH / 2, y }, ...style, size };
 }
 
@@ -54,13 +52,13 @@ function drawCaptions({ document, roomId, settings, dateText }: ExportRequest): 
     .join(" · ");
   const northText = `North lies ${formatBearing(compassMark.planNorthAngleDeg)} clockwise from the top of the plan`;
   return [
-    drawCentredLine("Roomrose · Twenty-four mountain reading", 40, {
+    drawCentredLine("Roomrose · Twenty-four mountain reading", 34, {
       size: 12,
       font: "sansBold",
       fill: "northMarker",
     }),
-    drawCentredLine(space.name, 76, { size: 32, font: "serif", fill: "wall" }),
-    drawCentredLine(subtitle, 110, { size: 13, font: "sans", fill: "secondary" }),
+    ...drawTitle(space.name, { x: WIDTH / 2, y: 74 }, MAX_TEXT_WIDTH),
+    drawCentredLine(subtitle, 114, { size: 13, font: "sans", fill: "secondary" }),
     drawCentredLine(describeNorthSource(compassMark), PLAN_AREA.max.y + 18, {
       size: 14,
       font: "sansBold",
@@ -110,7 +108,8 @@ export function createCoverFigure(request: ExportRequest): Figure {
     request.format === "png" && request.includeLabels && entries.length <= maxKeyEntries;
   const keyEntries = hasKey ? entries : [];
   const keyRowCount = Math.ceil(keyEntries.length / KEY_COLUMN_COUNT);
-  const keyTop = CAPTION_TOP + captionLines.length * KEY_ROW_HEIGHT;
+  const keyGap = captionLines.length > 0 ? KEY_ROW_HEIGHT / 2 : 0;
+  const keyTop = CAPTION_TOP + captionLines.length * KEY_ROW_HEIGHT + keyGap;
   const footerTop = keyTop + keyRowCount * KEY_ROW_HEIGHT;
   const { image, shapes } = drawPlanInArea(
     request,

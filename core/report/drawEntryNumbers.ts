@@ -1,6 +1,7 @@
 import { drawBadge } from "../drawing/drawBadge";
 import { createLinePath, getPolarPoint } from "../drawing/paths";
-import { createPathShape, type DrawingColor, type Shape } from "../drawing/shapes";
+import { createPathShape, type DrawingColor, type Shape, type TextShape } from "../drawing/shapes";
+import { estimateTextWidth } from "../drawing/textWidth";
 import { toScreenPoint, type Viewport } from "../drawing/viewport";
 import { getPlanAngle } from "../geometry/angle";
 import { getDistance, interpolatePoints, type Point } from "../geometry/point";
@@ -18,9 +19,11 @@ import type { ReportEntry } from "./reportEntries";
 const BADGE_RADIUS = 8;
 const MIN_BADGE_SPACING = BADGE_RADIUS * 2 + 1;
 /** Distances along the element's facing, in order of preference. Negative is inside the room. */
-const BADGE_OFFSETS = [15, -15, 33, -33];
+const BADGE_OFFSETS = [15, -15, 33, -33, -51];
 const WALL_ANCHOR_RATIOS = [0.5, 0.3, 0.7, 0.15, 0.85];
 const OPENING_CLEARANCE = 10;
+/** Allows for the box and the icon around a label. */
+const LABEL_CLEARANCE = BADGE_RADIUS + 8;
 
 const BADGE_COLORS: Record<ElementType, DrawingColor> = {
   wall: "wall",
@@ -56,13 +59,25 @@ function getAnchor(
   return candidates.find(isSolid) ?? candidates[0];
 }
 
-/** A numbered badge beside each element, placed to overlap as few others as possible. */
-export function drawEntryNumbers(entries: readonly ReportEntry[], viewport: Viewport): Shape[] {
+function isOverLabel(point: Point, { text, size, position }: TextShape): boolean {
+  return (
+    Math.abs(point.x - position.x) < estimateTextWidth(text, size) / 2 + LABEL_CLEARANCE &&
+    Math.abs(point.y - position.y) < size / 2 + LABEL_CLEARANCE
+  );
+}
+
+/** A numbered badge beside each element, clear of the others and of `labels` where possible. */
+export function drawEntryNumbers(
+  entries: readonly ReportEntry[],
+  labels: readonly TextShape[],
+  viewport: Viewport,
+): Shape[] {
   const openings = entries.map(({ element }) => element).filter(isOpening);
   const positions: Point[] = [];
   const leaderPaths: string[] = [];
   const countOverlaps = (point: Point): number =>
-    positions.filter((other) => getDistance(point, other) < MIN_BADGE_SPACING).length;
+    positions.filter((other) => getDistance(point, other) < MIN_BADGE_SPACING).length +
+    labels.filter((label) => isOverLabel(point, label)).length;
 
   for (const { element } of entries) {
     const anchor = toScreenPoint(getAnchor(element, openings, viewport), viewport);

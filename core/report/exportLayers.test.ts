@@ -32,9 +32,9 @@ test("with no person and no home details, only the two years are offered", () =>
 
 test("a PDF has a page for each layer", () => {
   const markup = renderPdfMarkup([createYearLayer(2026), createYearLayer(2027)]);
-  expect(markup.match(/<h2>\d+, year of the \w+/g)).toEqual([
-    "<h2>2026, year of the Horse",
-    "<h2>2027, year of the Goat",
+  expect(markup.match(/\d+, year of the \w+<\/h2>/g)).toEqual([
+    "2026, year of the Horse</h2>",
+    "2027, year of the Goat</h2>",
   ]);
 });
 

@@ -14,11 +14,12 @@ import { drawFurniture } from "../furniture/drawing/drawFurniture";
 import { expandBounds, getBounds, type Bounds } from "../geometry/bounds";
 import { ORIGIN } from "../geometry/point";
 import { isPointInPolygon } from "../geometry/polygon";
-import { getImageBounds } from "../plan/imagePlacement";
+import { getImageBounds, hasRealScale } from "../plan/imagePlacement";
 import type { PlanLayout } from "../plan/layout";
 import { getRegionElements } from "../plan/elements";
 import { getRegion } from "../plan/regions";
 import { drawEntryNumbers } from "./drawEntryNumbers";
+import { drawScaleBar } from "./drawScaleBar";
 import type { ExportRequest } from "./exportRequest";
 import type { ReportEntry } from "./reportEntries";
 
@@ -33,6 +34,7 @@ export interface Figure {
 
 /** Leaves room for the number badges and the north arrow around a plan that has no ring. */
 const RINGLESS_MARGIN = 64;
+const SCALE_BAR_INSET = 6;
 const SECTION_FIGURE_SIZE = 520;
 
 /** A room is drawn alone, as a plan of its own, so that its neighbours do not cross the ring. */
@@ -109,10 +111,14 @@ export function drawPlanInArea(
         ...drawRoomNames(includeLabels ? plan.rooms : [], viewport),
         ...drawNorthArrow(area, scene.northAngleDeg),
       ];
+  const planShapes = [...sceneShapes, ...(request.overlay?.(ring, view) ?? [])];
+  const labels = planShapes.filter((shape) => shape.kind === "text");
+  const scaleBarStart = { x: area.min.x + SCALE_BAR_INSET, y: area.max.y - SCALE_BAR_INSET };
+  const hasScaleBar = includeLabels && hasRealScale(plan);
   const shapes = [
-    ...sceneShapes,
-    ...(request.overlay?.(ring, view) ?? []),
-    ...drawEntryNumbers(entries, viewport),
+    ...planShapes,
+    ...drawEntryNumbers(entries, labels, viewport),
+    ...(hasScaleBar ? drawScaleBar(scaleBarStart, viewport, settings.unit) : []),
   ];
   if (!imageBounds) return { image: null, shapes };
 

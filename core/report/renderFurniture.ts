@@ -20,11 +20,11 @@ import { requireReadyReading } from "./reportEntries";
 function renderFindings(lines: readonly FindingText[]): Html[] {
   return lines.map(({ text, remedy }) =>
     remedy === null
-      ? html`<div class="remark">
+      ? html`<div class="remark finding">
           <div class="favourable"><h4>Favourable</h4></div>
           <p>${text}</p>
         </div>`
-      : html`<div class="remark">
+      : html`<div class="remark finding">
           <div class="unfavourable"><h4>To check</h4></div>
           <p><b>${text}</b> ${remedy}</p>
         </div>`,

@@ -3,12 +3,15 @@ import { ORIGIN } from "../geometry/point";
 import { drawLayer } from "../layers/drawing/drawLayer";
 import type { Layer, LayerEntry, LayerSquare } from "../layers/layerTypes";
 import { getSquareLabel, getSquareRows, getSquaresCaption } from "../layers/nineSquares";
+import { getNameFont } from "./drawTitle";
 import type { ExportRequest } from "./exportRequest";
 import { html, type Html } from "./html";
 import { drawPlanInArea } from "./planFigure";
 import { renderFigure } from "./renderFigure";
 
 const FIGURE_SIZE = 440;
+/** Appended to a six-digit hex colour. */
+const TINT_ALPHA = "22";
 
 export function renderLayerStyles({ palette }: DrawingTheme): Html {
   const css = `
@@ -17,6 +20,8 @@ export function renderLayerStyles({ palette }: DrawingTheme): Html {
     .layer .figure { flex: none; width: 52%; margin: 0; }
     .layer table { table-layout: fixed; width: 99%; text-align: center; }
     .layer td { height: 48pt; padding: 2pt; border: 0.75pt solid ${palette.brass}; }
+    .layer td.favourable { background: ${palette.favourable}${TINT_ALPHA}; }
+    .layer td.unfavourable { background: ${palette.caution}${TINT_ALPHA}; }
     .layer td b { display: block; font-size: 11pt; }
     .layer .entries { display: flex; flex-wrap: wrap; gap: 5pt 4%; break-inside: auto; }
     .layer .entries > div { width: 48%; break-inside: avoid; }
@@ -35,7 +40,9 @@ function renderPlan(request: ExportRequest, layer: Layer, id: string, theme: Dra
 
 function renderSquare(square: LayerSquare): Html {
   const [firstRow, ...otherRows] = square.rows;
-  return html`<td><small>${getSquareLabel(square)}</small><b>${firstRow}</b>${otherRows}</td>`;
+  return html`<td class="${square.entry.tone}">
+    <small>${getSquareLabel(square)}</small><b>${firstRow}</b>${otherRows}
+  </td>`;
 }
 
 function renderEntry({ tone, title, text }: LayerEntry): Html {
@@ -64,7 +71,7 @@ export function renderLayerSection(
       </tr>`,
   );
   return html`<section class="layer">
-    <h2>${layer.title}</h2>
+    <h2 class="${getNameFont(layer.title)}">${layer.title}</h2>
     <p>${layer.subtitle}</p>
     <div class="chart">
       ${renderPlan(request, layer, id, theme)}

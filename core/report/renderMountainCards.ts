@@ -22,23 +22,33 @@ function getNotes({ reading }: ReportEntry): string[] {
   ].filter((remark) => typeof remark === "string");
 }
 
-/** Each distinct remark once, advice first, beside the numbers of the elements that it applies to. */
-function renderRemarks(entries: readonly ReportEntry[]): Html[] {
+/** Each distinct remark, with the entries that it applies to. */
+function groupByRemark(
+  entries: readonly ReportEntry[],
+  getRemarks: (entry: ReportEntry) => string[],
+): [string, ReportEntry[]][] {
   const entriesByRemark = new Map<string, ReportEntry[]>();
-  for (const getRemarks of [getAdvice, getNotes]) {
-    for (const entry of entries) {
-      for (const remark of getRemarks(entry)) {
-        entriesByRemark.set(remark, [...(entriesByRemark.get(remark) ?? []), entry]);
-      }
+  for (const entry of entries) {
+    for (const remark of getRemarks(entry)) {
+      entriesByRemark.set(remark, [...(entriesByRemark.get(remark) ?? []), entry]);
     }
   }
-  return [...entriesByRemark].map(
+  return [...entriesByRemark];
+}
+
+/** Advice, then notes, beside their elements' numbers. Notes that apply to all share a paragraph. */
+function renderRemarks(entries: readonly ReportEntry[]): Html {
+  const notes = groupByRemark(entries, getNotes);
+  const commonNotes = notes.filter(([, matches]) => matches.length === entries.length);
+  const otherNotes = notes.filter(([, matches]) => matches.length < entries.length);
+  const rows = [...groupByRemark(entries, getAdvice), ...otherNotes].map(
     ([remark, matches]) =>
-      html`<div class="remark">
-        <div>${matches.map(renderNumberBadge)}</div>
-        <p>${remark}</p>
-      </div>`,
+      html`<p class="remark">
+        <span class="numbers">${matches.map(renderNumberBadge)}</span>${remark}
+      </p>`,
   );
+  const commonText = commonNotes.map(([remark]) => remark).join(" ");
+  return html`${rows}${commonText && html`<p class="remark common">${commonText}</p>`}`;
 }
 
 function renderPoints(title: "Favourable" | "Unfavourable", points: readonly string[]): Html {

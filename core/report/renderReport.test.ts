@@ -120,6 +120,28 @@ describe("createCoverFigure", () => {
     expect(getCoverTexts({ includeLabels: false })).not.toContain("子");
   });
 
+  test.each([
+    ["Main bedroom of the second-floor", "flat at the top of Harbour Road", " "],
+    ["九龍尖沙咀彌敦道美麗華大廈二十八樓", "主臥室及客房二十四山方位勘察報告書", ""],
+  ])("sets a long name on two lines: %s", (firstLine, secondLine, separator) => {
+    const document = createTestDocument({ name: firstLine + separator + secondLine });
+    const texts = createCoverFigure(createRequest(document)).shapes.map(({ text }) => text);
+    expect(texts).toEqual(expect.arrayContaining([firstLine, secondLine]));
+  });
+
+  test.each([
+    ["m", "1 m"],
+    ["ft", "2 ft"],
+  ])("has a scale bar in %s", (unit, expectedText) => {
+    expect(getCoverTexts({ settings: { ...DEFAULT_SETTINGS, unit } })).toContain(expectedText);
+  });
+
+  test("has no scale bar on a plan with no scale", () => {
+    const document = createTestDocument();
+    const plan = { ...document.plan, kind: "image2d" };
+    expect(getCoverTexts({ document: { ...document, plan } })).not.toContain("1 m");
+  });
+
   test("a PNG has a key to its numbers", () => {
     expect(getCoverTexts({ format: "png" })).toContain("Wall 2 · 90.0° Mao\u00a0卯");
   });

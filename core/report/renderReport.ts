@@ -2,6 +2,7 @@ import type { DrawingTheme } from "../drawing/svgAttributes";
 import { describeRegion } from "../plan/describeRegion";
 import { READING_FOOTER } from "../reading/wording";
 import { createCoverFigure } from "./coverFigure";
+import { getNameFont } from "./drawTitle";
 import type { ExportRequest } from "./exportRequest";
 import { html, type Html } from "./html";
 import { createSectionFigure } from "./planFigure";
@@ -19,8 +20,7 @@ export interface ReportResources {
   readonly imageDataUri: string | null;
 }
 
-const GLOSSARY = html`<article class="card">
-  <h3>Reading this report</h3>
+const GLOSSARY = html`<article class="card glossary">
   <div class="columns">
     <p>
       <b>Mountain.</b> The compass is cut into 24 sectors of 15°, three to each of the eight
@@ -49,9 +49,9 @@ function renderRoomFigure(
 function renderRegion(request: ExportRequest, region: ReportRegion, theme: DrawingTheme): Html {
   const isOnCover = region.roomId === request.roomId;
   return html`<section>
-    <h2>${region.name}</h2>
+    <h2 class="${getNameFont(region.name)}">${region.name}</h2>
     <p>${describeRegion(request.document, region.roomId, request.settings.unit)}</p>
-    ${isOnCover ? null : renderRoomFigure(request, region, theme)}
+    ${isOnCover ? GLOSSARY : renderRoomFigure(request, region, theme)}
     ${renderReadingTable(region.entries)}
   </section>`;
 }
@@ -64,12 +64,14 @@ export function renderReport(
   const regions = getReportRegions(request.document, request.roomId).filter(
     ({ entries }) => entries.length > 0,
   );
-  const styleSheet: Html = { markup: `<style>${fontCss}${createReportCss(theme)}</style>` };
+  const hasCoverTable = regions.some(({ roomId }) => roomId === request.roomId);
+  const { name } = request.document.space;
+  const styleSheet: Html = { markup: `<style>${fontCss}${createReportCss(theme, name)}</style>` };
   return html`<!doctype html>
     <html lang="en">
       <head>
         <meta charset="utf-8" />
-        <title>${request.document.space.name}</title>
+        <title>${name}</title>
         ${styleSheet}
       </head>
       <body>
@@ -79,7 +81,8 @@ export function renderReport(
         <section>
           <h2>Favourable and unfavourable points</h2>
           <p>By mountain, clockwise from north. Numbers mark the elements that face each one.</p>
-          ${GLOSSARY} ${renderMountainCards(regions.flatMap(({ entries }) => entries))}
+          ${hasCoverTable ? null : GLOSSARY}
+          ${renderMountainCards(regions.flatMap(({ entries }) => entries))}
         </section>
         ${renderFurnitureSection(request, theme)} ${request.extraSections ?? null}
         <footer>${READING_FOOTER}</footer>

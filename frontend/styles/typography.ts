@@ -18,6 +18,7 @@ export const FONT_FAMILIES = {
   sansBold: "Inter-SemiBold",
   sansHeavy: "Inter-Bold",
   serif: "NotoSerifTC-Bold",
+  userText: "Inter-SemiBold",
 } as const satisfies Record<DrawingFont | "sansHeavy", keyof typeof FONT_ASSETS>;
 
 const { sans, sansBold, sansHeavy, serif } = FONT_FAMILIES;

@@ -4,7 +4,7 @@ import { LIGHT_PALETTE } from "../../styles/colors";
 import { FONT_ASSETS, FONT_FAMILIES } from "../../styles/typography";
 import type { Exporter } from "./exporter";
 
-const { sans, sansBold, serif } = FONT_FAMILIES;
+const { sans, sansBold, serif, userText } = FONT_FAMILIES;
 
 /** The bundled serif supplies Chinese characters; system fonts supply whatever else users type. */
 export const REPORT_THEME: DrawingTheme = {
@@ -13,6 +13,7 @@ export const REPORT_THEME: DrawingTheme = {
     sans: `${sans}, ${serif}, sans-serif`,
     sansBold: `${sansBold}, ${serif}, sans-serif`,
     serif: `${serif}, serif`,
+    userText: `${userText}, sans-serif`,
   },
 };
 
