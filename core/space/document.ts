@@ -96,19 +96,22 @@ export function applyLayout(document: SpaceDocument, layout: PlanLayout): SpaceD
   };
 }
 
-/** Replaces the compass mark with a new one, and recomputes every bearing. */
-export function applyNorth(
-  document: SpaceDocument,
-  north: NorthMeasurement,
-  now: Date,
-): SpaceDocument {
-  const compassMark = createCompassMark(north, document.space.id, now);
+/** Replaces the compass mark, and recomputes every bearing. */
+export function applyCompassMark(document: SpaceDocument, compassMark: CompassMark): SpaceDocument {
   return {
     ...document,
     space: { ...document.space, compassMarkId: compassMark.id },
     compassMark,
     elements: computeBearings(document.elements, compassMark),
   };
+}
+
+export function applyNorth(
+  document: SpaceDocument,
+  north: NorthMeasurement,
+  now: Date,
+): SpaceDocument {
+  return applyCompassMark(document, createCompassMark(north, document.space.id, now));
 }
 
 export function renameSpace(document: SpaceDocument, name: string): SpaceDocument {

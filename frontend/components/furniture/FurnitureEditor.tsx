@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useRuntime } from "../../hooks/useRuntime";
 import { useSave } from "../../hooks/useSave";
@@ -12,19 +12,17 @@ import { FloatingUndo } from "./canvas/FloatingUndo";
 import { FurnitureCanvas } from "./canvas/FurnitureCanvas";
 import { ItemPanel } from "./panels/ItemPanel";
 import { RoomPanel } from "./panels/RoomPanel";
-import { useFurnitureEditor, type InitialEditorState } from "./useFurnitureEditor";
+import { useFurnitureEditor, type FurnitureEditorInput } from "./useFurnitureEditor";
 
-interface Props extends InitialEditorState {
+interface Props extends FurnitureEditorInput {
   /** Called once any changes are saved. */
   onDone: () => void;
 }
 
-export function FurnitureEditor({ onDone, ...initial }: Readonly<Props>): ReactNode {
+export function FurnitureEditor({ onDone, ...input }: Readonly<Props>): ReactNode {
   const { library } = useRuntime();
-  const editor = useFurnitureEditor(initial);
-  const { draft, document, history, item } = editor;
-  const [originalDraft] = useState(draft);
-  const hasChanges = draft !== originalDraft;
+  const editor = useFurnitureEditor(input);
+  const { draft, document, hasChanges, history, item } = editor;
   const { runSave, hasSaveFailed } = useSave(document.space.id);
 
   const { runAction: saveFurniture, isPending } = useAsyncAction(() =>

@@ -9,7 +9,7 @@ import {
   type Suggestions,
 } from "@roomrose/core/furniture/suggestions/suggestPlaces";
 import type { PlanLayout } from "@roomrose/core/plan/layout";
-import { applyLayout } from "@roomrose/core/space/document";
+import { applyCompassMark, applyLayout } from "@roomrose/core/space/document";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import { useMemo, useState } from "react";
 import { useEditHistory, type UndoControls } from "../../hooks/useEditHistory";
@@ -21,8 +21,10 @@ import { createDragTracker, type DragTracker } from "./dragTracker";
 
 export type ItemTab = "findings" | "places" | "adjust";
 
-export interface InitialEditorState {
+export interface FurnitureEditorInput {
+  /** The saved space. After mount only its north is followed, so a sync never moves a piece. */
   readonly document: SpaceDocument;
+  /** The initial selection. */
   readonly roomId: string | null;
   readonly itemId: string | null;
 }
@@ -32,6 +34,7 @@ export interface FurnitureEditorState {
   readonly draft: SpaceDocument;
   /** `draft` with the fixed objects of its scan, for drawing and for the rules. */
   readonly document: SpaceDocument & PlanLayout;
+  readonly hasChanges: boolean;
   readonly history: UndoControls;
   readonly roomId: string | null;
   /** The selected piece. */
@@ -58,15 +61,26 @@ export interface ItemProps {
   item: FurnitureItem;
 }
 
-/** `initial` is read on mount, so that a sync never changes the draft under the user. */
-export function useFurnitureEditor(initial: InitialEditorState): FurnitureEditorState {
+/** A piece's reading leads to Recalibrate, which saves north while the draft is still open. */
+function adoptSavedNorth(draft: SpaceDocument, saved: SpaceDocument): SpaceDocument {
+  const isRescanned = saved.plan.id !== draft.plan.id;
+  if (isRescanned || saved.compassMark.id === draft.compassMark.id) return draft;
+  return applyCompassMark(draft, saved.compassMark);
+}
+
+export function useFurnitureEditor({
+  document: saved,
+  ...initial
+}: FurnitureEditorInput): FurnitureEditorState {
   const [roomId, setRoomId] = useState(initial.roomId);
   const [itemId, setItemId] = useState(initial.itemId);
   const [tab, setTab] = useState<ItemTab>("findings");
   const [placeIndex, setPlaceIndex] = useState(0);
   const [drag] = useState(createDragTracker);
-  const history = useEditHistory(initial.document, { onChange: () => setPlaceIndex(0) });
-  const document = useFixedObjects(history.value);
+  const [originalDraft] = useState(saved);
+  const history = useEditHistory(originalDraft, { onChange: () => setPlaceIndex(0) });
+  const draft = useMemo(() => adoptSavedNorth(history.value, saved), [history.value, saved]);
+  const document = useFixedObjects(draft);
   const item = document.furniture.find(({ id }) => id === itemId) ?? null;
 
   const kua = useSelectedMember()?.kua ?? null;
@@ -90,8 +104,9 @@ export function useFurnitureEditor(initial: InitialEditorState): FurnitureEditor
   }
 
   return {
-    draft: history.value,
+    draft,
     document,
+    hasChanges: history.value !== originalDraft,
     history,
     roomId,
     item,
