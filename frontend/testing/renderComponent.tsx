@@ -32,4 +32,5 @@ export async function renderComponent(
       </QueryClientProvider>
     </RuntimeContext>,
   );
+  return runtime;
 }

@@ -1,11 +1,10 @@
 import type { Point } from "@roomrose/core/geometry/point";
 import { getRegionElements } from "@roomrose/core/plan/elements";
-import type { ReadingSubject } from "@roomrose/core/reading/readingTypes";
 import { getViewCentre, getViewRay } from "@roomrose/core/scan/camera";
 import { findElementOnRay } from "@roomrose/core/scan/elementSurfaces";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import { selectionAsync } from "expo-haptics";
-import { useEffect, useState, type ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { useStore } from "zustand";
 import { showToast } from "../../hooks/useToast";
 import type { PoseSource } from "../../lib/scanner/cameraSession";
@@ -15,6 +14,7 @@ import { MARKING_MESSAGES } from "../camera/markingMessages";
 import { NoTrackingPanel } from "../camera/NoTrackingPanel";
 import { Reticle } from "../camera/Reticle";
 import { useCameraSession } from "../camera/useCameraSession";
+import { useViewerSelection } from "../plan/useViewerSelection";
 import { ReadingSheet } from "../reading/ReadingSheet";
 import { Banner } from "../shared/Banner";
 import { AnchorPanel } from "./AnchorPanel";
@@ -50,7 +50,7 @@ export function LiveView({
   const liveAnchor = useLiveAnchor(session, document, worldMapUri ? compassMark.worldAnchor : null);
   const { anchor, leftCorner, error } = liveAnchor;
   const scene = useLiveScene(session, document, anchor);
-  const [subject, setSubject] = useState<ReadingSubject | null>(null);
+  const { subject, element: selectedElement, setSelection } = useViewerSelection(document);
 
   const isSearching = worldMapUri !== undefined && !anchor;
   useEffect(() => {
@@ -62,7 +62,7 @@ export function LiveView({
     if (!view || !scene) return;
     const ray = getViewRay(view, tapPoint ?? getViewCentre(view));
     const element = findElementOnRay(ray, getRegionElements(elements, scene.roomId), scene.anchor);
-    setSubject(element ? { kind: "element", elementId: element.id } : null);
+    setSelection(element ? { kind: "element", elementId: element.id } : null);
     if (element) void selectionAsync();
     else if (!tapPoint) showToast("Aim the circle at a wall, corner, door or window.");
   }
@@ -89,8 +89,9 @@ export function LiveView({
         <ReadingSheet
           document={document}
           subject={subject}
-          onSelect={setSubject}
-          onClose={() => setSubject(null)}
+          roomId={scene.roomId}
+          onSelect={setSelection}
+          onClose={() => setSelection(null)}
         />
       );
     }
@@ -119,15 +120,7 @@ export function LiveView({
       }
       onTap={scene || isSearching ? openReading : liveAnchor.markCorner}
     >
-      {scene && (
-        <LiveOverlay
-          session={session}
-          scene={scene}
-          selectedElement={elements.find(
-            ({ id }) => subject?.kind === "element" && id === subject.elementId,
-          )}
-        />
-      )}
+      {scene && <LiveOverlay session={session} scene={scene} selectedElement={selectedElement} />}
       {!scene && !isSearching && <CornerOverlay session={session} leftCorner={leftCorner} />}
       {!isSearching && !subject && <Reticle />}
       {renderPanel()}

@@ -1,4 +1,4 @@
-import { isPointInPolygon } from "@roomrose/core/geometry/polygon";
+import { findRoomIdAt } from "@roomrose/core/furniture/itemRegion";
 import { convertFloorToPlan, type PlanAnchor } from "@roomrose/core/scan/floor";
 import { createLiveScene, type LiveScene } from "@roomrose/core/scan/overlay/liveScene";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
@@ -14,13 +14,11 @@ export function useLiveScene(
   anchor: PlanAnchor | null,
 ): LiveScene | null {
   const { unit } = useSettings();
-  const roomId = useStore(session.store, ({ view }) => {
-    if (!view || !anchor) return null;
-    const position = convertFloorToPlan(view.position, anchor);
-    return (
-      document.plan.rooms.find(({ outline }) => isPointInPolygon(position, outline))?.id ?? null
-    );
-  });
+  const roomId = useStore(
+    session.store,
+    ({ view }) =>
+      view && anchor && findRoomIdAt(document.plan, convertFloorToPlan(view.position, anchor)),
+  );
   return useMemo(
     () => anchor && createLiveScene(document, roomId, anchor, unit),
     [document, roomId, anchor, unit],

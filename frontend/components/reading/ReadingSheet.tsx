@@ -17,8 +17,8 @@ import { ReadingHeadline } from "./ReadingHeadline";
 interface Props {
   document: SpaceDocument;
   subject: ReadingSubject;
-  /** The room that the ring is centred on. Defaults to the whole plan. */
-  roomId?: string | null;
+  /** The room that the ring is centred on. */
+  roomId: string | null;
   /** The layer displayed on the plan. Its entries lead the reading. */
   layer?: Layer | null;
   onSelect: (subject: ReadingSubject) => void;
@@ -29,7 +29,7 @@ interface Props {
 export function ReadingSheet({
   document,
   subject,
-  roomId = null,
+  roomId,
   layer,
   onSelect,
   onClose,
