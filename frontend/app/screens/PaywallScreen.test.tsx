@@ -1,5 +1,6 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createTestDocument } from "@roomrose/core/testing/planFixtures";
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { pressButton, renderApp } from "../../testing/renderApp";
 
 const NONE = { active: false, productId: null, expiresAt: null, checkedAt: "2027-01-01T00:00:00Z" };
@@ -60,4 +61,15 @@ test("restoring a purchase closes the paywall", async () => {
 test("a lapsed subscription is explained", async () => {
   await openPaywall({ getEntitlement: async () => ({ ...ACTIVE, active: false }) });
   expect(await screen.findByText("Your subscription has ended")).toBeOnTheScreen();
+});
+
+test("a refresh that began before a purchase does not undo it", async () => {
+  let finishRefresh;
+  await openPaywall({
+    getEntitlement: () => new Promise((resolve) => (finishRefresh = resolve)),
+    purchase: async () => ({ status: "purchased", entitlement: ACTIVE }),
+  });
+  await pressButton("Subscribe");
+  await act(async () => finishRefresh(NONE));
+  expect(JSON.parse(await AsyncStorage.getItem("entitlement"))).toEqual(ACTIVE);
 });

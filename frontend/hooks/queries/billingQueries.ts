@@ -20,7 +20,10 @@ export function useEntitlementRefresh(): void {
   } = useRuntime();
 
   async function refreshEntitlement(store: Billing): Promise<null> {
-    await entitlement.saveValue(await store.getEntitlement());
+    const previous = entitlement.store.getState();
+    const reported = await store.getEntitlement();
+    // Closing the store's payment sheet starts a refresh, whose answer can predate the purchase.
+    if (entitlement.store.getState() === previous) await entitlement.saveValue(reported);
     return null;
   }
 
