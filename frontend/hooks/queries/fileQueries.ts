@@ -2,6 +2,8 @@ import { skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query"
 import { useServices } from "../useRuntime";
 
 const RETRY_DELAY_MS = 5000;
+/** Every mount and every return to the foreground also doubles the delay, so it needs a limit. */
+const MAX_RETRY_DELAY_MS = 60_000;
 
 /** Downloads the file if it is only on the server. The data is null when it is in neither place. */
 export function useFileUriQuery(fileName: string | null): UseQueryResult<string | null> {
@@ -11,7 +13,7 @@ export function useFileUriQuery(fileName: string | null): UseQueryResult<string 
     queryFn: fileName === null ? skipToken : () => files.getFileUri(fileName),
     // The connection, the session or the file itself can come back while the screen is open.
     refetchInterval: ({ state: { data, dataUpdateCount } }) =>
-      !data && RETRY_DELAY_MS * 2 ** dataUpdateCount,
+      !data && Math.min(MAX_RETRY_DELAY_MS, RETRY_DELAY_MS * 2 ** dataUpdateCount),
   });
 }
 
