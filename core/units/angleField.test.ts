@@ -12,18 +12,28 @@ describe("bearingField", () => {
     "30。5度",
     "30.5 degrees",
     "30° 30′",
+    "30度30分0秒",
+    "٣٠٫٥",
+    "۳۰٫۵",
     "-329.5",
   ])("%j is 30.5", (text) => {
     expect(bearingField.parse(text)).toBeCloseTo(30.5);
+  });
+
+  test("a superscript zero is a degree sign and not a digit", () => {
+    expect(bearingField.parse("30⁰")).toBe(30);
   });
 
   test("360 wraps to 0", () => {
     expect(bearingField.parse("360")).toBe(0);
   });
 
-  test.each(["", "north", "361", "30.5.1", "30 5", "1e2", "30° 75'"])("%j is rejected", (text) => {
-    expect(bearingField.safeParse(text).success).toBe(false);
-  });
+  test.each(["", "north", "361", "30.5.1", "30 5", "1e2", "30° 75'", "3²"])(
+    "%j is rejected",
+    (text) => {
+      expect(bearingField.safeParse(text).success).toBe(false);
+    },
+  );
 
   test("parses the output of formatBearing", () => {
     fc.assert(fc.property(angleArbitrary, (deg) => bearingField.parse(formatBearing(deg)) === deg));

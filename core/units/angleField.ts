@@ -5,7 +5,7 @@ const MAX_DECLINATION_DEG = 90;
 
 const ANGLE_PATTERN = new RegExp(
   `^([+-])? ?(${DECIMAL_PATTERN}) ?` +
-    `(?:(?:°|度|deg(?:rees?)?) ?(?:(${DECIMAL_PATTERN}) ?['分] ?(?:(${DECIMAL_PATTERN}) ?")?)?)?$`,
+    `(?:(?:°|度|deg(?:rees?)?) ?(?:(${DECIMAL_PATTERN}) ?['分] ?(?:(${DECIMAL_PATTERN}) ?["秒])?)?)?$`,
 );
 const EAST_PATTERN = /^(east|e|東|东)|(east|e|東|东)$/;
 const WEST_PATTERN = /^(west|w|西)|(west|w|西)$/;

@@ -18,6 +18,10 @@ test.each([`10' 6"`, "10’6”", "10'-6\"", "10 ft 6 in", "10'6", "10.5 ft", '1
   },
 );
 
+test("a fraction character is not joined to the whole inches", () => {
+  expect(metricField.parse(`2' 6½"`)).toBeCloseTo(0.7747, 6);
+});
+
 test("a number with no unit uses defaultUnit", () => {
   expect(createLengthField("ft").parse("10")).toBeCloseTo(3.048, 6);
 });

@@ -9,15 +9,23 @@ export type ParseResult = { value: number } | { error: string };
 /** A form field that takes text and yields a number. */
 export type NumberFieldSchema = z.ZodType<number, string>;
 
+/** NFKC turns these into plain digits, which must not join the number before them. */
+const SUPERSCRIPT_OR_FRACTION_PATTERN = /[¹²³⁴-⁹¼-¾⅐-⅞]/g;
+/** Arabic and Persian number pads produce these. Each zero's code point is a multiple of 16. */
+const ARABIC_INDIC_DIGIT_PATTERN = /[\u0660-\u0669\u06f0-\u06f9]/g;
+
 /** Maps the variants that keyboards produce (full-width, curly quotes, dashes) to ASCII. */
 export function normalizeInput(text: string): string {
   return text
-    .replace(/[º˚]/g, "°")
+    .replace(/[º˚⁰]/g, "°")
+    .replace(SUPERSCRIPT_OR_FRACTION_PATTERN, " $&")
     .replace(/[’‘′´`]/g, "'")
     .replace(/[”“″]|''/g, '"')
     .normalize("NFKC")
     .replace(/[−–—‐]/g, "-")
-    .replace(/。/g, ".")
+    .replace(/[。\u066b]/g, ".")
+    .replace(/⁄/g, "/")
+    .replace(ARABIC_INDIC_DIGIT_PATTERN, (digit) => String(digit.charCodeAt(0) % 16))
     .replace(/[\u200b-\u200f\u202a-\u202e]/g, "")
     .replace(/\s+/g, " ")
     .trim()
