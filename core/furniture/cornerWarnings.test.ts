@@ -1,7 +1,10 @@
+import fc from "fast-check";
 import { isReflexCorner } from "../plan/elementGeometry";
 import { addRoom } from "../plan/outline";
-import { createFurnishedBedroom } from "../testing/furnitureFixtures";
-import { describeCornerAim, getCornerWarnings } from "./cornerWarnings";
+import { furnishedRoomArbitrary } from "../testing/furnitureArbitraries";
+import { createFurnishedBedroom, createFurnishedLayout } from "../testing/furnitureFixtures";
+import { describeCornerAim, getCornerFindings, getCornerWarnings } from "./cornerWarnings";
+import { getItemFindings, isCornerFinding } from "./findings";
 
 const BEDROOM = createFurnishedBedroom();
 const CORNER = BEDROOM.elements.find(isReflexCorner);
@@ -11,6 +14,19 @@ test("a warning starts at its corner", () => {
   expect(getCornerWarnings(BEDROOM, "m")).toMatchObject([
     { text: WARNING, apex: { x: 3.4, y: 2 } },
   ]);
+});
+
+test("every piece that a wall's corner points at is among that corner's findings", () => {
+  fc.assert(
+    fc.property(furnishedRoomArbitrary, ({ outline, openings, furniture }) => {
+      const layout = createFurnishedLayout(outline, openings, furniture);
+      const expected = furniture
+        .flatMap((item) => getItemFindings(layout, item))
+        .filter((finding) => isCornerFinding(finding) && finding.table === null);
+      const findings = layout.elements.flatMap(({ id }) => getCornerFindings(layout, id));
+      expect(new Set(findings)).toEqual(new Set(expected));
+    }),
+  );
 });
 
 test.each([

@@ -5,12 +5,13 @@ import type { PlanLayout } from "../plan/layout";
 import type { PlanElement } from "../plan/planSchema";
 import type { LengthUnit } from "../settings/settingsSchema";
 import { describeFinding, type FindingText } from "./describeFinding";
-import { getFurnitureFindings, isCornerFinding } from "./findings";
-import { getEnvelope } from "./footprint";
+import { findCornersAimedAt } from "./findings";
+import { getBoundingRadius, getEnvelope } from "./footprint";
 import { getBoxCorners } from "./geometry/box";
 import { getBeamOutline } from "./room/beams";
 import { MAX_WALL_THICKNESS_M } from "./room/roomOpenings";
 import type { CornerFinding } from "./rules/finding";
+import { WALL_CORNER_RANGE_M } from "./thresholds";
 
 /** A sharp corner that points at a piece. The geometry is in plan coordinates. */
 export interface CornerWarning extends FindingText {
@@ -19,12 +20,8 @@ export interface CornerWarning extends FindingText {
   readonly target: Polygon;
 }
 
-function getAllCornerFindings(layout: PlanLayout): CornerFinding[] {
-  return getFurnitureFindings(layout, null).filter(isCornerFinding);
-}
-
 export function getCornerWarnings(layout: PlanLayout, unit: LengthUnit): CornerWarning[] {
-  return getAllCornerFindings(layout).map((finding) => ({
+  return findCornersAimedAt(layout, layout.furniture).map((finding) => ({
     ...describeFinding(finding, layout, unit),
     apex: finding.line.origin,
     cone: getBeamOutline(finding.beam, finding.line),
@@ -48,7 +45,14 @@ export function getCornerFindings(layout: PlanLayout, elementId: string): Corner
   const sourceIds = layout.elements
     .filter((element) => isSameCorner(corner, element))
     .map(({ id }) => id);
-  return getAllCornerFindings(layout).filter(({ beam }) => sourceIds.includes(beam.sourceId));
+  const apex = getElementPosition(corner);
+  const reach = WALL_CORNER_RANGE_M + MAX_WALL_THICKNESS_M;
+  const nearbyItems = layout.furniture.filter(
+    (item) => getDistance(apex, item.centre) <= reach + getBoundingRadius(item),
+  );
+  return findCornersAimedAt(layout, nearbyItems).filter(({ beam }) =>
+    sourceIds.includes(beam.sourceId),
+  );
 }
 
 /** What the element `elementId` points at. Empty unless it is a jutting corner of a furnished plan. */

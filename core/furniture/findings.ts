@@ -15,7 +15,7 @@ import {
   type Finding,
   type ItemFinding,
 } from "./rules/finding";
-import { findCornersAimedByPiece } from "./rules/sharpCorners";
+import { findCornersAimedByPiece, findSharpCorners } from "./rules/sharpCorners";
 
 type Rule = (piece: Piece, room: RoomModel) => ItemFinding[];
 
@@ -35,8 +35,17 @@ export function getItemFindings(layout: PlanLayout, item: FurnitureItem): ItemFi
 }
 
 /** The findings of every piece in the region `roomId`, each once. */
-export function getFurnitureFindings(layout: PlanLayout, roomId: string | null): ItemFinding[] {
+function getFurnitureFindings(layout: PlanLayout, roomId: string | null): ItemFinding[] {
   return getRegionItems(layout, roomId).flatMap((item) => checkItem(layout, item, [applyRules]));
+}
+
+export function findCornersAimedAt(
+  layout: PlanLayout,
+  items: readonly FurnitureItem[],
+): CornerFinding[] {
+  return items
+    .flatMap((item) => checkItem(layout, item, [findSharpCorners]))
+    .filter(isCornerFinding);
 }
 
 /** The findings about the room `roomId` itself, or about every room when it is null. */

@@ -1,6 +1,11 @@
 import { polygonArea, polygonCentroid, polygonContains } from "d3-polygon";
 import type { Point } from "./point";
-import { getDistanceBetweenSegments, getDistanceToSegment, type Segment } from "./segment";
+import {
+  areBoundsWithin,
+  getDistanceBetweenSegments,
+  getDistanceToSegment,
+  type Segment,
+} from "./segment";
 
 /** Vertices in order, without a repeat of the first at the end. */
 export type Polygon = readonly Point[];
@@ -47,6 +52,12 @@ function isFoldedBack(edge: Segment, nextEdge: Segment): boolean {
   );
 }
 
+function areEdgesTouching(a: Segment, b: Segment): boolean {
+  return (
+    areBoundsWithin(a, b, CONTACT_DISTANCE) && getDistanceBetweenSegments(a, b) < CONTACT_DISTANCE
+  );
+}
+
 /** True when `polygon` has three or more vertices and its edges meet only at shared vertices. */
 export function isSimplePolygon(polygon: Polygon): boolean {
   const edges = getPolygonEdges(polygon);
@@ -54,8 +65,6 @@ export function isSimplePolygon(polygon: Polygon): boolean {
   return edges.every((edge, index) => {
     if (isFoldedBack(edge, edges[(index + 1) % edges.length])) return false;
     const nonAdjacentEdges = edges.slice(index + 2, index === 0 ? -1 : undefined);
-    return nonAdjacentEdges.every(
-      (other) => getDistanceBetweenSegments(edge, other) >= CONTACT_DISTANCE,
-    );
+    return !nonAdjacentEdges.some((other) => areEdgesTouching(edge, other));
   });
 }
