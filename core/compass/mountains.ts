@@ -1,3 +1,4 @@
+import { getCyclicItem } from "../math/cycle";
 import type { ElementType } from "../plan/planSchema";
 import type { LabelLanguage } from "../settings/settingsSchema";
 import { getDirection, MOUNTAIN_COUNT } from "./bearing";
@@ -50,9 +51,9 @@ export function getMountainAtBearing(bearingDeg: number): Mountain {
   return MOUNTAINS[getDirection(bearingDeg).mountainIndex];
 }
 
-/** The mountain `offset` steps clockwise from `mountainIndex`. `offset` is from -24 upwards. */
+/** The mountain `offset` steps clockwise from `mountainIndex`. */
 export function getOffsetMountain(mountainIndex: number, offset: number): Mountain {
-  return MOUNTAINS[(mountainIndex + offset + MOUNTAIN_COUNT) % MOUNTAIN_COUNT];
+  return getCyclicItem(MOUNTAINS, mountainIndex + offset);
 }
 
 export function getOppositeMountain(mountainIndex: number): Mountain {

@@ -1,4 +1,5 @@
 import { polygonArea, polygonCentroid, polygonContains } from "d3-polygon";
+import { getCyclicItem } from "../math/cycle";
 import type { Point } from "./point";
 import {
   areBoundsWithin,
@@ -41,7 +42,7 @@ export function isPointInPolygon(point: Point, polygon: Polygon): boolean {
 
 /** Edge `i` runs from vertex `i` to the next vertex. */
 export function getPolygonEdges(polygon: Polygon): Segment[] {
-  return polygon.map((vertex, index) => [vertex, polygon[(index + 1) % polygon.length]]);
+  return polygon.map((vertex, index) => [vertex, getCyclicItem(polygon, index + 1)]);
 }
 
 /** True when consecutive edges overlap, or either has no length. */
@@ -63,7 +64,7 @@ export function isSimplePolygon(polygon: Polygon): boolean {
   const edges = getPolygonEdges(polygon);
   if (edges.length < 3) return false;
   return edges.every((edge, index) => {
-    if (isFoldedBack(edge, edges[(index + 1) % edges.length])) return false;
+    if (isFoldedBack(edge, getCyclicItem(edges, index + 1))) return false;
     const nonAdjacentEdges = edges.slice(index + 2, index === 0 ? -1 : undefined);
     return !nonAdjacentEdges.some((other) => areEdgesTouching(edge, other));
   });

@@ -1,4 +1,5 @@
 import { clampNumber } from "../math/scalar";
+import { getSum } from "../math/statistics";
 import {
   getCrossProduct,
   getDistance,
@@ -81,7 +82,7 @@ export function getPathSegments(path: readonly Point[]): Segment[] {
 }
 
 export function getTotalLength(segments: readonly Segment[]): number {
-  return segments.reduce((total, segment) => total + getSegmentLength(segment), 0);
+  return getSum(segments.map(getSegmentLength));
 }
 
 /** Compares bounding boxes, to reject distant pairs before an exact test. */

@@ -43,6 +43,6 @@ export function createNorthEstimate(fit: FieldFit): NorthEstimate {
   };
 }
 
-export function isHeadingUnstable({ accuracyDeg }: NorthEstimate): boolean {
+export function isHeadingUnstable({ accuracyDeg }: Pick<NorthEstimate, "accuracyDeg">): boolean {
   return accuracyDeg > MAX_STABLE_ACCURACY_DEG;
 }

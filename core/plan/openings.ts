@@ -6,6 +6,7 @@ import {
   type Segment,
 } from "../geometry/segment";
 import { clampNumber, findMinimum } from "../math/scalar";
+import { getSum } from "../math/statistics";
 import { createId } from "../space/createId";
 import { getElementPosition, getElementSegment } from "./elementGeometry";
 import { getRegionElements } from "./elements";
@@ -71,7 +72,7 @@ export function refitOpenings(wall: Segment, openings: readonly PlanElement[]): 
     getDistanceToSegment(point, wall) < ON_WALL_DISTANCE_M;
   if (openings.every(({ geometry }) => geometry.every(isOnWall))) return [...openings];
 
-  const totalWidth = openings.reduce((sum, opening) => sum + getOpeningWidth(opening), 0);
+  const totalWidth = getSum(openings.map(getOpeningWidth));
   const ratioPerMetre = 1 / Math.max(totalWidth, getSegmentLength(wall));
   let unplacedRatio = totalWidth * ratioPerMetre;
   let endRatio = 0;

@@ -1,6 +1,7 @@
+import { getBoundsCentre } from "../geometry/bounds";
 import { ORIGIN, type Point } from "../geometry/point";
 import { getPolygonCentroid, isPointInPolygon, type Polygon } from "../geometry/polygon";
-import { convertPixelToPlan, getImagePlacement } from "./imagePlacement";
+import { getImageBounds } from "./imagePlacement";
 import type { FloorPlan } from "./planSchema";
 
 /** The whole plan (`roomId` null) or one of its rooms. Both are read by the same rules. */
@@ -31,9 +32,8 @@ export function updateRegion(
 /** The area centroid of `outline`, or the centre of the plan's image when `outline` is empty. */
 export function getDefaultCentre(plan: FloorPlan, outline: Polygon): Point {
   if (outline.length > 0) return getPolygonCentroid(outline);
-  const placement = getImagePlacement(plan);
-  if (!placement) return ORIGIN;
-  return convertPixelToPlan({ x: placement.widthPx / 2, y: placement.heightPx / 2 }, placement);
+  const imageBounds = getImageBounds(plan);
+  return imageBounds ? getBoundsCentre(imageBounds) : ORIGIN;
 }
 
 /** The centroid of a U-shaped or thin L-shaped outline lies outside it. */

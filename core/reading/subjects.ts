@@ -1,5 +1,6 @@
 import { getOffsetMountain } from "../compass/mountains";
 import { getDistance } from "../geometry/point";
+import { getCyclicItem } from "../math/cycle";
 import { getElementPosition, isOpening } from "../plan/elementGeometry";
 import { getRegionElements } from "../plan/elements";
 import { getClosestWall } from "../plan/openings";
@@ -48,6 +49,6 @@ export function getAdjacentSubject(
   }
   const element = getSubjectElement(document, subject.elementId);
   const elements = getElementsInReadingOrder(document, element.roomId);
-  const index = (elements.indexOf(element) + step + elements.length) % elements.length;
-  return { kind: "element", elementId: elements[index].id };
+  const { id } = getCyclicItem(elements, elements.indexOf(element) + step);
+  return { kind: "element", elementId: id };
 }

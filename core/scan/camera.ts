@@ -2,6 +2,7 @@ import { mat3, mat4, quat, vec3 } from "gl-matrix";
 import { toRadians } from "../geometry/angle";
 import type { Point } from "../geometry/point";
 import type { Size } from "../geometry/size";
+import { toVector3 } from "../north/orientation";
 import { toFloorPoint } from "./floor";
 import type { DevicePose, Matrix4, Vector3 } from "./frame";
 
@@ -50,10 +51,8 @@ export function getViewRay(view: CameraView, screenPoint: Point): Ray {
   // Clip x, y and w determine a world point, so the platforms' differing z ranges do not matter.
   const clipToWorld = mat3.invert([], [m[0], m[1], m[3], m[4], m[5], m[7], m[8], m[9], m[11]]);
   if (!clipToWorld) throw new Error("view.viewProjection is singular");
-  const toWorldVector = (clip: Vector3): Vector3 => {
-    const [x, y, z] = vec3.transformMat3([], clip, clipToWorld);
-    return [x, y, z];
-  };
+  const toWorldVector = (clip: Vector3): Vector3 =>
+    toVector3(vec3.transformMat3([], clip, clipToWorld));
   return {
     origin: toWorldVector([-m[12], -m[13], -m[15]]),
     direction: toWorldVector([

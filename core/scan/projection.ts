@@ -1,5 +1,6 @@
 import type { Point } from "../geometry/point";
 import type { Segment } from "../geometry/segment";
+import { getCyclicItem } from "../math/cycle";
 import type { CameraView } from "./camera";
 import type { Vector3 } from "./frame";
 
@@ -59,7 +60,7 @@ export function projectPolygon(view: CameraView, vertices: readonly Vector3[]): 
   const clipPoints = vertices.map((vertex) => toClipPoint(view, vertex));
   const screenPoints: Point[] = [];
   clipPoints.forEach((current, index) => {
-    const next = clipPoints[(index + 1) % clipPoints.length];
+    const next = getCyclicItem(clipPoints, index + 1);
     if (isInFront(current)) screenPoints.push(toScreenPoint(view, current));
     if (isInFront(current) !== isInFront(next)) {
       screenPoints.push(toScreenPoint(view, intersectNearPlane(current, next)));

@@ -1,6 +1,6 @@
 import { rotatePoint } from "../geometry/angle";
-import { intersectLines } from "../geometry/line";
-import { getCrossProduct, getDotProduct, type Point } from "../geometry/point";
+import { areParallel, intersectLines } from "../geometry/line";
+import { getDotProduct, type Point } from "../geometry/point";
 import { getPolygonEdges, isSimplePolygon, type Polygon } from "../geometry/polygon";
 import {
   getClosestPointOnSegment,
@@ -9,15 +9,16 @@ import {
   type Segment,
 } from "../geometry/segment";
 import { getAxisDeviation, getDominantAxis, isNearAxis } from "../geometry/wallAxis";
+import { getCyclicItem } from "../math/cycle";
 
-/** The sine of 20°. The intersection of lines at a shallower angle is too sensitive to use. */
-const MIN_INTERSECTION_SINE = 0.34;
+/** The intersection of lines at a shallower angle is too sensitive to use. */
+const MIN_INTERSECTION_ANGLE_DEG = 20;
 
 /** Drops each vertex between two walls that squaring would make collinear. */
 function removeStraightVertices(outline: Polygon, axisDeg: number): Point[] {
   const walls = getPolygonEdges(outline);
   return outline.filter((_, index) => {
-    const adjacentWalls = [walls[(index + walls.length - 1) % walls.length], walls[index]];
+    const adjacentWalls = [getCyclicItem(walls, index - 1), walls[index]];
     const [incoming, outgoing] = adjacentWalls.map(getSegmentDirection);
     const areBothSquared = adjacentWalls.every((wall) => isNearAxis(wall, axisDeg));
     return !(areBothSquared && getDotProduct(incoming, outgoing) > Math.SQRT1_2);
@@ -31,8 +32,7 @@ function rotateOntoAxis(wall: Segment, axisDeg: number): Segment {
 }
 
 function getJunction(incoming: Segment, outgoing: Segment, axisDeg: number): Point {
-  const sine = getCrossProduct(getSegmentDirection(incoming), getSegmentDirection(outgoing));
-  if (Math.abs(sine) < MIN_INTERSECTION_SINE) {
+  if (areParallel(incoming, outgoing, MIN_INTERSECTION_ANGLE_DEG)) {
     return isNearAxis(incoming, axisDeg)
       ? getClosestPointOnSegment(outgoing[0], incoming)
       : getClosestPointOnSegment(incoming[1], outgoing);
@@ -50,7 +50,7 @@ export function squareOutline(outline: Polygon): Polygon {
     isNearAxis(wall, axisDeg) ? rotateOntoAxis(wall, axisDeg) : wall,
   );
   const squared = walls.map((wall, index) =>
-    getJunction(walls[(index + walls.length - 1) % walls.length], wall, axisDeg),
+    getJunction(getCyclicItem(walls, index - 1), wall, axisDeg),
   );
   return isSimplePolygon(squared) ? squared : outline;
 }

@@ -1,11 +1,9 @@
-import { quat } from "gl-matrix";
-import { toRadians } from "../geometry/angle";
 import { ORIGIN, type Point } from "../geometry/point";
-import { toUnitQuaternion } from "../north/orientation";
 import { createViewProjection } from "../scan/camera";
 import { toWorldPoint } from "../scan/floor";
 import type { ArFrame } from "../scan/frame";
 import { createArView, type TrackedView } from "../scan/trackedView";
+import { createOrientation } from "./syntheticWalk";
 
 export const TEST_VIEW_SIZE = { width: 390, height: 844 };
 
@@ -15,10 +13,9 @@ export function createTestFrame(
   pitchDeg: number,
   position: Point = ORIGIN,
 ): ArFrame {
-  const yaw = quat.rotateY([], [0, 0, 0, 1], -toRadians(yawDeg));
   const pose = {
     position: toWorldPoint(position, 1.5),
-    orientation: toUnitQuaternion(quat.rotateX([], yaw, toRadians(pitchDeg))),
+    orientation: createOrientation(yawDeg, pitchDeg),
   };
   const viewProjection = createViewProjection(pose, TEST_VIEW_SIZE);
   return { ...pose, viewProjection, timestampMs: 0, tracking: "normal", floorHeight: 0 };

@@ -2,6 +2,7 @@ import { execFileSync } from "node:child_process";
 import { cpSync, existsSync, mkdtempSync, rmSync, symlinkSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
+import { EXPO_ENVIRONMENT } from "../runExpo";
 
 /** The workspaces from which an app is built. */
 export const APP_WORKSPACES = ["frontend", "dev"];
@@ -34,7 +35,7 @@ function runTool(workspaceDirectory: string, args: readonly string[]): string {
   return execFileSync("npx", ["--no", "--", ...args], {
     cwd: workspaceDirectory,
     encoding: "utf8",
-    env: { ...process.env, CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+    env: { ...process.env, ...EXPO_ENVIRONMENT, CI: "1" },
     stdio: "pipe",
   });
 }

@@ -1,6 +1,7 @@
 import { getPlanAngle, normalizeAngle } from "../../geometry/angle";
 import { addPoints, getDistance, scalePoint } from "../../geometry/point";
 import { getPolygonCentroid } from "../../geometry/polygon";
+import { getSum } from "../../math/statistics";
 import { getEnvelope } from "../footprint";
 import type { FurnitureItem } from "../furnitureSchema";
 import { getBoxPoint } from "../geometry/box";
@@ -45,7 +46,7 @@ function getWallPoses(item: FurnitureItem, wall: Ray): { rotationDeg: number; di
 }
 
 function getWallCandidates(item: FurnitureItem, { walls }: RoomModel): Candidate[] {
-  const perimeter = walls.reduce((total, { length }) => total + length, 0);
+  const perimeter = getSum(walls.map(({ length }) => length));
   const step = Math.max(WALL_STEP_M, perimeter / MAX_WALL_POSITIONS);
   return walls.flatMap((wall) => {
     const offsets = createOffsets((wall.length - item.width) / 2 - WALL_GAP_M, step);

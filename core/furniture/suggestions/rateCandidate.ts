@@ -1,4 +1,5 @@
 import type { Mansion } from "../../layers/charts/eightMansions";
+import { getSum } from "../../math/statistics";
 import { createPiece, type Piece } from "../room/piece";
 import type { RoomModel } from "../room/roomModel";
 import { applyRules } from "../rules/applyRules";
@@ -42,7 +43,7 @@ function getPenalty(finding: ItemFinding): number {
 }
 
 function sumPenalties(findings: readonly ItemFinding[]): number {
-  return findings.reduce((total, finding) => total + getPenalty(finding), 0);
+  return getSum(findings.map(getPenalty));
 }
 
 /** Applies the piece's own rules only, so `penalty` is a lower bound. */

@@ -1,6 +1,7 @@
 import { getDistance } from "../../geometry/point";
 import { getPolygonEdges, type Polygon } from "../../geometry/polygon";
 import { getDistanceToSegment, getSegmentLength, getSegmentMidpoint } from "../../geometry/segment";
+import { getCyclicItem } from "../../math/cycle";
 import type { SuggestedOpening } from "../../tracing/types";
 import { placeOpening } from "../edits/openingEdits";
 import { getElementPosition, getElementSegment, isOpening } from "../elementGeometry";
@@ -55,7 +56,7 @@ export function getReviewedSuggestion(
   pendingSuggestions: readonly SuggestedOpening[],
 ): SuggestedOpening | undefined {
   if (mode.kind !== "review" || pendingSuggestions.length === 0) return undefined;
-  return pendingSuggestions[mode.suggestionIndex % pendingSuggestions.length];
+  return getCyclicItem(pendingSuggestions, mode.suggestionIndex);
 }
 
 export function acceptSuggestions(

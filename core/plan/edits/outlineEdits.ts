@@ -1,9 +1,11 @@
 import { areParallel, intersectLines } from "../../geometry/line";
 import { addPoints, getDistance, scalePoint, type Point } from "../../geometry/point";
+import { getPolygonEdges } from "../../geometry/polygon";
 import {
   getDistanceToSegment,
   getProjectionRatio,
   getRightNormal,
+  getSegmentLength,
   type Segment,
 } from "../../geometry/segment";
 import { getElementPosition, getElementSegment } from "../elementGeometry";
@@ -60,9 +62,8 @@ function removeFirstNode([removed, ...nodes]: readonly OutlineNode[]): OutlineNo
 
 /** Removes walls that have shrunk to a point, and any corner that this leaves in a straight wall. */
 function removeCollapsedWalls(nodes: OutlineNode[]): OutlineNode[] {
-  const index = nodes.findIndex(
-    ({ point }, i) => getDistance(point, nodes[(i + 1) % nodes.length].point) < CONTACT_DISTANCE_M,
-  );
+  const walls = getPolygonEdges(nodes.map(({ point }) => point));
+  const index = walls.findIndex((wall) => getSegmentLength(wall) < CONTACT_DISTANCE_M);
   if (index < 0 || nodes.length <= 3) return nodes;
 
   const [collapsed, next, ...rest] = rotateNodes(nodes, index);

@@ -1,5 +1,6 @@
 import type { Point } from "../../geometry/point";
 import { toCounterClockwise } from "../../geometry/polygon";
+import { getCyclicItem } from "../../math/cycle";
 import { createId } from "../../space/createId";
 import { isOpening } from "../elementGeometry";
 import { getRegionElements } from "../elements";
@@ -67,9 +68,9 @@ function createOutlineElements(
   ): PlanElement => ({ id, planId, roomId, type, geometry, label });
 
   return getNumberingOrder(nodes).flatMap((index) => {
-    const previous = nodes[(index + nodes.length - 1) % nodes.length];
+    const previous = getCyclicItem(nodes, index - 1);
     const node = nodes[index];
-    const next = nodes[(index + 1) % nodes.length];
+    const next = getCyclicItem(nodes, index + 1);
     return [
       createElement("corner", node.corner, [previous.point, node.point, next.point]),
       createElement("wall", previous.wall, [previous.point, node.point]),
@@ -87,7 +88,7 @@ export function writeOutlineNodes(
   const region = getRegion(layout.plan, roomId);
   const centre = region.isCentreManual ? region.centre : getDefaultCentre(layout.plan, outline);
   const openings = nodes.flatMap((node, index) =>
-    refitOpenings([node.point, outline[(index + 1) % outline.length]], node.openings),
+    refitOpenings([node.point, getCyclicItem(outline, index + 1)], node.openings),
   );
   const openingsById = new Map(openings.map((opening) => [opening.id, opening]));
   return {

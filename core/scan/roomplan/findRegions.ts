@@ -5,6 +5,7 @@ import {
   type Polygon,
 } from "../../geometry/polygon";
 import { getDistanceToSegment, getTotalLength, type Segment } from "../../geometry/segment";
+import { getCyclicItem } from "../../math/cycle";
 import { bridgeFreeEnds } from "./bridgeFreeEnds";
 import { encloseOpenWalls } from "./encloseOpenWalls";
 import { findBoundary, selectContainedWalls } from "./findBoundary";
@@ -27,10 +28,9 @@ export interface Regions {
 function removeCollinearVertices(polygon: Polygon): Polygon {
   const vertices = toCounterClockwise(polygon);
   while (vertices.length > 3) {
-    const depths = getPolygonEdges(vertices).map(([vertex, next], index) => {
-      const previous = vertices[(index + vertices.length - 1) % vertices.length];
-      return getDistanceToSegment(vertex, [previous, next]);
-    });
+    const depths = getPolygonEdges(vertices).map(([vertex, next], index) =>
+      getDistanceToSegment(vertex, [getCyclicItem(vertices, index - 1), next]),
+    );
     const minDepth = Math.min(...depths);
     if (minDepth >= MIN_CORNER_DEPTH_M) break;
     vertices.splice(depths.indexOf(minDepth), 1);

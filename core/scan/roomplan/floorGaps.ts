@@ -12,6 +12,7 @@ import {
   getSegmentMidpoint,
   type Segment,
 } from "../../geometry/segment";
+import { getSum } from "../../math/statistics";
 import { JOIN_DISTANCE_M, MAX_WALL_THICKNESS_M } from "./joinWalls";
 import { findEnclosures } from "./planarGraph";
 
@@ -49,7 +50,7 @@ export function getUncoveredParts(edge: Segment, walls: readonly Segment[]): Seg
 /** The parts of the floors' edges where no wall was captured. */
 export function findFloorGaps(floors: readonly Polygon[], walls: readonly Segment[]): Segment[] {
   const { faces } = findEnclosures(walls);
-  const enclosedArea = faces.reduce((total, face) => total + getPolygonArea(face), 0);
+  const enclosedArea = getSum(faces.map(getPolygonArea));
   // For several rooms, RoomPlan can report a floor that is only their bounding rectangle.
   const isBoundingRectangle = (floor: Polygon): boolean =>
     floor.length === 4 && enclosedArea > MAX_ENCLOSED_RATIO * getPolygonArea(floor);

@@ -10,6 +10,7 @@ import {
   isNearSegment,
   type Segment,
 } from "../../geometry/segment";
+import { getCyclicItem } from "../../math/cycle";
 
 /** Points closer than this are one vertex. */
 export const VERTEX_TOLERANCE_M = 0.01;
@@ -93,8 +94,7 @@ function traceCycles(start: Vertex, second: Vertex): Polygon[] {
     const repeatIndex = path.indexOf(to);
     if (repeatIndex >= 0) cycles.push(path.splice(repeatIndex).map(({ point }) => point));
     path.push(to);
-    const nextIndex = (to.neighbours.indexOf(from) + 1) % to.neighbours.length;
-    [from, to] = [to, to.neighbours[nextIndex]];
+    [from, to] = [to, getCyclicItem(to.neighbours, to.neighbours.indexOf(from) + 1)];
   }
   return cycles.filter((cycle) => cycle.length >= 3);
 }

@@ -3,6 +3,7 @@ import { toRadians } from "../../geometry/angle";
 import { getDistance, type Point } from "../../geometry/point";
 import { getPathSegments, type Segment } from "../../geometry/segment";
 import { findMinimum } from "../../math/scalar";
+import { toVector3 } from "../../north/orientation";
 import { toFloorPoint } from "../floor";
 import type { Vector3 } from "../frame";
 import type { CapturedBox, CapturedSurface } from "./capturedRoom";
@@ -12,8 +13,7 @@ const MAX_CHORD_ANGLE_RAD = toRadians(15);
 const ARC_POSITION_TOLERANCE_M = 0.3;
 
 function transformToWorld({ transform }: CapturedBox, local: Vector3): Vector3 {
-  const [x, y, z] = vec3.transformMat4([], local, transform);
-  return [x, y, z];
+  return toVector3(vec3.transformMat4([], local, transform));
 }
 
 export function getFloorPoint(box: CapturedBox, local: Vector3 = [0, 0, 0]): Point {

@@ -13,7 +13,7 @@ import {
   subtractPoints,
   type Point,
 } from "@roomrose/core/geometry/point";
-import { toUnitQuaternion } from "@roomrose/core/north/orientation";
+import { createYawRotation, toUnitQuaternion } from "@roomrose/core/north/orientation";
 import { toWorldPoint } from "@roomrose/core/scan/floor";
 import type { DevicePose } from "@roomrose/core/scan/frame";
 import { quat } from "gl-matrix";
@@ -38,7 +38,7 @@ const EASE_OUT_S = 0.25;
 
 export function getStancePose({ body, yawDeg, pitchDeg }: Stance, floorHeight = 0): DevicePose {
   const phone = addPoints(body, scalePoint(getUnitVector(yawDeg), REACH_M));
-  const yaw = quat.rotateY([], [0, 0, 0, 1], -toRadians(yawDeg));
+  const yaw = createYawRotation(yawDeg);
   return {
     position: toWorldPoint(phone, floorHeight + PHONE_HEIGHT_M),
     orientation: toUnitQuaternion(quat.rotateX([], yaw, toRadians(pitchDeg))),

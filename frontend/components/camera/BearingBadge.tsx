@@ -27,9 +27,9 @@ function describeBearing({ view }: CameraState, north: NorthMeasurement | null):
 
 function getTone(north: NorthMeasurement | null): Tone {
   if (!north) return "neutral";
-  const { source, planNorthAngleDeg, accuracyDeg } = north;
-  const estimate = { magneticNorthAngleDeg: planNorthAngleDeg, accuracyDeg: accuracyDeg ?? 0 };
-  if (source === "magnetic" || isHeadingUnstable(estimate)) return "warning";
+  const { source, accuracyDeg } = north;
+  const isUnstable = isHeadingUnstable({ accuracyDeg: accuracyDeg ?? 0 });
+  if (source === "magnetic" || isUnstable) return "warning";
   return source === "true" ? "success" : "info";
 }
 

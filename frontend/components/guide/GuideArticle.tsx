@@ -1,3 +1,4 @@
+import { getCyclicItem } from "@roomrose/core/math/cycle";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../styles/theme";
@@ -17,8 +18,7 @@ interface Props {
 export function GuideArticle({ topicId, onOpenTopic }: Readonly<Props>): ReactNode {
   const [mountainIndex, setMountainIndex] = useState(0);
   const mountainProps = { mountainIndex, onSelect: setMountainIndex };
-  const nextTopicId =
-    GUIDE_TOPIC_IDS[(GUIDE_TOPIC_IDS.indexOf(topicId) + 1) % GUIDE_TOPIC_IDS.length];
+  const nextTopicId = getCyclicItem(GUIDE_TOPIC_IDS, GUIDE_TOPIC_IDS.indexOf(topicId) + 1);
   return (
     <ArticleLayout
       title={GUIDE_TOPICS[topicId].title}

@@ -2,6 +2,7 @@ import { formatBearing } from "@roomrose/core/compass/bearing";
 import { MOUNTAINS } from "@roomrose/core/compass/mountains";
 import { drawSelectedElement } from "@roomrose/core/drawing/drawSelection";
 import { builtYearField } from "@roomrose/core/layers/homeFacing";
+import { getCyclicItem } from "@roomrose/core/math/cycle";
 import { getElementCaption } from "@roomrose/core/reading/reading";
 import { formatMountain } from "@roomrose/core/reading/wording";
 import type { SpaceDocument, SpaceElement } from "@roomrose/core/space/documentSchema";
@@ -35,8 +36,7 @@ export function HomeDialog({ document, candidates, onClose }: Readonly<Props>): 
   useChangeAnnouncement(`${caption} ${facingText}`);
 
   function selectAdjacentCandidate(step: 1 | -1): void {
-    const index = (candidates.indexOf(element) + step + candidates.length) % candidates.length;
-    setFacingElementId(candidates[index].id);
+    setFacingElementId(getCyclicItem(candidates, candidates.indexOf(element) + step).id);
   }
 
   async function saveHome(builtYear: number): Promise<void> {

@@ -1,4 +1,5 @@
-import { getDistanceToSegment } from "@roomrose/core/geometry/segment";
+import { isNearSegment } from "@roomrose/core/geometry/segment";
+import { JOIN_DISTANCE_M } from "@roomrose/core/scan/roomplan/joinWalls";
 import type { Surface } from "@roomrose/core/scan/surfaces";
 import type { CaptureInstruction } from "../../lib/scanner/scanner";
 
@@ -11,14 +12,10 @@ const INSTRUCTION_HINTS: Record<CaptureInstruction, string | null> = {
   lowTexture: "Point at a corner or some furniture",
 };
 
-const JOINT_DISTANCE_M = 0.3;
-
 function areWallsJoined(walls: readonly Surface[]): boolean {
   return walls.every((wall) =>
     wall.segment.every((end) =>
-      walls.some(
-        (other) => other !== wall && getDistanceToSegment(end, other.segment) <= JOINT_DISTANCE_M,
-      ),
+      walls.some((other) => other !== wall && isNearSegment(end, other.segment, JOIN_DISTANCE_M)),
     ),
   );
 }
