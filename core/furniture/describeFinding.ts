@@ -2,13 +2,13 @@ import { getRegionName } from "../plan/describeRegion";
 import { getElementName, getRegionElements } from "../plan/elements";
 import type { PlanLayout } from "../plan/layout";
 import type { PlanElement } from "../plan/planSchema";
+import { findRoomIdAt } from "../plan/roomLookup";
 import type { LengthUnit } from "../settings/settingsSchema";
 import { capitalizeText } from "../text/format";
 import { formatLength } from "../units/length";
 import { getKindNoun, getOtherItemNoun } from "./catalogue";
 import type { FurnitureKind } from "./furnitureSchema";
 import { getRayPoint } from "./geometry/ray";
-import { findRoomIdAt } from "./itemRegion";
 import type { AlignmentFinding, CornerFinding, Finding } from "./rules/finding";
 
 export interface FindingText {

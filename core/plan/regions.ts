@@ -14,6 +14,11 @@ export function getRegion(plan: FloorPlan, roomId: string | null): Region {
   return room;
 }
 
+/** Falls back to the whole plan once an edit or a sync has removed the room. */
+export function resolveRoomId(plan: FloorPlan, roomId: string | null): string | null {
+  return plan.rooms.some(({ id }) => id === roomId) ? roomId : null;
+}
+
 /** `roomId` followed, when it is null (the whole plan), by the id of every room. */
 export function getRegionIds(plan: FloorPlan, roomId: string | null): (string | null)[] {
   return roomId === null ? [null, ...plan.rooms.map(({ id }) => id)] : [roomId];

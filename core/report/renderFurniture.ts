@@ -7,8 +7,9 @@ import { drawDoorNumbers, drawItemNumbers } from "../furniture/drawing/drawNumbe
 import { getRegionDrawbacks, getRoomFindings } from "../furniture/findings";
 import type { FurnitureItem } from "../furniture/furnitureSchema";
 import { getItemReading } from "../furniture/itemReading";
-import { findRoomIdAt, getRegionItems } from "../furniture/itemRegion";
+import { getRegionItems } from "../furniture/itemRegion";
 import { getRegionName } from "../plan/describeRegion";
+import { findRoomIdAt } from "../plan/roomLookup";
 import { formatMountain } from "../reading/wording";
 import { formatLength } from "../units/length";
 import type { ExportRequest } from "./exportRequest";

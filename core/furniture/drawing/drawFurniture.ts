@@ -6,11 +6,11 @@ import { isPointInPolygon } from "../../geometry/polygon";
 import { clampNumber } from "../../math/scalar";
 import type { FloorPlan } from "../../plan/planSchema";
 import { getRegion } from "../../plan/regions";
+import { findRoomIdAt } from "../../plan/roomLookup";
 import { createItem } from "../catalogue";
 import { getChairs, getEnvelope, getFootprint } from "../footprint";
 import type { FurnitureItem, FurnitureKind } from "../furnitureSchema";
 import { getBoxCorners, getBoxPoint, type Box } from "../geometry/box";
-import { findRoomIdAt } from "../itemRegion";
 import { createSymbolPen } from "./symbolPen";
 import { createOutlinePath, SYMBOL_FACTORIES, type PlanSymbol } from "./symbols";
 

@@ -1,6 +1,7 @@
 import { rotatePoint } from "../../geometry/angle";
 import { addPoints } from "../../geometry/point";
 import { addRoom } from "../../plan/outline";
+import { findRoomIdAt } from "../../plan/roomLookup";
 import { createFurnishedLayout, createTestItem } from "../../testing/furnitureFixtures";
 import {
   createBedroomLayout,
@@ -10,7 +11,6 @@ import {
 } from "../../testing/planFixtures";
 import { describeItem } from "../describeItem";
 import { getItemDirection } from "../itemReading";
-import { findRoomIdAt } from "../itemRegion";
 import { getSurroundings } from "../room/roomModel";
 import { findItemAt } from "./hitTest";
 import { createHandleDrag, createMoveDrag, getHandlePoints } from "./itemDrag";

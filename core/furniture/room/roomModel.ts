@@ -1,7 +1,7 @@
 import type { PlanLayout } from "../../plan/layout";
+import { findRoomIdAt } from "../../plan/roomLookup";
 import { isObstacleFor, type FixedObject } from "../fixedObject";
 import type { FurnitureItem } from "../furnitureSchema";
-import { findRoomIdAt } from "../itemRegion";
 import { createTableBeams, type Beam } from "./beams";
 import { createPiece, hasSharpCorners, type Piece } from "./piece";
 import { createRoomShell, type RoomShell } from "./roomShell";

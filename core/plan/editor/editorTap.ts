@@ -1,10 +1,10 @@
 import { getDistance, type Point } from "../../geometry/point";
-import { getPolygonArea, isPointInPolygon } from "../../geometry/polygon";
 import { getDistanceToSegment } from "../../geometry/segment";
 import { findMinimum } from "../../math/scalar";
 import { moveCentre } from "../edits/centre";
 import { getRegionElements } from "../elements";
 import { findElementAt, findPointIndexAt } from "../hitTest";
+import { findRoomIdAt } from "../roomLookup";
 import {
   applyEdit,
   createElementMode,
@@ -57,11 +57,8 @@ function selectAt(state: EditorState, point: Point, context: TouchContext): Edit
   }
   if (element) return { ...state, mode: createElementMode(element) };
   if (state.mode.kind !== "overview") return { ...state, mode: OVERVIEW_MODE };
-  const room = findMinimum(
-    state.layout.plan.rooms.filter(({ outline }) => isPointInPolygon(point, outline)),
-    ({ outline }) => getPolygonArea(outline),
-  );
-  if (room) return { ...state, roomId: room.id };
+  const roomId = findRoomIdAt(state.layout.plan, point);
+  if (roomId !== null) return { ...state, roomId };
   const outerElement = findElementAt(
     getRegionElements(state.layout.elements, null),
     point,

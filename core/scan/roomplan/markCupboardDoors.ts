@@ -1,8 +1,8 @@
-import { findRoomIdAt } from "../../furniture/itemRegion";
 import { getRegionElements } from "../../plan/elements";
 import type { PlanLayout } from "../../plan/layout";
 import { getOpeningWidth } from "../../plan/openings";
 import type { PlanElement } from "../../plan/planSchema";
+import { findRoomIdAt } from "../../plan/roomLookup";
 
 const MAX_ROOM_DOOR_WIDTH_M = 1;
 

@@ -1,3 +1,4 @@
+import { resolveRoomId } from "@roomrose/core/plan/regions";
 import { isReadingBlocked } from "@roomrose/core/reading/directionReading";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import type { ReactNode } from "react";
@@ -15,8 +16,7 @@ export function ExportScreen({ navigation, route }: ScreenProps<"Export">): Reac
         <NorthRequiredPage onSetNorth={() => navigation.navigate("Recalibrate", { spaceId })} />
       );
     }
-    const hasRoom = document.plan.rooms.some(({ id }) => id === roomId);
-    return <SpaceExport document={document} roomId={hasRoom ? roomId : null} />;
+    return <SpaceExport document={document} roomId={resolveRoomId(document.plan, roomId)} />;
   }
 
   return <SpaceLoader spaceId={spaceId}>{renderExport}</SpaceLoader>;

@@ -1,4 +1,5 @@
 import { hasRealScale } from "@roomrose/core/plan/imagePlacement";
+import { resolveRoomId } from "@roomrose/core/plan/regions";
 import type { ReactNode } from "react";
 import { FurnitureEditor } from "../../components/furniture/FurnitureEditor";
 import { ScaleRequest } from "../../components/furniture/ScaleRequest";
@@ -13,7 +14,7 @@ export function FurnitureScreen({ navigation, route }: ScreenProps<"Furniture">)
         hasRealScale(document.plan) ? (
           <FurnitureEditor
             document={document}
-            roomId={roomId}
+            roomId={resolveRoomId(document.plan, roomId)}
             itemId={itemId}
             onDone={() => navigation.popTo("Viewer", { spaceId })}
           />

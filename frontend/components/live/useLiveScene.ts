@@ -1,4 +1,4 @@
-import { findRoomIdAt } from "@roomrose/core/furniture/itemRegion";
+import { findRoomIdAt } from "@roomrose/core/plan/roomLookup";
 import { convertFloorToPlan, type PlanAnchor } from "@roomrose/core/scan/floor";
 import { createLiveScene, type LiveScene } from "@roomrose/core/scan/overlay/liveScene";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";

@@ -1,5 +1,6 @@
 import type { FurnitureItem } from "@roomrose/core/furniture/furnitureSchema";
 import { getItemDirection } from "@roomrose/core/furniture/itemReading";
+import { resolveRoomId } from "@roomrose/core/plan/regions";
 import { isReadingBlocked } from "@roomrose/core/reading/directionReading";
 import type { PlanSelection } from "@roomrose/core/reading/planSelection";
 import type { ReadingSubject } from "@roomrose/core/reading/readingTypes";
@@ -46,7 +47,7 @@ export function useViewerSelection(document: SpaceDocument): ViewerSelection {
   return {
     ...resolved,
     mountainIndex: isReadingBlocked(document.compassMark) ? undefined : resolved.mountainIndex,
-    roomId: document.plan.rooms.some(({ id }) => id === roomId) ? roomId : null,
+    roomId: resolveRoomId(document.plan, roomId),
     selectRoom(nextRoomId) {
       setRoomId(nextRoomId);
       setSelection(null);
