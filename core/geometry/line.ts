@@ -8,7 +8,7 @@ import {
 } from "./point";
 import { getSegmentDirection, getSegmentLength, type Segment } from "./segment";
 
-// A segment stands for the infinite line through its endpoints.
+// A segment represents the infinite line through its endpoints.
 
 export function areParallel(a: Segment, b: Segment, toleranceDeg: number): boolean {
   const sine = getCrossProduct(getSegmentDirection(a), getSegmentDirection(b));

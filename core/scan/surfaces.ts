@@ -29,7 +29,7 @@ const TYPICAL_HEIGHTS: Record<Surface["kind"], readonly [bottom: number, top: nu
 
 /** A ray that passes this far below or above a surface still hits it. */
 const VERTICAL_MARGIN_M = 0.3;
-/** A door or window wins over a wall that is up to this much closer, since they are coplanar. */
+/** A door or window is coplanar with its wall, so it takes precedence within this depth. */
 const WALL_DEPTH_BIAS_M = 0.15;
 
 export function createSurface(

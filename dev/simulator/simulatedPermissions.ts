@@ -17,7 +17,7 @@ async function requestPermission(name: PermissionName): Promise<PermissionStatus
   return status;
 }
 
-/** Stands in for a visit to Settings that allows the camera or, if it is allowed, location. */
+/** Simulates a visit to Settings that allows the camera or, if it is allowed, location. */
 async function openSettings(): Promise<void> {
   const name = simulatorSettings.getState().camera === "granted" ? "location" : "camera";
   simulatorSettings.setState({ [name]: "granted" });

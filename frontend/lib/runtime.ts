@@ -29,7 +29,8 @@ async function loadLibrary({ openDatabase, files }: Services): Promise<SpaceLibr
   const [connection, existingFileNames] = await Promise.all([openDatabase(), files.listFiles()]);
   await migrateDatabase(connection);
   const library = new SpaceLibrary({ connection, files, getNow: () => new Date() });
-  // Removes what an interrupted import or scan left. Files written from now on are not listed.
+  // Removes what an interrupted import or scan left. It is safe not to wait: `existingFileNames`
+  // was listed before any screen could write a file, and the call never rejects.
   void library.deleteUnreferencedFiles(existingFileNames);
   return library;
 }

@@ -23,7 +23,7 @@ class NativeStatement {
   }
 }
 
-/** Stands for the disk, so that a database outlasts the connection that wrote it. */
+/** Simulates the disk, so that a database outlasts the connection that wrote it. */
 export const databasesByPath = new Map<string, Database>();
 
 class NativeDatabase {

@@ -105,7 +105,7 @@ export function fitField(observations: readonly FieldObservation[]): FieldFit {
     return system;
   };
 
-  // Starting from the median, not from the last fit, lets a walk outvote a disturbed start.
+  // Starting from the last fit instead of the median would keep the error of a disturbed start.
   const medianField = AXES.map((axis) => getMedian(observations.map(({ field }) => field[axis])));
   let solution = [...medianField, ...NO_SENSOR_ERRORS];
   let weights: number[] = [];

@@ -6,7 +6,7 @@ const FROZEN_REPEAT_MS = 5000;
 
 export type TrackedFrame = Pick<ArFrame, "timestampMs" | "position" | "orientation" | "tracking">;
 
-/** Hands out each valid camera pose once, and times how long the camera has been stalled. */
+/** Returns each valid camera pose once, and times how long the camera has been stalled. */
 export class FrameMonitor {
   private frameTimestampMs: number | null = null;
   private pose: DevicePose | null = null;

@@ -27,7 +27,7 @@ export interface YawRecord {
 /** Two consecutive records between which tracking may have jumped. */
 export type Candidate = readonly [before: YawRecord, after: YawRecord];
 
-/** The clockwise turn of the coordinates at a candidate, or null when the sensors do not bear it out. */
+/** The clockwise turn of the coordinates at a candidate, or null unless the sensors confirm it. */
 export function measureJump(
   records: readonly YawRecord[],
   [before, after]: Candidate,

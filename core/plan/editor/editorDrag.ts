@@ -80,7 +80,7 @@ export function startEditorDrag(
   if (mode.kind === "centre") return startCentreDrag(state, start, context.tolerance);
   if (mode.kind === "newRoom" || mode.kind === "newOpening") return null;
 
-  // The selection wins over its neighbours, which makes a small element in a crowd draggable.
+  // The selection takes precedence, so that a small element among others can be dragged.
   const selected = getSelectedElement(state);
   const preferred = selected && selected.type !== "wall" ? [selected] : [];
   const element =

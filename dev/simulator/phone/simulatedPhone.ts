@@ -3,7 +3,7 @@ import { moveTowards, type Stance } from "./stance";
 import { INITIAL_STANCE, type Waypoint } from "./tours";
 
 export const STEP_MS = 1000 / 30;
-/** A busy or worker page drops simulated time instead of emitting a long burst of steps. */
+/** A busy or hidden tab drops simulated time instead of emitting a long burst of steps. */
 const MAX_CATCH_UP_MS = 250;
 
 export interface PhoneStep {

@@ -61,7 +61,7 @@ export function EditorCanvas({ editor }: Readonly<{ editor: Editor }>): ReactNod
       },
       onEnd() {
         commitTouch(frame.finish());
-        // The preview stands in for the edit until React has drawn it.
+        // The preview stays visible until React has rendered the edit.
         requestAnimationFrame(hidePreview);
       },
       onCancel: hidePreview,

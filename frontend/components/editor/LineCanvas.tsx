@@ -24,7 +24,7 @@ import { PlanCanvas } from "../canvas/PlanCanvas";
 import type { CanvasDrag } from "../canvas/useCanvasGesture";
 
 // These ratios are shares of the radius of a fingertip.
-/** About 2 points: a smaller departure from upright or level is a slip, a larger one is meant. */
+/** About 2 points: a line that is closer to vertical or horizontal snaps to it. */
 const SNAP_RATIO = 0.1;
 const MIN_LENGTH_RATIO = 0.4;
 /** Dimension lines run close to walls, and a tap on one must not select the wall. */
