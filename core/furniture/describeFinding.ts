@@ -70,11 +70,10 @@ function describeAlignment(
 ): FindingText {
   const roomId = findRoomIdAt(layout.plan, getRayPoint(line, line.length / 2));
   const sentence = `${getOpeningName(door, layout, roomId)} is in line with ${getOpeningName(opposite, layout, roomId)}.`;
+  const standaloneSentence = door.label === null ? capitalizeText(sentence) : sentence;
   return {
     text:
-      roomId === null
-        ? capitalizeText(sentence)
-        : `${getRegionName(layout.plan, roomId)}: ${sentence}`,
+      roomId === null ? standaloneSentence : `${getRegionName(layout.plan, roomId)}: ${sentence}`,
     remedy:
       opposite.type === "window"
         ? "Hang a curtain or a blind, or stand a screen or a plant between them."
