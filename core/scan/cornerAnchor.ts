@@ -4,14 +4,29 @@ import {
   getSegmentDirection,
   getSegmentLength,
   getSegmentMidpoint,
+  reverseSegment,
   type Segment,
 } from "../geometry/segment";
+import { getElementSegment } from "../plan/elementGeometry";
+import type { PlanLayout } from "../plan/layout";
 import type { PlanAnchor } from "./floor";
 import { correctForHeight, solveHeightRatio, STANDING_FLOOR_HEIGHT } from "./standingPose";
 
 // A larger difference from the saved length means that other corners were marked.
 const LENGTH_TOLERANCE_M = 0.2;
 const LENGTH_TOLERANCE_RATIO = 0.08;
+
+/**
+ * The walls to offer, each from left to right as seen from inside. The longest comes first, since
+ * it fixes the rotation best. A home's outer walls span several rooms, and are left out.
+ */
+export function getAnchorWalls({ plan, elements }: PlanLayout): Segment[] {
+  return elements
+    .filter(({ type, roomId }) => type === "wall" && (roomId !== null || plan.rooms.length === 0))
+    .map(getElementSegment)
+    .map(reverseSegment)
+    .sort((a, b) => getSegmentLength(b) - getSegmentLength(a));
+}
 
 /**
  * The anchor that lays `floorCorners`, just marked, over the same two `planCorners` of the saved

@@ -1,7 +1,7 @@
 import { getDirection } from "@roomrose/core/compass/bearing";
 import { MOUNTAINS } from "@roomrose/core/compass/mountains";
+import { describeNorthSource } from "@roomrose/core/north/describeNorthSource";
 import { isHeadingUnstable } from "@roomrose/core/north/northEstimate";
-import { describeNorthSource } from "@roomrose/core/space/describeNorthSource";
 import type { NorthMeasurement } from "@roomrose/core/space/document";
 import type { ReactNode } from "react";
 import { useStore } from "zustand";

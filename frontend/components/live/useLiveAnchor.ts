@@ -1,9 +1,13 @@
 import { rotatePoint } from "@roomrose/core/geometry/angle";
 import type { Point } from "@roomrose/core/geometry/point";
-import { getSegmentLength, type Segment } from "@roomrose/core/geometry/segment";
-import { getElementSegment } from "@roomrose/core/plan/elementGeometry";
+import type { Segment } from "@roomrose/core/geometry/segment";
+import { getCyclicItem } from "@roomrose/core/math/cycle";
 import type { PlanLayout } from "@roomrose/core/plan/layout";
-import { anchorByCorners, anchorByStandingCorners } from "@roomrose/core/scan/cornerAnchor";
+import {
+  anchorByCorners,
+  anchorByStandingCorners,
+  getAnchorWalls,
+} from "@roomrose/core/scan/cornerAnchor";
 import { rotateAnchor, type PlanAnchor } from "@roomrose/core/scan/floor";
 import { useEffect, useState } from "react";
 import { findFloorPoint } from "../../lib/scanner/aiming";
@@ -27,15 +31,6 @@ export interface LiveAnchor extends AnchorProgress {
 
 const NO_PROGRESS: AnchorProgress = { anchor: null, leftCorner: null, error: null };
 
-/** Longest first, since a long wall fixes the rotation best. A home's outer walls span rooms. */
-function getAnchorWalls({ plan, elements }: PlanLayout): Segment[] {
-  return elements
-    .filter(({ type, roomId }) => type === "wall" && (roomId !== null || plan.rooms.length === 0))
-    .map(getElementSegment)
-    .map(([right, left]): Segment => [left, right])
-    .sort((a, b) => getSegmentLength(b) - getSegmentLength(a));
-}
-
 /** Places the saved plan in the session's world: by `savedAnchor` once it tracks, or by corners. */
 export function useLiveAnchor(
   session: CameraSession,
@@ -44,8 +39,7 @@ export function useLiveAnchor(
 ): LiveAnchor {
   const [progress, setProgress] = useState(NO_PROGRESS);
   const [wallIndex, setWallIndex] = useState(0);
-  const walls = getAnchorWalls(layout);
-  const wall = walls[wallIndex % walls.length];
+  const wall = getCyclicItem(getAnchorWalls(layout), wallIndex);
 
   useEffect(() => {
     if (!savedAnchor) return undefined;

@@ -1,4 +1,4 @@
-import { describeNorthSource } from "@roomrose/core/space/describeNorthSource";
+import { describeNorthSource } from "@roomrose/core/north/describeNorthSource";
 import type { NorthMeasurement } from "@roomrose/core/space/document";
 import type { ReactNode } from "react";
 import { Badge } from "../shared/Badge";

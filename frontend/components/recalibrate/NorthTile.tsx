@@ -1,5 +1,5 @@
 import { formatBearing } from "@roomrose/core/compass/bearing";
-import { describeNorthSource } from "@roomrose/core/space/describeNorthSource";
+import { describeNorthSource } from "@roomrose/core/north/describeNorthSource";
 import type { NorthMeasurement } from "@roomrose/core/space/document";
 import type { ReactNode } from "react";
 import { View } from "react-native";

@@ -1,32 +1,21 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import type { ColorName } from "../../styles/colors";
 import { createThemedStyles, RADII, SPACING } from "../../styles/theme";
 import { AppText } from "./AppText";
 
 interface Props {
   title?: string;
-  titleColor?: ColorName;
   /** `inset` goes inside a sheet or dialog; `card` goes on a page. */
   variant?: "inset" | "card";
   children: ReactNode;
 }
 
-export function Section({
-  title,
-  titleColor,
-  variant = "inset",
-  children,
-}: Readonly<Props>): ReactNode {
+export function Section({ title, variant = "inset", children }: Readonly<Props>): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles[variant]}>
       {title !== undefined && (
-        <AppText
-          role="heading"
-          variant={variant === "card" ? "subtitle" : "label"}
-          color={titleColor}
-        >
+        <AppText role="heading" variant={variant === "card" ? "subtitle" : "label"}>
           {title}
         </AppText>
       )}

@@ -1,5 +1,5 @@
 import { formatAccuracy } from "../reading/accuracyNote";
-import type { NorthMeasurement } from "./document";
+import type { NorthMeasurement } from "../space/document";
 
 const SOURCE_NAMES = {
   true: "True north",
