@@ -1,3 +1,4 @@
+import { getSum } from "@roomrose/core/math/statistics";
 import { readFileSync, statSync } from "node:fs";
 import path from "node:path";
 import { globSync } from "tinyglobby";
@@ -27,7 +28,7 @@ function assertProductionSources(platform: string): void {
 }
 
 function getTotalMegabytes(pattern: string): string {
-  const byteCount = findOutputFiles(pattern).reduce((sum, file) => sum + statSync(file).size, 0);
+  const byteCount = getSum(findOutputFiles(pattern).map((file) => statSync(file).size));
   return `${(byteCount / 1e6).toFixed(1)} MB`;
 }
 

@@ -81,9 +81,6 @@ export async function setDevOption(page: Page, label: string, value: string): Pr
   // A dialog may cover the tab.
   await page.getByTestId("dev-tab").dispatchEvent("click");
   const panel = page.getByRole("dialog", { name: "Dev panel" });
-  await panel
-    .getByRole("radiogroup", { name: label, exact: true })
-    .getByRole("radio", { name: value, exact: true })
-    .tap();
+  await tapRadio(panel.getByRole("radiogroup", { name: label, exact: true }), value);
   await tapButton(panel, "Close");
 }

@@ -1,7 +1,7 @@
-import { expect, type Page } from "@playwright/test";
+import type { Page } from "@playwright/test";
 import type { PlanLayout } from "@roomrose/core/plan/layout";
 import { createTestDocument } from "@roomrose/core/testing/planFixtures";
-import { openApp, openSpace, tapButton, type AppSetup } from "./app";
+import { expectHeading, openApp, openSpace, tapButton, type AppSetup } from "./app";
 
 /** Opens the Furniture screen of a space named "Bedroom", whose north is at 24°, as a subscriber. */
 export async function openFurniture(
@@ -14,5 +14,5 @@ export async function openFurniture(
   await openApp(page, { documents, isSubscriber: true, ...setup });
   await openSpace(page, "Bedroom");
   await tapButton(page, "Furniture");
-  await expect(page.getByRole("heading", { name: "Furniture" })).toBeVisible();
+  await expectHeading(page, "Furniture");
 }

@@ -39,3 +39,7 @@ export async function renderApp({ documents = [], services }: AppSetup = {}) {
 export async function pressButton(name: string | RegExp) {
   await userEvent.press(await screen.findByRole("button", { name }));
 }
+
+export async function pressButtons(...names: (string | RegExp)[]) {
+  for (const name of names) await pressButton(name);
+}

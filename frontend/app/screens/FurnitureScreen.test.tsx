@@ -1,6 +1,6 @@
 import { createTestDocument } from "@roomrose/core/testing/planFixtures";
 import { configure, screen } from "@testing-library/react-native";
-import { pressButton, renderApp } from "../../testing/renderApp";
+import { pressButton, pressButtons, renderApp } from "../../testing/renderApp";
 
 configure({ asyncUtilTimeout: 30_000 });
 
@@ -8,10 +8,8 @@ configure({ asyncUtilTimeout: 30_000 });
 async function setNorthFromBedReading() {
   const document = createTestDocument({ north: { planNorthAngleDeg: 20, source: "magnetic" } });
   const { repository } = await renderApp({ documents: [document] });
-  for (const name of [/^Open Study/, "Furniture", "Bed", /Set north to read/, "Set north"]) {
-    await pressButton(name);
-  }
-  for (const name of [/By hand/, "+1°", "Use this north", "Replace"]) await pressButton(name);
+  await pressButtons(/^Open Study/, "Furniture", "Bed", /Set north to read/, "Set north");
+  await pressButtons(/By hand/, "+1°", "Use this north", "Replace");
   return () => repository.getDocument(document.space.id);
 }
 

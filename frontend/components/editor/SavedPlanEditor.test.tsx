@@ -3,15 +3,11 @@ import { createTestDocument } from "@roomrose/core/testing/planFixtures";
 import { screen } from "@testing-library/react-native";
 import { useEffect } from "react";
 import { phoneServices } from "../../lib/phoneServices";
-import { pressButton, renderApp } from "../../testing/renderApp";
+import { pressButtons, renderApp } from "../../testing/renderApp";
 
 function CrashingWorkerPage({ onCrash }) {
   useEffect(() => onCrash(), [onCrash]);
   return null;
-}
-
-async function pressButtons(...names) {
-  for (const name of names) await pressButton(name);
 }
 
 test("when automatic tracing fails, the plan can still be traced by hand and saved", async () => {
