@@ -1,6 +1,8 @@
 import { createDrawerNavigator, type DrawerScreenProps } from "@react-navigation/drawer";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
+import { useReducedMotion } from "react-native-reanimated";
 import { DrawerContent } from "../../components/account/DrawerContent";
+import { StaticDrawer } from "../../components/account/StaticDrawer";
 import { SpaceList } from "../../components/spaces/SpaceList";
 import { useTheme } from "../../styles/theme";
 
@@ -12,7 +14,22 @@ function SpacesScreen({ navigation }: Readonly<DrawerScreenProps<DrawerParams>>)
   return <SpaceList onOpenMenu={() => navigation.openDrawer()} />;
 }
 
+/** React Navigation's drawer always slides, and has no option to turn that off. */
 export function HomeScreen(): ReactNode {
+  return useReducedMotion() ? <HomeWithStaticDrawer /> : <HomeWithSlidingDrawer />;
+}
+
+function HomeWithStaticDrawer(): ReactNode {
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  return (
+    <>
+      <SpaceList onOpenMenu={() => setIsMenuOpen(true)} />
+      {isMenuOpen && <StaticDrawer onClose={() => setIsMenuOpen(false)} />}
+    </>
+  );
+}
+
+function HomeWithSlidingDrawer(): ReactNode {
   const { colors } = useTheme();
   return (
     <Drawer.Navigator
