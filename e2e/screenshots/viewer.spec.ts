@@ -31,6 +31,9 @@ defineScreenshots("plan viewer", async (page, capture) => {
   await tapButton(page, "Zoom in");
   await tapButton(page, "Zoom in");
   await capture("viewer-zoomed");
+  await tapButton(page, "Show pan buttons");
+  await capture("viewer-panning");
+  await tapButton(page, "Hide pan buttons");
   await tapButton(page, "Fit plan");
   await tapPlanPoint(page, bedroom.plan, { x: 2.5, y: 0 });
   await capture("viewer-door");

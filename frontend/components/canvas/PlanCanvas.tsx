@@ -21,8 +21,8 @@ import { useCanvasGesture, type CanvasHandlers } from "./useCanvasGesture";
 import { usePlanPalette } from "./usePlanPalette";
 import { useViewport } from "./useViewport";
 import { useWheelZoom } from "./useWheelZoom";
+import { getButtonBounds, ViewportButtons, type ButtonMode } from "./ViewportButtons";
 import { ViewportTransform } from "./ViewportTransform";
-import { getZoomButtonBounds, ZoomButtons } from "./ZoomButtons";
 
 interface Props extends CanvasHandlers {
   plan: FloorPlan;
@@ -82,6 +82,9 @@ function MeasuredCanvas({
   const controller = useViewport(planBounds, visibleBounds, initialBounds);
   const { drawnViewport, displayedViewport, zoom } = controller;
   const wheelProps = useWheelZoom(controller);
+  const [zoomedButtonMode, setZoomedButtonMode] = useState<ButtonMode>("zoomed");
+  if (!zoom && zoomedButtonMode === "panning") setZoomedButtonMode("zoomed");
+  const buttonMode = zoom ? zoomedButtonMode : "fitted";
 
   const revealFocusPoint = useEffectEvent(() => {
     if (!zoom || !focusPoint) return;
@@ -97,12 +100,12 @@ function MeasuredCanvas({
       view: {
         viewport: drawnViewport,
         visibleBounds,
-        controlBounds: getZoomButtonBounds(visibleBounds),
+        controlBounds: getButtonBounds(visibleBounds, buttonMode),
       },
       size,
       palette,
     }),
-    [drawnViewport, visibleBounds, size, palette],
+    [drawnViewport, visibleBounds, buttonMode, size, palette],
   );
   const gesture = useCanvasGesture(controller, canvas.view, handlers);
   // The transform already moves the old drawing into place, so the redraw need not block a frame.
@@ -127,7 +130,12 @@ function MeasuredCanvas({
           {fixedLayer}
         </View>
       </GestureDetector>
-      <ZoomButtons controller={controller} visibleBounds={visibleBounds} />
+      <ViewportButtons
+        controller={controller}
+        visibleBounds={visibleBounds}
+        mode={buttonMode}
+        onModeChange={setZoomedButtonMode}
+      />
     </CanvasContext>
   );
 }

@@ -36,7 +36,7 @@ export function ViewportTransform({
     transform: getTransform(referenceViewport, displayedViewport.get()),
   }));
   return (
-    <Animated.View style={[styles.layer, displayedStyle]}>
+    <Animated.View aria-hidden style={[styles.layer, displayedStyle]}>
       <View style={[styles.layer, { transform: getTransform(drawnViewport, referenceViewport) }]}>
         {children}
       </View>
