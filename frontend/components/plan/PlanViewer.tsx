@@ -15,6 +15,7 @@ import { PlanCanvas } from "../canvas/PlanCanvas";
 import { SceneLayer } from "../canvas/SceneLayer";
 import { ItemReadingSheet } from "../furniture/ItemReadingSheet";
 import { useLayerChoice } from "../layers/useLayerChoice";
+import { ReadingPreloader } from "../reading/ReadingPreloader";
 import { ReadingSheet } from "../reading/ReadingSheet";
 import { CanvasScreen } from "../shared/CanvasScreen";
 import { useSelectionOverlay } from "./useSelectionOverlay";
@@ -58,6 +59,7 @@ export function PlanViewer(props: Readonly<{ document: SpaceDocument }>): ReactN
       >
         <SceneLayer scene={scene} overlay={drawOverlay} />
       </PlanCanvas>
+      <ReadingPreloader document={document} isReadingOpen={subject !== undefined} />
       {subject && <ReadingSheet {...sheetProps} subject={subject} onSelect={setSelection} />}
       {item && (
         <ItemReadingSheet

@@ -1,5 +1,13 @@
 import BottomSheet, { useBottomSheet, type BottomSheetBackgroundProps } from "@gorhom/bottom-sheet";
-import { createContext, startTransition, use, useEffect, useMemo, type ReactNode } from "react";
+import {
+  createContext,
+  startTransition,
+  use,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactNode,
+} from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import Animated, { interpolate, useAnimatedStyle } from "react-native-reanimated";
 import { useBackButton } from "../../hooks/useBackButton";
@@ -26,8 +34,13 @@ interface Props {
 const HEIGHT_RATIO = 0.54;
 const MAX_HEIGHT = 520;
 
-/** Passes the header to `SheetHandle`, which the library renders without our props. */
-const HeaderContext = createContext<ReactNode>(null);
+interface HandleState {
+  readonly header: ReactNode;
+  readonly isExpanded: boolean;
+}
+
+/** For `SheetHandle`, which the library renders without our props. */
+const HandleContext = createContext<HandleState>({ header: null, isExpanded: false });
 
 /** Dismissible detail over a `CanvasScreen`. It is open while mounted. */
 export function Sheet({ onClose, ...panelProps }: Readonly<Props>): ReactNode {
@@ -45,20 +58,16 @@ export function Sheet({ onClose, ...panelProps }: Readonly<Props>): ReactNode {
 
 function DraggableSheet({ header, onClose, contentKey, children }: Readonly<Props>): ReactNode {
   const window = useWindowDimensions();
-  const { coveredEdges, setBottomPanelHeight } = useCanvasScreenLayout();
+  const { coveredEdges } = useCanvasScreenLayout();
+  const [isExpanded, setIsExpanded] = useState(false);
 
   const height = Math.min(MAX_HEIGHT, Math.round(window.height * HEIGHT_RATIO));
   const expandedHeight = Math.max(height, window.height - coveredEdges.top - SPACING.sm);
   const snapPoints = useMemo(() => [height, expandedHeight], [height, expandedHeight]);
   useBackButton(onClose);
-  // Refitting the plan is a transition, so that it does not delay the sheet's first frame.
-  useEffect(
-    () => startTransition(() => setBottomPanelHeight(height)),
-    [height, setBottomPanelHeight],
-  );
 
   return (
-    <HeaderContext value={header}>
+    <HandleContext value={{ header, isExpanded }}>
       <BottomSheet
         // The default groups the whole sheet into one element, which hides it from screen readers.
         accessible={false}
@@ -71,14 +80,16 @@ function DraggableSheet({ header, onClose, contentKey, children }: Readonly<Prop
         snapPoints={snapPoints}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
+        onChange={(index) => setIsExpanded(index === 1)}
         onClose={onClose}
         style={{ marginHorizontal: Math.max(0, (window.width - SIZES.readableWidth) / 2) }}
       >
         <SheetContent extraHeight={expandedHeight - height} contentKey={contentKey}>
           {children}
+          <CoveredHeight height={height} />
         </SheetContent>
       </BottomSheet>
-    </HeaderContext>
+    </HandleContext>
   );
 }
 
@@ -112,6 +123,16 @@ function SheetContent({ extraHeight, contentKey, children }: Readonly<ContentPro
   );
 }
 
+/** Refits the plan above the sheet. It mounts with the content, so the redraw cannot delay that. */
+function CoveredHeight({ height }: Readonly<{ height: number }>): null {
+  const { setBottomPanelHeight } = useCanvasScreenLayout();
+  useEffect(
+    () => startTransition(() => setBottomPanelHeight(height)),
+    [height, setBottomPanelHeight],
+  );
+  return null;
+}
+
 function SheetBackground({ style }: Readonly<BottomSheetBackgroundProps>): ReactNode {
   return <View style={[style, useStyles().background]} />;
 }
@@ -119,15 +140,16 @@ function SheetBackground({ style }: Readonly<BottomSheetBackgroundProps>): React
 /** Includes the header, so that all of it drags the sheet. */
 function SheetHandle(): ReactNode {
   const styles = useStyles();
-  const { animatedIndex, snapToIndex, close } = useBottomSheet();
+  const { header, isExpanded } = use(HandleContext);
+  const { expand, collapse, close } = useBottomSheet();
   return (
     <>
-      <View onAccessibilityEscape={() => close()} style={styles.header}>
-        {use(HeaderContext)}
+      <View testID="sheet-header" onAccessibilityEscape={() => close()} style={styles.header}>
+        {header}
       </View>
       <Touchable
-        aria-label="Expand or collapse"
-        onPress={() => snapToIndex(animatedIndex.get() < 0.5 ? 1 : 0)}
+        aria-label={isExpanded ? "Collapse sheet" : "Expand sheet"}
+        onPress={() => (isExpanded ? collapse() : expand())}
         style={styles.handleButton}
       >
         <View style={styles.handle} />
