@@ -1,6 +1,7 @@
 import "@expo/metro-runtime";
 import "./loadDevStores";
 import { App } from "@roomrose/frontend/app/App";
+import type { Services } from "@roomrose/frontend/lib/services";
 import { registerRootComponent } from "expo";
 import type { ReactNode } from "react";
 import { Platform } from "react-native";
@@ -14,8 +15,14 @@ import { DevPanel } from "./panel/DevPanel";
 import { SimulatorSection } from "./simulator/SimulatorSection";
 import { StorageSection } from "./storage/StorageSection";
 
+declare global {
+  /** Browser tests replace a method of one of these to make it fail or hang. */
+  var devServices: Services;
+}
+
 const isBrowser = Platform.OS === "web";
 const services = isBrowser ? createBrowserServices() : createDevPhoneServices();
+globalThis.devServices = services;
 if (isBrowser) applyTestFontScale();
 
 function DevApp(): ReactNode {

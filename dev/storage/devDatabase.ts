@@ -8,10 +8,13 @@ import { openDatabaseAsync } from "expo-sqlite";
 declare global {
   /** Installed by browser tests. It returns the documents on the first call only. */
   var takeSeedDocuments: (() => Promise<SpaceDocument[]>) | undefined;
+  /** For browser tests and the browser's console. */
+  var devDatabase: SqlConnection;
 }
 
 export async function openDevDatabase(files: FileStore): Promise<SqlConnection> {
   const connection = await openDatabaseAsync("roomrose.db");
+  globalThis.devDatabase = connection;
   const documents = (await globalThis.takeSeedDocuments?.()) ?? [];
   if (documents.length === 0) return connection;
 

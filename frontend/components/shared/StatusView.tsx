@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useIsShortWindow } from "../../hooks/useIsShortWindow";
 import { createThemedStyles, RADII, SIZES, SPACING } from "../../styles/theme";
 import { AppText } from "./AppText";
@@ -24,6 +25,7 @@ export function StatusView({
 }: Readonly<Props>): ReactNode {
   const styles = useStyles();
   const isShortWindow = useIsShortWindow();
+  useAnnouncement(title);
   return (
     <View style={styles.container}>
       {illustration}

@@ -8,6 +8,7 @@ import { useRuntime } from "../../hooks/useRuntime";
 import { Button } from "../shared/Button";
 import { LoadingView } from "../shared/LoadingView";
 import { Page } from "../shared/Page";
+import { ScreenHeader } from "../shared/ScreenHeader";
 import { StatusView } from "../shared/StatusView";
 
 const PROBLEMS = {
@@ -30,9 +31,11 @@ const PROBLEMS = {
   storage: {
     icon: "database-alert-outline",
     title: "Couldn't open this space",
-    message: "This device's storage didn't answer. Go back and try again.",
+    message: "This device's storage didn't answer. Nothing has been changed.",
   },
 } as const;
+
+type Problem = keyof typeof PROBLEMS;
 
 interface Props {
   spaceId: string;
@@ -41,29 +44,53 @@ interface Props {
 
 /** Renders `children` with the space's current document, or a full-screen loading or error state. */
 export function SpaceLoader({ spaceId, children }: Readonly<Props>): ReactNode {
-  const navigation = useNavigation<AppNavigation>();
   const { library } = useRuntime();
   const document = useStore(library.store, ({ documents }) => documents[spaceId]);
-  const [failure, setFailure] = useState<keyof typeof PROBLEMS | null>(null);
+  const [failure, setFailure] = useState<Problem | null>(null);
 
   useEffect(() => {
+    if (failure !== null) return;
     library.openSpace(spaceId).catch((error: unknown) => {
       console.warn(`Failed to open space ${spaceId}`, error);
       setFailure(error instanceof UnreadableDocumentError ? error.reason : "storage");
     });
-  }, [library, spaceId]);
+  }, [library, spaceId, failure]);
 
   if (document) return children(document);
   const problem = document === null ? "missing" : failure;
+  if (problem)
+    return <ProblemPage spaceId={spaceId} problem={problem} onRetry={() => setFailure(null)} />;
   return (
     <Page>
-      {problem === null ? (
-        <LoadingView label="Opening space" />
-      ) : (
-        <StatusView {...PROBLEMS[problem]}>
-          <Button label="Back to your spaces" onPress={() => navigation.popToTop()} />
-        </StatusView>
-      )}
+      <LoadingView label="Opening space" />
+    </Page>
+  );
+}
+
+interface ProblemProps {
+  spaceId: string;
+  problem: Problem;
+  onRetry: () => void;
+}
+
+function ProblemPage({ spaceId, problem, onRetry }: Readonly<ProblemProps>): ReactNode {
+  const navigation = useNavigation<AppNavigation>();
+  const name = useStore(
+    useRuntime().library.store,
+    ({ summaries }) => summaries.find(({ id }) => id === spaceId)?.name,
+  );
+  const canRetry = problem === "storage";
+  const openSpaceList = (): void => navigation.popToTop();
+  return (
+    <Page header={<ScreenHeader title={name ?? "Deleted space"} onBack={openSpaceList} />}>
+      <StatusView {...PROBLEMS[problem]}>
+        {canRetry && <Button label="Try again" icon="refresh" onPress={onRetry} />}
+        <Button
+          label="Back to your spaces"
+          variant={canRetry ? "secondary" : "primary"}
+          onPress={openSpaceList}
+        />
+      </StatusView>
     </Page>
   );
 }
