@@ -63,7 +63,25 @@ function startFocusRecovery(): () => void {
   };
 }
 
+const CHECKABLE_SELECTOR = '[role="switch"], [role="radio"], [role="checkbox"]';
+
+/** react-native-web presses only buttons on Space. */
+function startSpaceKeyHandling(): () => void {
+  function pressCheckable(event: KeyboardEvent): void {
+    const { key, target, repeat } = event;
+    if (key !== " " || !(target instanceof HTMLElement) || !target.matches(CHECKABLE_SELECTOR))
+      return;
+    // The default action scrolls the page.
+    event.preventDefault();
+    if (!repeat) target.click();
+  }
+
+  document.addEventListener("keydown", pressCheckable);
+  return () => document.removeEventListener("keydown", pressCheckable);
+}
+
 export function BrowserAccessibility({ children }: Readonly<{ children: ReactNode }>): ReactNode {
   useEffect(() => startFocusRecovery(), []);
+  useEffect(() => startSpaceKeyHandling(), []);
   return <ScreenReaderContext value={browserScreenReader}>{children}</ScreenReaderContext>;
 }

@@ -23,6 +23,10 @@
       #root [role="img"] > div > div > div:has(> svg) {
         will-change: transform;
       }
+      /* A sheet's header follows its content in the DOM. A phone orders them by position instead. */
+      div:has(> div > div > [data-testid="sheet-header"]) {
+        reading-flow: flex-visual;
+      }
       /* A phone draws its own focus ring. This one is inset, so that scroll views do not clip it. */
       [tabindex]:focus-visible:not(input) {
         outline: 3px solid light-dark(#2464a8, #7db4f0);

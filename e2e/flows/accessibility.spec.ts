@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import { createBedroomLayout, createTestDocument } from "@roomrose/core/testing/planFixtures";
-import { getButton, openApp } from "../support/app";
+import { getButton, openApp, tapButton } from "../support/app";
+import { getCanvas } from "../support/canvas";
 import { pressButton, recordAnnouncements, tabToControl } from "../support/keyboard";
 import { captureWholeRoom, waitForCompass } from "../support/scan";
 import { openAppInRoom } from "../support/simulator";
@@ -110,4 +111,107 @@ test("each new reading is announced", async ({ page }) => {
   await expect.poll(() => announcements).toContain("Wall 1 · faces 336.0°, Hai");
   await pressButton(page, "Next");
   await expect.poll(() => announcements).toContain("Window 1 · faces 336.0°, Hai");
+});
+
+test("Tab goes from a sheet's header to its content", async ({ page }) => {
+  await openBedroom(page);
+  await pressButton(page, "All readings");
+  await tabToControl(getButton(page, "Zoom in"));
+  for (const name of ["Close", "Expand sheet", /^Corner 1 /]) {
+    await page.keyboard.press("Tab");
+    await expect(getButton(page, name)).toBeFocused();
+  }
+});
+
+test("a sheet's handle is named after what it will do", async ({ page }) => {
+  await openBedroom(page);
+  for (const name of ["All readings", "Expand sheet", "Collapse sheet"])
+    await pressButton(page, name);
+  await expect(getButton(page, "Expand sheet")).toBeFocused();
+});
+
+test("Space operates radios and switches", async ({ page }) => {
+  await openApp(page, { settings: { showFenjin: false } });
+  await page.keyboard.press("Tab");
+  await pressButton(page, "Scan settings");
+  const controls = [
+    page.getByRole("radio", { name: "Pinyin" }),
+    page.getByRole("switch", { name: /fine division/i }),
+  ];
+  for (const control of controls) {
+    await tabToControl(control);
+    await page.keyboard.press("Space");
+    await expect(control).toBeChecked();
+  }
+});
+
+test("the pan buttons reveal each side of a zoomed plan", async ({ page }) => {
+  await openBedroom(page);
+  await pressButton(page, "Zoom in");
+  await pressButton(page, "Show pan buttons");
+  const shape = getCanvas(page).locator("path").first();
+  const getPosition = () => shape.evaluate((node) => node.getBoundingClientRect().toJSON());
+  const planMovements = {
+    "Pan left": [1, 0],
+    "Pan right": [-1, 0],
+    "Pan up": [0, 1],
+    "Pan down": [0, -1],
+  };
+
+  for (const [name, expectedSigns] of Object.entries(planMovements)) {
+    const start = await getPosition();
+    await pressButton(page, name);
+    await expect
+      .poll(async () => {
+        const end = await getPosition();
+        return [end.x - start.x, end.y - start.y].map((offset) =>
+          Math.abs(offset) > 50 ? Math.sign(offset) : 0,
+        );
+      })
+      .toEqual(expectedSigns);
+  }
+});
+
+test("the viewer reads as its header, one picture and its actions", async ({ page }) => {
+  await openBedroom(page);
+  await expect(page.locator("body")).toMatchAriaSnapshot(`
+    - button "Back"
+    - heading "Bedroom"
+    - button "More"
+    - text: Manual north
+    - img "Floor plan in the 24-mountain ring"
+    - button "Zoom in"
+    - heading "Tap anything to read it"
+    - button "All readings"
+    - button "Export"
+    - radiogroup "Layer":
+      - radio "Mountains" [checked]
+  `);
+  expect(await getCanvas(page).ariaSnapshot()).not.toContain("子");
+});
+
+/** Opens the menu, and returns its left edge at the moment it mounts. */
+async function measureMenuStart(page: Page): Promise<number> {
+  const recording = await page.evaluateHandle(() => ({
+    left: new Promise<number>((resolve) => {
+      new MutationObserver(() => {
+        const menu = document.querySelector("nav");
+        if (menu) resolve(menu.getBoundingClientRect().left);
+      }).observe(document.body, { subtree: true, childList: true });
+    }),
+  }));
+  await tapButton(page, "Menu");
+  await expect(page.getByRole("navigation")).toBeInViewport({ ratio: 1 });
+  return recording.evaluate(({ left }) => left);
+}
+
+test("with reduced motion the menu appears in place", async ({ page }) => {
+  await openApp(page);
+  expect(await measureMenuStart(page)).toBe(0);
+});
+
+test("without reduced motion the menu slides in", async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: "no-preference" });
+  await openApp(page);
+  expect(await measureMenuStart(page)).toBeLessThan(0);
 });

@@ -10,11 +10,19 @@ interface Props {
   picture: ReactNode;
   title: string;
   detail: string;
+  /** A constant line below `detail`, which is not announced with each change. */
+  hint?: string;
   /** A control at the trailing edge. */
   children?: ReactNode;
 }
 
-export function PanelSummary({ picture, title, detail, children }: Readonly<Props>): ReactNode {
+export function PanelSummary({
+  picture,
+  title,
+  detail,
+  hint,
+  children,
+}: Readonly<Props>): ReactNode {
   const focusRef = usePanelFocusRef();
   useChangeAnnouncement(`${title}. ${detail}`);
   return (
@@ -25,7 +33,7 @@ export function PanelSummary({ picture, title, detail, children }: Readonly<Prop
           {title}
         </AppText>
         <AppText variant="caption" color="secondary">
-          {detail}
+          {[detail, hint].filter(Boolean).join("\n")}
         </AppText>
       </View>
       {children}

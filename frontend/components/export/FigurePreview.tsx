@@ -45,7 +45,7 @@ export function FigurePreview({
       onLayout={createSizeListener(setArea)}
     >
       {area && (
-        <View style={[styles.page, { width: width * scale, height: height * scale }]}>
+        <View aria-hidden style={[styles.page, { width: width * scale, height: height * scale }]}>
           <View style={[styles.scaled, { width, height, transform: [{ scale }] }]}>
             <View ref={figureRef} collapsable={false} style={styles.paper}>
               <Svg width="100%" height="100%" viewBox={`0 0 ${figure.width} ${figure.height}`}>

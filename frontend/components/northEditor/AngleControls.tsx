@@ -26,14 +26,15 @@ export function AngleControls({ angleDeg, rotation, onChange }: Readonly<Props>)
   const [isTyping, setIsTyping] = useState(false);
   const { figure, caption } = angleDeg === null ? UNSET_READOUT : getNorthReadout(angleDeg);
   const turnBy = (changeDeg: number): void => onChange((angleDeg ?? 0) + changeDeg);
-  useChangeAnnouncement(`North angle: ${figure}, ${caption}`);
+  const description = `North angle: ${figure}, ${caption}`;
+  useChangeAnnouncement(description);
 
   return (
     <Row style={styles.row}>
       <Button label="−1°" variant="secondary" onPress={() => turnBy(-1)} style={styles.step} />
       <View style={styles.readout}>
         <Touchable
-          aria-label={`North angle: ${figure}. Type a value`}
+          aria-label={angleDeg === null ? description : `${description}. Type an angle`}
           onPress={() => setIsTyping(true)}
         >
           <View style={styles.figure}>

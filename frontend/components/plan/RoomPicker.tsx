@@ -23,6 +23,7 @@ export function RoomPicker({ layout, roomId, onChange }: Readonly<Props>): React
     label: getRegionName(plan, id),
     detail: describeRegion(layout, id, unit),
     icon: id === roomId ? "radiobox-marked" : "radiobox-blank",
+    isSelected: id === roomId,
     onPress: () => onChange(id),
   });
   const name = getRegionName(plan, roomId);

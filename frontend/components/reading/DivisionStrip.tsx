@@ -75,7 +75,7 @@ function DivisionCell({
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      aria-label={[`${index} ${name}`, isUsable && "preferred", isCurrent && "this bearing"]
+      aria-label={[`Division ${index}`, name, isUsable && "preferred", isCurrent && "this bearing"]
         .filter(Boolean)
         .join(", ")}
       onPress={onPress}

@@ -1,4 +1,8 @@
-import { getDefaultElementName, setElementLabel } from "@roomrose/core/plan/elements";
+import {
+  getDefaultElementName,
+  getElementName,
+  setElementLabel,
+} from "@roomrose/core/plan/elements";
 import { getSubjectElement } from "@roomrose/core/reading/subjects";
 import { applyLayout } from "@roomrose/core/space/document";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
@@ -43,7 +47,7 @@ export function ElementLabelButton({ document, elementId, caption }: Readonly<Pr
     <>
       <Touchable
         ref={focusRef}
-        aria-label={`${caption}. Edit label`}
+        aria-label={`${getElementName(element, document.elements)}. Edit label`}
         onPress={() => setIsEditing(true)}
         style={styles.button}
       >

@@ -64,7 +64,8 @@ export function DepthScanView({
           <PanelSummary
             picture={<TrackedMiniPlan session={session} surfaces={surfaces} />}
             title={describeSurfaces(surfaces, ["wall"]) || "No walls yet"}
-            detail={`${describeSurfaces(surfaces, ["door", "window"])}\nNorth steadies as you walk`.trim()}
+            detail={describeSurfaces(surfaces, ["door", "window"])}
+            hint="North steadies as you walk"
           >
             <Button label="Finish" onPress={requestFinish} style={styles.finishButton} />
           </PanelSummary>

@@ -15,7 +15,7 @@ export function DialogWindow({ label, onClose, children }: Readonly<Props>): Rea
   if (Platform.OS === "ios") {
     return (
       <FullWindowOverlay>
-        <View collapsable={false} style={StyleSheet.absoluteFill}>
+        <View collapsable={false} onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
           {children}
         </View>
       </FullWindowOverlay>

@@ -10,6 +10,8 @@ interface Props {
   detail?: string;
   icon?: IconName;
   trailing?: ReactNode;
+  /** When defined, the row is one option of a choice; otherwise it is a button. */
+  isSelected?: boolean;
   onPress: () => void;
   ref?: Ref<View>;
 }
@@ -19,11 +21,18 @@ export function ListRow({
   detail,
   icon,
   trailing,
+  isSelected,
   onPress,
   ref,
 }: Readonly<Props>): ReactNode {
   return (
-    <Touchable ref={ref} onPress={() => onPress()} style={styles.row}>
+    <Touchable
+      ref={ref}
+      role={isSelected === undefined ? "button" : "radio"}
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
       {icon && <Icon name={icon} />}
       <RowText label={label} detail={detail} style={styles.text} />
       {trailing}
