@@ -10,6 +10,6 @@ test("the region that the ring is centred on is the checked option", async () =>
   });
   await pressButton(/^Open Study/);
   await pressButton(/choose a room/);
-  expect(screen.getByRole("radio", { checked: true })).toHaveTextContent(/Whole plan/);
-  expect(screen.getByRole("radio", { checked: false })).toHaveTextContent(/Hall/);
+  expect(screen.getByRole("radio", { name: /Whole plan/ })).toBeChecked();
+  expect(screen.getByRole("radio", { name: /Hall/ })).not.toBeChecked();
 });

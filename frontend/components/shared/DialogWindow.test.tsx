@@ -9,6 +9,6 @@ test("VoiceOver's escape gesture closes the window", async () => {
       <Text>Name</Text>
     </DialogWindow>,
   );
-  await fireEvent(screen.getByText("Name"), "accessibilityEscape");
+  await fireEvent(screen.getByText("Name").parent, "accessibilityEscape");
   expect(onClose).toHaveBeenCalledTimes(1);
 });
