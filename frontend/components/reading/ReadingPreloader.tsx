@@ -32,6 +32,7 @@ export function ReadingPreloader({ document, isReadingOpen }: Readonly<Props>): 
       <ReadingSheet
         document={document}
         subject={subject}
+        roomId={null}
         onSelect={ignoreEvent}
         onClose={ignoreEvent}
       />
