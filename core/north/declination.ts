@@ -10,7 +10,7 @@ export interface Declination {
   readonly latitude: number | null;
 }
 
-/** The only place where declination is applied. The result is in the frame of `estimate`. */
+/** Corrects a compass estimate for declination. The result is in the frame of `estimate`. */
 export function resolveNorth(
   { magneticNorthAngleDeg, accuracyDeg }: NorthEstimate,
   declination: Declination | null,
