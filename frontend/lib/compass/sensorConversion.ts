@@ -5,42 +5,36 @@ import type { LocationHeadingObject } from "expo-location";
 import type {
   AccelerometerMeasurement,
   DeviceMotionMeasurement,
+  GyroscopeMeasurement,
   MagnetometerMeasurement,
 } from "expo-sensors";
-import type { PlatformOSType } from "react-native";
 
 const STANDARD_GRAVITY = 9.80665;
 const UNAVAILABLE_HEADING = -1;
 
 export type MotionSample = Omit<SensorSample, "magneticField">;
 
-/** Returns null for Android's first events, which omit each sensor that has not reported yet. */
-export function convertDeviceMotion(
-  measurement: Partial<DeviceMotionMeasurement>,
-  platform: PlatformOSType,
-): MotionSample | null {
+export function convertIosMotion(measurement: DeviceMotionMeasurement): MotionSample | null {
   const { acceleration: linear, accelerationIncludingGravity: total, rotationRate } = measurement;
-  if (!linear || !total || !rotationRate) return null;
-  const { alpha, beta, gamma, timestamp } = rotationRate;
-  const [x, y, z] = platform === "ios" ? [gamma, beta, alpha] : [alpha, beta, gamma];
+  if (!linear || !rotationRate) return null;
+  const { alpha: z, beta: y, gamma: x, timestamp } = rotationRate;
   return {
     timestampMs: timestamp * 1000,
-    // On both platforms `total` is `linear` plus the system's fused, downward gravity.
+    // `total` is `linear` plus the system's fused, downward gravity.
     acceleration: [linear.x - total.x, linear.y - total.y, linear.z - total.z],
     rotationRate: [toRadians(x), toRadians(y), toRadians(z)],
   };
 }
 
-/** The accelerometer reports in g. At rest it points down on iOS and up on Android. */
-export function convertAccelerometer(
+/** Android's accelerometer reports in g and points up at rest. Its gyroscope reports in rad/s. */
+export function convertAndroidMotion(
   { x, y, z, timestamp }: AccelerometerMeasurement,
-  platform: PlatformOSType,
+  gyroscope: GyroscopeMeasurement | null,
 ): MotionSample {
-  const scale = platform === "ios" ? -STANDARD_GRAVITY : STANDARD_GRAVITY;
   return {
-    timestampMs: timestamp * 1000,
-    acceleration: [x * scale, y * scale, z * scale],
-    rotationRate: null,
+    timestampMs: (gyroscope?.timestamp ?? timestamp) * 1000,
+    acceleration: [x * STANDARD_GRAVITY, y * STANDARD_GRAVITY, z * STANDARD_GRAVITY],
+    rotationRate: gyroscope && [gyroscope.x, gyroscope.y, gyroscope.z],
   };
 }
 
