@@ -13,7 +13,8 @@ interface Props {
   isMeasuringNorth: boolean;
 }
 
-type BannerName = ScannerErrorCode | NonNullable<CameraState["stall" | "notice"]> | "unstable";
+type BannerName =
+  ScannerErrorCode | NonNullable<CameraState["stall" | "notice"]> | "lost" | "unstable";
 
 interface BannerContent {
   readonly tone: Tone;
@@ -37,6 +38,11 @@ const BANNERS: Record<BannerName, BannerContent> = {
   unknown: describeError("The camera stopped", "Your work is kept."),
   interrupted: { tone: "info", title: "Camera paused", message: "Your work is kept." },
   frozen: { tone: "warning", title: "The picture has frozen", canRestart: true },
+  lost: {
+    tone: "warning",
+    title: "Can't find your place",
+    message: "Go back to where you were, or close the camera and start again.",
+  },
   restored: { tone: "success", title: "Tracking restored" },
   drifted: {
     tone: "warning",
@@ -46,12 +52,19 @@ const BANNERS: Record<BannerName, BannerContent> = {
   unstable: { tone: "warning", title: "Heading unstable – move device in a figure-eight" },
 };
 
+function getBannerName(
+  { error, stall, notice, estimate, tracking, hasTimedOut }: CameraState,
+  isMeasuringNorth: boolean,
+): BannerName | null {
+  const faultName = error ?? stall ?? notice;
+  if (faultName) return faultName;
+  if (hasTimedOut && tracking === "relocalizing") return "lost";
+  return isMeasuringNorth && estimate && isHeadingUnstable(estimate) ? "unstable" : null;
+}
+
 /** The session's most pressing message, if it has one. */
 export function CameraBanner({ session, isMeasuringNorth }: Readonly<Props>): ReactNode {
-  const name = useStore(session.store, ({ error, stall, notice, estimate }): BannerName | null => {
-    const isUnstable = isMeasuringNorth && estimate !== null && isHeadingUnstable(estimate);
-    return error ?? stall ?? notice ?? (isUnstable ? "unstable" : null);
-  });
+  const name = useStore(session.store, (state) => getBannerName(state, isMeasuringNorth));
   if (!name) return null;
   const { canRestart, ...content } = BANNERS[name];
   return (

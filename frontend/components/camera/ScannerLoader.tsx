@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from "react";
 import { useServices } from "../../hooks/useRuntime";
-import type { ScannerCapabilities } from "../../lib/scanner/scanner";
+import { SENSORS_ONLY, type ScannerCapabilities } from "../../lib/scanner/scanner";
 import { Button } from "../shared/Button";
 import { LoadingView } from "../shared/LoadingView";
 import { Page } from "../shared/Page";
@@ -12,12 +12,6 @@ interface Props {
   onBack?: () => void;
   children: (capabilities: ScannerCapabilities) => ReactNode;
 }
-
-const SENSORS_ONLY: ScannerCapabilities = {
-  ar: "unavailable",
-  hasRoomCapture: false,
-  hasWorldMaps: false,
-};
 
 /** Renders `children` with what the device can do, after offering to install AR where it can be. */
 export function ScannerLoader({ onBack, children }: Readonly<Props>): ReactNode {

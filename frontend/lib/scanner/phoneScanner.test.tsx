@@ -72,6 +72,15 @@ describe("with the native module", () => {
     await expect(scanner.getCapabilities()).resolves.toEqual(capabilities);
   });
 
+  test("reports no AR when the availability check never ends", async () => {
+    jest.useFakeTimers();
+    const scanner = createScanner({ getCapabilities: () => new Promise(() => {}) });
+    const capabilities = scanner.getCapabilities();
+    jest.runOnlyPendingTimers();
+    jest.useRealTimers();
+    await expect(capabilities).resolves.toMatchObject({ ar: "unavailable" });
+  });
+
   test("reports the result of the installation", async () => {
     const scanner = createScanner({ requestInstall: async () => true });
     await expect(scanner.requestInstall()).resolves.toBe(true);

@@ -9,6 +9,12 @@ export interface ScannerCapabilities {
   readonly hasWorldMaps: boolean;
 }
 
+export const SENSORS_ONLY: ScannerCapabilities = {
+  ar: "unavailable",
+  hasRoomCapture: false,
+  hasWorldMaps: false,
+};
+
 /** RoomPlan's coaching instructions. */
 export type CaptureInstruction =
   "normal" | "moveCloseToWall" | "moveAwayFromWall" | "slowDown" | "turnOnLight" | "lowTexture";
