@@ -45,6 +45,8 @@ const config: ExpoConfig = {
         cameraPermission: CAMERA_PERMISSION,
         microphonePermission: false,
         recordAudioAndroid: false,
+        // Omits Google's ML Kit. On Android it also needs `buildFromSource` in package.json.
+        barcodeScannerEnabled: false,
       },
     ],
     [
@@ -55,6 +57,8 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
+    // The app's text is English, and a right-to-left layout would swap the canvas's `left` offsets.
+    ["expo-localization", { supportsRTL: false }],
     [
       "expo-location",
       {
