@@ -1,9 +1,6 @@
-import type { LabelLanguage, LengthUnit, Settings } from "@roomrose/core/settings/settingsSchema";
+import type { LabelLanguage, LengthUnit } from "@roomrose/core/settings/settingsSchema";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { useRuntime } from "../../hooks/useRuntime";
-import { useSettings } from "../../hooks/useSettings";
-import { showToast } from "../../hooks/useToast";
 import { SPACING } from "../../styles/theme";
 import { RingIllustration } from "../canvas/RingIllustration";
 import { AppText } from "../shared/AppText";
@@ -11,6 +8,7 @@ import { Section } from "../shared/Section";
 import { SegmentedControl, type SegmentOption } from "../shared/SegmentedControl";
 import { SwitchRow } from "../shared/SwitchRow";
 import { DeclinationSetting } from "./DeclinationSetting";
+import { useSettingsFields } from "./useSettingsFields";
 
 const MAX_PREVIEW_SIZE = 280;
 
@@ -36,16 +34,9 @@ const UNIT_OPTIONS: SegmentOption<LengthUnit>[] = [
 
 /** Each change applies and is saved at once. */
 export function SettingsForm(): ReactNode {
-  const { saveValue } = useRuntime().settings;
-  const settings = useSettings();
+  const fields = useSettingsFields();
   const { width, height } = useWindowDimensions();
   const previewSize = Math.min(MAX_PREVIEW_SIZE, width - SPACING.lg * 4, height * 0.38);
-
-  function updateSettings(changes: Partial<Settings>): void {
-    saveValue({ ...settings, ...changes }).catch(() =>
-      showToast("Couldn't save this setting. It applies until you close the app."),
-    );
-  }
 
   return (
     <>
@@ -56,37 +47,29 @@ export function SettingsForm(): ReactNode {
         <SegmentedControl
           label="Sector labels"
           options={LANGUAGE_OPTIONS}
-          value={settings.labelLanguage}
-          onChange={(labelLanguage) => updateSettings({ labelLanguage })}
+          {...fields.labelLanguage}
         />
         <AppText variant="caption" color="secondary">
-          {LANGUAGE_DESCRIPTIONS[settings.labelLanguage]}
+          {LANGUAGE_DESCRIPTIONS[fields.labelLanguage.value]}
         </AppText>
         <SwitchRow
           label="Fine division lines"
           detail="A faint ray every 3° across the plan."
-          value={settings.showFenjin}
-          onChange={(showFenjin) => updateSettings({ showFenjin })}
+          {...fields.showFenjin}
         />
       </Section>
       <Section variant="card" title="Unit">
-        <SegmentedControl
-          label="Unit"
-          options={UNIT_OPTIONS}
-          value={settings.unit}
-          onChange={(unit) => updateSettings({ unit })}
-        />
+        <SegmentedControl label="Unit" options={UNIT_OPTIONS} {...fields.unit} />
       </Section>
       <Section variant="card">
         <SwitchRow
           label="Drift auto-repair"
           detail="Realigns the ring when tracking slips, and restarts a frozen camera."
-          value={settings.driftRepair}
-          onChange={(driftRepair) => updateSettings({ driftRepair })}
+          {...fields.driftRepair}
         />
         <DeclinationSetting
-          declinationDeg={settings.declinationOverrideDeg}
-          onChange={(declinationOverrideDeg) => updateSettings({ declinationOverrideDeg })}
+          declinationDeg={fields.declinationOverrideDeg.value}
+          onChange={fields.declinationOverrideDeg.onChange}
         />
       </Section>
     </>
