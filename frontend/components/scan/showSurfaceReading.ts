@@ -7,6 +7,7 @@ import { formatMountain } from "@roomrose/core/reading/wording";
 import { getViewRay } from "@roomrose/core/scan/camera";
 import { toFloorPoint } from "@roomrose/core/scan/floor";
 import { findSurfaceHit, type Surface } from "@roomrose/core/scan/surfaces";
+import { selectionAsync } from "expo-haptics";
 import { showToast } from "../../hooks/useToast";
 import type { CameraSession, CameraState } from "../../lib/scanner/cameraSession";
 
@@ -38,5 +39,7 @@ export function showSurfaceReading(
   declination: Declination | null,
 ): void {
   const text = describeTappedSurface(session.store.getState(), screenPoint, surfaces, declination);
-  if (text) showToast(text);
+  if (!text) return;
+  void selectionAsync();
+  showToast(text);
 }
