@@ -29,7 +29,7 @@ async function expectWallBearings(page: Page) {
 }
 
 async function expectRing(drawing: Locator) {
-  expect(await drawing.locator("text").allTextContents()).toEqual(
+  expect(await drawing.getByText(/^.$/).allTextContents()).toEqual(
     expect.arrayContaining(MOUNTAIN_CHARACTERS),
   );
 }

@@ -8,16 +8,12 @@ import { toWorldPoint } from "../floor";
 import { projectPoint } from "../projection";
 import { drawFloorRing } from "./drawFloorRing";
 import { placeRingAhead, toRingView } from "./floorRing";
-import { getFloorRingLabels } from "./floorRingLabels";
+import { projectFloorRing } from "./projectFloorRing";
 
 const ROWS = [444, 700] as const;
 
 function getLabels(view, ring) {
-  return getFloorRingLabels(
-    toRingView(view, ring),
-    view.pointingDeg - ring.northAngleDeg,
-    "pinyin",
-  );
+  return projectFloorRing(view, ring, { labelLanguage: "pinyin", showFenjin: true }).labels;
 }
 
 describe("the floor ring", () => {
@@ -41,7 +37,7 @@ describe("the floor ring", () => {
   test("shows the mountain that the camera faces on its far side", () => {
     const view = createTestView(120, -30);
     const labels = getLabels(view, placeRingAhead(view, ROWS, 30));
-    expect(findMinimum(labels, ({ matrix }) => matrix[5])!.text).toBe("Mao");
+    expect(findMinimum(labels, ({ position }) => position.y)!.text).toBe("Mao");
   });
 
   test("keeps all 32 labels on screen from a slight tilt to flat", () => {
@@ -49,9 +45,21 @@ describe("the floor ring", () => {
       fc.property(angleArbitrary, fc.integer({ min: -90, max: -15 }), (yawDeg, pitchDeg) => {
         const view = createTestView(yawDeg, pitchDeg);
         const visible = getLabels(view, placeRingAhead(view, ROWS, 0)).filter(
-          ({ matrix: [, , , , x, y] }) => x > 0 && x < view.width && y > ROWS[0] && y < ROWS[1],
+          ({ position: { x, y } }) => x > 0 && x < view.width && y > ROWS[0] && y < ROWS[1],
         );
         expect(visible).toHaveLength(32);
+      }),
+    );
+  });
+
+  test("keeps every label upright and unmirrored in any direction", () => {
+    fc.assert(
+      fc.property(angleArbitrary, fc.integer({ min: -85, max: -15 }), (yawDeg, pitchDeg) => {
+        const view = createTestView(yawDeg, pitchDeg);
+        for (const { rotationDeg, scaleY } of getLabels(view, placeRingAhead(view, ROWS, 0))) {
+          expect(rotationDeg).toBeCloseTo(0);
+          expect(scaleY).toBeGreaterThan(0);
+        }
       }),
     );
   });

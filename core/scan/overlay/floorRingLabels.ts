@@ -4,25 +4,53 @@ import { TRIGRAM_SPAN_DEG, TRIGRAMS } from "../../compass/trigrams";
 import { getMountainText, isChineseLabelLanguage } from "../../drawing/mountainText";
 import { getBandMidRadius, type Band } from "../../drawing/ringGeometry";
 import type { TextShape } from "../../drawing/shapes";
-import { addPoints } from "../../geometry/point";
+import { toDegrees } from "../../geometry/angle";
+import {
+  addPoints,
+  getCrossProduct,
+  getDistance,
+  subtractPoints,
+  type Point,
+} from "../../geometry/point";
 import type { LabelLanguage } from "../../settings/settingsSchema";
 import type { CameraView } from "../camera";
 import { toWorldPoint } from "../floor";
 import { projectPoint } from "../projection";
 import { DIRECTION_BAND, getFloorRingPoint, MOUNTAIN_BAND } from "./drawFloorRing";
 
-/** Text lying on the floor. */
-export interface FloorLabel extends Pick<TextShape, "text" | "font" | "fill"> {
-  /** An SVG matrix that places text of size `FLOOR_LABEL_SIZE`, centred on the origin. */
-  readonly matrix: [number, number, number, number, number, number];
+/** Has no skew, which a native view cannot take on Android. */
+interface LabelTransform {
+  /** The centre of the text on the screen. */
+  readonly position: Point;
+  /** Clockwise. */
+  readonly rotationDeg: number;
+  readonly scaleX: number;
+  readonly scaleY: number;
 }
 
-export const FLOOR_LABEL_SIZE = 20;
+type LabelContent = Pick<TextShape, "text" | "font" | "fill">;
+
+/** Text of size `FLOOR_LABEL_SIZE` that is scaled, then rotated, to lie on the floor. */
+export type FloorLabel = LabelContent & LabelTransform;
+
+export const FLOOR_LABEL_SIZE = 24;
 
 /** Like road markings, labels are elongated away from the viewer to offset foreshortening. */
 const ELONGATION = 1.25;
 /** Labels this far outside the view are omitted. */
 const VIEW_MARGIN = 80;
+
+/** `right` and `down` are the screen points one unit from `position` along the text's axes. */
+function getLabelTransform(position: Point, right: Point, down: Point): LabelTransform {
+  const xAxis = subtractPoints(right, position);
+  const scaleX = getDistance(position, right);
+  return {
+    position,
+    rotationDeg: toDegrees(Math.atan2(xAxis.y, xAxis.x)),
+    scaleX,
+    scaleY: getCrossProduct(xAxis, subtractPoints(down, position)) / scaleX,
+  };
+}
 
 /** The labels that are in view, upright for a viewer who faces `viewerBearingDeg`. */
 export function getFloorRingLabels(
@@ -31,7 +59,7 @@ export function getFloorRingLabels(
   labelLanguage: LabelLanguage,
 ): FloorLabel[] {
   function placeLabel(
-    label: Omit<FloorLabel, "matrix">,
+    label: LabelContent,
     band: Band,
     bearingDeg: number,
     size: number,
@@ -48,7 +76,7 @@ export function getFloorRingLabels(
     const { x, y } = origin;
     const overflow = Math.max(-x, -y, x - ringView.width, y - ringView.height);
     if (overflow > VIEW_MARGIN) return [];
-    return [{ ...label, matrix: [right.x - x, right.y - y, down.x - x, down.y - y, x, y] }];
+    return [{ ...label, ...getLabelTransform(origin, right, down) }];
   }
 
   const isChinese = isChineseLabelLanguage(labelLanguage);

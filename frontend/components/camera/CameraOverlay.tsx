@@ -2,14 +2,14 @@ import { useIsFocused } from "@react-navigation/native";
 import type { Shape } from "@roomrose/core/drawing/shapes";
 import type { NorthEstimate } from "@roomrose/core/north/northEstimate";
 import type { FloorRing } from "@roomrose/core/scan/overlay/floorRing";
+import { projectFloorRing } from "@roomrose/core/scan/overlay/projectFloorRing";
 import type { TrackedView } from "@roomrose/core/scan/trackedView";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import Svg from "react-native-svg";
+import { useSettings } from "../../hooks/useSettings";
 import type { CameraSession } from "../../lib/scanner/cameraSession";
-import { ShapeList } from "../canvas/ShapeList";
-import { CAMERA_PALETTE } from "./cameraPalette";
-import { FloorRingView } from "./FloorRingView";
+import { FloorLabelView } from "./FloorLabelView";
+import { OverlayDrawing } from "./OverlayDrawing";
 import { useFrameState } from "./useFrameState";
 
 interface Props {
@@ -17,7 +17,7 @@ interface Props {
   getRing?: (view: TrackedView, estimate: NorthEstimate | null) => FloorRing | null;
   /** Drawn under the ring. */
   drawShapes?: (view: TrackedView) => Shape[];
-  /** Drawn over the ring. */
+  /** Drawn over the ring, and under its labels. */
   drawForeground?: (view: TrackedView) => Shape[];
 }
 
@@ -29,20 +29,24 @@ export function CameraOverlay({
   drawForeground,
 }: Readonly<Props>): ReactNode {
   const { view, estimate } = useFrameState(session);
+  const settings = useSettings();
   const isFocused = useIsFocused();
   if (!view || !isFocused) return null;
   const ring = getRing?.(view, estimate);
+  const projectedRing = ring && projectFloorRing(view, ring, settings);
+  const shapes = [
+    ...(drawShapes?.(view) ?? []),
+    ...(projectedRing?.shapes ?? []),
+    ...(drawForeground?.(view) ?? []),
+  ];
   return (
-    <View aria-hidden testID="camera-overlay" style={styles.overlay}>
-      <Svg width={view.width} height={view.height}>
-        <ShapeList shapes={drawShapes?.(view) ?? []} palette={CAMERA_PALETTE} />
-        {ring && <FloorRingView view={view} ring={ring} />}
-        <ShapeList shapes={drawForeground?.(view) ?? []} palette={CAMERA_PALETTE} />
-      </Svg>
+    <View aria-hidden testID="camera-overlay" style={[StyleSheet.absoluteFill, styles.overlay]}>
+      <OverlayDrawing size={view} shapes={shapes} />
+      {projectedRing?.labels.map((label) => (
+        <FloorLabelView key={label.text} {...label} />
+      ))}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  overlay: { position: "absolute", pointerEvents: "none" },
-});
+const styles = StyleSheet.create({ overlay: { overflow: "hidden", pointerEvents: "none" } });
