@@ -13,6 +13,8 @@ type FloorPointResult = { readonly point: Point } | { readonly error: AimError }
 export const RETICLE_RADIUS = 22;
 /** A raycast hit this close to the floor's height is on the floor, not on furniture. */
 const FLOOR_TOLERANCE_M = 0.1;
+/** A hit this far below the lowest detected plane shows that the plane is a bed or a table. */
+const MIN_FURNITURE_HEIGHT_M = 0.3;
 
 /** What a tap, or with no `tapPoint` the reticle, aims at for a measurement. */
 export function resolveAim(session: CameraSession, tapPoint?: Point): Aim {
@@ -38,6 +40,7 @@ export async function findFloorPoint(
   const hit = await session.camera
     ?.raycast(screenPoint.x / view.width, screenPoint.y / view.height)
     .catch(() => null);
+  if (hit && view.floorHeight - hit[1] > MIN_FURNITURE_HEIGHT_M) return { error: "notTracking" };
   const point =
     hit && Math.abs(hit[1] - view.floorHeight) <= FLOOR_TOLERANCE_M
       ? toFloorPoint(hit)
