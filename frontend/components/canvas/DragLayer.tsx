@@ -5,11 +5,10 @@ import {
 } from "@roomrose/core/drawing/editor/dragPreview";
 import type { FloorPlan } from "@roomrose/core/plan/planSchema";
 import { useImperativeHandle, useRef, type ReactNode, type Ref } from "react";
-import { StyleSheet } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
-import Svg from "react-native-svg";
 import { useCanvas } from "./canvasContext";
 import { LivePath } from "./LivePath";
+import { LiveSvg } from "./LiveSvg";
 import { Magnifier, type DragDisplay } from "./Magnifier";
 
 interface Props {
@@ -36,7 +35,7 @@ export function DragLayer({ plan, ref }: Readonly<Props>): ReactNode {
 
   return (
     <>
-      <Svg width={size.width} height={size.height} style={StyleSheet.absoluteFill}>
+      <LiveSvg size={size}>
         <LivePath path={guidesPath} stroke={palette.selection} strokeOpacity={0.45} />
         <LivePath path={acceptedPath} stroke={palette.selection} strokeWidth={3.5} />
         <LivePath
@@ -45,7 +44,7 @@ export function DragLayer({ plan, ref }: Readonly<Props>): ReactNode {
           strokeWidth={3.5}
           strokeDasharray="7 5"
         />
-      </Svg>
+      </LiveSvg>
       <Magnifier ref={magnifier} plan={plan} />
     </>
   );

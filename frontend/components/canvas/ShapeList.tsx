@@ -3,6 +3,7 @@ import { getPathAttributes, getTextAttributes } from "@roomrose/core/drawing/svg
 import { memo, type ReactNode } from "react";
 import { Path, Text } from "react-native-svg";
 import { FONT_FAMILIES } from "../../styles/typography";
+import { getPathKey } from "./getPathKey";
 
 // Attributes are primitives, so `memo` skips every shape that a redraw leaves unchanged.
 const MemoizedPath = memo(Path);
@@ -25,7 +26,7 @@ export const ShapeList = memo(function ShapeList({ shapes, palette }: Readonly<P
       );
     }
     return shape.path === "" ? null : (
-      <MemoizedPath key={index} {...getPathAttributes(shape, theme)} />
+      <MemoizedPath key={getPathKey(shape, index)} {...getPathAttributes(shape, theme)} />
     );
   });
 });
