@@ -69,7 +69,7 @@ export function createPathShape(subpaths: string | readonly string[], style: Pat
 }
 
 /** The distance from the centre of a line of text to its baseline, in ems. */
-export const BASELINE_OFFSET_EM = 0.36;
+const BASELINE_OFFSET_EM = 0.36;
 
 /** Positions by baseline, because renderers disagree on `dominant-baseline`. */
 export function getTextTransform({ position, size, rotationDeg = 0 }: TextShape): string {
