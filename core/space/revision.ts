@@ -1,6 +1,8 @@
 import type { SpaceDocument } from "./documentSchema";
+import { findChainHeads } from "./revisionChain";
 
 const MAX_RECENT_REVS = 300;
+const MAX_OLDER_CHAIN_HEADS = 150;
 
 export interface NewRevision {
   readonly rev: string;
@@ -9,10 +11,22 @@ export interface NewRevision {
   readonly acknowledgedRev: string | null;
 }
 
-/** Keeps the latest revs, and `acknowledgedRev`, which the server needs to accept the next write. */
+/**
+ * Keeps the latest revs, the heads of older chains, and `acknowledgedRev`, which the server needs to
+ * accept the next write.
+ */
 export function trimHistory(history: readonly string[], acknowledgedRev: string | null): string[] {
   const firstRecentIndex = history.length - MAX_RECENT_REVS;
-  return history.filter((rev, index) => index >= firstRecentIndex || rev === acknowledgedRev);
+  if (firstRecentIndex <= 0) return [...history];
+  const heads = findChainHeads(history);
+  const olderHeads = history.slice(0, firstRecentIndex).filter((rev) => heads.has(rev));
+  const keptRevs = new Set([acknowledgedRev, ...olderHeads.slice(-MAX_OLDER_CHAIN_HEADS)]);
+  return history.filter((rev, index) => index >= firstRecentIndex || keptRevs.has(rev));
+}
+
+/** True when older revs may have been trimmed from `history`. */
+export function isHistoryFull(history: readonly string[]): boolean {
+  return history.length >= MAX_RECENT_REVS;
 }
 
 /** Marks `document` as a new save. */
@@ -20,10 +34,13 @@ export function addRevision(
   document: SpaceDocument,
   { rev, now, acknowledgedRev }: NewRevision,
 ): SpaceDocument {
+  const history = [...document.history, rev];
+  // Unsent revs all stay, because a reused counter can be detected only while it is listed.
+  const isParentSynced = document.history.at(-1) === acknowledgedRev;
   return {
     ...document,
     rev,
-    history: trimHistory([...document.history, rev], acknowledgedRev),
+    history: isParentSynced ? trimHistory(history, acknowledgedRev) : history,
     space: { ...document.space, updatedAt: now.toISOString() },
   };
 }

@@ -19,7 +19,7 @@ function deriveId(...parts: string[]): string {
   return createNameBasedUuid(parts.join("/"), DERIVED_ID_NAMESPACE);
 }
 
-/** Ids and revs that come from a user's action are random (version 4). */
+/** Ids and revs that come from a user's action are of version 4 or 8. */
 function isDerivedId(id: string): boolean {
   return getUuidVersion(id) === 5;
 }
@@ -52,7 +52,9 @@ function hasSeenContent(record: LocalRecord, other: LocalRecord): boolean {
 
 /** The thumbnail is omitted because it is drawn from the rest. */
 function serializeContent(document: SpaceDocument): string {
-  const { rev, history, space, ...content } = syncedDocumentSchema.parse(document);
+  // An unsent history can exceed the schema's limit.
+  const withoutAncestors = { ...document, history: [document.rev] };
+  const { rev, history, space, ...content } = syncedDocumentSchema.parse(withoutAncestors);
   return JSON.stringify({ ...content, name: space.name });
 }
 

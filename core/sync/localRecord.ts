@@ -1,5 +1,6 @@
 import { getSyncedFileNames } from "../space/documentFiles";
 import type { SpaceDocument } from "../space/documentSchema";
+import { trimHistory } from "../space/revision";
 import {
   syncedDocumentSchema,
   type SpaceRecord,
@@ -24,9 +25,10 @@ export function getRecordFileNames(record: LocalRecord | SpaceRecord): string[] 
   return isTombstone(record) ? [] : [...new Set(getSyncedFileNames(record))];
 }
 
-/** Drops every field that must not leave the device. */
-export function toSpaceRecord(record: LocalRecord): SpaceRecord {
-  return isTombstone(record) ? toTombstone(record) : syncedDocumentSchema.parse(record);
+/** Drops every field that must not leave the device, and trims the history around `serverRev`. */
+export function toSpaceRecord(record: LocalRecord, serverRev: string | null = null): SpaceRecord {
+  const trimmed = { ...record, history: trimHistory(record.history, serverRev) };
+  return isTombstone(trimmed) ? toTombstone(trimmed) : syncedDocumentSchema.parse(trimmed);
 }
 
 function addDeviceFields(remote: SyncedDocument, local: SpaceDocument | null): SpaceDocument {

@@ -3,6 +3,7 @@ import { createId } from "../space/createId";
 import { renameSpace } from "../space/document";
 import { countCharacters } from "../space/name";
 import { addRevision } from "../space/revision";
+import { createNextRev } from "../space/revisionChain";
 import { createTestDocument, TEST_DATE } from "../testing/planFixtures";
 import { toSpaceRecord, toTombstone } from "./localRecord";
 import { reconcile } from "./reconcile";
@@ -15,8 +16,8 @@ function saveName(document, name, elapsedSeconds = 1) {
 }
 
 const saveDeletion = (document) => toTombstone(saveName(document, "Deleted"));
-const receive = (record, remote, serverRev = base.rev) =>
-  reconcile({ record, serverRev }, toSpaceRecord(remote));
+const receive = (record, remote, revs = {}) =>
+  reconcile({ record, serverRev: base.rev, ownRev: null, ...revs }, toSpaceRecord(remote));
 
 describe("without a conflict", () => {
   test("a descendant replaces the local version, whatever its clock said", () => {
@@ -30,8 +31,8 @@ describe("without a conflict", () => {
   });
 });
 
-describe("with a trimmed history", () => {
-  const remote = Array.from({ length: 400 }).reduce((last) => saveName(last, "Remote"), base);
+describe("with a trimmed history of unchained revs", () => {
+  const remote = Array.from({ length: 500 }).reduce((last) => saveName(last, "Remote"), base);
 
   test("a device with no unsent edit gets no copy", () => {
     expect(receive(base, remote)).toMatchObject({ record: { rev: remote.rev }, copy: null });
@@ -39,6 +40,48 @@ describe("with a trimmed history", () => {
 
   test("an unsent edit is still kept", () => {
     expect(receive(saveName(base, "Local", 0), remote).copy.space.name).toBe("Local (copy)");
+  });
+});
+
+describe("with a trimmed chain", () => {
+  function saveInChain(start, name, saveCount, isSyncing = true) {
+    return Array.from({ length: saveCount }).reduce(
+      (last) =>
+        addRevision(renameSpace(last, name), {
+          rev: createNextRev(last.history, last === base ? null : last.rev),
+          now: new Date(Date.parse(last.space.updatedAt) + 1000),
+          acknowledgedRev: isSyncing ? last.rev : null,
+        }),
+      start,
+    );
+  }
+
+  const early = saveInChain(base, "Early", 5);
+  const late = saveInChain(early, "Late", 600);
+
+  test("a device that is behind gets no copy in a new epoch", () => {
+    const resolution = receive(early, late, { serverRev: null });
+    expect(resolution).toMatchObject({ record: { rev: late.rev }, copy: null });
+  });
+
+  test("a device that is ahead of the server gets no copy, and lists the server's rev again", () => {
+    const { record, copy } = receive(late, early, { serverRev: null, ownRev: late.rev });
+    expect([record.rev, copy]).toEqual([late.rev, null]);
+    expect(toSpaceRecord(record, early.rev).history).toContain(early.rev);
+  });
+
+  describe("that a cloned database has forked", () => {
+    const forked = saveInChain(early, "Forked", 1);
+
+    test("an unsent edit is kept", () => {
+      expect(receive(forked, late, { ownRev: forked.rev }).copy.space.name).toBe("Forked (copy)");
+    });
+
+    test("the server's edit is kept", () => {
+      const offline = saveInChain(early, "Offline", 600, false);
+      const { copy } = receive(offline, forked, { ownRev: offline.rev });
+      expect(copy.space.name).toBe("Forked (copy)");
+    });
   });
 });
 

@@ -1,4 +1,5 @@
-import { trimHistory } from "../space/revision";
+import { isHistoryFull } from "../space/revision";
+import { insertTrimmedAncestor, isTrimmedAncestor } from "../space/revisionChain";
 import { isConflictCopy, markConflict, resolveConflict, type Resolution } from "./conflict";
 import { isTombstone, toLocalRecord, type LocalRecord } from "./localRecord";
 import type { SpaceRecord } from "./recordSchema";
@@ -7,20 +8,16 @@ export interface LocalVersion {
   readonly record: LocalRecord;
   /** The rev that the server last reported in its current epoch, or null. */
   readonly serverRev: string | null;
+  /** The rev of this device's last edit, or null. */
+  readonly ownRev: string | null;
 }
 
-/** True when older revs may have been trimmed from `history`. */
-export function isHistoryFull(history: readonly string[]): boolean {
-  return trimHistory([...history, "next"], null).length <= history.length;
-}
-
-/**
- * Within an epoch the server accepts only descendants, so a rev that it once held is an ancestor
- * of `remote` even after being trimmed from `remote.history`.
- */
-function isAncestor({ record, serverRev }: LocalVersion, remote: SpaceRecord): boolean {
+function isAncestor({ record, serverRev, ownRev }: LocalVersion, remote: SpaceRecord): boolean {
   if (remote.history.includes(record.rev)) return true;
-  return isHistoryFull(remote.history) && record.rev === serverRev;
+  // Within an epoch the server accepts only descendants of the rev that it holds.
+  if (record.rev === serverRev && isHistoryFull(remote.history)) return true;
+  // Only a clone of this device's database can have continued its chain, without seeing `ownRev`.
+  return record.rev !== ownRev && isTrimmedAncestor(record.rev, remote.history);
 }
 
 /** What a device stores on learning that the server holds `remote`. */
@@ -31,7 +28,13 @@ export function reconcile(local: LocalVersion | null, remote: SpaceRecord): Reso
       !isTombstone(incoming) && isConflictCopy(incoming) && remote.history.length === 1;
     return { record: isNewCopy ? markConflict(incoming) : incoming, copy: null };
   }
-  if (local.record.history.includes(remote.rev)) return { record: local.record, copy: null };
+  const { record } = local;
+  if (record.history.includes(remote.rev)) return { record, copy: null };
   if (isAncestor(local, remote)) return { record: incoming, copy: null };
-  return resolveConflict(local.record, incoming);
+  if (isTrimmedAncestor(remote.rev, record.history)) {
+    // The server accepts a write only if its history lists the stored rev.
+    const history = insertTrimmedAncestor(remote.rev, record.history);
+    return { record: { ...record, history }, copy: null };
+  }
+  return resolveConflict(record, incoming);
 }

@@ -1,5 +1,5 @@
+import { isTrimmedAncestor } from "@roomrose/core/space/revisionChain";
 import { getRecordFileNames, isTombstone, toSpaceRecord } from "@roomrose/core/sync/localRecord";
-import { isHistoryFull } from "@roomrose/core/sync/reconcile";
 import type { SpaceRecord, SyncedDocument } from "@roomrose/core/sync/recordSchema";
 import assert from "node:assert/strict";
 import type { AccountContents } from "./serverDatabase";
@@ -23,7 +23,7 @@ export function assertSyncedBadgesHold({ app, disk }: TestDevice, server: Accoun
   if (disk.session?.email !== server.owner || !isCurrent) return;
   for (const { id, name, rev, serverRev } of app.library.store.getState().summaries) {
     const history = server.records.find(({ space }) => space.id === id)?.history ?? [];
-    if (rev !== serverRev || isHistoryFull(history)) continue;
+    if (rev !== serverRev || isTrimmedAncestor(rev, history)) continue;
     assert(history.includes(rev), `${name} is marked synced, but the server lacks its rev`);
   }
   for (const fileName of server.records.flatMap(getRecordFileNames)) {
@@ -36,7 +36,7 @@ export async function assertDeviceEqualsServer(
   owner: string,
   server: AccountContents,
 ): Promise<void> {
-  const records = (await device.readRecords(owner)).map(toSpaceRecord);
+  const records = (await device.readRecords(owner)).map((record) => toSpaceRecord(record));
   const isEqual = serializeRecords(records) === serializeRecords(server.records);
   assert(isEqual, `A device differs from the server: ${device.describeCards().join(", ")}`);
   for (const { name, rev, serverRev } of device.app.library.store.getState().summaries) {

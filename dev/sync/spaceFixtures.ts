@@ -1,6 +1,7 @@
 import { renameSpace } from "@roomrose/core/space/document";
 import { createTestLayout } from "@roomrose/core/testing/planFixtures";
 import type { StoredFileExtension } from "@roomrose/frontend/lib/storage/fileStore";
+import { addDownloads } from "@roomrose/frontend/lib/sync/addDownloads";
 import type { TestDevice } from "./testDevice";
 
 /** Matches the device-only fields and values of `addSpace`, and any local path. */
@@ -40,4 +41,19 @@ export async function addSpace(
 
 export function saveName(device: TestDevice, spaceId: string, name: string): Promise<void> {
   return device.app.library.updateSpace(spaceId, (document) => renameSpace(document, name));
+}
+
+/** Opens the space and reads its picture as a screen would. Null when it has none. */
+export async function readPicture(
+  { app, disk }: TestDevice,
+  spaceId: string,
+): Promise<string | null> {
+  await app.library.openSpace(spaceId);
+  const imagePath = app.library.store.getState().documents[spaceId]?.plan.imagePath;
+  if (!imagePath) return null;
+  return Buffer.from(await addDownloads(disk.files, app.sync).readFile(imagePath)).toString();
+}
+
+export async function syncInTurn(...devices: TestDevice[]): Promise<void> {
+  for (const device of devices) await device.app.sync.runSync();
 }

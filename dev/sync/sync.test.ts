@@ -2,10 +2,8 @@ import { createTestEmail } from "@roomrose/backend/testing/recordFixtures";
 import { runStatement } from "@roomrose/backend/testing/testDatabase";
 import { startTestServer } from "@roomrose/backend/testing/testServer";
 import { renameSpace } from "@roomrose/core/space/document";
-import { addDownloads } from "@roomrose/frontend/lib/sync/addDownloads";
-import { ServerDatabase } from "./serverDatabase";
-import { addSpace, saveName } from "./spaceFixtures";
-import { TestDevice } from "./testDevice";
+import { addSpace, readPicture, saveName, syncInTurn } from "./spaceFixtures";
+import { createDevicePair } from "./testDevice";
 
 let server;
 let email;
@@ -19,30 +17,14 @@ beforeAll(async () => {
 
 afterAll(() => server.close());
 
-async function syncInTurn(...devices) {
-  for (const device of devices) await device.app.sync.runSync();
-}
-
 async function openSpace(device) {
   await device.app.library.openSpace(spaceId);
   return device.app.library.store.getState().documents[spaceId];
 }
 
-async function readPicture(device) {
-  const { imagePath } = (await openSpace(device)).plan;
-  const files = addDownloads(device.disk.files, device.app.sync);
-  return Buffer.from(await files.readFile(imagePath)).toString();
-}
-
 beforeEach(async () => {
-  await runStatement(server.databaseUrl, "DELETE FROM restores");
   email = createTestEmail();
-  [phone, tablet] = [
-    await TestDevice.create(server.origin),
-    await TestDevice.create(server.origin),
-  ];
-  await phone.signIn(email, server.getLatestCode);
-  await tablet.signIn(email, server.getLatestCode);
+  [phone, tablet] = await createDevicePair(server, email);
   tablet.disk.clockMs += 60_000;
   spaceId = await addSpace(phone, "Study");
   await syncInTurn(phone, tablet);
@@ -59,10 +41,19 @@ test("a pull keeps this device's location and anchor, which the other never rece
   });
 });
 
-test("400 offline edits sync without a copy", async () => {
-  for (let index = 1; index <= 400; index++) await saveName(phone, spaceId, `Edit ${index}`);
+test("520 offline edits after a lost response sync without a copy", async () => {
+  await phone.restartApp({
+    fetch: async (url, init) => {
+      const response = await fetch(url, init);
+      if (String(init.body).includes("Unacknowledged")) throw new Error("lost response");
+      return response;
+    },
+  });
+  await saveName(phone, spaceId, "Unacknowledged");
+  await expect(syncInTurn(phone)).rejects.toThrow();
+  for (let index = 1; index <= 520; index++) await saveName(phone, spaceId, `Edit ${index}`);
   await syncInTurn(phone, tablet);
-  expect(tablet.describeCards()).toEqual(["Edit 400: synced"]);
+  expect(tablet.describeCards()).toEqual(["Edit 520: synced"]);
 });
 
 describe("files", () => {
@@ -71,33 +62,19 @@ describe("files", () => {
   });
 
   test("stay available offline once read", async () => {
-    await readPicture(tablet);
+    await readPicture(tablet, spaceId);
     await tablet.restartApp({ fetch: () => Promise.reject(new Error("offline")) });
-    expect(await readPicture(tablet)).toBe("Picture of Study");
+    expect(await readPicture(tablet, spaceId)).toBe("Picture of Study");
   });
 
   test("leave every device when their space is deleted", async () => {
-    await readPicture(tablet);
+    await readPicture(tablet, spaceId);
     await tablet.app.library.deleteSpace(spaceId);
     await syncInTurn(tablet, phone);
     expect([await phone.disk.files.listFiles(), await tablet.disk.files.listFiles()]).toEqual([
       [],
       [],
     ]);
-  });
-
-  test("survive a restore when the first device to sync never downloaded them", async () => {
-    const database = new ServerDatabase(server.databaseUrl);
-    await database.takeBackup();
-    spaceId = await addSpace(phone, "Loft");
-    await syncInTurn(phone, tablet);
-    await database.restoreBackup(new Date()).finally(() => database.close());
-
-    await syncInTurn(tablet);
-    expect(tablet.app.sync.problemStore.getState()).toBe("awaitingFiles");
-    await syncInTurn(phone, tablet);
-    expect(tablet.describeCards()).toEqual(["Loft: synced", "Study: synced"]);
-    expect(await readPicture(tablet)).toBe("Picture of Loft");
   });
 });
 

@@ -1,3 +1,4 @@
+import type { TestServer } from "@roomrose/backend/testing/testServer";
 import {
   createAccountRuntime,
   type AccountRuntime,
@@ -68,4 +69,11 @@ export class TestDevice {
     const records = await Promise.all(rows.map(({ id }) => repository.getRecord(id)));
     return records.filter((record) => record !== null);
   }
+}
+
+/** Two devices that are signed in as `email`. */
+export async function createDevicePair(server: TestServer, email: string): Promise<TestDevice[]> {
+  const devices = [await TestDevice.create(server.origin), await TestDevice.create(server.origin)];
+  for (const device of devices) await device.signIn(email, server.getLatestCode);
+  return devices;
 }

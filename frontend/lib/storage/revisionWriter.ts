@@ -3,6 +3,7 @@ import { createDocument, type NewSpace } from "@roomrose/core/space/document";
 import { FORMAT_VERSION, type SpaceDocument } from "@roomrose/core/space/documentSchema";
 import { UnreadableDocumentError } from "@roomrose/core/space/parseDocument";
 import { addRevision, trimHistory } from "@roomrose/core/space/revision";
+import { createNextRev } from "@roomrose/core/space/revisionChain";
 import { resolveConflict } from "@roomrose/core/sync/conflict";
 import { isTombstone } from "@roomrose/core/sync/localRecord";
 import { addThumbnail } from "./addThumbnail";
@@ -76,8 +77,10 @@ export class RevisionWriter {
     { repository }: SpaceTransaction,
     document: SpaceDocument,
   ): Promise<SpaceDocument> {
-    const revisions = await repository.revisions.getRevisions(document.space.id);
-    const rev = createId();
+    const spaceId = document.space.id;
+    const revisions = await repository.revisions.getRevisions(spaceId);
+    const rev = createNextRev(document.history, await repository.revisions.getOwnRev(spaceId));
+    await repository.revisions.setOwnRev(spaceId, rev);
     this.ownRevs.add(rev);
     const revision = {
       rev,

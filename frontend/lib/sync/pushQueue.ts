@@ -60,7 +60,7 @@ export class PushQueue {
       const waitingSpaceIds = await downloadFilesOfUnsentSpaces(context, pendingSpaces);
       for (const space of spaces) {
         offeredRevs.add(space.rev);
-        await this.recordOutcome(space, pushSpace(context, space.id, waitingSpaceIds));
+        await this.recordOutcome(space, pushSpace(context, space, waitingSpaceIds));
       }
       pendingSpaces = await listPending(context);
     }

@@ -5,6 +5,7 @@ import { getRecordFileNames, type LocalRecord } from "@roomrose/core/sync/localR
 import { removeLostFiles } from "@roomrose/core/sync/lostFiles";
 import { hasErrorCode } from "../account/httpClient";
 import { addThumbnail } from "../storage/addThumbnail";
+import type { SpaceRevisions } from "../storage/revisionRepository";
 import { applyRemoteRecords } from "./applyRemoteRecords";
 import { isServerRecovering, uploadMissingFiles } from "./fileTransfer";
 import type { SyncContext } from "./syncContext";
@@ -28,7 +29,7 @@ function saveWithoutLostFiles(
 /** Sends a space's files, then its record. After a conflict the merged space is still pending. */
 export async function pushSpace(
   context: SyncContext,
-  spaceId: string,
+  { id: spaceId, serverRev }: SpaceRevisions,
   waitingSpaceIds: ReadonlySet<string>,
 ): Promise<void> {
   const { library, owner, sendRequest } = context;
@@ -45,7 +46,7 @@ export async function pushSpace(
   }
 
   try {
-    await sendRequest(syncRequests.writeRecord(record));
+    await sendRequest(syncRequests.writeRecord(record, serverRev));
     // The space may have been edited during the request; only the rev that was sent is synced.
     await library.acknowledgeRev(owner, spaceId, record.rev);
   } catch (error) {
