@@ -7,22 +7,14 @@ import {
   createTestTombstone,
   reviseRecord,
 } from "../../testing/recordFixtures";
+import { setUpAccountPerTest } from "../../testing/setUpAccountPerTest";
 import { createTestFile } from "../../testing/testClient";
-import { startTestServer } from "../../testing/testServer";
-
-let server;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-
-afterAll(() => server.close());
 
 const file = createTestFile("<svg/>", "svg");
 let client;
 
-beforeEach(async () => {
-  client = await server.signIn(createTestEmail());
+setUpAccountPerTest((account) => {
+  client = account.client;
 });
 
 const getFileStatus = async () => (await client.send(`/files/${file.name}`)).status;

@@ -7,22 +7,15 @@ import {
   createTestTombstone,
   reviseRecord,
 } from "../../testing/recordFixtures";
+import { setUpAccountPerTest } from "../../testing/setUpAccountPerTest";
 import { runStatement } from "../../testing/testDatabase";
-import { startTestServer } from "../../testing/testServer";
 
 let server;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-
-afterAll(() => server.close());
-
 let client;
 let record;
 
-beforeEach(async () => {
-  client = await server.signIn(createTestEmail());
+setUpAccountPerTest(async (account) => {
+  ({ server, client } = account);
   record = createTestRecord();
   await client.writeRecord(record);
 });
