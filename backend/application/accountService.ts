@@ -9,12 +9,14 @@ export const RECOVERY_PERIOD_MS = 14 * DAY_MS;
 
 export class AccountService {
   constructor(
-    private readonly storage: Pick<StorageRepository, "getLastRestoreTime">,
+    private readonly storage: Pick<StorageRepository, "getLastRestoreTime" | "sumReleasedBytes">,
     private readonly limits: Limits,
     private readonly clock: Clock,
   ) {}
 
-  async getStatus({ usedBytes }: Account): Promise<AccountStatus> {
+  async getStatus(account: Account): Promise<AccountStatus> {
+    // Released files are deleted whenever a write needs their storage.
+    const usedBytes = account.usedBytes - (await this.storage.sumReleasedBytes(account.id));
     const restoredAt = await this.storage.getLastRestoreTime();
     const isRecovering =
       restoredAt !== null && this.clock.now().getTime() - restoredAt.getTime() < RECOVERY_PERIOD_MS;

@@ -1,9 +1,10 @@
 import { MAX_FILE_BYTES } from "@roomrose/core/space/fileName";
 import { createHash, randomUUID } from "node:crypto";
 import { DomainError } from "../domain/errors";
-import { assertWithinQuota, type Limits } from "../domain/limits";
+import type { Limits } from "../domain/limits";
 import type { StoredFile } from "../domain/storedFile";
 import { DAY_MS, getExpiry, HOUR_MS, type Clock } from "../domain/time";
+import { ensureQuota } from "./ensureQuota";
 import type { StorageRepository } from "./storageRepository";
 
 /** Files move in chunks, so a transfer holds neither the whole file nor a database connection. */
@@ -80,7 +81,7 @@ export class FileService {
     return this.storage.withAccountLock(accountId, async (transaction) => {
       const id = randomUUID();
       const byteCount = Math.min(declaredBytes, MAX_FILE_BYTES);
-      assertWithinQuota(transaction.account, byteCount, this.limits);
+      await ensureQuota(transaction, byteCount, this.limits);
       const expiresAt = getExpiry(this.clock, INCOMPLETE_UPLOAD_LIFETIME_MS);
       await transaction.insertFile({ id, name: null, byteCount, expiresAt });
       return id;

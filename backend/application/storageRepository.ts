@@ -11,6 +11,13 @@ export interface ChangeQuery {
 
 export type Change = Pick<StoredSpace, "changeCounter" | "recordJson">;
 
+/** A released file is one that no space names any more, but an unsent edit still may. */
+export interface FileRelease {
+  /** The change counter of the write that stopped naming the file. */
+  readonly releasedCounter: number;
+  readonly expiresAt: Date;
+}
+
 /** One account's spaces and files, under its exclusive lock. */
 export interface AccountTransaction {
   readonly account: Account;
@@ -21,10 +28,16 @@ export interface AccountTransaction {
   insertFile(file: StoredFile): Promise<void>;
   updateFile(file: StoredFile): Promise<void>;
   deleteFile(fileId: string): Promise<void>;
-  /** Clears the expiry of the named files, and returns the names that exist. */
+  /** Clears the expiry and release of the named files, and returns the names that exist. */
   retainFiles(fileNames: string[]): Promise<string[]>;
-  /** Deletes those of `fileNames` that no space names. */
-  deleteUnusedFiles(fileNames: string[]): Promise<void>;
+  /** Marks those of `fileNames` that no space names as released. */
+  releaseUnusedFiles(fileNames: string[], release: FileRelease): Promise<void>;
+  /** Caps the expiry of the files whose release every session has pulled. */
+  expirePulledReleases(expiresAt: Date): Promise<void>;
+  /** Returns the number of bytes freed. */
+  deleteReleasedFiles(): Promise<number>;
+  countSessions(): Promise<number>;
+  setPulledCounter(sessionId: string, pulledCounter: number): Promise<void>;
 }
 
 export interface StorageRepository {
@@ -36,6 +49,7 @@ export interface StorageRepository {
   /** In ascending order of `changeCounter`. */
   listChanges(accountId: string, query: ChangeQuery): Promise<Change[]>;
   findFiles(accountId: string, fileNames: string[]): Promise<StoredFile[]>;
+  sumReleasedBytes(accountId: string): Promise<number>;
   writeChunk(fileId: string, chunkIndex: number, data: Buffer): Promise<void>;
   readChunk(fileId: string, chunkIndex: number): Promise<Buffer | undefined>;
   getLastRestoreTime(): Promise<Date | null>;

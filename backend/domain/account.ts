@@ -9,6 +9,8 @@ export interface Account {
 
 export interface Session {
   readonly id: string;
+  /** The change counter up to which the session's device has stored every change. */
+  readonly pulledCounter: number;
   /** As of the start of the request. */
   readonly account: Account;
 }

@@ -1,6 +1,3 @@
-import type { Account } from "./account";
-import { DomainError } from "./errors";
-
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 export interface Limits {
@@ -22,13 +19,3 @@ export const DEFAULT_LIMITS: Limits = {
   signInsPerClientPerHour: 100,
   recordsPerPage: 100,
 };
-
-/** A write that adds nothing is always allowed, so a full account can still free storage. */
-export function assertWithinQuota(account: Account, addedBytes: number, limits: Limits): void {
-  if (addedBytes > 0 && account.usedBytes + addedBytes > limits.accountQuotaBytes) {
-    throw new DomainError(
-      "storage_full",
-      `Adding ${addedBytes} bytes exceeds the account quota of ${limits.accountQuotaBytes} bytes`,
-    );
-  }
-}

@@ -4,6 +4,6 @@ export interface StoredFile {
   readonly name: string | null;
   /** During an upload, the size reserved against the account's quota. */
   readonly byteCount: number;
-  /** Null once a space has named the file. */
+  /** Null while a space names the file. */
   readonly expiresAt: Date | null;
 }

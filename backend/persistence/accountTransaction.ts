@@ -1,11 +1,32 @@
-import { and, arrayContains, eq, inArray, notExists, sql, type SQL } from "drizzle-orm";
+import {
+  and,
+  arrayContains,
+  eq,
+  gt,
+  inArray,
+  isNotNull,
+  lte,
+  min,
+  notExists,
+  sql,
+  type SQL,
+} from "drizzle-orm";
 import type { AccountTransaction } from "../application/storageRepository";
 import type { Account } from "../domain/account";
 import type { QueryRunner } from "./database";
-import { accountColumns, accounts, files, spaces } from "./schema";
+import { accountColumns, accounts, files, sessions, spaces } from "./schema";
 
 export function matchFiles(accountId: string, fileNames: string[]): SQL | undefined {
   return and(eq(files.accountId, accountId), inArray(files.name, fileNames));
+}
+
+/** A 1.0.0 process on the same database retains a file by clearing only its expiry. */
+export function matchReleasedFiles(accountId: string): SQL | undefined {
+  return and(
+    eq(files.accountId, accountId),
+    isNotNull(files.releasedCounter),
+    isNotNull(files.expiresAt),
+  );
 }
 
 /**
@@ -78,22 +99,46 @@ export function createAccountTransaction(
     async retainFiles(fileNames) {
       const rows = await transaction
         .update(files)
-        .set({ expiresAt: null })
+        .set({ expiresAt: null, releasedCounter: null })
         .where(matchFiles(accountId, fileNames))
         .returning({ name: files.name });
       return rows.flatMap(({ name }) => name ?? []);
     },
 
-    async deleteUnusedFiles(fileNames) {
+    async releaseUnusedFiles(fileNames, release) {
       for (const fileName of fileNames) {
         const referringSpaces = transaction
           .select({ id: spaces.id })
           .from(spaces)
           .where(and(eq(spaces.accountId, accountId), arrayContains(spaces.fileNames, [fileName])));
         await transaction
-          .delete(files)
+          .update(files)
+          .set(release)
           .where(and(matchFiles(accountId, [fileName]), notExists(referringSpaces)));
       }
+    },
+
+    async expirePulledReleases(expiresAt) {
+      const lowestPulledCounter = transaction
+        .select({ counter: min(sessions.pulledCounter) })
+        .from(sessions)
+        .where(eq(sessions.accountId, accountId));
+      const isPulled = lte(files.releasedCounter, lowestPulledCounter);
+      await transaction
+        .update(files)
+        .set({ expiresAt })
+        .where(and(matchReleasedFiles(accountId), isPulled, gt(files.expiresAt, expiresAt)));
+    },
+
+    async deleteReleasedFiles() {
+      const rows = await transaction.delete(files).where(matchReleasedFiles(accountId)).returning();
+      return rows.reduce((total, { byteCount }) => total + byteCount, 0);
+    },
+
+    countSessions: () => transaction.$count(sessions, eq(sessions.accountId, accountId)),
+
+    async setPulledCounter(sessionId, pulledCounter) {
+      await transaction.update(sessions).set({ pulledCounter }).where(eq(sessions.id, sessionId));
     },
   };
 }

@@ -33,6 +33,7 @@ export const sessions = pgTable(
     accountId: uuid("account_id")
       .notNull()
       .references(() => accounts.id, CASCADE),
+    pulledCounter: bigint("pulled_counter", { mode: "number" }).notNull().default(0),
   },
   (table) => [index().on(table.accountId)],
 );
@@ -97,6 +98,7 @@ export const files = pgTable(
     name: text("name"),
     byteCount: integer("byte_count").notNull(),
     expiresAt: timestamp("expires_at", WITH_TIME_ZONE),
+    releasedCounter: bigint("released_counter", { mode: "number" }),
   },
   (table) => [
     uniqueIndex().on(table.accountId, table.name),

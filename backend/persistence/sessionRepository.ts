@@ -11,6 +11,7 @@ function prepareTokenLookup(
   const statement = database
     .select({
       sessionId: tokens.sessionId,
+      pulledCounter: sessions.pulledCounter,
       account: accountColumns,
       accessHash: tokens.accessHash,
       expiresAt: tokens[`${kind}ExpiresAt`],
@@ -25,8 +26,8 @@ function prepareTokenLookup(
   return async (hash) => {
     const [row] = await statement.execute({ hash });
     if (!row) return undefined;
-    const { sessionId, account, accessHash, expiresAt, isUsed } = row;
-    return { session: { id: sessionId, account }, accessHash, expiresAt, isUsed };
+    const { sessionId, pulledCounter, account, accessHash, expiresAt, isUsed } = row;
+    return { session: { id: sessionId, pulledCounter, account }, accessHash, expiresAt, isUsed };
   };
 }
 

@@ -1,7 +1,12 @@
-import { and, eq, gt, lt, max, sql } from "drizzle-orm";
+import { and, eq, gt, lt, max, sql, sum } from "drizzle-orm";
 import type { StorageRepository } from "../application/storageRepository";
 import { UnauthorizedError } from "../domain/errors";
-import { createAccountTransaction, lockAccount, matchFiles } from "./accountTransaction";
+import {
+  createAccountTransaction,
+  lockAccount,
+  matchFiles,
+  matchReleasedFiles,
+} from "./accountTransaction";
 import { runTransaction, type Database } from "./database";
 import { fileChunks, files, restores, spaces } from "./schema";
 
@@ -33,6 +38,14 @@ export function createStorageRepository(database: Database): StorageRepository {
 
     findFiles: (accountId, fileNames) =>
       database.select().from(files).where(matchFiles(accountId, fileNames)),
+
+    async sumReleasedBytes(accountId) {
+      const [{ byteCount }] = await database
+        .select({ byteCount: sum(files.byteCount) })
+        .from(files)
+        .where(matchReleasedFiles(accountId));
+      return Number(byteCount);
+    },
 
     async writeChunk(fileId, chunkIndex, data) {
       await database.insert(fileChunks).values({ fileId, chunkIndex, data });

@@ -83,7 +83,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Fas
   await server.register(async (scope) => {
     requireSession(scope, sessions);
     await scope.register(accountRoutes, { sessions, accounts });
-    await scope.register(spaceRoutes, { spaces: new SpaceService(storage, limits) });
+    await scope.register(spaceRoutes, { spaces: new SpaceService(storage, limits, clock) });
     await scope.register(fileRoutes, { files: new FileService(storage, limits, clock) });
   });
   return server;

@@ -9,6 +9,7 @@ interface Version {
 interface Edit {
   readonly owner: string;
   readonly spaceId: string;
+  readonly imagePath: string | null;
 }
 
 /** Every edit gives its space a unique one-word name, which survives in the name of a copy. */
@@ -30,7 +31,7 @@ export class EditLedger {
 
   recordEdit(owner: string, previous: Version | null, saved: Version): void {
     const { imagePath } = saved.plan;
-    this.edits.set(getEditName(saved), { owner, spaceId: saved.space.id });
+    this.edits.set(getEditName(saved), { owner, spaceId: saved.space.id, imagePath });
     if (imagePath) this.pictureOwners.set(imagePath, owner);
     if (!previous) return;
     this.discardedNames.add(getEditName(previous));
@@ -50,6 +51,13 @@ export class EditLedger {
     ].map(([name]) => name);
     for (const name of savedNames.filter((savedName) => !this.discardedNames.has(savedName))) {
       assert(survivingNames.includes(name), `${name} was lost`);
+    }
+  }
+
+  assertEditsKeepPictures(documents: readonly SyncedDocument[]): void {
+    for (const document of documents) {
+      const expectedPath = this.edits.get(getEditName(document))?.imagePath;
+      assert(document.plan.imagePath === expectedPath, `${document.space.name} lost its picture`);
     }
   }
 

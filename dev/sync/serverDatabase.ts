@@ -4,6 +4,7 @@ import type { SpaceRecord } from "@roomrose/core/sync/recordSchema";
 
 /** Parents before children. */
 const TABLES = ["accounts", "sessions", "tokens", "spaces", "files", "file_chunks"];
+const OF_ACCOUNT = "account_id = (SELECT id FROM accounts WHERE email = $1)";
 
 export interface AccountContents {
   readonly owner: string;
@@ -22,9 +23,8 @@ export class ServerDatabase {
   }
 
   async readAccount(email: string): Promise<AccountContents> {
-    const ofAccount = "account_id = (SELECT id FROM accounts WHERE email = $1)";
     const jsons = await this.queryColumn(
-      `SELECT record_json FROM spaces WHERE ${ofAccount}`,
+      `SELECT record_json FROM spaces WHERE ${OF_ACCOUNT}`,
       email,
     );
     const [epoch] = await this.queryColumn("SELECT epoch FROM accounts WHERE email = $1", email);
@@ -32,13 +32,18 @@ export class ServerDatabase {
       owner: email,
       epoch,
       records: jsons.map((json): SpaceRecord => JSON.parse(json)),
-      fileNames: await this.queryColumn(`SELECT name FROM files WHERE ${ofAccount}`, email),
+      fileNames: await this.queryColumn(`SELECT name FROM files WHERE ${OF_ACCOUNT}`, email),
     };
   }
 
   async deleteAllRows(): Promise<void> {
     await this.queryColumn("DELETE FROM accounts");
     await this.queryColumn("DELETE FROM restores");
+  }
+
+  /** As if every device of the account had signed out. */
+  async deleteSessions(email: string): Promise<void> {
+    await this.queryColumn(`DELETE FROM sessions WHERE ${OF_ACCOUNT}`, email);
   }
 
   async expireAccessTokens(): Promise<void> {

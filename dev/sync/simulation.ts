@@ -65,6 +65,7 @@ export class Simulation {
   private readonly concurrentErrors: unknown[] = [];
   /** When true, only the first device edits. */
   private readonly hasLoneWriter: boolean;
+  private hasRestored = false;
 
   constructor(
     seed: number,
@@ -81,7 +82,7 @@ export class Simulation {
   /** Rejects with the first violation. */
   async run(): Promise<void> {
     const { server, database } = this.host;
-    const { devices, ledger, network, hasLoneWriter } = this;
+    const { devices, network } = this;
     await database.deleteAllRows();
     for (let index = 0; index < DEVICE_COUNT; index++) {
       devices.push(await TestDevice.create(server.origin, { fetch: network.fetch }));
@@ -96,7 +97,9 @@ export class Simulation {
 
     network.hasFaults = false;
     await network.deliverHeldRequests(Infinity);
-    await verifyOutcome({ ...this.host, devices, ledger, network, hasLoneWriter }, OWNERS);
+    const { ledger, hasLoneWriter, hasRestored } = this;
+    const outcome = { ...this.host, devices, ledger, network, hasLoneWriter, hasRestored };
+    await verifyOutcome(outcome, OWNERS);
   }
 
   private async runStep(device: TestDevice): Promise<void> {
@@ -116,6 +119,7 @@ export class Simulation {
     };
     const name = this.random.drawWeighted(STEP_WEIGHTS);
     countEvent(name);
+    this.hasRestored ||= name === "restore";
     for (const { disk } of this.devices) disk.clockMs += this.random.drawInteger(60_000);
     await steps[name]();
   }

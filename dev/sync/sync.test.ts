@@ -89,11 +89,23 @@ describe("conflicts", () => {
     expect(phone.describeCards()).toContain("Newer: synced");
   });
 
-  test("an edit survives a deletion that took its picture from the server", async () => {
+  const getFirstSpaceId = (device) => device.app.library.store.getState().summaries[0].id;
+
+  test("an unopened space that is renamed while another device deletes it keeps its picture", async () => {
     await saveName(tablet, spaceId, "Library");
     await phone.app.library.deleteSpace(spaceId);
     await syncInTurn(phone, tablet, phone);
     expect(phone.describeCards()).toEqual(["Library (copy): conflict"]);
+    expect(await readPicture(phone, getFirstSpaceId(phone))).toBe("Picture of Study");
+  });
+
+  test("a draft that is saved after a deletion arrived keeps its picture", async () => {
+    const draft = await openSpace(tablet);
+    await phone.app.library.deleteSpace(spaceId);
+    await syncInTurn(phone, tablet, phone, tablet, phone);
+    await tablet.app.library.saveDraft(renameSpace(draft, "Draft"));
+    await syncInTurn(tablet, phone);
+    expect(await readPicture(phone, getFirstSpaceId(phone))).toBe("Picture of Study");
   });
 
   test("a draft does not overwrite a change that arrived while it was open", async () => {

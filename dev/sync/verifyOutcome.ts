@@ -19,20 +19,29 @@ interface Outcome extends SimulationHost {
   readonly ledger: EditLedger;
   readonly network: FaultyNetwork;
   readonly hasLoneWriter: boolean;
+  readonly hasRestored: boolean;
 }
 
-/** Ends with a round in which every device syncs and none writes. */
-async function syncUntilIdle({ devices, network, server }: Outcome, owner: string): Promise<void> {
+/** Syncs every device once, and returns the number of writes. */
+async function runRound({ devices, network }: Outcome): Promise<number> {
+  const { writeCount } = network;
+  for (const { app } of devices) await app.sync.runSync();
+  return network.writeCount - writeCount;
+}
+
+/** Ends with two rounds without a write. The second sends the server each device's final cursor. */
+async function syncUntilIdle(outcome: Outcome, owner: string): Promise<void> {
+  const { devices, network, server, database } = outcome;
+  // Devices sign in again without signing out, and the server keeps released files for any session.
+  await database.deleteSessions(owner);
   for (const device of devices) {
     await device.restartApp({ fetch: network.fetch });
     await device.signIn(owner, server.getLatestCode);
   }
-  for (let round = 0; round < MAX_ROUNDS; round++) {
-    const { writeCount } = network;
-    for (const { app } of devices) await app.sync.runSync();
-    if (network.writeCount === writeCount) return;
+  for (let round = 1; (await runRound(outcome)) > 0; round++) {
+    assert(round < MAX_ROUNDS, `Devices still write after ${MAX_ROUNDS} rounds without faults`);
   }
-  assert.fail(`Devices still write after ${MAX_ROUNDS} rounds without faults`);
+  assert.equal(await runRound(outcome), 0, "A device wrote after a round without writes");
 }
 
 async function verifyAccount(outcome: Outcome, owner: string): Promise<void> {
@@ -42,6 +51,8 @@ async function verifyAccount(outcome: Outcome, owner: string): Promise<void> {
   const documents = getDocuments(contents);
 
   ledger.assertEditsSurvive(owner, documents);
+  // A restore can lose a file that no device has downloaded.
+  if (!outcome.hasRestored) ledger.assertEditsKeepPictures(documents);
   ledger.assertDeletionsStand(documents);
   ledger.assertOneCopyPerEdit(documents);
   assertNoUnusedFiles(contents);

@@ -66,7 +66,7 @@ export const spaceRoutes: FastifyPluginAsyncZod<Options> = async (server, { spac
       response: { 200: changePageSchema, default: errorSchema },
     },
     async handler(request, reply) {
-      const page = await spaces.listChanges(getSession(request).account, request.query.since);
+      const page = await spaces.listChanges(getSession(request), request.query.since);
       return sendPage(reply, page);
     },
   });
@@ -93,7 +93,11 @@ export const spaceRoutes: FastifyPluginAsyncZod<Options> = async (server, { spac
     bodyLimit: SMALL_BODY_BYTES,
     schema: {
       ...WRITE_SCHEMA,
-      summary: "Replace a space with a tombstone, and delete the files that only it used",
+      summary: "Replace a space with a tombstone",
+      description:
+        "The files that only it used are deleted at once if the account has one session. " +
+        "Otherwise they are deleted a day after every session has pulled the tombstone, " +
+        "and after 30 days at most.",
       body: tombstoneSchema,
     },
     handler: handleWrite,

@@ -12,7 +12,7 @@ export function createFixedTokenSessions(storage: MemoryStorage): SessionService
     refreshSession: async () => FIXED_TOKENS,
     async authenticate(accessToken) {
       if (accessToken !== FIXED_TOKENS.accessToken) throw new UnauthorizedError();
-      return { id: "memory", account: storage.getAccount() };
+      return { id: "memory", pulledCounter: 0, account: storage.getAccount() };
     },
     endSession: async () => {},
     deleteAccount: async () => storage.clearAccount(),

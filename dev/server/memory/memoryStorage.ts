@@ -9,7 +9,7 @@ import type { StoredFile } from "@roomrose/backend/domain/storedFile";
 import type { StoredSpace } from "@roomrose/backend/domain/storedSpace";
 import { randomUUID } from "node:crypto";
 
-/** Holds a single account, so every `accountId` is ignored. */
+/** Holds one account with one session, so it ignores `accountId` and keeps no released file. */
 export class MemoryStorage implements StorageRepository {
   private epoch = randomUUID();
   private changeCounter = 0;
@@ -50,6 +50,10 @@ export class MemoryStorage implements StorageRepository {
     return this.getFiles(fileNames);
   }
 
+  async sumReleasedBytes(): Promise<number> {
+    return 0;
+  }
+
   async writeChunk(fileId: string, _chunkIndex: number, data: Buffer): Promise<void> {
     this.files.get(fileId)?.chunks.push(data);
   }
@@ -85,11 +89,15 @@ export class MemoryStorage implements StorageRepository {
       updateFile: saveFile,
       deleteFile: async (fileId) => void files.delete(fileId),
       retainFiles: async (fileNames) => this.getFiles(fileNames).flatMap(({ name }) => name ?? []),
-      deleteUnusedFiles: async (fileNames) => {
+      releaseUnusedFiles: async (fileNames) => {
         const usedNames = [...spaces.values()].flatMap((space) => space.fileNames);
         const unusedNames = fileNames.filter((name) => !usedNames.includes(name));
         for (const { id } of this.getFiles(unusedNames)) files.delete(id);
       },
+      expirePulledReleases: async () => {},
+      deleteReleasedFiles: async () => 0,
+      countSessions: async () => 1,
+      setPulledCounter: async () => {},
     };
   }
 }
