@@ -1,3 +1,4 @@
+import { MAX_INLINE_UPLOAD_BYTES } from "@roomrose/frontend/lib/sync/pushSpace";
 import type { SeededRandom } from "./seededRandom";
 import { PRIVATE_DATA_PATTERN } from "./spaceFixtures";
 
@@ -14,6 +15,11 @@ const FAULT_WEIGHTS = {
 /** Only a write that another device overtakes gets a 409, so writes are slow more often. */
 const SPACE_WRITE_FAULT_WEIGHTS = { ...FAULT_WEIGHTS, none: 65, slowRequest: 20 };
 
+function isQueuedUpload(init: RequestInit | undefined): boolean {
+  const file = init?.body instanceof FormData ? init.body.get("file") : null;
+  return file instanceof Blob && file.size > MAX_INLINE_UPLOAD_BYTES;
+}
+
 /** Loses, repeats and delays real HTTP requests, and inspects every outgoing byte. */
 export class FaultyNetwork {
   hasFaults = true;
@@ -25,7 +31,7 @@ export class FaultyNetwork {
   constructor(
     private readonly random: SeededRandom,
     private readonly countEvent: (name: string) => void,
-    private readonly runConcurrentAction: () => Promise<void>,
+    private readonly runConcurrentAction: (isQueuedUpload: boolean) => Promise<void>,
   ) {}
 
   readonly fetch: typeof fetch = async (input, init) => {
@@ -38,10 +44,10 @@ export class FaultyNetwork {
       this.heldRequests.push(deliverRequest);
     }
     if (fault === "lateRequest" || fault === "lostRequest") throw new Error(fault);
-    if (fault === "slowRequest") await this.runConcurrentAction();
+    if (fault === "slowRequest") await this.runConcurrentAction(isQueuedUpload(init));
     const response = await deliverRequest();
     if (response.status === 409) this.countEvent("conflictResponse");
-    if (fault === "slowResponse") await this.runConcurrentAction();
+    if (fault === "slowResponse") await this.runConcurrentAction(isQueuedUpload(init));
     if (fault === "lostResponse") throw new Error(fault);
     return response;
   };

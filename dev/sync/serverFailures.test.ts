@@ -82,7 +82,7 @@ describe.each(Object.entries(FAILURES))("when %s", (_failure, causeFailure) => {
 
     await suspendInserts(table);
     await addSpace(phone, "Interrupted");
-    scheduler = new SyncScheduler(() => phone.app.sync.runSync());
+    scheduler = new SyncScheduler(() => phone.app.sync.runScheduledSync());
     scheduler.startPolling();
     await waitUntil(hasSuspendedInsert);
     await causeFailure();

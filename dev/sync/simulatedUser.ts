@@ -2,6 +2,7 @@ import { applyNorth, renameSpace } from "@roomrose/core/space/document";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import { getRecordFileNames, isTombstone } from "@roomrose/core/sync/localRecord";
 import { TEST_DATE } from "@roomrose/core/testing/planFixtures";
+import { MAX_INLINE_UPLOAD_BYTES } from "@roomrose/frontend/lib/sync/pushSpace";
 import type { EditLedger } from "./editLedger";
 import type { SeededRandom } from "./seededRandom";
 import { addSpace, saveTextFile } from "./spaceFixtures";
@@ -19,10 +20,12 @@ export class SimulatedUser {
   constructor(
     private readonly random: SeededRandom,
     private readonly ledger: EditLedger,
+    private readonly hasLargePictures: boolean,
   ) {}
 
   async createSpace(device: TestDevice, owner: string): Promise<void> {
-    const spaceId = await addSpace(device, this.createName());
+    const name = this.createName();
+    const spaceId = await addSpace(device, name, this.createPictureText(name));
     const document = device.app.library.store.getState().documents[spaceId];
     if (document) this.ledger.recordEdit(owner, null, document);
   }
@@ -71,7 +74,8 @@ export class SimulatedUser {
       const planNorthAngleDeg = this.random.drawInteger(360);
       draft = applyNorth(draft, { planNorthAngleDeg, source: "manual" }, TEST_DATE);
     } else if (change === "picture") {
-      draft = { ...draft, plan: { ...draft.plan, imagePath: await saveTextFile(device, name) } };
+      const imagePath = await saveTextFile(device, this.createPictureText(name));
+      draft = { ...draft, plan: { ...draft.plan, imagePath } };
     }
     this.drafts.delete(device.app);
     await device.app.library.saveDraft(draft);
@@ -84,6 +88,10 @@ export class SimulatedUser {
   ): Promise<SpaceDocument | undefined> {
     const records = await device.readRecords(owner);
     return this.random.drawItem(records.flatMap((record) => (isTombstone(record) ? [] : record)));
+  }
+
+  private createPictureText(name: string): string {
+    return `Picture of ${name}`.padEnd(this.hasLargePictures ? 2 * MAX_INLINE_UPLOAD_BYTES : 0);
   }
 
   private createName(): string {

@@ -72,10 +72,13 @@ export class Simulation {
     private readonly host: SimulationHost,
   ) {
     this.random = new SeededRandom(seed);
-    this.user = new SimulatedUser(this.random, this.ledger);
+    const hasLargePictures = seed % 3 === 0;
+    this.user = new SimulatedUser(this.random, this.ledger, hasLargePictures);
     this.hasLoneWriter = seed % 5 === 0;
-    this.network = new FaultyNetwork(this.random, host.countEvent, () =>
-      this.runConcurrentAction().catch((error) => void this.concurrentErrors.push(error)),
+    this.network = new FaultyNetwork(this.random, host.countEvent, (isQueuedUpload) =>
+      this.runConcurrentAction(isQueuedUpload).catch(
+        (error) => void this.concurrentErrors.push(error),
+      ),
     );
   }
 
@@ -125,10 +128,13 @@ export class Simulation {
   }
 
   /** Favours a device that is waiting for a response, since an edit then races with its own push. */
-  private async runConcurrentAction(): Promise<void> {
+  private async runConcurrentAction(isQueuedUpload: boolean): Promise<void> {
     const device = this.random.drawItem([...this.devices, ...this.busyDevices]);
     await this.editOnDevice(device);
     if (!this.busyDevices.has(device)) await this.syncDevice(device);
+    // A queued upload does not block the polls of its sender, the last device to become busy.
+    const sender = [...this.busyDevices].at(-1);
+    if (isQueuedUpload) await sender?.app.sync.runScheduledSync().catch(ignoreFault);
   }
 
   private async editOnDevice(candidate: TestDevice): Promise<void> {

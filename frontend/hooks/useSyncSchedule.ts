@@ -12,7 +12,7 @@ export function useSyncSchedule(): void {
 
   useEffect(() => {
     if (!session || session.isExpired) return undefined;
-    const scheduler = new SyncScheduler(() => sync.runSync());
+    const scheduler = new SyncScheduler(() => sync.runScheduledSync());
     let isOffline = false;
 
     function updatePolling(): void {

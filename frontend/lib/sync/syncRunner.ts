@@ -5,7 +5,7 @@ import type { FileStore } from "../storage/fileStore";
 import type { PersistedValue } from "../storage/persistedValue";
 import type { SpaceLibrary } from "../storage/spaceLibrary";
 import type { Checkpoint } from "./checkpoint";
-import { downloadMissingFile } from "./fileTransfer";
+import { downloadMissingFiles } from "./fileTransfer";
 import { pullChanges } from "./pullChanges";
 import { PushQueue } from "./pushQueue";
 import type { SyncContext } from "./syncContext";
@@ -21,22 +21,69 @@ export interface SyncDependencies {
   readonly checkpoint: PersistedValue<Checkpoint>;
 }
 
-/** Syncs the signed-in account, one run at a time. `SyncScheduler` decides when. */
+/** Syncs the signed-in account. `SyncScheduler` decides when. */
 export class SyncRunner {
   /** The outcome of the last run. */
   readonly problemStore = createStore<SyncProblem | null>(() => null);
   readonly checkpointStore: StoreApi<Checkpoint>;
   private readonly mutex = new Mutex();
-  private readonly queue = new PushQueue();
+  private queue = new PushQueue();
   private readonly downloads = new Map<string, Promise<unknown>>();
 
   constructor(private readonly dependencies: SyncDependencies) {
     this.checkpointStore = dependencies.checkpoint.store;
-    dependencies.session.store.subscribe(() => this.problemStore.setState(null, true));
+    dependencies.session.store.subscribe(() => {
+      this.problemStore.setState(null, true);
+      this.queue = new PushQueue();
+    });
   }
 
-  /** Pulls, then pushes. Rejects when the run should be retried. */
-  runSync(): Promise<void> {
+  /** Syncs records and files, and waits for both. Rejects when it should be retried. */
+  async runSync(): Promise<void> {
+    for (const transfers of this.queue.transferQueues) transfers.clearRetryDelay();
+    await this.syncRecords();
+    await this.runTransfers();
+  }
+
+  /** Like `runSync`, but leaves file transfers running, so that they do not delay the next run. */
+  async runScheduledSync(): Promise<void> {
+    try {
+      await this.syncRecords();
+    } finally {
+      // `problemStore` reports a failure, and a later run retries it.
+      this.runTransfers().catch(() => undefined);
+    }
+  }
+
+  /** Makes the next run offer refused spaces again. */
+  clearRefusals(): void {
+    this.queue.clearRefusals();
+  }
+
+  /** Fetches a synced file that is not on the device yet. Concurrent calls share one request. */
+  async downloadFile(fileName: string): Promise<void> {
+    const owner = this.dependencies.session.getActiveEmail();
+    if (owner === null) return;
+    const download =
+      this.downloads.get(fileName) ?? downloadMissingFiles(this.createContext(owner), [fileName]);
+    this.downloads.set(fileName, download);
+    await download.finally(() => this.downloads.delete(fileName));
+  }
+
+  /** Leaves the device with every space and file that the server has. */
+  downloadEverything(owner: string): Promise<void> {
+    const { library, checkpoint } = this.dependencies;
+    return this.mutex.runExclusive(async () => {
+      await pullChanges(this.createContext(owner), checkpoint);
+      const fileNames = await library.readAs(owner, ({ fileReferences }) =>
+        fileReferences.listForAllSpaces(),
+      );
+      for (const fileName of fileNames) await this.downloadFile(fileName);
+    });
+  }
+
+  /** Pulls, then pushes, one run at a time. Larger file transfers are only queued. */
+  private syncRecords(): Promise<void> {
     const { session, checkpoint } = this.dependencies;
     return this.mutex.runExclusive(async () => {
       const owner = session.getActiveEmail();
@@ -52,7 +99,9 @@ export class SyncRunner {
         const refusal = await this.queue.pushPending(context);
         await this.recordSyncTime();
         const needsUpdate = checkpoint.store.getState()?.hasNewerRecords;
-        this.problemStore.setState(needsUpdate ? "updateRequired" : (refusal ?? null), true);
+        const failure = this.queue.transferQueues.map((queue) => queue.failure).find(Boolean);
+        const problem = needsUpdate ? "updateRequired" : (refusal ?? failure ?? null);
+        this.problemStore.setState(problem, true);
       } catch (error) {
         if (session.getActiveEmail() !== owner) return;
         this.problemStore.setState(getFailure(error), true);
@@ -61,31 +110,19 @@ export class SyncRunner {
     });
   }
 
-  /** Makes the next run offer refused spaces again. */
-  clearRefusals(): void {
-    this.queue.clearRefusals();
-  }
-
-  /** Fetches a synced file that is not on the device yet. Concurrent calls share one request. */
-  async downloadFile(fileName: string): Promise<void> {
-    const owner = this.dependencies.session.getActiveEmail();
-    if (owner === null) return;
-    const download =
-      this.downloads.get(fileName) ?? downloadMissingFile(this.createContext(owner), fileName);
-    this.downloads.set(fileName, download);
-    await download.finally(() => this.downloads.delete(fileName));
-  }
-
-  /** Leaves the device with every space and file that the server has. */
-  downloadEverything(owner: string): Promise<void> {
-    const { library, checkpoint } = this.dependencies;
-    return this.mutex.runExclusive(async () => {
-      await pullChanges(this.createContext(owner), checkpoint);
-      const fileNames = await library.readAs(owner, ({ fileReferences }) =>
-        fileReferences.listForAllSpaces(),
+  /** Sends each space as soon as its files have been transferred. */
+  private async runTransfers(): Promise<void> {
+    const { queue } = this;
+    try {
+      await Promise.all(
+        queue.transferQueues.map((transfers) => transfers.runTransfers(() => this.syncRecords())),
       );
-      for (const fileName of fileNames) await this.downloadFile(fileName);
-    });
+    } catch (error) {
+      const hasSessionChanged = queue !== this.queue;
+      if (hasSessionChanged) return;
+      this.problemStore.setState(getFailure(error), true);
+      throw error;
+    }
   }
 
   private createContext(owner: string): SyncContext {

@@ -1,16 +1,8 @@
-import { ApiError } from "../account/httpClient";
+import { getRetryDelayMs } from "./retryDelay";
 
 const POLL_INTERVAL_MS = 4000;
 /** Lets a burst of edits share one run. */
 const REQUEST_DELAY_MS = 300;
-const MAX_BACKOFF_MS = 60_000;
-
-function getRetryDelayMs(error: unknown, failureCount: number): number {
-  const ceilingMs = Math.min(MAX_BACKOFF_MS, 1000 * 2 ** failureCount);
-  // Jitter keeps clients from returning to a restarted server all at once.
-  const backoffMs = ceilingMs * (0.5 + Math.random() / 2);
-  return Math.max(backoffMs, error instanceof ApiError ? error.retryAfterMs : 0);
-}
 
 /** Calls `runSync` on request and, while started, on an interval that backs off after failures. */
 export class SyncScheduler {
