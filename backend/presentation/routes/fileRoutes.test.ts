@@ -1,12 +1,7 @@
 import { MAX_FILE_BYTES } from "@roomrose/core/space/fileName";
 import { randomBytes } from "node:crypto";
 import { readError } from "../../testing/readError";
-import {
-  createTestEmail,
-  createTestRecord,
-  createTestTombstone,
-  reviseRecord,
-} from "../../testing/recordFixtures";
+import { createTestRecord, createTestTombstone, reviseRecord } from "../../testing/recordFixtures";
 import { setUpAccountPerTest } from "../../testing/setUpAccountPerTest";
 import { createTestFile } from "../../testing/testClient";
 

@@ -1,12 +1,7 @@
 import { MAX_DOCUMENT_BYTES } from "@roomrose/core/sync/apiSchema";
 import { createTestDocument } from "@roomrose/core/testing/planFixtures";
 import { readError } from "../../testing/readError";
-import {
-  createTestEmail,
-  createTestRecord,
-  createTestTombstone,
-  reviseRecord,
-} from "../../testing/recordFixtures";
+import { createTestRecord, createTestTombstone, reviseRecord } from "../../testing/recordFixtures";
 import { setUpAccountPerTest } from "../../testing/setUpAccountPerTest";
 import { runStatement } from "../../testing/testDatabase";
 
