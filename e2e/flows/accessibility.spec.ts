@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 import { createBedroomLayout, createTestDocument } from "@roomrose/core/testing/planFixtures";
-import { getButton, openApp, tapButton } from "../support/app";
+import { getButton, getHeading, openApp, tapButton } from "../support/app";
 import { getCanvas } from "../support/canvas";
 import { pressButton, recordAnnouncements, tabToControl } from "../support/keyboard";
 import { captureWholeRoom, waitForCompass } from "../support/scan";
@@ -12,10 +12,6 @@ const bedroom = createTestDocument({
   layout: createBedroomLayout(),
   north: { planNorthAngleDeg: 24, source: "manual" },
 });
-
-function getHeading(page: Page, name: string | RegExp) {
-  return page.getByRole("heading", { name, exact: true });
-}
 
 async function openBedroom(page: Page) {
   await openApp(page, { documents: [bedroom], isSubscriber: true });

@@ -1,6 +1,5 @@
 import type { Page } from "@playwright/test";
 import { getPlanAngle } from "@roomrose/core/geometry/angle";
-import { interpolatePoints } from "@roomrose/core/geometry/point";
 import { createBedroomLayout, createTestDocument } from "@roomrose/core/testing/planFixtures";
 import {
   fillFields,
@@ -11,7 +10,7 @@ import {
   tapButton,
   tapRadio,
 } from "../support/app";
-import { getCanvas, getRingLabelPosition, tapPlanPoint } from "../support/canvas";
+import { getCanvas, getRingCentre, getRingLabelPosition, tapPlanPoint } from "../support/canvas";
 import { exportFile, readPdfText } from "../support/exports";
 import { addExportLayers, addHouseholdMember } from "../support/layers";
 import { expect, test } from "../support/test";
@@ -33,8 +32,7 @@ async function openLayer(page: Page, name: string, isSubscriber = true) {
 /** The angle on screen from the ring's centre to `label`, clockwise from up. */
 async function measureLabelAngle(page: Page, label: string) {
   const position = await getRingLabelPosition(page, label);
-  const zi = await getRingLabelPosition(page, "子");
-  const centre = interpolatePoints(zi, await getRingLabelPosition(page, "午"), 0.5);
+  const centre = await getRingCentre(page);
   return Math.round(getPlanAngle({ x: position.x - centre.x, y: centre.y - position.y }));
 }
 

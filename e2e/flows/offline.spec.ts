@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 import sharp from "sharp";
-import { getVisibleText, tapButton, tapRadio } from "../support/app";
+import { getVisibleText, tapButton, tapButtons, tapRadio } from "../support/app";
 import { exportFile } from "../support/exports";
 import { createPdf, TWO_ROOM_DRAWING } from "../support/importFixtures";
 import { finishImport, pickFile } from "../support/importing";
@@ -37,7 +37,7 @@ test("a room is scanned, read, furnished and exported with the network cut", asy
   await expect(page.getByRole("heading", { name: "Unfavourable" })).toBeVisible();
   await tapButton(page, "Close reading");
 
-  for (const name of ["Furniture", "Add a piece", "Chair"]) await tapButton(page, name);
+  await tapButtons(page, "Furniture", "Add a piece", "Chair");
   await expect(getVisibleText(page, /^Chair · you face/)).toBeVisible();
   await tapButton(page, "Save");
   await expectPngExport(page);

@@ -3,6 +3,7 @@ import { createExampleRoom } from "@roomrose/core/plan/exampleRoom";
 import { createTestDocument, createTestLayout } from "@roomrose/core/testing/planFixtures";
 import {
   getButton,
+  getHeading,
   getVisibleText,
   openApp,
   openSpace,
@@ -21,10 +22,6 @@ async function readEastWall(page: Page, planNorthAngleDeg: number, isSubscriber 
   await openApp(page, { documents: [document], isSubscriber });
   await openSpace(page, "Study");
   await tapPlanPoint(page, layout.plan, PLAN_EAST_WALL);
-}
-
-function getHeading(page: Page, name: string) {
-  return page.getByRole("heading", { name, exact: true });
 }
 
 test("Acceptance check 3: with north at 0°, a plan-east wall reads 90°, Mao, fine division 2", async ({

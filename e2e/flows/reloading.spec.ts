@@ -8,7 +8,7 @@ import {
   requestCode,
   test as accountTest,
 } from "../support/account";
-import { getButton, getVisibleText, openSpace, tapButton } from "../support/app";
+import { getButton, getVisibleText, openSpace, tapButton, tapButtons } from "../support/app";
 import { hangService } from "../support/faults";
 import { createPdf, TWO_ROOM_DRAWING } from "../support/importFixtures";
 import { finishImport, pickFile } from "../support/importing";
@@ -29,10 +29,6 @@ async function expectStorageAfterReload(page: Page, expected: object) {
   await page.reload();
   await expect(getButton(page, /^Open .+,/)).toHaveCount(1);
   await expect.poll(() => readStorage(page)).toEqual(expected);
-}
-
-async function tapButtons(page: Page, ...names: (string | RegExp)[]) {
-  for (const name of names) await tapButton(page, name);
 }
 
 async function openAppWithSavedRoom(page: Page) {

@@ -52,6 +52,10 @@ export async function tapButton(scope: Page | Locator, name: string | RegExp): P
   await getButton(scope, name).tap();
 }
 
+export async function tapButtons(page: Page, ...names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) await tapButton(page, name);
+}
+
 /** Screens lower in the stack stay in the DOM, so a text query has to exclude them. */
 export function getVisibleText(scope: Page | Locator, text: string | RegExp): Locator {
   return scope.getByText(text).filter({ visible: true });
@@ -68,8 +72,12 @@ export async function fillFields(page: Page, values: Record<string, string>): Pr
   }
 }
 
+export function getHeading(page: Page, name: string | RegExp): Locator {
+  return page.getByRole("heading", { name, exact: true });
+}
+
 export async function expectHeading(page: Page, name: string | RegExp): Promise<void> {
-  await expect(page.getByRole("heading", { name, exact: true })).toBeVisible();
+  await expect(getHeading(page, name)).toBeVisible();
 }
 
 export async function openSpace(page: Page, name: string): Promise<void> {
