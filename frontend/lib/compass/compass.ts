@@ -6,8 +6,8 @@ export type Unsubscribe = () => void;
 export interface Compass {
   /** About 30 Hz. Needs no permission. */
   watchSensors(listener: (sample: SensorSample) => void): Unsubscribe;
-  /** East is positive. Never calls `listener` without location permission or without a fix. */
+  /** East is positive. Never calls `listener` without location permission or a recent fix. */
   watchDeclination(listener: (declinationDeg: number) => void): Unsubscribe;
-  /** Resolves to null without location permission or without a fix. */
+  /** Resolves to null without location permission or a recent fix. */
   getPosition(): Promise<GeoPosition | null>;
 }

@@ -10,7 +10,6 @@ import type {
 } from "expo-sensors";
 
 const STANDARD_GRAVITY = 9.80665;
-const UNAVAILABLE_HEADING = -1;
 
 export type MotionSample = Omit<SensorSample, "magneticField">;
 
@@ -43,8 +42,8 @@ export function convertMagnetometer({ x, y, z }: MagnetometerMeasurement): Vecto
   return x === 0 && y === 0 && z === 0 ? null : [x, y, z];
 }
 
-/** Returns null without a fix. Only -1 means that: Android's `trueHeading` can be negative. */
+/** Returns null when either heading is negative, which is how iOS marks it as invalid. */
 export function getDeclination({ trueHeading, magHeading }: LocationHeadingObject): number | null {
-  if (trueHeading === UNAVAILABLE_HEADING || magHeading < 0) return null;
+  if (trueHeading < 0 || magHeading < 0) return null;
   return getAngleDifference(magHeading, trueHeading);
 }
