@@ -7,6 +7,7 @@ import type { PlanLayout } from "@roomrose/core/plan/layout";
 import { useMemo, type ReactNode } from "react";
 import { useStore } from "zustand";
 import { DrawingLayer } from "../../canvas/DrawingLayer";
+import { LiveDrawingLayer } from "../../canvas/LiveDrawingLayer";
 import { useFindingFilter } from "../useFindingFilter";
 import type { ItemProps } from "../useFurnitureEditor";
 
@@ -31,8 +32,9 @@ export function ItemFindingsLayer({
     return tab !== "places" || places.length === 0;
   }
 
+  const Layer = draggedItem ? LiveDrawingLayer : DrawingLayer;
   return (
-    <DrawingLayer
+    <Layer
       draw={({ viewport }) => [
         ...drawFindings(findings.filter(isDrawn), viewport),
         ...drawItemNumbers(places, viewport, "favourable"),
