@@ -9,9 +9,10 @@ import { getBandMidRadius, getRingPoint, type RingGeometry } from "./ringGeometr
 import { createPathShape, type Shape } from "./shapes";
 import type { DrawingView } from "./viewport";
 
-const BADGE_RADIUS = 15;
-/** Closer to the centre than this, badges that are 15° apart overlap. */
-const MIN_BADGE_DISTANCE = BADGE_RADIUS * 7;
+const CHINESE_BADGE = { radius: 11, textSize: 13 };
+const LATIN_BADGE = { radius: 15, textSize: 10 };
+/** In badge radii. Closer to the centre than this, badges that are 15° apart overlap. */
+const MIN_BADGE_DISTANCE_RATIO = 7;
 
 /** The distances at which a ray enters and leaves `bounds`, or null when it misses them. */
 function intersectRay(
@@ -32,6 +33,7 @@ function intersectRay(
 function getBadgePosition(
   ring: RingGeometry,
   bearingDeg: number,
+  badgeRadius: number,
   { visibleBounds, controlBounds }: DrawingView,
 ): Point | null {
   const labelRadius = getBandMidRadius(ring.mountainBand);
@@ -41,13 +43,13 @@ function getBadgePosition(
   const visibleRange = intersectRay(
     ring.centre,
     angleDeg,
-    expandBounds(visibleBounds, -BADGE_RADIUS),
+    expandBounds(visibleBounds, -badgeRadius),
   );
   if (!visibleRange) return null;
   const controlRange =
-    controlBounds && intersectRay(ring.centre, angleDeg, expandBounds(controlBounds, BADGE_RADIUS));
+    controlBounds && intersectRay(ring.centre, angleDeg, expandBounds(controlBounds, badgeRadius));
   const distance = Math.min(visibleRange.exit, controlRange?.entry ?? Infinity);
-  if (distance < MIN_BADGE_DISTANCE || distance > labelRadius) return null;
+  if (distance < badgeRadius * MIN_BADGE_DISTANCE_RATIO || distance > labelRadius) return null;
   return getRingPoint(ring, distance, bearingDeg);
 }
 
@@ -58,13 +60,13 @@ export function drawEdgeLabels(
   labelLanguage: LabelLanguage,
   selectedMountainIndex?: number,
 ): Shape[] {
-  const isChinese = isChineseLabelLanguage(labelLanguage);
+  const { radius, textSize } = isChineseLabelLanguage(labelLanguage) ? CHINESE_BADGE : LATIN_BADGE;
   return MOUNTAINS.flatMap(({ index }): Shape[] => {
-    const position = getBadgePosition(ring, index * MOUNTAIN_SPAN_DEG, view);
+    const position = getBadgePosition(ring, index * MOUNTAIN_SPAN_DEG, radius, view);
     if (!position) return [];
     const fill = index === selectedMountainIndex ? "selectedSector" : "ringBand";
     return [
-      createPathShape(createCirclePath(position, BADGE_RADIUS), {
+      createPathShape(createCirclePath(position, radius), {
         fill,
         stroke: "brass",
         strokeWidth: 1,
@@ -73,7 +75,7 @@ export function drawEdgeLabels(
         kind: "text",
         ...getMountainText(index, labelLanguage),
         position,
-        size: isChinese ? 16 : 10,
+        size: textSize,
       },
     ];
   });

@@ -21,6 +21,7 @@ export type DrawingColor =
   | "selectedSector"
   | "favourable"
   | "unfavourable"
+  | "favourableFill"
   | "caution";
 
 export type DrawingPalette = Readonly<Record<DrawingColor, string>>;

@@ -25,5 +25,6 @@ export function describeRegion(
     ["wall", "door", "window"],
     (type) => getRegionElements(elements, roomId, type).length,
   );
-  return [...area, ...counts].join(" · ");
+  // No-break spaces keep each number on the same line as its noun.
+  return [...area, ...counts].map((part) => part.replace(" ", "\u00a0")).join(" · ");
 }

@@ -101,7 +101,7 @@ test("a tapped room is named, renamed, deleted and made the whole space", async 
   await tapPoints(page, locate(610, 280));
   await tapButton(page, "Use as whole space");
   await tapButton(page, "Add all");
-  await expectText(page, /^4 walls/);
+  await expectText(page, /^4\swalls/);
 });
 
 test("the main door is offered again when a room was traced first", async ({ page }) => {

@@ -16,6 +16,7 @@ const FIXED_COLORS = {
 
 export const LIGHT_COLORS = {
   ...FIXED_COLORS,
+  dialogScrim: FIXED_COLORS.scrim,
   page: "#FAF6EF",
   surface: "#FFFFFF",
   inset: "#F8F4EC",
@@ -43,6 +44,7 @@ export type Colors = Readonly<Record<ColorName, string>>;
 
 export const DARK_COLORS: Colors = {
   ...FIXED_COLORS,
+  dialogScrim: "rgba(6, 4, 3, 0.7)",
   page: "#191413",
   surface: "#251E1C",
   inset: "#302724",
@@ -89,6 +91,7 @@ export const LIGHT_PALETTE: DrawingPalette = {
   selection: LIGHT_COLORS.selection,
   favourable: LIGHT_COLORS.favourable,
   unfavourable: LIGHT_COLORS.unfavourable,
+  favourableFill: "#22B573",
   caution: "#F29A1F",
 };
 
@@ -105,5 +108,6 @@ export const DARK_PALETTE: DrawingPalette = {
   selection: DARK_COLORS.selection,
   favourable: DARK_COLORS.favourable,
   unfavourable: DARK_COLORS.unfavourable,
+  favourableFill: "#3FCB8A",
   caution: DARK_COLORS.unfavourable,
 };

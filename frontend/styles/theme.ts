@@ -15,10 +15,13 @@ export const SIZES = {
   readableWidth: 560,
 } as const;
 
+/** Outlines a raised surface on a dark background, where its shadow cannot be seen. */
+const LIGHT_EDGE = "0 0 0 1px rgba(245, 237, 226, 0.13)";
+
 export const SHADOWS = {
-  floating: { boxShadow: "0 3px 12px rgba(36, 20, 12, 0.16)" },
-  sheet: { boxShadow: "0 -4px 14px rgba(36, 20, 12, 0.13)" },
-  dialog: { boxShadow: "0 8px 24px rgba(36, 20, 12, 0.2)" },
+  floating: { boxShadow: `${LIGHT_EDGE}, 0 3px 12px rgba(36, 20, 12, 0.16)` },
+  sheet: { boxShadow: `${LIGHT_EDGE}, 0 -4px 14px rgba(36, 20, 12, 0.13)` },
+  dialog: { boxShadow: `${LIGHT_EDGE}, 0 8px 24px rgba(36, 20, 12, 0.2)` },
 } as const;
 
 export interface Theme {

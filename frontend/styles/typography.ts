@@ -39,7 +39,7 @@ export const TEXT_STYLES = {
 
 export type TextVariant = keyof typeof TEXT_STYLES;
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 
 /** Body text can double. Larger text gains no more points than it does, so headings still fit. */
 export function getMaxFontScale(variant: TextVariant): number {

@@ -59,5 +59,5 @@ export function ViewerActions({ space, roomId }: Readonly<Props>): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: "flex-start", columnGap: SPACING.xs, rowGap: SPACING.sm },
+  row: { alignItems: "flex-start", columnGap: 0, rowGap: SPACING.sm },
 });

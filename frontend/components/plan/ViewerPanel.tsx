@@ -8,8 +8,8 @@ import { LayerSummary } from "../layers/LayerSummary";
 import type { LayerChoice } from "../layers/useLayerChoice";
 import { IconButton } from "../shared/IconButton";
 import { Panel } from "../shared/Panel";
+import { PanelTabs } from "../shared/PanelTabs";
 import { PanelTitle } from "../shared/PanelTitle";
-import { SegmentedControl } from "../shared/SegmentedControl";
 import { Sheet } from "../shared/Sheet";
 import { ElementList } from "./ElementList";
 import { Overview } from "./Overview";
@@ -51,7 +51,7 @@ export function ViewerPanel({ document, roomId, choice, onSelect }: Readonly<Pro
 
   // The switch is at the panel's fixed edge, so it does not move when the content resizes.
   const layerSwitch = (
-    <SegmentedControl
+    <PanelTabs
       label="Layer"
       options={LAYER_OPTIONS}
       value={choice.kind}

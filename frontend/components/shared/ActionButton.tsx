@@ -36,7 +36,7 @@ export function ActionButton({
       style={styles.button}
     >
       <View style={[styles.disc, isOn && styles.discOn]}>
-        <Icon name={icon} color={isOn ? "onSelection" : "action"} />
+        <Icon isFixedSize name={icon} color={isOn ? "onSelection" : "action"} />
       </View>
       <FontScaleLimit>
         <AppText variant="captionBold" isCentred>
@@ -48,7 +48,8 @@ export function ActionButton({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  button: { flexGrow: 1, alignItems: "center", gap: SPACING.xs },
+  // The minimum spaces the discs evenly, unless a label needs more.
+  button: { minWidth: "16%", flexGrow: 1, alignItems: "center", gap: SPACING.xs },
   disc: {
     width: SIZES.touchTarget,
     height: SIZES.touchTarget,

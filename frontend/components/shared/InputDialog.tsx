@@ -50,8 +50,14 @@ export function InputDialog<Value>({
     }),
   );
 
+  const footer = (
+    <>
+      {formState.errors.root && <SaveFailedBanner />}
+      <Button label={submitLabel} onPress={submitForm} />
+    </>
+  );
   return (
-    <Dialog title={title} message={message} onClose={onCancel}>
+    <Dialog title={title} message={message} footer={footer} onClose={onCancel}>
       <FormTextField
         control={control}
         name="value"
@@ -62,8 +68,6 @@ export function InputDialog<Value>({
         {...field}
       />
       {children}
-      {formState.errors.root && <SaveFailedBanner />}
-      <Button label={submitLabel} onPress={submitForm} />
     </Dialog>
   );
 }

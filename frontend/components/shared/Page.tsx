@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, View } from "react-native";
 import { useScreenPadding } from "../../hooks/useScreenPadding";
 import { createThemedStyles, SIZES, SPACING } from "../../styles/theme";
+import { FadingScrollView } from "./FadingScrollView";
 
 interface Props {
   header?: ReactNode;
@@ -15,8 +16,8 @@ export function Page({ header, children }: Readonly<Props>): ReactNode {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       {header}
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <FadingScrollView
+        background="page"
         contentContainerStyle={[
           styles.scrollContent,
           padding,
@@ -24,7 +25,7 @@ export function Page({ header, children }: Readonly<Props>): ReactNode {
         ]}
       >
         <View style={styles.column}>{children}</View>
-      </ScrollView>
+      </FadingScrollView>
     </KeyboardAvoidingView>
   );
 }

@@ -29,7 +29,7 @@ export function SegmentedControl<Value>({
 
   function renderSegment(option: SegmentOption<Value>): ReactNode {
     const isSelected = option.value === value;
-    const contentColor = isSelected ? "onAction" : "text";
+    const contentColor = isSelected ? "action" : "text";
     return (
       <Touchable
         key={option.label}
@@ -79,6 +79,9 @@ const useStyles = createThemedStyles((colors) => ({
     gap: 6,
     paddingHorizontal: SPACING.xs,
     borderRadius: RADII.inset,
+    borderWidth: 1,
+    borderColor: colors.chip,
   },
-  selected: { backgroundColor: colors.action },
+  // Outlined, because a filled segment would look like the main button beside it.
+  selected: { borderColor: colors.action, backgroundColor: colors.surface },
 }));
