@@ -1,7 +1,7 @@
 import { MOUNTAIN_SPAN_DEG } from "../../compass/bearing";
 import { TRIGRAM_SPAN_DEG, TRIGRAMS } from "../../compass/trigrams";
 import { createRingSectorPath, getRingPoint, type RingGeometry } from "../../drawing/ringGeometry";
-import { createPathShape, type Shape } from "../../drawing/shapes";
+import { createPathShape, type DrawingColor, type Shape } from "../../drawing/shapes";
 import type { Layer, LayerKind, LayerTone } from "../layerTypes";
 import { drawLayerLabel, TONE_DRAWING_COLORS } from "./drawLayerLabel";
 
@@ -10,7 +10,11 @@ const TEXT_SIZE_RATIO = 0.084;
 const MAX_TEXT_SIZE = 15;
 const MARKER_TEXT_SCALE = 0.95;
 const MARKER_RADIUS_RATIO = 0.84;
-const SECTOR_OPACITY = 0.15;
+const SECTOR_OPACITY = 0.17;
+const TONE_FILLS: Partial<Record<LayerTone, DrawingColor>> = {
+  favourable: "favourableFill",
+  unfavourable: "caution",
+};
 
 interface LabelLayout {
   /** The distance from the centre, relative to the radius of the face. */
@@ -38,7 +42,7 @@ function drawSectors(layer: Layer, ring: RingGeometry, tone: LayerTone): Shape {
   );
   const color = TONE_DRAWING_COLORS[tone];
   return createPathShape(paths, {
-    fill: tone === "neutral" ? undefined : color,
+    fill: TONE_FILLS[tone],
     fillOpacity: SECTOR_OPACITY,
     stroke: color,
     strokeWidth: 1,
@@ -56,7 +60,7 @@ function drawMarkedMountains({ markers }: Layer, ring: RingGeometry): Shape {
     ),
   );
   return createPathShape(paths, {
-    fill: "unfavourable",
+    fill: TONE_FILLS.unfavourable,
     fillOpacity: SECTOR_OPACITY,
     stroke: "unfavourable",
     strokeWidth: 1,

@@ -11,6 +11,9 @@ export const TONE_DRAWING_COLORS: Record<LayerTone, DrawingColor> = {
 };
 
 const LINE_HEIGHT_EM = 1.15;
+/** Below this text size, in points, a label is reduced to its icon. */
+const MIN_LEGIBLE_SIZE = 5.8;
+const LONE_ICON_RADIUS = 5;
 
 /** A rounded box of text, with an icon on its top edge so that tone never depends on colour. */
 export interface LayerLabel {
@@ -67,6 +70,7 @@ function drawToneIcon(tone: LayerTone, centre: Point, radius: number): Shape[] {
 }
 
 export function drawLayerLabel({ centre, tone, rows, unit }: LayerLabel): Shape[] {
+  if (unit < MIN_LEGIBLE_SIZE) return drawToneIcon(tone, centre, LONE_ICON_RADIUS);
   const textHeight = rows.reduce((sum, { size }) => sum + size * LINE_HEIGHT_EM, 0);
   const textWidth = Math.max(...rows.map(({ text, size }) => estimateTextWidth(text, size)));
   const height = textHeight + unit * 0.6;

@@ -2,6 +2,7 @@ import { getLuoShuTrigram, getTrigramCharacter } from "@roomrose/core/compass/tr
 import { getKuaGroup } from "@roomrose/core/layers/charts/eightMansions";
 import type { HouseholdMember } from "@roomrose/core/layers/household/householdSchema";
 import { createPersonalLayer } from "@roomrose/core/layers/personalLayer";
+import { capitalizeText } from "@roomrose/core/text/format";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSettings } from "../../hooks/useSettings";
@@ -35,7 +36,7 @@ export function MemberCard({ member, onEdit, onRemove }: Readonly<Props>): React
           <AppText
             variant="caption"
             color="secondary"
-          >{`Kua ${member.kua} · ${getKuaGroup(member.kua)} group`}</AppText>
+          >{`Kua ${member.kua} · ${capitalizeText(getKuaGroup(member.kua))}\u00a0group`}</AppText>
         </View>
         <IconButton
           icon="pencil-outline"
@@ -50,7 +51,7 @@ export function MemberCard({ member, onEdit, onRemove }: Readonly<Props>): React
           onPress={onRemove}
         />
       </View>
-      <HighlightBadges layer={layer} />
+      <HighlightBadges highlights={layer.highlights} />
     </Section>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import { ScrollView } from "react-native";
 import { useHousehold, useSelectedMember, useUpdateHousehold } from "../../hooks/useHousehold";
 import { showToast } from "../../hooks/useToast";
 import { Chip } from "../shared/Chip";
+import { FadingScrollView } from "../shared/FadingScrollView";
 import { Row } from "../shared/Row";
 
 export function MemberChips(): ReactNode {
@@ -20,7 +20,7 @@ export function MemberChips(): ReactNode {
   }
 
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+    <FadingScrollView horizontal showsHorizontalScrollIndicator={false}>
       <Row role="radiogroup" aria-label="Person">
         {members.map(({ id, name }) => (
           <Chip
@@ -31,6 +31,6 @@ export function MemberChips(): ReactNode {
           />
         ))}
       </Row>
-    </ScrollView>
+    </FadingScrollView>
   );
 }

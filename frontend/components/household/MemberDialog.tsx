@@ -65,10 +65,17 @@ export function MemberDialog({ member, onClose }: Readonly<Props>): ReactNode {
       </Dialog>
     );
   }
+  const footer = (
+    <>
+      {errors.root && <SaveFailedBanner />}
+      <Button label="Save" onPress={handleSubmit(saveMember)} />
+    </>
+  );
   return (
     <Dialog
       title={member ? "Edit person" : "Add a person"}
       message="These details stay on this device."
+      footer={footer}
       onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
     >
       <FormTextField
@@ -78,7 +85,12 @@ export function MemberDialog({ member, onClose }: Readonly<Props>): ReactNode {
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <ChoiceField control={control} name="method" label="Work from" options={METHOD_OPTIONS} />
+      <ChoiceField
+        control={control}
+        name="method"
+        label="Find their directions from"
+        options={METHOD_OPTIONS}
+      />
       {method === "kua" ? (
         <ChoiceField
           control={control}
@@ -90,8 +102,6 @@ export function MemberDialog({ member, onClose }: Readonly<Props>): ReactNode {
       ) : (
         <BirthFields control={control} />
       )}
-      {errors.root && <SaveFailedBanner />}
-      <Button label="Save" onPress={handleSubmit(saveMember)} />
     </Dialog>
   );
 }

@@ -1,4 +1,4 @@
-import type { Layer } from "@roomrose/core/layers/layerTypes";
+import type { LayerEntry } from "@roomrose/core/layers/layerTypes";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../styles/theme";
@@ -6,13 +6,14 @@ import { STATUS_TONES, TONE_ICONS } from "../reading/toneStyles";
 import { Badge } from "../shared/Badge";
 
 interface Props {
-  layer: Layer;
+  highlights: readonly LayerEntry[];
 }
 
-export function HighlightBadges({ layer }: Readonly<Props>): ReactNode {
+export function HighlightBadges({ highlights }: Readonly<Props>): ReactNode {
+  if (highlights.length === 0) return null;
   return (
     <View style={styles.badges}>
-      {layer.highlights.map(({ title, tone }) => (
+      {highlights.map(({ title, tone }) => (
         <Badge key={title} label={title} icon={TONE_ICONS[tone].icon} tone={STATUS_TONES[tone]} />
       ))}
     </View>

@@ -1,17 +1,24 @@
-import type { LayerKind } from "@roomrose/core/layers/layerTypes";
+import type { Layer, LayerKind } from "@roomrose/core/layers/layerTypes";
 import { getBlockedReading } from "@roomrose/core/reading/directionReading";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import type { ReactNode } from "react";
 import { useIsShortWindow } from "../../hooks/useIsShortWindow";
+import { useIsWideLayout } from "../../hooks/useIsWideLayout";
 import { useCanUseFeature } from "../../hooks/useTier";
 import { MemberPicker } from "../household/MemberPicker";
 import { BlockedNotice } from "../reading/BlockedNotice";
+import { TONE_ICONS } from "../reading/toneStyles";
 import { UnlockCard } from "../reading/UnlockCard";
 import { Chip } from "../shared/Chip";
+import { FontScaleLimit } from "../shared/FontScaleLimit";
+import { IconLine } from "../shared/IconLine";
 import { PanelTitle } from "../shared/PanelTitle";
+import { Section } from "../shared/Section";
 import { HighlightBadges } from "./HighlightBadges";
 import { HomeControls } from "./HomeControls";
 import { LAYER_DESCRIPTIONS } from "./layerDescriptions";
+import { LayerDetails } from "./LayerDetails";
+import { TermDefinitions } from "./TermDefinitions";
 import type { LayerChoice } from "./useLayerChoice";
 import { YearPicker } from "./YearPicker";
 
@@ -25,7 +32,7 @@ interface Props extends ControlsProps {
   onOpenDetails: () => void;
 }
 
-/** The headline and inputs of the chosen layer. It is short, so that the plan stays full size. */
+/** The chosen layer's headline and inputs. Only a side panel has room for its details as well. */
 export function LayerSummary({
   document,
   kind,
@@ -33,16 +40,48 @@ export function LayerSummary({
   onOpenDetails,
 }: Readonly<Props>): ReactNode {
   const { layer } = choice;
+  const { title, termIds } = LAYER_DESCRIPTIONS[kind];
   const isShort = useIsShortWindow();
+  const isWide = useIsWideLayout();
   return (
     <>
-      <PanelTitle title={layer?.title ?? LAYER_DESCRIPTIONS[kind].title} subtitle={layer?.subtitle}>
-        {layer && <Chip label="Details" onPress={onOpenDetails} />}
+      <PanelTitle title={layer?.title ?? title} subtitle={layer?.subtitle}>
+        {layer && !isWide && (
+          <FontScaleLimit>
+            <Chip label="Details" onPress={onOpenDetails} />
+          </FontScaleLimit>
+        )}
       </PanelTitle>
-      {layer && !isShort && <HighlightBadges layer={layer} />}
+      {layer && !isWide && !isShort && <LayerKey layer={layer} />}
       <LayerControls document={document} kind={kind} choice={choice} />
+      {isWide && (layer ? <LayerDetails layer={layer} /> : <TermDefinitions termIds={termIds} />)}
     </>
   );
+}
+
+/** What the marks on the plan mean, for someone who does not know the terms. */
+function LayerKey({ layer }: Readonly<{ layer: Layer }>): ReactNode {
+  switch (layer.kind) {
+    case "personal":
+      return <HighlightBadges highlights={layer.highlights} />;
+    case "stars":
+      return (
+        <Section>
+          <IconLine {...TONE_ICONS.favourable} text="Good for a bed, a seat or a door" />
+          <IconLine {...TONE_ICONS.unfavourable} text="Best kept quiet, or given to storage" />
+          <HighlightBadges
+            highlights={layer.highlights.filter(({ tone }) => tone === "unfavourable")}
+          />
+        </Section>
+      );
+    case "year":
+      return (
+        <Section>
+          <IconLine {...TONE_ICONS.favourable} text="Favoured for the year" />
+          <IconLine {...TONE_ICONS.unfavourable} text="Keep quiet, and put off building work" />
+        </Section>
+      );
+  }
 }
 
 function LayerControls({ document, kind, choice }: Readonly<ControlsProps>): ReactNode {

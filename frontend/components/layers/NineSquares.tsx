@@ -57,7 +57,9 @@ function Square({ square }: Readonly<{ square: LayerSquare }>): ReactNode {
         >
           {label}
         </AppText>
-        {tone !== "neutral" && <Icon name={TONE_ICONS[tone].icon} color={tone} size={15} />}
+        {tone !== "neutral" && (
+          <Icon isFixedSize name={TONE_ICONS[tone].icon} color={tone} size={15} />
+        )}
       </View>
       {square.rows.map((text, index) => (
         <AppText
