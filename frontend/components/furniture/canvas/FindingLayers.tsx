@@ -1,11 +1,13 @@
 import { drawFindings } from "@roomrose/core/furniture/drawing/drawFindings";
 import { drawDoorNumbers, drawItemNumbers } from "@roomrose/core/furniture/drawing/drawNumbers";
+import { drawItemHandles } from "@roomrose/core/furniture/drawing/drawSelectedItem";
 import { getItemFindings, getRegionDrawbacks } from "@roomrose/core/furniture/findings";
 import type { FurnitureItem } from "@roomrose/core/furniture/furnitureSchema";
 import type { Finding } from "@roomrose/core/furniture/rules/finding";
 import type { PlanLayout } from "@roomrose/core/plan/layout";
 import { useMemo, type ReactNode } from "react";
 import { useStore } from "zustand";
+import { SIZES } from "../../../styles/theme";
 import { DrawingLayer } from "../../canvas/DrawingLayer";
 import { LiveDrawingLayer } from "../../canvas/LiveDrawingLayer";
 import { useFindingFilter } from "../useFindingFilter";
@@ -15,7 +17,7 @@ interface ItemFindingsProps extends ItemProps {
   places: readonly FurnitureItem[];
 }
 
-/** The selected piece's findings, which follow a drag, and the numbers of its suggested places. */
+/** The selected piece's findings, which follow a drag, under its handles and its places' numbers. */
 export function ItemFindingsLayer({
   editor,
   item,
@@ -38,6 +40,9 @@ export function ItemFindingsLayer({
       draw={({ viewport }) => [
         ...drawFindings(findings.filter(isDrawn), viewport),
         ...drawItemNumbers(places, viewport, "favourable"),
+        ...(draggedItem
+          ? []
+          : drawItemHandles(item, viewport, SIZES.touchTarget / 2 / viewport.scale)),
       ]}
     />
   );

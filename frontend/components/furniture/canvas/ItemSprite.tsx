@@ -56,7 +56,8 @@ export function ItemSprite({ editor, item }: Readonly<ItemProps>): ReactNode {
   const shapes = [
     ...drawFurniture([drawnItem], editor.document.plan, viewport),
     ...drawSelectedItem(drawnItem, viewport),
-    ...drawItemHandles(drawnItem, viewport, SIZES.touchTarget / 2 / scale),
+    // At rest, `ItemFindingsLayer` draws the handles above the findings.
+    ...(isDragging ? drawItemHandles(drawnItem, viewport, SIZES.touchTarget / 2 / scale) : []),
   ];
   const planStyle = {
     left: originX - radius,

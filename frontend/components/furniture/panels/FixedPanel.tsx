@@ -1,28 +1,32 @@
+import { clampNumber } from "@roomrose/core/math/scalar";
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useIsLargeText } from "../../../hooks/useIsLargeText";
 import { useIsWideLayout } from "../../../hooks/useIsWideLayout";
 import { useScreenPadding } from "../../../hooks/useScreenPadding";
 import { useScrollReset } from "../../../hooks/useScrollReset";
 import { SPACING } from "../../../styles/theme";
+import { FadingScrollView } from "../../shared/FadingScrollView";
 import { Panel } from "../../shared/Panel";
 import { PanelFocusScope } from "../../shared/PanelFocusScope";
 import { SidePanel } from "../../shared/SidePanel";
 
-const HEIGHT_RATIO = 0.48;
-const MAX_HEIGHT = 440;
-const LARGE_TEXT_HEIGHT_RATIO = 0.58;
+const HEIGHT_RATIO = 0.44;
+const MIN_HEIGHT = 272;
+const MAX_HEIGHT = 420;
+const LARGE_TEXT_HEIGHT_RATIO = 0.52;
 
 interface Props {
   /** The content scrolls back to its top when this changes. */
   contentKey?: string;
-  /** Stays at the panel's fixed edge: the bottom of a phone, or the top of a side card. */
+  heading?: ReactNode;
+  /** At the bottom of a phone's panel, or below `heading` in a side card. */
   tabs?: ReactNode;
   children: ReactNode;
 }
 
 /** A `Panel` of constant height. Findings change during a drag, and must not move the plan. */
-export function FixedPanel({ contentKey, tabs, children }: Readonly<Props>): ReactNode {
+export function FixedPanel({ contentKey, heading, tabs, children }: Readonly<Props>): ReactNode {
   const window = useWindowDimensions();
   const { paddingBottom } = useScreenPadding();
   const isWide = useIsWideLayout();
@@ -32,7 +36,9 @@ export function FixedPanel({ contentKey, tabs, children }: Readonly<Props>): Rea
   if (isWide) {
     return (
       <PanelFocusScope>
-        <SidePanel header={tabs} contentKey={contentKey}>
+        <SidePanel contentKey={contentKey}>
+          {heading}
+          {tabs}
           {children}
         </SidePanel>
       </PanelFocusScope>
@@ -40,18 +46,18 @@ export function FixedPanel({ contentKey, tabs, children }: Readonly<Props>): Rea
   }
   const height = isLargeText
     ? window.height * LARGE_TEXT_HEIGHT_RATIO
-    : Math.min(MAX_HEIGHT, window.height * HEIGHT_RATIO);
+    : clampNumber(window.height * HEIGHT_RATIO, MIN_HEIGHT, MAX_HEIGHT);
   return (
     <Panel>
       <View style={[styles.stack, { height: height - paddingBottom }]}>
-        <ScrollView
+        <FadingScrollView
           ref={scrollViewRef}
           nestedScrollEnabled
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.stack}
         >
+          {heading}
           {children}
-        </ScrollView>
+        </FadingScrollView>
         {tabs}
       </View>
     </Panel>

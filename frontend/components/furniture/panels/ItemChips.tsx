@@ -2,9 +2,11 @@ import { getItemName } from "@roomrose/core/furniture/catalogue";
 import type { FurnitureKind } from "@roomrose/core/furniture/furnitureSchema";
 import { getRegionItems } from "@roomrose/core/furniture/itemRegion";
 import { useRef, useState, type ReactNode } from "react";
-import { ScrollView, View, type LayoutChangeEvent } from "react-native";
+import { View, type LayoutChangeEvent, type ScrollView } from "react-native";
 import { Chip } from "../../shared/Chip";
 import { Dialog } from "../../shared/Dialog";
+import { FadingScrollView } from "../../shared/FadingScrollView";
+import { FontScaleLimit } from "../../shared/FontScaleLimit";
 import { IconButton } from "../../shared/IconButton";
 import { Row } from "../../shared/Row";
 import { KIND_ICONS } from "../kindIcons";
@@ -34,26 +36,28 @@ export function ItemChips({ editor }: Readonly<{ editor: FurnitureEditorState }>
 
   return (
     <Row>
-      <ScrollView ref={scrollView} horizontal showsHorizontalScrollIndicator={false}>
-        <Row role="radiogroup" aria-label="Piece">
-          <Chip
-            icon="floor-plan"
-            label="Room"
-            isSelected={!selectedItem}
-            onPress={() => selectItem(null)}
-          />
-          {getRegionItems(document, roomId).map((item) => (
-            <View key={item.id} onLayout={item === selectedItem ? scrollToChip : undefined}>
-              <Chip
-                icon={KIND_ICONS[item.kind]}
-                label={getItemName(item, document.furniture)}
-                isSelected={item === selectedItem}
-                onPress={() => selectItem(item.id)}
-              />
-            </View>
-          ))}
-        </Row>
-      </ScrollView>
+      <FontScaleLimit>
+        <FadingScrollView ref={scrollView} horizontal showsHorizontalScrollIndicator={false}>
+          <Row role="radiogroup" aria-label="Piece">
+            <Chip
+              icon="floor-plan"
+              label="Room"
+              isSelected={!selectedItem}
+              onPress={() => selectItem(null)}
+            />
+            {getRegionItems(document, roomId).map((item) => (
+              <View key={item.id} onLayout={item === selectedItem ? scrollToChip : undefined}>
+                <Chip
+                  icon={KIND_ICONS[item.kind]}
+                  label={getItemName(item, document.furniture)}
+                  isSelected={item === selectedItem}
+                  onPress={() => selectItem(item.id)}
+                />
+              </View>
+            ))}
+          </Row>
+        </FadingScrollView>
+      </FontScaleLimit>
       <IconButton
         icon="plus"
         label="Add a piece"

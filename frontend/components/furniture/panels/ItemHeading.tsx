@@ -2,6 +2,7 @@ import { getItemReading } from "@roomrose/core/furniture/itemReading";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
+import { useIsShortWindow } from "../../../hooks/useIsShortWindow";
 import { useCanUseFeature } from "../../../hooks/useTier";
 import { SIZES, SPACING } from "../../../styles/theme";
 import { AppText } from "../../shared/AppText";
@@ -14,11 +15,12 @@ function LiveReading({ editor, item }: Readonly<ItemProps>): ReactNode {
   const { document, roomId, drag } = editor;
   const reading = getItemReading(document, useStore(drag.sampleStore) ?? item, roomId);
   const isUnlocked = useCanUseFeature("fullReading");
+  const isShort = useIsShortWindow();
   const [title, subtitle] =
     reading.status === "ready"
       ? [
           `${reading.caption} ${reading.bearingText}\u00a0${reading.mountain.name}`,
-          isUnlocked ? reading.details.location?.text : undefined,
+          isUnlocked && !isShort ? reading.details.location?.text : undefined,
         ]
       : [reading.name, "Set north to read its direction"];
   return (

@@ -2,7 +2,8 @@ import type { ReadingSubject } from "@roomrose/core/reading/readingTypes";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { ReadingSheet } from "../../reading/ReadingSheet";
-import { SegmentedControl, type SegmentOption } from "../../shared/SegmentedControl";
+import { PanelTabs } from "../../shared/PanelTabs";
+import type { SegmentOption } from "../../shared/SegmentedControl";
 import { ItemReadingSheet } from "../ItemReadingSheet";
 import { AdjustTab } from "../tabs/AdjustTab";
 import { FindingsTab } from "../tabs/FindingsTab";
@@ -51,14 +52,16 @@ export function ItemPanel({ editor, item }: Readonly<ItemProps>): ReactNode {
 
   const TabContent = TAB_COMPONENTS[tab];
   const tabSwitch = (
-    <SegmentedControl label="View" options={TAB_OPTIONS} value={tab} onChange={editor.selectTab} />
+    <PanelTabs label="View" options={TAB_OPTIONS} value={tab} onChange={editor.selectTab} />
+  );
+  const heading = (
+    <View>
+      <ItemChips editor={editor} />
+      <ItemHeading editor={editor} item={item} onPress={() => setIsReadingOpen(true)} />
+    </View>
   );
   return (
-    <FixedPanel contentKey={tab} tabs={tabSwitch}>
-      <View>
-        <ItemChips editor={editor} />
-        <ItemHeading editor={editor} item={item} onPress={() => setIsReadingOpen(true)} />
-      </View>
+    <FixedPanel contentKey={tab} heading={heading} tabs={tabSwitch}>
       <TabContent editor={editor} item={item} />
     </FixedPanel>
   );

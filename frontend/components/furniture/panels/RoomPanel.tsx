@@ -37,7 +37,7 @@ export function RoomPanel({ editor }: Readonly<{ editor: FurnitureEditorState }>
       ) : (
         <>
           <ItemChips editor={editor} />
-          <PanelTitle title="Tap a piece to check it" subtitle="Drag it on the plan to move it." />
+          <PanelTitle title="Check a piece" subtitle="Tap one, or drag it to move it." />
           <View>
             {items.map((item) => (
               <ItemRow key={item.id} editor={editor} item={item} />

@@ -1,26 +1,32 @@
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
 import { ReadingFooter } from "../../reading/ReadingFooter";
+import { FindingList } from "../FindingList";
 import { FurnitureUnlockCard } from "../FurnitureUnlockCard";
-import { ItemFindings } from "../ItemFindings";
+import { useFindingTexts } from "../useFindingTexts";
 import type { ItemProps } from "../useFurnitureEditor";
 import { PlaceCard } from "./PlaceCard";
 
+/** The drawbacks, then the best place when that is an improvement, then what is favourable. */
 function LiveFindings({ editor, item }: Readonly<ItemProps>): ReactNode {
-  return <ItemFindings layout={editor.document} item={useStore(editor.drag.sampleStore) ?? item} />;
-}
-
-/** The piece's findings, followed by the best place for it when that is an improvement. */
-export function FindingsTab({ editor, item }: Readonly<ItemProps>): ReactNode {
-  const { suggestions, drag } = editor;
-  const isDragging = useStore(drag.sampleStore, (dragged) => dragged !== null);
+  const { document, suggestions, drag } = editor;
+  const draggedItem = useStore(drag.sampleStore);
+  const lines = useFindingTexts(document, draggedItem ?? item);
   const betterPlace = suggestions?.currentBest ? undefined : suggestions?.places.at(0);
+  if (!betterPlace || draggedItem) return <FindingList lines={lines} />;
   return (
     <>
-      <LiveFindings editor={editor} item={item} />
-      {betterPlace && !isDragging && (
-        <PlaceCard editor={editor} item={item} place={betterPlace} index={0} />
-      )}
+      <FindingList lines={lines.filter(({ remedy }) => remedy !== null)} />
+      <PlaceCard editor={editor} item={item} place={betterPlace} index={0} />
+      <FindingList title="Where it is now" lines={lines.filter(({ remedy }) => remedy === null)} />
+    </>
+  );
+}
+
+export function FindingsTab(props: Readonly<ItemProps>): ReactNode {
+  return (
+    <>
+      <LiveFindings {...props} />
       <FurnitureUnlockCard />
       <ReadingFooter />
     </>

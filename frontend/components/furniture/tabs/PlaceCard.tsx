@@ -3,6 +3,7 @@ import type { RatedCandidate } from "@roomrose/core/furniture/suggestions/rateCa
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSelectedMember } from "../../../hooks/useHousehold";
+import { useIsLargeText } from "../../../hooks/useIsLargeText";
 import { useSettings } from "../../../hooks/useSettings";
 import { createThemedStyles, RADII, SIZES, SPACING } from "../../../styles/theme";
 import { TONE_ICONS } from "../../reading/toneStyles";
@@ -22,6 +23,7 @@ interface Props extends ItemProps {
 /** One suggested place. Its title highlights the outline on the plan, and its button moves the piece. */
 export function PlaceCard({ editor, item, place, index }: Readonly<Props>): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { unit } = useSettings();
   const personName = useSelectedMember()?.name ?? null;
   const { document, activePlaceIndex, suggestions } = editor;
@@ -29,14 +31,14 @@ export function PlaceCard({ editor, item, place, index }: Readonly<Props>): Reac
   const { title, reasons, drawbacks } = describePlace(place, { document, item, unit, personName });
   return (
     <Section>
-      <Row>
+      <Row style={isLargeText && styles.stacked}>
         <Touchable
           aria-label={`Place ${index + 1}: ${title}`}
           onPress={() => editor.selectPlace(index)}
           style={styles.heading}
         >
           <View style={styles.badge}>
-            <AppText variant="label" color="surface">
+            <AppText variant="label" color="surface" allowFontScaling={false}>
               {index + 1}
             </AppText>
           </View>
@@ -48,7 +50,7 @@ export function PlaceCard({ editor, item, place, index }: Readonly<Props>): Reac
           label="Move here"
           accessibilityLabel={`Move here, place ${index + 1}`}
           variant={isRecommended ? "primary" : "secondary"}
-          style={styles.button}
+          style={!isLargeText && styles.button}
           onPress={() => editor.moveToPlace(place.item)}
         />
       </Row>
@@ -63,8 +65,10 @@ export function PlaceCard({ editor, item, place, index }: Readonly<Props>): Reac
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  stacked: { flexDirection: "column", alignItems: "stretch", rowGap: SPACING.sm },
   heading: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: SIZES.touchTarget,
     flexDirection: "row",
     alignItems: "center",

@@ -1,6 +1,7 @@
 import type { NumberFieldSchema } from "@roomrose/core/units/textInput";
 import { useState, type ReactNode } from "react";
 import { useChangeAnnouncement } from "../../../hooks/useAnnouncement";
+import { useIsLargeText } from "../../../hooks/useIsLargeText";
 import { createThemedStyles, RADII, SIZES, SPACING } from "../../../styles/theme";
 import { AppText } from "../../shared/AppText";
 import type { IconName } from "../../shared/Icon";
@@ -39,6 +40,7 @@ export function Stepper({
   onChange,
 }: Readonly<Props>): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const [isTyping, setIsTyping] = useState(false);
   useChangeAnnouncement(`${label} ${valueText}`);
 
@@ -57,7 +59,7 @@ export function Stepper({
         <Touchable
           aria-label={`${label} ${valueText}`}
           onPress={() => setIsTyping(true)}
-          style={styles.value}
+          style={[styles.value, isLargeText && styles.wideValue]}
         >
           <AppText variant="subtitle" isCentred style={styles.figures}>
             {valueText}
@@ -91,5 +93,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.controlBorder,
   },
+  wideValue: { minWidth: 124 },
   figures: { fontVariant: ["tabular-nums"] },
 }));
