@@ -1,11 +1,13 @@
 import type { ExportableLayer } from "@roomrose/core/report/exportLayers";
 import type { ExportFormat } from "@roomrose/core/report/exportRequest";
 import { useState, type ReactNode } from "react";
+import { useHasTallSidePanel } from "../../hooks/useHasTallSidePanel";
 import { AppText } from "../shared/AppText";
 import { Button } from "../shared/Button";
 import { Dialog } from "../shared/Dialog";
 import { Icon } from "../shared/Icon";
 import { ListRow } from "../shared/ListRow";
+import { Section } from "../shared/Section";
 import { SwitchRow } from "../shared/SwitchRow";
 
 const FORMAT_MESSAGES: Record<ExportFormat, string> = {
@@ -26,6 +28,7 @@ export function ExportLayerPicker({
   selectedIds,
   onChange,
 }: Readonly<Props>): ReactNode {
+  const hasTallSidePanel = useHasTallSidePanel();
   const [isOpen, setIsOpen] = useState(false);
   const selectedTitles = layers
     .filter(({ id }) => selectedIds.includes(id))
@@ -35,6 +38,30 @@ export function ExportLayerPicker({
     onChange(isSelected ? [...selectedIds, id] : selectedIds.filter((other) => other !== id));
   }
 
+  const switches = (
+    <>
+      {layers.map(({ id, layer }) => (
+        <SwitchRow
+          key={id}
+          label={layer.title}
+          detail={layer.kind === "personal" ? "Shares their name and Kua number" : layer.subtitle}
+          value={selectedIds.includes(id)}
+          onChange={(isSelected) => setLayerSelected(id, isSelected)}
+        />
+      ))}
+      <AppText variant="caption" color="secondary">
+        People and Flying Stars are listed once you have set them up on the plan.
+      </AppText>
+    </>
+  );
+  if (hasTallSidePanel) {
+    return (
+      <Section title="Layers">
+        <AppText color="secondary">{FORMAT_MESSAGES[format]}</AppText>
+        {switches}
+      </Section>
+    );
+  }
   return (
     <>
       <ListRow
@@ -44,22 +71,13 @@ export function ExportLayerPicker({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Dialog title="Layers" message={FORMAT_MESSAGES[format]} onClose={() => setIsOpen(false)}>
-          {layers.map(({ id, layer }) => (
-            <SwitchRow
-              key={id}
-              label={layer.title}
-              detail={
-                layer.kind === "personal" ? "Shares their name and Kua number" : layer.subtitle
-              }
-              value={selectedIds.includes(id)}
-              onChange={(isSelected) => setLayerSelected(id, isSelected)}
-            />
-          ))}
-          <AppText variant="caption" color="secondary">
-            People and Flying Stars are listed once you have set them up on the plan.
-          </AppText>
-          <Button label="Done" onPress={() => setIsOpen(false)} />
+        <Dialog
+          title="Layers"
+          message={FORMAT_MESSAGES[format]}
+          footer={<Button label="Done" onPress={() => setIsOpen(false)} />}
+          onClose={() => setIsOpen(false)}
+        >
+          {switches}
         </Dialog>
       )}
     </>

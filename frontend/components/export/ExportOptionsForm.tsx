@@ -2,6 +2,7 @@ import type { ExportableLayer } from "@roomrose/core/report/exportLayers";
 import type { ExportFormat } from "@roomrose/core/report/exportRequest";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useIsShortWindow } from "../../hooks/useIsShortWindow";
 import { AppText } from "../shared/AppText";
 import { SegmentedControl, type SegmentOption } from "../shared/SegmentedControl";
 import { SwitchRow } from "../shared/SwitchRow";
@@ -14,8 +15,8 @@ const FORMAT_OPTIONS: SegmentOption<ExportFormat>[] = [
 ];
 
 const FORMAT_DESCRIPTIONS: Record<ExportFormat, string> = {
-  pdf: "A report: this page, then a table of readings and each element's points.",
-  png: "This page alone, as one sharp picture for a message or a slide.",
+  pdf: "A report: this page, then every reading.",
+  png: "This page alone, as one sharp picture.",
 };
 
 interface Props {
@@ -25,6 +26,7 @@ interface Props {
 }
 
 export function ExportOptionsForm({ options, layers, onChange }: Readonly<Props>): ReactNode {
+  const isShort = useIsShortWindow();
   return (
     <>
       <SegmentedControl
@@ -33,9 +35,11 @@ export function ExportOptionsForm({ options, layers, onChange }: Readonly<Props>
         value={options.format}
         onChange={(format) => onChange({ format })}
       />
-      <AppText variant="caption" color="secondary">
-        {FORMAT_DESCRIPTIONS[options.format]}
-      </AppText>
+      {!isShort && (
+        <AppText variant="caption" color="secondary">
+          {FORMAT_DESCRIPTIONS[options.format]}
+        </AppText>
+      )}
       <View>
         <SwitchRow
           label="Sector ring"

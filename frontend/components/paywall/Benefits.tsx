@@ -2,6 +2,7 @@ import type { PaidFeature } from "@roomrose/core/space/tiers";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useAutoFocus } from "../../hooks/useAutoFocus";
+import { useIsShortWindow } from "../../hooks/useIsShortWindow";
 import { SPACING } from "../../styles/theme";
 import { AppText } from "../shared/AppText";
 import { Icon } from "../shared/Icon";
@@ -20,6 +21,10 @@ export function Benefits({
   requestedFeature,
 }: Readonly<{ requestedFeature: PaidFeature | null }>): ReactNode {
   const focusRef = useAutoFocus();
+  const isShort = useIsShortWindow();
+  const [plainVariant, boldVariant] = isShort
+    ? (["body", "label"] as const)
+    : (["lead", "subtitle"] as const);
   return (
     <View style={styles.list}>
       <AppText ref={focusRef} role="heading" variant="display">
@@ -33,7 +38,10 @@ export function Benefits({
       {BENEFITS.map(({ feature, text }) => (
         <Row key={text}>
           <Icon name="check-circle" size={20} color="favourable" />
-          <AppText variant={feature === requestedFeature ? "subtitle" : "lead"} style={styles.text}>
+          <AppText
+            variant={feature === requestedFeature ? boldVariant : plainVariant}
+            style={styles.text}
+          >
             {text}
           </AppText>
         </Row>

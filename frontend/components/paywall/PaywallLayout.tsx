@@ -12,6 +12,7 @@ import {
   SPACING,
   ThemeContext,
   useTheme,
+  type Theme,
 } from "../../styles/theme";
 import { RingIllustration } from "../canvas/RingIllustration";
 import { IconButton } from "../shared/IconButton";
@@ -19,6 +20,12 @@ import { IconButton } from "../shared/IconButton";
 const MIN_RING_SIZE = 104;
 /** The height of everything but the ring, on a phone. */
 const CONTENT_HEIGHT = 615;
+
+/** The usual north marker is lacquer red, which the hero's background would hide. */
+const HERO_THEME: Theme = {
+  ...LIGHT_THEME,
+  palette: { ...LIGHT_THEME.palette, northMarker: LIGHT_THEME.colors.brass },
+};
 
 interface Props {
   onClose: () => void;
@@ -30,12 +37,12 @@ export function PaywallLayout({ onClose, children }: Readonly<Props>): ReactNode
   const styles = useStyles();
   const { colors } = useTheme();
   const padding = useScreenPadding();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const statusBarHeight = useSafeAreaInsets().top;
   const isWide = useIsWideLayout();
   const ringSize = isWide
     ? Math.min(width * 0.4, height * 0.75)
-    : Math.min(width * 0.58, Math.max(MIN_RING_SIZE, height - CONTENT_HEIGHT));
+    : Math.min(width * 0.58, Math.max(MIN_RING_SIZE, height - CONTENT_HEIGHT * fontScale));
 
   const hero = (
     <LinearGradient
@@ -43,7 +50,7 @@ export function PaywallLayout({ onClose, children }: Readonly<Props>): ReactNode
       locations={[0.25, 1]}
       style={[styles.hero, isWide && styles.half, { paddingTop: padding.paddingTop }]}
     >
-      <ThemeContext value={LIGHT_THEME}>
+      <ThemeContext value={HERO_THEME}>
         <RingIllustration size={ringSize} />
       </ThemeContext>
       <View style={[styles.closeButton, { top: padding.paddingTop, left: padding.paddingLeft }]}>

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useIsLargeText } from "../../hooks/useIsLargeText";
+import { useIsShortWindow } from "../../hooks/useIsShortWindow";
 import type { SubscriptionPlan } from "../../lib/billing/billing";
 import { createThemedStyles, RADII, SPACING } from "../../styles/theme";
 import { AppText } from "../shared/AppText";
@@ -15,12 +16,13 @@ interface Props {
 export function PlanOption({ plan, isSelected, onPress }: Readonly<Props>): ReactNode {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const isShort = useIsShortWindow();
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.option, isSelected && styles.selected]}
+      style={[styles.option, isShort && styles.compact, isSelected && styles.selected]}
     >
       <Icon name={isSelected ? "radiobox-marked" : "radiobox-blank"} />
       <AppText variant="subtitle" style={styles.title}>
@@ -45,6 +47,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  compact: { paddingVertical: 10 },
   selected: { borderColor: colors.action },
   stackedPrice: { width: "100%" },
   title: { flexGrow: 1 },

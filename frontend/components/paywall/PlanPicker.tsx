@@ -47,7 +47,7 @@ export function PlanPicker({ onSubscribe }: Readonly<Props>): ReactNode {
       </View>
       <Button label="Subscribe" onPress={() => onSubscribe(selectedPlan.productId)} />
       <AppText variant="caption" color="secondary" isCentred>
-        {`Renews every ${selectedPlan.period} until you cancel. Your spaces stay viewable if you do.`}
+        {`Renews every ${selectedPlan.period} until you cancel.\nYour spaces stay viewable if you do.`}
       </AppText>
       <DoubleTapGuard />
     </>
