@@ -3,7 +3,12 @@ import { isReflexCorner } from "../plan/elementGeometry";
 import { addRoom } from "../plan/outline";
 import { furnishedRoomArbitrary } from "../testing/furnitureArbitraries";
 import { createFurnishedBedroom, createFurnishedLayout } from "../testing/furnitureFixtures";
-import { describeCornerAim, getCornerFindings, getCornerWarnings } from "./cornerWarnings";
+import {
+  describeCornerAim,
+  getCornerCone,
+  getCornerFindings,
+  getCornerWarnings,
+} from "./cornerWarnings";
 import { getItemFindings, isCornerFinding } from "./findings";
 
 const BEDROOM = createFurnishedBedroom();
@@ -27,6 +32,15 @@ test("every piece that a wall's corner points at is among that corner's findings
       expect(new Set(findings)).toEqual(new Set(expected));
     }),
   );
+});
+
+test("a jutting corner of an unfurnished room has a cone that starts at it", () => {
+  expect(getCornerCone({ ...BEDROOM, furniture: [] }, CORNER)[0]).toEqual({ x: 3.4, y: 2 });
+});
+
+test("no other element has a cone", () => {
+  const others = BEDROOM.elements.filter((element) => element !== CORNER);
+  expect(others.flatMap((element) => getCornerCone(BEDROOM, element))).toEqual([]);
 });
 
 test.each([

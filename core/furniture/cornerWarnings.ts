@@ -8,7 +8,9 @@ import { describeFinding, type FindingText } from "./describeFinding";
 import { findCornersAimedAt } from "./findings";
 import { getBoundingRadius, getEnvelope } from "./footprint";
 import { getBoxCorners } from "./geometry/box";
+import { getRayPoint } from "./geometry/ray";
 import { getBeamOutline } from "./room/beams";
+import { getRoomModel } from "./room/roomModel";
 import { MAX_WALL_THICKNESS_M } from "./room/roomOpenings";
 import type { CornerFinding } from "./rules/finding";
 import { WALL_CORNER_RANGE_M } from "./thresholds";
@@ -53,6 +55,14 @@ export function getCornerFindings(layout: PlanLayout, elementId: string): Corner
   return findCornersAimedAt(layout, nearbyItems).filter(({ beam }) =>
     sourceIds.includes(beam.sourceId),
   );
+}
+
+/** The floor that `element` points at, furnished or not. Empty unless it is a sharp corner. */
+export function getCornerCone(layout: PlanLayout, element: PlanElement): Polygon {
+  if (!isReflexCorner(element)) return [];
+  const { cornerBeams } = getRoomModel(layout, element.roomId);
+  const rays = cornerBeams.find(({ sourceId }) => sourceId === element.id)?.rays;
+  return rays ? [rays[0].origin, ...rays.map((ray) => getRayPoint(ray, ray.length))] : [];
 }
 
 /** What the element `elementId` points at. Empty unless it is a jutting corner of a furnished plan. */

@@ -14,7 +14,7 @@ export function getBoundaryNote(bearingDeg: number): string | null {
   const boundary = getClosestBoundary(bearingDeg);
   if (!boundary.isNear) return null;
   const [first, second] = boundary.mountainIndexes.map((index) => formatMountain(MOUNTAINS[index]));
-  return `near boundary of ${first} and ${second}, ${formatBoundaryOffset(boundary)} it`;
+  return `Bearing near boundary of ${first} and ${second}, ${formatBoundaryOffset(boundary)} it.`;
 }
 
 export function getVoidLineNote(bearingDeg: number): ReadingNote | null {

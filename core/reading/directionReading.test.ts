@@ -22,7 +22,9 @@ describe("boundary note", () => {
   test("352.4° is Ren and names Zi as its neighbour", () => {
     const reading = readBearing(352.4);
     expect(reading.mountain.name).toBe("Ren");
-    expect(reading.boundaryNote).toBe("near boundary of Ren\u00a0壬 and Zi\u00a0子, 0.1° from it");
+    expect(reading.boundaryNote).toBe(
+      "Bearing near boundary of Ren\u00a0壬 and Zi\u00a0子, 0.1° from it.",
+    );
   });
 
   test("a bearing that rounds onto the line reads as the clockwise mountain", () => {

@@ -19,7 +19,9 @@ import type { ReportEntry } from "./reportEntries";
 const BADGE_RADIUS = 8;
 const MIN_BADGE_SPACING = BADGE_RADIUS * 2 + 1;
 /** Distances along the element's facing, in order of preference. Negative is inside the room. */
-const BADGE_OFFSETS = [15, -15, 33, -33, -51];
+const BADGE_OFFSETS = [15, -15, 33, -33];
+/** Turns from that line, for a badge that has no free position on it. */
+const BADGE_TURNS_DEG = [0, 50, -50];
 const WALL_ANCHOR_RATIOS = [0.5, 0.3, 0.7, 0.15, 0.85];
 const OPENING_CLEARANCE = 10;
 /** Allows for the box and the icon around a label. */
@@ -83,7 +85,9 @@ export function drawEntryNumbers(
     const anchor = toScreenPoint(getAnchor(element, openings, viewport), viewport);
     // Corners are closest to the ring, so their badges go inside first.
     const angleDeg = getPlanAngle(getFacingVector(element)) + (element.type === "corner" ? 180 : 0);
-    const candidates = BADGE_OFFSETS.map((offset) => getPolarPoint(anchor, offset, angleDeg));
+    const candidates = BADGE_TURNS_DEG.flatMap((turnDeg) =>
+      BADGE_OFFSETS.map((offset) => getPolarPoint(anchor, offset, angleDeg + turnDeg)),
+    );
     const position = findMinimum(candidates, countOverlaps) ?? anchor;
     positions.push(position);
     leaderPaths.push(createLinePath([anchor, position]));

@@ -20,7 +20,7 @@ export function renderLayerStyles({ palette }: DrawingTheme): Html {
     .layer .figure { flex: none; width: 52%; margin: 0; }
     .layer table { table-layout: fixed; width: 99%; text-align: center; }
     .layer td { height: 48pt; padding: 2pt; border: 0.75pt solid ${palette.brass}; }
-    .layer td.favourable { background: ${palette.favourable}${TINT_ALPHA}; }
+    .layer td.favourable { background: ${palette.favourableFill}${TINT_ALPHA}; }
     .layer td.unfavourable { background: ${palette.caution}${TINT_ALPHA}; }
     .layer td b { display: block; font-size: 11pt; }
     .layer .entries { display: flex; flex-wrap: wrap; gap: 5pt 4%; break-inside: auto; }

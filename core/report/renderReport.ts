@@ -20,6 +20,9 @@ export interface ReportResources {
   readonly imageDataUri: string | null;
 }
 
+/** With more rows, a room's figure shrinks so that its table still fits on the page. */
+const MAX_ROWS_BELOW_FULL_FIGURE = 14;
+
 const GLOSSARY = html`<article class="card glossary">
   <div class="columns">
     <p>
@@ -48,7 +51,8 @@ function renderRoomFigure(
 
 function renderRegion(request: ExportRequest, region: ReportRegion, theme: DrawingTheme): Html {
   const isOnCover = region.roomId === request.roomId;
-  return html`<section>
+  const hasLongTable = region.entries.length > MAX_ROWS_BELOW_FULL_FIGURE;
+  return html`<section class="${hasLongTable ? "long-table" : null}">
     <h2 class="${getNameFont(region.name)}">${region.name}</h2>
     <p>${describeRegion(request.document, region.roomId, request.settings.unit)}</p>
     ${isOnCover ? GLOSSARY : renderRoomFigure(request, region, theme)}

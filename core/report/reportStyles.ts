@@ -31,6 +31,7 @@ export function createReportCss(
     .definitions { position: absolute; width: 0; height: 0; }
     .figure { display: block; width: 100%; margin: 40pt auto 0; }
     section .figure { width: 72%; margin: 0 auto 10pt; }
+    .long-table .figure { width: 56%; }
 
     table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums; }
     tr { break-inside: avoid; }

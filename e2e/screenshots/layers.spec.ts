@@ -1,5 +1,5 @@
 import { createBedroomLayout, createTestDocument } from "@roomrose/core/testing/planFixtures";
-import { fillFields, openApp, openSpace, tapButton, tapRadio } from "../support/app";
+import { fillFields, getButton, openApp, openSpace, tapButton, tapRadio } from "../support/app";
 import { tapPlanPoint } from "../support/canvas";
 import { addHouseholdMember } from "../support/layers";
 import { defineScreenshots } from "../support/screenshots";
@@ -30,8 +30,11 @@ defineScreenshots("personal layer", async (page, capture) => {
   await fillFields(page, { "Time of birth": "2 pm" });
   await tapButton(page, "Save");
   await capture("layer-personal");
-  await tapButton(page, "Details");
-  await capture("layer-personal-details");
+  // A wide window shows the details beside the plan.
+  if (await getButton(page, "Details").isVisible()) {
+    await tapButton(page, "Details");
+    await capture("layer-personal-details");
+  }
   await tapPlanPoint(page, home.plan, { x: 2.5, y: 0 });
   await capture("layer-personal-reading");
   await tapButton(page, "Close reading");
@@ -55,9 +58,11 @@ defineScreenshots("stars and year layer", async (page, capture) => {
   await tapButton(page, "Draw the chart");
   await page.getByRole("dialog").waitFor({ state: "hidden" });
   await capture("layer-stars");
-  await tapButton(page, "Details");
-  await capture("layer-stars-details");
-  await tapButton(page, "Close details");
+  if (await getButton(page, "Details").isVisible()) {
+    await tapButton(page, "Details");
+    await capture("layer-stars-details");
+    await tapButton(page, "Close details");
+  }
   await tapRadio(page, "This year");
   await capture("layer-year");
   await tapRadio(page, "Next year");
@@ -65,10 +70,14 @@ defineScreenshots("stars and year layer", async (page, capture) => {
   await tapRadio(page, "Mountains");
   await tapButton(page, "Export");
   await tapRadio(page, "PNG");
-  await tapButton(page, /^Layers/);
+  // A tall side panel lists the layers itself.
+  const hasLayerDialog = await getButton(page, /^Layers/).isVisible();
+  if (hasLayerDialog) await tapButton(page, /^Layers/);
   await page.getByRole("switch", { name: /Flying Stars/ }).tap();
-  await capture("export-layer-choice");
-  await tapButton(page, "Done");
+  if (hasLayerDialog) {
+    await capture("export-layer-choice");
+    await tapButton(page, "Done");
+  }
   await capture("export-layer");
 });
 

@@ -91,7 +91,7 @@ export const LIGHT_PALETTE: DrawingPalette = {
   selection: LIGHT_COLORS.selection,
   favourable: LIGHT_COLORS.favourable,
   unfavourable: LIGHT_COLORS.unfavourable,
-  favourableFill: "#22B573",
+  favourableFill: "#3AA566",
   caution: "#F29A1F",
 };
 
@@ -111,3 +111,6 @@ export const DARK_PALETTE: DrawingPalette = {
   favourableFill: "#3FCB8A",
   caution: DARK_COLORS.unfavourable,
 };
+
+/** For a white picture on a dark page. The north marker's colour has to show on both. */
+export const DARK_PICTURE_PALETTE: DrawingPalette = { ...LIGHT_PALETTE, northMarker: "#D0453A" };

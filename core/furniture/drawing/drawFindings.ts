@@ -1,6 +1,7 @@
 import { createCirclePath, createLinePath, createPolygonPath } from "../../drawing/paths";
 import { createPathShape, type PathStyle, type Shape } from "../../drawing/shapes";
 import { toScreenPoints, type Viewport } from "../../drawing/viewport";
+import type { Polygon } from "../../geometry/polygon";
 import { getRaySegment } from "../geometry/ray";
 import { getBeamOutline } from "../room/beams";
 import type { Finding } from "../rules/finding";
@@ -52,6 +53,10 @@ function createMarks(finding: Finding, viewport: Viewport): Marks {
     case "solidBacking":
       return { backedEdge: line };
   }
+}
+
+export function drawCornerCone(cone: Polygon, viewport: Viewport): Shape[] {
+  return [createPathShape(createPolygonPath(toScreenPoints(cone, viewport)), MARK_STYLES.beam)];
 }
 
 export function drawFindings(findings: readonly Finding[], viewport: Viewport): Shape[] {

@@ -63,20 +63,6 @@ export function HomeDialog({ document, candidates, onClose }: Readonly<Props>): 
       onCancel={onClose}
     >
       <Section title="Front of the home">
-        <View style={styles.preview}>
-          <ScenePreview
-            size={PREVIEW_SIZE}
-            scene={{
-              layout: document,
-              roomId: null,
-              northAngleDeg: compassMark.planNorthAngleDeg,
-              labelLanguage: null,
-              showFenjin: false,
-              selectedMountainIndex: element.mountainIndex,
-            }}
-            overlay={(_ring, { viewport }) => drawSelectedElement(element, viewport)}
-          />
-        </View>
         <Row>
           <IconButton
             icon="chevron-left"
@@ -99,6 +85,20 @@ export function HomeDialog({ document, candidates, onClose }: Readonly<Props>): 
             onPress={() => selectAdjacentCandidate(1)}
           />
         </Row>
+        <View style={styles.preview}>
+          <ScenePreview
+            size={PREVIEW_SIZE}
+            scene={{
+              layout: document,
+              roomId: null,
+              northAngleDeg: compassMark.planNorthAngleDeg,
+              labelLanguage: null,
+              showFenjin: false,
+              selectedMountainIndex: element.mountainIndex,
+            }}
+            overlay={(_ring, { viewport }) => drawSelectedElement(element, viewport)}
+          />
+        </View>
         <AppText variant="caption" color="secondary">
           Usually the main door. For a flat, some use its brightest side or the front of the
           building.

@@ -66,13 +66,15 @@ function LayerKey({ layer }: Readonly<{ layer: Layer }>): ReactNode {
       return <HighlightBadges highlights={layer.highlights} />;
     case "stars":
       return (
-        <Section>
-          <IconLine {...TONE_ICONS.favourable} text="Good for a bed, a seat or a door" />
-          <IconLine {...TONE_ICONS.unfavourable} text="Best kept quiet, or given to storage" />
+        <>
           <HighlightBadges
             highlights={layer.highlights.filter(({ tone }) => tone === "unfavourable")}
           />
-        </Section>
+          <Section>
+            <IconLine {...TONE_ICONS.favourable} text="Good for a bed, a seat or a door" />
+            <IconLine {...TONE_ICONS.unfavourable} text="Best kept quiet, or given to storage" />
+          </Section>
+        </>
       );
     case "year":
       return (

@@ -3,6 +3,7 @@ import { getRegion, isCentreOutside } from "@roomrose/core/plan/regions";
 import type { PlanSelection } from "@roomrose/core/reading/planSelection";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import type { ReactNode } from "react";
+import { useIsShortWindow } from "../../hooks/useIsShortWindow";
 import { useIsWideLayout } from "../../hooks/useIsWideLayout";
 import { useSettings } from "../../hooks/useSettings";
 import { Banner } from "../shared/Banner";
@@ -22,17 +23,16 @@ interface Props {
 export function Overview({ document, roomId, onSelect, onOpenList }: Readonly<Props>): ReactNode {
   const { unit } = useSettings();
   const isWide = useIsWideLayout();
+  const isShort = useIsShortWindow();
   const region = getRegion(document.plan, roomId);
   const hasOutline = region.outline.length > 0;
+  // Below the plan in a short window, it is left to the list of readings.
+  const summary = isShort && !isWide ? undefined : describeRegion(document, roomId, unit);
   return (
     <>
       <PanelTitle
         title={hasOutline ? "Tap anything to read it" : "Tap a sector to read it"}
-        subtitle={
-          hasOutline
-            ? describeRegion(document, roomId, unit)
-            : "Trace the outline in Edit to read walls and doors."
-        }
+        subtitle={hasOutline ? summary : "Trace the outline in Edit to read walls and doors."}
       >
         {!isWide && (
           <IconButton

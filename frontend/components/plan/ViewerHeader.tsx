@@ -33,5 +33,5 @@ export const ViewerHeader = memo(function ViewerHeader({
 });
 
 const styles = StyleSheet.create({
-  status: { minHeight: 36, maxWidth: "100%", alignContent: "center", justifyContent: "center" },
+  status: { maxWidth: "100%", alignContent: "center", justifyContent: "center" },
 });

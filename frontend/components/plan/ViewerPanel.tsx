@@ -1,11 +1,14 @@
+import { describeRegion } from "@roomrose/core/plan/describeRegion";
 import type { PlanSelection } from "@roomrose/core/reading/planSelection";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import { useState, type ReactNode } from "react";
 import { useIsWideLayout } from "../../hooks/useIsWideLayout";
+import { useSettings } from "../../hooks/useSettings";
 import { LAYER_DESCRIPTIONS, LAYER_KINDS } from "../layers/layerDescriptions";
 import { LayerSheet } from "../layers/LayerSheet";
 import { LayerSummary } from "../layers/LayerSummary";
 import type { LayerChoice } from "../layers/useLayerChoice";
+import { AppText } from "../shared/AppText";
 import { IconButton } from "../shared/IconButton";
 import { Panel } from "../shared/Panel";
 import { PanelTabs } from "../shared/PanelTabs";
@@ -29,6 +32,7 @@ interface Props {
 /** What accompanies the plan while nothing is selected. */
 export function ViewerPanel({ document, roomId, choice, onSelect }: Readonly<Props>): ReactNode {
   const isWide = useIsWideLayout();
+  const { unit } = useSettings();
   const [isExpanded, setIsExpanded] = useState(false);
   const expandPanel = (): void => setIsExpanded(true);
   const collapsePanel = (): void => setIsExpanded(false);
@@ -37,6 +41,7 @@ export function ViewerPanel({ document, roomId, choice, onSelect }: Readonly<Pro
     return <LayerSheet layer={choice.layer} onClose={collapsePanel} />;
   }
   if (isExpanded) {
+    const summary = describeRegion(document, roomId, unit);
     const header = (
       <PanelTitle title="All readings">
         <IconButton icon="close" label="Close" variant="filled" onPress={collapsePanel} />
@@ -44,6 +49,7 @@ export function ViewerPanel({ document, roomId, choice, onSelect }: Readonly<Pro
     );
     return (
       <Sheet header={header} onClose={collapsePanel}>
+        {summary !== "" && <AppText color="secondary">{summary}</AppText>}
         <ElementList document={document} roomId={roomId} onSelect={onSelect} />
       </Sheet>
     );

@@ -1,7 +1,7 @@
 import type { SceneOverlay } from "@roomrose/core/drawing/drawScene";
 import { drawSelectedElement, drawSelectedSector } from "@roomrose/core/drawing/drawSelection";
-import { getCornerFindings } from "@roomrose/core/furniture/cornerWarnings";
-import { drawFindings } from "@roomrose/core/furniture/drawing/drawFindings";
+import { getCornerCone, getCornerFindings } from "@roomrose/core/furniture/cornerWarnings";
+import { drawCornerCone, drawFindings } from "@roomrose/core/furniture/drawing/drawFindings";
 import { drawSelectedItem } from "@roomrose/core/furniture/drawing/drawSelectedItem";
 import { getItemFindings } from "@roomrose/core/furniture/findings";
 import type { PlanLayout } from "@roomrose/core/plan/layout";
@@ -17,7 +17,11 @@ export function useSelectionOverlay(
   return (ring, { viewport }) => {
     if (element) {
       const findings = getCornerFindings(layout, element.id);
-      return [...drawFindings(findings, viewport), ...drawSelectedElement(element, viewport)];
+      const cornerShapes =
+        findings.length > 0
+          ? drawFindings(findings, viewport)
+          : drawCornerCone(getCornerCone(layout, element), viewport);
+      return [...cornerShapes, ...drawSelectedElement(element, viewport)];
     }
     if (item) {
       const findings = getItemFindings(layout, item).filter(isFindingVisible);

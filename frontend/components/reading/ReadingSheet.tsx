@@ -7,6 +7,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useIsShortWindow } from "../../hooks/useIsShortWindow";
 import { CornerTargets } from "../furniture/CornerTargets";
+import { FontScaleLimit } from "../shared/FontScaleLimit";
 import { IconButton } from "../shared/IconButton";
 import { Sheet } from "../shared/Sheet";
 import { ElementLabelButton } from "./ElementLabelButton";
@@ -43,15 +44,17 @@ export function ReadingSheet({
     <>
       <View style={styles.toolbar}>
         <View style={styles.caption}>
-          {subject.kind === "element" ? (
-            <ElementLabelButton
-              document={document}
-              elementId={subject.elementId}
-              caption={caption}
-            />
-          ) : (
-            <ReadingCaption caption={caption} />
-          )}
+          <FontScaleLimit>
+            {subject.kind === "element" ? (
+              <ElementLabelButton
+                document={document}
+                elementId={subject.elementId}
+                caption={caption}
+              />
+            ) : (
+              <ReadingCaption caption={caption} />
+            )}
+          </FontScaleLimit>
         </View>
         <IconButton
           icon="chevron-left"

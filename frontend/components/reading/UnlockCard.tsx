@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import type { AppNavigation } from "../../app/navigation/routes";
+import { useIsShortWindow } from "../../hooks/useIsShortWindow";
 import { Button } from "../shared/Button";
 import { IconLine } from "../shared/IconLine";
 import { Section } from "../shared/Section";
@@ -11,15 +12,21 @@ interface Props {
 
 export function UnlockCard({ benefits }: Readonly<Props>): ReactNode {
   const navigation = useNavigation<AppNavigation>();
+  // In a short window the list would push the button out of view.
+  const isButtonFirst = useIsShortWindow();
+  const button = (
+    <Button
+      label="Unlock full reading"
+      onPress={() => navigation.navigate("Paywall", { feature: "fullReading" })}
+    />
+  );
   return (
-    <Section title="In the full reading">
+    <Section title={isButtonFirst ? undefined : "In the full reading"}>
+      {isButtonFirst && button}
       {benefits.map((benefit) => (
         <IconLine key={benefit} icon="lock-outline" color="secondary" text={benefit} />
       ))}
-      <Button
-        label="Unlock full reading"
-        onPress={() => navigation.navigate("Paywall", { feature: "fullReading" })}
-      />
+      {!isButtonFirst && button}
     </Section>
   );
 }

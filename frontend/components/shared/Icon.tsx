@@ -17,7 +17,7 @@ interface Props {
   name: IconName;
   size?: number;
   color?: ColorName;
-  /** For an icon that stands alone. Any other grows with the text beside it. */
+  /** By default an icon grows with the text size. */
   isFixedSize?: boolean;
 }
 

@@ -9,6 +9,7 @@ import { createThemedStyles, SHADOWS, SIZES, SPACING } from "../../styles/theme"
 import { AppText } from "./AppText";
 import { FontScaleLimit } from "./FontScaleLimit";
 import { IconButton } from "./IconButton";
+import { StatusBarBackdrop } from "./StatusBarBackdrop";
 
 interface Props {
   title: string;
@@ -38,6 +39,7 @@ export function ScreenHeader({
   useBackButton(onBack);
   return (
     <View style={[styles.header, { paddingTop, paddingLeft, paddingRight }]}>
+      <StatusBarBackdrop />
       <View style={styles.row}>
         <IconButton icon="arrow-left" label="Back" onPress={onBack ?? navigation.goBack} />
         <View
@@ -79,7 +81,7 @@ export function ScreenHeader({
 const useStyles = createThemedStyles((colors) => ({
   header: {
     alignItems: "center",
-    gap: SPACING.xs,
+    gap: SPACING.sm,
     paddingBottom: SPACING.xs,
     pointerEvents: "box-none",
     zIndex: 1,
