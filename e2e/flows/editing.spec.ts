@@ -76,7 +76,7 @@ test("suggested openings are confirmed, switched, dismissed or all added", async
   await tapButton(page, "Undo");
   await tapButton(page, "Done");
   await tapButton(page, "Add all");
-  await expectText(page, /\d doors · \d+ windows/);
+  await expectText(page, /\d\sdoors · \d+\swindows/);
   await expect(getButton(page, "Review")).toBeHidden();
 });
 
