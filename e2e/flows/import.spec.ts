@@ -88,7 +88,7 @@ test("cropping and turning a PDF renders the region again and keeps north on the
 });
 
 test("doors and windows survive turning the picture", async ({ page }) => {
-  const summary = getVisibleText(page, /^\d+ walls · \d+ doors? · \d+ windows$/);
+  const summary = getVisibleText(page, /^\d+\swalls · \d+\sdoors? · \d+\swindows$/);
   await openImport(page);
   await tapButton(page, "Try the sample flat");
   for (const name of ["North is up", "Use this north", "Add all", "Continue"]) {

@@ -103,7 +103,7 @@ test("without AR, one typed length fixes the scale of a scan from one spot", asy
   await tapButton(page, "Use this length");
   await saveScan(page, "Main bedroom");
 
-  await expect(page.getByText(/^(22\.[89]|23\.[012]) m²/)).toBeVisible();
+  await expect(page.getByText(/^(22\.[89]|23\.[012])\sm²/)).toBeVisible();
   await expectWallBearings(page);
 });
 
