@@ -1,19 +1,34 @@
+import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import type { FallbackProps } from "react-error-boundary";
+import { StyleSheet } from "react-native";
+import logo from "../../assets/splash-icon.png";
+import { AppText } from "../../components/shared/AppText";
 import { Button } from "../../components/shared/Button";
 import { Page } from "../../components/shared/Page";
 import { StatusView } from "../../components/shared/StatusView";
+import { useIsShortWindow } from "../../hooks/useIsShortWindow";
+import { SPACING } from "../../styles/theme";
 
 export function ErrorScreen({ resetErrorBoundary }: Readonly<FallbackProps>): ReactNode {
+  const isShortWindow = useIsShortWindow();
   return (
     <Page>
       <StatusView
-        icon="compass-off-outline"
+        illustration={
+          !isShortWindow && <Image source={logo} accessibilityLabel="" style={styles.logo} />
+        }
         title="Something went wrong"
         message="Your saved spaces are still on this device. Start again to return to them."
       >
-        <Button label="Start again" onPress={() => resetErrorBoundary()} />
+        <Button label="Start again" icon="refresh" onPress={() => resetErrorBoundary()} />
+        <AppText variant="caption" color="secondary" isCentred>
+          If it happens again, check that this device has free storage and that Roomrose is up to
+          date.
+        </AppText>
       </StatusView>
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ logo: { width: 132, height: 132, marginBottom: SPACING.md } });
