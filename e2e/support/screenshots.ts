@@ -1,5 +1,6 @@
 import AxeBuilder from "@axe-core/playwright";
 import type { Page, ViewportSize } from "@playwright/test";
+import { getVisibleText } from "./app";
 import { emulateFontScale } from "./fontScale";
 import { expect, test } from "./test";
 
@@ -32,7 +33,8 @@ const VARIANTS: Record<string, Variant> = {
   "large-text": { ...PHONE, colorScheme: "light", fontScale: 2 },
 };
 
-type CaptureScreen = (name: string) => Promise<void>;
+/** Waits until `expectedText`, when given, is displayed. */
+type CaptureScreen = (name: string, expectedText?: string) => Promise<void>;
 
 /** Waits for sheets and deferred drawings. A camera view never settles, hence the frame limit. */
 function waitForStableDom(page: Page): Promise<void> {
@@ -77,9 +79,10 @@ export function defineScreenshots(
         const cdpSession = await context.newCDPSession(page);
         await cdpSession.send("Emulation.setSafeAreaInsetsOverride", { insets });
         if (fontScale) await emulateFontScale(page, fontScale);
-        await visitScreens(page, (name) =>
-          captureScreen(page, `screenshots/${variant}/${name}.png`),
-        );
+        await visitScreens(page, async (name, expectedText) => {
+          if (expectedText) await expect(getVisibleText(page, expectedText).last()).toBeVisible();
+          await captureScreen(page, `screenshots/${variant}/${name}.png`);
+        });
       });
     });
   }
