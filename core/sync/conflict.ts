@@ -42,12 +42,19 @@ export function hasCopyAmong(
 }
 
 /** The rev that saved the content of `record`. A merge lists it just before its own derived rev. */
-function getContentRev({ rev, history }: LocalRecord): string {
+export function getContentRev({ rev, history }: LocalRecord): string {
   return isDerivedId(rev) ? (history.at(-2) ?? rev) : rev;
 }
 
-function hasSeenContent(record: LocalRecord, other: LocalRecord): boolean {
-  return record.history.includes(getContentRev(other));
+/** A history entry that states that `reducedRev` is the content of `sourceRev` with files removed. */
+export function deriveReductionId(sourceRev: string, reducedRev: string): string {
+  return deriveId("reduction", sourceRev, reducedRev);
+}
+
+function hasSeenContent({ history }: LocalRecord, other: LocalRecord): boolean {
+  const contentRev = getContentRev(other);
+  if (history.includes(contentRev)) return true;
+  return history.some((rev) => other.history.includes(deriveReductionId(rev, contentRev)));
 }
 
 /** The thumbnail is omitted because it is drawn from the rest. */

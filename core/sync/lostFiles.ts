@@ -1,4 +1,5 @@
 import type { SpaceDocument } from "../space/documentSchema";
+import { deriveReductionId, getContentRev } from "./conflict";
 
 interface LostFiles {
   /** Files that neither this device nor the server has. */
@@ -11,7 +12,7 @@ interface LostFiles {
 /**
  * Removes references to files that left the server before this device downloaded them, so that the
  * rest of the edit can sync. The new rev descends only from `serverRev`: a device that still has an
- * unsent ancestor, and its files, then gets a conflict copy instead of losing them.
+ * unsent ancestor, and its files, then resolves a conflict instead of losing them.
  */
 export function removeLostFiles(
   document: SpaceDocument,
@@ -24,7 +25,11 @@ export function removeLostFiles(
   return {
     ...document,
     rev,
-    history: [...history.slice(0, ancestorCount), rev],
+    history: [
+      ...history.slice(0, ancestorCount),
+      deriveReductionId(getContentRev(document), rev),
+      rev,
+    ],
     space: { ...space, thumbnailPath: keepFile(space.thumbnailPath) },
     plan: {
       ...plan,

@@ -1,3 +1,4 @@
+import { RECOVERY_PERIOD_MS } from "@roomrose/backend/application/accountService";
 import { createTestEmail } from "@roomrose/backend/testing/recordFixtures";
 import { startTestServer } from "@roomrose/backend/testing/testServer";
 import { ServerDatabase } from "./serverDatabase";
@@ -23,17 +24,42 @@ beforeEach(async () => {
 
 const restoreBackup = () => database.restoreBackup(server.clock.now());
 
-test("files survive when the first device to sync never downloaded them", async () => {
-  await database.takeBackup();
-  const spaceId = await addSpace(phone, "Loft");
-  await syncInTurn(phone, tablet);
-  await restoreBackup();
+describe("when a restore loses a picture that the tablet never downloaded", () => {
+  let spaceId;
 
-  await syncInTurn(tablet);
-  expect(tablet.app.sync.problemStore.getState()).toBe("awaitingFiles");
-  await syncInTurn(phone, tablet);
-  expect(tablet.describeCards()).toEqual(["Loft: synced"]);
-  expect(await readPicture(tablet, spaceId)).toBe("Picture of Loft");
+  beforeEach(async () => {
+    await database.takeBackup();
+    spaceId = await addSpace(phone, "Loft");
+    await syncInTurn(phone, tablet);
+    await restoreBackup();
+  });
+
+  test("the tablet waits for the phone to send it", async () => {
+    await syncInTurn(tablet);
+    expect(tablet.app.sync.problemStore.getState()).toBe("awaitingFiles");
+    await syncInTurn(phone, tablet);
+    expect(tablet.describeCards()).toEqual(["Loft: synced"]);
+    expect(await readPicture(tablet, spaceId)).toBe("Picture of Loft");
+  });
+
+  describe("and the tablet syncs without it after the recovery period", () => {
+    beforeEach(() => {
+      server.advanceClock(RECOVERY_PERIOD_MS);
+      return syncInTurn(tablet);
+    });
+
+    test("the phone puts it back, with no copy", async () => {
+      await syncInTurn(phone, tablet);
+      expect(tablet.describeCards()).toEqual(["Loft: synced"]);
+      expect(await readPicture(tablet, spaceId)).toBe("Picture of Loft");
+    });
+
+    test("a later edit on the phone makes no copy", async () => {
+      await saveName(phone, spaceId, "Attic");
+      await syncInTurn(phone, tablet);
+      expect(tablet.describeCards()).toEqual(["Attic: synced"]);
+    });
+  });
 });
 
 test("a lone writer gets no copy when the backup and another device are 320 saves behind", async () => {
