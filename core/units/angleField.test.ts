@@ -24,6 +24,14 @@ describe("bearingField", () => {
     expect(bearingField.parse("30⁰")).toBe(30);
   });
 
+  test.each(["135° SE", "135se", "SE 135°"])("the compass reading %j is 135", (text) => {
+    expect(bearingField.parse(text)).toBe(135);
+  });
+
+  test.each(["30° W", "S 30 E", "SE"])("%j, which may mean another angle, is rejected", (text) => {
+    expect(bearingField.safeParse(text).success).toBe(false);
+  });
+
   test("360 wraps to 0", () => {
     expect(bearingField.parse("360")).toBe(0);
   });

@@ -1,4 +1,4 @@
-import { normalizeAngle } from "../geometry/angle";
+import { getAngleDifference, normalizeAngle } from "../geometry/angle";
 import { createNumberField, DECIMAL_PATTERN, parseDecimal, type ParseResult } from "./textInput";
 
 const MAX_DECLINATION_DEG = 90;
@@ -9,6 +9,10 @@ const ANGLE_PATTERN = new RegExp(
 );
 const EAST_PATTERN = /^(east|e|東|东)|(east|e|東|东)$/;
 const WEST_PATTERN = /^(west|w|西)|(west|w|西)$/;
+/** Clockwise from north. */
+const COMPASS_POINTS = "n nne ne ene e ese se sse s ssw sw wsw w wnw nw nnw".split(" ");
+const COMPASS_POINT_PATTERN = /^[nesw]{1,3}|[nesw]{1,3}$/;
+const MAX_COMPASS_POINT_ERROR_DEG = 45;
 
 /** Reads decimal degrees, or degrees with minutes and seconds. Returns null for other text. */
 function parseDegrees(text: string): number | null {
@@ -19,8 +23,17 @@ function parseDegrees(text: string): number | null {
   return (match[1] === "-" ? -1 : 1) * (degrees + minutes / 60 + seconds / 3600);
 }
 
+/** Reads a bearing as compass apps show it, such as "135° se". Null when its parts disagree. */
+function parseCompassReading(text: string): number | null {
+  const pointIndex = COMPASS_POINTS.indexOf(COMPASS_POINT_PATTERN.exec(text)?.[0] ?? "");
+  const angleDeg = parseDegrees(text.replace(COMPASS_POINT_PATTERN, ""));
+  if (pointIndex === -1 || angleDeg === null) return null;
+  const errorDeg = getAngleDifference(angleDeg, (360 * pointIndex) / COMPASS_POINTS.length);
+  return Math.abs(errorDeg) <= MAX_COMPASS_POINT_ERROR_DEG ? angleDeg : null;
+}
+
 function parseBearing(text: string): ParseResult {
-  const angleDeg = parseDegrees(text);
+  const angleDeg = parseDegrees(text) ?? parseCompassReading(text);
   if (angleDeg === null) return { error: "Enter an angle in degrees, such as 30.5." };
   if (Math.abs(angleDeg) > 360) return { error: "Enter an angle from 0° to 360°." };
   return { value: normalizeAngle(angleDeg) };

@@ -18,6 +18,10 @@ test.each([`10' 6"`, "10’6”", "10'-6\"", "10 ft 6 in", "10'6", "10.5 ft", '1
   },
 );
 
+test.each(["3m20", "3 m 20 cm", "3米20"])("%j is read as metres and centimetres", (text) => {
+  expect(metricField.parse(text)).toBeCloseTo(3.2, 6);
+});
+
 test("a fraction character is not joined to the whole inches", () => {
   expect(metricField.parse(`2' 6½"`)).toBeCloseTo(0.7747, 6);
 });
@@ -30,7 +34,7 @@ test("a large number with no unit asks for the unit", () => {
   expect(() => metricField.parse("320")).toThrow("320 cm");
 });
 
-test.each(["", "0", "-3", "3 kg", "3.2.1", "900 m"])("%j is rejected", (text) => {
+test.each(["", "0", "-3", "3 kg", "3.2.1", "900 m", "3 m 5"])("%j is rejected", (text) => {
   expect(metricField.safeParse(text).success).toBe(false);
 });
 

@@ -28,6 +28,8 @@ const NUMBER_AND_UNIT_PATTERN = new RegExp(`^(${DECIMAL_PATTERN}) ?(\\D*)$`);
 const FEET_AND_INCHES_PATTERN = new RegExp(
   `^(\\d+) ?${FOOT_PATTERN}[ -]*(${DECIMAL_PATTERN})(?:[ -](\\d+)/([1-9]\\d*))? ?${INCH_PATTERN}?$`,
 );
+/** Two digits are required, because "3 m 5" may mean 3.05 m or 3.5 m. */
+const METRES_AND_CENTIMETRES_PATTERN = /^(\d+) ?(?:m|米) ?(\d\d) ?(?:cm|厘米|公分)?$/;
 const THOUSANDS_PATTERN = /^[1-9]\d{0,2}[., ]\d{3}(?!\d)/;
 
 const UNRECOGNIZED: ParseResult = { error: `Enter a length such as 3.2 m, 320 cm or 10' 6".` };
@@ -38,6 +40,11 @@ function parseFeetAndInches(text: string): ParseResult | null {
   const [feet, inches, numerator, denominator] = match.slice(1).map(parseDecimal);
   const fraction = denominator === 0 ? 0 : numerator / denominator;
   return { value: feet * METRES_PER_FOOT + (inches + fraction) * METRES_PER_INCH };
+}
+
+function parseMetresAndCentimetres(text: string): ParseResult | null {
+  const match = METRES_AND_CENTIMETRES_PATTERN.exec(text);
+  return match && { value: Number(match[1]) + Number(match[2]) / 100 };
 }
 
 /** "3,200 mm" is 3200 mm: plans give whole millimetres, and 3.2 mm is below `MIN_LENGTH_M`. */
@@ -63,7 +70,10 @@ function parseNumberAndUnit(text: string, defaultUnit: LengthUnit): ParseResult 
 /** Yields metres. A number with no unit is read in `defaultUnit`. */
 export function createLengthField(defaultUnit: LengthUnit): NumberFieldSchema {
   return createNumberField((text) => {
-    const result = parseFeetAndInches(text) ?? parseNumberAndUnit(text, defaultUnit);
+    const result =
+      parseFeetAndInches(text) ??
+      parseMetresAndCentimetres(text) ??
+      parseNumberAndUnit(text, defaultUnit);
     if ("value" in result && (result.value < MIN_LENGTH_M || result.value > MAX_LENGTH_M)) {
       const min = formatLength(MIN_LENGTH_M, defaultUnit);
       const max = formatLength(MAX_LENGTH_M, defaultUnit);
