@@ -5,6 +5,7 @@ test.each([
   ["户型图.jpg", "户型图"],
   ["Scandinavian house.pdf", "Scandinavian house"],
   ["12B.pdf", "12B"],
+  ["Signal Hill (2).pdf", "Signal Hill"],
 ])("names %s as %s", (fileName, expected) => {
   expect(suggestSpaceName(fileName)).toBe(expected);
 });
@@ -14,6 +15,10 @@ test.each([
   "IMG_0412.HEIC",
   "1000004821.jpg",
   "Screenshot 2027-01-08.png",
+  "Screen Shot 2027-01-08 at 09.41.00.png",
+  "WhatsApp Image 2027-01-08 at 09.41.00 (1).jpeg",
+  "微信图片_20270108094100.jpg",
+  "Scanned Document.pdf",
   "7f1c2a9e-55b0-4c1d-9a77-0c3e5d2b8f10.jpeg",
 ])("replaces the generated name %j", (fileName) => {
   expect(suggestSpaceName(fileName)).toBe("Floor plan");
