@@ -67,6 +67,17 @@ test("north follows the printed arrow, by a drag or by two taps", async ({ page 
   await expectNorthAngle(page, SAMPLE_NORTH_DEG + 180, 1);
 });
 
+test("a tap that misses a wall says how to take it back", async ({ page }) => {
+  await tapButton(page, "Known wall");
+  const locate = await measureSample(page);
+
+  await tapPoints(page, locate(520, 200));
+  await expect(getVisibleText(page, "this point again to remove it")).toBeVisible();
+  await tapPoints(page, locate(520, 200), locate(520, -10));
+
+  await expectHeading(page, /^Wall \d+/);
+});
+
 test("north follows a wall's true or magnetic bearing", async ({ page }) => {
   await tapButton(page, "Known wall");
   const locate = await measureSample(page);

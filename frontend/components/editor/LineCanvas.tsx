@@ -2,7 +2,7 @@ import { drawPlan } from "@roomrose/core/drawing/drawPlan";
 import { drawEditablePath } from "@roomrose/core/drawing/editor/drawHandles";
 import type { Shape } from "@roomrose/core/drawing/shapes";
 import type { DrawingView, Viewport } from "@roomrose/core/drawing/viewport";
-import { addPoints, subtractPoints, type Point } from "@roomrose/core/geometry/point";
+import { addPoints, getDistance, subtractPoints, type Point } from "@roomrose/core/geometry/point";
 import {
   getDistanceToSegment,
   getSegmentLength,
@@ -16,6 +16,7 @@ import type { PlanLayout } from "@roomrose/core/plan/layout";
 import { getCloseUpBounds, getPlanBounds } from "@roomrose/core/plan/planBounds";
 import { selectionAsync } from "expo-haptics";
 import { useRef, useState, type ReactNode } from "react";
+import { hideToast, showToast } from "../../hooks/useToast";
 import { DragLayer } from "../canvas/DragLayer";
 import { DrawingLayer } from "../canvas/DrawingLayer";
 import type { DragDisplay } from "../canvas/Magnifier";
@@ -58,15 +59,21 @@ export function LineCanvas({
   const [firstTap, setFirstTap] = useState<{ point: Point; segment?: Segment } | null>(null);
   const firstEnd = firstTap?.segment === segment ? firstTap?.point : undefined;
 
+  function clearFirstTap(): void {
+    setFirstTap(null);
+    hideToast();
+  }
+
   function finishLine(drawnSegment: Segment, tolerance: number): void {
     if (getSegmentLength(drawnSegment) < tolerance * MIN_LENGTH_RATIO) return;
-    setFirstTap(null);
+    clearFirstTap();
     onChange({ segment: drawnSegment, name: null });
   }
 
   function handleTap(point: Point, tolerance: number): void {
     void selectionAsync();
     if (firstEnd) {
+      if (getDistance(point, firstEnd) < tolerance * MIN_LENGTH_RATIO) return clearFirstTap();
       return finishLine([firstEnd, snapEnd(point, firstEnd, tolerance).point], tolerance);
     }
     const option = findMinimum(options, (line) => getDistanceToSegment(point, line.segment));
@@ -74,6 +81,7 @@ export function LineCanvas({
       return onChange(option);
     }
     setFirstTap({ point, segment });
+    showToast("Tap the line's other end, or this point again to remove it.");
   }
 
   /** A drag moves the end that it starts on, or else draws a new line. */
