@@ -53,9 +53,10 @@ async function inlineResources(): Promise<string[]> {
 
 /** Builds frontend/webview into one self-contained HTML asset. */
 export async function buildWorkerPage(): Promise<void> {
-  const [pageScript, parserScript, resourceBlocks] = await Promise.all([
+  const [pageScript, parserScript, compactorScript, resourceBlocks] = await Promise.all([
     bundleScript(path.join(FRONTEND_DIRECTORY, "webview/index.ts")),
     bundleScript(path.join(PDFJS_DIRECTORY, "legacy/build/pdf.worker.mjs")),
+    bundleScript(path.join(FRONTEND_DIRECTORY, "webview/pdf/compactPage.worker.ts")),
     inlineResources(),
   ]);
   const html = [
@@ -64,6 +65,7 @@ export async function buildWorkerPage(): Promise<void> {
     `<meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">`,
     ...resourceBlocks,
     createDataBlock("pdf.worker.js", parserScript),
+    createDataBlock("compactPage.worker.js", compactorScript),
     `<script>${pageScript}</script>`,
   ].join("\n");
   await mkdir(path.dirname(OUTPUT_PATH), { recursive: true });

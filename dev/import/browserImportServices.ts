@@ -1,15 +1,31 @@
-import { MAX_SOURCE_SIDE_PX } from "@roomrose/core/imaging/limits";
+import { getMaxSourceSidePx } from "@roomrose/core/imaging/limits";
 import { canBeTransparent, type PhotoHeader } from "@roomrose/frontend/lib/import/fileHeader";
 import type { ImportServices } from "@roomrose/frontend/lib/import/importServices";
 import type { FileBytes } from "@roomrose/frontend/lib/storage/fileStore";
 import { createIframeWorkerPage } from "./createIframeWorkerPage";
 
-/** Runs in a worker, as the phone's decoder runs off the JavaScript thread. */
-const CONVERTER_SCRIPT = `onmessage = async ({ data: { file, type } }) => {
+/**
+ * Like the phone's decoder, it runs off the JavaScript thread and scales a JPEG while decoding it,
+ * which is possible in eighths.
+ */
+const CONVERTER_SCRIPT = `async function decodePhoto(file, { format, width, height }, maxSidePx) {
+  if (format !== "JPEG" || !self.ImageDecoder) return createImageBitmap(file);
+  const scale = Math.ceil((8 * maxSidePx) / Math.max(width, height)) / 8;
+  const decoder = new ImageDecoder({
+    data: await file.arrayBuffer(),
+    type: "image/jpeg",
+    desiredWidth: Math.ceil(width * scale),
+    desiredHeight: Math.ceil(height * scale),
+  });
+  return (await decoder.decode()).image;
+}
+
+onmessage = async ({ data: { file, header, maxSidePx, type } }) => {
   try {
-    const photo = await createImageBitmap(file);
-    const scale = Math.min(1, ${MAX_SOURCE_SIDE_PX} / Math.max(photo.width, photo.height));
-    const canvas = new OffscreenCanvas(Math.ceil(photo.width * scale), Math.ceil(photo.height * scale));
+    const photo = await decodePhoto(file, header, maxSidePx);
+    const { width = photo.displayWidth, height = photo.displayHeight } = photo;
+    const scale = Math.min(1, maxSidePx / Math.max(width, height));
+    const canvas = new OffscreenCanvas(Math.ceil(width * scale), Math.ceil(height * scale));
     const context = canvas.getContext("2d", { willReadFrequently: true });
     context.imageSmoothingQuality = "medium";
     context.drawImage(photo, 0, 0, canvas.width, canvas.height);
@@ -26,16 +42,19 @@ async function openFile(uri: string): Promise<Blob> {
 /** expo-image-manipulator's browser build resamples in JavaScript, which blocks for seconds. */
 async function convertPhoto(uri: string, header: PhotoHeader): Promise<FileBytes> {
   const file = await openFile(uri);
-  const worker = new Worker(`data:text/javascript,${encodeURIComponent(CONVERTER_SCRIPT)}`);
+  const type = canBeTransparent(header) ? "image/png" : "image/jpeg";
+  const scriptUrl = URL.createObjectURL(new Blob([CONVERTER_SCRIPT], { type: "text/javascript" }));
+  const worker = new Worker(scriptUrl);
   const { data } = await new Promise<MessageEvent<Blob | Error>>((resolve) => {
     worker.onmessage = resolve;
-    worker.postMessage({ file, type: canBeTransparent(header) ? "image/png" : "image/jpeg" });
+    worker.postMessage({ file, header, maxSidePx: getMaxSourceSidePx(header), type });
   });
   try {
     if (data instanceof Error) throw data;
     return new Uint8Array(await data.arrayBuffer());
   } finally {
     worker.terminate();
+    URL.revokeObjectURL(scriptUrl);
   }
 }
 

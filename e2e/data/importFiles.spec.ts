@@ -10,6 +10,7 @@ import path from "node:path";
 import sharp from "sharp";
 import { getButton, tapButton } from "../support/app";
 import { exportFile, readPdfText } from "../support/exports";
+import { measureImageDifference, readGreyLevels } from "../support/importFixtures";
 import {
   dragOnPicture,
   expectRefusal,
@@ -40,17 +41,6 @@ const SLANTED_PHOTOS = ["photo-48mp.jpg", "photo-hand-sketch.png"];
 async function openFile(page: Page, fileName: string) {
   await openImport(page, { isSubscriber: true });
   await pickFile(page, getFilePath(fileName));
-}
-
-async function readGreyLevels(image: sharp.Sharp) {
-  return [...(await image.resize(200, 200, { fit: "fill" }).greyscale().raw().toBuffer())];
-}
-
-/** The mean difference between two pictures, in grey levels. */
-async function measureDifference(image: Buffer, referenceName: string) {
-  const actual = await readGreyLevels(sharp(image));
-  const expected = await readGreyLevels(sharp(getFilePath(referenceName)));
-  return getMean(actual.map((level, index) => Math.abs(level - expected[index])));
 }
 
 async function expectPlanImage(
@@ -95,7 +85,9 @@ for (const [fileName, expected] of Object.entries(EXPECTATIONS)) {
         displayedSizePx,
         Math.min(MAX_PLAN_SIDE_PX, Math.max(...displayedSizePx)),
       );
-      if (looksLike) expect(await measureDifference(image, looksLike)).toBeLessThan(3);
+      if (looksLike) {
+        expect(await measureImageDifference(image, getFilePath(looksLike))).toBeLessThan(3);
+      }
     });
   }
 }

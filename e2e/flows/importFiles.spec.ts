@@ -1,4 +1,4 @@
-import { MAX_PDF_PAGES } from "@roomrose/core/imaging/limits";
+import { MAX_PDF_PAGES, MIN_DENSE_PAGE_BYTES } from "@roomrose/core/imaging/limits";
 import { MAX_FILE_BYTES } from "@roomrose/core/space/fileName";
 import { TIMEOUT_SECONDS } from "@roomrose/frontend/lib/imageWorker/workerSession";
 import { writeFile } from "node:fs/promises";
@@ -6,6 +6,7 @@ import sharp from "sharp";
 import { expectHeading, getButton, tapButton } from "../support/app";
 import {
   createPdf,
+  measureImageDifference,
   rasterizeSample,
   readSamplePdf,
   toPdfFile,
@@ -21,6 +22,9 @@ import {
   readPlanImage,
 } from "../support/importing";
 import { expect, test } from "../support/test";
+
+const WHITE_LINE = "0 0 m 9 9 l S ";
+const DENSE_DRAWING = `1 G ${WHITE_LINE.repeat(MIN_DENSE_PAGE_BYTES / WHITE_LINE.length)} 0 G ${TWO_ROOM_DRAWING}`;
 
 function truncateFile(file: TestFile): TestFile {
   return { ...file, buffer: file.buffer.subarray(0, file.buffer.length / 2) };
@@ -69,6 +73,49 @@ test("a large turned photo is stored upright, scaled down and without its GPS ta
 
   const { height, exif } = await sharp(await readPlanImage(page)).metadata();
   expect({ height, exif }).toEqual({ height: 2560, exif: undefined });
+});
+
+test("a dense page is drawn the same when it is compacted and when compaction fails", async ({
+  page,
+}) => {
+  const warnings: string[] = [];
+  page.on(
+    "console",
+    (message) => message.text().includes("without compaction") && warnings.push(message.text()),
+  );
+  const densePdf = createPdf([DENSE_DRAWING]);
+  await openImport(page);
+
+  await pickFile(page, densePdf);
+  const compactedImage = await readPlanImage(page);
+  expect(warnings).toEqual([]);
+
+  await tapButton(page, "Back");
+  await pickFile(
+    page,
+    toPdfFile(Buffer.concat([densePdf.buffer, Buffer.from("\n9 0 obj ) endobj")])),
+  );
+  const fallbackImage = await readPlanImage(page);
+  expect(warnings).toHaveLength(1);
+  expect(await measureImageDifference(compactedImage, fallbackImage)).toBeLessThan(0.1);
+});
+
+test("white lines on a transparent background are stored black on white", async ({ page }) => {
+  const drawRoom = (color: string) =>
+    toPhotoFile(
+      sharp(
+        Buffer.from(
+          `<svg width="400" height="300"><path d="M50 50H350V250H50Z" fill="none" stroke="${color}" stroke-width="10"/></svg>`,
+        ),
+      ),
+      "png",
+    );
+  await openImport(page);
+
+  await pickFile(page, await drawRoom("white"));
+
+  const { buffer: expected } = await drawRoom("black");
+  expect(await measureImageDifference(await readPlanImage(page), expected)).toBeLessThan(1);
 });
 
 test("a worker page that hangs is reported and restarted", async ({ page }) => {

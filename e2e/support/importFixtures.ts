@@ -1,3 +1,4 @@
+import { getMean } from "@roomrose/core/math/statistics";
 import { createPhoto, projectSheet } from "@roomrose/core/testing/photoFixtures";
 import { readFileSync } from "node:fs";
 import path from "node:path";
@@ -72,4 +73,19 @@ export async function createSlantedPhoto(): Promise<TestFile> {
   const sheetCorners = projectSheet(info, { tiltDeg: 25, tiltAxisDeg: 30, rollDeg: 4 });
   const { data: pixels, width, height } = createPhoto({ ...info, data }, sheetCorners);
   return toPhotoFile(sharp(pixels, { raw: { width, height, channels: 4 } }));
+}
+
+export async function readGreyLevels(image: sharp.Sharp): Promise<number[]> {
+  const thumbnail = image.flatten({ background: "white" }).resize(200, 200, { fit: "fill" });
+  return [...(await thumbnail.greyscale().raw().toBuffer())];
+}
+
+/** The mean difference between two pictures on white, in grey levels. A string is a path. */
+export async function measureImageDifference(
+  image: Buffer,
+  reference: Buffer | string,
+): Promise<number> {
+  const actual = await readGreyLevels(sharp(image));
+  const expected = await readGreyLevels(sharp(reference));
+  return getMean(actual.map((level, index) => Math.abs(level - expected[index])));
 }

@@ -1,20 +1,23 @@
 import type { Size } from "@roomrose/core/geometry/size";
 import type { Framing } from "@roomrose/core/imaging/framing";
 import { createQuadHomography } from "@roomrose/core/imaging/homography";
-import { denormalizeQuad, isAxisAligned, UNIT_QUAD } from "@roomrose/core/imaging/quad";
+import { denormalizeQuad } from "@roomrose/core/imaging/quad";
 import { warpPicture } from "@roomrose/core/imaging/warpPicture";
-import { getPolygonArea } from "@roomrose/core/geometry/polygon";
 
-export type Raster = ImageBitmap | HTMLCanvasElement;
+type Raster = ImageBitmap | HTMLCanvasElement;
 
 const JPEG_QUALITY = 0.9;
 
-/** Creates a canvas filled with white. */
-export function createContext({ width, height }: Size): CanvasRenderingContext2D {
-  const canvas = Object.assign(document.createElement("canvas"), { width, height });
+function getContext(canvas: HTMLCanvasElement): CanvasRenderingContext2D {
   // Every canvas here is read back, which is slow from the GPU.
   const context = canvas.getContext("2d", { willReadFrequently: true });
-  if (!context) throw new Error(`failed to allocate a ${width}×${height} canvas`);
+  if (!context) throw new Error(`failed to allocate a ${canvas.width}×${canvas.height} canvas`);
+  return context;
+}
+
+/** Creates a canvas filled with white. */
+export function createContext({ width, height }: Size): CanvasRenderingContext2D {
+  const context = getContext(Object.assign(document.createElement("canvas"), { width, height }));
   context.fillStyle = "white";
   context.fillRect(0, 0, width, height);
   return context;
@@ -33,36 +36,42 @@ export function getAffineTransform(sourceSize: Size, { quad, size }: Framing): D
   return new DOMMatrix().scale(size.width, size.height).multiply(sourceToUnitSquare);
 }
 
-/** The pixels of `raster` on white, scaled to `size`. */
-export function readPixels(raster: Raster, size: Size): ImageData {
-  const context = drawFraming(raster, { quad: UNIT_QUAD, size });
-  const pixels = context.getImageData(0, 0, size.width, size.height);
-  releaseRaster(context.canvas);
+/** Draws `raster` on white. `framing.quad` must be axis-aligned. */
+export function drawFraming(
+  raster: Raster,
+  framing: Framing,
+  blendMode: GlobalCompositeOperation = "source-over",
+): HTMLCanvasElement {
+  const context = createContext(framing.size);
+  context.globalCompositeOperation = blendMode;
+  context.imageSmoothingQuality = "high";
+  context.setTransform(getAffineTransform(raster, framing));
+  context.drawImage(raster, 0, 0);
+  return context.canvas;
+}
+
+/** Releases `canvas`. */
+export function convertToPixels(canvas: HTMLCanvasElement): ImageData {
+  const pixels = getContext(canvas).getImageData(0, 0, canvas.width, canvas.height);
+  releaseRaster(canvas);
   return pixels;
 }
 
-function warpRaster(raster: Raster, framing: Framing): ImageData {
-  const { width, height } = framing.size;
-  // Bilinear sampling skips thin lines when it minifies, so the canvas does that part first.
-  const sourceArea = getPolygonArea(denormalizeQuad(framing.quad, raster));
-  const scale = Math.min(1, Math.sqrt((width * height) / sourceArea));
-  const source = readPixels(raster, {
-    width: Math.ceil(raster.width * scale),
-    height: Math.ceil(raster.height * scale),
-  });
-  return new ImageData(warpPicture(source, framing), width, height);
+/** A grid of single pixels from `raster`, with their transparency. */
+export function samplePixels(raster: Raster, gridSize: Size): ImageData {
+  const context = createContext(gridSize);
+  context.globalCompositeOperation = "copy";
+  context.imageSmoothingEnabled = false;
+  context.drawImage(raster, 0, 0, gridSize.width, gridSize.height);
+  return convertToPixels(context.canvas);
 }
 
-export function drawFraming(raster: Raster, framing: Framing): CanvasRenderingContext2D {
+/** Applies the perspective of `framing`, and releases `canvas`. */
+export function warpCanvas(canvas: HTMLCanvasElement, framing: Framing): HTMLCanvasElement {
+  const pixels = warpPicture(convertToPixels(canvas), framing);
   const context = createContext(framing.size);
-  if (isAxisAligned(framing.quad)) {
-    context.imageSmoothingQuality = "high";
-    context.setTransform(getAffineTransform(raster, framing));
-    context.drawImage(raster, 0, 0);
-  } else {
-    context.putImageData(warpRaster(raster, framing), 0, 0);
-  }
-  return context;
+  context.putImageData(new ImageData(pixels, framing.size.width), 0, 0);
+  return context.canvas;
 }
 
 /**

@@ -1,6 +1,7 @@
 import { detectSlant } from "@roomrose/core/imaging/detectSlant";
-import { scaleToLongSide } from "@roomrose/core/imaging/framing";
+import { frameWholeSource } from "@roomrose/core/imaging/framing";
 import { SLANT_DETECTION_SIDE_PX } from "@roomrose/core/imaging/limits";
+import { UNIT_QUAD } from "@roomrose/core/imaging/quad";
 import {
   analyzePicture,
   getWallLines,
@@ -18,8 +19,9 @@ import {
   type MethodResult,
   type WorkerRequest,
 } from "../lib/imageWorker/protocol";
-import { convertToJpeg, readPixels, releaseRaster } from "./canvas";
-import { decodePicture, Source } from "./source";
+import { convertToJpeg, convertToPixels } from "./canvas";
+import { renderPhoto } from "./photo";
+import { Source } from "./source";
 
 type Handlers = {
   [Name in MethodName]: (params: MethodParams<Name>) => Promise<MethodResult<Name>>;
@@ -38,10 +40,11 @@ function getSource(): Source {
 
 async function getAnalysis(): Promise<PlanAnalysis> {
   if (analysis) return analysis;
-  const picture = await decodePicture(new Blob(uploads.plan));
-  const pixels = readPixels(picture, picture);
-  releaseRaster(picture);
-  analysis = analyzePicture(pixels);
+  const { canvas } = await renderPhoto(new Blob(uploads.plan), (size) => ({
+    quad: UNIT_QUAD,
+    size,
+  }));
+  analysis = analyzePicture(convertToPixels(canvas));
   return analysis;
 }
 
@@ -70,8 +73,11 @@ const handlers: Handlers = {
   readChunk: async ({ offset }) =>
     outputBase64.slice((offset / 3) * 4, ((offset + CHUNK_BYTES) / 3) * 4),
   async detectSlant({ pageNumber }) {
-    const raster = await getSource().getRaster(pageNumber);
-    return detectSlant(readPixels(raster, scaleToLongSide(raster, SLANT_DETECTION_SIDE_PX)));
+    const framing = frameWholeSource(
+      await getSource().measure(pageNumber),
+      SLANT_DETECTION_SIDE_PX,
+    );
+    return detectSlant(convertToPixels(await getSource().renderFraming(pageNumber, framing)));
   },
   traceOutline: async () => traceOutline(await getAnalysis()).polygon,
   async tracePlan() {

@@ -1,84 +1,95 @@
 import { getPolygonArea } from "@roomrose/core/geometry/polygon";
 import type { Size } from "@roomrose/core/geometry/size";
-import { scaleToLongSide, type Framing } from "@roomrose/core/imaging/framing";
+import { NO_ADJUSTMENT } from "@roomrose/core/imaging/adjustment";
+import {
+  frameWholeSource,
+  getFraming,
+  splitFraming,
+  type Framing,
+} from "@roomrose/core/imaging/framing";
 import { MAX_PLAN_SIDE_PX } from "@roomrose/core/imaging/limits";
-import { isAxisAligned, UNIT_QUAD } from "@roomrose/core/imaging/quad";
-import type { PDFDocumentProxy, PDFPageProxy } from "pdfjs-dist/legacy/build/pdf.mjs";
-import { WorkerError } from "../lib/imageWorker/workerError";
-import { drawFraming, releaseRaster, type Raster } from "./canvas";
-import { getPageSize, openPdf, renderPage, rethrowPdfError } from "./pdf";
+import { isAxisAligned } from "@roomrose/core/imaging/quad";
+import { drawFraming, releaseRaster, warpCanvas } from "./canvas";
+import { PdfFile } from "./pdf/pdfFile";
+import { renderPhoto, type Rendering } from "./photo";
 
-/** Applies the EXIF orientation and the colour profile. */
-export function decodePicture(file: Blob): Promise<ImageBitmap> {
-  return createImageBitmap(file).catch((error: Error) => {
-    throw new WorkerError("unparseable", error.message);
-  });
+/** A whole photo or page, at the size of a plan image. */
+interface Overview extends Rendering {
+  readonly pageNumber: number | null;
 }
 
 /** A picked file. `pageNumber` is one-based for a PDF, and null for a photo. */
 export class Source {
-  private pdf: PDFDocumentProxy | null = null;
-  private cache: { readonly pageNumber: number | null; readonly raster: Raster } | null = null;
+  private pdf: PdfFile | null = null;
+  private overview: Overview | null = null;
 
   constructor(private readonly file: Blob) {}
 
   async countPages(): Promise<number> {
-    return (await this.getPdf()).numPages;
+    return (await this.getPdf()).pageCount;
   }
 
   async measure(pageNumber: number | null): Promise<Size> {
-    if (pageNumber !== null) return getPageSize(await this.getPage(pageNumber));
-    const { width, height } = await this.getRaster(null);
-    return { width, height };
-  }
-
-  /** The whole photo or page. The source owns the result, so the caller must not release it. */
-  async getRaster(pageNumber: number | null): Promise<Raster> {
-    if (this.cache?.pageNumber === pageNumber) return this.cache.raster;
-    const raster = await (pageNumber === null
-      ? decodePicture(this.file)
-      : this.renderWholePage(pageNumber, MAX_PLAN_SIDE_PX));
-    if (this.cache) releaseRaster(this.cache.raster);
-    this.cache = { pageNumber, raster };
-    return raster;
+    if (pageNumber === null) return (await this.getOverview(null)).sourceSize;
+    return (await this.getPdf()).measurePage(pageNumber);
   }
 
   async renderThumbnail(pageNumber: number, longSidePx: number): Promise<HTMLCanvasElement> {
-    const canvas = await this.renderWholePage(pageNumber, longSidePx);
-    (await this.getPage(pageNumber)).cleanup();
-    return canvas;
+    const framing = frameWholeSource(await this.measure(pageNumber), longSidePx);
+    return (await this.getPdf()).renderThumbnail(pageNumber, framing);
   }
 
-  /** A cropped region of a PDF is rendered again from its vectors, so it gains detail. */
+  /** A crop is rendered from the file again, so it gains the detail that the overview lacks. */
   async renderFraming(pageNumber: number | null, framing: Framing): Promise<HTMLCanvasElement> {
-    const isCropped = getPolygonArea(framing.quad) < 1;
-    if (pageNumber !== null && isCropped && isAxisAligned(framing.quad)) {
-      return renderPage(await this.getPage(pageNumber), framing);
+    if (!isAxisAligned(framing.quad)) {
+      const source = { size: await this.measure(pageNumber), isScalable: pageNumber !== null };
+      // Bilinear sampling skips thin lines when it minifies, so the canvas does that part first.
+      const { region, warp } = splitFraming(source, framing);
+      return warpCanvas(await this.renderRegion(pageNumber, region), warp);
     }
-    return drawFraming(await this.getRaster(pageNumber), framing).canvas;
+    const isCropped = getPolygonArea(framing.quad) < 1;
+    if (isCropped) return this.renderRegion(pageNumber, framing);
+    return drawFraming((await this.getOverview(pageNumber)).canvas, framing);
   }
 
   async dispose(): Promise<void> {
-    if (this.cache) releaseRaster(this.cache.raster);
-    await this.pdf?.destroy();
+    this.releaseOverview();
+    await this.pdf?.dispose();
   }
 
-  private async getPdf(): Promise<PDFDocumentProxy> {
-    return (this.pdf ??= await openPdf(this.file));
+  private async getPdf(): Promise<PdfFile> {
+    return (this.pdf ??= await PdfFile.open(this.file));
   }
 
-  private async getPage(pageNumber: number): Promise<PDFPageProxy> {
-    return (await this.getPdf()).getPage(pageNumber).catch(rethrowPdfError);
+  private async getOverview(pageNumber: number | null): Promise<Overview> {
+    if (this.overview?.pageNumber === pageNumber) return this.overview;
+    this.releaseOverview();
+    const rendering = await (pageNumber === null
+      ? renderPhoto(this.file, (size) =>
+          getFraming({ size, isScalable: false }, NO_ADJUSTMENT, MAX_PLAN_SIDE_PX),
+        )
+      : this.renderWholePage(pageNumber));
+    this.overview = { ...rendering, pageNumber };
+    return this.overview;
   }
 
-  private async renderWholePage(
-    pageNumber: number,
-    longSidePx: number,
+  private releaseOverview(): void {
+    if (this.overview) releaseRaster(this.overview.canvas);
+    this.overview = null;
+  }
+
+  private async renderWholePage(pageNumber: number): Promise<Rendering> {
+    const sourceSize = await this.measure(pageNumber);
+    const framing = frameWholeSource(sourceSize, MAX_PLAN_SIDE_PX);
+    return { canvas: await this.renderRegion(pageNumber, framing), sourceSize };
+  }
+
+  /** `framing.quad` must be axis-aligned. */
+  private async renderRegion(
+    pageNumber: number | null,
+    framing: Framing,
   ): Promise<HTMLCanvasElement> {
-    const page = await this.getPage(pageNumber);
-    return renderPage(page, {
-      quad: UNIT_QUAD,
-      size: scaleToLongSide(getPageSize(page), longSidePx),
-    });
+    if (pageNumber === null) return (await renderPhoto(this.file, () => framing)).canvas;
+    return (await this.getPdf()).renderPage(pageNumber, framing);
   }
 }

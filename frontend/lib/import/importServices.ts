@@ -18,7 +18,7 @@ export interface ImportServices {
   openFile(uri: string): Promise<Pick<Blob, "size" | "arrayBuffer">>;
   /**
    * Decodes a photo with the platform's decoder, and returns it as an upright JPEG or PNG of at
-   * most `MAX_SOURCE_SIDE_PX` a side. Rejects when the platform cannot decode it.
+   * most `getMaxSourceSidePx(header)` a side. Rejects when the platform cannot decode it.
    */
   convertPhoto(uri: string, header: PhotoHeader): Promise<FileBytes>;
 }

@@ -1,4 +1,4 @@
-import { MAX_PDF_PAGES, MAX_PHOTO_PIXELS, MAX_SOURCE_SIDE_PX } from "@roomrose/core/imaging/limits";
+import { getMaxSourceSidePx, MAX_PDF_PAGES, MAX_PHOTO_PIXELS } from "@roomrose/core/imaging/limits";
 import { createId } from "@roomrose/core/space/createId";
 import { MAX_FILE_BYTES } from "@roomrose/core/space/fileName";
 import type { WorkerFile } from "../imageWorker/workerQueue";
@@ -47,7 +47,7 @@ async function convertPhotoIfNeeded(
     );
   }
   const isWebFormat = WEB_FORMATS.includes(format);
-  if (isWebFormat && Math.max(width, height) <= MAX_SOURCE_SIDE_PX) return null;
+  if (isWebFormat && Math.max(width, height) <= getMaxSourceSidePx(header)) return null;
   try {
     return await importer.convertPhoto(uri, header);
   } catch (cause) {

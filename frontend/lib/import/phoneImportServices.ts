@@ -1,4 +1,4 @@
-import { MAX_SOURCE_SIDE_PX } from "@roomrose/core/imaging/limits";
+import { getMaxSourceSidePx } from "@roomrose/core/imaging/limits";
 import { File } from "expo-file-system";
 import { Image } from "expo-image";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
@@ -8,12 +8,10 @@ import type { ImportServices } from "./importServices";
 import { WebViewWorkerPage } from "./WebViewWorkerPage";
 
 async function convertPhoto(uri: string, header: PhotoHeader): Promise<FileBytes> {
+  const maxSidePx = getMaxSourceSidePx(header);
   // expo-image scales while it decodes. The manipulator alone would first hold the whole bitmap,
   // which is 800 MB for a 200-megapixel photo.
-  const decoded = await Image.loadAsync(uri, {
-    maxWidth: MAX_SOURCE_SIDE_PX,
-    maxHeight: MAX_SOURCE_SIDE_PX,
-  });
+  const decoded = await Image.loadAsync(uri, { maxWidth: maxSidePx, maxHeight: maxSidePx });
   const context = ImageManipulator.manipulate(decoded);
   const rendered = await context.renderAsync();
   const saved = await rendered.saveAsync({

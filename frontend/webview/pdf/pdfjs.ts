@@ -6,18 +6,11 @@ import {
   PDFWorker,
   VerbosityLevel,
   type PDFDocumentProxy,
-  type PDFPageProxy,
 } from "pdfjs-dist/legacy/build/pdf.mjs";
-import { WorkerError } from "../lib/imageWorker/workerError";
-import { sendHeartbeat } from "./bridge";
-import { createContext, getAffineTransform } from "./canvas";
-
-/** Reads a file that `buildWorkerPage` inlined in the page. */
-function readDataBlock(fileName: string): string {
-  const text = document.getElementById(fileName)?.textContent;
-  if (!text) throw new Error(`${fileName} is not inlined in the page`);
-  return text;
-}
+import { WorkerError } from "../../lib/imageWorker/workerError";
+import { sendHeartbeat } from "../bridge";
+import { createContext, getAffineTransform } from "../canvas";
+import { readDataBlock } from "../dataBlocks";
 
 /** Serves the CMaps, fonts and decoders that PDF.js would otherwise fetch. */
 class InlineDataFactory {
@@ -26,22 +19,16 @@ class InlineDataFactory {
   }
 }
 
-// Parsing on a second thread overlaps with painting; each takes seconds on a dense sheet.
-const parserScript = new Blob([readDataBlock("pdf.worker.js")], { type: "text/javascript" });
-const parser = PDFWorker.create({
-  port: new Worker(URL.createObjectURL(parserScript)),
-  verbosity: VerbosityLevel.ERRORS,
-});
-
-export function rethrowPdfError(error: Error): never {
+function rethrowPdfError(error: Error): never {
   const code = error.name === "PasswordException" ? "encrypted" : "unparseable";
   throw new WorkerError(code, error.message);
 }
 
-export async function openPdf(file: Blob): Promise<PDFDocumentProxy> {
+/** `parser` runs PDF.js's worker script, and takes ownership of `data`. */
+export function openPdf(data: ArrayBuffer | Uint8Array, parser: Worker): Promise<PDFDocumentProxy> {
   return getDocument({
-    data: await file.arrayBuffer(),
-    worker: parser,
+    data,
+    worker: PDFWorker.create({ port: parser, verbosity: VerbosityLevel.ERRORS }),
     BinaryDataFactory: InlineDataFactory,
     useWorkerFetch: false,
     isEvalSupported: false,
@@ -50,13 +37,19 @@ export async function openPdf(file: Blob): Promise<PDFDocumentProxy> {
 }
 
 /** In points, after the page's own rotation. */
-export function getPageSize(page: PDFPageProxy): Size {
+export async function measurePage(pdf: PDFDocumentProxy, pageNumber: number): Promise<Size> {
+  const page = await pdf.getPage(pageNumber).catch(rethrowPdfError);
   const { width, height } = page.getViewport({ scale: 1 });
   return { width, height };
 }
 
 /** `framing.quad` must be axis-aligned. */
-export async function renderPage(page: PDFPageProxy, framing: Framing): Promise<HTMLCanvasElement> {
+export async function renderPage(
+  pdf: PDFDocumentProxy,
+  pageNumber: number,
+  framing: Framing,
+): Promise<HTMLCanvasElement> {
+  const page = await pdf.getPage(pageNumber).catch(rethrowPdfError);
   const { canvas } = createContext(framing.size);
   const viewport = page.getViewport({ scale: 1 });
   const { a, b, c, d, e, f } = getAffineTransform(viewport, framing);
@@ -71,5 +64,6 @@ export async function renderPage(page: PDFPageProxy, framing: Framing): Promise<
     continueRendering();
   };
   await task.promise.catch(rethrowPdfError);
+  page.cleanup();
   return canvas;
 }
