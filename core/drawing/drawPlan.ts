@@ -10,6 +10,7 @@ import {
 } from "../plan/elementGeometry";
 import type { PlanLayout } from "../plan/layout";
 import type { PlanElement, Room } from "../plan/planSchema";
+import { drawBackedText } from "./drawBadge";
 import { createArcPath, createCirclePath, createLinePath, createPolygonPath } from "./paths";
 import { createPathShape, type Shape } from "./shapes";
 import { estimateTextWidth } from "./textWidth";
@@ -106,16 +107,14 @@ export function drawRoomNames(rooms: readonly Room[], viewport: Viewport): Shape
     const textWidth = estimateTextWidth(name, ROOM_NAME_SIZE);
     if (textWidth > toScreenRect(getBounds(outline), viewport).width) return [];
     const position = addPoints(toScreenPoint(centre, viewport), { x: 0, y: ROOM_NAME_OFFSET });
-    const ends = [-0.5, 0.5].map((ratio) => ({ ...position, x: position.x + textWidth * ratio }));
-    return [
-      createPathShape(createLinePath(ends), {
-        stroke: "face",
-        strokeWidth: ROOM_NAME_SIZE * 1.5,
-        strokeOpacity: 0.9,
-        lineCap: "round",
-      }),
-      { kind: "text", text: name, position, size: ROOM_NAME_SIZE, font: "userText", fill: "wall" },
-    ];
+    return drawBackedText({
+      kind: "text",
+      text: name,
+      position,
+      size: ROOM_NAME_SIZE,
+      font: "sansBold",
+      fill: "wall",
+    });
   });
 }
 

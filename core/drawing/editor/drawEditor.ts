@@ -7,14 +7,16 @@ import { getElementPosition, getFacingVector } from "../../plan/elementGeometry"
 import { setRegionOutline } from "../../plan/outline";
 import type { PlanElement } from "../../plan/planSchema";
 import { getRegion } from "../../plan/regions";
+import type { LengthUnit } from "../../settings/settingsSchema";
 import type { SuggestedOpening } from "../../tracing/types";
 import { drawCentreMark, drawPlan, drawRoomNames } from "../drawPlan";
 import { drawElementHighlight } from "../drawSelection";
 import { createPolygonPath, getPolarPoint } from "../paths";
 import { createPathShape, type Shape } from "../shapes";
 import { toScreenPoint, toScreenPoints, type Viewport } from "../viewport";
-import { drawActiveHandle, drawEditablePath, drawHandles } from "./drawHandles";
+import { drawActiveHandle, drawEditablePath, drawHalo, drawHandles } from "./drawHandles";
 import { drawSuggestions } from "./drawSuggestions";
+import { drawWallLengths } from "./drawWallLengths";
 
 const CORNER_HANDLE_RADIUS = 4.5;
 const ENTRANCE_MARKER_GAP = 7;
@@ -29,8 +31,9 @@ export interface EditorScene {
 
 function drawRegionHighlight(outline: Polygon, viewport: Viewport): Shape {
   return createPathShape(createPolygonPath(toScreenPoints(outline, viewport)), {
-    fill: "selection",
-    fillOpacity: 0.14,
+    // A pale fill, because a dark blue one turns the warm floor grey.
+    fill: "windowGlass",
+    fillOpacity: 0.4,
     stroke: "selection",
     strokeWidth: 2.5,
   });
@@ -48,11 +51,9 @@ function drawEntranceMarker(elements: readonly PlanElement[], viewport: Viewport
   return [createPathShape(path, { fill: "northMarker", stroke: "face", strokeWidth: 1 })];
 }
 
-function drawSelection(element: PlanElement | undefined, viewport: Viewport): Shape[] {
-  if (!element) return [];
+function drawSelectionHandles(element: PlanElement, viewport: Viewport): Shape[] {
   if (element.type === "corner") return drawActiveHandle(getElementPosition(element), viewport);
-  const ends = element.type === "wall" ? [] : element.geometry;
-  return [...drawElementHighlight(element, viewport), drawHandles(ends, viewport)];
+  return element.type === "wall" ? [] : [drawHandles(element.geometry, viewport)];
 }
 
 function drawModeShapes(scene: EditorScene, viewport: Viewport): Shape[] {
@@ -69,23 +70,25 @@ function drawModeShapes(scene: EditorScene, viewport: Viewport): Shape[] {
     case "newRoom":
       return [drawRegionHighlight(newRoomOutline ?? [], viewport)];
     case "newOpening":
-      return [drawRegionHighlight(outline, viewport)];
+      return [drawHalo(createPolygonPath(toScreenPoints(outline, viewport)))];
     case "centre":
       return drawActiveHandle(centre, viewport);
     default: {
       const reviewed = getReviewedSuggestion(state, pendingSuggestions);
       const handleColor = roomId === null ? "northMarker" : "selection";
+      const selected = getSelectedElement(state);
       return [
         ...centreMark,
         ...drawSuggestions(pendingSuggestions, reviewed, viewport),
+        ...(selected && selected.type !== "corner" ? drawElementHighlight(selected, viewport) : []),
         drawHandles(outline, viewport, handleColor, CORNER_HANDLE_RADIUS),
-        ...drawSelection(getSelectedElement(state), viewport),
+        ...(selected ? drawSelectionHandles(selected, viewport) : []),
       ];
     }
   }
 }
 
-export function drawEditor(scene: EditorScene, viewport: Viewport): Shape[] {
+export function drawEditor(scene: EditorScene, viewport: Viewport, unit: LengthUnit): Shape[] {
   const { roomId, mode } = scene.state;
   // The outline being retraced stays in the layout until the new one closes, but is not drawn.
   const isRetracing = mode.kind === "trace" && mode.purpose === "outline";
@@ -94,10 +97,15 @@ export function drawEditor(scene: EditorScene, viewport: Viewport): Shape[] {
     : scene.state.layout;
   const isRoomActive = roomId !== null && mode.kind !== "trace" && mode.kind !== "newRoom";
   const tracedRooms = layout.plan.rooms.filter(({ outline }) => outline.length > 0);
+  // The highlight replaces the active room's own line, which would otherwise be drawn over it.
+  const inactiveRooms = tracedRooms.filter(({ id }) => !isRoomActive || id !== roomId);
+  // An image has its own printed dimensions.
+  const hasLengths = layout.plan.imagePath === null;
   return [
     drawRegionHighlight(isRoomActive ? getRegion(layout.plan, roomId).outline : [], viewport),
     ...drawFurniture(layout.furniture, layout.plan, viewport),
-    ...drawPlan(layout, viewport),
+    ...drawPlan({ ...layout, plan: { ...layout.plan, rooms: inactiveRooms } }, viewport),
+    ...(hasLengths ? drawWallLengths(layout, roomId, viewport, unit) : []),
     ...drawRoomNames(tracedRooms, viewport),
     ...drawEntranceMarker(layout.elements, viewport),
     ...drawModeShapes(scene, viewport),

@@ -5,6 +5,7 @@ import { toScreenPoint, toScreenPoints, type Viewport } from "../viewport";
 
 const HANDLE_RADIUS = 6;
 const HALO_RADIUS = 17;
+const HALO_WIDTH = 16;
 
 /** Discs on the plan points that can be dragged. */
 export function drawHandles(
@@ -19,10 +20,21 @@ export function drawHandles(
   );
 }
 
+/** A translucent band along `path`, which leaves what is under it visible. */
+export function drawHalo(path: string): Shape {
+  return createPathShape(path, {
+    stroke: "selection",
+    strokeWidth: HALO_WIDTH,
+    strokeOpacity: 0.3,
+    lineCap: "round",
+  });
+}
+
 /** A line that the user is placing, with a handle on each of its points. */
 export function drawEditablePath(points: readonly Point[], viewport: Viewport): Shape[] {
   const path = createLinePath(toScreenPoints(points, viewport));
   return [
+    drawHalo(path),
     createPathShape(path, { stroke: "face", strokeWidth: 5, strokeOpacity: 0.8, lineCap: "round" }),
     createPathShape(path, { stroke: "selection", strokeWidth: 3, lineCap: "round" }),
     drawHandles(points, viewport),

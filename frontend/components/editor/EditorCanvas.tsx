@@ -10,6 +10,7 @@ import { getElementPosition } from "@roomrose/core/plan/elementGeometry";
 import { getCloseUpBounds, getPlanBounds } from "@roomrose/core/plan/planBounds";
 import { selectionAsync } from "expo-haptics";
 import { useRef, useState, type ReactNode } from "react";
+import { useSettings } from "../../hooks/useSettings";
 import { DragLayer } from "../canvas/DragLayer";
 import { DrawingLayer } from "../canvas/DrawingLayer";
 import type { DragDisplay } from "../canvas/Magnifier";
@@ -28,6 +29,7 @@ function getFocusPoint({ state, pendingSuggestions }: Editor): Point | undefined
 export function EditorCanvas({ editor }: Readonly<{ editor: Editor }>): ReactNode {
   const { state, pendingSuggestions, isSnapping, planTrace } = editor;
   const { plan } = state.layout;
+  const { unit } = useSettings();
   const detectedWalls = planTrace.data?.wallLines ?? [];
   const dragLayer = useRef<DragDisplay>(null);
   const [initialOutline] = useState(plan.outline);
@@ -50,6 +52,7 @@ export function EditorCanvas({ editor }: Readonly<{ editor: Editor }>): ReactNod
   function startDrag(start: Point, tolerance: number): CanvasDrag | null {
     const drag = startEditorDrag(state, start, createContext(tolerance));
     if (!drag) return null;
+    editor.clearRefusal();
     let frame = drag(ORIGIN);
     const hidePreview = (): void => dragLayer.current?.showPreview(null);
     return {
@@ -80,7 +83,7 @@ export function EditorCanvas({ editor }: Readonly<{ editor: Editor }>): ReactNod
       onDragStart={startDrag}
     >
       <PaperLayer plan={plan} />
-      <DrawingLayer draw={({ viewport }) => drawEditor(editor, viewport)} />
+      <DrawingLayer draw={({ viewport }) => drawEditor(editor, viewport, unit)} />
       <DragLayer ref={dragLayer} plan={plan} />
     </PlanCanvas>
   );

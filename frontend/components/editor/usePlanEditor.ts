@@ -26,8 +26,9 @@ export interface Editor extends EditorScene {
   readonly history: UndoControls;
   readonly planTrace: UseQueryResult<PlanTrace>;
   readonly roomTrace: UseQueryResult<Polygon | null>;
-  /** Why the last edit was refused. It clears when the state next changes. */
+  /** Why the last edit was refused. It clears when the state next changes or a drag starts. */
   readonly refusal: string | null;
+  readonly clearRefusal: () => void;
   readonly isSnapping: boolean;
   readonly setIsSnapping: (isSnapping: boolean) => void;
   readonly commit: (result: EditResult) => void;
@@ -79,6 +80,7 @@ export function usePlanEditor(
     planTrace,
     roomTrace,
     refusal,
+    clearRefusal: () => setRefusal(null),
     isSnapping,
     setIsSnapping,
     commit,
