@@ -76,14 +76,11 @@ describe("compareNorth", () => {
   test.each([
     [2, 0],
     [20, 8],
-  ])(
-    "counts the elements that change mountain with north at %d°",
-    (planNorthAngleDeg, expected) => {
-      expect(compareNorth(SAVED, { planNorthAngleDeg, source: "manual" }).changedElementCount).toBe(
-        expected,
-      );
-    },
-  );
+  ])("lists the elements that change mountain with north at %d°", (planNorthAngleDeg, expected) => {
+    expect(
+      compareNorth(SAVED, { planNorthAngleDeg, source: "manual" }).mountainChanges,
+    ).toHaveLength(expected);
+  });
 
   test.each([
     [0, 2, "agree"],

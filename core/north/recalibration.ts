@@ -2,14 +2,19 @@ import { getVectorDirection, roundBearing } from "../compass/bearing";
 import { getAngleDifference } from "../geometry/angle";
 import { getFacingVector } from "../plan/elementGeometry";
 import { applyNorth, type NorthMeasurement } from "../space/document";
-import type { CompassMark, SpaceDocument } from "../space/documentSchema";
+import type { CompassMark, SpaceDocument, SpaceElement } from "../space/documentSchema";
 import { resolveNorth } from "./declination";
+
+interface MountainChange {
+  readonly element: SpaceElement;
+  readonly newMountainIndex: number;
+}
 
 export interface NorthComparison {
   /** The clockwise turn from the saved north to the new one, each rounded as it is displayed. */
   readonly changeDeg: number;
-  /** The number of elements that would face another mountain. */
-  readonly changedElementCount: number;
+  /** The elements that would face another mountain. */
+  readonly mountainChanges: readonly MountainChange[];
   /** Null unless both are measurements of true north. */
   readonly verdict: "agree" | "lessAccurate" | "disagree" | null;
 }
@@ -64,14 +69,15 @@ export function compareNorth(document: SpaceDocument, north: NorthMeasurement): 
     roundBearing(north.planNorthAngleDeg),
   );
   const savedAccuracyDeg = compassMark.source === "magnetic" ? null : compassMark.accuracyDeg;
-  const changedElements = elements.filter(
-    (element) =>
-      getVectorDirection(getFacingVector(element), north.planNorthAngleDeg).mountainIndex !==
-      element.mountainIndex,
-  );
+  const mountainChanges = elements.flatMap((element): MountainChange[] => {
+    const { mountainIndex } = getVectorDirection(getFacingVector(element), north.planNorthAngleDeg);
+    return mountainIndex === element.mountainIndex
+      ? []
+      : [{ element, newMountainIndex: mountainIndex }];
+  });
   return {
     changeDeg,
-    changedElementCount: changedElements.length,
+    mountainChanges,
     verdict: getVerdict(changeDeg, savedAccuracyDeg, north.accuracyDeg ?? null),
   };
 }

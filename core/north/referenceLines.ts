@@ -2,9 +2,8 @@ import { getBoundsCorners } from "../geometry/bounds";
 import { getDotProduct, subtractPoints, type Point } from "../geometry/point";
 import { getPolygonEdges } from "../geometry/polygon";
 import { getRightNormal, reverseSegment, type Segment } from "../geometry/segment";
-import { getRegionName } from "../plan/describeRegion";
 import { getElementSegment } from "../plan/elementGeometry";
-import { getElementName } from "../plan/elements";
+import { getQualifiedElementName } from "../plan/elements";
 import { getImageBounds } from "../plan/imagePlacement";
 import type { PlanLayout } from "../plan/layout";
 
@@ -18,17 +17,17 @@ export interface ReferenceLine {
 const IMAGE_EDGE_NAMES = ["Top of plan", "Left of plan", "Bottom of plan", "Right of plan"];
 
 /** Every wall or, when nothing has been traced, the four edges of the image. */
-export function getReferenceLines({ plan, elements }: PlanLayout): ReferenceLine[] {
-  const walls = elements.filter(({ type }) => type === "wall");
-  const imageBounds = getImageBounds(plan);
+export function getReferenceLines(layout: PlanLayout): ReferenceLine[] {
+  const walls = layout.elements.filter(({ type }) => type === "wall");
+  const imageBounds = getImageBounds(layout.plan);
   if (walls.length === 0 && imageBounds) {
     const edges = getPolygonEdges(getBoundsCorners(imageBounds));
     return edges.map((segment, index) => ({ segment, name: IMAGE_EDGE_NAMES[index] }));
   }
-  return walls.map((wall) => {
-    const roomPrefix = wall.roomId === null ? "" : `${getRegionName(plan, wall.roomId)} · `;
-    return { segment: getElementSegment(wall), name: roomPrefix + getElementName(wall, walls) };
-  });
+  return walls.map((wall) => ({
+    segment: getElementSegment(wall),
+    name: getQualifiedElementName(wall, layout),
+  }));
 }
 
 /** Orders the ends of `segment` so that it faces away from `centre`, as an outer wall does. */

@@ -1,3 +1,4 @@
+import { getRegionName } from "./describeRegion";
 import type { PlanLayout } from "./layout";
 import type { ElementType, PlanElement } from "./planSchema";
 
@@ -30,6 +31,15 @@ export function getDefaultElementName(
 
 export function getElementName(element: PlanElement, elements: readonly PlanElement[]): string {
   return element.label ?? getDefaultElementName(element, elements);
+}
+
+/** Such as "Bedroom · Wall 2", for a list that mixes the whole plan's elements with its rooms'. */
+export function getQualifiedElementName(
+  element: PlanElement,
+  { plan, elements }: PlanLayout,
+): string {
+  const name = getElementName(element, elements);
+  return element.roomId === null ? name : `${getRegionName(plan, element.roomId)} · ${name}`;
 }
 
 export function updateElement(

@@ -20,7 +20,7 @@ interface Props {
 /** Two lines at the default size. Larger text has both taller lines and more of them. */
 function getHintHeight(fontScale: number): number {
   const scale = Math.min(fontScale, getMaxFontScale("caption"));
-  return TEXT_STYLES.caption.lineHeight * scale * Math.round(2 * scale);
+  return TEXT_STYLES.caption.lineHeight * scale * Math.round(1 + scale);
 }
 
 /** Reserves space for the hint, because a panel that changes height moves the plan. */
@@ -29,32 +29,39 @@ export function PanelHeading({ title, hint, warning, children }: Readonly<Props>
   const isLargeText = useIsLargeText();
   const focusRef = usePanelFocusRef();
   useChangeAnnouncement(warning ?? `${title}. ${hint}`);
+  const hintText = (
+    <AppText
+      role={warning ? "alert" : undefined}
+      variant="caption"
+      color={warning ? "unfavourable" : "secondary"}
+      style={{ minHeight: getHintHeight(fontScale) }}
+    >
+      {warning ?? hint}
+    </AppText>
+  );
   return (
-    <Row style={styles.heading}>
-      <View style={styles.text}>
-        <Row>
-          {warning ? <Icon name="alert" size={18} color="unfavourable" /> : null}
-          <AppText
-            ref={focusRef}
-            role="heading"
-            variant="title"
-            numberOfLines={isLargeText ? 2 : 1}
-            style={styles.title}
-          >
-            {title}
-          </AppText>
-        </Row>
-        <AppText
-          role={warning ? "alert" : undefined}
-          variant="caption"
-          color={warning ? "unfavourable" : "secondary"}
-          style={{ minHeight: getHintHeight(fontScale) }}
-        >
-          {warning ?? hint}
-        </AppText>
-      </View>
-      {children}
-    </Row>
+    <View>
+      <Row style={styles.heading}>
+        <View style={styles.text}>
+          <Row>
+            {warning ? <Icon name="alert" size={18} color="unfavourable" /> : null}
+            <AppText
+              ref={focusRef}
+              role="heading"
+              variant="title"
+              numberOfLines={isLargeText ? 2 : 1}
+              style={styles.title}
+            >
+              {title}
+            </AppText>
+          </Row>
+          {!isLargeText && hintText}
+        </View>
+        {children}
+      </Row>
+      {/* Large text needs the width below the controls too. */}
+      {isLargeText && hintText}
+    </View>
   );
 }
 

@@ -10,12 +10,10 @@ import { useSettings } from "../../hooks/useSettings";
 import { Button } from "../shared/Button";
 import { CanvasScreen } from "../shared/CanvasScreen";
 import { InputDialog } from "../shared/InputDialog";
-import { Panel } from "../shared/Panel";
 import { ScreenHeader } from "../shared/ScreenHeader";
 import { MEASUREMENT_INPUT_PROPS } from "../shared/TextField";
 import { LineCanvas } from "./LineCanvas";
-import { PanelHeading } from "./PanelHeading";
-import { StepButtons } from "./StepButtons";
+import { WallChoicePanel } from "./WallChoicePanel";
 
 interface Props {
   layout: PlanLayout;
@@ -40,20 +38,17 @@ export function ScaleEditor({ layout, onConfirm, onCancel }: Readonly<Props>): R
   return (
     <CanvasScreen header={<ScreenHeader title="Set the scale" onBack={onCancel} />}>
       <LineCanvas layout={layout} options={walls} segment={line?.segment} onChange={setLine} />
-      <Panel
+      <WallChoicePanel
+        title={line ? (line.name ?? "Your line") : "Mark a length"}
+        hint={getHint()}
+        plan={layout.plan}
+        walls={walls}
+        selectedLine={line}
+        onSelect={setLine}
         footer={
           <Button label="Enter its length" isDisabled={!line} onPress={() => setIsEntering(true)} />
         }
-      >
-        <PanelHeading title={line ? (line.name ?? "Your line") : "Mark a length"} hint={getHint()}>
-          <StepButtons
-            noun="wall"
-            items={walls}
-            index={walls.findIndex((wall) => wall === line)}
-            onSelect={setLine}
-          />
-        </PanelHeading>
-      </Panel>
+      />
       {isEntering && line && (
         <InputDialog
           title="How long is it?"

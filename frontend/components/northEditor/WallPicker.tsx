@@ -17,11 +17,9 @@ import {
 import type { PlanLayout } from "@roomrose/core/plan/layout";
 import { useMemo, useState, type ReactNode } from "react";
 import { LineCanvas } from "../editor/LineCanvas";
-import { PanelHeading } from "../editor/PanelHeading";
-import { StepButtons } from "../editor/StepButtons";
+import { WallChoicePanel } from "../editor/WallChoicePanel";
 import { ButtonRow } from "../shared/ButtonRow";
 import { CanvasScreen } from "../shared/CanvasScreen";
-import { Panel } from "../shared/Panel";
 
 interface Props {
   header: ReactNode;
@@ -79,19 +77,15 @@ export function WallPicker({
         onChange={selectLine}
         drawDecoration={drawWallFacing}
       />
-      <Panel footer={<ButtonRow buttons={buttons} />}>
-        <PanelHeading
-          title={wall ? (wall.name ?? "Your wall") : "Choose a wall"}
-          hint={getHint(wall !== undefined)}
-        >
-          <StepButtons
-            noun="wall"
-            items={walls}
-            index={walls.findIndex((option) => option === wall)}
-            onSelect={setWall}
-          />
-        </PanelHeading>
-      </Panel>
+      <WallChoicePanel
+        title={wall ? (wall.name ?? "Your wall") : "Choose a wall"}
+        hint={getHint(wall !== undefined)}
+        plan={layout.plan}
+        walls={walls}
+        selectedLine={wall}
+        onSelect={setWall}
+        footer={<ButtonRow buttons={buttons} />}
+      />
     </CanvasScreen>
   );
 }

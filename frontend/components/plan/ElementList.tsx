@@ -5,7 +5,6 @@ import { getItemDirection } from "@roomrose/core/furniture/itemReading";
 import { getRegionItems } from "@roomrose/core/furniture/itemRegion";
 import { getRegionName } from "@roomrose/core/plan/describeRegion";
 import { getElementName } from "@roomrose/core/plan/elements";
-import type { ElementType } from "@roomrose/core/plan/planSchema";
 import { getRegionIds } from "@roomrose/core/plan/regions";
 import { isReadingBlocked } from "@roomrose/core/reading/directionReading";
 import type { PlanSelection } from "@roomrose/core/reading/planSelection";
@@ -21,15 +20,9 @@ import { AppText } from "../shared/AppText";
 import { Button } from "../shared/Button";
 import { Icon, type IconName } from "../shared/Icon";
 import { Touchable } from "../shared/Touchable";
+import { ELEMENT_ICONS } from "./elementIcons";
 
 const PAGE_SIZE = 30;
-
-const ELEMENT_ICONS: Record<ElementType, IconName> = {
-  wall: "wall",
-  corner: "angle-right",
-  door: "door",
-  window: "window-closed-variant",
-};
 
 interface Entry {
   readonly selection: PlanSelection;

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { MOUNTAINS } from "@roomrose/core/compass/mountains";
 import { getRingBounds, getRingPlacement } from "@roomrose/core/drawing/ringGeometry";
 import { drawNorthChange } from "@roomrose/core/north/drawing/drawNorthChange";
 import {
@@ -6,6 +7,8 @@ import {
   isMeasuredMagneticMark,
   replaceNorth,
 } from "@roomrose/core/north/recalibration";
+import { getQualifiedElementName } from "@roomrose/core/plan/elements";
+import { isReadingBlocked } from "@roomrose/core/reading/directionReading";
 import type { NorthMeasurement } from "@roomrose/core/space/document";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import { useMemo, useState, type ReactNode } from "react";
@@ -15,12 +18,15 @@ import { useScene } from "../../hooks/useScene";
 import { showToast } from "../../hooks/useToast";
 import { PlanCanvas } from "../canvas/PlanCanvas";
 import { SceneLayer } from "../canvas/SceneLayer";
+import { ListPanel } from "../editor/ListPanel";
+import type { PanelListItem } from "../editor/PanelList";
+import { ELEMENT_ICONS } from "../plan/elementIcons";
 import { AppText } from "../shared/AppText";
 import { Badge } from "../shared/Badge";
 import { Banner } from "../shared/Banner";
 import { ButtonRow } from "../shared/ButtonRow";
 import { CanvasScreen } from "../shared/CanvasScreen";
-import { Panel } from "../shared/Panel";
+import { FontScaleLimit } from "../shared/FontScaleLimit";
 import { Row } from "../shared/Row";
 import { SaveFailedBanner } from "../shared/SaveFailedBanner";
 import { ScreenHeader } from "../shared/ScreenHeader";
@@ -61,6 +67,15 @@ export function NorthReview({ document, north, onBack }: Readonly<Props>): React
     });
   }
 
+  function getChangeItems(): PanelListItem[] {
+    if (isReadingBlocked(saved.compassMark)) return [];
+    return comparison.mountainChanges.map(({ element, newMountainIndex }) => ({
+      icon: ELEMENT_ICONS[element.type],
+      label: getQualifiedElementName(element, saved),
+      detail: `${MOUNTAINS[element.mountainIndex].name} to ${MOUNTAINS[newMountainIndex].name}`,
+    }));
+  }
+
   const buttons = [
     { label: "Keep saved", onPress: navigation.goBack },
     { label: "Replace", onPress: saveNorth },
@@ -81,12 +96,14 @@ export function NorthReview({ document, north, onBack }: Readonly<Props>): React
       >
         <SceneLayer scene={scene} overlay={(ring) => drawNorthChange(ring, comparison.changeDeg)} />
       </PlanCanvas>
-      <Panel footer={<ButtonRow buttons={buttons} />}>
+      <ListPanel getItems={getChangeItems} footer={<ButtonRow buttons={buttons} />}>
         {hasSaveFailed && <SaveFailedBanner />}
-        <Row>
-          <NorthTile kind="saved" north={saved.compassMark} />
-          <NorthTile kind="new" north={north} />
-        </Row>
+        <FontScaleLimit>
+          <Row>
+            <NorthTile kind="saved" north={saved.compassMark} />
+            <NorthTile kind="new" north={north} />
+          </Row>
+        </FontScaleLimit>
         {isStillMagnetic ? (
           <Banner
             tone="warning"
@@ -95,7 +112,7 @@ export function NorthReview({ document, north, onBack }: Readonly<Props>): React
         ) : (
           <AppText>{`${describeTurn(comparison)}. ${describeEffect(comparison)}`}</AppText>
         )}
-      </Panel>
+      </ListPanel>
     </CanvasScreen>
   );
 }

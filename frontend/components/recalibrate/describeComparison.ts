@@ -13,8 +13,8 @@ export function describeTurn({ changeDeg }: NorthComparison): string {
   return `North turns ${angle}° ${changeDeg > 0 ? "clockwise" : "anticlockwise"}`;
 }
 
-export function describeEffect({ changedElementCount }: NorthComparison): string {
+export function describeEffect({ mountainChanges }: NorthComparison): string {
   const subject =
-    changedElementCount === 0 ? "No reading" : formatCount(changedElementCount, "reading");
+    mountainChanges.length === 0 ? "No reading" : formatCount(mountainChanges.length, "reading");
   return `${subject} would move to another mountain.`;
 }

@@ -1,6 +1,6 @@
+import { describeElementSize } from "@roomrose/core/plan/editor/descriptions";
 import { createElementMode } from "@roomrose/core/plan/editor/editorState";
 import { deleteElement } from "@roomrose/core/plan/editor/elementActions";
-import { describeElementSize } from "@roomrose/core/plan/editor/descriptions";
 import { getElementName, getRegionElements } from "@roomrose/core/plan/elements";
 import type { ElementType, PlanElement } from "@roomrose/core/plan/planSchema";
 import type { ReactNode } from "react";
@@ -10,6 +10,7 @@ import { StepButtons } from "../StepButtons";
 import type { Editor } from "../usePlanEditor";
 import { createExitButton } from "./commonTools";
 import { createElementTools } from "./elementTools";
+import { createElementItems } from "./listItems";
 import { NUDGE_DISTANCES_M } from "./nudgeTools";
 import { ToolPanel } from "./ToolPanel";
 
@@ -46,6 +47,7 @@ export function ElementPanel({ editor, element }: Readonly<Props>): ReactNode {
       title={getElementName(element, elements)}
       hint={`${detail}\n${HINTS[element.type]}`.trim()}
       warning={editor.refusal}
+      getItems={() => createElementItems(editor, unit)}
       tools={createElementTools(editor, element, NUDGE_DISTANCES_M[unit])}
       buttons={[
         ...(element.type === "wall" ? [] : [deleteButton]),

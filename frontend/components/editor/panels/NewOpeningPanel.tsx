@@ -2,8 +2,9 @@ import { createOpening } from "@roomrose/core/plan/editor/elementActions";
 import type { OpeningType } from "@roomrose/core/plan/openings";
 import { getRegion } from "@roomrose/core/plan/regions";
 import type { ReactNode } from "react";
+import { ELEMENT_ICONS } from "../../plan/elementIcons";
 import type { Editor } from "../usePlanEditor";
-import { createExitButton, createOpeningTools, OPENING_ICONS } from "./commonTools";
+import { createExitButton, createOpeningTools } from "./commonTools";
 import { ToolPanel } from "./ToolPanel";
 
 interface Props {
@@ -23,7 +24,7 @@ export function NewOpeningPanel({ editor, type }: Readonly<Props>): ReactNode {
       hint="It goes on the blue outline. You can slide and resize it afterwards."
       warning={editor.refusal}
       tools={[
-        ...typeTools.map((tool) => ({ ...tool, isOn: tool.icon === OPENING_ICONS[type] })),
+        ...typeTools.map((tool) => ({ ...tool, isOn: tool.icon === ELEMENT_ICONS[type] })),
         {
           label: "Place for me",
           icon: "auto-fix",

@@ -7,6 +7,7 @@ import { useSettings } from "../../../hooks/useSettings";
 import type { ButtonSpec } from "../../shared/ButtonRow";
 import type { Editor } from "../usePlanEditor";
 import { createOpeningTools } from "./commonTools";
+import { createElementItems, createSuggestionItems } from "./listItems";
 import { OutlineMenu } from "./OutlineMenu";
 import { getRegionHeading } from "./regionHeading";
 import { RoomMenu } from "./RoomMenu";
@@ -95,6 +96,7 @@ export function RegionPanel(props: Readonly<Props>): ReactNode {
       <ToolPanel
         {...heading}
         warning={editor.refusal ?? heading.warning}
+        getItems={() => [...createSuggestionItems(editor), ...createElementItems(editor, unit)]}
         tools={[
           { label: "Outline", icon: "vector-polygon", onPress: () => setIsOutlineMenuOpen(true) },
           ...createTools(props),

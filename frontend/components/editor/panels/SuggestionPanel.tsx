@@ -1,9 +1,11 @@
 import { acceptSuggestions, dismissSuggestions } from "@roomrose/core/plan/editor/suggestions";
 import type { SuggestedOpening } from "@roomrose/core/tracing/types";
 import type { ReactNode } from "react";
+import { ELEMENT_ICONS } from "../../plan/elementIcons";
 import { StepButtons } from "../StepButtons";
 import type { Editor } from "../usePlanEditor";
-import { createExitButton, OPENING_ICONS } from "./commonTools";
+import { createExitButton } from "./commonTools";
+import { createSuggestionItems } from "./listItems";
 import { ToolPanel } from "./ToolPanel";
 
 interface Props {
@@ -20,6 +22,7 @@ export function SuggestionPanel({ editor, suggestion }: Readonly<Props>): ReactN
       title={`Is this a ${suggestion.kind}?`}
       hint={`${pendingSuggestions.length} left to check.`}
       warning={editor.refusal}
+      getItems={() => createSuggestionItems(editor)}
       tools={[
         {
           label: "Yes",
@@ -28,7 +31,7 @@ export function SuggestionPanel({ editor, suggestion }: Readonly<Props>): ReactN
         },
         {
           label: `It's a ${otherKind}`,
-          icon: OPENING_ICONS[otherKind],
+          icon: ELEMENT_ICONS[otherKind],
           onPress: () => commit(acceptSuggestions(state, [{ ...suggestion, kind: otherKind }])),
         },
         {

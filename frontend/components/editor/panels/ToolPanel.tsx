@@ -1,23 +1,32 @@
 import type { ComponentProps, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useIsShortWindow } from "../../../hooks/useIsShortWindow";
 import { SPACING } from "../../../styles/theme";
 import { ActionButton } from "../../shared/ActionButton";
 import { ButtonRow, type ButtonSpec } from "../../shared/ButtonRow";
-import { Panel } from "../../shared/Panel";
+import { ListPanel } from "../ListPanel";
 import { PanelHeading } from "../PanelHeading";
+import type { PanelListItem } from "../PanelList";
 
 export type Tool = ComponentProps<typeof ActionButton>;
 
 interface Props extends ComponentProps<typeof PanelHeading> {
   tools: readonly Tool[];
   buttons: readonly ButtonSpec[];
+  getItems?: () => readonly PanelListItem[];
 }
 
 /** Every mode has these same three rows, so the plan stays still when the mode changes. */
-export function ToolPanel({ tools, buttons, ...headingProps }: Readonly<Props>): ReactNode {
+export function ToolPanel({
+  tools,
+  buttons,
+  getItems,
+  ...headingProps
+}: Readonly<Props>): ReactNode {
+  const gap = useIsShortWindow() ? SPACING.sm : SPACING.md;
   return (
-    <Panel footer={<ButtonRow buttons={buttons} />}>
-      <View style={styles.content}>
+    <ListPanel getItems={getItems} footer={<ButtonRow buttons={buttons} />}>
+      <View style={{ gap }}>
         <PanelHeading {...headingProps} />
         <View style={styles.tools}>
           {/* Keyed by position, so that a tool keeps the focus when a press changes its label. */}
@@ -26,11 +35,10 @@ export function ToolPanel({ tools, buttons, ...headingProps }: Readonly<Props>):
           ))}
         </View>
       </View>
-    </Panel>
+    </ListPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.sm },
   tools: { flexDirection: "row", flexWrap: "wrap", rowGap: SPACING.sm },
 });

@@ -1,16 +1,15 @@
 import { OVERVIEW_MODE } from "@roomrose/core/plan/editor/editorState";
 import { ELEMENT_TYPE_NAMES } from "@roomrose/core/plan/elements";
 import type { OpeningType } from "@roomrose/core/plan/openings";
+import { ELEMENT_ICONS } from "../../plan/elementIcons";
 import type { ButtonSpec } from "../../shared/ButtonRow";
 import type { Editor } from "../usePlanEditor";
 import type { Tool } from "./ToolPanel";
 
-export const OPENING_ICONS = { door: "door", window: "window-closed-variant" } as const;
-
 export function createOpeningTools(onPress: (type: OpeningType) => void): Tool[] {
   return (["door", "window"] as const).map((type) => ({
     label: ELEMENT_TYPE_NAMES[type],
-    icon: OPENING_ICONS[type],
+    icon: ELEMENT_ICONS[type],
     accessibilityLabel: `Add ${type}`,
     onPress: () => onPress(type),
   }));

@@ -16,8 +16,9 @@ import {
 } from "@roomrose/core/plan/elementGeometry";
 import { getOpeningWidth } from "@roomrose/core/plan/openings";
 import type { PlanElement } from "@roomrose/core/plan/planSchema";
+import { ELEMENT_ICONS } from "../../plan/elementIcons";
 import type { Editor } from "../usePlanEditor";
-import { createOpeningTools, createSnapTool, OPENING_ICONS } from "./commonTools";
+import { createOpeningTools, createSnapTool } from "./commonTools";
 import { createAxisTools, createNudgeTools } from "./nudgeTools";
 import type { Tool } from "./ToolPanel";
 
@@ -74,7 +75,7 @@ function createOpeningEditTools(
     { label: "Widen", icon: "arrow-expand-horizontal", onPress: () => widenBy(nudgeDistance) },
     {
       label: "Switch",
-      icon: OPENING_ICONS[otherType],
+      icon: ELEMENT_ICONS[otherType],
       accessibilityLabel: `Switch to a ${otherType}`,
       onPress: () => commitLayout(switchOpeningType(layout, opening)),
     },

@@ -12,12 +12,12 @@ type Heading = ComponentProps<typeof PanelHeading>;
 
 export const CENTRE_OUTSIDE_WARNING =
   "The centre lies outside the outline. You can move it, or leave it where it is.";
-const UNSURE_WARNING =
-  "Roomrose isn't sure of it. Drag its corners, or tap Outline to trace it yourself.";
+const UNSURE_WARNING = "Roomrose isn't sure of it.";
+const UNSURE_HINT = "Drag its corners, or tap Outline to retrace it.";
 const ADJUST_HINT = "Drag a corner or wall to adjust it.";
 
 function getUntracedHeading({ planTrace }: Editor): Heading {
-  const hint = "Trace the walls to read each one. Without them you can still read the sectors.";
+  const hint = "Trace the walls to read each one. The sectors work without them.";
   if (planTrace.isFetching) return { title: "Finding the outline…", hint };
   if (planTrace.isError) return { title: "Couldn't trace this plan", hint };
   const wasNotFound = planTrace.data?.outline.polygon === null;
@@ -44,7 +44,8 @@ export function getRegionHeading(editor: Editor, unit: LengthUnit): Heading {
   const isUnreviewed =
     traced?.polygon && isSameOutline(region.outline, traced.polygon) && !hasOpenings(state);
   if (!isUnreviewed) return heading;
-  return traced.isConfident
-    ? { ...heading, title: "Outline found" }
-    : { ...heading, title: "Check this outline", warning: UNSURE_WARNING };
+  if (traced.isConfident) return { ...heading, title: "Outline found" };
+  // Review and Add all refer to the suggestions, so the warning must not hide them.
+  const firstLine = pendingSuggestions.length > 0 ? summary : UNSURE_WARNING;
+  return { ...heading, title: "Check this outline", warning: `${firstLine}\n${UNSURE_HINT}` };
 }
