@@ -84,7 +84,8 @@ export function CurrentStep({
         <NorthEditor
           layout={draft.layout}
           north={draft.north}
-          renderHeader={(actions) => renderHeader({ actions, onAdjust: openAdjustStep })}
+          renderHeader={(actions) => renderHeader({ actions })}
+          onCrop={openAdjustStep}
           onChange={(north) => setState({ step: "north", draft: { ...draft, north } })}
           onConfirm={(north) => setState({ step: "trace", draft: { ...draft, north } })}
         />

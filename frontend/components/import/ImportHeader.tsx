@@ -3,7 +3,6 @@ import { View } from "react-native";
 import type { ImportState } from "../../lib/import/importSteps";
 import { createThemedStyles, RADII, SIZES, SPACING } from "../../styles/theme";
 import { Banner } from "../shared/Banner";
-import { Chip } from "../shared/Chip";
 import { ScreenHeader } from "../shared/ScreenHeader";
 
 /** Choosing and preparing the picture all count as the first step. */
@@ -20,7 +19,6 @@ const STEP_NUMBERS = [1, 2, 3, 4];
 
 export interface HeaderControls {
   actions?: ReactNode;
-  onAdjust?: () => void;
 }
 
 interface Props extends HeaderControls {
@@ -29,13 +27,7 @@ interface Props extends HeaderControls {
   onBack: () => void;
 }
 
-export function ImportHeader({
-  step,
-  failureCause,
-  actions,
-  onAdjust,
-  onBack,
-}: Readonly<Props>): ReactNode {
+export function ImportHeader({ step, failureCause, actions, onBack }: Readonly<Props>): ReactNode {
   const styles = useStyles();
   const { title, stepNumber } = STEPS[step];
   return (
@@ -50,9 +42,6 @@ export function ImportHeader({
           <View key={number} style={[styles.step, number <= stepNumber && styles.reachedStep]} />
         ))}
       </View>
-      {onAdjust && (
-        <Chip label="Crop or straighten" icon="crop-rotate" isFloating onPress={onAdjust} />
-      )}
       {failureCause !== null && (
         <View style={styles.failure}>
           <Banner tone="error" title="Couldn't open this file" message={failureCause} />

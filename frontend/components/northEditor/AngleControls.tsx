@@ -13,7 +13,7 @@ import { Touchable } from "../shared/Touchable";
 import { LiveReadout } from "./LiveReadout";
 import { getNorthReadout, type NorthReadout, type RingRotation } from "./useRingRotation";
 
-const UNSET_READOUT: NorthReadout = { figure: "Not set", caption: "tap to type an angle" };
+const UNSET_READOUT: NorthReadout = { figure: "Not set", caption: "turn the ring, or type" };
 
 interface Props {
   angleDeg: number | null;
@@ -82,7 +82,7 @@ export function AngleControls({ angleDeg, rotation, onChange }: Readonly<Props>)
 const styles = StyleSheet.create({
   row: { justifyContent: "center" },
   step: { minWidth: 54 },
-  readout: { flex: 1, maxWidth: 220 },
+  readout: { flex: 1, maxWidth: 260 },
   figure: { alignSelf: "center", justifyContent: "center" },
   pencil: { position: "absolute", right: -19 },
   caption: { fontVariant: ["tabular-nums"] },

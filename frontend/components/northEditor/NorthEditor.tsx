@@ -10,11 +10,26 @@ import { PrintedArrowNorth } from "./PrintedArrowNorth";
 import { RingNorth } from "./RingNorth";
 
 const SCAN_METHODS: readonly NorthMethod[] = [
-  { label: "Known wall", icon: "wall", Screen: KnownWallNorth },
-  { label: "On site", icon: "compass-outline", Screen: OnSiteNorth },
+  {
+    label: "Known wall",
+    description: "Enter the bearing of one wall, from a map or a luopan.",
+    icon: "wall",
+    Screen: KnownWallNorth,
+  },
+  {
+    label: "On site",
+    description: "Measure it in the home, by compass or by the sun.",
+    icon: "compass-outline",
+    Screen: OnSiteNorth,
+  },
 ];
 const IMAGE_METHODS: readonly NorthMethod[] = [
-  { label: "North arrow", icon: "arrow-top-right", Screen: PrintedArrowNorth },
+  {
+    label: "North arrow",
+    description: "Draw along the arrow that is printed on the plan.",
+    icon: "arrow-top-right",
+    Screen: PrintedArrowNorth,
+  },
   ...SCAN_METHODS,
 ];
 
@@ -25,6 +40,8 @@ interface Props {
   /** Called for each finished change. Undoing the first one can make north null again. */
   onChange?: (north: NorthMeasurement | null) => void;
   onConfirm: (north: NorthMeasurement) => unknown;
+  /** Opens the picture for cropping. Only an import that is not yet saved can be cropped. */
+  onCrop?: () => void;
   renderHeader: (actions: ReactNode) => ReactNode;
 }
 
@@ -34,6 +51,7 @@ export function NorthEditor({
   north,
   onChange,
   onConfirm,
+  onCrop,
   renderHeader,
 }: Readonly<Props>): ReactNode {
   const history = useEditHistory(north, { onChange: (value) => onChange?.(value) });
@@ -56,6 +74,7 @@ export function NorthEditor({
       onChange={setNorth}
       onSelectMethod={setMethod}
       onConfirm={onConfirm}
+      onCrop={onCrop}
     />
   );
 }

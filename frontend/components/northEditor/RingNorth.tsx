@@ -3,23 +3,25 @@ import type { PlanLayout } from "@roomrose/core/plan/layout";
 import type { NorthMeasurement } from "@roomrose/core/space/document";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useHasTallSidePanel } from "../../hooks/useHasTallSidePanel";
 import { useIsWideLayout } from "../../hooks/useIsWideLayout";
 import { SPACING } from "../../styles/theme";
 import { AppText } from "../shared/AppText";
 import { ButtonRow, type ButtonSpec } from "../shared/ButtonRow";
 import { CanvasScreen } from "../shared/CanvasScreen";
-import { Chip } from "../shared/Chip";
 import { FontScaleLimit } from "../shared/FontScaleLimit";
 import { Panel } from "../shared/Panel";
-import { Row } from "../shared/Row";
+import { PanelTitle } from "../shared/PanelTitle";
 import { AngleControls } from "./AngleControls";
+import { CropButton } from "./CropButton";
+import { MethodButtons } from "./MethodButtons";
 import type { NorthMethod } from "./northMethod";
 import { RingCanvas } from "./RingCanvas";
 import { useRingRotation } from "./useRingRotation";
 
-// On a smaller screen the hint and the chips' icons give way, which leaves more for the ring.
+/** In a shorter window the hint is omitted, which leaves more height for the ring. */
 const MIN_HINT_WINDOW_HEIGHT = 600;
-const MIN_CHIP_ICON_WINDOW_WIDTH = 390;
+const HINT = "Turn the ring until N points to true north.";
 
 interface Props {
   header: ReactNode;
@@ -29,6 +31,7 @@ interface Props {
   onChange: (north: NorthMeasurement) => void;
   onSelectMethod: (method: NorthMethod) => void;
   onConfirm: (north: NorthMeasurement) => unknown;
+  onCrop?: () => void;
 }
 
 /** The plan under a ring that the user turns. */
@@ -40,11 +43,11 @@ export function RingNorth({
   onChange,
   onSelectMethod,
   onConfirm,
+  onCrop,
 }: Readonly<Props>): ReactNode {
-  const { width, height, fontScale } = useWindowDimensions();
-  const isWide = useIsWideLayout();
-  const hasHint = isWide || height / fontScale >= MIN_HINT_WINDOW_HEIGHT;
-  const hasChipIcons = !isWide && width / fontScale >= MIN_CHIP_ICON_WINDOW_WIDTH;
+  const { height } = useWindowDimensions();
+  const hasHint = useIsWideLayout() || height >= MIN_HINT_WINDOW_HEIGHT;
+  const hasTitle = useHasTallSidePanel();
   const angleDeg = north?.planNorthAngleDeg ?? null;
   const setAngle = (nextAngleDeg: number): void => onChange(createManualNorth(nextAngleDeg));
   const rotation = useRingRotation(angleDeg ?? 0, setAngle);
@@ -56,26 +59,19 @@ export function RingNorth({
   return (
     <CanvasScreen header={header}>
       <RingCanvas layout={layout} angleDeg={angleDeg ?? 0} rotation={rotation} />
+      {onCrop && <CropButton onPress={onCrop} />}
       <Panel footer={<ButtonRow buttons={buttons} />}>
-        <View style={styles.content}>
-          {hasHint && (
-            <AppText variant="caption" color="secondary" isCentred>
-              Turn the ring until N points to true north.
-            </AppText>
-          )}
+        <View style={hasTitle ? styles.spaciousContent : styles.compactContent}>
+          {hasTitle && <PanelTitle title="Where is north?" subtitle={HINT} />}
           <FontScaleLimit>
+            {hasHint && !hasTitle && (
+              <AppText variant="caption" color="secondary" isCentred>
+                {HINT}
+              </AppText>
+            )}
             <AngleControls angleDeg={angleDeg} rotation={rotation} onChange={setAngle} />
           </FontScaleLimit>
-          <Row canWrap style={styles.methods}>
-            {methods.map((method) => (
-              <Chip
-                key={method.label}
-                label={method.label}
-                icon={hasChipIcons ? method.icon : undefined}
-                onPress={() => onSelectMethod(method)}
-              />
-            ))}
-          </Row>
+          <MethodButtons methods={methods} onSelect={onSelectMethod} />
         </View>
       </Panel>
     </CanvasScreen>
@@ -83,6 +79,6 @@ export function RingNorth({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.xs },
-  methods: { justifyContent: "center" },
+  compactContent: { gap: SPACING.xs },
+  spaciousContent: { gap: SPACING.xl, paddingBottom: SPACING.xs },
 });

@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { useController, useForm } from "react-hook-form";
 import { z } from "zod";
 import { useSettings } from "../../hooks/useSettings";
+import { AppText } from "../shared/AppText";
 import { Button } from "../shared/Button";
 import { Dialog } from "../shared/Dialog";
 import { FormTextField } from "../shared/FormTextField";
@@ -49,14 +50,20 @@ export function WallBearingDialog({ onSubmit, onCancel }: Readonly<Props>): Reac
   const submitForm = handleSubmit(onSubmit);
 
   return (
-    <Dialog title="This wall faces" onClose={onCancel}>
+    <Dialog
+      title="Which way does it face?"
+      footer={<Button label="Set north" onPress={submitForm} />}
+      onClose={onCancel}
+    >
       <FormTextField
         {...MEASUREMENT_INPUT_PROPS}
         control={control}
         name="bearingDeg"
         label="Bearing"
-        hint="In degrees, looking along the arrow. A map gives a true bearing, and a compass or luopan a magnetic one."
+        hint="In degrees, looking along the arrow."
         autoFocus
+        returnKeyType="done"
+        onSubmitEditing={() => submitForm()}
       />
       <SegmentedControl
         label="Kind of bearing"
@@ -64,6 +71,9 @@ export function WallBearingDialog({ onSubmit, onCancel }: Readonly<Props>): Reac
         value={reference.value}
         onChange={reference.onChange}
       />
+      <AppText variant="caption" color="secondary">
+        A map gives a true bearing, and a compass or luopan a magnetic one.
+      </AppText>
       {reference.value === "magnetic" && (
         <FormTextField
           {...MEASUREMENT_INPUT_PROPS}
@@ -71,9 +81,10 @@ export function WallBearingDialog({ onSubmit, onCancel }: Readonly<Props>): Reac
           name="declinationDeg"
           label="Declination"
           hint="How far magnetic north lies from true north at the home, such as 4.5 W."
+          returnKeyType="done"
+          onSubmitEditing={() => submitForm()}
         />
       )}
-      <Button label="Set north" onPress={submitForm} />
     </Dialog>
   );
 }

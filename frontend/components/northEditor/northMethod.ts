@@ -12,6 +12,7 @@ export interface NorthMethodProps {
 /** A way to find north other than turning the ring. Each has a full screen of its own. */
 export interface NorthMethod {
   readonly label: string;
+  readonly description: string;
   readonly icon: IconName;
   readonly Screen: ComponentType<NorthMethodProps>;
 }
