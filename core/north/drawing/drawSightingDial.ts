@@ -4,19 +4,30 @@ import {
   createPolygonPath,
   getPolarPoint,
 } from "../../drawing/paths";
-import { createPathShape, type Shape } from "../../drawing/shapes";
-import type { Point } from "../../geometry/point";
+import { createPathShape, type Shape, type TextShape } from "../../drawing/shapes";
+import { ORIGIN, type Point } from "../../geometry/point";
 import type { SightingTarget } from "../sunSighting";
 
 /** The side of the square that the dial is drawn in. */
 export const DIAL_SIZE = 360;
 
-const CENTRE: Point = { x: DIAL_SIZE / 2, y: DIAL_SIZE / 2 };
-const RIM_RADIUS = 118;
-const FACE_RADIUS = 100;
-const SUN_DISTANCE = 150;
-const VIAL_RADIUS = 26;
-const BUBBLE_RADIUS = 9;
+const CENTRE: Point = { x: DIAL_SIZE / 2, y: 172 };
+const PHONE_HALF_WIDTH = 62;
+const PHONE_HALF_HEIGHT = 108;
+const PHONE_CORNER_RADIUS = 18;
+const PHONE_TOP = CENTRE.y - PHONE_HALF_HEIGHT;
+const RIM_RADIUS = 50;
+const FACE_RADIUS = 39;
+const ARROW_HALF_LENGTH = 92;
+const VIAL_RADIUS = 17;
+const BUBBLE_RADIUS = 7;
+const SHADOW_HALF_WIDTH = 14;
+/** The upright object that casts the shadow, seen from above. */
+const POST_TOP = 296;
+const POST_BOTTOM = 308;
+const WALL_HALF_WIDTH = 150;
+const WALL_THICKNESS = 34;
+const CAPTION_OFFSET = 34;
 
 export type DialSubject = SightingTarget | "wall";
 
@@ -35,53 +46,87 @@ function createSymmetricPath(
   return createPolygonPath([...getSide(1), ...getSide(-1).reverse()]);
 }
 
-function drawSun(angleDeg: number): Shape[] {
-  const centre = getPolarPoint(CENTRE, SUN_DISTANCE, angleDeg);
+function createBarPath(halfWidth: number, top: number, bottom: number): string {
+  return createSymmetricPath([top, bottom].map((y) => [halfWidth, y]));
+}
+
+function createPhonePath(): string {
+  const cornerPoints = [0, 90, 180, 270].flatMap((startDeg) => {
+    const { x, y } = getPolarPoint(ORIGIN, Math.SQRT2, startDeg + 45);
+    const arcCentre = {
+      x: CENTRE.x + x * (PHONE_HALF_WIDTH - PHONE_CORNER_RADIUS),
+      y: CENTRE.y + y * (PHONE_HALF_HEIGHT - PHONE_CORNER_RADIUS),
+    };
+    return Array.from({ length: 10 }, (_, step) =>
+      getPolarPoint(arcCentre, PHONE_CORNER_RADIUS, startDeg + step * 10),
+    );
+  });
+  return createPolygonPath(cornerPoints);
+}
+
+/** Text to the right of the upright axis. */
+function drawSideCaption(text: string, y: number): TextShape {
+  const position = { x: CENTRE.x + CAPTION_OFFSET, y };
+  return {
+    kind: "text",
+    text,
+    position,
+    anchor: "start",
+    size: 15,
+    font: "sansBold",
+    fill: "secondary",
+  };
+}
+
+function drawSun(y: number): Shape[] {
+  const centre = { x: CENTRE.x, y };
   return [
-    createPathShape(createCirclePath(centre, 12), { fill: "brass" }),
-    createPathShape(createSpokes(centre, 12, [17, 24]), {
+    createPathShape(createCirclePath(centre, 10), { fill: "brass" }),
+    createPathShape(createSpokes(centre, 12, [14, 20]), {
       stroke: "brass",
       strokeWidth: 2.5,
       lineCap: "round",
     }),
+    drawSideCaption("Sun", y),
   ];
 }
 
 function drawSubject(subject: DialSubject): Shape[] {
-  if (subject === "sun") return drawSun(0);
-  const rimTop = CENTRE.y - RIM_RADIUS;
+  if (subject === "sun") return drawSun(PHONE_TOP / 2);
   if (subject === "wall") {
-    const wall = createLinePath([30, DIAL_SIZE - 30].map((x) => ({ x, y: rimTop - 14 })));
+    const position = { x: CENTRE.x, y: PHONE_TOP - WALL_THICKNESS / 2 };
     return [
-      createPathShape(wall, {
-        stroke: "selection",
-        strokeWidth: 24,
-        strokeOpacity: 0.25,
-        lineCap: "round",
+      createPathShape(createBarPath(WALL_HALF_WIDTH, PHONE_TOP - WALL_THICKNESS, PHONE_TOP), {
+        fill: "selection",
+        fillOpacity: 0.2,
       }),
-      createPathShape(wall, { stroke: "selection", strokeWidth: 10, lineCap: "round" }),
+      createPathShape(createBarPath(WALL_HALF_WIDTH, PHONE_TOP - 4, PHONE_TOP), {
+        fill: "selection",
+      }),
+      { kind: "text", text: "Wall", position, size: 15, font: "sansBold", fill: "wall" },
     ];
   }
-  const shadow = createLinePath([CENTRE, { x: CENTRE.x, y: 16 }]);
   return [
-    createPathShape(shadow, {
-      stroke: "secondary",
-      strokeWidth: 24,
-      strokeOpacity: 0.4,
-      lineCap: "round",
+    createPathShape(createBarPath(SHADOW_HALF_WIDTH, 0, POST_TOP), {
+      fill: "secondary",
+      fillOpacity: 0.35,
     }),
-    ...drawSun(180),
+    drawSideCaption("Shadow", PHONE_TOP / 2),
+    createPathShape(createBarPath(SHADOW_HALF_WIDTH, POST_TOP, POST_BOTTOM), { fill: "wall" }),
+    drawSideCaption("Window frame", (POST_TOP + POST_BOTTOM) / 2),
+    ...drawSun((POST_BOTTOM + DIAL_SIZE) / 2),
   ];
 }
 
-/** A dial whose arrow points up the screen, at `subject`, with a spirit level at its centre. */
+/** The phone from above, with an arrow that points at `subject` and a spirit level at its centre. */
 export function drawSightingDial(subject: DialSubject, isFlat: boolean): Shape[] {
   const bubbleCentre = getPolarPoint(CENTRE, isFlat ? 0 : VIAL_RADIUS - BUBBLE_RADIUS, 0);
-  const tipY = CENTRE.y - FACE_RADIUS;
+  const tipY = CENTRE.y - ARROW_HALF_LENGTH;
   // prettier-ignore
-  const arrow = createSymmetricPath([[0, tipY], [17, tipY + 42], [3, tipY + 34], [3, CENTRE.y + FACE_RADIUS]]);
+  const arrow = createSymmetricPath([[0, tipY], [13, tipY + 32], [2, tipY + 26], [2, CENTRE.y + ARROW_HALF_LENGTH]]);
   return [
     ...drawSubject(subject),
+    createPathShape(createPhonePath(), { fill: "face", stroke: "wall", strokeWidth: 4 }),
     createPathShape(createCirclePath(CENTRE, RIM_RADIUS), {
       fill: "ringBand",
       stroke: "brass",

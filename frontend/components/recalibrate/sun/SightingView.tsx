@@ -47,7 +47,7 @@ const INSTRUCTIONS = {
 const POSTURE_BADGES = {
   unknown: { label: "Starting the sensors", icon: "timer-sand", tone: "neutral" },
   tilted: { label: "Hold the phone flat", icon: "spirit-level", tone: "warning" },
-  flat: { label: "Flat", icon: "spirit-level", tone: "success" },
+  flat: { label: "The phone is flat", icon: "spirit-level", tone: "success" },
 } as const;
 
 interface Props {

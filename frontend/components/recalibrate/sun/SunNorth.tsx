@@ -18,6 +18,12 @@ const UNAVAILABLE_STATES = {
     message:
       "Roomrose works that out from the time and your location. Your location is never uploaded.",
   },
+  blocked: {
+    icon: "map-marker-off-outline",
+    title: "Location is off",
+    message:
+      "Roomrose needs it to work out where the sun is. Allow it in Settings. It is never uploaded.",
+  },
   position: {
     icon: "map-marker-question-outline",
     title: "Couldn't find your location",
@@ -72,8 +78,12 @@ export function SunNorth({ layout, onMeasured, onCancel }: Readonly<NorthMethodP
   function renderStatus(): ReactNode {
     if (statuses?.location === "blocked") {
       return renderUnavailable(
-        "permission",
-        <Button label="Open Settings" onPress={() => permissions.openSettings()} />,
+        "blocked",
+        <Button
+          label="Open Settings"
+          icon="cog-outline"
+          onPress={() => permissions.openSettings()}
+        />,
       );
     }
     if (statuses && statuses.location !== "granted") {
