@@ -1,10 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 import type { AppNavigation } from "../../app/navigation/routes";
-import { useScreenPadding } from "../../hooks/useScreenPadding";
 import { useSyncStatus, type SyncStatus } from "../../hooks/useSyncStatus";
-import { SIZES, SPACING } from "../../styles/theme";
 import { Banner } from "../shared/Banner";
 import { Button } from "../shared/Button";
 import { SYNC_STATUS_TEXT } from "./syncStatusText";
@@ -20,28 +17,16 @@ const ANNOUNCED_STATUSES: readonly SyncStatus[] = [
   "deviceStorage",
 ];
 
-/** Shown above the space list when sync needs the user's attention. */
+/** Shown at the top of the space list when sync needs the user's attention. */
 export function SyncBanner(): ReactNode {
   const navigation = useNavigation<AppNavigation>();
-  const { paddingLeft, paddingRight } = useScreenPadding();
   const status = useSyncStatus();
   if (!ANNOUNCED_STATUSES.includes(status)) return null;
   return (
-    <View style={[styles.container, { paddingLeft, paddingRight }]}>
-      <Banner {...SYNC_STATUS_TEXT[status]}>
-        {status === "expired" && (
-          <Button label="Sign in" variant="text" onPress={() => navigation.navigate("SignIn")} />
-        )}
-      </Banner>
-    </View>
+    <Banner {...SYNC_STATUS_TEXT[status]}>
+      {status === "expired" && (
+        <Button label="Sign in" variant="text" onPress={() => navigation.navigate("SignIn")} />
+      )}
+    </Banner>
   );
 }
-
-const styles = StyleSheet.create({
-  container: {
-    alignSelf: "center",
-    width: "100%",
-    maxWidth: SIZES.readableWidth,
-    paddingBottom: SPACING.sm,
-  },
-});

@@ -1,6 +1,7 @@
 import type { Space } from "@roomrose/core/space/documentSchema";
 import type { ReactNode } from "react";
 import { useRuntime } from "../../hooks/useRuntime";
+import { useSession } from "../../hooks/useSession";
 import { ConfirmDialog } from "../shared/ConfirmDialog";
 
 interface Props {
@@ -11,6 +12,7 @@ interface Props {
 
 export function DeleteSpaceDialog({ space, onDeleted, onCancel }: Readonly<Props>): ReactNode {
   const { library } = useRuntime();
+  const locations = useSession() ? "this device and from your backup" : "this device";
 
   async function deleteSpace(): Promise<void> {
     await library.deleteSpace(space.id);
@@ -20,7 +22,7 @@ export function DeleteSpaceDialog({ space, onDeleted, onCancel }: Readonly<Props
   return (
     <ConfirmDialog
       title="Delete this space?"
-      message={`“${space.name}” will be removed from this device and from your backup. This can't be undone.`}
+      message={`“${space.name}” will be removed from ${locations}. This can't be undone.`}
       confirmLabel="Delete"
       failureMessage="Couldn't delete it. Nothing has changed."
       onConfirm={deleteSpace}

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
 import { useIsWideLayout } from "../../hooks/useIsWideLayout";
 import { useScreenPadding } from "../../hooks/useScreenPadding";
 import { SPACING } from "../../styles/theme";
+import { SyncBanner } from "../account/SyncBanner";
 import { RingIllustration } from "../canvas/RingIllustration";
 import { StatusView } from "../shared/StatusView";
 import { NewSpaceButtons } from "./NewSpaceButtons";
@@ -27,6 +28,7 @@ export function EmptySpaceList(): ReactNode {
           title="No spaces yet"
           message="Scan a room or import a floor plan, then tap any wall, door or window to read its direction."
         >
+          <SyncBanner />
           <NewSpaceButtons spaceCount={0} />
         </StatusView>
       </View>

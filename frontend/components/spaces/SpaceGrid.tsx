@@ -4,11 +4,12 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useScreenPadding } from "../../hooks/useScreenPadding";
 import type { SpaceSummary } from "../../lib/storage/spaceRepository";
 import { SPACING } from "../../styles/theme";
+import { SyncBanner } from "../account/SyncBanner";
 import { AppText } from "../shared/AppText";
 import { Button } from "../shared/Button";
 import { StatusView } from "../shared/StatusView";
-import { TextField } from "../shared/TextField";
 import { filterSummaries } from "./filterSummaries";
+import { SearchField } from "./SearchField";
 import { SpaceCard, type SpaceAction } from "./SpaceCard";
 
 const MIN_SEARCHABLE_COUNT = 7;
@@ -25,7 +26,7 @@ interface Props {
 
 export function SpaceGrid({ summaries, onAction }: Readonly<Props>): ReactNode {
   const { width, height, fontScale } = useWindowDimensions();
-  const { paddingLeft, paddingRight } = useScreenPadding();
+  const { paddingLeft, paddingRight, paddingBottom } = useScreenPadding();
   const [query, setQuery] = useState("");
   const isSearchable = summaries.length >= MIN_SEARCHABLE_COUNT || query !== "";
   const isHeaderInline = width / fontScale >= MIN_ROW_WIDTH * 2;
@@ -44,25 +45,21 @@ export function SpaceGrid({ summaries, onAction }: Readonly<Props>): ReactNode {
       contentContainerStyle={{
         paddingLeft: paddingLeft - CELL_PADDING,
         paddingRight: paddingRight - CELL_PADDING,
+        paddingBottom,
       }}
       ListHeaderComponent={
-        <View style={[styles.cell, isHeaderInline && styles.inlineHeader]}>
-          <AppText role="heading" variant="display">
-            Your spaces
-          </AppText>
-          {isSearchable && (
-            <View style={isHeaderInline && styles.inlineSearch}>
-              <TextField
-                label="Search"
-                placeholder="Name of a space"
-                returnKeyType="search"
-                clearButtonMode="always"
-                autoCorrect={false}
-                value={query}
-                onChangeText={setQuery}
-              />
-            </View>
-          )}
+        <View style={styles.cell}>
+          <View style={[styles.header, isHeaderInline && styles.inlineHeader]}>
+            <AppText role="heading" variant="display">
+              Your spaces
+            </AppText>
+            {isSearchable && (
+              <View style={isHeaderInline && styles.inlineSearch}>
+                <SearchField query={query} onChange={setQuery} />
+              </View>
+            )}
+          </View>
+          <SyncBanner />
         </View>
       }
       ListEmptyComponent={
@@ -71,7 +68,7 @@ export function SpaceGrid({ summaries, onAction }: Readonly<Props>): ReactNode {
           title="No match"
           message={`No space has “${query.trim()}” in its name.`}
         >
-          <Button label="Clear search" variant="secondary" onPress={() => setQuery("")} />
+          <Button label="Clear search" variant="text" onPress={() => setQuery("")} />
         </StatusView>
       }
       renderItem={({ item }) => (
@@ -85,6 +82,7 @@ export function SpaceGrid({ summaries, onAction }: Readonly<Props>): ReactNode {
 
 const styles = StyleSheet.create({
   cell: { gap: SPACING.sm, padding: CELL_PADDING },
-  inlineHeader: { flexDirection: "row", alignItems: "flex-end", justifyContent: "space-between" },
+  header: { gap: SPACING.sm },
+  inlineHeader: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
   inlineSearch: { width: "40%" },
 });

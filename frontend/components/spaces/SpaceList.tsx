@@ -3,11 +3,11 @@ import { useState, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 import type { AppNavigation } from "../../app/navigation/routes";
+import { useIsWideLayout } from "../../hooks/useIsWideLayout";
 import { useRuntime } from "../../hooks/useRuntime";
 import { useScreenPadding } from "../../hooks/useScreenPadding";
 import type { SpaceSummary } from "../../lib/storage/spaceRepository";
 import { createThemedStyles, SIZES, SPACING } from "../../styles/theme";
-import { SyncBanner } from "../account/SyncBanner";
 import { AppText } from "../shared/AppText";
 import { IconButton } from "../shared/IconButton";
 import { MenuDialog } from "../shared/MenuDialog";
@@ -19,13 +19,18 @@ import { RenameSpaceDialog } from "./RenameSpaceDialog";
 import type { SpaceAction } from "./SpaceCard";
 import { SpaceGrid } from "./SpaceGrid";
 
+/** In a narrower window the new-space buttons do not fit beside the title. */
+const MIN_HEADER_BUTTONS_WIDTH = 660;
+
 export function SpaceList({ onOpenMenu }: Readonly<{ onOpenMenu: () => void }>): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation<AppNavigation>();
   const padding = useScreenPadding();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const summaries = useStore(useRuntime().library.store, (state) => state.summaries);
   const [dialog, setDialog] = useState<{ action: SpaceAction; space: SpaceSummary } | null>(null);
+  const isEmpty = summaries.length === 0;
+  const hasHeaderButtons = useIsWideLayout() && width / fontScale >= MIN_HEADER_BUTTONS_WIDTH;
   const closeDialog = (): void => setDialog(null);
 
   function handleAction(action: SpaceAction, space: SpaceSummary): void {
@@ -38,26 +43,27 @@ export function SpaceList({ onOpenMenu }: Readonly<{ onOpenMenu: () => void }>):
       <Row style={[padding, styles.header]}>
         <IconButton icon="menu" label="Menu" onPress={onOpenMenu} />
         <AppText variant="brand">Roomrose</AppText>
+        {!isEmpty && hasHeaderButtons && (
+          <Row style={styles.headerButtons}>
+            <NewSpaceButtons spaceCount={summaries.length} />
+          </Row>
+        )}
         <IconButton
           icon="cog-outline"
           label="Scan settings"
           onPress={() => navigation.navigate("Settings")}
         />
       </Row>
-      <SyncBanner />
-
-      {summaries.length === 0 ? (
-        <EmptySpaceList />
-      ) : (
-        <>
-          <SpaceGrid summaries={summaries} onAction={handleAction} />
+      {isEmpty ? <EmptySpaceList /> : <SpaceGrid summaries={summaries} onAction={handleAction} />}
+      {!isEmpty && !hasHeaderButtons && (
+        <View style={styles.footerBar}>
           <Row
             canWrap
             style={[padding, styles.footer, { maxWidth: SIZES.readableWidth * fontScale }]}
           >
             <NewSpaceButtons spaceCount={summaries.length} />
           </Row>
-        </>
+        </View>
       )}
 
       {dialog?.action === "menu" && (
@@ -90,7 +96,9 @@ export function SpaceList({ onOpenMenu }: Readonly<{ onOpenMenu: () => void }>):
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.page },
-  header: { justifyContent: "space-between", paddingBottom: SPACING.md },
+  header: { justifyContent: "space-between", columnGap: SPACING.md, paddingBottom: SPACING.md },
+  headerButtons: { marginLeft: "auto" },
+  footerBar: { borderTopWidth: 1, borderTopColor: colors.border },
   footer: {
     alignSelf: "center",
     width: "100%",
