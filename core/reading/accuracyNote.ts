@@ -14,9 +14,10 @@ const MAX_LISTED_MOUNTAINS = 4;
 /** From this accuracy, the two ends of the range can meet in one mountain. */
 const FULL_CIRCLE_ACCURACY_DEG = 180 - MOUNTAIN_SPAN_DEG;
 
-/** Rounds up to a tenth, so that the text never claims more than was measured. */
+/** Rounds up, so that the text never claims more than was measured: to whole degrees from 10°. */
 export function formatAccuracy(accuracyDeg: number): string {
-  return `±${Math.ceil(Number((accuracyDeg * 10).toFixed(6))) / 10}°`;
+  const stepsPerDeg = accuracyDeg < 10 ? 10 : 1;
+  return `±${Math.ceil(Number((accuracyDeg * stepsPerDeg).toFixed(6))) / stepsPerDeg}°`;
 }
 
 /** The mountains from `first` to `last` inclusive, clockwise. */

@@ -44,3 +44,12 @@ export function findElementOnRay<Element extends PlanElement>(
   );
   return findMinimum(corners, getHitDistance) ?? hit.surface.element;
 }
+
+/** The walls, doors and windows among `elements`, in plan coordinates. */
+export function getPlanSurfaces(
+  elements: readonly PlanElement[],
+): Pick<Surface, "kind" | "segment">[] {
+  return elements.flatMap((element) =>
+    element.type === "corner" ? [] : { kind: element.type, segment: getElementSegment(element) },
+  );
+}

@@ -52,7 +52,7 @@ export function drawFloorWarnings(
   const cones = warnings.map(({ cone }) => createFloorPolygonPath(view, cone, floorHeight));
   const targets = warnings.map(({ target }) => createFloorPolygonPath(view, target, floorHeight));
   return [
-    createPathShape(cones, { fill: "unfavourable", fillOpacity: 0.4 }),
+    createPathShape(cones, { fill: "unfavourable", fillOpacity: 0.16 }),
     ...drawOutlinedLine([...cones, ...targets], "unfavourable", 3.5),
   ];
 }

@@ -78,10 +78,19 @@ export function createLiveScene(
   };
 }
 
-/** The walls, the rays and the mountains' markers. */
+/** The walls and the rays. */
 export function drawLiveScene(
   view: CameraView,
-  { ring: { floorHeight }, surfaces, rays, mountainPoints }: LiveScene,
+  { ring: { floorHeight }, surfaces, rays }: LiveScene,
+): Shape[] {
+  const rayPaths = rays.map((ray) => createFloorLinePath(view, ray, floorHeight));
+  return [...drawOutlinedLine(rayPaths, "brassLight", 1), ...drawSurfaces(view, surfaces)];
+}
+
+/** A lettered disc where the middle of each mountain meets a wall. */
+export function drawMountainMarkers(
+  view: CameraView,
+  { ring: { floorHeight }, mountainPoints }: LiveScene,
   labelLanguage: LabelLanguage,
 ): Shape[] {
   const isChinese = isChineseLabelLanguage(labelLanguage);
@@ -91,11 +100,8 @@ export function drawLiveScene(
     const size = isChinese ? 19 : 11;
     return [{ kind: "text", ...getMountainText(index, labelLanguage), position, size }];
   });
-  const rayPaths = rays.map((ray) => createFloorLinePath(view, ray, floorHeight));
   const markerPaths = labels.map(({ position }) => createCirclePath(position, MARKER_RADIUS));
   return [
-    ...drawOutlinedLine(rayPaths, "brassLight", 1),
-    ...drawSurfaces(view, surfaces),
     createPathShape(markerPaths, { fill: "ringBand", stroke: "brassLight", strokeWidth: 1.5 }),
     ...labels,
   ];

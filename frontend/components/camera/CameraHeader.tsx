@@ -39,15 +39,16 @@ export function CameraHeader({ session, hint, onClose, children }: Readonly<Prop
   const { paddingTop, paddingLeft, paddingRight } = useScreenPadding();
   const trackingHint = useStore(session.store, ({ tracking }) => TRACKING_HINTS[tracking]);
   useAnnouncement(trackingHint ?? hint);
-  const isBandCentred = useWindowDimensions().width > SIZES.readableWidth;
+  const { width } = useWindowDimensions();
+  const isBandCentred = width > SIZES.readableWidth;
   const focusRef = useAutoFocus();
   useBackButton(onClose);
   return (
     <View style={[styles.header, { paddingTop, paddingLeft, paddingRight }]}>
-      {/* Keeps the status bar legible over a pale ceiling. */}
+      {/* Keeps the status bar legible over a pale ceiling, above a side panel too. */}
       <LinearGradient
         colors={[colors.scrim, "transparent"]}
-        style={[styles.scrim, { height: 1.5 * statusBarHeight }]}
+        style={[styles.scrim, { width, height: 1.5 * statusBarHeight }]}
       />
       <View style={styles.row}>
         <IconButton icon="close" label="Close camera" onPress={onClose ?? navigation.goBack} />
@@ -65,7 +66,7 @@ export function CameraHeader({ session, hint, onClose, children }: Readonly<Prop
 
 const useStyles = createThemedStyles((colors) => ({
   header: { alignItems: "center", gap: SPACING.sm, pointerEvents: "box-none" },
-  scrim: { position: "absolute", top: 0, left: 0, right: 0, pointerEvents: "none" },
+  scrim: { position: "absolute", top: 0, left: 0, pointerEvents: "none" },
   row: {
     alignSelf: "stretch",
     flexDirection: "row",

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { AppText } from "../shared/AppText";
 import { Button } from "../shared/Button";
-import { Panel } from "../shared/Panel";
+import { PanelTitle } from "../shared/PanelTitle";
+import { CameraPanel } from "./CameraPanel";
 
 interface Props {
   /** Omitted when it is the sensors that did not start. */
@@ -15,7 +15,7 @@ interface Props {
 export function NoTrackingPanel({ onUseSensors, onBack }: Readonly<Props>): ReactNode {
   const navigation = useNavigation();
   return (
-    <Panel
+    <CameraPanel
       footer={
         onUseSensors ? (
           <Button label="Work from one spot" onPress={onUseSensors} />
@@ -24,14 +24,14 @@ export function NoTrackingPanel({ onUseSensors, onBack }: Readonly<Props>): Reac
         )
       }
     >
-      <AppText role="heading" variant="title">
-        {"Tracking hasn't started"}
-      </AppText>
-      <AppText color="secondary">
-        {onUseSensors
-          ? "Turn on the lights, point at furniture or a rug, and move slowly. Or stand still and aim at the corners instead."
-          : "This device's motion sensors aren't answering. Saved and imported plans work without them."}
-      </AppText>
-    </Panel>
+      <PanelTitle
+        title="Tracking hasn't started"
+        subtitle={
+          onUseSensors
+            ? "Turn on the lights, point at furniture or a rug, and move slowly. Or stand still and aim at the corners instead."
+            : "This device's motion sensors aren't answering. Saved and imported plans work without them."
+        }
+      />
+    </CameraPanel>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useChangeAnnouncement } from "../../hooks/useAnnouncement";
+import { useHasTallSidePanel } from "../../hooks/useHasTallSidePanel";
 import { SPACING } from "../../styles/theme";
 import { AppText } from "../shared/AppText";
 import { usePanelFocusRef } from "../shared/PanelFocusScope";
@@ -23,21 +24,25 @@ export function PanelSummary({
   hint,
   children,
 }: Readonly<Props>): ReactNode {
+  const isPictureAbove = useHasTallSidePanel();
   const focusRef = usePanelFocusRef();
   useChangeAnnouncement(`${title}. ${detail}`);
   return (
-    <Row style={styles.row}>
-      {picture}
-      <View style={styles.text}>
-        <AppText ref={focusRef} role="heading" variant="subtitle">
-          {title}
-        </AppText>
-        <AppText variant="caption" color="secondary">
-          {[detail, hint].filter(Boolean).join("\n")}
-        </AppText>
-      </View>
-      {children}
-    </Row>
+    <>
+      {isPictureAbove && picture}
+      <Row style={styles.row}>
+        {!isPictureAbove && picture}
+        <View style={styles.text}>
+          <AppText ref={focusRef} role="heading" variant="subtitle">
+            {title}
+          </AppText>
+          <AppText variant="caption" color="secondary">
+            {[detail, hint].filter(Boolean).join("\n")}
+          </AppText>
+        </View>
+        {children}
+      </Row>
+    </>
   );
 }
 

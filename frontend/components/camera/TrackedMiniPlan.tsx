@@ -25,7 +25,7 @@ function getPlacement(
 }
 
 /** A small plan that shows where the user stands. It does not need the camera's frame rate. */
-export function TrackedMiniPlan({ session, size = 68, ...content }: Readonly<Props>): ReactNode {
+export function TrackedMiniPlan({ session, size, ...content }: Readonly<Props>): ReactNode {
   const { surfaces } = content;
   const axisDeg = useMemo(
     () => (surfaces.length > 0 ? getDominantAxis(surfaces.map(({ segment }) => segment)) : null),

@@ -1,5 +1,5 @@
-import { getElementSegment } from "@roomrose/core/plan/elementGeometry";
 import type { PlanLayout } from "@roomrose/core/plan/layout";
+import { getPlanSurfaces } from "@roomrose/core/scan/elementSurfaces";
 import type { ReactNode } from "react";
 import { CameraPanel } from "../camera/CameraPanel";
 import { MiniPlan } from "../camera/MiniPlan";
@@ -15,14 +15,10 @@ interface Props {
   onUseCorners?: () => void;
 }
 
-const PLAN_SIZE = 96;
-
 /** The panel that is shown until the saved plan is anchored in the room. */
 export function AnchorPanel({ layout, liveAnchor, onUseCorners }: Readonly<Props>): ReactNode {
   const { wall, leftCorner, markCorner, chooseNextWall } = liveAnchor;
-  const surfaces = layout.elements.flatMap((element) =>
-    element.type === "corner" ? [] : { kind: element.type, segment: getElementSegment(element) },
-  );
+  const surfaces = getPlanSurfaces(layout.elements);
 
   if (onUseCorners) {
     return (
@@ -32,7 +28,7 @@ export function AnchorPanel({ layout, liveAnchor, onUseCorners }: Readonly<Props
         }
       >
         <PanelSummary
-          picture={<MiniPlan size={PLAN_SIZE} surfaces={surfaces} />}
+          picture={<MiniPlan surfaces={surfaces} />}
           title="Finding your place"
           detail="Look slowly round the room until the phone recognises it."
         />
@@ -53,7 +49,6 @@ export function AnchorPanel({ layout, liveAnchor, onUseCorners }: Readonly<Props
       <PanelSummary
         picture={
           <MiniPlan
-            size={PLAN_SIZE}
             surfaces={surfaces}
             selectedWall={wall}
             selectedCorner={wall[leftCorner ? 1 : 0]}

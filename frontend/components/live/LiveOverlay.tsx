@@ -2,7 +2,11 @@ import type { PlanElement } from "@roomrose/core/plan/planSchema";
 import { getElementSurface } from "@roomrose/core/scan/elementSurfaces";
 import { drawSelectedSurface } from "@roomrose/core/scan/overlay/drawSurfaces";
 import { drawFloorWarnings } from "@roomrose/core/scan/overlay/floorWarnings";
-import { drawLiveScene, type LiveScene } from "@roomrose/core/scan/overlay/liveScene";
+import {
+  drawLiveScene,
+  drawMountainMarkers,
+  type LiveScene,
+} from "@roomrose/core/scan/overlay/liveScene";
 import type { ReactNode } from "react";
 import { useSettings } from "../../hooks/useSettings";
 import type { CameraSession } from "../../lib/scanner/cameraSession";
@@ -21,10 +25,11 @@ export function LiveOverlay({ session, scene, selectedElement }: Readonly<Props>
     <CameraOverlay
       session={session}
       getRing={() => scene.ring}
-      drawShapes={(view) => drawLiveScene(view, scene, labelLanguage)}
+      drawShapes={(view) => drawLiveScene(view, scene)}
       drawForeground={(view) => [
         ...drawFloorWarnings(view, scene.warnings, scene.anchor.floorHeight),
         ...(selectedSurface ? drawSelectedSurface(view, selectedSurface) : []),
+        ...drawMountainMarkers(view, scene, labelLanguage),
       ]}
     />
   );

@@ -54,7 +54,7 @@ export function FinishGuidedScan({
     <SaveScanDialog scan={{ ...snapshot, layout }} {...dialogProps}>
       <SwitchRow
         label="Square the corners"
-        detail="Makes near-right angles exact."
+        detail="Corners close to 90° become exact."
         value={shouldSquare}
         onChange={setShouldSquare}
       />

@@ -32,7 +32,7 @@ function getHint({ scan, openingType }: GuidedScanState): string {
     return `Aim at ${scan.pendingSide ? "the other" : "one"} side of the ${openingType}`;
   }
   if (scan.isClosed) return "Mark doors and windows, then finish";
-  if (scan.corners.length === 0) return "Aim at a floor corner and tap it";
+  if (scan.corners.length === 0) return "Tap a corner of the floor";
   return scan.corners.length < 3
     ? "Follow the wall to the next corner"
     : "Tap the next corner, or close the room";

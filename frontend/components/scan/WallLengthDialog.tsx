@@ -4,12 +4,14 @@ import { solveHeightRatio } from "@roomrose/core/scan/standingPose";
 import { formatLength } from "@roomrose/core/units/length";
 import { createLengthField } from "@roomrose/core/units/lengthField";
 import { useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { z } from "zod";
 import { useSettings } from "../../hooks/useSettings";
 import type { CameraSession } from "../../lib/scanner/cameraSession";
+import { SPACING } from "../../styles/theme";
 import { TrackedMiniPlan } from "../camera/TrackedMiniPlan";
-import { Button } from "../shared/Button";
+import { AppText } from "../shared/AppText";
+import { Chip } from "../shared/Chip";
 import { InputDialog } from "../shared/InputDialog";
 import { Row } from "../shared/Row";
 import { MEASUREMENT_INPUT_PROPS } from "../shared/TextField";
@@ -42,31 +44,35 @@ export function WallLengthDialog({
   return (
     <InputDialog
       title="How long is this wall?"
-      message={`The highlighted wall scanned as about ${estimate}. Its real length sets the scale of the plan.`}
-      field={{ ...MEASUREMENT_INPUT_PROPS, label: "Wall length", placeholder: estimate }}
+      illustration={
+        <Row style={styles.illustration}>
+          <TrackedMiniPlan
+            session={session}
+            size={104}
+            surfaces={getGuidedSurfaces(scan, 0)}
+            selectedWall={walls[wallIndex]}
+          />
+          <AppText
+            color="secondary"
+            style={styles.explanation}
+          >{`It scanned as about ${estimate}. Its real length sets the plan's scale.`}</AppText>
+        </Row>
+      }
+      field={{ ...MEASUREMENT_INPUT_PROPS, label: "Wall length" }}
       schema={schema}
       submitLabel="Use this length"
       onSubmit={onSubmit}
       onCancel={onCancel}
     >
-      <Row>
-        <TrackedMiniPlan
-          session={session}
-          size={104}
-          surfaces={getGuidedSurfaces(scan, 0)}
-          selectedWall={walls[wallIndex]}
-        />
-        <View style={styles.choices}>
-          <Button
-            label="Another wall"
-            variant="text"
-            onPress={() => setWallIndex((wallIndex + 1) % walls.length)}
-          />
-          <Button label="Keep the estimate" variant="text" onPress={() => onSubmit(1)} />
-        </View>
+      <Row canWrap>
+        <Chip label="Another wall" onPress={() => setWallIndex((wallIndex + 1) % walls.length)} />
+        <Chip label="Keep the estimate" onPress={() => onSubmit(1)} />
       </Row>
     </InputDialog>
   );
 }
 
-const styles = StyleSheet.create({ choices: { flex: 1 } });
+const styles = StyleSheet.create({
+  illustration: { columnGap: SPACING.md },
+  explanation: { flex: 1 },
+});

@@ -12,6 +12,8 @@ import type { TextFieldProps } from "./TextField";
 interface Props<Value> {
   title: string;
   message?: string;
+  /** Above the field: what it asks about. */
+  illustration?: ReactNode;
   field: TextFieldProps;
   /** Validates the text and converts it to the submitted value. */
   schema: z.ZodType<Value, string>;
@@ -27,6 +29,7 @@ interface Props<Value> {
 export function InputDialog<Value>({
   title,
   message,
+  illustration,
   field,
   schema,
   initialText = "",
@@ -58,6 +61,7 @@ export function InputDialog<Value>({
   );
   return (
     <Dialog title={title} message={message} footer={footer} onClose={onCancel}>
+      {illustration}
       <FormTextField
         control={control}
         name="value"

@@ -3,6 +3,8 @@ import { resolveNorth } from "@roomrose/core/north/declination";
 import { drawWallGuide } from "@roomrose/core/north/drawing/drawWallGuide";
 import { convertNorthToPlan } from "@roomrose/core/north/planAlignment";
 import { getReferenceLines } from "@roomrose/core/north/referenceLines";
+import { isOpening } from "@roomrose/core/plan/elementGeometry";
+import { getPlanSurfaces } from "@roomrose/core/scan/elementSurfaces";
 import { useEffect, type ReactNode } from "react";
 import { useStore } from "zustand";
 import { useDeclination } from "../../../hooks/useDeclination";
@@ -31,8 +33,6 @@ interface Props extends NorthMethodProps {
   onFallBack?: () => void;
 }
 
-const PLAN_SIZE = 88;
-
 const STAGES = {
   searching: {
     hint: "Point at a part of the room you scanned",
@@ -40,7 +40,7 @@ const STAGES = {
     detail: "Look slowly round the room until the phone recognises it.",
   },
   facing: {
-    hint: "Lay the line along the wall's foot",
+    hint: "Line up the wall's foot",
     title: "Face the highlighted wall",
     detail: "Stand back, and turn until the blue line runs along its foot.",
   },
@@ -106,10 +106,11 @@ export function CompassView({
   }
 
   const [{ hint, title, detail }, action] = getStage();
-  const surfaces = getReferenceLines(layout).map(({ segment }) => ({
-    kind: "wall" as const,
-    segment,
-  }));
+  // An untraced picture has no walls, and its reference lines are its edges.
+  const surfaces = [
+    ...getReferenceLines(layout).map(({ segment }) => ({ kind: "wall" as const, segment })),
+    ...getPlanSurfaces(layout.elements.filter(isOpening)),
+  ];
 
   return (
     <CameraScreen
@@ -140,13 +141,7 @@ export function CompassView({
           footer={<ButtonRow buttons={[{ label: "Other ways", onPress: onCancel }, action]} />}
         >
           <PanelSummary
-            picture={
-              <MiniPlan
-                size={PLAN_SIZE}
-                surfaces={surfaces}
-                selectedWall={alignment ? undefined : wall}
-              />
-            }
+            picture={<MiniPlan surfaces={surfaces} selectedWall={alignment ? undefined : wall} />}
             title={title}
             detail={detail}
           />

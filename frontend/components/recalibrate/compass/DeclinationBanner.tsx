@@ -14,7 +14,7 @@ export function DeclinationBanner(): ReactNode {
     <Banner
       tone="warning"
       title={isLocationGranted ? "Couldn't find your location" : "Location is off"}
-      message="The compass needs it for true north. Without it, tap Other ways."
+      message="True north needs it."
     >
       <Button
         label="Settings"
