@@ -1,17 +1,25 @@
 import type { ReactNode } from "react";
+import { RingIllustration } from "../../components/canvas/RingIllustration";
 import { GuideArticle } from "../../components/guide/GuideArticle";
 import { GuideIndex } from "../../components/guide/GuideIndex";
-import { Page } from "../../components/shared/Page";
+import { FigurePage } from "../../components/shared/FigurePage";
 import { ScreenHeader } from "../../components/shared/ScreenHeader";
 import type { ScreenProps } from "../navigation/routes";
+
+/** The header, the title and every topic. */
+const INDEX_HEIGHT = 810;
 
 export function GuideScreen({ route, navigation }: ScreenProps<"Guide">): ReactNode {
   const topicId = route.params?.topic;
   if (topicId === undefined) {
     return (
-      <Page header={<ScreenHeader title="Guide" />}>
+      <FigurePage
+        header={<ScreenHeader title="Guide" />}
+        renderFigure={(size) => <RingIllustration size={size} />}
+        reservedHeight={INDEX_HEIGHT}
+      >
         <GuideIndex onOpenTopic={(topic) => navigation.push("Guide", { topic })} />
-      </Page>
+      </FigurePage>
     );
   }
   return (
@@ -20,6 +28,7 @@ export function GuideScreen({ route, navigation }: ScreenProps<"Guide">): ReactN
       key={topicId}
       topicId={topicId}
       onOpenTopic={(topic) => navigation.setParams({ topic })}
+      onDone={navigation.goBack}
     />
   );
 }

@@ -1,14 +1,22 @@
 import type { ReactNode } from "react";
+import { RingIllustration } from "../../components/canvas/RingIllustration";
 import { AboutSection } from "../../components/settings/AboutSection";
 import { SettingsForm } from "../../components/settings/SettingsForm";
-import { Page } from "../../components/shared/Page";
+import { FigurePage } from "../../components/shared/FigurePage";
 import { ScreenHeader } from "../../components/shared/ScreenHeader";
+
+/** The header and the controls that the ring previews. */
+const RESERVED_HEIGHT = 280;
 
 export function SettingsScreen(): ReactNode {
   return (
-    <Page header={<ScreenHeader title="Scan settings" />}>
+    <FigurePage
+      header={<ScreenHeader title="Scan settings" />}
+      renderFigure={(size) => <RingIllustration size={size} />}
+      reservedHeight={RESERVED_HEIGHT}
+    >
       <SettingsForm />
       <AboutSection />
-    </Page>
+    </FigurePage>
   );
 }

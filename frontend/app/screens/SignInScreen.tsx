@@ -1,7 +1,9 @@
 import { useState, type ReactNode } from "react";
 import { CodeStep } from "../../components/account/CodeStep";
+import { DevicesFigure } from "../../components/account/DevicesFigure";
 import { EmailStep } from "../../components/account/EmailStep";
 import { Button } from "../../components/shared/Button";
+import { FigurePage } from "../../components/shared/FigurePage";
 import { Page } from "../../components/shared/Page";
 import { ScreenHeader } from "../../components/shared/ScreenHeader";
 import { StatusView } from "../../components/shared/StatusView";
@@ -10,6 +12,10 @@ import { useSession } from "../../hooks/useSession";
 import { showToast } from "../../hooks/useToast";
 import type { PendingSignIn } from "../../lib/account/accountManager";
 import type { ScreenProps } from "../navigation/routes";
+
+/** The header, the form down to its field, and a keyboard. */
+const RESERVED_HEIGHT = 690;
+const MAX_FIGURE_SIZE = 400;
 
 export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactNode {
   const { apiUrl } = useServices();
@@ -41,7 +47,11 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactNode {
   }
 
   return (
-    <Page header={<ScreenHeader title="Sign in" detail={`Step ${challenge ? 2 : 1} of 2`} />}>
+    <FigurePage
+      header={<ScreenHeader title="Sign in" detail={`Step ${challenge ? 2 : 1} of 2`} />}
+      renderFigure={(size) => <DevicesFigure size={Math.min(size, MAX_FIGURE_SIZE)} />}
+      reservedHeight={RESERVED_HEIGHT}
+    >
       {challenge === null ? (
         <EmailStep initialEmail={email} onCodeSent={handleCodeSent} onSkip={navigation.goBack} />
       ) : (
@@ -52,6 +62,6 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactNode {
           onSignedIn={handleSignedIn}
         />
       )}
-    </Page>
+    </FigurePage>
   );
 }

@@ -45,7 +45,7 @@ export function AccountActions({ email, onSessionEnded }: Readonly<Props>): Reac
         <ListRow
           icon="account-remove-outline"
           label="Delete account"
-          detail="Erases your address and your backup"
+          detail="Erases your email address and backup"
           onPress={() => setDialog("delete")}
         />
       </View>

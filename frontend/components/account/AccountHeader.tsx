@@ -10,7 +10,7 @@ import { createThemedStyles, RADII, SPACING, useTheme } from "../../styles/theme
 import { AppText } from "../shared/AppText";
 import { Icon } from "../shared/Icon";
 
-const TIER_NAMES = { free: "Free plan", subscriber: "Plus subscriber" } as const;
+const TIER_NAMES = { free: "Free version", subscriber: "Plus subscriber" } as const;
 
 /** Who is signed in, on lacquer. It heads both the drawer and the account screen. */
 export function AccountHeader({ style }: Readonly<{ style: StyleProp<ViewStyle> }>): ReactNode {

@@ -9,10 +9,10 @@ import { FONT_FAMILIES } from "../../styles/typography";
 import { AppText } from "../shared/AppText";
 import { Banner } from "../shared/Banner";
 import { Button } from "../shared/Button";
+import { PageTitle } from "../shared/PageTitle";
 import { Row } from "../shared/Row";
 import { TextField } from "../shared/TextField";
 import { describeCodeError, describeSignInError } from "./describeSignInError";
-import { SignInIntro } from "./SignInIntro";
 
 interface Props {
   signIn: PendingSignIn;
@@ -61,10 +61,10 @@ export function CodeStep({
 
   return (
     <>
-      <SignInIntro title="Check your email">
+      <PageTitle title="Check your email">
         We sent a code to{"\n"}
         <AppText variant="subtitle">{signIn.email}</AppText>
-      </SignInIntro>
+      </PageTitle>
       <TextField
         label={`${CODE_LENGTH}-digit code`}
         error={fieldError}

@@ -10,7 +10,7 @@ import { Dialog } from "../shared/Dialog";
 const WINNER_TEXT = {
   title: "Both versions are kept",
   message:
-    "Two devices changed this space, so this is the newest version and the other is in your list as a copy.",
+    "Two devices changed this space. This is the newest version, and the other is in your list as a copy.",
 };
 const COPY_TEXT = {
   title: "This is a copy",

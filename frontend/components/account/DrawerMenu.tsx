@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { AppNavigation } from "../../app/navigation/routes";
 import { useAutoFocus } from "../../hooks/useAutoFocus";
@@ -10,6 +10,7 @@ import { useTier } from "../../hooks/useTier";
 import { createThemedStyles, RADII, SPACING } from "../../styles/theme";
 import { AppText } from "../shared/AppText";
 import { Button } from "../shared/Button";
+import { FadingScrollView } from "../shared/FadingScrollView";
 import { ListRow } from "../shared/ListRow";
 import { AccountHeader } from "./AccountHeader";
 import { SYNC_STATUS_TEXT } from "./syncStatusText";
@@ -40,13 +41,16 @@ export function DrawerMenu({ onClose }: Readonly<{ onClose: () => void }>): Reac
   );
   return (
     <View role="navigation" style={[styles.menu, { paddingBottom: bottom }]}>
-      <ScrollView bounces={false}>
+      <FadingScrollView bounces={false}>
         <AccountHeader style={{ paddingTop: top + SPACING.xxl, paddingLeft: left + SPACING.xl }} />
         <View style={[styles.body, { marginLeft: left }]}>
           <View style={styles.activeRow}>
             <ListRow ref={focusRef} icon="floor-plan" label="Spaces" onPress={onClose} />
           </View>
           <View style={styles.rows}>
+            {status === "signedOut" && isShortWindow && (
+              <ListRow icon="login" label="Sign in" onPress={() => openScreen("SignIn")} />
+            )}
             {status !== "signedOut" && (
               <ListRow
                 icon="account-circle-outline"
@@ -81,8 +85,7 @@ export function DrawerMenu({ onClose }: Readonly<{ onClose: () => void }>): Reac
             />
           </View>
         </View>
-        {isShortWindow && footer}
-      </ScrollView>
+      </FadingScrollView>
       {!isShortWindow && footer}
     </View>
   );

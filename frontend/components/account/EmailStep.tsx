@@ -9,8 +9,8 @@ import type { PendingSignIn } from "../../lib/account/accountManager";
 import { Banner } from "../shared/Banner";
 import { Button } from "../shared/Button";
 import { FormTextField } from "../shared/FormTextField";
+import { PageTitle } from "../shared/PageTitle";
 import { describeSignInError } from "./describeSignInError";
-import { SignInIntro } from "./SignInIntro";
 
 interface Props {
   initialEmail: string;
@@ -37,9 +37,9 @@ export function EmailStep({ initialEmail, onCodeSent, onSkip }: Readonly<Props>)
 
   return (
     <>
-      <SignInIntro title="Back up your spaces">
+      <PageTitle title="Back up your spaces">
         Keep them safe, and open them on your phone and tablet. Backup is free.
-      </SignInIntro>
+      </PageTitle>
       <FormTextField
         control={control}
         name="email"

@@ -1,10 +1,10 @@
-import { getCyclicItem } from "@roomrose/core/math/cycle";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../styles/theme";
 import { AppText } from "../shared/AppText";
 import { Button } from "../shared/Button";
-import { ArticleLayout } from "./ArticleLayout";
+import { FigurePage } from "../shared/FigurePage";
+import { ScreenHeader } from "../shared/ScreenHeader";
 import { GUIDE_TOPIC_IDS, GUIDE_TOPICS, type GuideTopicId } from "./guideTopics";
 import { MountainBrowser } from "./MountainBrowser";
 import { MountainRing } from "./MountainRing";
@@ -13,15 +13,16 @@ import { TopicFigure } from "./TopicFigure";
 interface Props {
   topicId: GuideTopicId;
   onOpenTopic: (topicId: GuideTopicId) => void;
+  onDone: () => void;
 }
 
-export function GuideArticle({ topicId, onOpenTopic }: Readonly<Props>): ReactNode {
+export function GuideArticle({ topicId, onOpenTopic, onDone }: Readonly<Props>): ReactNode {
   const [mountainIndex, setMountainIndex] = useState(0);
   const mountainProps = { mountainIndex, onSelect: setMountainIndex };
-  const nextTopicId = getCyclicItem(GUIDE_TOPIC_IDS, GUIDE_TOPIC_IDS.indexOf(topicId) + 1);
+  const nextTopicId = GUIDE_TOPIC_IDS.at(GUIDE_TOPIC_IDS.indexOf(topicId) + 1);
   return (
-    <ArticleLayout
-      title={GUIDE_TOPICS[topicId].title}
+    <FigurePage
+      header={<ScreenHeader title={GUIDE_TOPICS[topicId].title} />}
       renderFigure={(size) =>
         topicId === "mountains" ? (
           <MountainRing size={size} {...mountainProps} />
@@ -41,12 +42,16 @@ export function GuideArticle({ topicId, onOpenTopic }: Readonly<Props>): ReactNo
           </AppText>
         </View>
       ))}
-      <Button
-        label={`Next: ${GUIDE_TOPICS[nextTopicId].title}`}
-        variant="secondary"
-        onPress={() => onOpenTopic(nextTopicId)}
-      />
-    </ArticleLayout>
+      {nextTopicId ? (
+        <Button
+          label={`Next: ${GUIDE_TOPICS[nextTopicId].title}`}
+          variant="secondary"
+          onPress={() => onOpenTopic(nextTopicId)}
+        />
+      ) : (
+        <Button label="Done" variant="secondary" onPress={onDone} />
+      )}
+    </FigurePage>
   );
 }
 

@@ -15,7 +15,7 @@ export function GuideIndex({ onOpenTopic }: Readonly<Props>): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.list}>
-      <AppText role="heading" variant="display">
+      <AppText role="heading" variant="display" style={styles.title}>
         Reading a room
       </AppText>
       {GUIDE_TOPIC_IDS.map((topicId) => {
@@ -36,6 +36,7 @@ export function GuideIndex({ onOpenTopic }: Readonly<Props>): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   list: { gap: SPACING.sm },
+  title: { marginBottom: SPACING.xs },
   card: {
     flexDirection: "row",
     alignItems: "center",

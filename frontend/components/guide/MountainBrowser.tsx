@@ -3,6 +3,7 @@ import { getSectorReading } from "@roomrose/core/reading/sectorReading";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useChangeAnnouncement } from "../../hooks/useAnnouncement";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { PointsCard } from "../reading/PointsCard";
 import { ReadingFooter } from "../reading/ReadingFooter";
 import { useIsUnlocked } from "../reading/useIsUnlocked";
@@ -18,6 +19,8 @@ interface Props {
 
 export function MountainBrowser({ mountainIndex, onSelect }: Readonly<Props>): ReactNode {
   const { mountain, bearingText, details } = getSectorReading(mountainIndex);
+  // Large text would otherwise wrap in the middle of the range.
+  const separator = useIsLargeText() ? "\n" : " · ";
   const isUnlocked = useIsUnlocked(mountain);
   useChangeAnnouncement(`${mountain.name}, ${bearingText}. ${details.summary}`);
 
@@ -36,7 +39,7 @@ export function MountainBrowser({ mountainIndex, onSelect }: Readonly<Props>): R
               role="heading"
               variant="title"
               isCentred
-            >{`${mountain.name} · ${bearingText}`}</AppText>
+            >{`${mountain.name}${separator}${bearingText}`}</AppText>
             <AppText variant="caption" color="secondary" isCentred>
               {details.attributesText}
             </AppText>

@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useSettings } from "../../hooks/useSettings";
+import { ShapeFigure } from "../canvas/ShapeFigure";
 import { drawMountainFigure } from "./figureShapes";
-import { ShapeFigure } from "./ShapeFigure";
 
 /** A touch that moves further than this, in points, scrolls the page instead. */
 const TAP_SLOP = 8;

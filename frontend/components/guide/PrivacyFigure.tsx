@@ -1,39 +1,37 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
-import { createThemedStyles, RADII, SPACING } from "../../styles/theme";
+import { StyleSheet, View } from "react-native";
+import { useSettings } from "../../hooks/useSettings";
+import { SPACING } from "../../styles/theme";
+import { FIGURE_SIZE, ShapeFigure } from "../canvas/ShapeFigure";
 import { Badge } from "../shared/Badge";
+import { FontScaleLimit } from "../shared/FontScaleLimit";
 import { Icon } from "../shared/Icon";
+import { drawEmptyRing } from "./figureShapes";
 
-/** A phone that holds the things which never leave it. */
-export function PrivacyFigure(): ReactNode {
-  const styles = useStyles();
+/** The things that never leave the device, enclosed by the ring. */
+export function PrivacyFigure({ size }: Readonly<{ size: number }>): ReactNode {
+  const { labelLanguage } = useSettings();
   return (
-    <View aria-hidden style={styles.phone}>
-      <View style={styles.speaker} />
-      <Icon name="shield-lock" size={72} />
-      <Badge tone="success" icon="map-marker" label="Location" />
-      <Badge tone="success" icon="cake-variant" label="Birth details" />
-      <Badge tone="success" icon="video" label="Camera view" />
+    <View aria-hidden>
+      <ShapeFigure shapes={drawEmptyRing(labelLanguage)} width={size} />
+      <View
+        style={[
+          StyleSheet.absoluteFill,
+          styles.content,
+          { transform: [{ scale: size / FIGURE_SIZE }] },
+        ]}
+      >
+        <FontScaleLimit limit={1}>
+          <Icon name="shield-lock" size={64} />
+          <Badge tone="success" icon="map-marker" label="Location" />
+          <Badge tone="success" icon="cake-variant" label="Birth details" />
+          <Badge tone="success" icon="video" label="Camera view" />
+        </FontScaleLimit>
+      </View>
     </View>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  phone: {
-    alignItems: "center",
-    gap: SPACING.sm,
-    padding: SPACING.md,
-    paddingBottom: SPACING.xxl,
-    borderWidth: 5,
-    borderRadius: 28,
-    borderColor: colors.text,
-    backgroundColor: colors.surface,
-  },
-  speaker: {
-    width: 40,
-    height: 8,
-    marginBottom: SPACING.lg,
-    borderRadius: RADII.round,
-    backgroundColor: colors.text,
-  },
-}));
+const styles = StyleSheet.create({
+  content: { alignItems: "center", justifyContent: "center", gap: SPACING.xs },
+});

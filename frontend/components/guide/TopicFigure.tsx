@@ -6,11 +6,11 @@ import { setRegionOutline } from "@roomrose/core/plan/outline";
 import type { ReactNode } from "react";
 import { useSettings } from "../../hooks/useSettings";
 import { ScenePreview } from "../canvas/ScenePreview";
+import { ShapeFigure } from "../canvas/ShapeFigure";
 import { DIVISIONS_FIGURE_HEIGHT, drawDivisionsFigure, drawNorthFigure } from "./figureShapes";
 import type { GuideTopicId } from "./guideTopics";
 import { PrivacyFigure } from "./PrivacyFigure";
 import { createFacingOverlay, drawExampleLayer, drawWalkOverlay } from "./roomOverlays";
-import { ShapeFigure } from "./ShapeFigure";
 
 const RECTANGLE = [
   { x: 0, y: 0 },
@@ -50,6 +50,7 @@ export function TopicFigure({ topicId, size }: Readonly<Props>): ReactNode {
           shapes={drawDivisionsFigure(labelLanguage)}
           width={size}
           drawingHeight={DIVISIONS_FIGURE_HEIGHT}
+          isFramed
         />
       );
     case "north":
@@ -75,6 +76,6 @@ export function TopicFigure({ topicId, size }: Readonly<Props>): ReactNode {
         />
       );
     case "privacy":
-      return <PrivacyFigure />;
+      return <PrivacyFigure size={size} />;
   }
 }

@@ -5,7 +5,12 @@ import { createRadialPaths, drawRays } from "@roomrose/core/drawing/drawRays";
 import { drawFace, drawRing } from "@roomrose/core/drawing/drawRing";
 import { drawRingLabels } from "@roomrose/core/drawing/drawRingLabels";
 import { drawSelectedSector } from "@roomrose/core/drawing/drawSelection";
-import { createArcPath, createArrowPath, createCirclePath } from "@roomrose/core/drawing/paths";
+import {
+  createArrowPath,
+  createCirclePath,
+  createLinePath,
+  createSectorPath,
+} from "@roomrose/core/drawing/paths";
 import {
   getRingGeometry,
   getRingPoint,
@@ -20,10 +25,9 @@ import {
 import { createViewport } from "@roomrose/core/drawing/viewport";
 import { addPoints, ORIGIN, type Point } from "@roomrose/core/geometry/point";
 import type { LabelLanguage } from "@roomrose/core/settings/settingsSchema";
+import { FIGURE_SIZE } from "../canvas/ShapeFigure";
 
-/** Figures are drawn in a box of this width, and scaled to fit. */
-export const FIGURE_SIZE = 340;
-export const DIVISIONS_FIGURE_HEIGHT = 220;
+export const DIVISIONS_FIGURE_HEIGHT = 226;
 
 const FIGURE_CENTRE = { x: FIGURE_SIZE / 2, y: FIGURE_SIZE / 2 };
 const FACE_RADIUS = 120;
@@ -67,7 +71,7 @@ export function drawMountainFigure(mountainIndex: number, labelLanguage: LabelLa
 /** A close-up of Gui, which has a minor void line on one side and a major one on the other. */
 export function drawDivisionsFigure(labelLanguage: LabelLanguage): Shape[] {
   const { index, startDeg, endDeg } = MOUNTAINS[1];
-  const ring = createRing({ x: FIGURE_CENTRE.x, y: 700 }, 546, -(startDeg + endDeg) / 2);
+  const ring = createRing({ x: FIGURE_CENTRE.x, y: 608 }, 450, -(startDeg + endDeg) / 2);
   const numbers = Array.from({ length: FENJIN_PER_MOUNTAIN }, (_, fenjinIndex) => {
     const { centreDeg, isUsable } = getFenjin(index, fenjinIndex);
     const position = getRingPoint(ring, ring.fenjinBand[1] + 12, centreDeg);
@@ -90,18 +94,28 @@ export function drawDivisionsFigure(labelLanguage: LabelLanguage): Shape[] {
   ];
 }
 
-export function drawNorthFigure(labelLanguage: LabelLanguage): Shape[] {
+export function drawEmptyRing(labelLanguage: LabelLanguage): Shape[] {
   const ring = createRing(FIGURE_CENTRE, FACE_RADIUS, 0);
-  const { centre } = ring;
+  return [drawFace(ring), ...drawRing(ring), ...drawRingLabels(ring, labelLanguage)];
+}
+
+export function drawNorthFigure(labelLanguage: LabelLanguage): Shape[] {
+  const centre = FIGURE_CENTRE;
   const arrowLength = FACE_RADIUS - 6;
+  const leaderOffsets = [
+    { x: 8, y: -46 },
+    { x: 34, y: -18 },
+  ];
   const arrowStyle = { strokeWidth: 3, lineCap: "round" } as const;
   return [
-    drawFace(ring),
-    ...drawRing(ring),
-    ...drawRingLabels(ring, labelLanguage),
-    createPathShape(createArcPath(centre, 52, 0, EXAMPLE_DECLINATION_DEG), {
-      stroke: "secondary",
-      strokeWidth: 2,
+    ...drawEmptyRing(labelLanguage),
+    createPathShape(createSectorPath(centre, [0, 76], [0, EXAMPLE_DECLINATION_DEG]), {
+      fill: "brass",
+      fillOpacity: 0.45,
+    }),
+    createPathShape(createLinePath(leaderOffsets.map((offset) => addPoints(centre, offset))), {
+      stroke: "door",
+      strokeWidth: 1,
     }),
     createPathShape(createArrowPath(centre, arrowLength, EXAMPLE_DECLINATION_DEG), {
       ...arrowStyle,
@@ -114,7 +128,8 @@ export function drawNorthFigure(labelLanguage: LabelLanguage): Shape[] {
     createPathShape(createCirclePath(centre, 5), { fill: "brassDark" }),
     drawCaption("True north", addPoints(centre, { x: -40, y: -74 }), "northMarker"),
     drawCaption("Magnetic", addPoints(centre, { x: 60, y: -68 }), "selection"),
-    drawCaption("Declination", addPoints(centre, { x: 56, y: -42 }), "secondary"),
+    drawCaption("north", addPoints(centre, { x: 48, y: -54 }), "selection"),
+    drawCaption("Declination", addPoints(centre, { x: 68, y: -12 }), "door"),
     drawCaption("true = magnetic + declination", addPoints(centre, { x: 0, y: 36 }), "wall"),
   ];
 }

@@ -41,7 +41,7 @@ export const GUIDE_TOPICS: Record<GuideTopicId, GuideTopic> = {
   },
   divisions: {
     title: "Fine divisions",
-    summary: "The 3° steps, and the void lines between mountains",
+    summary: "The 3° steps and the void lines",
     icon: "ruler",
     sections: [
       [

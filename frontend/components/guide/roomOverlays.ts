@@ -1,9 +1,12 @@
-import { getVectorDirection } from "@roomrose/core/compass/bearing";
+import { getVectorDirection, MOUNTAIN_SPAN_DEG } from "@roomrose/core/compass/bearing";
 import { MOUNTAINS } from "@roomrose/core/compass/mountains";
+import { drawBackedText } from "@roomrose/core/drawing/drawBadge";
+import { drawRing } from "@roomrose/core/drawing/drawRing";
+import { drawRingLabels } from "@roomrose/core/drawing/drawRingLabels";
 import type { Scene, SceneOverlay } from "@roomrose/core/drawing/drawScene";
 import { drawFacingArrow, drawSelectedElement } from "@roomrose/core/drawing/drawSelection";
 import { createCirclePath, createLinePath, createSectorPath } from "@roomrose/core/drawing/paths";
-import { getRingPoint } from "@roomrose/core/drawing/ringGeometry";
+import { createRingSectorPath, getRingPoint } from "@roomrose/core/drawing/ringGeometry";
 import { createPathShape } from "@roomrose/core/drawing/shapes";
 import { toScreenPoint, toScreenPoints } from "@roomrose/core/drawing/viewport";
 import { addPoints, subtractPoints } from "@roomrose/core/geometry/point";
@@ -23,7 +26,7 @@ const WALK_PATH = [
 ];
 
 /** Shows which way the first door of `scene` faces, and where it lies. */
-export function createFacingOverlay({ layout, northAngleDeg }: Scene): SceneOverlay {
+export function createFacingOverlay({ layout, northAngleDeg, labelLanguage }: Scene): SceneOverlay {
   const [door] = getRegionElements(layout.elements, null, "door");
   const position = getElementPosition(door);
   const facing = getVectorDirection(getFacingVector(door), northAngleDeg);
@@ -31,22 +34,34 @@ export function createFacingOverlay({ layout, northAngleDeg }: Scene): SceneOver
   return (ring, { viewport }) => {
     const ray = createLinePath([
       ring.centre,
-      getRingPoint(ring, ring.mountainBand[0], location.bearingDeg),
+      getRingPoint(ring, ring.faceRadius, location.bearingDeg),
     ]);
     const doorPoint = toScreenPoint(position, viewport);
-    return [
-      createPathShape(ray, { stroke: "favourable", strokeWidth: 2, dash: "5 4" }),
-      ...drawSelectedElement(door, viewport),
+    const sector = createRingSectorPath(
+      ring,
+      [0, ring.faceRadius],
+      location.mountainIndex * MOUNTAIN_SPAN_DEG,
+      MOUNTAIN_SPAN_DEG,
+    );
+    const captions = [
       drawCaption(
         `Faces ${MOUNTAINS[facing.mountainIndex].name}`,
-        addPoints(doorPoint, { x: -38, y: 20 }),
+        addPoints(doorPoint, { x: -46, y: 22 }),
         "selection",
       ),
       drawCaption(
         `Lies in ${MOUNTAINS[location.mountainIndex].name}`,
-        addPoints(ring.centre, { x: 50, y: 6 }),
+        addPoints(ring.centre, { x: 40, y: -16 }),
         "favourable",
       ),
+    ];
+    return [
+      ...drawRing(ring, facing.mountainIndex),
+      ...(labelLanguage ? drawRingLabels(ring, labelLanguage) : []),
+      createPathShape(sector, { fill: "favourable", fillOpacity: 0.2 }),
+      createPathShape(ray, { stroke: "favourable", strokeWidth: 2, dash: "5 4" }),
+      ...drawSelectedElement(door, viewport),
+      ...captions.flatMap(drawBackedText),
     ];
   };
 }

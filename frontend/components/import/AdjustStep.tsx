@@ -9,15 +9,16 @@ import { convertBoundsToQuad, UNIT_BOUNDS, type Quad } from "@roomrose/core/imag
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useUncroppedPicture } from "../../hooks/queries/importQueries";
+import { useIsShortWindow } from "../../hooks/useIsShortWindow";
 import type { ImportDraft } from "../../lib/import/importDraft";
 import { describeImportError } from "../../lib/import/importErrors";
 import { ActionButton } from "../shared/ActionButton";
-import { AppText } from "../shared/AppText";
 import { Banner } from "../shared/Banner";
 import { Button } from "../shared/Button";
 import { CanvasScreen, useCanvasScreenLayout } from "../shared/CanvasScreen";
 import { LoadingView } from "../shared/LoadingView";
 import { Panel } from "../shared/Panel";
+import { PanelTitle } from "../shared/PanelTitle";
 import { Row } from "../shared/Row";
 import { CornerCanvas } from "./CornerCanvas";
 import { CornerControls, type CornerEditing } from "./CornerControls";
@@ -39,6 +40,7 @@ export function AdjustStep({
   const [adjustment, setAdjustment] = useState(initialAdjustment);
   const [selectedIndex, setSelectedIndex] = useState(0);
   const [isStraightening, setIsStraightening] = useState(false);
+  const isShortWindow = useIsShortWindow();
   const picture = useUncroppedPicture(draft, adjustment);
 
   function finishStraightening(corners: Quad | null): void {
@@ -72,13 +74,18 @@ export function AdjustStep({
       {picture.isSuccess && <CornerCanvas picture={picture.data} {...editing} />}
       <Panel footer={<Button label="Done" onPress={() => onApply(adjustment)} />}>
         {picture.isError ? (
-          <Banner tone="error" message={describeImportError(picture.error)}>
+          <Banner
+            tone="error"
+            title="Couldn't prepare the picture"
+            message={describeImportError(picture.error)}
+          >
             <Button label="Try again" variant="text" onPress={() => picture.refetch()} />
           </Banner>
         ) : (
-          <AppText color="secondary" isCentred>
-            Drag the corners to crop to your home.
-          </AppText>
+          <PanelTitle
+            title="Crop to your home"
+            subtitle={isShortWindow ? undefined : "Drag the corners, or move them with the arrows."}
+          />
         )}
         <CornerControls stepRatio={0.01} {...editing} />
         <Row canWrap>

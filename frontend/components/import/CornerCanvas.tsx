@@ -19,6 +19,7 @@ import {
 import type { FloorPlan } from "@roomrose/core/plan/planSchema";
 import { useMemo, useRef, type ReactNode } from "react";
 import { useIsShortWindow } from "../../hooks/useIsShortWindow";
+import { useIsWideLayout } from "../../hooks/useIsWideLayout";
 import { createPictureLayout, type PlanPicture } from "../../lib/import/planPicture";
 import { useCanvas } from "../canvas/canvasContext";
 import { DragLayer } from "../canvas/DragLayer";
@@ -44,8 +45,9 @@ export function CornerCanvas({
 }: Readonly<Props>): ReactNode {
   const { plan } = useMemo(() => createPictureLayout(picture), [picture]);
   const dragDisplay = useRef<DragDisplay>(null);
-  // In a taller window there is space for the button below the picture.
+  // Only a tall, narrow window has space for the button below the picture.
   const isShortWindow = useIsShortWindow();
+  const isWide = useIsWideLayout();
   const placement = getImagePlacement(plan);
   if (!placement) return null;
 
@@ -99,7 +101,7 @@ export function CornerCanvas({
     <PlanCanvas
       plan={plan}
       bounds={getCornerViewBounds(mapQuad(corners, toPlan), mapQuad(UNIT_QUAD, toPlan))}
-      avoidsZoomButton={isShortWindow}
+      avoidsZoomButton={isShortWindow || isWide}
       accessibilityLabel="Picture with four corners"
       onTap={selectCornerAt}
       onDragStart={startDrag}

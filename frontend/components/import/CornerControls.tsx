@@ -3,6 +3,7 @@ import type { Quad } from "@roomrose/core/imaging/quad";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Chip } from "../shared/Chip";
+import { FontScaleLimit } from "../shared/FontScaleLimit";
 import { IconButton } from "../shared/IconButton";
 import { Row } from "../shared/Row";
 
@@ -46,11 +47,13 @@ export function CornerControls({
 
   return (
     <Row canWrap style={styles.row}>
-      <Chip
-        label="Next corner"
-        accessibilityLabel={`Next corner. ${CORNER_NAMES[selectedIndex]} is selected`}
-        onPress={() => onSelect((selectedIndex + 1) % corners.length)}
-      />
+      <FontScaleLimit>
+        <Chip
+          label="Next corner"
+          accessibilityLabel={`Next corner. ${CORNER_NAMES[selectedIndex]} is selected`}
+          onPress={() => onSelect((selectedIndex + 1) % corners.length)}
+        />
+      </FontScaleLimit>
       <Row style={styles.arrows}>
         {DIRECTIONS.map(({ name, vector }) => (
           <IconButton

@@ -1,17 +1,25 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { formatBearing } from "@roomrose/core/compass/bearing";
+import { describeRegion } from "@roomrose/core/plan/describeRegion";
 import type { NorthMeasurement } from "@roomrose/core/space/document";
 import { nameSchema } from "@roomrose/core/space/name";
 import { useEffect, type ReactNode } from "react";
 import { useForm } from "react-hook-form";
+import { View } from "react-native";
 import { z } from "zod";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useRuntime } from "../../hooks/useRuntime";
+import { useSettings } from "../../hooks/useSettings";
 import { attachSourcePdf, type ImportDraft } from "../../lib/import/importDraft";
+import { AppText } from "../shared/AppText";
 import { Button } from "../shared/Button";
+import { FigurePage } from "../shared/FigurePage";
 import { FormTextField } from "../shared/FormTextField";
-import { Page } from "../shared/Page";
 import { SaveFailedBanner } from "../shared/SaveFailedBanner";
 import { DraftPreview } from "./DraftPreview";
+
+/** The header, the summary and the form. */
+const RESERVED_HEIGHT = 340;
 
 const formSchema = z.object({ name: nameSchema });
 
@@ -31,6 +39,7 @@ export function NameStep({
   onSaved,
 }: Readonly<Props>): ReactNode {
   const { library, services } = useRuntime();
+  const { unit } = useSettings();
   const { control, handleSubmit, setError, subscribe, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { name: draft.name },
@@ -58,8 +67,21 @@ export function NameStep({
   );
 
   return (
-    <Page header={header}>
-      <DraftPreview layout={draft.layout} northAngleDeg={north.planNorthAngleDeg} />
+    <FigurePage
+      header={header}
+      renderFigure={(size) => (
+        <DraftPreview layout={draft.layout} northAngleDeg={north.planNorthAngleDeg} size={size} />
+      )}
+      reservedHeight={RESERVED_HEIGHT}
+    >
+      <View>
+        <AppText variant="subtitle" isCentred>
+          North at {formatBearing(north.planNorthAngleDeg)}
+        </AppText>
+        <AppText color="secondary" isCentred>
+          {describeRegion(draft.layout, null, unit) || "No outline yet. You can trace it later."}
+        </AppText>
+      </View>
       <FormTextField
         control={control}
         name="name"
@@ -70,6 +92,6 @@ export function NameStep({
       />
       {formState.errors.root && <SaveFailedBanner />}
       <Button label="Save" onPress={submitForm} />
-    </Page>
+    </FigurePage>
   );
 }

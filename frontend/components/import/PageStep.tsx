@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useIsShortWindow } from "../../hooks/useIsShortWindow";
 import { useScreenPadding } from "../../hooks/useScreenPadding";
 import type { PlanSource } from "../../lib/import/loadSource";
 import { SIZES, SPACING } from "../../styles/theme";
@@ -8,6 +9,8 @@ import { Button } from "../shared/Button";
 import { PageCard } from "./PageCard";
 
 const MAX_CARD_WIDTH = 280;
+/** A short document has fewer and larger cards, down to this many to a row. */
+const MIN_ENLARGED_COLUMN_COUNT = 3;
 
 interface Props {
   header: ReactNode;
@@ -19,14 +22,22 @@ export function PageStep({ header, source, onSelect }: Readonly<Props>): ReactNo
   const { width } = useWindowDimensions();
   const padding = useScreenPadding();
   const pageNumbers = Array.from({ length: source.pageCount ?? 0 }, (_, index) => index + 1);
+  const maxColumnCount = useIsShortWindow()
+    ? Infinity
+    : Math.max(pageNumbers.length, MIN_ENLARGED_COLUMN_COUNT);
   return (
     <View style={styles.screen}>
       {header}
       <FlashList
         data={pageNumbers}
         keyExtractor={String}
-        numColumns={Math.ceil(width / MAX_CARD_WIDTH)}
-        contentContainerStyle={{ ...padding, paddingTop: SPACING.md, paddingBottom: 0 }}
+        numColumns={Math.min(Math.ceil(width / MAX_CARD_WIDTH), maxColumnCount)}
+        contentContainerStyle={{
+          paddingTop: SPACING.md,
+          // Each card has a margin of its own.
+          paddingLeft: padding.paddingLeft - SPACING.xs,
+          paddingRight: padding.paddingRight - SPACING.xs,
+        }}
         renderItem={({ item }) => (
           <PageCard source={source} pageNumber={item} onPress={() => onSelect(item)} />
         )}

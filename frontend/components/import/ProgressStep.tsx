@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { ActivityIndicator, View } from "react-native";
 import { Bar } from "react-native-progress";
 import { useReducedMotion } from "react-native-reanimated";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
@@ -38,15 +38,19 @@ export function ProgressStep({
           aria-label={STAGE_LABELS[stage]}
           aria-valuenow={ratio === undefined ? undefined : Math.round(ratio * 100)}
         >
-          <Bar
-            progress={ratio}
-            indeterminate={ratio === undefined && !isMotionReduced}
-            width={null}
-            borderWidth={0}
-            color={colors.action}
-            unfilledColor={colors.border}
-            useNativeDriver
-          />
+          {/* An empty bar that may not move would look frozen. */}
+          {ratio === undefined && isMotionReduced ? (
+            <ActivityIndicator aria-hidden color={colors.action} />
+          ) : (
+            <Bar
+              progress={ratio}
+              indeterminate={ratio === undefined}
+              width={null}
+              borderWidth={0}
+              color={colors.action}
+              unfilledColor={colors.border}
+            />
+          )}
         </View>
         <Button label="Cancel" variant="text" onPress={onCancel} />
       </StatusView>

@@ -12,8 +12,13 @@ import {
 import { SPACING } from "../../styles/theme";
 import { AppText } from "../shared/AppText";
 import { ConfirmDialog } from "../shared/ConfirmDialog";
-import { Page } from "../shared/Page";
+import { FigurePage } from "../shared/FigurePage";
+import { PageTitle } from "../shared/PageTitle";
 import { SourceCard } from "./SourceCard";
+import { TracedSheetFigure } from "./TracedSheetFigure";
+
+/** The header, the title and four cards. */
+const RESERVED_HEIGHT = 700;
 
 interface Props {
   header: ReactNode;
@@ -40,15 +45,14 @@ export function SourceStep({ header, onPick }: Readonly<Props>): ReactNode {
   }
 
   return (
-    <Page header={header}>
-      <View style={styles.introduction}>
-        <AppText role="heading" variant="display">
-          Choose a floor plan
-        </AppText>
-        <AppText variant="lead" color="secondary">
-          A listing, a drawing or your own sketch. Roomrose finds the walls for you.
-        </AppText>
-      </View>
+    <FigurePage
+      header={header}
+      renderFigure={(size) => <TracedSheetFigure size={size} />}
+      reservedHeight={RESERVED_HEIGHT}
+    >
+      <PageTitle title="Choose a floor plan">
+        A listing, a drawing or your own sketch. Roomrose finds the walls for you.
+      </PageTitle>
       <View style={styles.cards}>
         <SourceCard
           icon="image-outline"
@@ -89,11 +93,10 @@ export function SourceStep({ header, onPick }: Readonly<Props>): ReactNode {
           onCancel={() => setIsCameraRefused(false)}
         />
       )}
-    </Page>
+    </FigurePage>
   );
 }
 
 const styles = StyleSheet.create({
-  introduction: { gap: SPACING.xs },
-  cards: { gap: SPACING.md, marginTop: SPACING.sm },
+  cards: { gap: SPACING.md },
 });

@@ -2,8 +2,7 @@ import { moveQuadCorner } from "@roomrose/core/imaging/adjustment";
 import { convertBoundsToQuad, type Quad } from "@roomrose/core/imaging/quad";
 import { useState, type ReactNode } from "react";
 import type { ImportDraft } from "../../lib/import/importDraft";
-import { AppText } from "../shared/AppText";
-import { Banner } from "../shared/Banner";
+import { PanelHeading } from "../editor/PanelHeading";
 import { ButtonRow } from "../shared/ButtonRow";
 import { CanvasScreen } from "../shared/CanvasScreen";
 import { Panel } from "../shared/Panel";
@@ -50,16 +49,15 @@ export function StraightenStep({
         }
       >
         {draft.slantCorners ? (
-          <Banner
-            tone="warning"
-            icon="perspective-less"
+          <PanelHeading
             title="This picture looks slanted"
-            message="That skews the bearings. The corners are placed to square it up."
+            hint="That skews the bearings. The corners are placed to square it up."
           />
         ) : (
-          <AppText color="secondary" isCentred>
-            Put the corners on something rectangular, such as the sheet or its frame.
-          </AppText>
+          <PanelHeading
+            title="Mark a rectangle"
+            hint="Put the corners on something rectangular, such as the sheet or its frame."
+          />
         )}
         <CornerControls stepRatio={0.0025} {...editing} />
       </Panel>

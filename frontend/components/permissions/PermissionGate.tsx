@@ -44,31 +44,33 @@ export function PermissionGate({
   );
 
   function renderPrompt(): ReactNode {
-    if (!statuses) return <LoadingView label="Checking permissions" />;
+    const header = <ScreenHeader title="Permissions" onBack={onBack} />;
+    const renderPage = (content: ReactNode): ReactNode => <Page header={header}>{content}</Page>;
+    if (!statuses) return renderPage(<LoadingView label="Checking permissions" />);
     const { camera, location } = statuses;
     if (camera === "denied" || camera === "blocked") {
-      return (
+      return renderPage(
         <CameraRefused
           canAskAgain={camera === "denied"}
           alternative={alternative}
           onAnswered={() => refetch()}
-        />
+        />,
       );
     }
     if (camera === "undetermined" || location === "undetermined") {
-      return <PermissionRequest statuses={statuses} onAnswered={() => refetch()} />;
+      return <PermissionRequest header={header} statuses={statuses} onAnswered={() => refetch()} />;
     }
     if (!isLocationGranted && overrideDeg !== null && isOverrideConfirmed === null) {
-      return <OverrideConfirmation overrideDeg={overrideDeg} onAnswer={setIsOverrideConfirmed} />;
+      return renderPage(
+        <OverrideConfirmation overrideDeg={overrideDeg} onAnswer={setIsOverrideConfirmed} />,
+      );
     }
     return null;
   }
 
   if (!isOpen) {
     const prompt = renderPrompt();
-    if (prompt) {
-      return <Page header={<ScreenHeader title="Permissions" onBack={onBack} />}>{prompt}</Page>;
-    }
+    if (prompt) return prompt;
     setIsOpen(true);
   }
   return <DeclinationContext value={deviceDeclination ?? override}>{children}</DeclinationContext>;

@@ -1,25 +1,24 @@
 import type { ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
 import type { PermissionStatuses } from "../../hooks/queries/compassQueries";
 import { useServices } from "../../hooks/useRuntime";
 import { RingIllustration } from "../canvas/RingIllustration";
 import { Badge } from "../shared/Badge";
 import { Button } from "../shared/Button";
+import { FigurePage } from "../shared/FigurePage";
 import { IconCard } from "../shared/IconCard";
-import { StatusView } from "../shared/StatusView";
+import { PageTitle } from "../shared/PageTitle";
 
-const ILLUSTRATION_SIZE = 190;
-/** In a shorter window the illustration would push the button off the screen. */
-const MIN_ILLUSTRATED_HEIGHT = 780;
+/** The header, the title, two cards and the button. */
+const RESERVED_HEIGHT = 560;
 
 interface Props {
+  header: ReactNode;
   statuses: PermissionStatuses;
   onAnswered: () => Promise<unknown>;
 }
 
-export function PermissionRequest({ statuses, onAnswered }: Readonly<Props>): ReactNode {
+export function PermissionRequest({ header, statuses, onAnswered }: Readonly<Props>): ReactNode {
   const { permissions } = useServices();
-  const { height } = useWindowDimensions();
   const allowedBadge = <Badge label="Allowed" icon="check" tone="success" />;
 
   async function requestPermissions(): Promise<void> {
@@ -31,13 +30,13 @@ export function PermissionRequest({ statuses, onAnswered }: Readonly<Props>): Re
   }
 
   return (
-    <StatusView
-      illustration={
-        height >= MIN_ILLUSTRATED_HEIGHT && <RingIllustration size={ILLUSTRATION_SIZE} />
-      }
-      title="Before you start"
-      message="Roomrose asks for two things."
+    <FigurePage
+      header={header}
+      renderFigure={(size) => <RingIllustration size={size} />}
+      reservedHeight={RESERVED_HEIGHT}
+      footer={<Button label="Continue" onPress={requestPermissions} />}
     >
+      <PageTitle title="Before you start">Roomrose asks for two things.</PageTitle>
       <IconCard
         icon="camera-outline"
         title="Camera"
@@ -50,7 +49,6 @@ export function PermissionRequest({ statuses, onAnswered }: Readonly<Props>): Re
         message="Turns magnetic north into true north. It is never uploaded."
         badge={statuses.location === "granted" && allowedBadge}
       />
-      <Button label="Continue" onPress={requestPermissions} />
-    </StatusView>
+    </FigurePage>
   );
 }

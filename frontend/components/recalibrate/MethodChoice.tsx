@@ -5,24 +5,23 @@ import {
 import type { NorthMeasurement } from "@roomrose/core/space/document";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useScene } from "../../hooks/useScene";
 import { formatRelativeTime } from "../../lib/formatRelativeTime";
 import { SPACING } from "../../styles/theme";
 import { ScenePreview } from "../canvas/ScenePreview";
 import { NorthSourceBadge } from "../plan/NorthSourceBadge";
 import { AppText } from "../shared/AppText";
+import { FigurePage } from "../shared/FigurePage";
 import { IconCard } from "../shared/IconCard";
-import { Page } from "../shared/Page";
 import { ScreenHeader } from "../shared/ScreenHeader";
 import { DeclinationCard } from "./DeclinationCard";
 import { OnSiteCards, type OnSiteMethod } from "./OnSiteCards";
 
 export type RecalibrationMethod = OnSiteMethod | "manual";
 
-const PREVIEW_HEIGHT_RATIO = 0.3;
-/** In a shorter window the preview would push the methods off the screen. */
-const MIN_PREVIEW_WINDOW_HEIGHT = 700;
+/** The header, the summary and three cards. */
+const RESERVED_HEIGHT = 600;
 
 interface Props {
   document: SpaceDocument;
@@ -33,7 +32,6 @@ interface Props {
 export function MethodChoice({ document, onSelect, onMeasured }: Readonly<Props>): ReactNode {
   const { compassMark } = document;
   const scene = useScene(document, null);
-  const { height } = useWindowDimensions();
   const isMagnetic = compassMark.source === "magnetic";
   const manualCard = (
     <IconCard
@@ -45,16 +43,17 @@ export function MethodChoice({ document, onSelect, onMeasured }: Readonly<Props>
   );
 
   return (
-    <Page header={<ScreenHeader title="Recalibrate" />}>
+    <FigurePage
+      header={<ScreenHeader title="Recalibrate" />}
+      renderFigure={(size) => <ScenePreview scene={scene} size={size} />}
+      reservedHeight={RESERVED_HEIGHT}
+    >
       <View style={styles.summary}>
-        {height >= MIN_PREVIEW_WINDOW_HEIGHT && (
-          <ScenePreview scene={scene} size={Math.round(height * PREVIEW_HEIGHT_RATIO)} />
-        )}
         <NorthSourceBadge north={compassMark} />
         <AppText color="secondary" isCentred>
           {isMagnetic
             ? "Readings need true north. Choose a way to set it."
-            : `Last set ${formatRelativeTime(new Date(compassMark.capturedAt), new Date())}. Nothing changes until you confirm.`}
+            : `Last set ${formatRelativeTime(new Date(compassMark.capturedAt), new Date())}.\nNothing changes until you confirm.`}
         </AppText>
       </View>
       {isMeasuredMagneticMark(compassMark) && (
@@ -68,7 +67,7 @@ export function MethodChoice({ document, onSelect, onMeasured }: Readonly<Props>
       {isMagnetic && manualCard}
       <OnSiteCards onSelect={onSelect} />
       {!isMagnetic && manualCard}
-    </Page>
+    </FigurePage>
   );
 }
 

@@ -1,11 +1,15 @@
 import { useState, type ReactNode } from "react";
+import { TopicFigure } from "../guide/TopicFigure";
 import type { NorthMethodProps } from "../northEditor/northMethod";
-import { Page } from "../shared/Page";
+import { FigurePage } from "../shared/FigurePage";
+import { PageTitle } from "../shared/PageTitle";
 import { ScreenHeader } from "../shared/ScreenHeader";
-import { StatusView } from "../shared/StatusView";
 import { CompassNorth } from "./compass/CompassNorth";
 import { OnSiteCards, type OnSiteMethod } from "./OnSiteCards";
 import { SunNorth } from "./sun/SunNorth";
+
+/** The header, the title and two cards. */
+const RESERVED_HEIGHT = 520;
 
 /** Measures north for a plan while the user stands in the home that it shows. */
 export function OnSiteNorth({
@@ -19,14 +23,13 @@ export function OnSiteNorth({
   if (method === "compass") return <CompassNorth {...methodProps} />;
   if (method === "sun") return <SunNorth {...methodProps} />;
   return (
-    <Page header={<ScreenHeader title="On site" onBack={onCancel} />}>
-      <StatusView
-        icon="home-map-marker"
-        title="Measure north"
-        message="Stand in the home that this plan shows."
-      >
-        <OnSiteCards onSelect={setMethod} />
-      </StatusView>
-    </Page>
+    <FigurePage
+      header={<ScreenHeader title="On site" onBack={onCancel} />}
+      renderFigure={(size) => <TopicFigure topicId="scanning" size={size} />}
+      reservedHeight={RESERVED_HEIGHT}
+    >
+      <PageTitle title="Measure north">Stand in the home that this plan shows.</PageTitle>
+      <OnSiteCards onSelect={setMethod} />
+    </FigurePage>
   );
 }

@@ -1,16 +1,11 @@
 import type { LabelLanguage, LengthUnit } from "@roomrose/core/settings/settingsSchema";
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { SPACING } from "../../styles/theme";
-import { RingIllustration } from "../canvas/RingIllustration";
 import { AppText } from "../shared/AppText";
 import { Section } from "../shared/Section";
 import { SegmentedControl, type SegmentOption } from "../shared/SegmentedControl";
 import { SwitchRow } from "../shared/SwitchRow";
 import { DeclinationSetting } from "./DeclinationSetting";
 import { useSettingsFields } from "./useSettingsFields";
-
-const MAX_PREVIEW_SIZE = 280;
 
 const LANGUAGE_OPTIONS: SegmentOption<LabelLanguage>[] = [
   { value: "traditional", label: "Traditional" },
@@ -35,15 +30,10 @@ const UNIT_OPTIONS: SegmentOption<LengthUnit>[] = [
 /** Each change applies and is saved at once. */
 export function SettingsForm(): ReactNode {
   const fields = useSettingsFields();
-  const { width, height } = useWindowDimensions();
-  const previewSize = Math.min(MAX_PREVIEW_SIZE, width - SPACING.lg * 4, height * 0.38);
 
   return (
     <>
       <Section variant="card" title="Sector labels">
-        <View style={styles.preview}>
-          <RingIllustration size={previewSize} />
-        </View>
         <SegmentedControl
           label="Sector labels"
           options={LANGUAGE_OPTIONS}
@@ -61,7 +51,7 @@ export function SettingsForm(): ReactNode {
       <Section variant="card" title="Unit">
         <SegmentedControl label="Unit" options={UNIT_OPTIONS} {...fields.unit} />
       </Section>
-      <Section variant="card">
+      <Section variant="card" title="Compass">
         <SwitchRow
           label="Drift auto-repair"
           detail="Realigns the ring when tracking slips, and restarts a frozen camera."
@@ -75,5 +65,3 @@ export function SettingsForm(): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({ preview: { alignItems: "center" } });

@@ -4,7 +4,9 @@ import { StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
 import { RADII, useTheme } from "../../styles/theme";
 import { ShapeList } from "../canvas/ShapeList";
-import { FIGURE_SIZE } from "./figureShapes";
+
+/** Figures are drawn in a box of this width, and scaled to fit. */
+export const FIGURE_SIZE = 340;
 
 interface Props {
   shapes: readonly Shape[];
@@ -12,16 +14,19 @@ interface Props {
   width: number;
   /** The height of the box that `shapes` are drawn in. */
   drawingHeight?: number;
+  /** Fills the box, for shapes that it crops. */
+  isFramed?: boolean;
 }
 
 export function ShapeFigure({
   shapes,
   width,
   drawingHeight = FIGURE_SIZE,
+  isFramed = false,
 }: Readonly<Props>): ReactNode {
-  const { palette } = useTheme();
+  const { colors, palette } = useTheme();
   return (
-    <View aria-hidden style={styles.figure}>
+    <View aria-hidden style={[styles.figure, isFramed && { backgroundColor: colors.chip }]}>
       <Svg
         width={width}
         height={(width * drawingHeight) / FIGURE_SIZE}
