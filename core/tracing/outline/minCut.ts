@@ -36,18 +36,20 @@ function createNetwork({ width, height, gains, borderCosts }: CutProblem): FlowN
   return { offsets, capacities, excesses, labels: new Int32Array(gains.length) };
 }
 
-/** Sets exact labels by breadth-first search, and returns the reachable cells, nearest first. */
+/** Sets exact labels by breadth-first search, and returns the cells whose excess can still drain. */
 function relabelAll(
   { offsets, capacities, excesses, labels }: FlowNetwork,
   queue: Int32Array,
-): Int32Array {
+): number[] {
   let count = 0;
   for (let cell = 0; cell < labels.length; cell++) {
     labels[cell] = excesses[cell] < 0 ? 0 : UNREACHABLE;
     if (excesses[cell] < 0) queue[count++] = cell;
   }
+  const activeCells: number[] = [];
   for (let head = 0; head < count; head++) {
     const cell = queue[head];
+    if (excesses[cell] > 0) activeCells.push(cell);
     for (let side = 0; side < 4; side++) {
       const neighbour = cell + offsets[side];
       if (neighbour < 0 || neighbour >= labels.length) continue;
@@ -57,37 +59,48 @@ function relabelAll(
       queue[count++] = neighbour;
     }
   }
-  return queue.subarray(0, count);
+  return activeCells.reverse();
 }
 
-/** Pushes flow towards the sink, farthest cells first. Returns false when none could move. */
-function pushAll(
+/** Pushes a cell's excess to its lower neighbours, and raises its label if some is left. */
+function dischargeCell(
   { offsets, capacities, excesses, labels }: FlowNetwork,
-  cells: Int32Array,
-): boolean {
-  let hasPushed = false;
-  for (let index = cells.length - 1; index >= 0; index--) {
-    const cell = cells[index];
-    for (let side = 0; side < 4 && excesses[cell] > 0; side++) {
-      const neighbour = cell + offsets[side];
-      if (labels[neighbour] >= labels[cell]) continue;
-      const flow = Math.min(excesses[cell], capacities[4 * cell + side]);
-      capacities[4 * cell + side] -= flow;
-      capacities[4 * neighbour + (side ^ 1)] += flow;
-      excesses[cell] -= flow;
-      excesses[neighbour] += flow;
-      hasPushed = true;
+  cell: number,
+  activeCells: number[],
+): void {
+  let lowestLabel = UNREACHABLE;
+  for (let side = 0; side < 4; side++) {
+    if (capacities[4 * cell + side] === 0) continue;
+    const neighbour = cell + offsets[side];
+    if (labels[neighbour] >= labels[cell]) {
+      lowestLabel = Math.min(lowestLabel, labels[neighbour]);
+      continue;
     }
+    const flow = Math.min(excesses[cell], capacities[4 * cell + side]);
+    capacities[4 * cell + side] -= flow;
+    capacities[4 * neighbour + (side ^ 1)] += flow;
+    if (excesses[neighbour] <= 0 && excesses[neighbour] + flow > 0) activeCells.push(neighbour);
+    excesses[neighbour] += flow;
+    excesses[cell] -= flow;
+    if (excesses[cell] === 0) return;
   }
-  return hasPushed;
+  labels[cell] = Math.min(UNREACHABLE, lowestLabel + 1);
+  if (lowestLabel !== UNREACHABLE) activeCells.push(cell);
 }
 
 /** The region with the greatest total gain less border cost: a minimum cut, by push-relabel. */
 export function findBestRegion(problem: CutProblem): Mask {
   const network = createNetwork(problem);
   const queue = new Int32Array(problem.gains.length);
-  let hasPushed = true;
-  while (hasPushed) hasPushed = pushAll(network, relabelAll(network, queue));
+  // Labels raised one by one lag behind the true distances, so they are recomputed this often.
+  const maxDischargeCount = problem.gains.length;
+  let activeCells = relabelAll(network, queue);
+  while (activeCells.length > 0) {
+    for (let index = 0; index < Math.min(activeCells.length, maxDischargeCount); index++) {
+      dischargeCell(network, activeCells[index], activeCells);
+    }
+    activeCells = relabelAll(network, queue);
+  }
   const region = createRaster(problem);
   network.labels.forEach((label, cell) => (region.data[cell] = Number(label === UNREACHABLE)));
   return thresholdRaster(region, 1);
