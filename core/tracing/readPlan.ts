@@ -1,4 +1,5 @@
-import { findBuilding, type Building } from "./outline/building";
+import { findBuilding } from "./outline/findBuilding";
+import { refineBuilding, type Home } from "./outline/home";
 import { createFrame, resampleInk, scaleFrame, toPicturePoint, type Frame } from "./picture/frame";
 import { toGreyscale } from "./picture/greyscale";
 import { extractInk } from "./picture/ink";
@@ -18,13 +19,13 @@ const MIN_BUILDING_SHARE = 0.75;
 export interface FramedPlan {
   readonly frame: Frame;
   readonly drawing: Drawing;
-  readonly building: Building;
+  readonly building: Home;
 }
 
 function readFrame(ink: Raster, frame: Frame): FramedPlan | null {
   const drawing = createDrawing(resampleInk(ink, frame), Math.max(1, 1 / frame.pixelSize));
   const building = findBuilding(drawing);
-  return building && { frame, drawing, building };
+  return building && { frame, drawing, building: refineBuilding(building, drawing.ink) };
 }
 
 /** A frame around the outline and any long walls beyond it, such as those of another storey. */

@@ -1,9 +1,10 @@
 import fc from "fast-check";
 import { rotatePoint } from "../geometry/angle";
-import { getDistance, scalePoint, type Point } from "../geometry/point";
-import { getPolygonEdges, isSimplePolygon, type Polygon } from "../geometry/polygon";
+import { scalePoint, type Point } from "../geometry/point";
+import { getPolygonEdges, isSimplePolygon } from "../geometry/polygon";
 import { getDistanceToSegment, getSegmentMidpoint } from "../geometry/segment";
 import { drawPicture, recolourPicture, type Colour } from "./testing/drawPicture";
+import { getCornerError } from "./testing/cornerError";
 import {
   analyzeStrokes,
   createFlat,
@@ -21,15 +22,10 @@ import {
   parseSegment,
   transformStrokes,
 } from "./testing/planStrokes";
-import { analyzePicture, getWallLines, traceOutline, type PlanAnalysis } from "./tracer";
+import { analyzePicture, getWallLines, traceOutline } from "./tracer";
 
-function expectCorners(analysis: PlanAnalysis, expected: Polygon, maxError = 2) {
-  const { polygon } = traceOutline(analysis);
-  expect(polygon).toHaveLength(expected.length);
-  for (const corner of expected) {
-    const error = Math.min(...polygon!.map((point) => getDistance(point, corner)));
-    expect(error).toBeLessThan(maxError);
-  }
+function expectCorners(analysis, expected, maxError = 2) {
+  expect(getCornerError(analysis, expected)).toBeLessThan(maxError);
 }
 
 describe("traceOutline", () => {
@@ -84,6 +80,7 @@ describe("traceOutline", () => {
 
   test.each([
     ["hollow walls", createFlat(fillWalls(createFlatWalls(), 255))],
+    ["thick hollow walls", fillWalls(createWalls(FLAT.outline, 20), 255)],
     ["grey walls with black faces", createFlat(fillWalls(createFlatWalls(), 170))],
     ["pale grey walls", createFlat(createWalls(FLAT.outline, WALL_THICKNESS, 180))],
     ["walls drawn as single lines", createWalls(FLAT.outline, 1.5)],
@@ -155,7 +152,11 @@ describe("traceOutline", () => {
     [4096, 1],
   ])("finds nothing in a blank picture of %i by %i pixels", (width, height) => {
     const analysis = analyzePicture(drawPicture({ width, height }, []));
-    expect(traceOutline(analysis)).toEqual({ polygon: null, isConfident: false });
+    expect(traceOutline(analysis)).toEqual({
+      polygon: null,
+      balconyOutlines: null,
+      isConfident: false,
+    });
   });
 
   test("gives a simple polygon or none for any scribble", () => {

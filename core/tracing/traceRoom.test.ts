@@ -110,6 +110,12 @@ describe("traceRoom", () => {
     );
   });
 
+  test("includes a nook behind a screen wall", () => {
+    const screen = { segment: parseSegment("126,222 275,222"), width: 4 };
+    const room = traceRoom(analyzeStrokes([...createFlat(), screen]), WEST_TAP);
+    expect(getIntersectionOverUnion(room, FLAT.westRoom)).toBeGreaterThan(0.97);
+  });
+
   test("traces a balcony that only a line encloses", () => {
     const balcony = parsePoints("400,400 600,400 600,550 400,550");
     const analysis = analyzeStrokes([...createWalls(balcony, 0.6), ...createFlat()]);

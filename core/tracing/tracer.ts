@@ -1,7 +1,8 @@
 import type { Point } from "../geometry/point";
 import type { Polygon } from "../geometry/polygon";
 import { getSegmentLength, type Segment } from "../geometry/segment";
-import { createOpeningLayers, findOpenings, type OpeningLayers } from "./openings";
+import { findOpenings } from "./openings/findOpenings";
+import { createOpeningLayers, type OpeningLayers } from "./openings/openingLayers";
 import { toFramePoint, toPicturePoint, type Frame } from "./picture/frame";
 import type { Mask } from "./raster/mask";
 import { readPlan, type FramedPlan } from "./readPlan";
@@ -34,6 +35,10 @@ function toPictureSegment(frame: Frame, [start, end]: Segment): Segment {
   return [toPicturePoint(frame, start), toPicturePoint(frame, end)];
 }
 
+function toPicturePolygon(frame: Frame, polygon: Polygon): Polygon {
+  return polygon.map((point) => toPicturePoint(frame, point));
+}
+
 export function analyzePicture(picture: RgbaPicture): PlanAnalysis {
   const plan = readPlan(picture);
   if (!plan) return { plan: null };
@@ -46,9 +51,16 @@ export function analyzePicture(picture: RgbaPicture): PlanAnalysis {
 }
 
 export function traceOutline({ plan }: PlanAnalysis): TracedOutline {
-  if (!plan) return { polygon: null, isConfident: false };
-  const { outline, isConfident } = plan.building;
-  return { polygon: outline.map((point) => toPicturePoint(plan.frame, point)), isConfident };
+  if (!plan) return { polygon: null, balconyOutlines: null, isConfident: false };
+  const { outline, balconyOutlines, isConfident } = plan.building;
+  return {
+    polygon: toPicturePolygon(plan.frame, outline),
+    balconyOutlines: balconyOutlines && {
+      included: toPicturePolygon(plan.frame, balconyOutlines.included),
+      excluded: toPicturePolygon(plan.frame, balconyOutlines.excluded),
+    },
+    isConfident,
+  };
 }
 
 /** The faces of the detected walls, for snapping hand-placed corners. */
@@ -63,7 +75,7 @@ export function getWallLines({ plan }: PlanAnalysis): Segment[] {
 export function traceRoom({ plan }: PlanAnalysis, tap: Point): Polygon | null {
   if (!plan) return null;
   const room = findRoom(plan.building, plan.getFloorAreas(), toFramePoint(plan.frame, tap));
-  return room && room.map((point) => toPicturePoint(plan.frame, point));
+  return room && toPicturePolygon(plan.frame, room);
 }
 
 /** Doors and windows at the gaps in the walls along `polygon`, which is an outline or a room. */

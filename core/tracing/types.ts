@@ -8,10 +8,18 @@ export interface RgbaPicture {
   readonly height: number;
 }
 
+/** Schools differ on whether a balcony counts towards a home's centre. */
+export interface BalconyOutlines {
+  readonly included: Polygon;
+  readonly excluded: Polygon;
+}
+
 /** Like every tracing result, this is plain JSON in the picture's pixels, with +y down. */
 export interface TracedOutline {
   /** A simple polygon along the outer faces of the walls, or null when no walls enclose an area. */
   readonly polygon: Polygon | null;
+  /** Null when no balcony projects from the walls. Otherwise `polygon` is one of the two. */
+  readonly balconyOutlines: BalconyOutlines | null;
   /** False when the user should check `polygon` before accepting it. */
   readonly isConfident: boolean;
 }

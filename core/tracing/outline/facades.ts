@@ -2,11 +2,13 @@ import { getCrossProduct, subtractPoints } from "../../geometry/point";
 import { copyMask, type Mask } from "../raster/mask";
 import { drawSegment } from "../raster/sampling";
 import { movePoint } from "../vectors";
-import { findGaps, type WallSpan } from "../walls/gaps";
+import { findGaps, type Gap, type WallSpan } from "../walls/gaps";
 import { findSymbols, getLineCoverage } from "../walls/symbols";
 import { findTips, type WallMask, type WallTip } from "../walls/tips";
 
 const MIN_THICKNESS_SHARE = 0.6;
+/** The leaves of a sliding door are offset, so each runs along only part of it. */
+const FRONT = { maxEmptyDoorWidths: 3, minLineCoverage: 0.45 };
 const CORNER_WINDOW = { minSine: 0.9, maxLength: 300, minLineCoverage: 0.9 };
 
 function extendWall({ point, direction, width }: WallTip, length: number): WallSpan {
@@ -29,12 +31,15 @@ function findCornerWindow(a: WallTip, b: WallTip, symbols: Mask): WallSpan[] {
 }
 
 /** Fills the openings that only outer walls have: glazed fronts of any width, and corner windows. */
-export function closeFacades(mask: WallMask, lines: Mask): Mask {
+export function closeFacades(mask: WallMask, lines: Mask, doorWidth: number): Mask {
   const isOuterWall = ({ width }: WallTip): boolean => width > MIN_THICKNESS_SHARE * mask.thickness;
   const tips = findTips(mask).filter(isOuterWall);
   const symbols = findSymbols(lines, mask.walls);
+  const isFront = (gap: Gap): boolean =>
+    gap.length <= FRONT.maxEmptyDoorWidths * doorWidth ||
+    getLineCoverage(symbols, gap) >= FRONT.minLineCoverage;
   const spans = [
-    ...findGaps(mask, tips).filter(({ far }) => isOuterWall(far)),
+    ...findGaps(mask, tips).filter((gap) => isOuterWall(gap.far) && isFront(gap)),
     ...tips.flatMap((a) => tips.flatMap((b) => findCornerWindow(a, b, symbols))),
   ];
   const closedWalls = copyMask(mask.walls);

@@ -1,7 +1,12 @@
 import { fillHoles, keepLargestComponent, keepLongComponents } from "../raster/components";
-import { intersectMasks, isPixelSet, uniteMasks, type Mask } from "../raster/mask";
-import { closeMask, dilateMask, erodeMask, openMask } from "../raster/morphology";
-import { MIN_WALL_EXTENT, type WallLayers } from "../walls/wallLayers";
+import { intersectMasks, isPixelSet, subtractMasks, uniteMasks, type Mask } from "../raster/mask";
+import { closeMask, dilateMask, erodeMask, getBorder, openMask } from "../raster/morphology";
+import {
+  findLineBands,
+  LONG_WALL_EXTENT,
+  MIN_WALL_EXTENT,
+  type WallLayers,
+} from "../walls/wallLayers";
 import { CELL_SIZE, countWalledDirections, toCells, toPixels } from "./cells";
 import { findBestRegion, type CutProblem } from "./minCut";
 
@@ -20,6 +25,8 @@ const FLOOR_GAINS = {
 };
 /** Narrower parts of the footprint are garden walls and fins, not rooms. */
 const MIN_PART_WIDTH = { min: 24, perThickness: 1.5 };
+/** Broader bands of lines are decking, tiles and plants. */
+const MIN_TEXTURE_WIDTH_PER_THICKNESS = 1.6;
 
 function createProblem(layers: WallLayers, closedWalls: Mask, minBorderCost: number): CutProblem {
   const mainWalls = toCells(layers.mainWalls);
@@ -57,14 +64,32 @@ function createProblem(layers: WallLayers, closedWalls: Mask, minBorderCost: num
   return { width, height, gains, borderCosts };
 }
 
+function findGlassWalls(layers: WallLayers): Mask {
+  const bands = findLineBands(layers);
+  const textures = openMask(bands, MIN_TEXTURE_WIDTH_PER_THICKNESS * layers.thickness);
+  return subtractMasks(bands, dilateMask(textures, layers.thickness));
+}
+
 /** Moves the region's edge from the cell grid onto the outer edge of the ink. */
 function snapToInk(region: Mask, layers: WallLayers, closedWalls: Mask): Mask {
   const core = erodeMask(region, CELL_SIZE - 1);
-  const ink = uniteMasks(
+  const openBorder = keepLongComponents(
+    subtractMasks(getBorder(region), dilateMask(closedWalls, layers.thickness)),
+    LONG_WALL_EXTENT,
+  );
+  const inks = [
     intersectMasks(layers.lines, region),
     intersectMasks(closedWalls, dilateMask(region, layers.thickness)),
-  );
-  return fillHoles(closeMask(uniteMasks(core, ink), CELL_SIZE));
+    // The cheapest border follows the inner line of a glass wall.
+    intersectMasks(findGlassWalls(layers), dilateMask(openBorder, layers.thickness)),
+  ];
+  return closeMask(inks.reduce(uniteMasks, core), CELL_SIZE);
+}
+
+/** The largest part of `region`, without holes or narrow projections. */
+export function cleanFootprint(region: Mask, { thickness }: WallLayers): Mask {
+  const minWidth = Math.max(MIN_PART_WIDTH.min, MIN_PART_WIDTH.perThickness * thickness);
+  return keepLargestComponent(openMask(fillHoles(region), minWidth));
 }
 
 /**
@@ -74,7 +99,5 @@ function snapToInk(region: Mask, layers: WallLayers, closedWalls: Mask): Mask {
  */
 export function findFootprint(layers: WallLayers, closedWalls: Mask, minBorderCost = 0): Mask {
   const cells = fillHoles(findBestRegion(createProblem(layers, closedWalls, minBorderCost)));
-  const region = snapToInk(toPixels(cells, closedWalls), layers, closedWalls);
-  const minWidth = Math.max(MIN_PART_WIDTH.min, MIN_PART_WIDTH.perThickness * layers.thickness);
-  return keepLargestComponent(openMask(region, minWidth));
+  return cleanFootprint(snapToInk(toPixels(cells, closedWalls), layers, closedWalls), layers);
 }

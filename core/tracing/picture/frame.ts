@@ -1,7 +1,8 @@
 import { rotatePoint } from "../../geometry/angle";
-import { getBounds } from "../../geometry/bounds";
+import { getBounds, type Bounds } from "../../geometry/bounds";
 import { addPoints, scalePoint, subtractPoints, type Point } from "../../geometry/point";
 import type { Size } from "../../geometry/size";
+import { clampNumber } from "../../math/scalar";
 import { createRaster, type Raster } from "../raster/raster";
 import { shrinkRaster } from "./greyscale";
 
@@ -10,7 +11,8 @@ import { shrinkRaster } from "./greyscale";
  * is relative to the drawing's size: one pixel is 2 cm of a home that is 16 m long.
  */
 export const PLAN_SIZE = 800;
-const MARGIN = 40;
+/** The widest margin holds a balcony, with `clearance` to spare. */
+const MARGIN = { min: 40, max: 200, clearance: 20 };
 
 /** A window on the picture in which the drawing is upright and `PLAN_SIZE` pixels long. */
 export interface Frame extends Size {
@@ -29,16 +31,31 @@ export function toFramePoint({ angleDeg, origin, pixelSize }: Frame, point: Poin
   return scalePoint(rotatePoint(subtractPoints(point, origin), -angleDeg), 1 / pixelSize);
 }
 
-export function createFrame(points: readonly Point[], angleDeg: number): Frame {
-  const { min, max } = getBounds(points.map((point) => rotatePoint(point, -angleDeg)));
+/** A frame that is scaled to `points`, with margins that widen to take in `surroundings`. */
+export function createFrame(
+  points: readonly Point[],
+  angleDeg: number,
+  surroundings = points,
+): Frame {
+  const getUprightBounds = (picturePoints: readonly Point[]): Bounds =>
+    getBounds(picturePoints.map((point) => rotatePoint(point, -angleDeg)));
+  const { min, max } = getUprightBounds(points);
+  const outer = getUprightBounds(surroundings);
   const pixelSize = Math.max(max.x - min.x, max.y - min.y) / PLAN_SIZE;
-  const margin = MARGIN * pixelSize;
+  const [left, top, right, bottom] = [
+    min.x - outer.min.x,
+    min.y - outer.min.y,
+    outer.max.x - max.x,
+    outer.max.y - max.y,
+  ].map((overhang) =>
+    clampNumber(Math.round(overhang / pixelSize) + MARGIN.clearance, MARGIN.min, MARGIN.max),
+  );
   return {
     angleDeg,
-    origin: rotatePoint({ x: min.x - margin, y: min.y - margin }, angleDeg),
+    origin: rotatePoint({ x: min.x - left * pixelSize, y: min.y - top * pixelSize }, angleDeg),
     pixelSize,
-    width: Math.round((max.x - min.x) / pixelSize) + 2 * MARGIN,
-    height: Math.round((max.y - min.y) / pixelSize) + 2 * MARGIN,
+    width: left + Math.round((max.x - min.x) / pixelSize) + right,
+    height: top + Math.round((max.y - min.y) / pixelSize) + bottom,
   };
 }
 
@@ -67,6 +84,9 @@ export function resampleInk(ink: Raster, frame: Frame): Raster {
       const left = x | 0;
       const top = y | 0;
       const index = top * width + left;
+      // Most of a plan is blank paper.
+      if ((data[index] | data[index + 1] | data[index + width] | data[index + width + 1]) === 0)
+        continue;
       const upper = data[index] + (data[index + 1] - data[index]) * (x - left);
       const lower =
         data[index + width] + (data[index + width + 1] - data[index + width]) * (x - left);

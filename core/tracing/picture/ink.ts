@@ -30,14 +30,15 @@ function getBlockMaxima({ data, width, height }: Raster, blockSize: number): Ras
 }
 
 /** Filters each row and transposes the result, so that two calls filter with a square window. */
-function filterRows({ data, width, height }: Raster, select: typeof Math.max): Raster {
+function filterRows({ data, width, height }: Raster, extreme: "max" | "min"): Raster {
   const result = createRaster({ width: height, height: width });
   for (let y = 0; y < height; y++) {
     for (let x = 0; x < width; x++) {
       let value = data[y * width + x];
       const last = Math.min(width - 1, x + CLOSING_RADIUS);
       for (let other = Math.max(0, x - CLOSING_RADIUS); other <= last; other++) {
-        value = select(value, data[y * width + other]);
+        const tone = data[y * width + other];
+        value = extreme === "max" ? Math.max(value, tone) : Math.min(value, tone);
       }
       result.data[x * height + y] = value;
     }
@@ -65,8 +66,8 @@ function findBackdrop(blocks: Raster, paper: Raster): Mask {
 
 /** The paper's brightness in each block, or 0 where there is no paper. */
 function estimatePaper(blocks: Raster): Raster {
-  const dilated = filterRows(filterRows(blocks, Math.max), Math.max);
-  const paper = filterRows(filterRows(dilated, Math.min), Math.min);
+  const dilated = filterRows(filterRows(blocks, "max"), "max");
+  const paper = filterRows(filterRows(dilated, "min"), "min");
   for (const { y, start, end } of getRuns(dilateMask(findBackdrop(blocks, paper), 1))) {
     paper.data.fill(0, y * paper.width + start, y * paper.width + end);
   }

@@ -1,6 +1,14 @@
+import type { Point } from "../../geometry/point";
 import { getSum } from "../../math/statistics";
-import { findComponents, getValues, type Component } from "../raster/components";
+import {
+  countOverlap,
+  drawComponents,
+  findComponents,
+  getValues,
+  type Component,
+} from "../raster/components";
 import { thresholdRaster } from "../raster/mask";
+import { dilateMask } from "../raster/morphology";
 import type { Raster } from "../raster/raster";
 import { createFrame, PLAN_SIZE, scaleFrame, type Frame } from "./frame";
 import { shrinkRaster } from "./greyscale";
@@ -8,7 +16,7 @@ import { estimateSkew } from "./skew";
 
 /** The drawing is located on a copy of about this size. */
 const PREVIEW_SIZE = 600;
-const MIN_INK = 50;
+const MIN_INK = { heavy: 50, faint: 10 };
 /** In picture pixels. Anything smaller is a speck or an icon. */
 const MIN_DRAWING_SIZE = 64;
 /** Letters and symbols have less than this share of the ink of the heaviest connected part. */
@@ -28,7 +36,7 @@ function isInsideBounds(inner: Component, outer: Component): boolean {
 
 /** The connected parts with much ink, other than a sheet's border. */
 function findDrawingParts(preview: Raster): Component[] {
-  const heaviest = findComponents(thresholdRaster(preview, MIN_INK))
+  const heaviest = findComponents(thresholdRaster(preview, MIN_INK.heavy))
     .map((component) => ({ ...component, weight: getSum(getValues(component, preview)) }))
     .sort((a, b) => b.weight - a.weight)
     .slice(0, MAX_PART_COUNT);
@@ -42,12 +50,8 @@ function findDrawingParts(preview: Raster): Component[] {
   return parts.filter(({ weight }) => weight >= MIN_INK_SHARE * parts[0].weight);
 }
 
-/** A frame around the heavy connected parts of the drawing, or null for a blank picture. */
-export function locateDrawing(ink: Raster): Frame | null {
-  const factor = Math.ceil(Math.max(ink.width, ink.height) / PREVIEW_SIZE);
-  const preview = shrinkRaster(ink, factor);
-  const parts = findDrawingParts(preview);
-  if (parts.length === 0) return null;
+/** The leftmost and the rightmost point of each row of `parts`. */
+function getRowEnds(parts: readonly Component[]): Point[] {
   const rows = new Map<number, { start: number; end: number }>();
   for (const { runs } of parts) {
     for (const run of runs) {
@@ -55,10 +59,30 @@ export function locateDrawing(ink: Raster): Frame | null {
       rows.set(run.y, { start: Math.min(start, run.start), end: Math.max(end, run.end) });
     }
   }
-  const rowEnds = [...rows].flatMap(([y, { start, end }]) => [
+  return [...rows].flatMap(([y, { start, end }]) => [
     { x: start, y },
     { x: end, y: y + 1 },
   ]);
-  const frame = scaleFrame(createFrame(rowEnds, estimateSkew(preview)), factor);
+}
+
+/** `parts` with the faint lines that touch them, such as a balcony's railing. */
+function addFaintLines(parts: readonly Component[], preview: Raster): Component[] {
+  const mask = drawComponents(parts, preview);
+  return findComponents(dilateMask(thresholdRaster(preview, MIN_INK.faint), 1)).filter(
+    (part) => countOverlap(part, mask) > 0,
+  );
+}
+
+/** A frame around the heavy connected parts of the drawing, or null for a blank picture. */
+export function locateDrawing(ink: Raster): Frame | null {
+  const factor = Math.ceil(Math.max(ink.width, ink.height) / PREVIEW_SIZE);
+  const preview = shrinkRaster(ink, factor);
+  const parts = findDrawingParts(preview);
+  if (parts.length === 0) return null;
+  const surroundings = getRowEnds(addFaintLines(parts, preview));
+  const frame = scaleFrame(
+    createFrame(getRowEnds(parts), estimateSkew(preview), surroundings),
+    factor,
+  );
   return frame.pixelSize * PLAN_SIZE >= MIN_DRAWING_SIZE ? frame : null;
 }

@@ -1,8 +1,6 @@
 import simplify from "simplify-js";
 import { getDistance, type Point } from "../../geometry/point";
 import { isSimplePolygon, type Polygon } from "../../geometry/polygon";
-import { traceContours } from "../raster/contours";
-import type { Mask } from "../raster/mask";
 import { fitSide, intersectSides, projectOntoLine, type Side } from "./side";
 import { simplifySides, type Tolerance } from "./simplifySides";
 import { splitContour } from "./splitContour";
@@ -28,11 +26,9 @@ function getCorners(sides: readonly Side[], detail: number): Point[] {
   });
 }
 
-/** A simple polygon with few corners around a connected region, or null if none fits. */
-export function fitPolygon(region: Mask, tolerance: Tolerance): Polygon | null {
+/** A simple polygon with few corners along a closed contour, or null if none fits. */
+export function fitPolygon(contour: Point[], tolerance: Tolerance): Polygon | null {
   const { detail } = tolerance;
-  const [contour] = traceContours(region);
-  if (!contour) return null;
   // From the most detailed to the simplest. The first is for when all fitted sides cross.
   const candidates = [simplify(contour, ROUGH_TOLERANCE_PER_DETAIL * detail, true).slice(0, -1)];
   let sides: Side[] | null = splitContour(contour, SIDE_COST_PER_SQUARED_DETAIL * detail ** 2).map(

@@ -28,14 +28,14 @@ export interface Side extends Line {
   readonly points: readonly Point[];
 }
 
-export function getDistanceToLine({ x, y }: Point, { origin, direction }: Line): number {
+export function getDistanceToSide({ x, y }: Point, { origin, direction }: Line): number {
   return Math.abs((x - origin.x) * direction.y - (y - origin.y) * direction.x);
 }
 
 /** The most points that any one of `lines` passes close to. */
 function findInliers(points: readonly Point[], lines: readonly Line[]): Point[] {
   const candidates = lines.map((line) =>
-    points.filter((point) => getDistanceToLine(point, line) <= INLIER_DISTANCE),
+    points.filter((point) => getDistanceToSide(point, line) <= INLIER_DISTANCE),
   );
   return findMinimum(candidates, (inliers) => -inliers.length) ?? [];
 }

@@ -1,14 +1,15 @@
 import { getCrossProduct, getDistance, getDotProduct, type Point } from "../../geometry/point";
 import { getSegmentDirection, getSegmentLength } from "../../geometry/segment";
-import { fitSide, getDistanceToLine, getSideSegment, intersectSides, type Side } from "./side";
+import { fitSide, getDistanceToSide, getSideSegment, intersectSides, type Side } from "./side";
 
 /** A recess has three sides. */
 const MAX_SKIPPED_COUNT = 3;
 const MIN_SIDE_COUNT = 4;
 const MIN_PARALLEL_COSINE = 0.9;
 const MIN_CORNER_SINE = 0.5;
-/** A share of `Tolerance.detail`. */
+/** Shares of `Tolerance.detail`: between parallel sides, and along a line drawn by hand. */
 const MAX_STEP_SHARE = 0.35;
+const MAX_WOBBLE_SHARE = 0.55;
 /** The largest chamfer that is replaced by a corner. */
 const CHAMFER = { widthPerDetail: 1.6, bluntedWidthPerRecessDepth: 2, depthPerWidth: 0.45 };
 /** Beyond this ratio of lengths, the recess is the wall and its neighbours are piers. */
@@ -39,13 +40,14 @@ function mergeCollinear({ first, skipped, last }: Sequence, tolerance: Tolerance
   if (getDotProduct(first.direction, last.direction) < MIN_PARALLEL_COSINE) return null;
   const [longer, shorter] =
     getSideLength(first) > getSideLength(last) ? [first, last] : [last, first];
-  const maxStep = MAX_STEP_SHARE * tolerance.detail;
-  if (getSideSegment(shorter).some((end) => getDistanceToLine(end, longer) > maxStep)) return null;
+  const maxStep =
+    (intersectSides(first, last) ? MAX_WOBBLE_SHARE : MAX_STEP_SHARE) * tolerance.detail;
+  if (getSideSegment(shorter).some((end) => getDistanceToSide(end, longer) > maxStep)) return null;
   const wallPoints = [...first.points, ...last.points];
   const recessPoints = skipped.flatMap((side) => side.points);
   const isMinor =
     recessPoints.length < MAX_RECESS_LENGTH_RATIO * wallPoints.length &&
-    recessPoints.every((point) => getDistanceToLine(point, longer) <= tolerance.recessDepth);
+    recessPoints.every((point) => getDistanceToSide(point, longer) <= tolerance.recessDepth);
   return isMinor ? [fitSide(wallPoints)] : null;
 }
 
@@ -59,7 +61,7 @@ function straightenBend({ first, skipped, last }: Sequence, { detail }: Toleranc
   const [bendEnd, end] = getSideSegment(last);
   const chord = { origin, direction: getSegmentDirection([origin, end]) };
   const isSlight = [bendStart, bendEnd].every(
-    (point) => getDistanceToLine(point, chord) <= MAX_STEP_SHARE * detail,
+    (point) => getDistanceToSide(point, chord) <= MAX_WOBBLE_SHARE * detail,
   );
   return isSlight ? [{ ...chord, points: [...first.points, ...last.points] }] : null;
 }
@@ -76,7 +78,7 @@ function sharpenCorner({ first, skipped, last }: Sequence, tolerance: Tolerance)
   const shorterLength = Math.min(getSideLength(first), getSideLength(last));
   const isShallow = (point: Point): boolean =>
     [first, last].some(
-      (side) => getDistanceToLine(point, side) <= CHAMFER.depthPerWidth * maxWidth,
+      (side) => getDistanceToSide(point, side) <= CHAMFER.depthPerWidth * maxWidth,
     );
   const isMinor =
     getDistance(getSideSegment(first)[1], getSideSegment(last)[0]) <= maxWidth &&

@@ -71,6 +71,18 @@ export function drawComponents(components: readonly Component[], size: Size): Ma
   return mask;
 }
 
+/** The box that bounds all of `components`, filled in. */
+export function drawBounds(components: readonly Component[], size: Size): Mask {
+  const mask = createMask(size);
+  const start = Math.min(...components.map(({ left }) => left));
+  const end = Math.max(...components.map(({ right }) => right));
+  const bottom = Math.max(...components.map((component) => component.bottom));
+  for (let y = Math.min(...components.map(({ top }) => top)); y < bottom; y++) {
+    fillRun(mask, { y, start, end });
+  }
+  return mask;
+}
+
 export function filterComponents(mask: Mask, shouldKeep: (component: Component) => boolean): Mask {
   return drawComponents(findComponents(mask).filter(shouldKeep), mask);
 }

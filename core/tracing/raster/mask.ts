@@ -90,9 +90,8 @@ export function getFlagRuns(flags: readonly boolean[]): Run[] {
 }
 
 export function copyMask(mask: Mask): Mask {
-  const copy = createMask(mask);
-  copy.words.set(mask.words);
-  return copy;
+  const { words, wordsPerRow, width, height } = mask;
+  return { words: words.slice(), wordsPerRow, width, height };
 }
 
 export function uniteMasks(a: Mask, b: Mask): Mask {
@@ -108,7 +107,9 @@ export function subtractMasks(a: Mask, b: Mask): Mask {
 }
 
 export function intersectMasks(a: Mask, b: Mask): Mask {
-  return subtractMasks(a, subtractMasks(a, b));
+  const result = copyMask(a);
+  for (let index = 0; index < b.words.length; index++) result.words[index] &= b.words[index];
+  return result;
 }
 
 export function invertMask(mask: Mask): Mask {
@@ -119,4 +120,9 @@ export function invertMask(mask: Mask): Mask {
   for (let last = wordsPerRow - 1; last < words.length; last += wordsPerRow)
     words[last] &= usedBits;
   return result;
+}
+
+/** The share of the pixels of `mask` that are also set in `other`; 0 when `mask` is empty. */
+export function getOverlapShare(mask: Mask, other: Mask): number {
+  return countPixels(intersectMasks(mask, other)) / Math.max(1, countPixels(mask));
 }

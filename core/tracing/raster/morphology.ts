@@ -1,4 +1,4 @@
-import { copyMask, invertMask, type Mask } from "./mask";
+import { copyMask, invertMask, subtractMasks, type Mask } from "./mask";
 
 /** A shift inside a 32-bit word. */
 const MAX_SHIFT = 31;
@@ -13,29 +13,32 @@ function getShifts(distance: number): number[] {
 }
 
 function spreadRightAndDown({ words, wordsPerRow, width }: Mask, shift: number): void {
-  for (let first = 0; first < words.length; first += wordsPerRow) {
-    const last = first + wordsPerRow - 1;
-    for (let index = last; index > first; index--) {
-      words[index] |= (words[index] << shift) | (words[index - 1] >>> (32 - shift));
-    }
-    words[first] |= words[first] << shift;
-    words[last] &= ~(-1 << (width & 31));
-  }
+  const usedBits = ~(-1 << (width & 31));
   const offset = shift * wordsPerRow;
-  for (let index = words.length - 1; index >= offset; index--)
-    words[index] |= words[index - offset];
+  for (let first = words.length - wordsPerRow; first >= 0; first -= wordsPerRow) {
+    // Rows near the top have no row that far above them, and merge with themselves.
+    const rowOffset = first >= offset ? offset : 0;
+    let carry = 0;
+    for (let index = first; index < first + wordsPerRow; index++) {
+      const word = words[index] | words[index - rowOffset];
+      words[index] = word | (word << shift) | carry;
+      carry = (word >>> (32 - shift)) | 0;
+    }
+    words[first + wordsPerRow - 1] &= usedBits;
+  }
 }
 
 function spreadLeftAndUp({ words, wordsPerRow }: Mask, shift: number): void {
-  for (let first = 0; first < words.length; first += wordsPerRow) {
-    const last = first + wordsPerRow - 1;
-    for (let index = first; index < last; index++) {
-      words[index] |= (words[index] >>> shift) | (words[index + 1] << (32 - shift));
-    }
-    words[last] |= words[last] >>> shift;
-  }
   const offset = shift * wordsPerRow;
-  for (let index = offset; index < words.length; index++) words[index - offset] |= words[index];
+  for (let first = 0; first < words.length; first += wordsPerRow) {
+    const rowOffset = first + offset < words.length ? offset : 0;
+    let carry = 0;
+    for (let index = first + wordsPerRow - 1; index >= first; index--) {
+      const word = words[index] | words[index + rowOffset];
+      words[index] = word | (word >>> shift) | carry;
+      carry = word << (32 - shift);
+    }
+  }
 }
 
 function spreadPixels(mask: Mask, leftAndUp: number, rightAndDown: number): Mask {
@@ -63,4 +66,9 @@ export function openMask(mask: Mask, side: number): Mask {
   const radius = (Math.round(side) - 1) / 2;
   const eroded = invertMask(spreadPixels(invertMask(mask), Math.floor(radius), Math.ceil(radius)));
   return spreadPixels(eroded, Math.ceil(radius), Math.floor(radius));
+}
+
+/** The set pixels that touch an unset one. */
+export function getBorder(mask: Mask): Mask {
+  return subtractMasks(mask, erodeMask(mask, 1));
 }

@@ -1,6 +1,6 @@
 import { clampNumber } from "../../math/scalar";
 import { getMedian, getSum } from "../../math/statistics";
-import type { Building } from "../outline/building";
+import { getInnerWallShare, type Building } from "../outline/building";
 import {
   countOverlap,
   drawComponents,
@@ -12,6 +12,7 @@ import {
 } from "../raster/components";
 import {
   countPixels,
+  getOverlapShare,
   intersectMasks,
   subtractMasks,
   thresholdRaster,
@@ -48,6 +49,8 @@ const MIN_LENGTH = { stroke: 24, stub: 4, detached: 30 };
 const STUB_CONTACT_DISTANCE = 2;
 /** Weights cannot be measured where strokes meet, which leaves breaks of this size. */
 const JUNCTION_SIZE = 4;
+/** A brochure's plan has full-thickness partitions, and its thinner strokes are furniture shadows. */
+const ILLUSTRATION = { minLineShare: 0.13, minInnerWallShare: 0.33 };
 
 interface Stroke extends Component {
   readonly weight: number;
@@ -148,10 +151,18 @@ function addHollowPartitions(drawing: Drawing, { layers, footprint }: Building):
   return uniteMasks(outerWalls, partitions.walls);
 }
 
+function isIllustration({ thinLines }: Drawing, building: Building): boolean {
+  return (
+    building.layers.style === "solid" &&
+    getOverlapShare(building.footprint, thinLines) >= ILLUSTRATION.minLineShare &&
+    getInnerWallShare(building) >= ILLUSTRATION.minInnerWallShare
+  );
+}
+
 /** The building's walls together with the partitions that are too thin to matter to its outline. */
 export function findAllWalls(drawing: Drawing, building: Building): Mask {
   const { layers } = building;
-  if (layers.style === "line") return layers.walls;
+  if (layers.style === "line" || isIllustration(drawing, building)) return layers.walls;
   // Where walls are grey between black faces, a partition is all face.
   const weightMaps = weighStrokes(drawing, estimateWallTone(drawing.ink, 1));
   const minWeight = estimateMinWeight(weightMaps, building);

@@ -10,6 +10,7 @@ import {
   keepLargestComponent,
   type Component,
 } from "../raster/components";
+import { traceContours } from "../raster/contours";
 import { countPixels, uniteMasks, type Mask } from "../raster/mask";
 import { closeMask, dilateMask, erodeMask } from "../raster/morphology";
 import { closeOpenings } from "../walls/closeOpenings";
@@ -17,6 +18,7 @@ import { attachAlcoves, type FloorArea } from "./alcoves";
 import { splitFloor } from "./floor";
 import { findLinePartitions } from "./linePartitions";
 import { splitAtNecks } from "./necks";
+import { reopenPassages } from "./passages";
 
 /** Where an outer opening stayed unclosed, the room ends this far inside the outline. */
 const OUTLINE_INSET_PER_THICKNESS = 0.4;
@@ -34,8 +36,12 @@ export type FloorAreas = readonly (readonly FloorArea[])[];
 /** The building's rooms, then any other walled rooms, then balconies, which only lines enclose. */
 export function findFloorAreas({ layers, footprint }: Building, allWalls: Mask): FloorAreas {
   const { thickness, lines } = layers;
-  const closedWalls = closeOpenings({ walls: allWalls, thickness }, lines);
   const interior = erodeMask(footprint, OUTLINE_INSET_PER_THICKNESS * thickness);
+  const closedWalls = reopenPassages(
+    interior,
+    allWalls,
+    closeOpenings({ walls: allWalls, thickness }, lines),
+  );
   const linePartitions = findLinePartitions(interior, lines, allWalls, closedWalls);
   const rooms = splitFloor(interior, uniteMasks(closedWalls.mask, linePartitions)).flatMap((area) =>
     splitAtNecks(area, interior, closedWalls.doorWidth),
@@ -71,7 +77,7 @@ export function findRoom(
     const floor = drawComponents([nearest, ...(nearest.alcoves ?? [])], footprint);
     const room = keepLargestComponent(closeMask(floor, MAX_INTRUSION_WIDTH));
     const detail = Math.min(ROOM_DETAIL.max, ROOM_DETAIL.perSideLength * Math.sqrt(nearest.area));
-    return fitPolygon(room, { detail, recessDepth: detail });
+    return fitPolygon(traceContours(room)[0], { detail, recessDepth: detail });
   }
   return null;
 }

@@ -1,7 +1,7 @@
 import { rotatePoint } from "../../geometry/angle";
-import { getCrossProduct, type Point } from "../../geometry/point";
+import { getCrossProduct, interpolatePoints, type Point } from "../../geometry/point";
 import { getPolygonEdges, type Polygon } from "../../geometry/polygon";
-import { getSegmentDirection, type Segment } from "../../geometry/segment";
+import { getPathSegments, getSegmentDirection, type Segment } from "../../geometry/segment";
 import { getPerpendicular, movePoint } from "../vectors";
 import type { Stroke } from "./drawPicture";
 
@@ -61,11 +61,25 @@ export function createWindow(face: Segment, thickness: number): Stroke[] {
   return [createGap(face, thickness), ...lines];
 }
 
+function createSwing(hinge: Point, latch: Point, stepDeg: number): Stroke[] {
+  const arc = Array.from({ length: 10 }, (_, step) => rotatePoint(latch, stepDeg * step, hinge));
+  return getPathSegments([...arc, hinge]).map((segment) => ({ segment, width: 0.6 }));
+}
+
 export function createDoor(face: Segment, thickness: number): Stroke[] {
   const [hinge, latch] = shiftSegment(face, thickness);
-  const arc = Array.from({ length: 10 }, (_, step) => rotatePoint(latch, -10 * step, hinge));
-  const lines = getPolygonEdges([...arc, hinge]).slice(0, -1);
-  return [createGap(face, thickness), ...lines.map((segment) => ({ segment, width: 0.6 }))];
+  return [createGap(face, thickness), ...createSwing(hinge, latch, -10)];
+}
+
+/** A threshold with a leaf hinged at each end. */
+export function createDoubleLeaves(face: Segment, thickness: number, firstShare: number): Stroke[] {
+  const [start, end] = shiftSegment(face, thickness);
+  const latch = interpolatePoints(start, end, firstShare);
+  return [
+    ...createWindow(face, thickness),
+    ...createSwing(start, latch, -10),
+    ...createSwing(end, latch, 10),
+  ];
 }
 
 export function transformStrokes(

@@ -51,7 +51,7 @@ function removeConflicts(rankedBridges: readonly Bridge[]): Bridge[] {
   return [...cracks, ...openings];
 }
 
-function fillGaps(walls: Mask, gaps: readonly Gap[]): Mask {
+export function fillGaps(walls: Mask, gaps: readonly Gap[]): Mask {
   const result = copyMask(walls);
   for (const { segment, thickness, near, far } of gaps) {
     // Overlapping a corner or a face could pierce a thin wall and leave a false stub behind it.

@@ -1,5 +1,6 @@
 import { getMedian } from "../../math/statistics";
 import type { Mask } from "../raster/mask";
+import { isSlanted } from "../vectors";
 import type { Gap } from "./gaps";
 import { getLineCoverage, getSwingCoverage } from "./symbols";
 import type { WallTip } from "./tips";
@@ -31,12 +32,11 @@ const EVIDENCE = {
 };
 /** No door is this narrow: it is a break in the ink. */
 const MAX_CRACK_LENGTH = 12;
-const DOOR_WIDTH = { min: 22, minDouble: 36, minTypical: 40, default: 65, max: 150 };
+const DOOR_WIDTH = { min: 22, minDouble: 36, minTypical: 34, default: 65, max: 150 };
 /** In door widths. */
-const SINGLE_DOOR = { min: 0.6, max: 1.45 };
+const SINGLE_DOOR = { min: 0.6, max: 1.5 };
+const DOUBLE_DOOR = { min: 1.2, max: 2.6 };
 const MIN_COVERAGE = { swingAtJamb: 0.8, swingAtCorner: 0.95, line: 0.9 };
-/** The product of a direction's sine and cosine at 12° off an axis. */
-const MIN_SLANT = 0.2;
 const MIN_DOOR_COUNT = 3;
 /** Shorter projections that face each other across a room are dimension arrows or pilasters. */
 const MIN_WALL_LENGTH_AT_WIDE_GAP = 25;
@@ -56,23 +56,42 @@ export interface RankedBridges {
   readonly doorWidth: number;
 }
 
+/** A gap with how much of a door's arcs is drawn at it, from 0 to 1. */
 interface MeasuredGap extends Gap {
-  readonly swingCoverage: number;
+  readonly singleSwing: number;
+  readonly doubleSwing: number;
 }
 
-function measureSwing(gap: Gap, symbols: Mask): number {
-  if (gap.length < DOOR_WIDTH.min || gap.length > DOOR_WIDTH.max) return 0;
-  const double = gap.length < DOOR_WIDTH.minDouble ? 0 : getSwingCoverage(symbols, gap, 2);
-  return Math.max(getSwingCoverage(symbols, gap, 1), double);
+function measureSwings(gap: Gap, symbols: Mask): MeasuredGap {
+  const hasWidth = (min: number): boolean => gap.length >= min && gap.length <= DOOR_WIDTH.max;
+  return {
+    ...gap,
+    singleSwing: hasWidth(DOOR_WIDTH.min) ? getSwingCoverage(symbols, gap, "single") : 0,
+    doubleSwing:
+      hasWidth(DOOR_WIDTH.minDouble) && hasJambs(gap)
+        ? getSwingCoverage(symbols, gap, "double")
+        : 0,
+  };
+}
+
+function hasJambs({ near, far }: Gap): boolean {
+  return near.shape !== "corner" && far.shape !== "face";
 }
 
 /** Doors are much the same width in any home, so they give the drawing's scale. */
 function estimateDoorWidth(gaps: readonly MeasuredGap[]): number {
   const widths = gaps
-    .filter((gap) => gap.near.shape !== "corner" && gap.swingCoverage >= MIN_COVERAGE.swingAtCorner)
+    .filter((gap) => gap.near.shape !== "corner" && gap.singleSwing >= MIN_COVERAGE.swingAtCorner)
     .map((gap) => gap.length);
   if (widths.length < MIN_DOOR_COUNT) return DOOR_WIDTH.default;
   return Math.max(DOOR_WIDTH.minTypical, getMedian(widths));
+}
+
+/** The better drawn of the swings that suit the gap's width. */
+function getFittingSwing({ singleSwing, doubleSwing }: MeasuredGap, doorWidths: number): number {
+  const isWithin = ({ min, max }: typeof SINGLE_DOOR): boolean =>
+    doorWidths >= min && doorWidths <= max;
+  return Math.max(isWithin(SINGLE_DOOR) ? singleSwing : 0, isWithin(DOUBLE_DOOR) ? doubleSwing : 0);
 }
 
 function findEvidence(
@@ -82,12 +101,10 @@ function findEvidence(
 ): Bridge["evidence"] | null {
   const { near, far } = gap;
   if (gap.length <= MAX_CRACK_LENGTH) return "crack";
-  const hasJambs = near.shape !== "corner" && far.shape !== "face";
-  const minSwing = hasJambs ? MIN_COVERAGE.swingAtJamb : MIN_COVERAGE.swingAtCorner;
-  if (doorWidths >= SINGLE_DOOR.min && gap.swingCoverage >= minSwing) return "swing";
+  const minSwing = hasJambs(gap) ? MIN_COVERAGE.swingAtJamb : MIN_COVERAGE.swingAtCorner;
+  if (getFittingSwing(gap, doorWidths) >= minSwing) return "swing";
   // A slanted wall usually cuts off a corner, so its continuation would cross a room.
-  const isSlanted = Math.abs(near.direction.x * near.direction.y) > MIN_SLANT;
-  if (isSlanted && (far.shape === "face" || far.shape === "corner")) return null;
+  if (isSlanted(near.direction) && (far.shape === "face" || far.shape === "corner")) return null;
   const isWithin = (limits: LimitTable): boolean =>
     doorWidths <= (limits[near.shape][far.shape] ?? 0);
   if (isWithin(MAX_LINED_GAP) && getLineCoverage(symbols, gap) >= MIN_COVERAGE.line) return "line";
@@ -97,7 +114,7 @@ function findEvidence(
 
 /** The gaps that look like openings, most convincing first. */
 export function rankBridges(gaps: readonly Gap[], symbols: Mask): RankedBridges {
-  const measuredGaps = gaps.map((gap) => ({ ...gap, swingCoverage: measureSwing(gap, symbols) }));
+  const measuredGaps = gaps.map((gap) => measureSwings(gap, symbols));
   const doorWidth = estimateDoorWidth(measuredGaps);
   const bridges = measuredGaps.flatMap((gap): Bridge[] => {
     const doorWidths = gap.length / doorWidth;
@@ -106,7 +123,7 @@ export function rankBridges(gaps: readonly Gap[], symbols: Mask): RankedBridges 
     const jambScore = JAMB_SCORES[gap.near.shape] + JAMB_SCORES[gap.far.shape];
     const isWideAndEmpty = evidence === "jambs" && doorWidths > SINGLE_DOOR.max;
     const isClear = jambScore >= EVIDENCE[evidence].clearJambScore && !isWideAndEmpty;
-    const weight = evidence === "swing" ? gap.swingCoverage : 1;
+    const weight = evidence === "swing" ? getFittingSwing(gap, doorWidths) : 1;
     return [
       {
         ...gap,

@@ -1,6 +1,13 @@
 import { PLAN_SIZE } from "../picture/frame";
 import { keepLongComponents } from "../raster/components";
-import { getRuns, isPixelSet, thresholdRaster, uniteMasks, type Mask } from "../raster/mask";
+import {
+  countPixels,
+  getRuns,
+  isPixelSet,
+  thresholdRaster,
+  uniteMasks,
+  type Mask,
+} from "../raster/mask";
 import { createRaster, type Raster } from "../raster/raster";
 
 /** Outer walls are at least this long in total, even where half of them is glass. */
@@ -10,6 +17,8 @@ const MAX_WALL_THICKNESS = 48;
 const MIN_LINE_CONTRAST = 18;
 /** Fainter lines differ from compression noise only by their length. */
 const FAINT_LINE = { minContrast: 5, minLength: 30 };
+/** Faint marks on more of the frame are the grain of the paper. */
+const MAX_FAINT_SHARE = 0.13;
 /** How far from its middle a thin line has faded to the background. */
 const LINE_RADIUS = { min: 3, perBlur: 1.8 };
 
@@ -35,10 +44,12 @@ function findThinLines(ink: Raster, radius: number): Mask {
     contrasts.data[index] = Math.max(0, data[index] - background);
   }
   const faintLines = thresholdRaster(contrasts, FAINT_LINE.minContrast);
-  return uniteMasks(
-    thresholdRaster(contrasts, MIN_LINE_CONTRAST),
-    keepLongComponents(faintLines, FAINT_LINE.minLength),
-  );
+  const clearLines = thresholdRaster(contrasts, MIN_LINE_CONTRAST);
+  const isGrainy =
+    countPixels(faintLines) - countPixels(clearLines) > MAX_FAINT_SHARE * data.length;
+  return isGrainy
+    ? clearLines
+    : uniteMasks(clearLines, keepLongComponents(faintLines, FAINT_LINE.minLength));
 }
 
 export function createDrawing(ink: Raster, blur: number): Drawing {

@@ -1,7 +1,7 @@
 import { getUnitVector } from "../../geometry/angle";
 import { scalePoint, type Point } from "../../geometry/point";
 import { getRightNormal, getSegmentDirection, getSegmentLength } from "../../geometry/segment";
-import { isPixelSet, subtractMasks, type Mask } from "../raster/mask";
+import { getFlagRuns, isPixelSet, subtractMasks, type Mask } from "../raster/mask";
 import { dilateMask } from "../raster/morphology";
 import { sampleSegment } from "../raster/sampling";
 import { movePoint } from "../vectors";
@@ -9,12 +9,30 @@ import type { WallSpan } from "./gaps";
 
 /** Keeps the blurred edge of a wall from passing as a line beside it. */
 const WALL_CLEARANCE = 2;
+const MIN_COVERAGE = { symbol: 0.8, unbroken: 0.97 };
+/** A window's lines can lie just outside the faces of its wall. */
+const SILL_MARGIN = 2;
 /** 8° to 60°: past the jamb, and short of the open leaf and any wall behind it. */
 const ARC_SAMPLES = Array.from({ length: 14 }, (_, index) => getUnitVector(8 + 4 * index));
 /** The frame makes a leaf narrower than its opening. */
 const LEAF_RADIUS = { minShare: 0.82, maxShare: 1.08, step: 1.5 };
 /** A swing is empty inside. Hatching and text, which match any arc, are not. */
 const CLUTTER = { radiusShares: [0.5, 0.65], allowedCoverage: 0.3 };
+
+/** The shares of an opening that the leaves hinged at its start and at its end can take. */
+const LEAF_SHARES = {
+  single: [
+    [1, 0],
+    [0, 1],
+  ],
+  double: [[1 / 2, 1 / 2]],
+  unequal: [
+    [2 / 3, 1 / 3],
+    [1 / 3, 2 / 3],
+  ],
+};
+
+type Leaves = keyof typeof LEAF_SHARES;
 
 export interface Swing {
   readonly hinge: Point;
@@ -28,18 +46,34 @@ export function findSymbols(lines: Mask, walls: Mask): Mask {
   return dilateMask(subtractMasks(lines, dilateMask(walls, WALL_CLEARANCE)), 1);
 }
 
-/** The greatest share of the span's length that one line inside it runs along, as in a window. */
-export function getLineCoverage(symbols: Mask, { segment, thickness }: WallSpan): number {
+/** For each pixel across the span, the share of its length that is drawn there. */
+function getLineProfile(symbols: Mask, { segment, thickness }: WallSpan): number[] {
   const normal = getRightNormal(segment);
   const points = sampleSegment(segment, 2).slice(1, -1);
-  let bestCount = 0;
+  const coverages: number[] = [];
   for (let offset = -thickness / 2; offset <= thickness / 2; offset++) {
     const hits = points.filter(({ x, y }) =>
       isPixelSet(symbols, x + normal.x * offset, y + normal.y * offset),
     );
-    bestCount = Math.max(bestCount, hits.length);
+    coverages.push(hits.length / Math.max(1, points.length));
   }
-  return bestCount / Math.max(1, points.length);
+  return coverages;
+}
+
+/** The greatest share of the span's length that one line inside it runs along, as in a window. */
+export function getLineCoverage(symbols: Mask, span: WallSpan): number {
+  return Math.max(...getLineProfile(symbols, span));
+}
+
+/** The number of unbroken lines along the span. */
+export function countLines(symbols: Mask, span: WallSpan): number {
+  const flags = getLineProfile(symbols, span).map((coverage) => coverage >= MIN_COVERAGE.unbroken);
+  return getFlagRuns(flags).length;
+}
+
+export function hasLine(symbols: Mask, span: WallSpan): boolean {
+  const withSills = { ...span, thickness: span.thickness + 2 * SILL_MARGIN };
+  return getLineCoverage(symbols, withSills) >= MIN_COVERAGE.symbol;
 }
 
 /** The share of `samples`, which are unit vectors along an arc, that are drawn at `radius`. */
@@ -84,21 +118,31 @@ function getLeafCoverage(
   return bestCoverage;
 }
 
-/** How much of the arc of a door with `leafCount` leaves is drawn at the span, from 0 to 1. */
+/** How much of the arcs of a door with `leaves` is drawn at the span, from 0 to 1. */
 export function getSwingCoverage(
   symbols: Mask,
   { segment, thickness }: WallSpan,
-  leafCount: 1 | 2,
+  leaves: Leaves,
 ): number {
   const forward = getSegmentDirection(segment);
   const normal = getRightNormal(segment);
-  const width = getSegmentLength(segment) / leafCount;
-  const sideCoverages = [normal, scalePoint(normal, -1)].map((open) => {
-    const coverages = [
+  const length = getSegmentLength(segment);
+  let bestCoverage = 0;
+  for (const open of [normal, scalePoint(normal, -1)]) {
+    const swings = [
       { hinge: segment[0], shut: forward, open },
       { hinge: segment[1], shut: scalePoint(forward, -1), open },
-    ].map((swing) => getLeafCoverage(symbols, swing, width, thickness));
-    return leafCount === 1 ? Math.max(...coverages) : Math.min(...coverages);
-  });
-  return Math.max(...sideCoverages);
+    ];
+    for (const shares of LEAF_SHARES[leaves]) {
+      const coverages = shares.map((share, index) =>
+        share === 0 ? 1 : getLeafCoverage(symbols, swings[index], share * length, thickness),
+      );
+      bestCoverage = Math.max(bestCoverage, Math.min(...coverages));
+    }
+  }
+  return bestCoverage;
+}
+
+export function hasSwing(symbols: Mask, span: WallSpan, leaves: Leaves): boolean {
+  return getSwingCoverage(symbols, span, leaves) >= MIN_COVERAGE.symbol;
 }

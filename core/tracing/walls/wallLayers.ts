@@ -2,9 +2,11 @@ import { getMean } from "../../math/statistics";
 import {
   countOverlap,
   filterComponents,
+  findComponentAt,
   getExtent,
   getValues,
   keepLongComponents,
+  type Component,
 } from "../raster/components";
 import { intersectMasks, invertMask, thresholdRaster, uniteMasks, type Mask } from "../raster/mask";
 import { closeMask, dilateMask, erodeMask, openMask } from "../raster/morphology";
@@ -23,12 +25,18 @@ export const LONG_WALL_EXTENT = 120;
 const MIN_TONE_SHARE = 0.88;
 /** A short piece is a pier between windows if most of it is as thick as a main wall. */
 const PIER = { minThickShare: 0.7, minAreaPerSquaredThickness: 0.4 };
+/** A round column fills 79% of its bounding box. */
+const MAX_ARROW_FILL_SHARE = 0.65;
 const MAIN_WALL_THICKNESS_SHARE = 0.45;
 /** The share of a cavity that may be too broad: junctions, and on a long one also chimneys. */
 const MAX_BROAD_SHARE = { short: 0.002, long: 0.2 };
 /** Smaller closed shapes are letters. */
 const MIN_HOLLOW_PIER_EXTENT = 28;
-const OUTER_HOLLOW_WALL: HollowWallSize = { minThickness: MIN_WALL_THICKNESS, maxCavityWidth: 18 };
+/** The thick size also fills cupboards and baths. */
+export const OUTER_HOLLOW_WALLS: Record<"usual" | "thick", HollowWallSize> = {
+  usual: { minThickness: MIN_WALL_THICKNESS, maxCavityWidth: 18 },
+  thick: { minThickness: MIN_WALL_THICKNESS, maxCavityWidth: 38 },
+};
 const MAX_OPEN_CAVITY_WIDTH = 22;
 
 /** One reading of which strokes in a drawing are its walls. */
@@ -52,6 +60,19 @@ interface HollowWallSize {
   readonly maxCavityWidth: number;
 }
 
+/** The marker at an entrance stands free. Unlike a column it tapers, and unlike a corner it is full. */
+function isArrow(part: Component, thickness: number, longLines: Mask): boolean {
+  const [width, height] = [part.right - part.left, part.bottom - part.top];
+  const centre = { x: part.left + width / 2, y: part.top + height / 2 };
+  const wallCornerArea = thickness * (width + height - thickness);
+  return (
+    part.area > wallCornerArea &&
+    findComponentAt([part], centre) !== undefined &&
+    part.area <= MAX_ARROW_FILL_SHARE * width * height &&
+    countOverlap(part, longLines) === 0
+  );
+}
+
 function separateWalls(
   drawing: Drawing,
   { style, tone, strokes }: Pick<WallLayers, "style" | "tone" | "strokes">,
@@ -60,10 +81,13 @@ function separateWalls(
   const thickness = estimateWallThickness(strokes);
   const thick = openMask(strokes, Math.max(minThickness, MAIN_WALL_THICKNESS_SHARE * thickness));
   const minPierArea = PIER.minAreaPerSquaredThickness * thickness ** 2;
+  const lines = uniteMasks(drawing.thinLines, strokes);
+  const longLines = keepLongComponents(lines, LONG_WALL_EXTENT);
   const walls = filterComponents(openMask(strokes, minThickness), (part) => {
     if (getExtent(part) >= LONG_WALL_EXTENT) return true;
     if (style === "solid" && getMean(getValues(part, drawing.ink)) < MIN_TONE_SHARE * tone)
       return false;
+    if (isArrow(part, thickness, longLines)) return false;
     if (getExtent(part) >= MIN_WALL_EXTENT) return true;
     return (
       thickness > MIN_WALL_THICKNESS &&
@@ -71,7 +95,6 @@ function separateWalls(
     );
   });
   const mainWalls = intersectMasks(thick, walls);
-  const lines = uniteMasks(drawing.thinLines, strokes);
   return { style, tone, thickness, walls, mainWalls, strokes, lines };
 }
 
@@ -90,7 +113,7 @@ export function findSolidWalls(
 }
 
 /** Fills the narrow cavities that lines enclose, which turns hollow and hatched walls solid. */
-export function findHollowWalls(drawing: Drawing, size = OUTER_HOLLOW_WALL): WallLayers | null {
+export function findHollowWalls(drawing: Drawing, size: HollowWallSize): WallLayers | null {
   const tone = estimateWallTone(drawing.ink, 2);
   if (tone < MIN_TONE.line) return null;
   // A high threshold drops the lighter lines of windows, but blur dims the walls' lines too.
@@ -135,4 +158,18 @@ export function findLineWalls(drawing: Drawing): WallLayers | null {
   // Thickening joins the pixels of a slanted hairline, and gives its ends a measurable width.
   const strokes = dilateMask(thresholdRaster(drawing.ink, STROKE_THRESHOLD.line * tone), 1);
   return separateWalls(drawing, { style: "line", tone, strokes }, 1);
+}
+
+/** `layers` with only the walls inside `region`. */
+export function cropLayers(layers: WallLayers, region: Mask): WallLayers {
+  return {
+    ...layers,
+    walls: intersectMasks(layers.walls, region),
+    mainWalls: intersectMasks(layers.mainWalls, region),
+  };
+}
+
+/** Where lines lie closer together than a wall is thick, as they do in glazing and hatching. */
+export function findLineBands({ lines, thickness }: WallLayers): Mask {
+  return openMask(closeMask(lines, thickness), MIN_WALL_THICKNESS + 1);
 }

@@ -1,8 +1,12 @@
 import { getDistance, scalePoint, type Point } from "../geometry/point";
+import { getPolygonEdges } from "../geometry/polygon";
 import type { Segment } from "../geometry/segment";
+import { sampleSegment } from "./raster/sampling";
 import { drawPicture, type Stroke } from "./testing/drawPicture";
 import { analyzeStrokes, createFlat, createFlatWalls, FLAT, WALL_THICKNESS } from "./testing/flat";
 import {
+  createDoor,
+  createDoubleLeaves,
   createGap,
   createWindow,
   fillWalls,
@@ -12,6 +16,11 @@ import {
 } from "./testing/planStrokes";
 import { analyzePicture, suggestOpenings } from "./tracer";
 import type { SuggestedOpening } from "./types";
+
+const WINDOW_JAMBS = ["400,170 400,182", "520,170 520,182"].map((line) => ({
+  segment: parseSegment(line),
+  width: 1.5,
+}));
 
 function expectOpenings(
   actual: SuggestedOpening[],
@@ -98,6 +107,47 @@ describe("suggestOpenings", () => {
   test("does not take a layer that runs the length of a hollow wall for a pane", () => {
     const layer = createNorthPane(parseSegment("120,170 600,170"), 1.5);
     expect(suggestHollowWallOpenings(layer)).toEqual([]);
+  });
+
+  test("finds a window that interrupts the hatching of a wall", () => {
+    const hatching = getPolygonEdges(parsePoints("126,176 594,176 594,394 394,394 394,544 126,544"))
+      .flatMap((centreLine) => sampleSegment(centreLine, 6))
+      .filter(({ x, y }) => y > 180 || x < 396 || x > 524)
+      .map(({ x, y }) => ({
+        segment: parseSegment(`${x - 5},${y - 5} ${x + 5},${y + 5}`),
+        width: 1,
+      }));
+    const analysis = analyzeStrokes([
+      ...fillWalls(createFlatWalls(), 255),
+      ...hatching,
+      ...WINDOW_JAMBS,
+    ]);
+    expectOpenings(suggestOpenings(analysis, FLAT.outline), [["window", FLAT.window]]);
+  });
+
+  test("finds a window that is only two jambs across a hollow wall", () => {
+    const analysis = analyzeStrokes([...fillWalls(createFlatWalls(), 255), ...WINDOW_JAMBS]);
+    expectOpenings(suggestOpenings(analysis, FLAT.outline), [["window", FLAT.window]]);
+  });
+
+  test("finds a door that is drawn as a wall of half the thickness", () => {
+    const threshold = { segment: parseSegment("200,547 240,547"), width: WALL_THICKNESS / 2 };
+    const door = createDoor(FLAT.frontDoor, WALL_THICKNESS);
+    const analysis = analyzeStrokes([...createFlatWalls(), ...door, threshold]);
+    expectOpenings(suggestOpenings(analysis, FLAT.outline), [["door", FLAT.frontDoor]]);
+  });
+
+  test.each([
+    ["unequal leaves for a door", 2 / 3, createFlat(), "door"],
+    ["equal leaves for casements", 1 / 2, createFlat(), "window"],
+    ["equal leaves for a door when there is no other", 1 / 2, createFlatWalls(), "door"],
+  ])("takes %s", (_, firstLeafShare, strokes, expectedKind) => {
+    const face = parseSegment("120,400 120,340");
+    const analysis = analyzeStrokes([
+      ...strokes,
+      ...createDoubleLeaves(face, WALL_THICKNESS, firstLeafShare),
+    ]);
+    expect(suggestOpenings(analysis, FLAT.outline).at(-1)?.kind).toBe(expectedKind);
   });
 
   test("tolerates an outline traced by hand a little off the walls", () => {

@@ -1,0 +1,125 @@
+import { interpolatePoints, type Point } from "../../geometry/point";
+import { getPolygonEdges, type Polygon } from "../../geometry/polygon";
+import type { Segment } from "../../geometry/segment";
+import { getQuantile } from "../../math/statistics";
+import { containsPoint, getFlagRuns, type Mask, type Run } from "../raster/mask";
+import type { SuggestedOpening } from "../types";
+import { movePoint } from "../vectors";
+import type { WallSpan } from "../walls/gaps";
+import { hasLine, hasSwing } from "../walls/symbols";
+import { sampleFace, type SampledFace } from "./faces";
+import { guessKinds } from "./guessKinds";
+import { findJambedPoints } from "./jambs";
+import { MAX_OPENING_DEPTH_SHARE, MIN_REACH, type OpeningLayers } from "./openingLayers";
+import { findPanePoints } from "./panes";
+import { findSlitPoints } from "./slits";
+
+/** An edge's wall is as thick as this quantile of its depths, even if most of it is glass. */
+const WALL_DEPTH_QUANTILE = 0.85;
+/** A wall that thins only to this share needs a door's or a window's symbol in the recess. */
+const MAX_RECESS_DEPTH_SHARE = 0.6;
+/** A gap at the end of an edge has only one jamb, and may come from a loosely placed corner. */
+const MIN_LENGTH = { betweenJambs: 16, atCorner: 30 };
+/** A dimension line or a glazing bar does not divide an opening in two. */
+const MAX_INTERRUPTION_LENGTH = 5;
+
+interface WallOpening {
+  readonly run: Run;
+  readonly jambCount: number;
+  /** On the polygon's edge. */
+  readonly segment: Segment;
+  readonly span: WallSpan;
+}
+
+/** The thickest stroke that a cut along `normal` meets within `reach` of `point`. */
+function measureDepth(walls: Mask, point: Point, normal: Point, reach: number): number {
+  let depth = 0;
+  let runLength = 0;
+  for (let offset = -reach; offset <= reach; offset++) {
+    runLength = containsPoint(walls, movePoint(point, normal, offset)) ? runLength + 1 : 0;
+    depth = Math.max(depth, runLength);
+  }
+  return depth;
+}
+
+function joinRuns(runs: readonly Run[]): Run[] {
+  const joinedRuns: Run[] = [];
+  for (const run of runs) {
+    const previous = joinedRuns.at(-1);
+    if (previous && run.start - previous.end <= MAX_INTERRUPTION_LENGTH) {
+      joinedRuns[joinedRuns.length - 1] = { ...previous, end: run.end };
+    } else {
+      joinedRuns.push(run);
+    }
+  }
+  return joinedRuns;
+}
+
+/** The runs of `flags` that are long enough to be openings in a wall of `thickness`. */
+function toOpenings(
+  { segment: edge, points, normal }: SampledFace,
+  thickness: number,
+  flags: readonly boolean[],
+): WallOpening[] {
+  return joinRuns(getFlagRuns(flags)).flatMap((run): WallOpening[] => {
+    const { start, end } = run;
+    const jambCount = Number(start > 0) + Number(end < points.length);
+    if (end - start < (jambCount === 2 ? MIN_LENGTH.betweenJambs : MIN_LENGTH.atCorner)) return [];
+    const from = interpolatePoints(...edge, start / points.length);
+    const to = interpolatePoints(...edge, end / points.length);
+    const span: WallSpan = {
+      segment: [movePoint(from, normal, thickness / 2), movePoint(to, normal, thickness / 2)],
+      thickness: Math.max(thickness, MIN_REACH),
+    };
+    return [{ run, jambCount, segment: [from, to], span }];
+  });
+}
+
+function findFaceOpenings(
+  { walls, innerWalls, railings, symbols, thickness: maxThickness }: OpeningLayers,
+  face: SampledFace,
+  glazedPoints: ReadonlySet<Point>,
+): WallOpening[] {
+  const { points, normal } = face;
+  const reach = Math.max(MIN_REACH, maxThickness);
+  const depths = points.map((point) => measureDepth(walls, point, normal, reach));
+  const thickness = Math.min(maxThickness, getQuantile(depths, WALL_DEPTH_QUANTILE));
+  const findThinStretches = (maxDepthShare: number): WallOpening[] =>
+    toOpenings(
+      face,
+      thickness,
+      points.map(
+        (point, index) =>
+          (depths[index] <= maxDepthShare * thickness || glazedPoints.has(point)) &&
+          !containsPoint(railings, point) &&
+          measureDepth(innerWalls, point, normal, MIN_REACH) === 0,
+      ),
+    );
+  // An edge drawn across open floor has neither a jamb nor a line along it.
+  const gaps = findThinStretches(MAX_OPENING_DEPTH_SHARE).filter(
+    ({ jambCount, span }) => jambCount > 0 || hasLine(symbols, span),
+  );
+  const recesses = findThinStretches(MAX_RECESS_DEPTH_SHARE).filter(
+    ({ run, jambCount, span }) =>
+      jambCount === 2 &&
+      !gaps.some((gap) => gap.run.start >= run.start && gap.run.end <= run.end) &&
+      (hasLine(symbols, span) || hasSwing(symbols, span, "single")),
+  );
+  return [...gaps, ...recesses].sort((a, b) => a.run.start - b.run.start);
+}
+
+/** The stretches of the polygon's edges at which the wall is missing, thin or glazed. */
+export function findOpenings(layers: OpeningLayers, polygon: Polygon): SuggestedOpening[] {
+  const faces = getPolygonEdges(polygon).map((edge) => sampleFace(edge, layers.walls));
+  const glazedPoints = new Set([
+    ...findPanePoints(faces, layers.thickness, layers.interiors),
+    ...findSlitPoints(faces, layers),
+    ...findJambedPoints(faces, layers),
+  ]);
+  const openings = faces.flatMap((face) => findFaceOpenings(layers, face, glazedPoints));
+  const kinds = guessKinds(
+    openings.map(({ span }) => span),
+    layers.symbols,
+  );
+  return openings.map(({ segment }, index) => ({ segment, kind: kinds[index] }));
+}

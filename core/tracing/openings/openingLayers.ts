@@ -1,0 +1,49 @@
+import type { Home } from "../outline/home";
+import { createMask, intersectMasks, subtractMasks, uniteMasks, type Mask } from "../raster/mask";
+import { closeMask, dilateMask, erodeMask, openMask } from "../raster/morphology";
+import type { Drawing } from "../walls/strokes";
+import { findSymbols } from "../walls/symbols";
+import { findWallInteriors, type WallInteriors } from "./panes";
+import type { FilledWalls } from "./slits";
+
+/** Walls are looked for at least this far to either side of an edge. */
+export const MIN_REACH = 6;
+/** A wall that thins to this share of its thickness has an opening. */
+export const MAX_OPENING_DEPTH_SHARE = 0.4;
+
+/** What the search for openings needs to know of a drawing. */
+export interface OpeningLayers extends FilledWalls {
+  readonly walls: Mask;
+  /** Walls away from the outline, where a thin stroke is a partition and not a window. */
+  readonly innerWalls: Mask;
+  /** The open sides of balconies. */
+  readonly railings: Mask;
+  readonly symbols: Mask;
+  readonly interiors: WallInteriors;
+}
+
+export function createOpeningLayers(
+  { ink, thinLines, blur }: Drawing,
+  { layers, footprint, balconies }: Home,
+  allWalls: Mask,
+): OpeningLayers {
+  const { thickness, lines } = layers;
+  const innerWalls = intersectMasks(allWalls, erodeMask(footprint, thickness + MIN_REACH));
+  // Where a pen has thinned, the stroke is too narrow to be in `layers.walls`.
+  const thinnedWalls = intersectMasks(
+    allWalls,
+    openMask(layers.strokes, MAX_OPENING_DEPTH_SHARE * thickness),
+  );
+  const walls = uniteMasks(uniteMasks(layers.walls, thinnedWalls), innerWalls);
+  // Filling a hollow wall also fills its windows, so there the panes lie inside `walls`.
+  // In an enlarged picture, hatching and a wall's layers blur into what look like panes.
+  const canResolvePanes = layers.style === "hollow" && blur === 1;
+  const interiors = findWallInteriors(canResolvePanes ? walls : createMask(walls), thinLines);
+  const symbols = uniteMasks(findSymbols(lines, walls), interiors.lines);
+  const filledWalls = closeMask(walls, thickness);
+  const railings = subtractMasks(
+    dilateMask(balconies, MIN_REACH),
+    dilateMask(footprint, MIN_REACH),
+  );
+  return { ink, railings, walls, filledWalls, thickness, innerWalls, symbols, interiors };
+}

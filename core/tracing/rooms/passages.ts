@@ -1,0 +1,39 @@
+import { countOverlap, type Component } from "../raster/components";
+import { subtractMasks, type Mask } from "../raster/mask";
+import { erodeMask } from "../raster/morphology";
+import { isSlanted } from "../vectors";
+import { fillGaps, type ClosedWalls } from "../walls/closeOpenings";
+import type { Bridge } from "../walls/gapEvidence";
+import { findSeparatedAreas, splitFloor } from "./floor";
+
+/** In door widths. A corridor or a lobby is narrower. */
+const MIN_ROOM_WIDTH = 2;
+/** In squared door widths, which makes it about 3 m². */
+const MAX_NOOK_AREA = 5;
+
+/**
+ * Takes out the bridges that have no symbol and only cut a corridor in two or a nook off its room.
+ * Whether they do shows only once all the bridges have divided the floor.
+ */
+export function reopenPassages(interior: Mask, walls: Mask, closedWalls: ClosedWalls): ClosedWalls {
+  const { mask, doorWidth } = closedWalls;
+  const areas = splitFloor(interior, mask);
+  const roomCentres = erodeMask(subtractMasks(interior, mask), (MIN_ROOM_WIDTH * doorWidth) / 2);
+  const doorPairs = closedWalls.bridges
+    .filter(({ evidence }) => evidence === "swing")
+    .map((door) => findSeparatedAreas(areas, door))
+    .filter((pair) => pair !== null);
+  const hasDoor = (area: Component): boolean => doorPairs.flat().includes(area);
+  const isPassage = (bridge: Bridge): boolean => {
+    const pair = bridge.evidence === "jambs" && findSeparatedAreas(areas, bridge);
+    if (!pair) return false;
+    const [smaller, larger] = pair;
+    if (doorPairs.some(([a, b]) => a === smaller && b === larger)) return false;
+    const isInCorridor = pair.every((area) => countOverlap(area, roomCentres) === 0);
+    if (bridge.isClear) return isInCorridor && pair.every(hasDoor);
+    const isNook = bridge.far.shape === "face" && smaller.area <= MAX_NOOK_AREA * doorWidth ** 2;
+    return isInCorridor || isNook || isSlanted(bridge.near.direction);
+  };
+  const bridges = closedWalls.bridges.filter((bridge) => !isPassage(bridge));
+  return { mask: fillGaps(walls, bridges), bridges, doorWidth };
+}
