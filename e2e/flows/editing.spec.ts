@@ -13,6 +13,7 @@ import {
   confirmNorthIsUp,
   measureOutline,
   measureSample,
+  openBalconyTraceStep,
   openSampleNorthStep,
   startHandTrace,
 } from "../support/editing";
@@ -54,6 +55,17 @@ test("an outline is traced by hand, and one known length gives it a scale", asyn
   await page.getByRole("textbox", { name: "Length" }).fill("6000 mm");
   await tapButton(page, "Set scale");
   await expectText(page, "30.0 m² · 4 walls");
+});
+
+test("a balcony can be left out of the automatic outline, which uncovers its opening", async ({
+  page,
+}) => {
+  await openBalconyTraceStep(page);
+  await expectText(page, "8 walls");
+  await tapButton(page, "Outline");
+  await tapButton(page, "Leave out the balcony");
+  await tapButton(page, "Add all");
+  await expectText(page, "1 window");
 });
 
 test("suggested openings are confirmed, switched, dismissed or all added", async ({ page }) => {

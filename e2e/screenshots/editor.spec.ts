@@ -18,6 +18,7 @@ import {
   confirmNorthIsUp,
   measureOutline,
   measureSample,
+  openBalconyTraceStep,
   openSampleNorthStep,
   startHandTrace,
 } from "../support/editing";
@@ -112,6 +113,14 @@ defineScreenshots("editing an import", async (page, capture) => {
   await tapButton(page, "Remove the outline");
   await expectHeading(page, "No outline yet");
   await capture("editor-no-outline");
+});
+
+defineScreenshots("a plan with a balcony", async (page, capture) => {
+  await openBalconyTraceStep(page);
+  await expectHeading(page, "Outline found");
+  await capture("editor-balcony");
+  await tapButton(page, "Outline");
+  await capture("editor-balcony-menu");
 });
 
 defineScreenshots("editing a scan", async (page, capture) => {

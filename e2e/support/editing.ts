@@ -5,7 +5,8 @@ import type { Point } from "@roomrose/core/geometry/point";
 import type { Polygon } from "@roomrose/core/geometry/polygon";
 import { expectHeading, getButton, tapButton } from "./app";
 import { getCanvas } from "./canvas";
-import { openImport } from "./importing";
+import { createPdf, TWO_ROOM_DRAWING } from "./importFixtures";
+import { openImport, pickFile } from "./importing";
 import { expect } from "./test";
 
 /** Converts coordinates on a drawing to a screen position. */
@@ -13,6 +14,9 @@ export type PointLocator = (x: number, y: number) => Point;
 
 /** The `viewBox` of samplePlan.svg, with y negated so that it points up. */
 const SAMPLE_BOUNDS: Bounds = { min: { x: -190, y: -970 }, max: { x: 1170, y: 190 } };
+
+/** Two rooms, with a glass door in the top wall and a railing beyond it. */
+const BALCONY_DRAWING = `${TWO_ROOM_DRAWING} 1 g 0.6 w 260 444 130 12 re B 240 456 170 55 re S`;
 
 function getSettledBounds(locator: Locator): Promise<Bounds> {
   return locator.evaluate(async (element) => {
@@ -59,4 +63,10 @@ export async function startHandTrace(page: Page): Promise<PointLocator> {
   await tapButton(page.getByRole("dialog"), /^Trace by hand/);
   await expectHeading(page, "Tap the first corner");
   return measureSample(page);
+}
+
+export async function openBalconyTraceStep(page: Page): Promise<void> {
+  await openImport(page);
+  await pickFile(page, createPdf([BALCONY_DRAWING]));
+  await confirmNorthIsUp(page);
 }

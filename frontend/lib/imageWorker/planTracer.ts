@@ -60,7 +60,14 @@ export function createPlanTracer(
     async tracePlan() {
       const { outline, wallLines } = await sendRequest("tracePlan", null);
       return {
-        outline: { ...outline, polygon: toPlanPolygon(outline.polygon) },
+        outline: {
+          polygon: toPlanPolygon(outline.polygon),
+          balconyOutlines: outline.balconyOutlines && {
+            included: outline.balconyOutlines.included.map(toPlan),
+            excluded: outline.balconyOutlines.excluded.map(toPlan),
+          },
+          isConfident: outline.isConfident,
+        },
         wallLines: wallLines.map(toPlanSegment),
       };
     },

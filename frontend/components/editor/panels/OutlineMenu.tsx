@@ -6,10 +6,29 @@ import type { ReactNode } from "react";
 import { MenuDialog, type MenuItem } from "../../shared/MenuDialog";
 import type { Editor } from "../usePlanEditor";
 
+/** The automatic outlines other than the one in use. */
+function createTracedItems({ state, planTrace, commit }: Editor): MenuItem[] {
+  const { polygon, balconyOutlines } = planTrace.data?.outline ?? {};
+  if (!polygon) return [];
+  const choices = balconyOutlines
+    ? [
+        { label: "Include the balcony", outline: balconyOutlines.included },
+        { label: "Leave out the balcony", outline: balconyOutlines.excluded },
+      ]
+    : [{ label: "Use the automatic outline", outline: polygon }];
+  return choices
+    .filter(({ outline }) => !isSameOutline(state.layout.plan.outline, outline))
+    .map(({ label, outline }) => ({
+      label,
+      icon: balconyOutlines ? "balcony" : "auto-fix",
+      onPress: () => commit(replaceOutline(state, null, outline)),
+    }));
+}
+
 /** The items that only the whole plan of an import has. */
-function createImageItems({ state, planTrace, commit, setMode }: Editor): MenuItem[] {
+function createImageItems(editor: Editor): MenuItem[] {
+  const { state, planTrace, commit, setMode } = editor;
   const { outline } = state.layout.plan;
-  const tracedOutline = planTrace.data?.outline.polygon;
   const items: MenuItem[] = [
     {
       label: "Use just one room",
@@ -17,14 +36,8 @@ function createImageItems({ state, planTrace, commit, setMode }: Editor): MenuIt
       icon: "gesture-tap",
       onPress: () => setMode({ kind: "newRoom" }),
     },
+    ...createTracedItems(editor),
   ];
-  if (tracedOutline && !isSameOutline(outline, tracedOutline)) {
-    items.push({
-      label: "Use the automatic outline",
-      icon: "auto-fix",
-      onPress: () => commit(replaceOutline(state, null, tracedOutline)),
-    });
-  }
   if (planTrace.isError) {
     items.push({
       label: "Try automatic tracing again",
