@@ -1,6 +1,7 @@
 import "@expo/metro-runtime";
 import "./loadDevStores";
 import { App } from "@roomrose/frontend/app/App";
+import { CanvasInputContext } from "@roomrose/frontend/components/canvas/canvasInputContext";
 import type { Services } from "@roomrose/frontend/lib/services";
 import { registerRootComponent } from "expo";
 import type { ReactNode } from "react";
@@ -10,6 +11,7 @@ import { BillingSection } from "./billing/BillingSection";
 import { applyTestFontScale } from "./browser/applyTestFontScale";
 import { BrowserAccessibility } from "./browser/BrowserAccessibility";
 import { SingleTabGuard } from "./browser/SingleTabGuard";
+import { WheelZoom } from "./browser/WheelZoom";
 import { createBrowserServices, createDevPhoneServices } from "./devServices";
 import { DevPanel } from "./panel/DevPanel";
 import { SimulatorSection } from "./simulator/SimulatorSection";
@@ -38,7 +40,9 @@ function DevApp(): ReactNode {
   );
   return isBrowser ? (
     <SingleTabGuard>
-      <BrowserAccessibility>{app}</BrowserAccessibility>
+      <BrowserAccessibility>
+        <CanvasInputContext value={{ CanvasInput: WheelZoom }}>{app}</CanvasInputContext>
+      </BrowserAccessibility>
     </SingleTabGuard>
   ) : (
     app

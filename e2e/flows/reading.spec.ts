@@ -10,7 +10,12 @@ import {
   setDevOption,
   tapButton,
 } from "../support/app";
-import { getRingCentre, getRingLabelPosition, tapPlanPoint } from "../support/canvas";
+import {
+  getRingCentre,
+  getRingLabelPosition,
+  measureViewport,
+  tapPlanPoint,
+} from "../support/canvas";
 import { expect, test } from "../support/test";
 
 const layout = createTestLayout();
@@ -105,4 +110,18 @@ test("a label survives a failed save, and then a reload", async ({ page }) => {
   await openSpace(page, "Study");
   await tapPlanPoint(page, layout.plan, PLAN_EAST_WALL);
   await expect(getVisibleText(page, "Piano wall · Wall · faces")).toBeVisible();
+});
+
+test("400 pixels of mouse wheel travel double the plan's scale", async ({ page }) => {
+  await openApp(page, { documents: [createTestDocument({ layout })] });
+  await openSpace(page, "Study");
+  const fittedViewport = await measureViewport(page, layout.plan);
+  const { x, y } = await getRingCentre(page);
+
+  await page.mouse.move(x, y);
+  await page.mouse.wheel(0, -400);
+  await expect(getButton(page, "Fit plan")).toBeVisible();
+
+  const zoomedViewport = await measureViewport(page, layout.plan);
+  expect(zoomedViewport.scale / fittedViewport.scale).toBeCloseTo(2, 1);
 });

@@ -4,6 +4,7 @@ import type { Point } from "@roomrose/core/geometry/point";
 import type { Size } from "@roomrose/core/geometry/size";
 import type { FloorPlan } from "@roomrose/core/plan/planSchema";
 import {
+  use,
   useDeferredValue,
   useEffect,
   useEffectEvent,
@@ -17,10 +18,10 @@ import { SIZES, SPACING } from "../../styles/theme";
 import { useCanvasScreenLayout } from "../shared/CanvasScreen";
 import { createSizeListener } from "../shared/createSizeListener";
 import { CanvasContext } from "./canvasContext";
+import { CanvasInputContext } from "./canvasInputContext";
 import { useCanvasGesture, type CanvasHandlers } from "./useCanvasGesture";
 import { usePlanPalette } from "./usePlanPalette";
 import { useViewport } from "./useViewport";
-import { useWheelZoom } from "./useWheelZoom";
 import { getButtonBounds, ViewportButtons, type ButtonMode } from "./ViewportButtons";
 import { ViewportTransform } from "./ViewportTransform";
 
@@ -81,7 +82,7 @@ function MeasuredCanvas({
 
   const controller = useViewport(planBounds, visibleBounds, initialBounds);
   const { drawnViewport, displayedViewport, zoom } = controller;
-  const wheelProps = useWheelZoom(controller);
+  const { CanvasInput } = use(CanvasInputContext);
   const [zoomedButtonMode, setZoomedButtonMode] = useState<ButtonMode>("zoomed");
   if (!zoom && zoomedButtonMode === "panning") setZoomedButtonMode("zoomed");
   const buttonMode = zoom ? zoomedButtonMode : "fitted";
@@ -112,24 +113,25 @@ function MeasuredCanvas({
   const drawnCanvas = useDeferredValue(canvas);
   return (
     <CanvasContext value={canvas}>
-      <GestureDetector gesture={gesture}>
-        <View
-          role="img"
-          accessible
-          aria-label={accessibilityLabel}
-          collapsable={false}
-          style={styles.canvas}
-          {...wheelProps}
-        >
-          <ViewportTransform
-            drawnViewport={drawnCanvas.view.viewport}
-            displayedViewport={displayedViewport}
+      <CanvasInput controller={controller}>
+        <GestureDetector gesture={gesture}>
+          <View
+            role="img"
+            accessible
+            aria-label={accessibilityLabel}
+            collapsable={false}
+            style={styles.canvas}
           >
-            <CanvasContext value={drawnCanvas}>{children}</CanvasContext>
-          </ViewportTransform>
-          {fixedLayer}
-        </View>
-      </GestureDetector>
+            <ViewportTransform
+              drawnViewport={drawnCanvas.view.viewport}
+              displayedViewport={displayedViewport}
+            >
+              <CanvasContext value={drawnCanvas}>{children}</CanvasContext>
+            </ViewportTransform>
+            {fixedLayer}
+          </View>
+        </GestureDetector>
+      </CanvasInput>
       <ViewportButtons
         controller={controller}
         visibleBounds={visibleBounds}
