@@ -1,5 +1,7 @@
+import { getBoxCorners } from "../geometry/box";
 import { getDistance, type Point } from "../geometry/point";
 import type { Polygon } from "../geometry/polygon";
+import { getRayPoint } from "../geometry/ray";
 import { getElementPosition, isReflexCorner } from "../plan/elementGeometry";
 import type { PlanLayout } from "../plan/layout";
 import type { PlanElement } from "../plan/planSchema";
@@ -7,8 +9,6 @@ import type { LengthUnit } from "../settings/settingsSchema";
 import { describeFinding, type FindingText } from "./describeFinding";
 import { findCornersAimedAt } from "./findings";
 import { getBoundingRadius, getEnvelope } from "./footprint";
-import { getBoxCorners } from "./geometry/box";
-import { getRayPoint } from "./geometry/ray";
 import { getBeamOutline } from "./room/beams";
 import { getRoomModel } from "./room/roomModel";
 import { MAX_WALL_THICKNESS_M } from "./room/roomOpenings";

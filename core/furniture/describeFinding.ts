@@ -1,3 +1,4 @@
+import { getRayPoint } from "../geometry/ray";
 import { getRegionName } from "../plan/describeRegion";
 import { getElementName, getRegionElements } from "../plan/elements";
 import type { PlanLayout } from "../plan/layout";
@@ -8,7 +9,6 @@ import { capitalizeText } from "../text/format";
 import { formatLength } from "../units/length";
 import { getKindNoun, getOtherItemNoun } from "./catalogue";
 import type { FurnitureKind } from "./furnitureSchema";
-import { getRayPoint } from "./geometry/ray";
 import type { AlignmentFinding, CornerFinding, Finding } from "./rules/finding";
 
 export interface FindingText {

@@ -1,3 +1,5 @@
+import { doBoxesOverlap, expandBox } from "../geometry/box";
+import { doesRayHitBox } from "../geometry/ray";
 import { hasRealScale } from "../plan/imagePlacement";
 import type { PlanLayout } from "../plan/layout";
 import type { LengthUnit } from "../settings/settingsSchema";
@@ -6,8 +8,6 @@ import { describeFinding, type FindingText } from "./describeFinding";
 import { getItemFindings, isCornerFinding } from "./findings";
 import { getFootprint } from "./footprint";
 import type { FurnitureItem } from "./furnitureSchema";
-import { doBoxesOverlap, expandBox } from "./geometry/box";
-import { doesRayHitBox } from "./geometry/ray";
 import { getDoorClearances, isOutsideRoom, OVERLAP_TOLERANCE_M } from "./placement";
 import { getSurroundings, type RoomModel } from "./room/roomModel";
 import type { Finding } from "./rules/finding";

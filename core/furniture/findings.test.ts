@@ -1,12 +1,12 @@
 import fc from "fast-check";
 import { normalizeAngle, rotatePoint } from "../geometry/angle";
+import { getRaySegment } from "../geometry/ray";
 import { getSegmentMidpoint } from "../geometry/segment";
 import { transformLayout } from "../plan/edits/transformLayout";
 import { angleArbitrary } from "../testing/arbitraries";
 import { furnishedRoomArbitrary } from "../testing/furnitureArbitraries";
 import { createFurnishedLayout } from "../testing/furnitureFixtures";
 import { getItemFindings, getRoomFindings } from "./findings";
-import { getRaySegment } from "./geometry/ray";
 
 const RUN_OPTIONS = { numRuns: 300 };
 

@@ -1,5 +1,5 @@
+import type { Box } from "../geometry/box";
 import type { FurnitureKind } from "./furnitureSchema";
-import type { Box } from "./geometry/box";
 
 /** Something that a depth scan found and that pieces must keep clear of, such as a wardrobe. */
 export interface FixedObject {

@@ -1,7 +1,7 @@
 import { getUnitVector } from "../geometry/angle";
+import { getBoxPoint, type Box } from "../geometry/box";
 import { clampNumber } from "../math/scalar";
 import type { FurnitureItem } from "./furnitureSchema";
-import { getBoxPoint, type Box } from "./geometry/box";
 
 const CHAIR_SIZE_M = 0.46;
 /** How far a chair extends beyond the edge of its table. */

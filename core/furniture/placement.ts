@@ -1,7 +1,7 @@
+import { doBoxesOverlap, type Box } from "../geometry/box";
 import { addPoints, scalePoint } from "../geometry/point";
+import { doesRayHitBox, getInwardNormal } from "../geometry/ray";
 import type { FurnitureItem } from "./furnitureSchema";
-import { doBoxesOverlap, type Box } from "./geometry/box";
-import { doesRayHitBox, getInwardNormal } from "./geometry/ray";
 import type { RoomModel } from "./room/roomModel";
 import type { RoomOpening } from "./room/roomOpenings";
 import { CUPBOARD_CLEARANCE_M, DOOR_CLEARANCE_M } from "./thresholds";

@@ -2,7 +2,7 @@ import { createCirclePath, createLinePath, createPolygonPath } from "../../drawi
 import { createPathShape, type PathStyle, type Shape } from "../../drawing/shapes";
 import { toScreenPoints, type Viewport } from "../../drawing/viewport";
 import type { Polygon } from "../../geometry/polygon";
-import { getRaySegment } from "../geometry/ray";
+import { getRaySegment } from "../../geometry/ray";
 import { getBeamOutline } from "../room/beams";
 import type { Finding } from "../rules/finding";
 

@@ -1,8 +1,8 @@
 import { createLinePath, createPolygonPath } from "../../drawing/paths";
 import { createPathShape, type Shape } from "../../drawing/shapes";
 import { toScreenPoints, type Viewport } from "../../drawing/viewport";
+import { getBoxCorners } from "../../geometry/box";
 import type { PlanLayout } from "../../plan/layout";
-import { getBoxCorners } from "../geometry/box";
 
 /** Crossed boxes, as on an architect's plan. They are fainter than the pieces, which can move. */
 export function drawFixedObjects({ fixedObjects = [] }: PlanLayout, viewport: Viewport): Shape[] {

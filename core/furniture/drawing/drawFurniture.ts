@@ -1,6 +1,7 @@
 import { createPathShape, type PathStyle, type Shape } from "../../drawing/shapes";
 import { createSquareView, type Viewport } from "../../drawing/viewport";
 import { expandBounds, getBounds } from "../../geometry/bounds";
+import { getBoxCorners, getBoxPoint, type Box } from "../../geometry/box";
 import { ORIGIN } from "../../geometry/point";
 import { isPointInPolygon } from "../../geometry/polygon";
 import { clampNumber } from "../../math/scalar";
@@ -10,7 +11,6 @@ import { findRoomIdAt } from "../../plan/roomLookup";
 import { createItem } from "../catalogue";
 import { getChairs, getEnvelope, getFootprint } from "../footprint";
 import type { FurnitureItem, FurnitureKind } from "../furnitureSchema";
-import { getBoxCorners, getBoxPoint, type Box } from "../geometry/box";
 import { createSymbolPen } from "./symbolPen";
 import { createOutlinePath, SYMBOL_FACTORIES, type PlanSymbol } from "./symbols";
 

@@ -1,8 +1,8 @@
 import { createLinePath, formatPoint } from "../../drawing/paths";
 import { toScreenPoint, type Viewport } from "../../drawing/viewport";
 import { getPlanAngle } from "../../geometry/angle";
+import { getBoxPoint, type Box } from "../../geometry/box";
 import type { Point } from "../../geometry/point";
-import { getBoxPoint, type Box } from "../geometry/box";
 
 type Pair = readonly [number, number];
 

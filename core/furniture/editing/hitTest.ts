@@ -1,8 +1,8 @@
+import { getDistanceToBox } from "../../geometry/box";
 import type { Point } from "../../geometry/point";
 import { findMinimum } from "../../math/scalar";
 import { getEnvelope } from "../footprint";
 import type { FurnitureItem } from "../furnitureSchema";
-import { getDistanceToBox } from "../geometry/box";
 
 /** The closest piece within `tolerance` metres of `point`. Where pieces overlap, the smallest. */
 export function findItemAt(

@@ -1,10 +1,10 @@
 import { getAngleDifference, getPlanAngle } from "../../geometry/angle";
+import { getBoxPoint, getDistanceToBox, toLocalPoint } from "../../geometry/box";
 import { getDistance, subtractPoints, type Point } from "../../geometry/point";
 import { findPointIndexAt } from "../../plan/hitTest";
 import type { PlanLayout } from "../../plan/layout";
 import { getEnvelope, getFootprint } from "../footprint";
 import type { FurnitureItem } from "../furnitureSchema";
-import { getBoxPoint, getDistanceToBox, toLocalPoint } from "../geometry/box";
 import { getSurroundings } from "../room/roomModel";
 import { moveItem, resizeItem, turnItem } from "./itemEdits";
 import { snapRotation, snapToWalls } from "./snapToWalls";

@@ -1,10 +1,10 @@
 import { normalizeAngle } from "../../geometry/angle";
+import { getBoxPoint } from "../../geometry/box";
 import { addPoints, type Point } from "../../geometry/point";
 import { clampNumber } from "../../math/scalar";
 import type { CompassMark } from "../../space/documentSchema";
 import { getFootprint } from "../footprint";
 import type { FurnitureItem } from "../furnitureSchema";
-import { getBoxPoint } from "../geometry/box";
 import { getFacingAngle } from "../itemReading";
 
 export const MIN_ITEM_SIZE_M = 0.3;

@@ -1,12 +1,12 @@
 import { getPlanAngle } from "../../geometry/angle";
+import { getBoxExtent, type Box } from "../../geometry/box";
 import { addPoints, getDotProduct, scalePoint, subtractPoints } from "../../geometry/point";
+import { getInwardNormal, getRaySegment, type Ray } from "../../geometry/ray";
 import { getDistanceToSegment } from "../../geometry/segment";
 import { getAxisDeviation } from "../../geometry/wallAxis";
 import { findMinimum } from "../../math/scalar";
 import { getEnvelope, getFootprint } from "../footprint";
 import type { FurnitureItem } from "../furnitureSchema";
-import { getBoxExtent, type Box } from "../geometry/box";
-import { getInwardNormal, getRaySegment, type Ray } from "../geometry/ray";
 import { WALL_GAP_M } from "../placement";
 import { turnItem } from "./itemEdits";
 

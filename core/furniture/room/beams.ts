@@ -1,6 +1,6 @@
 import { rotatePoint } from "../../geometry/angle";
+import { doBoxesOverlap, getBoxCorners, type Box } from "../../geometry/box";
 import { getDistance, type Point } from "../../geometry/point";
-import { doBoxesOverlap, getBoxCorners, type Box } from "../geometry/box";
 import {
   clipRay,
   createSpread,
@@ -10,7 +10,7 @@ import {
   getRayPoint,
   isUnobstructed,
   type Ray,
-} from "../geometry/ray";
+} from "../../geometry/ray";
 import {
   CORNER_HALF_ANGLE_DEG,
   ALIGNED_RANGE_M,

@@ -1,6 +1,6 @@
+import type { Box } from "../../geometry/box";
 import { getChairs, getEnvelope, getFootprint } from "../footprint";
 import type { FurnitureItem } from "../furnitureSchema";
-import type { Box } from "../geometry/box";
 
 /** A furniture item with the geometry that the rules query. */
 export interface Piece {

@@ -1,6 +1,13 @@
 import { expandBounds, getBounds, isPointInBounds } from "../../geometry/bounds";
 import { getDistance, getDotProduct, type Point } from "../../geometry/point";
 import {
+  createRay,
+  filterNearbyWalls,
+  getExitDistance,
+  getRaySegment,
+  type Ray,
+} from "../../geometry/ray";
+import {
   getClosestPointOnSegment,
   getDistanceToSegment,
   getSegmentDirection,
@@ -10,13 +17,6 @@ import {
 import { findMinimum } from "../../math/scalar";
 import { getElementPosition, getElementSegment, isOpening } from "../../plan/elementGeometry";
 import type { PlanElement } from "../../plan/planSchema";
-import {
-  createRay,
-  filterNearbyWalls,
-  getExitDistance,
-  getRaySegment,
-  type Ray,
-} from "../geometry/ray";
 
 export const MAX_WALL_THICKNESS_M = 0.35;
 const MIN_PARALLEL_COSINE = 0.95;

@@ -7,6 +7,7 @@ import {
   type Point,
 } from "../../geometry/point";
 import { isPointInPolygon, type Polygon } from "../../geometry/polygon";
+import { createRay, getInwardNormal, type Ray } from "../../geometry/ray";
 import { getSegmentDirection } from "../../geometry/segment";
 import {
   getElementPosition,
@@ -19,7 +20,6 @@ import type { PlanLayout } from "../../plan/layout";
 import type { PlanElement } from "../../plan/planSchema";
 import { getRegion } from "../../plan/regions";
 import { findRoomIdAt, getInnerRooms } from "../../plan/roomLookup";
-import { createRay, getInwardNormal, type Ray } from "../geometry/ray";
 import { MAX_SHARP_ANGLE_DEG, MIN_CORNER_WALL_M, WALL_CORNER_RANGE_M } from "../thresholds";
 import { createCornerBeam, createDoorBeam, type Beam } from "./beams";
 import { findRoomOpenings, type RoomOpening } from "./roomOpenings";

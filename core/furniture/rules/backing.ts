@@ -1,7 +1,7 @@
+import { getBoxCorners, getBoxPoint, type Box } from "../../geometry/box";
 import { scalePoint } from "../../geometry/point";
+import { clipRay, createRay, createSpread, filterNearbyWalls, type Ray } from "../../geometry/ray";
 import { findMinimum } from "../../math/scalar";
-import { getBoxCorners, getBoxPoint, type Box } from "../geometry/box";
-import { clipRay, createRay, createSpread, filterNearbyWalls, type Ray } from "../geometry/ray";
 import type { Piece } from "../room/piece";
 import { isRayEndingAt, type RoomOpening } from "../room/roomOpenings";
 import type { RoomShell } from "../room/roomShell";

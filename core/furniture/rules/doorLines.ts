@@ -1,6 +1,6 @@
 import { toRadians } from "../../geometry/angle";
 import { getDotProduct } from "../../geometry/point";
-import { createRay } from "../geometry/ray";
+import { createRay } from "../../geometry/ray";
 import { traceBeam } from "../room/beams";
 import type { Piece } from "../room/piece";
 import { isRayEndingAt, type RoomOpening } from "../room/roomOpenings";

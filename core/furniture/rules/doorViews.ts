@@ -1,8 +1,8 @@
 import { toRadians } from "../../geometry/angle";
+import { getBoxPoint } from "../../geometry/box";
 import { getDotProduct } from "../../geometry/point";
+import { createRay, isUnobstructed } from "../../geometry/ray";
 import { findMinimum } from "../../math/scalar";
-import { getBoxPoint } from "../geometry/box";
-import { createRay, isUnobstructed } from "../geometry/ray";
 import type { Piece } from "../room/piece";
 import type { RoomDoor, RoomShell } from "../room/roomShell";
 import { MAX_VIEW_ANGLE_DEG, MIN_BEHIND_ANGLE_DEG } from "../thresholds";

@@ -1,6 +1,6 @@
+import type { Ray } from "../../geometry/ray";
 import type { PlanElement } from "../../plan/planSchema";
 import type { FurnitureItem } from "../furnitureSchema";
-import type { Ray } from "../geometry/ray";
 import type { Beam } from "../room/beams";
 
 /** A wall or table corner points at `item`. `line` runs from the corner to the piece. */

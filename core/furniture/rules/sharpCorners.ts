@@ -1,4 +1,4 @@
-import { doBoxesOverlap } from "../geometry/box";
+import { doBoxesOverlap } from "../../geometry/box";
 import { createTableBeams, traceBeam } from "../room/beams";
 import { hasSharpCorners, type Piece } from "../room/piece";
 import { omitItem, type RoomModel } from "../room/roomModel";

@@ -1,14 +1,14 @@
+import { doBoxesOverlap, getBoxPoint, type Box } from "../../geometry/box";
 import { addPoints, scalePoint, type Point } from "../../geometry/point";
-import { findMinimum } from "../../math/scalar";
-import type { FurnitureItem } from "../furnitureSchema";
-import { doBoxesOverlap, getBoxPoint, type Box } from "../geometry/box";
 import {
   doesRayHitBox,
   getInwardNormal,
   getRayPoint,
   isUnobstructed,
   type Ray,
-} from "../geometry/ray";
+} from "../../geometry/ray";
+import { findMinimum } from "../../math/scalar";
+import type { FurnitureItem } from "../furnitureSchema";
 import type { Piece } from "../room/piece";
 import { omitItem, type RoomModel } from "../room/roomModel";
 import type { RoomOpening } from "../room/roomOpenings";

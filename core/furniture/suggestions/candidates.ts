@@ -1,11 +1,11 @@
 import { getPlanAngle, normalizeAngle } from "../../geometry/angle";
+import { getBoxPoint } from "../../geometry/box";
 import { addPoints, getDistance, scalePoint } from "../../geometry/point";
 import { getPolygonCentroid } from "../../geometry/polygon";
+import { createSpread, getInwardNormal, getRayPoint, type Ray } from "../../geometry/ray";
 import { getSum } from "../../math/statistics";
 import { getEnvelope } from "../footprint";
 import type { FurnitureItem } from "../furnitureSchema";
-import { getBoxPoint } from "../geometry/box";
-import { createSpread, getInwardNormal, getRayPoint, type Ray } from "../geometry/ray";
 import { createFitTest, WALL_GAP_M } from "../placement";
 import type { RoomModel } from "../room/roomModel";
 import { getRoomBounds } from "./roomBounds";

@@ -1,6 +1,7 @@
 import { getVectorDirection } from "../../compass/bearing";
 import { getMountainTrigram } from "../../compass/trigrams";
 import { getAngleDifference } from "../../geometry/angle";
+import { toLocalPoint } from "../../geometry/box";
 import {
   getDistance,
   getDotProduct,
@@ -9,14 +10,13 @@ import {
   type Point,
 } from "../../geometry/point";
 import { getPolygonCentroid } from "../../geometry/polygon";
+import { getInwardNormal } from "../../geometry/ray";
 import { isReadingBlocked } from "../../reading/directionReading";
 import type { LengthUnit } from "../../settings/settingsSchema";
 import type { SpaceDocument } from "../../space/documentSchema";
 import { getKindNoun } from "../catalogue";
 import { describeFinding, formatDistance } from "../describeFinding";
 import type { FurnitureItem } from "../furnitureSchema";
-import { toLocalPoint } from "../geometry/box";
-import { getInwardNormal } from "../geometry/ray";
 import { getSurroundings } from "../room/roomModel";
 import { isDrawback } from "../rules/finding";
 import { isSharedItem } from "./access";

@@ -1,6 +1,6 @@
 import { rotatePoint } from "../../geometry/angle";
+import { getBoxExtent, getBoxPoint, toLocalPoint, type Box } from "../../geometry/box";
 import { getCrossProduct, getDotProduct, type Point } from "../../geometry/point";
-import { getBoxExtent, getBoxPoint, toLocalPoint, type Box } from "../geometry/box";
 import { WALKWAY_WIDTH_M } from "../thresholds";
 
 const MIN_CELL_SIZE_M = 0.08;

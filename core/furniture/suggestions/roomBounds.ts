@@ -1,8 +1,8 @@
 import { getUnitVector, rotatePoint } from "../../geometry/angle";
 import { getBounds, getBoundsCentre } from "../../geometry/bounds";
+import type { Box } from "../../geometry/box";
 import { getPolygonEdges, type Polygon } from "../../geometry/polygon";
 import { getDominantAxis } from "../../geometry/wallAxis";
-import type { Box } from "../geometry/box";
 
 /** The box around `outline` that is square to its walls, however the plan is turned. */
 export function getRoomBounds(outline: Polygon): Box {

@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import { difference, intersection } from "polyclip-ts";
+import { getBoxCorners } from "../../geometry/box";
 import { addPoints, getDistance, scalePoint } from "../../geometry/point";
 import { getFacingVector } from "../../plan/elementGeometry";
 import { furnishedRoomArbitrary } from "../../testing/furnitureArbitraries";
@@ -14,7 +15,6 @@ import { upsertItem } from "../editing/layoutEdits";
 import { getItemFindings } from "../findings";
 import { getChairs, getFootprint } from "../footprint";
 import { furnitureItemSchema } from "../furnitureSchema";
-import { getBoxCorners } from "../geometry/box";
 import { getItemDirection } from "../itemReading";
 import { isDrawback } from "../rules/finding";
 import { describePlace, summarizeSuggestions } from "./describeSuggestions";

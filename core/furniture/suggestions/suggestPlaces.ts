@@ -1,9 +1,9 @@
+import { doBoxesOverlap, expandBox } from "../../geometry/box";
 import { getDistance } from "../../geometry/point";
 import { getMansionAtBearing } from "../../layers/charts/eightMansions";
 import { isReadingBlocked } from "../../reading/directionReading";
 import type { CompassMark, SpaceDocument } from "../../space/documentSchema";
 import type { FurnitureItem } from "../furnitureSchema";
-import { doBoxesOverlap, expandBox } from "../geometry/box";
 import { getItemDirection } from "../itemReading";
 import { createFitTest, OVERLAP_TOLERANCE_M } from "../placement";
 import { getSurroundings } from "../room/roomModel";

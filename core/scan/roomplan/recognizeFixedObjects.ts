@@ -1,6 +1,6 @@
 import type { FixedObject } from "../../furniture/fixedObject";
 import { getFootprint } from "../../furniture/footprint";
-import { getDistanceToBox, type Box } from "../../furniture/geometry/box";
+import { getDistanceToBox, type Box } from "../../geometry/box";
 import { normalizeVector, subtractPoints } from "../../geometry/point";
 import type { FloorScan } from "../alignScan";
 import type { CapturedObject } from "./capturedRoom";

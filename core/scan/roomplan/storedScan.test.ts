@@ -1,8 +1,8 @@
 import { describeItem } from "../../furniture/describeItem";
 import { createPlacedItem } from "../../furniture/editing/layoutEdits";
 import { getEnvelope } from "../../furniture/footprint";
-import { doBoxesOverlap } from "../../furniture/geometry/box";
 import { suggestPlaces } from "../../furniture/suggestions/suggestPlaces";
+import { doBoxesOverlap } from "../../geometry/box";
 import { getDistance } from "../../geometry/point";
 import { moveWall } from "../../plan/edits/outlineEdits";
 import { getElementPosition } from "../../plan/elementGeometry";

@@ -1,6 +1,6 @@
-import type { Point } from "../../geometry/point";
-import { getSegmentDirection, getSegmentLength, type Segment } from "../../geometry/segment";
 import type { Box } from "./box";
+import type { Point } from "./point";
+import { getSegmentDirection, getSegmentLength, type Segment } from "./segment";
 
 // These functions run thousands of times for one set of suggestions, so they avoid allocation.
 

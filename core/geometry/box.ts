@@ -1,4 +1,4 @@
-import type { Point } from "../../geometry/point";
+import type { Point } from "./point";
 
 /** An oriented rectangle. Its local +y is `front`, and its local +x is 90° clockwise from that. */
 export interface Box {
