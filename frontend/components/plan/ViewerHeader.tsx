@@ -1,9 +1,9 @@
+import { isReadingBlocked } from "@roomrose/core/reading/directionReading";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import { memo, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
 import { ConflictDialog } from "../account/ConflictDialog";
 import { PictureStatusBadge } from "../account/PictureStatusBadge";
-import { Row } from "../shared/Row";
+import { HeaderStatusRow } from "../shared/HeaderStatusRow";
 import { ScreenHeader } from "../shared/ScreenHeader";
 import { NorthSourceBadge } from "./NorthSourceBadge";
 import { RoomPicker } from "./RoomPicker";
@@ -22,16 +22,12 @@ export const ViewerHeader = memo(function ViewerHeader({
 }: Readonly<Props>): ReactNode {
   return (
     <ScreenHeader title={document.space.name} actions={<ViewerMenu space={document.space} />}>
-      <Row canWrap style={styles.status}>
+      <HeaderStatusRow isAlwaysVisible={isReadingBlocked(document.compassMark)}>
         <NorthSourceBadge north={document.compassMark} />
         <RoomPicker layout={document} roomId={roomId} onChange={onRoomChange} />
         {document.plan.imagePath && <PictureStatusBadge fileName={document.plan.imagePath} />}
-      </Row>
+      </HeaderStatusRow>
       {document.space.syncState === "conflict" && <ConflictDialog document={document} />}
     </ScreenHeader>
   );
-});
-
-const styles = StyleSheet.create({
-  status: { maxWidth: "100%", alignContent: "center", justifyContent: "center" },
 });

@@ -69,7 +69,7 @@ function DivisionCell({
 }: Readonly<CellProps>): ReactNode {
   const styles = useStyles();
   const { index, name, characters, isUsable } = division;
-  const restingColor = isUsable ? "onBrass" : "secondary";
+  const restingColor = isUsable ? "onBrassTint" : "secondary";
   const color = isCurrent ? "onSelection" : restingColor;
   return (
     <Touchable
@@ -110,7 +110,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.chip,
     backgroundColor: colors.chip,
   },
-  usable: { borderColor: colors.brassLight, backgroundColor: colors.brassLight },
+  usable: { borderColor: colors.brassTint, backgroundColor: colors.brassTint },
   current: { borderColor: colors.selection, backgroundColor: colors.selection },
   selected: { borderColor: colors.selection },
   characters: { fontFamily: FONT_FAMILIES.serif, fontSize: 15 },

@@ -12,11 +12,17 @@ interface CanvasScreenLayout {
   /** False until the header and the panel have been laid out. */
   readonly isMeasured: boolean;
   readonly sidePanelWidth: number;
+  readonly headerHeight: number;
+  readonly isStatusRowHidden: boolean;
   readonly setBottomPanelHeight: (height: number) => void;
+  readonly setIsSheetOpen: (isSheetOpen: boolean) => void;
+  /** The part of `headerHeight` that a `HeaderStatusRow` can give up. */
+  readonly setStatusRowHeight: (height: number) => void;
 }
 
 /** Of the safe width. It leaves the camera's reticle, at the centre, uncovered. */
 const MAX_SIDE_PANEL_RATIO = 0.46;
+const MAX_PHONE_HEIGHT = 1000;
 
 const CanvasScreenContext = createContext<CanvasScreenLayout | null>(null);
 
@@ -37,9 +43,13 @@ export function CanvasScreen({ header, children }: Readonly<Props>): ReactNode {
   const styles = useStyles();
   const safeArea = useSafeAreaInsets();
   const isWide = useIsWideLayout();
-  const { width } = useWindowDimensions();
+  const { width, height: windowHeight } = useWindowDimensions();
   const [headerHeight, setHeaderHeight] = useState(0);
   const [bottomPanelHeight, setBottomPanelHeight] = useState(0);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [statusRowHeight, setStatusRowHeight] = useState(0);
+  const hiddenHeight =
+    isSheetOpen && !isWide && windowHeight <= MAX_PHONE_HEIGHT ? statusRowHeight : 0;
 
   const layout = useMemo((): CanvasScreenLayout => {
     const safeWidth = width - safeArea.left - safeArea.right;
@@ -47,16 +57,20 @@ export function CanvasScreen({ header, children }: Readonly<Props>): ReactNode {
       Math.min(SIZES.sidePanelWidth, safeWidth * MAX_SIDE_PANEL_RATIO) + safeArea.right;
     return {
       coveredEdges: {
-        top: headerHeight,
+        top: headerHeight - hiddenHeight,
         left: safeArea.left,
         right: isWide ? sidePanelWidth : safeArea.right,
         bottom: isWide ? safeArea.bottom : bottomPanelHeight,
       },
       isMeasured: headerHeight > 0 && (isWide || bottomPanelHeight > 0),
       sidePanelWidth,
+      headerHeight,
+      isStatusRowHidden: hiddenHeight > 0,
       setBottomPanelHeight,
+      setIsSheetOpen,
+      setStatusRowHeight,
     };
-  }, [headerHeight, bottomPanelHeight, isWide, safeArea, width]);
+  }, [headerHeight, hiddenHeight, bottomPanelHeight, isWide, safeArea, width]);
 
   return (
     <CanvasScreenContext value={layout}>

@@ -29,12 +29,15 @@ export function Panel(props: Readonly<Props>): ReactNode {
 function BottomPanel({ footer, children }: Readonly<Props>): ReactNode {
   const styles = useStyles();
   const { paddingBottom } = useScreenPadding();
-  const { setBottomPanelHeight } = useCanvasScreenLayout();
+  const { setBottomPanelHeight, setIsSheetOpen } = useCanvasScreenLayout();
   const isLargeText = useIsLargeText();
   return (
     <View
       style={[styles.panel, isLargeText && styles.tall, { paddingBottom }]}
-      onLayout={createSizeListener(({ height }) => setBottomPanelHeight(height))}
+      onLayout={createSizeListener(({ height }) => {
+        setBottomPanelHeight(height);
+        setIsSheetOpen(false);
+      })}
     >
       <PanelScrollView hasFooter={footer !== undefined}>{children}</PanelScrollView>
       {footer !== undefined && <View style={styles.footer}>{footer}</View>}

@@ -8,7 +8,7 @@ import {
   useState,
   type ReactNode,
 } from "react";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import Animated, { interpolate, useAnimatedStyle } from "react-native-reanimated";
 import { useBackButton } from "../../hooks/useBackButton";
 import { useIsWideLayout } from "../../hooks/useIsWideLayout";
@@ -17,6 +17,7 @@ import { useScrollReset } from "../../hooks/useScrollReset";
 import { createThemedStyles, RADII, SHADOWS, SIZES, SPACING } from "../../styles/theme";
 import { useCanvasScreenLayout } from "./CanvasScreen";
 import { Deferred } from "./Deferred";
+import { FadingScrollView } from "./FadingScrollView";
 import { PanelFocusScope } from "./PanelFocusScope";
 import { SidePanel } from "./SidePanel";
 import { Touchable } from "./Touchable";
@@ -58,11 +59,11 @@ export function Sheet({ onClose, ...panelProps }: Readonly<Props>): ReactNode {
 
 function DraggableSheet({ header, onClose, contentKey, children }: Readonly<Props>): ReactNode {
   const window = useWindowDimensions();
-  const { coveredEdges } = useCanvasScreenLayout();
+  const { headerHeight } = useCanvasScreenLayout();
   const [isExpanded, setIsExpanded] = useState(false);
 
   const height = Math.min(MAX_HEIGHT, Math.round(window.height * HEIGHT_RATIO));
-  const expandedHeight = Math.max(height, window.height - coveredEdges.top - SPACING.sm);
+  const expandedHeight = Math.max(height, window.height - headerHeight - SPACING.sm);
   const snapPoints = useMemo(() => [height, expandedHeight], [height, expandedHeight]);
   useBackButton(onClose);
 
@@ -111,24 +112,27 @@ function SheetContent({ extraHeight, contentKey, children }: Readonly<ContentPro
       onAccessibilityEscape={() => close()}
       style={[styles.scrollArea, visibleAreaStyle]}
     >
-      <ScrollView
+      <FadingScrollView
         ref={scrollViewRef}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom }]}
       >
         {/* The sheet starts below the screen, and its header rises into view first. */}
         <Deferred>{children}</Deferred>
-      </ScrollView>
+      </FadingScrollView>
     </Animated.View>
   );
 }
 
 /** Refits the plan above the sheet. It mounts with the content, so the redraw cannot delay that. */
 function CoveredHeight({ height }: Readonly<{ height: number }>): null {
-  const { setBottomPanelHeight } = useCanvasScreenLayout();
+  const { setBottomPanelHeight, setIsSheetOpen } = useCanvasScreenLayout();
   useEffect(
-    () => startTransition(() => setBottomPanelHeight(height)),
-    [height, setBottomPanelHeight],
+    () =>
+      startTransition(() => {
+        setBottomPanelHeight(height);
+        setIsSheetOpen(true);
+      }),
+    [height, setBottomPanelHeight, setIsSheetOpen],
   );
   return null;
 }
