@@ -31,9 +31,9 @@ function DevApp(): ReactNode {
   const app = (
     <App services={services}>
       <DevPanel>
+        <OutboxSection />
         <BillingSection />
         {isBrowser && <SimulatorSection />}
-        <OutboxSection />
         <StorageSection />
       </DevPanel>
     </App>
