@@ -1,11 +1,12 @@
 import { findBuilding } from "./outline/findBuilding";
 import { refineBuilding, type Home } from "./outline/home";
+import { findBoldStrokes } from "./outline/thinWings";
 import { createFrame, resampleInk, scaleFrame, toPicturePoint, type Frame } from "./picture/frame";
 import { toGreyscale } from "./picture/greyscale";
 import { extractInk } from "./picture/ink";
 import { locateDrawing } from "./picture/locateDrawing";
 import { invertRaster, isLightOnDark } from "./picture/polarity";
-import { findComponents, getExtent } from "./raster/components";
+import { findComponents, getExtent, type Component } from "./raster/components";
 import type { Raster } from "./raster/raster";
 import type { RgbaPicture } from "./types";
 import { createDrawing, type Drawing } from "./walls/strokes";
@@ -15,6 +16,8 @@ import { LONG_WALL_EXTENT } from "./walls/wallLayers";
 const MAX_PICTURE_SIDE = 2100;
 /** A building that spans less of its frame is traced again in a frame of its own. */
 const MIN_BUILDING_SHARE = 0.75;
+/** Shorter strokes are letters. */
+const MIN_STROKE_EXTENT = 20;
 
 export interface FramedPlan {
   readonly frame: Frame;
@@ -28,16 +31,21 @@ function readFrame(ink: Raster, frame: Frame): FramedPlan | null {
   return building && { frame, drawing, building: refineBuilding(building, drawing.ink) };
 }
 
-/** A frame around the outline and any long walls beyond it, such as those of another storey. */
-function frameBuilding({ frame, building }: FramedPlan): Frame {
-  const wallCorners = findComponents(building.layers.mainWalls)
-    .filter((wall) => getExtent(wall) >= LONG_WALL_EXTENT)
-    .flatMap(({ left, top, right, bottom }) => [
-      { x: left, y: top },
-      { x: right, y: bottom },
-    ]);
-  const points = [...building.outline, ...wallCorners].map((point) => toPicturePoint(frame, point));
-  return createFrame(points, frame.angleDeg);
+/** Reads the plan again if a much smaller frame holds its outline, its long walls and `strokes`. */
+function zoomIn(ink: Raster, plan: FramedPlan, strokes: readonly Component[]): FramedPlan {
+  const { frame, building } = plan;
+  const longWalls = findComponents(building.layers.mainWalls).filter(
+    (wall) => getExtent(wall) >= LONG_WALL_EXTENT,
+  );
+  const corners = [...longWalls, ...strokes].flatMap(({ left, top, right, bottom }) => [
+    { x: left, y: top },
+    { x: right, y: bottom },
+  ]);
+  const outline = building.balconyOutlines?.included ?? building.outline;
+  const points = [...outline, ...corners].map((point) => toPicturePoint(frame, point));
+  const closeFrame = createFrame(points, frame.angleDeg);
+  const isSmall = closeFrame.pixelSize < MIN_BUILDING_SHARE * frame.pixelSize;
+  return (isSmall ? readFrame(ink, closeFrame) : null) ?? plan;
 }
 
 function readDarkOnLight(grey: Raster): FramedPlan | null {
@@ -45,9 +53,13 @@ function readDarkOnLight(grey: Raster): FramedPlan | null {
   const wideFrame = locateDrawing(ink);
   const widePlan = wideFrame && readFrame(ink, wideFrame);
   if (!widePlan) return null;
-  const closeFrame = frameBuilding(widePlan);
-  const isSmall = closeFrame.pixelSize < MIN_BUILDING_SHARE * wideFrame.pixelSize;
-  return (isSmall ? readFrame(ink, closeFrame) : null) ?? widePlan;
+  // In the wide frame, some of a small building's walls are no more than bold strokes.
+  const strokes = findComponents(findBoldStrokes(widePlan.building)).filter(
+    (stroke) => getExtent(stroke) >= MIN_STROKE_EXTENT,
+  );
+  const plan = zoomIn(ink, widePlan, strokes);
+  // Beside walls that are not solid, dimension lines are bold too.
+  return plan.building.layers.style === "solid" ? plan : zoomIn(ink, plan, []);
 }
 
 /** Finds the building in a picture, or returns null when it shows none. */

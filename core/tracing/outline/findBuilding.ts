@@ -11,6 +11,7 @@ import {
 } from "../walls/wallLayers";
 import { traceBuilding, type Building } from "./building";
 import { isConfident, isPlausible, scoreBuilding } from "./confidence";
+import { addThinWings } from "./thinWings";
 
 /** Paler solid strokes may be a grey fill, but also lettering or the faces of a hollow wall. */
 const MIN_SOLID_TONE_SHARE = 0.9;
@@ -64,7 +65,8 @@ export function findBuilding(drawing: Drawing): Building | null {
   for (const layers of proposeWallLayers(drawing)) {
     const building = layers && traceBuilding(layers);
     if (!building) continue;
-    if (isConfident(building) || hasSolidWalls(building, drawing)) return building;
+    if (hasSolidWalls(building, drawing)) return addThinWings(building);
+    if (isConfident(building)) return building;
     buildings.push(building);
   }
   if (!buildings.some(isPlausible)) {

@@ -1,3 +1,4 @@
+import { scalePoint, type Point } from "../../geometry/point";
 import { getIntersectionOverUnion } from "../../testing/overlap";
 import { getCornerError } from "../testing/cornerError";
 import { analyzeStrokes, createFlat, FLAT, WALL_THICKNESS } from "../testing/flat";
@@ -7,6 +8,7 @@ import {
   createWindow,
   parsePoints,
   parseSegment,
+  transformStrokes,
 } from "../testing/planStrokes";
 import { suggestOpenings, traceOutline } from "../tracer";
 
@@ -16,6 +18,14 @@ function createRailing(corners: string) {
 
 function createBlock(x: number, y: number, size: number) {
   return { segment: parseSegment(`${x - size / 2},${y} ${x + size / 2},${y}`), width: size };
+}
+
+/** The flat with an opening on every side. */
+function createHouse() {
+  const windows = ["120,400 120,340", "600,240 600,300"].flatMap((face) =>
+    createWindow(parseSegment(face), WALL_THICKNESS),
+  );
+  return [...createFlat(), ...windows];
 }
 
 describe("a balcony", () => {
@@ -37,10 +47,7 @@ describe("a balcony", () => {
   });
 
   test("is only an option on a house with openings all round, where it is likelier a patio", () => {
-    const windows = ["120,400 120,340", "600,240 600,300"].flatMap((face) =>
-      createWindow(parseSegment(face), WALL_THICKNESS),
-    );
-    const house = traceOutline(analyzeStrokes([...railing, ...createFlat(), ...windows]));
+    const house = traceOutline(analyzeStrokes([...railing, ...createHouse()]));
     expect(house.polygon).toEqual(house.balconyOutlines?.excluded);
   });
 
@@ -84,6 +91,22 @@ describe("the outline", () => {
     );
   });
 
+  test("takes in a garage whose walls are much thinner than the others", () => {
+    const garage = createWalls(parsePoints("397,397 600,397 600,550 397,550"), 2);
+    const walls = createWalls(FLAT.outline, 6);
+    const expected = parsePoints("120,170 600,170 600,550 120,550");
+    expect(getCornerError(analyzeStrokes([...garage, ...walls]), expected)).toBeLessThan(2);
+  });
+
+  test("holds all of a small plan on a sheet with a logo", () => {
+    const shrink = (point: Point) => scalePoint(point, 0.4);
+    const strokes = [
+      ...transformStrokes(createFlat(createWalls(FLAT.outline, 8)), shrink, 0.4),
+      createBlock(670, 670, 70),
+    ];
+    expect(getCornerError(analyzeStrokes(strokes), FLAT.outline.map(shrink))).toBeLessThan(2);
+  });
+
   test("runs through projecting columns along the faces of the walls", () => {
     const columns = [createBlock(120, 170, 50), createBlock(120, 360, 50)];
     expect(
@@ -101,6 +124,15 @@ describe("the outline", () => {
         outline,
       ),
     ).toBeLessThan(2);
+  });
+
+  test("leaves out a carport in the corner of a house", () => {
+    const carport = [
+      ...createRailing("400,400 600,400 600,550 400,550"),
+      createBlock(593, 543, 14),
+    ];
+    const analysis = analyzeStrokes([...carport, ...createHouse()]);
+    expect(getCornerError(analysis, FLAT.outline)).toBeLessThan(2);
   });
 
   test("leaves out the arrow that marks the entrance", () => {

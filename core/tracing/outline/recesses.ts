@@ -2,9 +2,16 @@ import { getPolygonEdges } from "../../geometry/polygon";
 import { getSegmentMidpoint, getTotalLength } from "../../geometry/segment";
 import { sampleFace } from "../openings/faces";
 import { drawComponents, findComponents, type Component } from "../raster/components";
-import { containsPoint, countPixels, getFlagRuns, subtractMasks, type Mask } from "../raster/mask";
-import { dilateMask, erodeMask, openMask } from "../raster/morphology";
-import { drawSegment } from "../raster/sampling";
+import {
+  containsPoint,
+  countPixels,
+  getFlagRuns,
+  getOverlapShare,
+  subtractMasks,
+  type Mask,
+} from "../raster/mask";
+import { dilateMask, erodeMask, getBorder, openMask } from "../raster/morphology";
+import { castRay, drawSegment } from "../raster/sampling";
 import { movePoint } from "../vectors";
 import type { Bridge } from "../walls/gapEvidence";
 import type { WallSpan } from "../walls/gaps";
@@ -20,15 +27,19 @@ const MAX_FOOTPRINT_SHARE = 0.2;
 const MIN_MOUTH_WIDTH = { perDoorWidth: 1.25, perSide: 0.75 };
 /** Where partitions are as thick as the outer walls, a bathroom would pass as a porch. */
 const MAX_INNER_WALL_SHARE = 0.3;
+/** The floor begins behind the bridge that may close its open side. */
+const FLOOR_DEPTH_PER_THICKNESS = 1.5;
 const MIN_SPAN_LENGTH = 16;
 const MIN_OUTER_THICKNESS_SHARE = 0.6;
 const CONTACT_DISTANCE = 3;
+/** A carport is open on two sides. So is a corner room with thin glazing, but it has partitions. */
+const CARPORT = { minOpenSideCount: 1.6, maxPartitionShare: 0.1 };
 /** Paving matches most of any arc. */
 const MIN_DOUBLE_DOOR_COVERAGE = 0.95;
 
 /** Outdoor floor that the footprint covers, with its open sides. */
 export interface Recess {
-  /** A porch is small and leads to a hinged door. A loggia or covered terrace lies before a window. */
+  /** A porch is small and leads to a hinged door. Covered terraces and carports count as loggias. */
   readonly kind: "porch" | "loggia";
   readonly mask: Mask;
 }
@@ -39,9 +50,10 @@ function findMouths(floor: Mask, { layers, footprint, outline }: Building): Wall
   return getPolygonEdges(outline).flatMap((edge) => {
     const { points, normal } = sampleFace(edge, footprint);
     const centres = points.map((point) => movePoint(point, normal, thickness / 2));
-    const flags = centres.map(
-      (centre) =>
-        !containsPoint(walls, centre) && containsPoint(floor, movePoint(centre, normal, thickness)),
+    const flags = points.map(
+      (point) =>
+        castRay(walls, point, normal, true, thickness) === Infinity &&
+        containsPoint(floor, movePoint(point, normal, FLOOR_DEPTH_PER_THICKNESS * thickness)),
     );
     return getFlagRuns(flags)
       .filter(({ start, end }) => end - start >= MIN_SPAN_LENGTH)
@@ -73,6 +85,12 @@ function findInnerOpenings(floor: Mask, { layers, bridges, footprint }: Building
   });
 }
 
+function hasPartitions(floor: Mask, { layers }: Building): boolean {
+  const partitions = subtractMasks(layers.walls, layers.mainWalls);
+  const surroundings = getBorder(dilateMask(floor, CONTACT_DISTANCE));
+  return getOverlapShare(surroundings, partitions) > CARPORT.maxPartitionShare;
+}
+
 function readRecess(area: Component, building: Building): Recess | null {
   const { layers, footprint, doorWidth } = building;
   const floor = drawComponents([area], footprint);
@@ -81,7 +99,8 @@ function readRecess(area: Component, building: Building): Recess | null {
     MIN_MOUTH_WIDTH.perDoorWidth * doorWidth,
     MIN_MOUTH_WIDTH.perSide * Math.sqrt(area.area),
   );
-  if (getTotalLength(mouths.map(({ segment }) => segment)) < minWidth) return null;
+  const mouthWidth = getTotalLength(mouths.map(({ segment }) => segment));
+  if (mouthWidth < minWidth) return null;
   const symbols = findSymbols(layers.lines, layers.walls);
   if (!mouths.every((mouth) => isOpenAir(mouth, layers.lines, symbols))) return null;
 
@@ -94,7 +113,10 @@ function readRecess(area: Component, building: Building): Recess | null {
       opening.length >= MIN_MOUTH_WIDTH.perDoorWidth * doorWidth &&
       hasLine(symbols, opening),
   );
-  if (!isPorch && !hasWindow) return null;
+  const isCarport =
+    mouthWidth >= CARPORT.minOpenSideCount * Math.sqrt(area.area) &&
+    !hasPartitions(floor, building);
+  if (!isPorch && !hasWindow && !isCarport) return null;
   for (const { segment, thickness } of mouths) drawSegment(floor, segment, 2 * thickness);
   return { kind: isPorch ? "porch" : "loggia", mask: subtractMasks(floor, layers.walls) };
 }

@@ -1,9 +1,11 @@
 import type { Point } from "../../geometry/point";
+import { findMinimum } from "../../math/scalar";
 import { getSum } from "../../math/statistics";
 import {
   countOverlap,
   drawComponents,
   findComponents,
+  getExtent,
   getValues,
   type Component,
 } from "../raster/components";
@@ -23,6 +25,8 @@ const MIN_DRAWING_SIZE = 64;
 const MIN_INK_SHARE = 0.08;
 /** A part that surrounds another with this share of its ink is a border: furniture weighs less. */
 const BORDER_CONTENT_SHARE = 0.6;
+/** A logo or a north arrow is compact, and is small and far off by the longest part's extent. */
+const OUTLIER = { minFillShare: 0.25, maxExtentShare: 0.5, minDistanceShare: 0.75 };
 const MAX_PART_COUNT = 100;
 
 function isInsideBounds(inner: Component, outer: Component): boolean {
@@ -34,7 +38,21 @@ function isInsideBounds(inner: Component, outer: Component): boolean {
   );
 }
 
-/** The connected parts with much ink, other than a sheet's border. */
+function isOutlier(part: Component, longest: Component): boolean {
+  const distance = Math.max(
+    part.left - longest.right,
+    longest.left - part.right,
+    part.top - longest.bottom,
+    longest.top - part.bottom,
+  );
+  return (
+    part.area >= OUTLIER.minFillShare * getExtent(part) ** 2 &&
+    getExtent(part) <= OUTLIER.maxExtentShare * getExtent(longest) &&
+    distance >= OUTLIER.minDistanceShare * getExtent(longest)
+  );
+}
+
+/** The connected parts with much ink, other than a sheet's border and logos. */
 function findDrawingParts(preview: Raster): Component[] {
   const heaviest = findComponents(thresholdRaster(preview, MIN_INK.heavy))
     .map((component) => ({ ...component, weight: getSum(getValues(component, preview)) }))
@@ -47,7 +65,9 @@ function findDrawingParts(preview: Raster): Component[] {
           isInsideBounds(other, part) && other.weight >= BORDER_CONTENT_SHARE * part.weight,
       ),
   );
-  return parts.filter(({ weight }) => weight >= MIN_INK_SHARE * parts[0].weight);
+  const heavyParts = parts.filter(({ weight }) => weight >= MIN_INK_SHARE * parts[0].weight);
+  const longest = findMinimum(heavyParts, (part) => -getExtent(part));
+  return longest ? heavyParts.filter((part) => !isOutlier(part, longest)) : [];
 }
 
 /** The leftmost and the rightmost point of each row of `parts`. */

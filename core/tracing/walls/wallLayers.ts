@@ -26,7 +26,7 @@ const MIN_TONE_SHARE = 0.88;
 /** A short piece is a pier between windows if most of it is as thick as a main wall. */
 const PIER = { minThickShare: 0.7, minAreaPerSquaredThickness: 0.4 };
 /** A round column fills 79% of its bounding box. */
-const MAX_ARROW_FILL_SHARE = 0.65;
+const ARROW = { maxFillShare: 0.65, maxAspectRatio: 1.6 };
 const MAIN_WALL_THICKNESS_SHARE = 0.45;
 /** The share of a cavity that may be too broad: junctions, and on a long one also chimneys. */
 const MAX_BROAD_SHARE = { short: 0.002, long: 0.2 };
@@ -66,9 +66,10 @@ function isArrow(part: Component, thickness: number, longLines: Mask): boolean {
   const centre = { x: part.left + width / 2, y: part.top + height / 2 };
   const wallCornerArea = thickness * (width + height - thickness);
   return (
+    getExtent(part) <= ARROW.maxAspectRatio * Math.min(width, height) &&
     part.area > wallCornerArea &&
     findComponentAt([part], centre) !== undefined &&
-    part.area <= MAX_ARROW_FILL_SHARE * width * height &&
+    part.area <= ARROW.maxFillShare * width * height &&
     countOverlap(part, longLines) === 0
   );
 }
