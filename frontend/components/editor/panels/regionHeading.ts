@@ -1,9 +1,11 @@
+import type { Polygon } from "@roomrose/core/geometry/polygon";
 import { describeRegion, getRegionName } from "@roomrose/core/plan/describeRegion";
 import { describeSuggestions } from "@roomrose/core/plan/editor/descriptions";
 import { hasOpenings } from "@roomrose/core/plan/editor/editorState";
 import { isSameOutline } from "@roomrose/core/plan/editor/suggestions";
 import { getRegion, isCentreOutside } from "@roomrose/core/plan/regions";
 import type { LengthUnit } from "@roomrose/core/settings/settingsSchema";
+import type { TracedOutline } from "@roomrose/core/tracing/types";
 import type { ComponentProps } from "react";
 import type { PanelHeading } from "../PanelHeading";
 import type { Editor } from "../usePlanEditor";
@@ -24,6 +26,19 @@ function getUntracedHeading({ planTrace }: Editor): Heading {
   return { title: wasNotFound ? "No outline found" : "No outline yet", hint };
 }
 
+/** What can be changed about an automatic outline, or null when `outline` is not one. */
+function getTracedHint(
+  outline: Polygon,
+  { polygon, balconyOutlines }: TracedOutline,
+): string | null {
+  if (!balconyOutlines) return polygon && isSameOutline(outline, polygon) ? ADJUST_HINT : null;
+  if (isSameOutline(outline, balconyOutlines.included))
+    return "Tap Outline to leave out the balcony.";
+  if (isSameOutline(outline, balconyOutlines.excluded))
+    return "Tap Outline to include the balcony.";
+  return null;
+}
+
 /** Says what the active region holds, and what the user should check next. */
 export function getRegionHeading(editor: Editor, unit: LengthUnit): Heading {
   const { state, pendingSuggestions, planTrace } = editor;
@@ -41,10 +56,11 @@ export function getRegionHeading(editor: Editor, unit: LengthUnit): Heading {
     warning: isCentreOutside(region) ? CENTRE_OUTSIDE_WARNING : null,
   };
   const traced = planTrace.data?.outline;
-  const isUnreviewed =
-    traced?.polygon && isSameOutline(region.outline, traced.polygon) && !hasOpenings(state);
-  if (!isUnreviewed) return heading;
-  if (traced.isConfident) return { ...heading, title: "Outline found" };
+  const tracedHint = traced && getTracedHint(region.outline, traced);
+  if (!tracedHint || hasOpenings(state)) return heading;
+  if (traced.isConfident) {
+    return { ...heading, title: "Outline found", hint: `${summary}\n${tracedHint}` };
+  }
   // Review and Add all refer to the suggestions, so the warning must not hide them.
   const firstLine = pendingSuggestions.length > 0 ? summary : UNSURE_WARNING;
   return { ...heading, title: "Check this outline", warning: `${firstLine}\n${UNSURE_HINT}` };
