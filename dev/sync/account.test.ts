@@ -1,6 +1,6 @@
 import { DAY_MS } from "@roomrose/backend/domain/time";
 import { createTestEmail } from "@roomrose/backend/testing/recordFixtures";
-import { startTestServer } from "@roomrose/backend/testing/testServer";
+import { setUpAccountPerTest } from "@roomrose/backend/testing/setUpAccountPerTest";
 import { addSpace } from "./spaceFixtures";
 import { TestDevice } from "./testDevice";
 
@@ -9,14 +9,8 @@ let email;
 let phone;
 let fetchSpy;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-
-afterAll(() => server.close());
-
-beforeEach(async () => {
-  email = createTestEmail();
+setUpAccountPerTest(async (account) => {
+  ({ server, email } = account);
   fetchSpy = jest.fn(fetch);
   phone = await TestDevice.create(server.origin, { fetch: fetchSpy });
   await addSpace(phone, "Study");
