@@ -6,15 +6,16 @@ interface SaveState {
   readonly hasSaveFailed: boolean;
 }
 
-/** For a screen that keeps its draft, and shows `SaveFailedBanner`, when saving fails. */
-export function useSave(spaceId: string): SaveState {
+/** For a screen or dialog that keeps its draft, and shows `SaveFailedBanner`, when saving fails. */
+export function useSave(): SaveState {
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
 
   async function runSave(save: () => Promise<void>): Promise<void> {
+    setHasSaveFailed(false);
     try {
       await save();
     } catch (error) {
-      console.warn(`Failed to save space ${spaceId}`, error);
+      console.warn("Failed to save", error);
       setHasSaveFailed(true);
     }
   }

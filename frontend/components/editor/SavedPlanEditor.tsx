@@ -20,7 +20,7 @@ export function SavedPlanEditor({ document, onSaved }: Readonly<Props>): ReactNo
   const [originalDocument] = useState(document);
   const [hasChanges, setHasChanges] = useState(false);
   const [hasOpenTrace, setHasOpenTrace] = useState(false);
-  const { runSave, hasSaveFailed } = useSave(document.space.id);
+  const { runSave, hasSaveFailed } = useSave();
 
   function saveLayout(layout: PlanLayout): Promise<void> {
     return runSave(async () => {

@@ -23,7 +23,7 @@ export function FurnitureEditor({ onDone, ...input }: Readonly<Props>): ReactNod
   const { library } = useRuntime();
   const editor = useFurnitureEditor(input);
   const { draft, document, hasChanges, history, item } = editor;
-  const { runSave, hasSaveFailed } = useSave(document.space.id);
+  const { runSave, hasSaveFailed } = useSave();
 
   const { runAction: saveFurniture, isPending } = useAsyncAction(() =>
     runSave(async () => {

@@ -12,6 +12,7 @@ import { createId } from "@roomrose/core/space/createId";
 import { useState, type ReactNode } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useUpdateHousehold } from "../../hooks/useHousehold";
+import { useSave } from "../../hooks/useSave";
 import { Button } from "../shared/Button";
 import { Dialog } from "../shared/Dialog";
 import { FormTextField } from "../shared/FormTextField";
@@ -34,23 +35,21 @@ interface Props {
 export function MemberDialog({ member, onClose }: Readonly<Props>): ReactNode {
   const updateHousehold = useUpdateHousehold();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const { control, handleSubmit, setError, formState } = useForm({
+  const { runSave, hasSaveFailed } = useSave();
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createMemberFormSchema(new Date())),
     defaultValues: member ? toMemberFormValues(member) : EMPTY_MEMBER_FORM,
   });
-  const { isDirty, errors } = formState;
+  const { isDirty } = formState;
   const method = useWatch({ control, name: "method" });
 
-  async function saveMember(details: MemberDetails): Promise<void> {
-    try {
+  function saveMember(details: MemberDetails): Promise<void> {
+    return runSave(async () => {
       await updateHousehold((household) =>
         upsertMember(household, { id: member?.id ?? createId(), ...details }),
       );
       onClose();
-    } catch (error) {
-      console.warn("Failed to save the household member", error);
-      setError("root", { type: "saveFailed" });
-    }
+    });
   }
 
   if (isConfirmingDiscard) {
@@ -67,7 +66,7 @@ export function MemberDialog({ member, onClose }: Readonly<Props>): ReactNode {
   }
   const footer = (
     <>
-      {errors.root && <SaveFailedBanner />}
+      {hasSaveFailed && <SaveFailedBanner />}
       <Button label="Save" onPress={handleSubmit(saveMember)} />
     </>
   );

@@ -9,6 +9,7 @@ import { View } from "react-native";
 import { z } from "zod";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useRuntime } from "../../hooks/useRuntime";
+import { useSave } from "../../hooks/useSave";
 import { useSettings } from "../../hooks/useSettings";
 import { attachSourcePdf, type ImportDraft } from "../../lib/import/importDraft";
 import { AppText } from "../shared/AppText";
@@ -40,7 +41,8 @@ export function NameStep({
 }: Readonly<Props>): ReactNode {
   const { library, services } = useRuntime();
   const { unit } = useSettings();
-  const { control, handleSubmit, setError, subscribe, formState } = useForm({
+  const { runSave, hasSaveFailed } = useSave();
+  const { control, handleSubmit, subscribe } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { name: draft.name },
   });
@@ -55,15 +57,12 @@ export function NameStep({
   );
 
   const { runAction: submitForm } = useAsyncAction(
-    handleSubmit(async ({ name }) => {
-      try {
+    handleSubmit(({ name }) =>
+      runSave(async () => {
         const layout = await attachSourcePdf(services.files, draft);
         onSaved(await library.createSpace({ name, source: "import", layout, north }));
-      } catch (error) {
-        console.warn("Failed to save the imported space", error);
-        setError("root", { type: "saveFailed" });
-      }
-    }),
+      }),
+    ),
   );
 
   return (
@@ -90,7 +89,7 @@ export function NameStep({
         returnKeyType="done"
         onSubmitEditing={() => submitForm()}
       />
-      {formState.errors.root && <SaveFailedBanner />}
+      {hasSaveFailed && <SaveFailedBanner />}
       <Button label="Save" onPress={submitForm} />
     </FigurePage>
   );

@@ -45,7 +45,7 @@ export function NorthReview({ document, north, onBack }: Readonly<Props>): React
   const { library } = useRuntime();
   // A copy, so that the figures hold still while the screen closes after a save.
   const [saved] = useState(document);
-  const { runSave, hasSaveFailed } = useSave(document.space.id);
+  const { runSave, hasSaveFailed } = useSave();
   const savedScene = useScene(saved, null);
   const scene = useMemo(
     () => ({ ...savedScene, northAngleDeg: north.planNorthAngleDeg }),

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useSave } from "../../hooks/useSave";
 import { Button } from "./Button";
 import { Dialog } from "./Dialog";
 import { FormTextField } from "./FormTextField";
@@ -38,24 +39,22 @@ export function InputDialog<Value>({
   onCancel,
   children,
 }: Readonly<Props<Value>>): ReactNode {
-  const { control, handleSubmit, setError, formState } = useForm({
+  const { runSave, hasSaveFailed } = useSave();
+  const { control, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ value: schema })),
     defaultValues: { value: initialText },
   });
   const { runAction: submitForm } = useAsyncAction(
-    handleSubmit(async ({ value }) => {
-      try {
+    handleSubmit(({ value }) =>
+      runSave(async () => {
         await onSubmit(value);
-      } catch (error) {
-        console.warn("onSubmit failed", error);
-        setError("root", { type: "saveFailed" });
-      }
-    }),
+      }),
+    ),
   );
 
   const footer = (
     <>
-      {formState.errors.root && <SaveFailedBanner />}
+      {hasSaveFailed && <SaveFailedBanner />}
       <Button label={submitLabel} onPress={submitForm} />
     </>
   );
