@@ -41,7 +41,7 @@ export function EditorCanvas({ editor }: Readonly<{ editor: Editor }>): ReactNod
 
   function commitTouch(result: EditResult): void {
     setTouchResult(result);
-    editor.commit(result);
+    editor.commitEdit(result);
   }
 
   function handleTap(point: Point, tolerance: number): void {

@@ -31,7 +31,7 @@ export interface Editor extends EditorScene {
   readonly clearRefusal: () => void;
   readonly isSnapping: boolean;
   readonly setIsSnapping: (isSnapping: boolean) => void;
-  readonly commit: (result: EditResult) => void;
+  readonly commitEdit: (result: EditResult) => void;
   readonly commitLayout: (layout: PlanLayout) => void;
   readonly setMode: (mode: EditorMode) => void;
 }
@@ -66,7 +66,7 @@ export function usePlanEditor(
   const roomTrace = useRoomTrace(plan, newRoom?.seed);
   const suggestions = useSuggestedOpenings(plan, getRegion(plan, state.roomId).outline);
 
-  function commit(result: EditResult): void {
+  function commitEdit(result: EditResult): void {
     if (!("refusal" in result)) return history.updateValue(() => result);
     setRefusal(result.refusal);
     void notificationAsync(NotificationFeedbackType.Warning);
@@ -83,8 +83,8 @@ export function usePlanEditor(
     clearRefusal: () => setRefusal(null),
     isSnapping,
     setIsSnapping,
-    commit,
-    commitLayout: (layout) => commit(applyEdit(state, layout)),
-    setMode: (mode) => commit({ ...state, mode }),
+    commitEdit,
+    commitLayout: (layout) => commitEdit(applyEdit(state, layout)),
+    setMode: (mode) => commitEdit({ ...state, mode }),
   };
 }

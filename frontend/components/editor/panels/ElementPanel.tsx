@@ -39,7 +39,7 @@ export function ElementPanel({ editor, element }: Readonly<Props>): ReactNode {
   const deleteButton: ButtonSpec = {
     label: "Delete",
     icon: "delete-outline",
-    onPress: () => editor.commit(deleteElement(state, element)),
+    onPress: () => editor.commitEdit(deleteElement(state, element)),
   };
 
   return (

@@ -28,7 +28,7 @@ export function NewOpeningPanel({ editor, type }: Readonly<Props>): ReactNode {
         {
           label: "Place for me",
           icon: "auto-fix",
-          onPress: () => editor.commit(createOpening(state, type, centre)),
+          onPress: () => editor.commitEdit(createOpening(state, type, centre)),
         },
       ]}
       buttons={[createExitButton(editor, "Cancel")]}

@@ -36,7 +36,7 @@ function getTraceWarning({ roomTrace }: Editor): string | null {
 
 export function NewRoomPanel(props: Readonly<Props>): ReactNode {
   const { editor } = props;
-  const { state, newRoomOutline: outline, commit } = editor;
+  const { state, newRoomOutline: outline, commitEdit } = editor;
   const [isNaming, setIsNaming] = useState(false);
   return (
     <>
@@ -53,7 +53,7 @@ export function NewRoomPanel(props: Readonly<Props>): ReactNode {
             label: "Use as whole space",
             icon: "fit-to-page-outline",
             isDisabled: !outline,
-            onPress: () => outline && commit(replaceOutline(state, null, outline)),
+            onPress: () => outline && commitEdit(replaceOutline(state, null, outline)),
           },
         ]}
         buttons={[
@@ -66,7 +66,7 @@ export function NewRoomPanel(props: Readonly<Props>): ReactNode {
           rooms={state.layout.plan.rooms}
           onSubmit={(name) => {
             setIsNaming(false);
-            commit(createRoom(state, name, outline));
+            commitEdit(createRoom(state, name, outline));
           }}
           onCancel={() => setIsNaming(false)}
         />

@@ -7,7 +7,7 @@ import { MenuDialog, type MenuItem } from "../../shared/MenuDialog";
 import type { Editor } from "../usePlanEditor";
 
 /** The automatic outlines other than the one in use. */
-function createTracedItems({ state, planTrace, commit }: Editor): MenuItem[] {
+function createTracedItems({ state, planTrace, commitEdit }: Editor): MenuItem[] {
   const { polygon, balconyOutlines } = planTrace.data?.outline ?? {};
   if (!polygon) return [];
   const choices = balconyOutlines
@@ -21,13 +21,13 @@ function createTracedItems({ state, planTrace, commit }: Editor): MenuItem[] {
     .map(({ label, outline }) => ({
       label,
       icon: balconyOutlines ? "balcony" : "auto-fix",
-      onPress: () => commit(replaceOutline(state, null, outline)),
+      onPress: () => commitEdit(replaceOutline(state, null, outline)),
     }));
 }
 
 /** The items that only the whole plan of an import has. */
 function createImageItems(editor: Editor): MenuItem[] {
-  const { state, planTrace, commit, setMode } = editor;
+  const { state, planTrace, commitEdit, setMode } = editor;
   const { outline } = state.layout.plan;
   const items: MenuItem[] = [
     {
@@ -49,7 +49,7 @@ function createImageItems(editor: Editor): MenuItem[] {
     items.push({
       label: "Remove the outline",
       icon: "delete-outline",
-      onPress: () => commit(replaceOutline(state, null, [])),
+      onPress: () => commitEdit(replaceOutline(state, null, [])),
     });
   }
   return items;

@@ -33,7 +33,7 @@ function useHasHiddenSuggestions(state: EditorState): boolean {
 
 /** The main action is the next thing that the region lacks. Confirming is always possible. */
 function createButtons(editor: Editor, confirmButton: ButtonSpec): ButtonSpec[] {
-  const { state, pendingSuggestions, commit, setMode } = editor;
+  const { state, pendingSuggestions, commitEdit, setMode } = editor;
   const { plan } = state.layout;
   if (plan.outline.length === 0 && plan.rooms.length === 0) {
     const startTrace = (): void => setMode({ kind: "trace", purpose: "outline", corners: [] });
@@ -47,7 +47,7 @@ function createButtons(editor: Editor, confirmButton: ButtonSpec): ButtonSpec[] 
   };
   const addAllButton = {
     label: "Add all",
-    onPress: () => commit(acceptSuggestions(state, pendingSuggestions)),
+    onPress: () => commitEdit(acceptSuggestions(state, pendingSuggestions)),
   };
   if (hasOpenings(state)) return [reviewButton, addAllButton, confirmButton];
   return [
@@ -89,7 +89,7 @@ export function RegionPanel(props: Readonly<Props>): ReactNode {
   const hasHiddenSuggestions = useHasHiddenSuggestions(editor.state);
   const leaveRoomButton = {
     label: "Done",
-    onPress: () => editor.commit({ ...editor.state, roomId: null }),
+    onPress: () => editor.commitEdit({ ...editor.state, roomId: null }),
   };
   return (
     <>

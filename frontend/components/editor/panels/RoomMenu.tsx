@@ -13,7 +13,7 @@ import type { Editor } from "../usePlanEditor";
 export function RoomMenu({ editor }: Readonly<{ editor: Editor }>): ReactNode {
   const { unit } = useSettings();
   const [dialog, setDialog] = useState<"menu" | "rename" | null>(null);
-  const { state, commit } = editor;
+  const { state, commitEdit } = editor;
   const { layout, roomId } = state;
   if (layout.plan.rooms.length === 0) return null;
   const closeDialog = (): void => setDialog(null);
@@ -24,14 +24,14 @@ export function RoomMenu({ editor }: Readonly<{ editor: Editor }>): ReactNode {
       label: "Delete this room",
       icon: "delete-outline",
       onPress: () =>
-        commit(applyEdit(state, deleteRoom(layout, id), { roomId: null, mode: OVERVIEW_MODE })),
+        commitEdit(applyEdit(state, deleteRoom(layout, id), { roomId: null, mode: OVERVIEW_MODE })),
     },
   ];
   const createRegionItem = (id: string | null): MenuItem => ({
     label: getRegionName(layout.plan, id),
     detail: describeRegion(layout, id, unit),
     icon: id === null ? "home-outline" : "floor-plan",
-    onPress: () => commit({ ...state, roomId: id, mode: OVERVIEW_MODE }),
+    onPress: () => commitEdit({ ...state, roomId: id, mode: OVERVIEW_MODE }),
   });
   const otherRegionIds = getRegionIds(layout.plan, null).filter((id) => id !== roomId);
 

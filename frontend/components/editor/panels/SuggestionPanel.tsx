@@ -15,7 +15,7 @@ interface Props {
 
 /** Each answer removes `suggestion` from the pending ones, which brings up the next. */
 export function SuggestionPanel({ editor, suggestion }: Readonly<Props>): ReactNode {
-  const { state, pendingSuggestions, commit } = editor;
+  const { state, pendingSuggestions, commitEdit } = editor;
   const otherKind = suggestion.kind === "door" ? "window" : "door";
   return (
     <ToolPanel
@@ -27,23 +27,23 @@ export function SuggestionPanel({ editor, suggestion }: Readonly<Props>): ReactN
         {
           label: "Yes",
           icon: "check",
-          onPress: () => commit(acceptSuggestions(state, [suggestion])),
+          onPress: () => commitEdit(acceptSuggestions(state, [suggestion])),
         },
         {
           label: `It's a ${otherKind}`,
           icon: ELEMENT_ICONS[otherKind],
-          onPress: () => commit(acceptSuggestions(state, [{ ...suggestion, kind: otherKind }])),
+          onPress: () => commitEdit(acceptSuggestions(state, [{ ...suggestion, kind: otherKind }])),
         },
         {
           label: "Neither",
           icon: "close",
-          onPress: () => commit(dismissSuggestions(state, [suggestion])),
+          onPress: () => commitEdit(dismissSuggestions(state, [suggestion])),
         },
       ]}
       buttons={[
         {
           label: "Dismiss all",
-          onPress: () => commit(dismissSuggestions(state, pendingSuggestions)),
+          onPress: () => commitEdit(dismissSuggestions(state, pendingSuggestions)),
         },
         createExitButton(editor, "Done"),
       ]}

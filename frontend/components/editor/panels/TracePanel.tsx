@@ -22,7 +22,7 @@ function getHint({ corners, purpose }: TraceMode): string {
 }
 
 export function TracePanel({ editor, trace }: Readonly<Props>): ReactNode {
-  const { state, commit } = editor;
+  const { state, commitEdit } = editor;
   const { corners } = trace;
   return (
     <ToolPanel
@@ -34,13 +34,13 @@ export function TracePanel({ editor, trace }: Readonly<Props>): ReactNode {
           label: "Remove last",
           icon: "backspace-outline",
           isDisabled: corners.length === 0,
-          onPress: () => commit(setTracedCorners(state, trace, corners.slice(0, -1))),
+          onPress: () => commitEdit(setTracedCorners(state, trace, corners.slice(0, -1))),
         },
         {
           label: "Use a rectangle",
           icon: "vector-rectangle",
           isDisabled: corners.length > 0,
-          onPress: () => commit(traceRectangle(state, trace)),
+          onPress: () => commitEdit(traceRectangle(state, trace)),
         },
         createSnapTool(editor),
       ]}
@@ -49,7 +49,7 @@ export function TracePanel({ editor, trace }: Readonly<Props>): ReactNode {
         {
           label: "Close outline",
           isDisabled: corners.length < 3,
-          onPress: () => commit(closeTrace(state, trace)),
+          onPress: () => commitEdit(closeTrace(state, trace)),
         },
       ]}
     />

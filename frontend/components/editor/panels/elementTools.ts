@@ -33,7 +33,7 @@ function createCornerTools(editor: Editor, corner: PlanElement, nudgeDistance: n
 }
 
 function createWallTools(editor: Editor, wall: PlanElement, nudgeDistance: number): Tool[] {
-  const { state, commit, commitLayout } = editor;
+  const { state, commitEdit, commitLayout } = editor;
   const normal = getFacingVector(wall);
   return [
     ...createAxisTools(normal, nudgeDistance, (offset) =>
@@ -42,10 +42,10 @@ function createWallTools(editor: Editor, wall: PlanElement, nudgeDistance: numbe
     {
       label: "Add corner",
       icon: "vector-polyline-plus",
-      onPress: () => commit(splitWall(state, wall)),
+      onPress: () => commitEdit(splitWall(state, wall)),
     },
     ...createOpeningTools((type) =>
-      commit(createOpening(state, type, getFreeWallPoint(state.layout, wall))),
+      commitEdit(createOpening(state, type, getFreeWallPoint(state.layout, wall))),
     ),
   ];
 }
