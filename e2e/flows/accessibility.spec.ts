@@ -109,6 +109,17 @@ test("each new reading is announced", async ({ page }) => {
   await expect.poll(() => announcements).toContain("Window 1 · faces 336.0°, Hai");
 });
 
+test("the preloaded reading is not exposed, announced or focused", async ({ page }) => {
+  const announcements = await recordAnnouncements(page);
+  await page.clock.install();
+  await openBedroom(page);
+  await expect(page.getByText("Corner 1 · faces")).toBeAttached();
+  await page.clock.runFor(1000);
+  await expect(getButton(page, "Close reading")).toHaveCount(0);
+  await expect(getHeading(page, "Bedroom")).toBeFocused();
+  expect(announcements).toEqual([]);
+});
+
 test("Tab goes from a sheet's header to its content", async ({ page }) => {
   await openBedroom(page);
   await pressButton(page, "All readings");
