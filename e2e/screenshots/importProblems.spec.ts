@@ -25,6 +25,7 @@ defineScreenshots("import: problems", async (page, capture) => {
   for (const name of ["Back", "Back", "Crop or straighten", "Turn"]) await tapButton(page, name);
   await getButton(page, "Try again").waitFor();
   await capture("import-crop-failed");
+  await setDevOption(page, "Disk", "writable");
   // The picture is hashed before it is stored.
   await page.evaluate(() => {
     crypto.subtle.digest = () => new Promise(() => undefined);

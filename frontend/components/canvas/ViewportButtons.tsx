@@ -124,5 +124,6 @@ function ZoomButtons({ controller, visibleBounds }: Readonly<ControlProps>): Rea
 
 const styles = StyleSheet.create({
   stack: { position: "absolute", gap: SPACING.sm },
-  row: { flexDirection: "row" },
+  // Five buttons must clear an undo button in the opposite corner of a 320-point phone.
+  row: { flexDirection: "row", gap: SPACING.xs },
 });
