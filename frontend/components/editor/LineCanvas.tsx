@@ -15,7 +15,7 @@ import { findPointIndexAt } from "@roomrose/core/plan/hitTest";
 import type { PlanLayout } from "@roomrose/core/plan/layout";
 import { getCloseUpBounds, getPlanBounds } from "@roomrose/core/plan/planBounds";
 import { selectionAsync } from "expo-haptics";
-import { useRef, useState, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { hideToast, showToast } from "../../hooks/useToast";
 import { DragLayer } from "../canvas/DragLayer";
 import { DrawingLayer } from "../canvas/DrawingLayer";
@@ -59,21 +59,22 @@ export function LineCanvas({
   const [firstTap, setFirstTap] = useState<{ point: Point; segment?: Segment } | null>(null);
   const firstEnd = firstTap?.segment === segment ? firstTap?.point : undefined;
 
-  function clearFirstTap(): void {
-    setFirstTap(null);
-    hideToast();
-  }
+  useEffect(() => {
+    if (!firstEnd) return undefined;
+    showToast("Tap the line's other end, or this point again to remove it.");
+    return hideToast;
+  }, [firstEnd]);
 
   function finishLine(drawnSegment: Segment, tolerance: number): void {
     if (getSegmentLength(drawnSegment) < tolerance * MIN_LENGTH_RATIO) return;
-    clearFirstTap();
+    setFirstTap(null);
     onChange({ segment: drawnSegment, name: null });
   }
 
   function handleTap(point: Point, tolerance: number): void {
     void selectionAsync();
     if (firstEnd) {
-      if (getDistance(point, firstEnd) < tolerance * MIN_LENGTH_RATIO) return clearFirstTap();
+      if (getDistance(point, firstEnd) < tolerance * MIN_LENGTH_RATIO) return setFirstTap(null);
       return finishLine([firstEnd, snapEnd(point, firstEnd, tolerance).point], tolerance);
     }
     const option = findMinimum(options, (line) => getDistanceToSegment(point, line.segment));
@@ -81,7 +82,6 @@ export function LineCanvas({
       return onChange(option);
     }
     setFirstTap({ point, segment });
-    showToast("Tap the line's other end, or this point again to remove it.");
   }
 
   /** A drag moves the end that it starts on, or else draws a new line. */
