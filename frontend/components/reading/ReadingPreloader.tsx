@@ -6,6 +6,8 @@ import { ReadingSheet } from "./ReadingSheet";
 
 /** Lets the plan be drawn first. */
 const PRELOAD_DELAY_MS = 300;
+/** A hidden sheet that stayed would render on each layout change, and Reanimated warns of that. */
+const UNLOAD_DELAY_MS = 1300;
 
 function ignoreEvent(): void {}
 
@@ -21,7 +23,9 @@ interface Props {
 export function ReadingPreloader({ document, isReadingOpen }: Readonly<Props>): ReactNode {
   const [hasReadingOpened, setHasReadingOpened] = useState(false);
   if (isReadingOpen && !hasReadingOpened) setHasReadingOpened(true);
-  if (!useDelayedFlag(!hasReadingOpened, PRELOAD_DELAY_MS)) return null;
+  const hasStarted = useDelayedFlag(!hasReadingOpened, PRELOAD_DELAY_MS);
+  const hasFinished = useDelayedFlag(!hasReadingOpened, UNLOAD_DELAY_MS);
+  if (!hasStarted || hasFinished) return null;
 
   const element = document.elements.at(0);
   const subject: ReadingSubject = element
