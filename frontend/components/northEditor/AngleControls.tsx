@@ -47,7 +47,7 @@ export function AngleControls({ angleDeg, rotation, onChange }: Readonly<Props>)
               {figure}
             </AppText>
             <View style={styles.pencil}>
-              <Icon name="pencil-outline" size={16} color="secondary" />
+              <Icon isFixedSize name="pencil-outline" size={16} color="secondary" />
             </View>
           </View>
           <AppText variant="caption" color="secondary" isCentred style={styles.caption}>

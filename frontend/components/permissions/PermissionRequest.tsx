@@ -1,5 +1,7 @@
 import type { ReactNode } from "react";
 import type { PermissionStatuses } from "../../hooks/queries/compassQueries";
+import { useIsShortWindow } from "../../hooks/useIsShortWindow";
+import { useIsWideLayout } from "../../hooks/useIsWideLayout";
 import { useServices } from "../../hooks/useRuntime";
 import { RingIllustration } from "../canvas/RingIllustration";
 import { Badge } from "../shared/Badge";
@@ -19,6 +21,9 @@ interface Props {
 
 export function PermissionRequest({ header, statuses, onAnswered }: Readonly<Props>): ReactNode {
   const { permissions } = useServices();
+  const isShortWindow = useIsShortWindow();
+  // On a phone in landscape the title would push the second card out of view.
+  const hasTitle = !(useIsWideLayout() && isShortWindow);
   const allowedBadge = <Badge label="Allowed" icon="check" tone="success" />;
 
   async function requestPermissions(): Promise<void> {
@@ -36,7 +41,7 @@ export function PermissionRequest({ header, statuses, onAnswered }: Readonly<Pro
       reservedHeight={RESERVED_HEIGHT}
       footer={<Button label="Continue" onPress={requestPermissions} />}
     >
-      <PageTitle title="Before you start">Roomrose asks for two things.</PageTitle>
+      {hasTitle && <PageTitle title="Before you start">Roomrose asks for two things.</PageTitle>}
       <IconCard
         icon="camera-outline"
         title="Camera"

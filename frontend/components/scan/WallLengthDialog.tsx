@@ -4,8 +4,10 @@ import { solveHeightRatio } from "@roomrose/core/scan/standingPose";
 import { formatLength } from "@roomrose/core/units/length";
 import { createLengthField } from "@roomrose/core/units/lengthField";
 import { useState, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { z } from "zod";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
+import { useIsWideLayout } from "../../hooks/useIsWideLayout";
 import { useSettings } from "../../hooks/useSettings";
 import type { CameraSession } from "../../lib/scanner/cameraSession";
 import { SPACING } from "../../styles/theme";
@@ -32,6 +34,9 @@ export function WallLengthDialog({
   onCancel,
 }: Readonly<Props>): ReactNode {
   const { unit } = useSettings();
+  const isLargeText = useIsLargeText();
+  // In landscape, choices below the field would be out of view.
+  const areChoicesBeside = useIsWideLayout() && !isLargeText;
   const walls = getGuidedWalls(scan);
   const lengths = walls.map(getSegmentLength);
   const [wallIndex, setWallIndex] = useState(lengths.indexOf(Math.max(...lengths)));
@@ -41,6 +46,13 @@ export function WallLengthDialog({
     .transform((lengthM) => solveHeightRatio(walls[wallIndex], lengthM))
     .pipe(z.number(`That is far from the ${estimate} scanned. Check the wall and the unit.`));
 
+  const choices = (
+    <Row canWrap>
+      <Chip label="Another wall" onPress={() => setWallIndex((wallIndex + 1) % walls.length)} />
+      <Chip label="Keep the estimate" onPress={() => onSubmit(1)} />
+    </Row>
+  );
+
   return (
     <InputDialog
       title="How long is this wall?"
@@ -48,14 +60,14 @@ export function WallLengthDialog({
         <Row style={styles.illustration}>
           <TrackedMiniPlan
             session={session}
-            size={104}
+            size={96}
             surfaces={getGuidedSurfaces(scan, 0)}
             selectedWall={walls[wallIndex]}
           />
-          <AppText
-            color="secondary"
-            style={styles.explanation}
-          >{`It scanned as about ${estimate}. Its real length sets the plan's scale.`}</AppText>
+          <View style={styles.explanation}>
+            <AppText color="secondary">{`It scanned as about ${estimate}. Its real length sets the plan's scale.`}</AppText>
+            {areChoicesBeside && choices}
+          </View>
         </Row>
       }
       field={{ ...MEASUREMENT_INPUT_PROPS, label: "Wall length" }}
@@ -64,10 +76,7 @@ export function WallLengthDialog({
       onSubmit={onSubmit}
       onCancel={onCancel}
     >
-      <Row canWrap>
-        <Chip label="Another wall" onPress={() => setWallIndex((wallIndex + 1) % walls.length)} />
-        <Chip label="Keep the estimate" onPress={() => onSubmit(1)} />
-      </Row>
+      {!areChoicesBeside && choices}
     </InputDialog>
   );
 }

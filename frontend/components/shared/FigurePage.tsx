@@ -16,7 +16,7 @@ interface Props {
   renderFigure: (size: number) => ReactNode;
   /** The window height that a stacked figure leaves for everything else, at the normal text size. */
   reservedHeight?: number;
-  /** The main action. It follows `children`, and stays in view when they overflow. */
+  /** The main action. It stays in view when `children` overflow. */
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -38,7 +38,8 @@ export function FigurePage({
     height: height - reservedHeight * fontScale,
   };
   const area = isWide ? sideArea : stackedArea;
-  const size = Math.floor(Math.min(area.width, area.height, SIZES.readableWidth));
+  const maxSize = isWide ? MAX_SIDE_COLUMN_WIDTH : SIZES.readableWidth;
+  const size = Math.floor(Math.min(area.width, area.height, maxSize));
   const figure = size >= MIN_FIGURE_SIZE && (
     <View style={[styles.figure, isWide && styles.sideFigure]}>{renderFigure(size)}</View>
   );

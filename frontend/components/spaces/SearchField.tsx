@@ -27,7 +27,7 @@ export function SearchField({ query, onChange }: Readonly<Props>): ReactNode {
         style={styles.input}
       />
       <View style={styles.icon}>
-        <Icon name="magnify" color="secondary" />
+        <Icon isFixedSize name="magnify" color="secondary" />
       </View>
       {query !== "" && (
         <View style={styles.clearButton}>
