@@ -74,7 +74,12 @@ export function getWallLines({ plan }: PlanAnalysis): Segment[] {
 /** The room around `tap`, along the inner faces of its walls, or null when there is none. */
 export function traceRoom({ plan }: PlanAnalysis, tap: Point): Polygon | null {
   if (!plan) return null;
-  const room = findRoom(plan.building, plan.getFloorAreas(), toFramePoint(plan.frame, tap));
+  const room = findRoom(
+    plan.building,
+    plan.getAllWalls(),
+    plan.getFloorAreas(),
+    toFramePoint(plan.frame, tap),
+  );
   return room && toPicturePolygon(plan.frame, room);
 }
 

@@ -10,7 +10,6 @@ import {
   keepLargestComponent,
   type Component,
 } from "../raster/components";
-import { traceContours } from "../raster/contours";
 import { countPixels, uniteMasks, type Mask } from "../raster/mask";
 import { closeMask, dilateMask, erodeMask } from "../raster/morphology";
 import { closeOpenings } from "../walls/closeOpenings";
@@ -68,6 +67,7 @@ function getDistanceToArea(point: Point, { runs }: Component): number {
 
 export function findRoom(
   { footprint }: Building,
+  allWalls: Mask,
   floorAreas: FloorAreas,
   tap: Point,
 ): Polygon | null {
@@ -77,7 +77,7 @@ export function findRoom(
     const floor = drawComponents([nearest, ...(nearest.alcoves ?? [])], footprint);
     const room = keepLargestComponent(closeMask(floor, MAX_INTRUSION_WIDTH));
     const detail = Math.min(ROOM_DETAIL.max, ROOM_DETAIL.perSideLength * Math.sqrt(nearest.area));
-    return fitPolygon(traceContours(room)[0], { detail, recessDepth: detail });
+    return fitPolygon(room, allWalls, { detail, recessDepth: detail });
   }
   return null;
 }
