@@ -61,7 +61,7 @@ function toOpenings(
   thickness: number,
   flags: readonly boolean[],
 ): WallOpening[] {
-  return joinRuns(getFlagRuns(flags)).flatMap((run): WallOpening[] => {
+  return getFlagRuns(flags).flatMap((run): WallOpening[] => {
     const { start, end } = run;
     const jambCount = Number(start > 0) + Number(end < points.length);
     if (end - start < (jambCount === 2 ? MIN_LENGTH.betweenJambs : MIN_LENGTH.atCorner)) return [];
@@ -83,14 +83,18 @@ function findFaceOpenings(
   const { points, normal } = face;
   const reach = Math.max(MIN_REACH, maxThickness);
   const depths = points.map((point) => measureDepth(walls, point, normal, reach));
-  const thickness = Math.min(maxThickness, getQuantile(depths, WALL_DEPTH_QUANTILE));
+  // An edge that is all opening has no depth of its own.
+  const thickness = Math.min(maxThickness, getQuantile(depths, WALL_DEPTH_QUANTILE) || Infinity);
+  const glazedRuns = joinRuns(getFlagRuns(points.map((point) => glazedPoints.has(point))));
+  const isGlazed = (index: number): boolean =>
+    glazedRuns.some(({ start, end }) => index >= start && index < end);
   const findThinStretches = (maxDepthShare: number): WallOpening[] =>
     toOpenings(
       face,
       thickness,
       points.map(
         (point, index) =>
-          (depths[index] <= maxDepthShare * thickness || glazedPoints.has(point)) &&
+          (depths[index] <= maxDepthShare * thickness || isGlazed(index)) &&
           !containsPoint(railings, point) &&
           measureDepth(innerWalls, point, normal, MIN_REACH) === 0,
       ),
@@ -119,7 +123,7 @@ export function findOpenings(layers: OpeningLayers, polygon: Polygon): Suggested
   const openings = faces.flatMap((face) => findFaceOpenings(layers, face, glazedPoints));
   const kinds = guessKinds(
     openings.map(({ span }) => span),
-    layers.symbols,
+    layers,
   );
   return openings.map(({ segment }, index) => ({ segment, kind: kinds[index] }));
 }

@@ -1,10 +1,21 @@
-import { getSegmentLength } from "../../geometry/segment";
-import type { Mask } from "../raster/mask";
+import { getSegmentLength, getSegmentMidpoint } from "../../geometry/segment";
+import { containsPoint, type Mask } from "../raster/mask";
 import type { SuggestedOpening } from "../types";
 import type { WallSpan } from "../walls/gaps";
-import { getLineCoverage, hasLine, hasSwing } from "../walls/symbols";
+import {
+  getLineCoverage,
+  getSwingCoverage,
+  hasLine,
+  hasSwing,
+  QUARTER_ARC,
+} from "../walls/symbols";
+import type { OpeningLayers } from "./openingLayers";
 
 const DOOR_LENGTH = { min: 30, max: 150 };
+/** Of a whole quarter circle, since paving and an ajar casement match part of one. */
+const MIN_ARC_COVERAGE = 0.84;
+/** Two equal leaves are usually casements. */
+const DOOR_LEAVES = ["single", "unequal"] as const;
 /** The middle of a wall, which a pane runs along and a threshold leaves blank. */
 const GLAZING = { thicknessShare: 0.4, minCoverage: 0.5 };
 /** With this share of its openings glazed, a drawing would show glazing in any window. */
@@ -21,22 +32,30 @@ function hasDoorWidth({ segment }: WallSpan): boolean {
 }
 
 /**
- * A door has a swing, nothing drawn, or a threshold without the glazing that the drawing's windows
- * have. Two equal swings are usually casements, unless there is no other way in.
+ * A door has a swing. So that a home is not left without one, other signs count where no swing is
+ * drawn: two equal leaves, nothing at all, or a threshold without the glazing of the windows.
  */
-export function guessKinds(spans: readonly WallSpan[], symbols: Mask): SuggestedOpening["kind"][] {
+export function guessKinds(
+  spans: readonly WallSpan[],
+  { symbols, lines, interior }: OpeningLayers,
+): SuggestedOpening["kind"][] {
   const glazedSpans = spans.filter((span) => isGlazed(span, symbols));
   const areWindowsGlazed = glazedSpans.length >= MIN_GLAZED_SHARE * spans.length;
   const candidates = spans.filter(hasDoorWidth);
-  const hingedDoors = candidates.filter(
-    (span) => hasSwing(symbols, span, "single") || hasSwing(symbols, span, "unequal"),
+  const hingedDoors = candidates.filter((span) =>
+    DOOR_LEAVES.some(
+      (leaves) => getSwingCoverage(symbols, span, leaves, QUARTER_ARC) >= MIN_ARC_COVERAGE,
+    ),
   );
-  const doors = candidates.filter(
-    (span) =>
-      hingedDoors.includes(span) ||
-      !hasLine(symbols, span) ||
+  const isDoor = (span: WallSpan): boolean => {
+    if (hingedDoors.includes(span)) return true;
+    if (hingedDoors.length > 0 && !containsPoint(interior, getSegmentMidpoint(span.segment)))
+      return false;
+    return (
+      !hasLine(lines, span) ||
       (areWindowsGlazed && !glazedSpans.includes(span)) ||
-      (hingedDoors.length === 0 && hasSwing(symbols, span, "double")),
-  );
-  return spans.map((span) => (doors.includes(span) ? "door" : "window"));
+      hasSwing(symbols, span, "double")
+    );
+  };
+  return spans.map((span) => (candidates.includes(span) && isDoor(span) ? "door" : "window"));
 }

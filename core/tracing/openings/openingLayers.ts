@@ -14,6 +14,9 @@ export const MAX_OPENING_DEPTH_SHARE = 0.4;
 /** What the search for openings needs to know of a drawing. */
 export interface OpeningLayers extends FilledWalls {
   readonly walls: Mask;
+  readonly lines: Mask;
+  /** The footprint without its outer walls. */
+  readonly interior: Mask;
   /** Walls away from the outline, where a thin stroke is a partition and not a window. */
   readonly innerWalls: Mask;
   /** The open sides of balconies. */
@@ -28,7 +31,8 @@ export function createOpeningLayers(
   allWalls: Mask,
 ): OpeningLayers {
   const { thickness, lines } = layers;
-  const innerWalls = intersectMasks(allWalls, erodeMask(footprint, thickness + MIN_REACH));
+  const interior = erodeMask(footprint, thickness + MIN_REACH);
+  const innerWalls = intersectMasks(allWalls, interior);
   // Where a pen has thinned, the stroke is too narrow to be in `layers.walls`.
   const thinnedWalls = intersectMasks(
     allWalls,
@@ -45,5 +49,16 @@ export function createOpeningLayers(
     dilateMask(balconies, MIN_REACH),
     dilateMask(footprint, MIN_REACH),
   );
-  return { ink, railings, walls, filledWalls, thickness, innerWalls, symbols, interiors };
+  return {
+    ink,
+    lines,
+    interior,
+    railings,
+    walls,
+    filledWalls,
+    thickness,
+    innerWalls,
+    symbols,
+    interiors,
+  };
 }

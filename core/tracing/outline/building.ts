@@ -1,7 +1,7 @@
 import { getPolygonEdges, type Polygon } from "../../geometry/polygon";
 import { countOverlap, filterComponents, keepLongComponents } from "../raster/components";
 import { containsPoint, getOverlapShare, invertMask, uniteMasks, type Mask } from "../raster/mask";
-import { dilateMask, erodeMask } from "../raster/morphology";
+import { dilateMask, erodeMask, getBorder } from "../raster/morphology";
 import { sampleSegment } from "../raster/sampling";
 import { closeOpenings } from "../walls/closeOpenings";
 import type { RankedBridges } from "../walls/gapEvidence";
@@ -26,8 +26,9 @@ export interface Building extends RankedBridges {
   readonly closedWalls: Mask;
   readonly footprint: Mask;
   readonly outline: Polygon;
-  /** The shares of the outline that run along `layers.walls` and along `closedWalls`. */
+  /** The share of the outline that runs along `layers.walls`. */
   readonly wallSupport: number;
+  /** The share of the footprint's border that runs along `closedWalls`. */
   readonly closedSupport: number;
   /** The share of the long walls that the tightest outline leaves out. */
   readonly strayWallShare: number;
@@ -44,13 +45,14 @@ function getStrayWallShare({ walls }: WallLayers, footprint: Mask): number {
   return getOverlapShare(longWalls, invertMask(dilateMask(footprint, CONTACT_DISTANCE)));
 }
 
-/** The parts of `closedWalls` that touch `footprint`, or are large enough to hold a room. */
+/** The parts of `closedWalls` that are near `footprint`, or are large enough to hold a room. */
 function findStructures(closedWalls: Mask, footprint: Mask): Mask {
+  const surroundings = dilateMask(footprint, MIN_STRUCTURE_WIDTH);
   return filterComponents(
     closedWalls,
     (part) =>
       Math.min(part.right - part.left, part.bottom - part.top) >= MIN_STRUCTURE_WIDTH ||
-      countOverlap(part, footprint) > 0,
+      countOverlap(part, surroundings) > 0,
   );
 }
 
@@ -87,7 +89,7 @@ export function traceBuilding(layers: WallLayers): Building | null {
     footprint,
     outline,
     wallSupport: getSupport(outline, layers.walls),
-    closedSupport: getSupport(outline, closedWalls),
+    closedSupport: getOverlapShare(getBorder(footprint), dilateMask(closedWalls, CONTACT_DISTANCE)),
     strayWallShare: getStrayWallShare(structures, tightFootprint),
   };
 }

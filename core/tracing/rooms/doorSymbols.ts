@@ -1,4 +1,3 @@
-import { getUnitVector } from "../../geometry/angle";
 import { getDotProduct, interpolatePoints, scalePoint } from "../../geometry/point";
 import { getSegmentLength, type Segment } from "../../geometry/segment";
 import { getMean } from "../../math/statistics";
@@ -6,7 +5,7 @@ import { uniteMasks, type Mask } from "../raster/mask";
 import { dilateMask } from "../raster/morphology";
 import { castRay, getSegmentCoverage } from "../raster/sampling";
 import { getNearestAxis, getPerpendicular, movePoint } from "../vectors";
-import { findSymbols, getArcCoverage, type Swing } from "../walls/symbols";
+import { findSymbols, getArcCoverage, QUARTER_ARC, type Swing } from "../walls/symbols";
 import { getFaceDirection } from "../walls/tips";
 import { findRoughFaces } from "../walls/wallFaces";
 
@@ -16,8 +15,6 @@ const MIN_FACE_LENGTH = 12;
 const HINGE_OFFSETS = [1, 4, 7];
 const HINGE_CLEARANCE = 10;
 const LINE_HALF_WIDTH = 1;
-/** 9° to 81°. With no gap in a wall to confirm the door, all of its arc must be drawn. */
-const QUARTER_ARC = Array.from({ length: 19 }, (_, index) => getUnitVector(9 + 4 * index));
 /** An arc has blank paper on both sides. Text and hatching, which match any arc, do not. */
 const ARC = { minCoverage: 0.84, flankOffsets: [-5, 5], maxFlankCoverage: 0.2 };
 const RADIUS_LINE = { startShare: 0.35, endShare: 0.9, minCoverage: 0.8, offsets: [-3, 0, 3] };
@@ -69,6 +66,7 @@ function isThresholdDrawn({ hinge, shut, open, width }: Door, mask: Mask, offset
   return getSegmentCoverage(mask, [start, end]) >= RADIUS_LINE.minCoverage;
 }
 
+/** With no gap in a wall to confirm the door, all of its arc must be drawn. */
 function isArcDrawn(swing: Swing, radius: number, symbols: Mask): boolean {
   const measureArc = (offset: number): number =>
     getArcCoverage(symbols, swing, radius + offset, QUARTER_ARC);

@@ -14,6 +14,8 @@ const MIN_COVERAGE = { symbol: 0.8, unbroken: 0.97 };
 const SILL_MARGIN = 2;
 /** 8° to 60°: past the jamb, and short of the open leaf and any wall behind it. */
 const ARC_SAMPLES = Array.from({ length: 14 }, (_, index) => getUnitVector(8 + 4 * index));
+/** 9° to 81°. */
+export const QUARTER_ARC = Array.from({ length: 19 }, (_, index) => getUnitVector(9 + 4 * index));
 /** The frame makes a leaf narrower than its opening. */
 const LEAF_RADIUS = { minShare: 0.82, maxShare: 1.08, step: 1.5 };
 /** A swing is empty inside. Hatching and text, which match any arc, are not. */
@@ -81,7 +83,7 @@ export function getArcCoverage(
   symbols: Mask,
   { hinge, shut, open }: Swing,
   radius: number,
-  samples: readonly Point[] = ARC_SAMPLES,
+  samples: readonly Point[],
 ): number {
   let hitCount = 0;
   for (const { x: sin, y: cos } of samples) {
@@ -98,12 +100,15 @@ function getLeafCoverage(
   { hinge, shut, open }: Swing,
   width: number,
   thickness: number,
+  samples: readonly Point[],
 ): number {
   let bestCoverage = 0;
   for (const offset of [-thickness / 2, 0, thickness / 2]) {
     const swing = { hinge: movePoint(hinge, open, offset), shut, open };
     const clutter = Math.min(
-      ...CLUTTER.radiusShares.map((share) => getArcCoverage(symbols, swing, share * width)),
+      ...CLUTTER.radiusShares.map((share) =>
+        getArcCoverage(symbols, swing, share * width, samples),
+      ),
     );
     const penalty = Math.max(0, clutter - CLUTTER.allowedCoverage);
     const maxRadius = LEAF_RADIUS.maxShare * width;
@@ -112,7 +117,10 @@ function getLeafCoverage(
       radius <= maxRadius;
       radius += LEAF_RADIUS.step
     ) {
-      bestCoverage = Math.max(bestCoverage, getArcCoverage(symbols, swing, radius) - penalty);
+      bestCoverage = Math.max(
+        bestCoverage,
+        getArcCoverage(symbols, swing, radius, samples) - penalty,
+      );
     }
   }
   return bestCoverage;
@@ -123,6 +131,7 @@ export function getSwingCoverage(
   symbols: Mask,
   { segment, thickness }: WallSpan,
   leaves: Leaves,
+  samples: readonly Point[] = ARC_SAMPLES,
 ): number {
   const forward = getSegmentDirection(segment);
   const normal = getRightNormal(segment);
@@ -135,7 +144,9 @@ export function getSwingCoverage(
     ];
     for (const shares of LEAF_SHARES[leaves]) {
       const coverages = shares.map((share, index) =>
-        share === 0 ? 1 : getLeafCoverage(symbols, swings[index], share * length, thickness),
+        share === 0
+          ? 1
+          : getLeafCoverage(symbols, swings[index], share * length, thickness, samples),
       );
       bestCoverage = Math.max(bestCoverage, Math.min(...coverages));
     }
