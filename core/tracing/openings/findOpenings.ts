@@ -75,11 +75,19 @@ function toOpenings(
   });
 }
 
+function isOpening({ jambCount, span }: WallOpening, { style, symbols }: OpeningLayers): boolean {
+  // A hollow wall that went unfilled, or a break line, looks like glazing that runs into a corner.
+  if (style === "hollow") return jambCount === 2 || hasSwing(symbols, span, "single");
+  // An edge drawn across open floor has neither a jamb nor a line along it.
+  return jambCount > 0 || hasLine(symbols, span);
+}
+
 function findFaceOpenings(
-  { walls, innerWalls, railings, symbols, thickness: maxThickness }: OpeningLayers,
+  layers: OpeningLayers,
   face: SampledFace,
   glazedPoints: ReadonlySet<Point>,
 ): WallOpening[] {
+  const { walls, innerWalls, railings, symbols, thickness: maxThickness } = layers;
   const { points, normal } = face;
   const reach = Math.max(MIN_REACH, maxThickness);
   const depths = points.map((point) => measureDepth(walls, point, normal, reach));
@@ -99,10 +107,7 @@ function findFaceOpenings(
           measureDepth(innerWalls, point, normal, MIN_REACH) === 0,
       ),
     );
-  // An edge drawn across open floor has neither a jamb nor a line along it.
-  const gaps = findThinStretches(MAX_OPENING_DEPTH_SHARE).filter(
-    ({ jambCount, span }) => jambCount > 0 || hasLine(symbols, span),
-  );
+  const gaps = findThinStretches(MAX_OPENING_DEPTH_SHARE).filter((gap) => isOpening(gap, layers));
   const recesses = findThinStretches(MAX_RECESS_DEPTH_SHARE).filter(
     ({ run, jambCount, span }) =>
       jambCount === 2 &&

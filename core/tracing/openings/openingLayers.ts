@@ -3,6 +3,7 @@ import { createMask, intersectMasks, subtractMasks, uniteMasks, type Mask } from
 import { closeMask, dilateMask, erodeMask, openMask } from "../raster/morphology";
 import type { Drawing } from "../walls/strokes";
 import { findSymbols } from "../walls/symbols";
+import type { WallLayers } from "../walls/wallLayers";
 import { findWallInteriors, type WallInteriors } from "./panes";
 import type { FilledWalls } from "./slits";
 
@@ -13,6 +14,7 @@ export const MAX_OPENING_DEPTH_SHARE = 0.4;
 
 /** What the search for openings needs to know of a drawing. */
 export interface OpeningLayers extends FilledWalls {
+  readonly style: WallLayers["style"];
   readonly walls: Mask;
   readonly lines: Mask;
   /** The footprint without its outer walls. */
@@ -30,7 +32,7 @@ export function createOpeningLayers(
   { layers, footprint, balconies }: Home,
   allWalls: Mask,
 ): OpeningLayers {
-  const { thickness, lines } = layers;
+  const { style, thickness, lines } = layers;
   const interior = erodeMask(footprint, thickness + MIN_REACH);
   const innerWalls = intersectMasks(allWalls, interior);
   // Where a pen has thinned, the stroke is too narrow to be in `layers.walls`.
@@ -41,7 +43,7 @@ export function createOpeningLayers(
   const walls = uniteMasks(uniteMasks(layers.walls, thinnedWalls), innerWalls);
   // Filling a hollow wall also fills its windows, so there the panes lie inside `walls`.
   // In an enlarged picture, hatching and a wall's layers blur into what look like panes.
-  const canResolvePanes = layers.style === "hollow" && blur === 1;
+  const canResolvePanes = style === "hollow" && blur === 1;
   const interiors = findWallInteriors(canResolvePanes ? walls : createMask(walls), thinLines);
   const symbols = uniteMasks(findSymbols(lines, walls), interiors.lines);
   const filledWalls = closeMask(walls, thickness);
@@ -50,6 +52,7 @@ export function createOpeningLayers(
     dilateMask(footprint, MIN_REACH),
   );
   return {
+    style,
     ink,
     lines,
     interior,
