@@ -33,7 +33,7 @@ function hasDoorWidth({ segment }: WallSpan): boolean {
 
 /**
  * A door has a swing. So that a home is not left without one, other signs count where no swing is
- * drawn: two equal leaves, nothing at all, or a threshold without the glazing of the windows.
+ * drawn: the only pair of leaves, nothing at all, or a threshold without the glazing of the windows.
  */
 export function guessKinds(
   spans: readonly WallSpan[],
@@ -47,6 +47,7 @@ export function guessKinds(
       (leaves) => getSwingCoverage(symbols, span, leaves, QUARTER_ARC) >= MIN_ARC_COVERAGE,
     ),
   );
+  const doubleLeaves = candidates.filter((span) => hasSwing(symbols, span, "double"));
   const isDoor = (span: WallSpan): boolean => {
     if (hingedDoors.includes(span)) return true;
     if (hingedDoors.length > 0 && !containsPoint(interior, getSegmentMidpoint(span.segment)))
@@ -54,7 +55,7 @@ export function guessKinds(
     return (
       !hasLine(lines, span) ||
       (areWindowsGlazed && !glazedSpans.includes(span)) ||
-      hasSwing(symbols, span, "double")
+      (doubleLeaves.length === 1 && doubleLeaves.includes(span))
     );
   };
   return spans.map((span) => (candidates.includes(span) && isDoor(span) ? "door" : "window"));

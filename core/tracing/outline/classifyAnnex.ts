@@ -19,6 +19,8 @@ const POST = { minSize: 7, sizePerThickness: 0.3, minToneShare: 0.85, minWallDis
 const DIMENSION = { overshoot: 4, minOvershootCount: 2, maxBandShare: 0.5 };
 /** A glass wall is a band of lines around a floor that, unlike paving, is mostly blank. */
 const GLASS_WALL = { minBandShare: 0.9, maxFloorShare: 0.35 };
+/** Beyond an outer wall, such a band is the edging of a terrace. */
+const OUTER_WALL = { minThicknessShare: 0.7, minFacadeShare: 0.5 };
 
 export type AnnexKind = "balcony" | "glazedRoom";
 
@@ -26,6 +28,12 @@ function hasPost(area: Component, { layers, footprint }: Building, ink: Raster):
   const size = Math.max(POST.minSize, POST.sizePerThickness * layers.thickness);
   const blocks = openMask(thresholdRaster(ink, POST.minToneShare * layers.tone), size);
   return countOverlap(area, subtractMasks(blocks, dilateMask(footprint, POST.minWallDistance))) > 0;
+}
+
+function isBehindOuterWall(floor: Mask, { layers, footprint, closedWalls }: Building): boolean {
+  const facade = intersectMasks(getBorder(footprint), dilateMask(floor, 1));
+  const outerWalls = openMask(closedWalls, OUTER_WALL.minThicknessShare * layers.thickness);
+  return getOverlapShare(facade, dilateMask(outerWalls, 2)) >= OUTER_WALL.minFacadeShare;
 }
 
 /** What an area that lines enclose against the building is, or null if it is no part of the home. */
@@ -48,5 +56,5 @@ export function classifyAnnex(area: Component, building: Building, ink: Raster):
   const hasGlassWalls =
     bandShare >= GLASS_WALL.minBandShare &&
     getOverlapShare(floor, bands) <= GLASS_WALL.maxFloorShare;
-  return hasGlassWalls ? "glazedRoom" : null;
+  return hasGlassWalls && !isBehindOuterWall(floor, building) ? "glazedRoom" : null;
 }

@@ -73,6 +73,10 @@ describe("a balcony", () => {
     ["an area with no way out to it", createRailing("150,110 310,110 310,171 150,171")],
     ["a ledge", createRailing("380,150 540,150 540,171 380,171")],
     ["a deep terrace", createRailing("360,20 560,20 560,171 360,171")],
+    [
+      "a deep terrace with an edging",
+      ["360,20 560,20 560,171 360,171", "366,26 554,26 554,171 366,171"].flatMap(createRailing),
+    ],
     ["a carport with a post", [...railing, createBlock(387, 117, 8)]],
   ])("is not found in %s", (_, strokes) => {
     expect(
