@@ -190,6 +190,16 @@ describe("isConfident", () => {
       ),
     ],
     ["a building with one side missing", createWalls(FLAT.outline, WALL_THICKNESS).slice(1)],
+    [
+      "a walled yard that windows face",
+      [
+        ...createWalls(parsePoints("388,388 600,388 600,550 388,550"), WALL_THICKNESS),
+        ...createFlat(),
+        ...["540,400 460,400", "400,440 400,510"].flatMap((face) =>
+          createWindow(parseSegment(face), WALL_THICKNESS),
+        ),
+      ],
+    ],
     ["a single line, which may be a plot boundary", createWalls(FLAT.outline, 1.5)],
   ])("is false for %s", (_, strokes) => {
     expect(traceOutline(analyzeStrokes(strokes)).isConfident).toBe(false);

@@ -7,7 +7,7 @@ import { getNearestAxis } from "../vectors";
 import { findAnnexes, type Annex } from "./annexes";
 import type { Building } from "./building";
 import { findColumnProjections } from "./columns";
-import { isConfident } from "./confidence";
+import { hasInnerWindows, isConfident } from "./confidence";
 import { fitOutline } from "./fitOutline";
 import { cleanFootprint } from "./footprint";
 import { findRecesses, type Recess } from "./recesses";
@@ -53,7 +53,7 @@ export function refineBuilding(building: Building, ink: Raster): Home {
   const included = withBalconies === footprint ? null : traceRegion(withBalconies);
   return {
     ...building,
-    isConfident: isConfident(building),
+    isConfident: isConfident(building) && !hasInnerWindows(building, footprint),
     footprint,
     balconies: subtractMasks(withBalconies, footprint),
     // Beside a detached house, what looks like a balcony is likelier a terrace.
