@@ -111,10 +111,16 @@ test("each new reading is announced", async ({ page }) => {
 
 test("the preloaded reading is not exposed, announced or focused", async ({ page }) => {
   const announcements = await recordAnnouncements(page);
-  await page.clock.install();
-  await openBedroom(page);
+  await page.clock.install({ time: "2027-01-09T10:00:00Z" });
+  await openApp(page, { documents: [bedroom], isSubscriber: true });
+  await getButton(page, /^Open Bedroom/).focus();
+  // The reading is mounted only briefly, and stays mounted while the clock is paused.
+  await page.clock.pauseAt("2027-01-09T11:00:00Z");
+  await page.keyboard.press("Enter");
+  await expect(getHeading(page, "Bedroom")).toBeVisible();
+  await page.clock.runFor(400);
   await expect(page.getByText("Corner 1 · faces")).toBeAttached();
-  await page.clock.runFor(1000);
+  await page.clock.runFor(600);
   await expect(getButton(page, "Close reading")).toHaveCount(0);
   await expect(getHeading(page, "Bedroom")).toBeFocused();
   expect(announcements).toEqual([]);
