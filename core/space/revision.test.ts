@@ -2,11 +2,13 @@ import fc from "fast-check";
 import { z } from "zod";
 import { createId } from "./createId";
 import { trimHistory } from "./revision";
-import { createNextRev, isTrimmedAncestor } from "./revisionChain";
+import { isTrimmedAncestor, RevGenerator } from "./revisionChain";
 
-function createChain(revCount) {
-  const revs = [createNextRev([], null)];
-  while (revs.length < revCount) revs.push(createNextRev(revs.slice(-1), revs.at(-1)));
+const spaceId = createId();
+
+function createChain(revCount, generator = new RevGenerator()) {
+  const revs = [];
+  while (revs.length < revCount) revs.push(generator.createRev(spaceId, revs.slice(-1)));
   return revs;
 }
 
@@ -18,7 +20,7 @@ test("a trimmed history still identifies each of its ancestors", () => {
   const chainLengths = fc.array(fc.integer({ min: 1, max: 400 }), { minLength: 1, maxLength: 4 });
   fc.assert(
     fc.property(chainLengths, fc.nat(), (lengths, position) => {
-      const history = lengths.flatMap(createChain);
+      const history = lengths.flatMap((length) => createChain(length));
       const rev = history[position % history.length];
       const trimmed = trimHistory(history, null);
       expect(isTrimmedAncestor(rev, trimmed)).toBe(!trimmed.includes(rev));
@@ -31,18 +33,41 @@ test("a trimmed history is bounded however many chains it had, and keeps the ser
   expect(trimHistory(history, history[0])).toEqual([history[0], ...history.slice(-450)]);
 });
 
-describe("a rev is not an ancestor", () => {
-  const [first, second, third] = createChain(3);
+test("a rev is taken for an ancestor only if it is one, whichever versions are saved on", () => {
+  // A version that is never a parent stands for a failed save; an older parent, for a restore.
+  const save = fc.record({ launchIndex: fc.nat(2), parentAge: fc.nat(3) });
+  fc.assert(
+    fc.property(fc.array(save, { minLength: 20, maxLength: 40 }), (saves) => {
+      const generators = Array.from({ length: 3 }, () => new RevGenerator());
+      const histories = [[createId()]];
+      for (const { launchIndex, parentAge } of saves) {
+        const parent = histories.at(-1 - parentAge) ?? histories[0];
+        const rev = generators[launchIndex].createRev(spaceId, parent);
+        const impliedRevs = histories
+          .map((history) => history.at(-1))
+          .filter((other) => other === rev || isTrimmedAncestor(other, [rev]));
+        expect(parent).toEqual(expect.arrayContaining(impliedRevs));
+        histories.push([...parent, rev]);
+      }
+    }),
+  );
+});
 
+describe("a rev is not an ancestor", () => {
   test("of an earlier rev of its chain", () => {
+    const [first, second, third] = createChain(3);
     expect(isTrimmedAncestor(third, [first, second])).toBe(false);
   });
 
-  test("of the device's next save, if that starts from an older version", () => {
-    expect(isTrimmedAncestor(second, [first, createNextRev([first], second)])).toBe(false);
-  });
-
-  test("of a history that lists another rev with its counter", () => {
-    expect(isTrimmedAncestor(createNextRev([first], first), [first, second, third])).toBe(false);
+  test.each([
+    ["the same launch", (generator) => generator],
+    ["a restored phone", () => new RevGenerator()],
+  ])("of later saves by %s that start from an older version", (_, getNextGenerator) => {
+    const generator = new RevGenerator();
+    const [first, second] = createChain(2, generator);
+    const nextGenerator = getNextGenerator(generator);
+    const sibling = nextGenerator.createRev(spaceId, [first]);
+    const head = nextGenerator.createRev(spaceId, [first, sibling]);
+    expect(isTrimmedAncestor(second, [head])).toBe(false);
   });
 });

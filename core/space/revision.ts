@@ -34,13 +34,10 @@ export function addRevision(
   document: SpaceDocument,
   { rev, now, acknowledgedRev }: NewRevision,
 ): SpaceDocument {
-  const history = [...document.history, rev];
-  // Unsent revs all stay, because a reused counter can be detected only while it is listed.
-  const isParentSynced = document.history.at(-1) === acknowledgedRev;
   return {
     ...document,
     rev,
-    history: isParentSynced ? trimHistory(history, acknowledgedRev) : history,
+    history: trimHistory([...document.history, rev], acknowledgedRev),
     space: { ...document.space, updatedAt: now.toISOString() },
   };
 }

@@ -59,9 +59,7 @@ function hasSeenContent({ history }: LocalRecord, other: LocalRecord): boolean {
 
 /** The thumbnail is omitted because it is drawn from the rest. */
 function serializeContent(document: SpaceDocument): string {
-  // An unsent history can exceed the schema's limit.
-  const withoutAncestors = { ...document, history: [document.rev] };
-  const { rev, history, space, ...content } = syncedDocumentSchema.parse(withoutAncestors);
+  const { rev, history, space, ...content } = syncedDocumentSchema.parse(document);
   return JSON.stringify({ ...content, name: space.name });
 }
 

@@ -1,6 +1,5 @@
 import { getSyncedFileNames } from "../space/documentFiles";
 import type { SpaceDocument } from "../space/documentSchema";
-import { trimHistory } from "../space/revision";
 import {
   syncedDocumentSchema,
   type SpaceRecord,
@@ -25,10 +24,9 @@ export function getRecordFileNames(record: LocalRecord | SpaceRecord): string[] 
   return isTombstone(record) ? [] : [...new Set(getSyncedFileNames(record))];
 }
 
-/** Drops every field that must not leave the device, and trims the history around `serverRev`. */
-export function toSpaceRecord(record: LocalRecord, serverRev: string | null = null): SpaceRecord {
-  const trimmed = { ...record, history: trimHistory(record.history, serverRev) };
-  return isTombstone(trimmed) ? toTombstone(trimmed) : syncedDocumentSchema.parse(trimmed);
+/** Drops every field that must not leave the device. */
+export function toSpaceRecord(record: LocalRecord): SpaceRecord {
+  return isTombstone(record) ? toTombstone(record) : syncedDocumentSchema.parse(record);
 }
 
 function addDeviceFields(remote: SyncedDocument, local: SpaceDocument | null): SpaceDocument {

@@ -3,7 +3,7 @@ import { createId } from "../space/createId";
 import { renameSpace } from "../space/document";
 import { countCharacters } from "../space/name";
 import { addRevision } from "../space/revision";
-import { createNextRev } from "../space/revisionChain";
+import { RevGenerator } from "../space/revisionChain";
 import { createTestDocument, TEST_DATE } from "../testing/planFixtures";
 import { toSpaceRecord, toTombstone } from "./localRecord";
 import { reconcile } from "./reconcile";
@@ -16,8 +16,8 @@ function saveName(document, name, elapsedSeconds = 1) {
 }
 
 const saveDeletion = (document) => toTombstone(saveName(document, "Deleted"));
-const receive = (record, remote, revs = {}) =>
-  reconcile({ record, serverRev: base.rev, ownRev: null, ...revs }, toSpaceRecord(remote));
+const receive = (record, remote, serverRev = base.rev) =>
+  reconcile({ record, serverRev }, toSpaceRecord(remote));
 
 describe("without a conflict", () => {
   test("a descendant replaces the local version, whatever its clock said", () => {
@@ -44,43 +44,48 @@ describe("with a trimmed history of unchained revs", () => {
 });
 
 describe("with a trimmed chain", () => {
-  function saveInChain(start, name, saveCount, isSyncing = true) {
+  function saveInChain(start, name, saveCount, generator = new RevGenerator()) {
     return Array.from({ length: saveCount }).reduce(
       (last) =>
         addRevision(renameSpace(last, name), {
-          rev: createNextRev(last.history, last === base ? null : last.rev),
+          rev: generator.createRev(last.space.id, last.history),
           now: new Date(Date.parse(last.space.updatedAt) + 1000),
-          acknowledgedRev: isSyncing ? last.rev : null,
+          acknowledgedRev: null,
         }),
       start,
     );
   }
 
-  const early = saveInChain(base, "Early", 5);
-  const late = saveInChain(early, "Late", 600);
+  const originalGenerator = new RevGenerator();
+  const early = saveInChain(base, "Early", 5, originalGenerator);
+  const firstAfterBackup = saveInChain(early, "Original", 1, originalGenerator);
+  const late = saveInChain(firstAfterBackup, "Late", 600, originalGenerator);
 
   test("a device that is behind gets no copy in a new epoch", () => {
-    const resolution = receive(early, late, { serverRev: null });
+    const resolution = receive(early, late, null);
     expect(resolution).toMatchObject({ record: { rev: late.rev }, copy: null });
   });
 
   test("a device that is ahead of the server gets no copy, and lists the server's rev again", () => {
-    const { record, copy } = receive(late, early, { serverRev: null, ownRev: late.rev });
+    const { record, copy } = receive(late, early, null);
     expect([record.rev, copy]).toEqual([late.rev, null]);
-    expect(toSpaceRecord(record, early.rev).history).toContain(early.rev);
+    expect(record.history).toContain(early.rev);
   });
 
-  describe("that a cloned database has forked", () => {
-    const forked = saveInChain(early, "Forked", 1);
+  test("a history does not grow each time that the server's rev is listed again", () => {
+    const { record } = receive(late, firstAfterBackup, null);
+    expect(receive(record, early, null).record.history).toHaveLength(record.history.length);
+  });
 
+  describe("and a phone restored from its own backup", () => {
     test("an unsent edit is kept", () => {
-      expect(receive(forked, late, { ownRev: forked.rev }).copy.space.name).toBe("Forked (copy)");
+      const forked = saveInChain(early, "Forked", 1);
+      expect(receive(forked, late).copy.space.name).toBe("Forked (copy)");
     });
 
     test("the server's edit is kept", () => {
-      const offline = saveInChain(early, "Offline", 600, false);
-      const { copy } = receive(offline, forked, { ownRev: offline.rev });
-      expect(copy.space.name).toBe("Forked (copy)");
+      const offline = saveInChain(early, "Offline", 600);
+      expect(receive(offline, firstAfterBackup).copy.space.name).toBe("Original (copy)");
     });
   });
 });

@@ -1,4 +1,4 @@
-import { isHistoryFull } from "../space/revision";
+import { isHistoryFull, trimHistory } from "../space/revision";
 import { insertTrimmedAncestor, isTrimmedAncestor } from "../space/revisionChain";
 import { isConflictCopy, markConflict, resolveConflict, type Resolution } from "./conflict";
 import { isTombstone, toLocalRecord, type LocalRecord } from "./localRecord";
@@ -8,16 +8,13 @@ export interface LocalVersion {
   readonly record: LocalRecord;
   /** The rev that the server last reported in its current epoch, or null. */
   readonly serverRev: string | null;
-  /** The rev of this device's last edit, or null. */
-  readonly ownRev: string | null;
 }
 
-function isAncestor({ record, serverRev, ownRev }: LocalVersion, remote: SpaceRecord): boolean {
+function isAncestor({ record, serverRev }: LocalVersion, remote: SpaceRecord): boolean {
   if (remote.history.includes(record.rev)) return true;
+  if (isTrimmedAncestor(record.rev, remote.history)) return true;
   // Within an epoch the server accepts only descendants of the rev that it holds.
-  if (record.rev === serverRev && isHistoryFull(remote.history)) return true;
-  // Only a clone of this device's database can have continued its chain, without seeing `ownRev`.
-  return record.rev !== ownRev && isTrimmedAncestor(record.rev, remote.history);
+  return record.rev === serverRev && isHistoryFull(remote.history);
 }
 
 /** What a device stores on learning that the server holds `remote`. */
@@ -33,7 +30,7 @@ export function reconcile(local: LocalVersion | null, remote: SpaceRecord): Reso
   if (isAncestor(local, remote)) return { record: incoming, copy: null };
   if (isTrimmedAncestor(remote.rev, record.history)) {
     // The server accepts a write only if its history lists the stored rev.
-    const history = insertTrimmedAncestor(remote.rev, record.history);
+    const history = trimHistory(insertTrimmedAncestor(remote.rev, record.history), remote.rev);
     return { record: { ...record, history }, copy: null };
   }
   return resolveConflict(record, incoming);

@@ -2,7 +2,7 @@ import { TEST_DATE } from "@roomrose/core/testing/planFixtures";
 import type { SecretStore } from "@roomrose/frontend/lib/account/secretStore";
 import type { Session } from "@roomrose/frontend/lib/account/sessionManager";
 import { migrateDatabase, type SqlConnection } from "@roomrose/frontend/lib/storage/database";
-import type { FileStore } from "@roomrose/frontend/lib/storage/fileStore";
+import type { FileStore, StoredFileExtension } from "@roomrose/frontend/lib/storage/fileStore";
 import type { PersistedValue } from "@roomrose/frontend/lib/storage/persistedValue";
 import type { Checkpoint } from "@roomrose/frontend/lib/sync/checkpoint";
 import { createMemoryDatabase } from "@roomrose/frontend/testing/memoryDatabase";
@@ -38,6 +38,21 @@ export async function createDeviceDisk(): Promise<DeviceDisk> {
     checkpoint: null,
     clockMs: TEST_DATE.getTime(),
   };
+}
+
+/** An independent copy of `source`, as a phone's own backup would hold it. */
+export async function cloneDeviceDisk(source: DeviceDisk): Promise<DeviceDisk> {
+  const { connection, files } = await createDeviceDisk();
+  for (const row of await source.connection.getAllAsync<object>("SELECT * FROM spaces", [])) {
+    const values = Object.values(row);
+    const placeholders = values.map(() => "?").join(", ");
+    await connection.runAsync(`INSERT INTO spaces VALUES (${placeholders})`, values);
+  }
+  for (const fileName of await source.files.listFiles()) {
+    const extension = fileName.split(".")[1] as StoredFileExtension;
+    await files.saveFile(await source.files.readFile(fileName), extension);
+  }
+  return { ...source, connection, files, secrets: new Map(source.secrets) };
 }
 
 /** The app's storage interfaces over `disk`. Every write, and every commit, calls `beforeWrite`. */

@@ -36,7 +36,7 @@ export async function assertDeviceEqualsServer(
   owner: string,
   server: AccountContents,
 ): Promise<void> {
-  const records = (await device.readRecords(owner)).map((record) => toSpaceRecord(record));
+  const records = (await device.readRecords(owner)).map(toSpaceRecord);
   const isEqual = serializeRecords(records) === serializeRecords(server.records);
   assert(isEqual, `A device differs from the server: ${device.describeCards().join(", ")}`);
   for (const { name, rev, serverRev } of device.app.library.store.getState().summaries) {

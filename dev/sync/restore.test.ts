@@ -24,6 +24,10 @@ beforeEach(async () => {
 
 const restoreBackup = () => database.restoreBackup(server.clock.now());
 
+async function saveManyEdits(device, spaceId) {
+  for (let index = 1; index <= 320; index++) await saveName(device, spaceId, `Edit ${index}`);
+}
+
 describe("when a restore loses a picture that the tablet never downloaded", () => {
   let spaceId;
 
@@ -78,4 +82,50 @@ test("a lone writer gets no copy when the backup and another device are 320 save
 
   await syncInTurn(phone, tablet);
   expect(tablet.describeCards()).toEqual(["Edit 320: synced"]);
+});
+
+describe("when a phone is restored from its own backup", () => {
+  let spaceId;
+  let restoredPhone;
+
+  beforeEach(async () => {
+    spaceId = await addSpace(phone, "Study");
+    await saveName(phone, spaceId, "In the backup");
+    await syncInTurn(phone);
+    await database.takeBackup();
+    restoredPhone = await phone.cloneDevice();
+  });
+
+  test("its unsent edit survives 320 saves on the original phone", async () => {
+    await saveName(restoredPhone, spaceId, "Restored");
+    await saveManyEdits(phone, spaceId);
+    await syncInTurn(phone, restoredPhone, tablet);
+    expect(tablet.describeCards()).toEqual(["Edit 320: synced", "Restored (copy): conflict"]);
+  });
+
+  describe("and saves 320 times, an edit that the original phone synced survives", () => {
+    beforeEach(async () => {
+      await saveName(phone, spaceId, "Original");
+      await syncInTurn(phone);
+      await saveManyEdits(restoredPhone, spaceId);
+    });
+
+    test("the next sync", async () => {
+      await syncInTurn(restoredPhone, tablet);
+      expect(tablet.describeCards()).toEqual(["Edit 320: synced", "Original (copy): conflict"]);
+    });
+
+    test("the deletion of the space", async () => {
+      await restoredPhone.app.library.deleteSpace(spaceId);
+      await syncInTurn(restoredPhone, tablet);
+      expect(tablet.describeCards()).toEqual(["Original (copy): conflict"]);
+    });
+
+    test("a server restore that leaves it only on the tablet", async () => {
+      await syncInTurn(tablet);
+      await restoreBackup();
+      await syncInTurn(restoredPhone, tablet);
+      expect(tablet.describeCards()).toEqual(["Edit 320: conflict", "Original (copy): conflict"]);
+    });
+  });
 });

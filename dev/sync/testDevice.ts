@@ -7,7 +7,7 @@ import { createHttpClient } from "@roomrose/frontend/lib/account/httpClient";
 import { SpaceLibrary } from "@roomrose/frontend/lib/storage/spaceLibrary";
 import { SpaceRepository } from "@roomrose/frontend/lib/storage/spaceRepository";
 import type { LocalRecord } from "@roomrose/core/sync/localRecord";
-import { createDeviceDisk, openDeviceDisk, type DeviceDisk } from "./deviceDisk";
+import { cloneDeviceDisk, createDeviceDisk, openDeviceDisk, type DeviceDisk } from "./deviceDisk";
 
 export interface RunningApp extends AccountRuntime {
   readonly library: SpaceLibrary;
@@ -42,6 +42,12 @@ export class TestDevice {
   static async create(apiUrl: string, options: LaunchOptions = {}): Promise<TestDevice> {
     const disk = await createDeviceDisk();
     return new TestDevice(apiUrl, disk, await launchApp(apiUrl, disk, options));
+  }
+
+  /** A second device, restored from a backup of this one that is taken now. */
+  async cloneDevice(): Promise<TestDevice> {
+    const disk = await cloneDeviceDisk(this.disk);
+    return new TestDevice(this.apiUrl, disk, await launchApp(this.apiUrl, disk, {}));
   }
 
   /** Discards everything that is only in memory. */

@@ -9,7 +9,7 @@ export interface SqlConnection {
 }
 
 /** Append only. SQLite's `user_version` holds the number of migrations applied. */
-export const MIGRATIONS: readonly string[] = [
+const MIGRATIONS: readonly string[] = [
   // `document` is last, so that listing spaces does not read its overflow pages.
   `CREATE TABLE spaces (
     owner TEXT NOT NULL,
@@ -28,7 +28,6 @@ export const MIGRATIONS: readonly string[] = [
     PRIMARY KEY (owner, id)
   );
   CREATE INDEX pending_spaces ON spaces (owner) WHERE rev IS NOT server_rev`,
-  "ALTER TABLE spaces ADD COLUMN own_rev TEXT",
 ];
 
 export async function migrateDatabase(connection: SqlConnection): Promise<void> {

@@ -39,20 +39,6 @@ export class RevisionRepository {
     ]);
   }
 
-  /** The rev of this device's last edit of the space, or null. */
-  async getOwnRev(spaceId: string): Promise<string | null> {
-    const rows = await this.connection.getAllAsync<{ ownRev: string | null }>(
-      "SELECT own_rev AS ownRev FROM spaces WHERE owner = ? AND id = ?",
-      [this.owner, spaceId],
-    );
-    return rows.at(0)?.ownRev ?? null;
-  }
-
-  async setOwnRev(spaceId: string, rev: string): Promise<void> {
-    const sql = "UPDATE spaces SET own_rev = ? WHERE owner = ? AND id = ?";
-    await this.connection.runAsync(sql, [rev, this.owner, spaceId]);
-  }
-
   /** Makes every space pending. */
   async clearServerRevs(): Promise<void> {
     const sql = "UPDATE spaces SET server_rev = NULL WHERE owner = ?";

@@ -2,8 +2,8 @@ import { createId } from "@roomrose/core/space/createId";
 import { createDocument, type NewSpace } from "@roomrose/core/space/document";
 import { FORMAT_VERSION, type SpaceDocument } from "@roomrose/core/space/documentSchema";
 import { UnreadableDocumentError } from "@roomrose/core/space/parseDocument";
-import { addRevision, trimHistory } from "@roomrose/core/space/revision";
-import { createNextRev } from "@roomrose/core/space/revisionChain";
+import { addRevision, isHistoryFull, trimHistory } from "@roomrose/core/space/revision";
+import { RevGenerator } from "@roomrose/core/space/revisionChain";
 import { resolveConflict } from "@roomrose/core/sync/conflict";
 import { isTombstone } from "@roomrose/core/sync/localRecord";
 import { addThumbnail } from "./addThumbnail";
@@ -16,6 +16,7 @@ export type SpaceEdit = (document: SpaceDocument) => SpaceDocument;
 export class RevisionWriter {
   /** The revs saved on this device since the app started. */
   private readonly ownRevs = new Set<string>();
+  private readonly revGenerator = new RevGenerator();
 
   constructor(
     private readonly files: FileStore,
@@ -38,7 +39,10 @@ export class RevisionWriter {
     const spaceId = draft.space.id;
     const stored = await transaction.repository.getRecord(spaceId);
     const laterRevs = stored?.history.slice(stored.history.indexOf(draft.rev) + 1) ?? [];
-    if (stored && (isTombstone(stored) || laterRevs.some((rev) => !this.ownRevs.has(rev)))) {
+    // Another device's rev may have been trimmed from a full list.
+    const mayHaveRemoteEdit =
+      isHistoryFull(laterRevs) || laterRevs.some((rev) => !this.ownRevs.has(rev));
+    if (stored && (isTombstone(stored) || mayHaveRemoteEdit)) {
       const revision = await this.createRevision(transaction, draft);
       await transaction.putResolution(resolveConflict(revision, stored));
       return;
@@ -79,8 +83,7 @@ export class RevisionWriter {
   ): Promise<SpaceDocument> {
     const spaceId = document.space.id;
     const revisions = await repository.revisions.getRevisions(spaceId);
-    const rev = createNextRev(document.history, await repository.revisions.getOwnRev(spaceId));
-    await repository.revisions.setOwnRev(spaceId, rev);
+    const rev = this.revGenerator.createRev(spaceId, document.history);
     this.ownRevs.add(rev);
     const revision = {
       rev,

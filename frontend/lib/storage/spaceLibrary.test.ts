@@ -51,6 +51,16 @@ test("saving two drafts of the same revision makes no conflict", async () => {
   expect(listNames()).toEqual(["Second"]);
 });
 
+test("a draft overwrites nothing when revs after it may have been trimmed", async () => {
+  const original = getDocument();
+  for (let index = 0; index < 300; index++) {
+    await library.updateSpace(spaceId, (stored) => renameSpace(stored, "Stored"));
+  }
+  await library.saveDraft(renameSpace(original, "Draft"));
+  const names = listNames().map((name) => name.replace(" (copy)", ""));
+  expect(names.sort()).toEqual(["Draft", "Stored"]);
+});
+
 test("a shared file is deleted with the last space that names it", async () => {
   const otherId = await createSpace("Same plan");
   await library.deleteSpace(spaceId);

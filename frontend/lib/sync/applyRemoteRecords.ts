@@ -12,8 +12,7 @@ async function applyRemoteRecord(
   const spaceId = remote.space.id;
   const record = await repository.getRecord(spaceId);
   const serverRev = (await repository.revisions.getRevisions(spaceId))?.serverRev ?? null;
-  const ownRev = await repository.revisions.getOwnRev(spaceId);
-  const resolution = reconcile(record && { record, serverRev, ownRev }, remote);
+  const resolution = reconcile(record && { record, serverRev }, remote);
   if (resolution.record !== record) await transaction.putResolution(resolution);
   await repository.revisions.acknowledgeRev(spaceId, remote.rev);
 }

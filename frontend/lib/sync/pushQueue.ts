@@ -79,7 +79,7 @@ export class PushQueue {
     space: SpaceRevisions,
     unsentSpaces: UnsentSpaces,
   ): Promise<void> {
-    const upload = await pushSpace(context, space, unsentSpaces);
+    const upload = await pushSpace(context, space.id, unsentSpaces);
     if (!upload) return;
     const queue = upload.byteCount > LARGE_UPLOAD_BYTES ? this.largeUploads : this.transfers;
     queue.addTransfer(space, () => this.recordOutcome(space, upload.run()));

@@ -5,7 +5,6 @@ import { getRecordFileNames, type LocalRecord } from "@roomrose/core/sync/localR
 import { removeLostFiles } from "@roomrose/core/sync/lostFiles";
 import { hasErrorCode } from "../account/httpClient";
 import { addThumbnail } from "../storage/addThumbnail";
-import type { SpaceRevisions } from "../storage/revisionRepository";
 import { applyRemoteRecords } from "./applyRemoteRecords";
 import { isServerRecovering, planUpload, uploadFiles } from "./fileTransfer";
 import type { SyncContext } from "./syncContext";
@@ -42,14 +41,10 @@ function saveWithoutLostFiles(
   });
 }
 
-async function sendRecord(
-  context: SyncContext,
-  record: LocalRecord,
-  serverRev: string | null,
-): Promise<void> {
+async function sendRecord(context: SyncContext, record: LocalRecord): Promise<void> {
   const { library, owner, sendRequest } = context;
   try {
-    await sendRequest(syncRequests.writeRecord(record, serverRev));
+    await sendRequest(syncRequests.writeRecord(record));
     // The space may have been edited during the request; only the rev that was sent is synced.
     await library.acknowledgeRev(owner, record.space.id, record.rev);
   } catch (error) {
@@ -65,7 +60,7 @@ async function sendRecord(
  */
 export async function pushSpace(
   context: SyncContext,
-  { id: spaceId, serverRev }: SpaceRevisions,
+  spaceId: string,
   { incompleteIds, transferringIds }: UnsentSpaces,
 ): Promise<DeferredUpload | null> {
   const { library, owner } = context;
@@ -86,7 +81,7 @@ export async function pushSpace(
   }
   await uploadFiles(context, plan);
 
-  if (plan.lostNames.length === 0) await sendRecord(context, record, serverRev);
+  if (plan.lostNames.length === 0) await sendRecord(context, record);
   else if (await isServerRecovering(context)) throw new AwaitingFilesError();
   else await saveWithoutLostFiles(context, record, plan.lostNames);
   return null;

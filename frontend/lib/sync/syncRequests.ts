@@ -16,8 +16,8 @@ export const syncRequests = {
     readResponse: createJsonReader(changePageSchema),
   }),
 
-  writeRecord(record: LocalRecord, serverRev: string | null): HttpRequest<{ rev: string }> {
-    const body = toSpaceRecord(record, serverRev);
+  writeRecord(record: LocalRecord): HttpRequest<{ rev: string }> {
+    const body = toSpaceRecord(record);
     return {
       method: record.space.deleted ? "DELETE" : "PUT",
       path: `/spaces/${record.space.id}`,
