@@ -77,6 +77,18 @@ describe("with a trimmed chain", () => {
     expect(receive(record, early, null).record.history).toHaveLength(record.history.length);
   });
 
+  test.each([
+    [449, "no copy", undefined],
+    [450, "an extra copy", "Early (copy)"],
+  ])("an unconfirmed version that is %i launches behind gets %s", (count, _, expectedName) => {
+    const latest = Array.from({ length: count }).reduce(
+      (last) => saveInChain(last, "Latest", 1),
+      early,
+    );
+    const { record, copy } = receive(latest, early);
+    expect([record.space.name, copy?.space.name]).toEqual(["Latest", expectedName]);
+  });
+
   describe("and a phone restored from its own backup", () => {
     test("an unsent edit is kept", () => {
       const forked = saveInChain(early, "Forked", 1);
