@@ -17,6 +17,7 @@ import {
   openSampleNorthStep,
   startHandTrace,
 } from "../support/editing";
+import { pressButton } from "../support/keyboard";
 import { expect, test } from "../support/test";
 import { dragFinger, tapPoints } from "../support/touch";
 
@@ -183,10 +184,30 @@ test("a room is traced by hand, and its centre moved and reset", async ({ page }
 
 test("a wall can be moved with the keyboard alone", async ({ page }) => {
   await openRoomEditor(page);
+  await page.keyboard.press("Tab");
   for (const name of ["Outline", /^Adjust with buttons/, "Next element", "Move up", "Done"]) {
-    await getButton(page, name).press("Enter");
+    await pressButton(page, name);
   }
   await expectText(page, "12.2 m² · 4 walls");
+});
+
+test("on a tablet, a row of the side panel selects its wall", async ({ page }) => {
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await openRoomEditor(page);
+  const row = page.getByRole("radio", { name: /Wall 2/ });
+  await row.tap();
+  await expectHeading(page, "Wall 2");
+  await expect(row).toBeChecked();
+});
+
+test("on a small phone, the zoom button leaves the picture's corner free to trace", async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openSampleTraceStep(page);
+  const locate = await startHandTrace(page);
+  await tapPoints(page, locate(1050, 880));
+  await expectHeading(page, "1 corner");
 });
 
 test("unsaved work survives a failed save, and leaving asks first", async ({ page }) => {

@@ -14,7 +14,8 @@ import {
 } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
-import { SIZES, SPACING } from "../../styles/theme";
+import { useIsWideLayout } from "../../hooks/useIsWideLayout";
+import { SPACING } from "../../styles/theme";
 import { useCanvasScreenLayout } from "../shared/CanvasScreen";
 import { createSizeListener } from "../shared/createSizeListener";
 import { CanvasContext } from "./canvasContext";
@@ -22,7 +23,12 @@ import { CanvasInputContext } from "./canvasInputContext";
 import { useCanvasGesture, type CanvasHandlers } from "./useCanvasGesture";
 import { usePlanPalette } from "./usePlanPalette";
 import { useViewport } from "./useViewport";
-import { getButtonBounds, ViewportButtons, type ButtonMode } from "./ViewportButtons";
+import {
+  getButtonBounds,
+  getUnobstructedBounds,
+  ViewportButtons,
+  type ButtonMode,
+} from "./ViewportButtons";
 import { ViewportTransform } from "./ViewportTransform";
 
 interface Props extends CanvasHandlers {
@@ -33,7 +39,7 @@ interface Props extends CanvasHandlers {
   initialBounds?: Bounds;
   /** A plan point to bring into view when it changes, such as the selected element. */
   focusPoint?: Point;
-  /** Fits `bounds` clear of the zoom button, for content with a handle in that corner. */
+  /** Fits `bounds` clear of the zoom button, for content that takes touches in its corners. */
   avoidsZoomButton?: boolean;
   accessibilityLabel: string;
   /** Layers, which read the view from `useCanvas`. */
@@ -67,20 +73,25 @@ function MeasuredCanvas({
 }: Readonly<Props & { size: Size }>): ReactNode {
   const { top, right, bottom, left } = useCanvasScreenLayout().coveredEdges;
   const palette = usePlanPalette(plan);
+  const isWide = useIsWideLayout();
   const planBounds = useMemo(
     () => ({ min: { x: min.x, y: min.y }, max: { x: max.x, y: max.y } }),
     [min.x, min.y, max.x, max.y],
   );
-  const sideMargin = avoidsZoomButton ? SIZES.touchTarget + SPACING.lg : 0;
   const visibleBounds = useMemo(() => {
     const uncovered = {
-      min: { x: left + sideMargin, y: top },
-      max: { x: size.width - right - sideMargin, y: size.height - bottom },
+      min: { x: left, y: top },
+      max: { x: size.width - right, y: size.height - bottom },
     };
     return expandBounds(uncovered, -SPACING.xs);
-  }, [top, right, bottom, left, size, sideMargin]);
+  }, [top, right, bottom, left, size]);
+  const fitBounds = useMemo(
+    () =>
+      avoidsZoomButton ? getUnobstructedBounds(planBounds, visibleBounds, isWide) : visibleBounds,
+    [avoidsZoomButton, planBounds, visibleBounds, isWide],
+  );
 
-  const controller = useViewport(planBounds, visibleBounds, initialBounds);
+  const controller = useViewport(planBounds, fitBounds, initialBounds);
   const { drawnViewport, displayedViewport, zoom } = controller;
   const { CanvasInput } = use(CanvasInputContext);
   const [zoomedButtonMode, setZoomedButtonMode] = useState<ButtonMode>("zoomed");

@@ -1,3 +1,4 @@
+import { fitViewport, toScreenPoint } from "@roomrose/core/drawing/viewport";
 import { getBoundsCentre, type Bounds } from "@roomrose/core/geometry/bounds";
 import type { Point } from "@roomrose/core/geometry/point";
 import type { ReactNode } from "react";
@@ -36,6 +37,27 @@ export function getButtonBounds(visibleBounds: Bounds, mode: ButtonMode): Bounds
     ? [length, BUTTON_PITCH]
     : [BUTTON_PITCH, length];
   return { min: { x: max.x - width - SPACING.sm, y: max.y - height }, max };
+}
+
+/** The part of `visibleBounds` in which `planBounds` fits clear of the zoom button. */
+export function getUnobstructedBounds(
+  planBounds: Bounds,
+  visibleBounds: Bounds,
+  isWideLayout: boolean,
+): Bounds {
+  const { min, max } = visibleBounds;
+  const buttonCorner = getButtonBounds(visibleBounds, "fitted").min;
+  const planCorner = toScreenPoint(
+    { x: planBounds.max.x, y: planBounds.min.y },
+    fitViewport(planBounds, visibleBounds),
+  );
+  if (planCorner.x <= buttonCorner.x || planCorner.y <= buttonCorner.y) return visibleBounds;
+
+  const above = { min, max: { x: max.x, y: buttonCorner.y } };
+  const beside = { min, max: { x: buttonCorner.x, y: max.y } };
+  const getScale = (bounds: Bounds): number => fitViewport(planBounds, bounds).scale;
+  // Above a bottom panel, a plan that moved sideways would look misaligned.
+  return isWideLayout && getScale(beside) > getScale(above) ? beside : above;
 }
 
 interface ControlProps {

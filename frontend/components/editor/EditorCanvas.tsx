@@ -78,6 +78,7 @@ export function EditorCanvas({ editor }: Readonly<{ editor: Editor }>): ReactNod
       // What a touch selected is already in view, even if the middle of it is not.
       focusPoint={state === touchResult ? undefined : getFocusPoint(editor)}
       initialBounds={getCloseUpBounds(plan)}
+      avoidsZoomButton
       accessibilityLabel="Floor plan to edit"
       onTap={handleTap}
       onDragStart={startDrag}

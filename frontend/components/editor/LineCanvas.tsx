@@ -116,6 +116,7 @@ export function LineCanvas({
       plan={plan}
       bounds={getPlanBounds(plan)}
       initialBounds={getCloseUpBounds(plan)}
+      avoidsZoomButton
       accessibilityLabel="Floor plan to mark a line on"
       onTap={handleTap}
       onDragStart={startDrag}

@@ -18,8 +18,6 @@ import {
 } from "@roomrose/core/plan/imagePlacement";
 import type { FloorPlan } from "@roomrose/core/plan/planSchema";
 import { useMemo, useRef, type ReactNode } from "react";
-import { useIsShortWindow } from "../../hooks/useIsShortWindow";
-import { useIsWideLayout } from "../../hooks/useIsWideLayout";
 import { createPictureLayout, type PlanPicture } from "../../lib/import/planPicture";
 import { useCanvas } from "../canvas/canvasContext";
 import { DragLayer } from "../canvas/DragLayer";
@@ -45,9 +43,6 @@ export function CornerCanvas({
 }: Readonly<Props>): ReactNode {
   const { plan } = useMemo(() => createPictureLayout(picture), [picture]);
   const dragDisplay = useRef<DragDisplay>(null);
-  // Only a tall, narrow window has space for the button below the picture.
-  const isShortWindow = useIsShortWindow();
-  const isWide = useIsWideLayout();
   const placement = getImagePlacement(plan);
   if (!placement) return null;
 
@@ -101,7 +96,7 @@ export function CornerCanvas({
     <PlanCanvas
       plan={plan}
       bounds={getCornerViewBounds(mapQuad(corners, toPlan), mapQuad(UNIT_QUAD, toPlan))}
-      avoidsZoomButton={isShortWindow || isWide}
+      avoidsZoomButton
       accessibilityLabel="Picture with four corners"
       onTap={selectCornerAt}
       onDragStart={startDrag}
