@@ -1,4 +1,4 @@
-import { expandBounds, getBoundsCorners, type Bounds } from "../geometry/bounds";
+import { expandBounds, getBounds, getBoundsCorners, type Bounds } from "../geometry/bounds";
 import { getDistance, type Point } from "../geometry/point";
 import { getImageBounds } from "../plan/imagePlacement";
 import type { FloorPlan } from "../plan/planSchema";
@@ -28,6 +28,8 @@ export interface RingGeometry {
 }
 
 const FACE_MARGIN_RATIO = 1.05;
+/** Of the face's radius. It leaves room for the mountain labels along a cropped edge. */
+const CROP_MARGIN_RATIO = 0.2;
 const EMPTY_PLAN_RADIUS_M = 5;
 /** The width of all bands and the north marker, relative to the radius of the face. */
 const RIM_RATIO = 0.41;
@@ -40,11 +42,8 @@ function getImageCorners(plan: FloorPlan): Point[] {
 
 /** The ring encloses the region's outline or, when it has none, the plan's image. */
 export function getRingPlacement(plan: FloorPlan, roomId: string | null): RingPlacement {
-  const { centre, outline } = getRegion(plan, roomId);
-  const points = [
-    ...(outline.length > 0 ? outline : getImageCorners(plan)),
-    ...(roomId === null ? plan.rooms.flatMap((room) => room.outline) : []),
-  ];
+  const { centre } = getRegion(plan, roomId);
+  const points = getEnclosedPoints(plan, roomId);
   const maxDistance = points.reduce((max, point) => Math.max(max, getDistance(centre, point)), 0);
   return {
     centre,
@@ -55,6 +54,25 @@ export function getRingPlacement(plan: FloorPlan, roomId: string | null): RingPl
 /** The plan area that contains the whole ring. */
 export function getRingBounds({ centre, radius }: RingPlacement): Bounds {
   return expandBounds({ min: centre, max: centre }, radius * (1 + RIM_RATIO));
+}
+
+/** The ring's whole width, but only the height that the region inside it needs. */
+export function getCroppedRingBounds(plan: FloorPlan, roomId: string | null): Bounds {
+  const placement = getRingPlacement(plan, roomId);
+  const ring = getRingBounds(placement);
+  const region = expandBounds(
+    getBounds([placement.centre, ...getEnclosedPoints(plan, roomId)]),
+    placement.radius * CROP_MARGIN_RATIO,
+  );
+  return { min: { x: ring.min.x, y: region.min.y }, max: { x: ring.max.x, y: region.max.y } };
+}
+
+function getEnclosedPoints(plan: FloorPlan, roomId: string | null): Point[] {
+  const { outline } = getRegion(plan, roomId);
+  return [
+    ...(outline.length > 0 ? outline : getImageCorners(plan)),
+    ...(roomId === null ? plan.rooms.flatMap((room) => room.outline) : []),
+  ];
 }
 
 export function getRingGeometry(

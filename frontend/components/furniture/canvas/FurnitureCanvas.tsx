@@ -1,4 +1,8 @@
-import { getRingBounds, getRingPlacement } from "@roomrose/core/drawing/ringGeometry";
+import {
+  getCroppedRingBounds,
+  getRingBounds,
+  getRingPlacement,
+} from "@roomrose/core/drawing/ringGeometry";
 import { drawPlaceOutlines } from "@roomrose/core/furniture/drawing/drawPlaces";
 import { findItemAt } from "@roomrose/core/furniture/editing/hitTest";
 import {
@@ -13,7 +17,9 @@ import { findPointIndexAt } from "@roomrose/core/plan/hitTest";
 import { isReadingBlocked } from "@roomrose/core/reading/directionReading";
 import { selectionAsync } from "expo-haptics";
 import { useMemo, type ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 import { useStore } from "zustand";
+import { useIsWideLayout } from "../../../hooks/useIsWideLayout";
 import { useScene } from "../../../hooks/useScene";
 import { PlanCanvas } from "../../canvas/PlanCanvas";
 import { SceneLayer } from "../../canvas/SceneLayer";
@@ -21,6 +27,9 @@ import type { CanvasDrag } from "../../canvas/useCanvasGesture";
 import type { FurnitureEditorState } from "../useFurnitureEditor";
 import { RoomFindingsLayer, ItemFindingsLayer } from "./FindingLayers";
 import { ItemSprite } from "./ItemSprite";
+
+/** In a shorter portrait window, a whole ring leaves the pieces too small to drag. */
+const MIN_WHOLE_RING_WINDOW_HEIGHT = 640;
 
 interface Props {
   editor: FurnitureEditorState;
@@ -62,6 +71,11 @@ function BackgroundLayer({ editor }: Readonly<Props>): ReactNode {
 export function FurnitureCanvas({ editor }: Readonly<Props>): ReactNode {
   const { document, roomId, item, drag } = editor;
   const places = getDisplayedPlaces(editor);
+  const { height } = useWindowDimensions();
+  const isRingCropped = !useIsWideLayout() && height < MIN_WHOLE_RING_WINDOW_HEIGHT;
+  const bounds = isRingCropped
+    ? getCroppedRingBounds(document.plan, roomId)
+    : getRingBounds(getRingPlacement(document.plan, roomId));
 
   function handleTap(point: Point, tolerance: number): void {
     void selectionAsync();
@@ -100,7 +114,7 @@ export function FurnitureCanvas({ editor }: Readonly<Props>): ReactNode {
   return (
     <PlanCanvas
       plan={document.plan}
-      bounds={getRingBounds(getRingPlacement(document.plan, roomId))}
+      bounds={bounds}
       focusPoint={item?.centre}
       accessibilityLabel="Floor plan with furniture"
       onTap={handleTap}
