@@ -1,6 +1,7 @@
 import { createCirclePath, createLinePath, createPolygonPath } from "../drawing/paths";
 import { createPathShape, type Shape } from "../drawing/shapes";
 import { expandBounds, getBounds, getBoundsDiagonal, type Bounds } from "../geometry/bounds";
+import { clipPolygon } from "../geometry/clipPolygon";
 import { applyHomography, createQuadHomography } from "./homography";
 import type { Quad } from "./quad";
 
@@ -32,8 +33,9 @@ function createGridPaths(corners: Quad): string[] {
 export function drawCorners(corners: Quad, imageCorners: Quad, selectedIndex: number): Shape[] {
   const framePath = createPolygonPath(corners);
   const handlePaths = corners.map((corner) => createCirclePath(corner, HANDLE_RADIUS));
-  // The opposite winding makes the frame a hole.
-  const outsidePaths = [createPolygonPath([...imageCorners].reverse()), framePath];
+  // The opposite winding makes the frame a hole. Any of it beyond the image would be filled.
+  const hole = clipPolygon(corners, getBounds(imageCorners));
+  const outsidePaths = [[...imageCorners].reverse(), hole].map(createPolygonPath);
   return [
     createPathShape(outsidePaths, { fill: "wall", fillOpacity: 0.45 }),
     createPathShape(createGridPaths(corners), {
