@@ -20,8 +20,9 @@ export function PaywallScreen({
 
   return (
     <PaywallLayout onClose={navigation.goBack}>
-      <Benefits requestedFeature={params?.feature ?? null} />
-      <SubscriptionOffer onSubscribed={resumeTask} />
+      <Benefits requestedFeature={params?.feature ?? null}>
+        <SubscriptionOffer onSubscribed={resumeTask} />
+      </Benefits>
     </PaywallLayout>
   );
 }

@@ -75,7 +75,12 @@ export function ReadingSheet({
   );
 
   return (
-    <Sheet header={header} contentKey={subject} onClose={onClose}>
+    <Sheet
+      header={header}
+      contentKey={subject}
+      isCompact={reading.status === "blocked"}
+      onClose={onClose}
+    >
       {!isHeadlinePinned && headline}
       <ReadingBody
         reading={reading}

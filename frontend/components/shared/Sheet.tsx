@@ -29,11 +29,15 @@ interface Props {
   onClose: () => void;
   /** The content scrolls back to the top when this changes. */
   contentKey?: unknown;
+  /** Opens lower, for content that is only a notice. */
+  isCompact?: boolean;
   children: ReactNode;
 }
 
 const HEIGHT_RATIO = 0.54;
 const MAX_HEIGHT = 520;
+/** At the normal text size. */
+const MAX_COMPACT_HEIGHT = 316;
 
 interface HandleState {
   readonly header: ReactNode;
@@ -44,25 +48,33 @@ interface HandleState {
 const HandleContext = createContext<HandleState>({ header: null, isExpanded: false });
 
 /** Dismissible detail over a `CanvasScreen`. It is open while mounted. */
-export function Sheet({ onClose, ...panelProps }: Readonly<Props>): ReactNode {
+export function Sheet({ onClose, isCompact, ...panelProps }: Readonly<Props>): ReactNode {
   const isWide = useIsWideLayout();
   return (
     <PanelFocusScope>
       {isWide ? (
         <SidePanel {...panelProps} />
       ) : (
-        <DraggableSheet {...panelProps} onClose={onClose} />
+        <DraggableSheet {...panelProps} isCompact={isCompact} onClose={onClose} />
       )}
     </PanelFocusScope>
   );
 }
 
-function DraggableSheet({ header, onClose, contentKey, children }: Readonly<Props>): ReactNode {
+function DraggableSheet({
+  header,
+  onClose,
+  contentKey,
+  isCompact = false,
+  children,
+}: Readonly<Props>): ReactNode {
   const window = useWindowDimensions();
   const { headerHeight } = useCanvasScreenLayout();
   const [isExpanded, setIsExpanded] = useState(false);
 
-  const height = Math.min(MAX_HEIGHT, Math.round(window.height * HEIGHT_RATIO));
+  const regularHeight = Math.min(MAX_HEIGHT, window.height * HEIGHT_RATIO);
+  const compactHeight = Math.min(MAX_COMPACT_HEIGHT * window.fontScale, regularHeight);
+  const height = Math.round(isCompact ? compactHeight : regularHeight);
   const expandedHeight = Math.max(height, window.height - headerHeight - SPACING.sm);
   const snapPoints = useMemo(() => [height, expandedHeight], [height, expandedHeight]);
   useBackButton(onClose);
