@@ -6,7 +6,7 @@ import { Panel } from "../shared/Panel";
 export function CameraPanel(props: ComponentProps<typeof Panel>): ReactNode {
   return (
     <FontScaleLimit>
-      <Panel {...props} />
+      <Panel fitsContent {...props} />
     </FontScaleLimit>
   );
 }

@@ -13,10 +13,12 @@ import { SidePanel } from "./SidePanel";
 interface Props {
   /** Stays visible below the scrolling content: the main action. */
   footer?: ReactNode;
+  /** See `SidePanel`. A bottom panel always fits its content. */
+  fitsContent?: boolean;
   children: ReactNode;
 }
 
-/** The controls of a `CanvasScreen`, sized to their content. Text input belongs in a `Dialog`. */
+/** The controls of a `CanvasScreen`. Text input belongs in a `Dialog`. */
 export function Panel(props: Readonly<Props>): ReactNode {
   const isWide = useIsWideLayout();
   return (

@@ -28,4 +28,6 @@ export function PanelScrollView({ contentKey, hasFooter, children }: Readonly<Pr
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: SPACING.md, paddingHorizontal: SPACING.lg } });
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
+});

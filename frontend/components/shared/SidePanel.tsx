@@ -1,31 +1,43 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useHasTallSidePanel } from "../../hooks/useHasTallSidePanel";
 import { useScreenPadding } from "../../hooks/useScreenPadding";
 import { createThemedStyles, RADII, SHADOWS, SPACING } from "../../styles/theme";
 import { useCanvasScreenLayout } from "./CanvasScreen";
 import { PanelScrollView } from "./PanelScrollView";
+import { PanelWatermark } from "./PanelWatermark";
 
 interface Props {
   header?: ReactNode;
   footer?: ReactNode;
   /** The content scrolls back to the top when this changes. */
   contentKey?: unknown;
+  /** Keeps the card as short as its content, to leave a camera's picture uncovered. */
+  fitsContent?: boolean;
   children: ReactNode;
 }
 
-/** The form that `Panel` and `Sheet` take in a wide window. */
-export function SidePanel({ header, footer, contentKey, children }: Readonly<Props>): ReactNode {
+/** The form that `Panel` and `Sheet` take in a wide window. On a tablet it is full height. */
+export function SidePanel({
+  header,
+  footer,
+  contentKey,
+  fitsContent = false,
+  children,
+}: Readonly<Props>): ReactNode {
   const styles = useStyles();
   const { paddingTop, paddingRight, paddingBottom } = useScreenPadding();
   const { sidePanelWidth } = useCanvasScreenLayout();
+  const isFullHeight = useHasTallSidePanel() && !fitsContent;
   return (
     <View
       style={[styles.column, { width: sidePanelWidth, paddingTop, paddingRight, paddingBottom }]}
     >
-      <View style={styles.card}>
+      <View style={[styles.card, isFullHeight && styles.fullHeight]}>
         {header !== undefined && <View style={styles.content}>{header}</View>}
         <PanelScrollView contentKey={contentKey} hasFooter={footer !== undefined}>
           {children}
+          {isFullHeight && <PanelWatermark />}
         </PanelScrollView>
         {footer !== undefined && <View style={styles.content}>{footer}</View>}
       </View>
@@ -43,5 +55,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
     ...SHADOWS.floating,
   },
+  fullHeight: { flexGrow: 1 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
 }));
