@@ -16,6 +16,11 @@ import { faceWall, jumpTracking, openAppInRoom, setSimulator } from "../support/
 import { expect, test } from "../support/test";
 
 const ROOM_NORTH_DEG = 32;
+/**
+ * Browser timing decides which of the compass's noisy samples each pose receives. One lap has too
+ * few samples to average that noise to under 1° in every run.
+ */
+const ACCURATE_LAP_COUNT = 3;
 const TOP_WALL = { x: 0.9, y: 5 };
 
 function getTile(page: Page, name: "Saved north" | "New north") {
@@ -36,7 +41,7 @@ test("Acceptance check 9: Recalibrate replaces the saved north and updates the b
   await openRecalibrate(page);
   await tapButton(page, /^Compass/);
   await tapButton(page, "Next wall");
-  await measureByCompass(page, 2);
+  await measureByCompass(page, 2, ACCURATE_LAP_COUNT);
   await expect(getTile(page, "Saved north")).toContainText(/12\.0°True north · ±9°/);
   await expect(getTile(page, "New north")).toContainText(/True north · ±[\d.]+°/);
   await tapButton(page, "Replace");
@@ -59,7 +64,7 @@ test("a saved world needs no wall, and a wall is offered when it is not found", 
 
   await tapButton(page, "Recalibrate");
   await expect(getButton(page, "Done")).toBeEnabled();
-  await walkRoundRoom(page);
+  await walkRoundRoom(page, ACCURATE_LAP_COUNT);
   await jumpTracking(page);
   await expect(getVisibleText(page, "Tracking restored")).toBeVisible();
   await tapButton(page, "Done");
@@ -97,7 +102,7 @@ test("an imported plan gets its north on site, on a phone without AR", async ({ 
   await pickFile(page, createPdf([TWO_ROOM_DRAWING]));
   await tapButton(page, "On site");
   await tapButton(page, /^Compass/);
-  await measureByCompass(page, 1);
+  await measureByCompass(page, 1, ACCURATE_LAP_COUNT);
 
   await expectWithinOneDegree(getButton(page, /^North angle/), ROOM_NORTH_DEG);
 });

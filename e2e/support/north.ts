@@ -23,18 +23,24 @@ export async function openRecalibrate(page: Page): Promise<void> {
   await tapButton(page, "Recalibrate");
 }
 
-export async function walkRoundRoom(page: Page): Promise<void> {
-  for (const { stance } of DEPTH_TOUR) {
-    await page.evaluate((target) => roomSimulator.phone.steer(() => target), stance);
-    await waitForArrival(page);
+export async function walkRoundRoom(page: Page, lapCount = 1): Promise<void> {
+  for (let lapIndex = 0; lapIndex < lapCount; lapIndex++) {
+    for (const { stance } of DEPTH_TOUR) {
+      await page.evaluate((target) => roomSimulator.phone.steer(() => target), stance);
+      await waitForArrival(page);
+    }
   }
 }
 
-export async function measureByCompass(page: Page, wallNumber: number): Promise<void> {
+export async function measureByCompass(
+  page: Page,
+  wallNumber: number,
+  lapCount = 1,
+): Promise<void> {
   await tapButton(page, "Use this wall");
   await faceWall(page, wallNumber);
   await tapButton(page, "I'm facing it");
-  await walkRoundRoom(page);
+  await walkRoundRoom(page, lapCount);
   await tapButton(page, "Done");
 }
 
