@@ -31,6 +31,13 @@ test("search ignores case and accents", async () => {
   expect(screen.getByRole("button", { name: /^Open / })).toHaveTextContent(/Café/);
 });
 
+test("the search bar's Clear button lists every space again", async () => {
+  await renderApp({ documents: createDocuments(["Café", "1", "2", "3", "4", "5", "6"]) });
+  await userEvent.paste(screen.getByLabelText("Search"), "Café");
+  await pressButton("Clear");
+  expect(screen.getAllByRole("button", { name: /^Open / })).toHaveLength(7);
+});
+
 test("an unreadable space is reported and kept", async () => {
   jest.spyOn(console, "warn").mockImplementation();
   const { connection } = await renderApp({ documents: createDocuments(["Study"]) });
