@@ -5,6 +5,7 @@ import { useIsWideLayout } from "../../hooks/useIsWideLayout";
 import { useScreenPadding } from "../../hooks/useScreenPadding";
 import { SIZES, SPACING } from "../../styles/theme";
 import { createSizeListener } from "./createSizeListener";
+import { DoubleTapGuard } from "./DoubleTapGuard";
 import { FadingScrollView } from "./FadingScrollView";
 
 /** A smaller figure is illegible, so it is left out. */
@@ -80,6 +81,7 @@ export function FigurePage({
               <View style={columnStyle}>{footer}</View>
             </View>
           )}
+          <DoubleTapGuard />
         </View>
       </View>
     </KeyboardAvoidingView>
