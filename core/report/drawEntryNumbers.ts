@@ -4,7 +4,14 @@ import { createPathShape, type DrawingColor, type Shape, type TextShape } from "
 import { estimateTextWidth } from "../drawing/textWidth";
 import { toScreenPoint, type Viewport } from "../drawing/viewport";
 import { getPlanAngle } from "../geometry/angle";
-import { getDistance, interpolatePoints, type Point } from "../geometry/point";
+import { expandBounds, getBounds, isPointInBounds, type Bounds } from "../geometry/bounds";
+import {
+  addPoints,
+  getDistance,
+  interpolatePoints,
+  subtractPoints,
+  type Point,
+} from "../geometry/point";
 import { getDistanceToSegment } from "../geometry/segment";
 import { findMinimum } from "../math/scalar";
 import {
@@ -61,11 +68,10 @@ function getAnchor(
   return candidates.find(isSolid) ?? candidates[0];
 }
 
-function isOverLabel(point: Point, { text, size, position }: TextShape): boolean {
-  return (
-    Math.abs(point.x - position.x) < estimateTextWidth(text, size) / 2 + LABEL_CLEARANCE &&
-    Math.abs(point.y - position.y) < size / 2 + LABEL_CLEARANCE
-  );
+function getLabelBounds({ text, size, position }: TextShape): Bounds {
+  const halfSize = { x: estimateTextWidth(text, size) / 2, y: size / 2 };
+  const bounds = { min: subtractPoints(position, halfSize), max: addPoints(position, halfSize) };
+  return expandBounds(bounds, LABEL_CLEARANCE);
 }
 
 /** A numbered badge beside each element, clear of the others and of `labels` where possible. */
@@ -77,9 +83,7 @@ export function drawEntryNumbers(
   const openings = entries.map(({ element }) => element).filter(isOpening);
   const positions: Point[] = [];
   const leaderPaths: string[] = [];
-  const countOverlaps = (point: Point): number =>
-    positions.filter((other) => getDistance(point, other) < MIN_BADGE_SPACING).length +
-    labels.filter((label) => isOverLabel(point, label)).length;
+  const labelBounds = labels.map(getLabelBounds);
 
   for (const { element } of entries) {
     const anchor = toScreenPoint(getAnchor(element, openings, viewport), viewport);
@@ -88,6 +92,11 @@ export function drawEntryNumbers(
     const candidates = BADGE_TURNS_DEG.flatMap((turnDeg) =>
       BADGE_OFFSETS.map((offset) => getPolarPoint(anchor, offset, angleDeg + turnDeg)),
     );
+    const searchBounds = expandBounds(getBounds(candidates), MIN_BADGE_SPACING);
+    const neighbours = positions.filter((other) => isPointInBounds(other, searchBounds));
+    const countOverlaps = (point: Point): number =>
+      neighbours.filter((other) => getDistance(point, other) < MIN_BADGE_SPACING).length +
+      labelBounds.filter((bounds) => isPointInBounds(point, bounds)).length;
     const position = findMinimum(candidates, countOverlaps) ?? anchor;
     positions.push(position);
     leaderPaths.push(createLinePath([anchor, position]));
