@@ -136,7 +136,8 @@ defineScreenshots("editing a scan", async (page, capture) => {
   await capture("editor-corner");
   await tapPoints(page, locate(0, 2.5));
   await capture("editor-wall");
-  await tapPoints(page, locate(2.5, 0));
+  // At large text sizes each panel has its own height, which moves the plan.
+  await tapPoints(page, (await measureOutline(page, L_SHAPED_OUTLINE))(2.5, 0));
   await page.getByRole("switch", { name: "Main door" }).tap();
   await capture("editor-door");
   await tapButton(page, "Done");

@@ -11,6 +11,7 @@ import type { Bounds } from "@roomrose/core/geometry/bounds";
 import type { Point } from "@roomrose/core/geometry/point";
 import { useLayoutEffect, useMemo, useRef, useState } from "react";
 import { Easing, useSharedValue, withTiming, type SharedValue } from "react-native-reanimated";
+import { SIZES } from "../../styles/theme";
 
 const TRANSITION = { duration: 240, easing: Easing.out(Easing.cubic) };
 
@@ -28,6 +29,11 @@ export interface ViewportController {
   readonly commitGesture: () => void;
 }
 
+/** Leaves room for the column of buttons that a zoomed plan has. */
+function fitCloseUp(bounds: Bounds, { min, max }: Bounds): Viewport {
+  return fitViewport(bounds, { min, max: { x: max.x - SIZES.touchTarget, y: max.y } });
+}
+
 /** `planBounds` and `visibleBounds` must be memoized. */
 export function useViewport(
   planBounds: Bounds,
@@ -36,7 +42,7 @@ export function useViewport(
 ): ViewportController {
   // A new object on every commit, so that a gesture that ends out of range also springs back.
   const [state, setState] = useState<{ zoom: Zoom | null }>(() => ({
-    zoom: constrainViewport(fitViewport(initialBounds, visibleBounds), planBounds, visibleBounds),
+    zoom: constrainViewport(fitCloseUp(initialBounds, visibleBounds), planBounds, visibleBounds),
   }));
   const drawnViewport = useMemo(
     () => getZoomViewport(state.zoom, planBounds, visibleBounds),
