@@ -72,6 +72,12 @@ export function NameStep({
         <DraftPreview layout={draft.layout} northAngleDeg={north.planNorthAngleDeg} size={size} />
       )}
       reservedHeight={RESERVED_HEIGHT}
+      footer={
+        <>
+          {hasSaveFailed && <SaveFailedBanner />}
+          <Button label="Save" onPress={submitForm} />
+        </>
+      }
     >
       <View>
         <AppText variant="subtitle" isCentred>
@@ -89,8 +95,6 @@ export function NameStep({
         returnKeyType="done"
         onSubmitEditing={() => submitForm()}
       />
-      {hasSaveFailed && <SaveFailedBanner />}
-      <Button label="Save" onPress={submitForm} />
     </FigurePage>
   );
 }

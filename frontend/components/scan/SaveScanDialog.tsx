@@ -50,11 +50,15 @@ export function SaveScanDialog({
         title="Replace the saved plan?"
         message="The space keeps its name. Its plan, north, labels and furniture are replaced by this scan."
         onClose={onCancel}
+        footer={
+          <>
+            <Button label="Replace plan" onPress={() => replacePlan(replacedDocument)} />
+            <Button label="Keep scanning" variant="text" onPress={onCancel} />
+          </>
+        }
       >
         {children}
         {northWarning}
-        <Button label="Replace plan" onPress={() => replacePlan(replacedDocument)} />
-        <Button label="Keep scanning" variant="text" onPress={onCancel} />
       </Dialog>
     );
   }
