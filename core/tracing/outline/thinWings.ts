@@ -36,5 +36,6 @@ export function addThinWings(building: Building): Building {
     walls: uniteMasks(layers.walls, dilateMask(thinWalls, 1)),
   });
   if (larger && larger.closedSupport >= closedSupport - MAX_SUPPORT_LOSS) return larger;
-  return { ...building, strayWallShare: countPixels(thinWalls) / countPixels(layers.walls) };
+  const thinWallShare = countPixels(thinWalls) / countPixels(layers.walls);
+  return { ...building, strayWallShare: Math.max(building.strayWallShare, thinWallShare) };
 }
