@@ -78,7 +78,7 @@ export class SimulatedUser {
       draft = { ...draft, plan: { ...draft.plan, imagePath } };
     }
     this.drafts.delete(device.app);
-    await device.app.library.saveDraft(draft);
+    await device.app.library.saveDraft(seen, draft);
     this.ledger.recordEdit(owner, seen, draft);
   }
 

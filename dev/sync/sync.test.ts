@@ -100,19 +100,19 @@ describe("conflicts", () => {
   });
 
   test("a draft that is saved after a deletion arrived keeps its picture", async () => {
-    const draft = await openSpace(tablet);
+    const original = await openSpace(tablet);
     await phone.app.library.deleteSpace(spaceId);
     await syncInTurn(phone, tablet, phone, tablet, phone);
-    await tablet.app.library.saveDraft(renameSpace(draft, "Draft"));
+    await tablet.app.library.saveDraft(original, renameSpace(original, "Draft"));
     await syncInTurn(tablet, phone);
     expect(await readPicture(phone, getFirstSpaceId(phone))).toBe("Picture of Study");
   });
 
   test("a draft does not overwrite a change that arrived while it was open", async () => {
-    const draft = await openSpace(tablet);
+    const original = await openSpace(tablet);
     await saveName(phone, spaceId, "Arrived");
     await syncInTurn(phone, tablet);
-    await tablet.app.library.saveDraft(renameSpace(draft, "Draft"));
+    await tablet.app.library.saveDraft(original, renameSpace(original, "Draft"));
     expect(tablet.describeCards()).toEqual(["Arrived (copy): conflict", "Draft: conflict"]);
   });
 });

@@ -24,7 +24,9 @@ export function SavedPlanEditor({ document, onSaved }: Readonly<Props>): ReactNo
 
   function saveLayout(layout: PlanLayout): Promise<void> {
     return runSave(async () => {
-      if (hasChanges) await library.saveDraft(applyLayout(originalDocument, layout));
+      if (hasChanges) {
+        await library.saveDraft(originalDocument, applyLayout(originalDocument, layout));
+      }
       onSaved();
     });
   }

@@ -22,12 +22,12 @@ interface Props extends FurnitureEditorInput {
 export function FurnitureEditor({ onDone, ...input }: Readonly<Props>): ReactNode {
   const { library } = useRuntime();
   const editor = useFurnitureEditor(input);
-  const { draft, document, hasChanges, history, item } = editor;
+  const { original, draft, document, hasChanges, history, item } = editor;
   const { runSave, hasSaveFailed } = useSave();
 
   const { runAction: saveFurniture, isPending } = useAsyncAction(() =>
     runSave(async () => {
-      if (hasChanges) await library.saveDraft(draft);
+      if (hasChanges) await library.saveDraft(original, draft);
       onDone();
     }),
   );

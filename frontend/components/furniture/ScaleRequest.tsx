@@ -11,14 +11,14 @@ import { StatusView } from "../shared/StatusView";
 /** Asks for one known length of a plan that has no scale, and saves the rescaled plan. */
 export function ScaleRequest({ document }: Readonly<{ document: SpaceDocument }>): ReactNode {
   const { library } = useRuntime();
-  const [draft, setDraft] = useState<SpaceDocument | null>(null);
+  const [original, setOriginal] = useState<SpaceDocument | null>(null);
 
-  if (draft) {
+  if (original) {
     return (
       <ScaleEditor
-        layout={draft}
-        onConfirm={(layout) => library.saveDraft(applyLayout(draft, layout))}
-        onCancel={() => setDraft(null)}
+        layout={original}
+        onConfirm={(layout) => library.saveDraft(original, applyLayout(original, layout))}
+        onCancel={() => setOriginal(null)}
       />
     );
   }
@@ -29,7 +29,7 @@ export function ScaleRequest({ document }: Readonly<{ document: SpaceDocument }>
         title="One length first"
         message="Furniture is drawn at its real size. Mark one length that you know, such as a wall or a printed dimension."
       >
-        <Button label="Set the scale" onPress={() => setDraft(document)} />
+        <Button label="Set the scale" onPress={() => setOriginal(document)} />
       </StatusView>
     </Page>
   );

@@ -30,6 +30,8 @@ export interface FurnitureEditorInput {
 }
 
 export interface FurnitureEditorState {
+  /** The saved document that `draft` started from. */
+  readonly original: SpaceDocument;
   /** The unsaved document, in its stored form. */
   readonly draft: SpaceDocument;
   /** `draft` with the fixed objects of its scan, for drawing and for the rules. */
@@ -61,7 +63,7 @@ export interface ItemProps {
   item: FurnitureItem;
 }
 
-/** A piece's reading leads to Recalibrate, which saves north while the draft is still open. */
+/** A blocked reading leads to Recalibrate, and must use the new north as soon as that returns. */
 function adoptSavedNorth(draft: SpaceDocument, saved: SpaceDocument): SpaceDocument {
   const isRescanned = saved.plan.id !== draft.plan.id;
   if (isRescanned || saved.compassMark.id === draft.compassMark.id) return draft;
@@ -77,8 +79,8 @@ export function useFurnitureEditor({
   const [tab, setTab] = useState<ItemTab>("findings");
   const [placeIndex, setPlaceIndex] = useState(0);
   const [drag] = useState(createDragTracker);
-  const [originalDraft] = useState(saved);
-  const history = useEditHistory(originalDraft, { onChange: () => setPlaceIndex(0) });
+  const [original] = useState(saved);
+  const history = useEditHistory(original, { onChange: () => setPlaceIndex(0) });
   const draft = useMemo(() => adoptSavedNorth(history.value, saved), [history.value, saved]);
   const document = useFixedObjects(draft);
   const item = document.furniture.find(({ id }) => id === itemId) ?? null;
@@ -104,9 +106,10 @@ export function useFurnitureEditor({
   }
 
   return {
+    original,
     draft,
     document,
-    hasChanges: history.value !== originalDraft,
+    hasChanges: history.value !== original,
     history,
     roomId,
     item,

@@ -71,5 +71,5 @@ export async function replaceWithScan(
   declination: Declination | null,
 ): Promise<void> {
   const { layout, north } = await storeScan(services.files, scan, declination);
-  await library.saveDraft(applyNorth(applyLayout(document, layout), north, new Date()));
+  await library.saveDraft(document, applyNorth(applyLayout(document, layout), north, new Date()));
 }

@@ -1,6 +1,7 @@
 import { createId } from "@roomrose/core/space/createId";
 import { createDocument, type NewSpace } from "@roomrose/core/space/document";
 import { FORMAT_VERSION, type SpaceDocument } from "@roomrose/core/space/documentSchema";
+import { mergeDraft } from "@roomrose/core/space/mergeDraft";
 import { UnreadableDocumentError } from "@roomrose/core/space/parseDocument";
 import { addRevision, isHistoryFull, trimHistory } from "@roomrose/core/space/revision";
 import { RevGenerator } from "@roomrose/core/space/revisionChain";
@@ -34,28 +35,23 @@ export class RevisionWriter {
     await transaction.putRecord(await this.createRevision(transaction, edit(document)));
   }
 
-  /** If another device changed or deleted the space after `draft.rev`, both versions are kept. */
-  async writeDraft(transaction: SpaceTransaction, draft: SpaceDocument): Promise<void> {
-    const spaceId = draft.space.id;
+  /**
+   * `draft` is merged with what this device saved after `original`. If both changed the same part, or
+   * another device changed the space, or it was deleted, both versions are kept.
+   */
+  async writeDraft(
+    transaction: SpaceTransaction,
+    original: SpaceDocument,
+    draft: SpaceDocument,
+  ): Promise<void> {
+    const spaceId = original.space.id;
     const stored = await transaction.repository.getRecord(spaceId);
-    const laterRevs = stored?.history.slice(stored.history.indexOf(draft.rev) + 1) ?? [];
-    // Another device's rev may have been trimmed from a full list.
-    const mayHaveRemoteEdit =
-      isHistoryFull(laterRevs) || laterRevs.some((rev) => !this.ownRevs.has(rev));
-    if (stored && (isTombstone(stored) || mayHaveRemoteEdit)) {
-      const revision = await this.createRevision(transaction, draft);
-      await transaction.putResolution(resolveConflict(revision, stored));
-      return;
-    }
-    await this.writeEdit(
-      transaction,
-      spaceId,
-      ({ history, space: { lastOpenedAt, syncState } }) => ({
-        ...draft,
-        history,
-        space: { ...draft.space, lastOpenedAt, syncState },
-      }),
-    );
+    if (!stored) throw new Error(`Cannot save a draft of space ${spaceId}: it does not exist`);
+    const canMerge = !isTombstone(stored) && !this.mayHaveRemoteEdit(stored.history, original.rev);
+    const merged = canMerge ? mergeDraft(original, draft, stored) : null;
+    const revision = await this.createRevision(transaction, merged ?? draft);
+    if (merged) await transaction.putRecord(revision);
+    else await transaction.putResolution(resolveConflict(revision, stored));
   }
 
   async writeDeletion(transaction: SpaceTransaction, spaceId: string): Promise<void> {
@@ -75,6 +71,12 @@ export class RevisionWriter {
       history: trimHistory([...ancestors, rev], serverRev),
       space: { id: spaceId, updatedAt: this.getNow().toISOString(), deleted: true },
     });
+  }
+
+  private mayHaveRemoteEdit(history: readonly string[], sinceRev: string): boolean {
+    const laterRevs = history.slice(history.indexOf(sinceRev) + 1);
+    // Another device's rev may have been trimmed from a full list.
+    return isHistoryFull(laterRevs) || laterRevs.some((rev) => !this.ownRevs.has(rev));
   }
 
   private async createRevision(

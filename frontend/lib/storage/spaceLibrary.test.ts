@@ -1,4 +1,4 @@
-import { renameSpace } from "@roomrose/core/space/document";
+import { applyNorth, renameSpace } from "@roomrose/core/space/document";
 import { createTestLayout } from "@roomrose/core/testing/planFixtures";
 import { createMemoryDatabase } from "../../testing/memoryDatabase";
 import { createMemoryFileStore } from "../../testing/memoryFileStore";
@@ -22,6 +22,10 @@ async function restartLibrary() {
 
 const getDocument = () => library.store.getState().documents[spaceId];
 const listNames = () => library.store.getState().summaries.map(({ name }) => name);
+const listVersionNames = () =>
+  listNames()
+    .map((name) => name.replace(" (copy)", ""))
+    .sort();
 
 beforeEach(async () => {
   connection = await createMemoryDatabase();
@@ -44,11 +48,27 @@ test("an invalid edit is refused and changes nothing", async () => {
   expect(listNames()).toEqual(["Study"]);
 });
 
-test("saving two drafts of the same revision makes no conflict", async () => {
+test("saving the same draft twice makes no conflict", async () => {
   const original = getDocument();
-  await library.saveDraft(renameSpace(original, "First"));
-  await library.saveDraft(renameSpace(original, "Second"));
-  expect(listNames()).toEqual(["Second"]);
+  await library.saveDraft(original, renameSpace(original, "Draft"));
+  await library.saveDraft(original, renameSpace(original, "Draft"));
+  expect(listNames()).toEqual(["Draft"]);
+});
+
+test("a draft keeps what this device saved while it was open", async () => {
+  const original = getDocument();
+  const north = { planNorthAngleDeg: 75, source: "manual" };
+  await library.updateSpace(spaceId, (stored) => applyNorth(stored, north, new Date()));
+  await library.saveDraft(original, renameSpace(original, "Draft"));
+  expect(listNames()).toEqual(["Draft"]);
+  expect(getDocument().compassMark).toMatchObject(north);
+});
+
+test("a draft and a later save that change the same part are both kept", async () => {
+  const original = getDocument();
+  await library.updateSpace(spaceId, (stored) => renameSpace(stored, "Stored"));
+  await library.saveDraft(original, renameSpace(original, "Draft"));
+  expect(listVersionNames()).toEqual(["Draft", "Stored"]);
 });
 
 test("a draft overwrites nothing when revs after it may have been trimmed", async () => {
@@ -56,9 +76,8 @@ test("a draft overwrites nothing when revs after it may have been trimmed", asyn
   for (let index = 0; index < 300; index++) {
     await library.updateSpace(spaceId, (stored) => renameSpace(stored, "Stored"));
   }
-  await library.saveDraft(renameSpace(original, "Draft"));
-  const names = listNames().map((name) => name.replace(" (copy)", ""));
-  expect(names.sort()).toEqual(["Draft", "Stored"]);
+  await library.saveDraft(original, renameSpace(original, "Draft"));
+  expect(listVersionNames()).toEqual(["Draft", "Stored"]);
 });
 
 test("a shared file is deleted with the last space that names it", async () => {

@@ -91,9 +91,9 @@ export class SpaceLibrary {
     return this.saveEdit((transaction) => this.writer.writeEdit(transaction, spaceId, edit));
   }
 
-  /** Saves `draft`, an edited copy of the revision `draft.rev` that the user had on screen. */
-  saveDraft(draft: SpaceDocument): Promise<void> {
-    return this.saveEdit((transaction) => this.writer.writeDraft(transaction, draft));
+  /** Saves `draft`, an edited copy of `original`, without undoing any save that followed that. */
+  saveDraft(original: SpaceDocument, draft: SpaceDocument): Promise<void> {
+    return this.saveEdit((transaction) => this.writer.writeDraft(transaction, original, draft));
   }
 
   deleteSpace(spaceId: string): Promise<void> {
