@@ -7,6 +7,7 @@ import { AppText } from "../shared/AppText";
 import { Icon } from "../shared/Icon";
 import { usePanelFocusRef } from "../shared/PanelFocusScope";
 import { Row } from "../shared/Row";
+import { RowHeading } from "../shared/RowHeading";
 
 interface Props {
   title: string;
@@ -45,15 +46,9 @@ export function PanelHeading({ title, hint, warning, children }: Readonly<Props>
         <View style={styles.text}>
           <Row>
             {warning ? <Icon name="alert" size={18} color="unfavourable" /> : null}
-            <AppText
-              ref={focusRef}
-              role="heading"
-              variant="title"
-              numberOfLines={isLargeText ? 2 : 1}
-              style={styles.title}
-            >
+            <RowHeading ref={focusRef} variant="title">
               {title}
-            </AppText>
+            </RowHeading>
           </Row>
           {!isLargeText && hintText}
         </View>
@@ -68,5 +63,4 @@ export function PanelHeading({ title, hint, warning, children }: Readonly<Props>
 const styles = StyleSheet.create({
   heading: { alignItems: "flex-start" },
   text: { flex: 1, gap: 2 },
-  title: { flexShrink: 1 },
 });

@@ -9,6 +9,7 @@ import { createThemedStyles, SHADOWS, SIZES, SPACING } from "../../styles/theme"
 import { AppText } from "./AppText";
 import { FontScaleLimit } from "./FontScaleLimit";
 import { IconButton } from "./IconButton";
+import { RowHeading } from "./RowHeading";
 import { StatusBarBackdrop } from "./StatusBarBackdrop";
 
 interface Props {
@@ -50,15 +51,9 @@ export function ScreenHeader({
           ]}
         >
           <FontScaleLimit>
-            <AppText
-              ref={focusRef}
-              role="heading"
-              variant="subtitle"
-              numberOfLines={isLargeText ? 2 : 1}
-              style={styles.title}
-            >
+            <RowHeading ref={focusRef} variant="subtitle">
               {title}
-            </AppText>
+            </RowHeading>
             {detail !== undefined && (
               <AppText
                 variant="captionBold"
@@ -107,7 +102,6 @@ const useStyles = createThemedStyles((colors) => ({
   centredPill: { flexShrink: 1, columnGap: SPACING.lg, paddingHorizontal: SPACING.xl },
   wrappingPill: { flexWrap: "wrap", alignContent: "center", paddingVertical: SPACING.xs },
   actionSpacer: { width: SIZES.touchTarget },
-  title: { flexShrink: 1 },
   // The detail is truncated before the title is.
   detail: { flexShrink: 1000 },
 }));
