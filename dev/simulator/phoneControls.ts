@@ -20,6 +20,11 @@ export function createArSession(options: ArSessionOptions): SimulatedArSession {
   return latestSession;
 }
 
+/** True once the app listens to the sensors, and its camera has loaded any saved world. */
+function isSessionReady(): boolean {
+  return phone.hasSensorListener() && !latestSession?.isLoadingWorld();
+}
+
 export function jumpTracking(): void {
   latestSession?.jumpTracking(TRACKING_JUMP_DEG);
 }
@@ -49,7 +54,15 @@ export function setFlat(isFlat: boolean): void {
   phone.steer((stance) => ({ ...stance, pitchDeg: isFlat ? FLAT_PITCH_DEG : UPRIGHT_PITCH_DEG }));
 }
 
-const controls = { phone, settings: simulatorSettings, aimAt, faceBearing, faceWall, jumpTracking };
+const controls = {
+  phone,
+  settings: simulatorSettings,
+  aimAt,
+  faceBearing,
+  faceWall,
+  jumpTracking,
+  isSessionReady,
+};
 
 declare global {
   /** For browser tests and the browser's console. */

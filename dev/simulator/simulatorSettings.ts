@@ -19,7 +19,7 @@ export interface SimulatorSettings {
   readonly cameraFault: (typeof CAMERA_FAULTS)[number];
   /** While a camera is mounted, the phone tours the room until it is steered. */
   readonly isTouring: boolean;
-  /** Simulated seconds per real second. */
+  /** Simulated seconds per real second. At 0, only a test advances the clock. */
   readonly speed: number;
 }
 

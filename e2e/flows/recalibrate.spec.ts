@@ -11,15 +11,25 @@ import {
   setAfternoon,
   walkRoundRoom,
 } from "../support/north";
-import { scanAndSaveRoom } from "../support/scan";
-import { faceWall, jumpTracking, openAppInRoom, setSimulator } from "../support/simulator";
+import { saveScan } from "../support/scan";
+import {
+  advanceClock,
+  faceWall,
+  jumpTracking,
+  openAppInRoom,
+  setSimulator,
+  startTracking,
+} from "../support/simulator";
 import { expect, test } from "../support/test";
 
 const ROOM_NORTH_DEG = 32;
 /**
- * Browser timing decides which of the compass's noisy samples each pose receives. One lap has too
- * few samples to average that noise to under 1° in every run.
+ * On a running clock, browser timing decides how many noisy samples each pose receives. These flows
+ * advance the clock themselves, so every run measures the same samples.
  */
+const MANUAL_CLOCK = { speed: 0 };
+const DRIFT_DETECTION_MS = 4000;
+/** One lap has too few samples to average the compass's noise to under 1° reliably. */
 const ACCURATE_LAP_COUNT = 3;
 const TOP_WALL = { x: 0.9, y: 5 };
 
@@ -37,7 +47,7 @@ test("Acceptance check 9: Recalibrate replaces the saved north and updates the b
   page,
 }) => {
   const document = createSavedRoom();
-  await openAppInRoom(page, {}, { documents: [document] });
+  await openAppInRoom(page, MANUAL_CLOCK, { documents: [document] });
   await openRecalibrate(page);
   await tapButton(page, /^Compass/);
   await tapButton(page, "Next wall");
@@ -59,13 +69,19 @@ test("Acceptance check 9: Recalibrate replaces the saved north and updates the b
 test("a saved world needs no wall, and a wall is offered when it is not found", async ({
   page,
 }) => {
-  await openAppInRoom(page);
-  await scanAndSaveRoom(page, "Bedroom");
+  await openAppInRoom(page, MANUAL_CLOCK);
+  await tapButton(page, "Scan room");
+  await startTracking(page);
+  await walkRoundRoom(page, ACCURATE_LAP_COUNT);
+  await tapButton(page, "Finish");
+  await saveScan(page, "Bedroom");
 
   await tapButton(page, "Recalibrate");
+  await startTracking(page);
   await expect(getButton(page, "Done")).toBeEnabled();
   await walkRoundRoom(page, ACCURATE_LAP_COUNT);
   await jumpTracking(page);
+  await advanceClock(page, DRIFT_DETECTION_MS);
   await expect(getVisibleText(page, "Tracking restored")).toBeVisible();
   await tapButton(page, "Done");
   await expectWithinOneDegree(getTile(page, "New north"), ROOM_NORTH_DEG);
@@ -73,6 +89,7 @@ test("a saved world needs no wall, and a wall is offered when it is not found", 
 
   await setSimulator(page, { cameraFault: "worldNotFound" });
   await tapButton(page, "Recalibrate");
+  await startTracking(page);
   await expect(getButton(page, "Use this wall")).toBeVisible();
 });
 
@@ -80,10 +97,15 @@ test("a shadow gives north in spite of magnetic interference, and can be decline
   page,
 }) => {
   await setAfternoon(page);
-  await openAppInRoom(page, { hasInterference: true }, { documents: [createSavedRoom()] });
+  await openAppInRoom(
+    page,
+    { ...MANUAL_CLOCK, hasInterference: true },
+    { documents: [createSavedRoom()] },
+  );
   await openRecalibrate(page);
   await tapButton(page, /^Sun or shadow/);
   await tapButton(page, "Use this wall");
+  await startTracking(page);
   await expect(getVisibleText(page, "Hold the phone flat")).toBeVisible();
   await layAlongShadow(page);
   await tapButton(page, "It's lined up");
@@ -97,7 +119,7 @@ test("a shadow gives north in spite of magnetic interference, and can be decline
 });
 
 test("an imported plan gets its north on site, on a phone without AR", async ({ page }) => {
-  await openAppInRoom(page, { device: "sensors" });
+  await openAppInRoom(page, { ...MANUAL_CLOCK, device: "sensors" });
   await tapButton(page, "Import plan");
   await pickFile(page, createPdf([TWO_ROOM_DRAWING]));
   await tapButton(page, "On site");

@@ -5,7 +5,7 @@ import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import { createBedroomLayout, createTestDocument } from "@roomrose/core/testing/planFixtures";
 import { DEPTH_TOUR } from "../../dev/simulator/phone/tours";
 import { openSpace, tapButton } from "./app";
-import { faceBearing, faceWall, waitForArrival } from "./simulator";
+import { faceBearing, faceWall, startTracking, waitForArrival } from "./simulator";
 
 /** At 15:00 UTC the simulated room stands on the prime meridian. */
 const AFTERNOON = new Date("2027-01-09T15:00:00Z");
@@ -38,6 +38,7 @@ export async function measureByCompass(
   lapCount = 1,
 ): Promise<void> {
   await tapButton(page, "Use this wall");
+  await startTracking(page);
   await faceWall(page, wallNumber);
   await tapButton(page, "I'm facing it");
   await walkRoundRoom(page, lapCount);
@@ -49,6 +50,8 @@ export function setAfternoon(page: Page): Promise<void> {
   return page.clock.setSystemTime(AFTERNOON);
 }
 
-export function layAlongShadow(page: Page): Promise<void> {
-  return faceBearing(page, getSunPosition(ROOM_POSITION, AFTERNOON).azimuthDeg + 180, -90);
+/** The page's date runs on from `AFTERNOON`, and the shadow moves with it. */
+export async function layAlongShadow(page: Page): Promise<void> {
+  const now = new Date(await page.evaluate(() => Date.now()));
+  await faceBearing(page, getSunPosition(ROOM_POSITION, now).azimuthDeg + 180, -90);
 }

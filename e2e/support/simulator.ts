@@ -4,6 +4,8 @@ import type {} from "../../dev/simulator/phoneControls";
 import type { SimulatorSettings } from "../../dev/simulator/simulatorSettings";
 import { openApp, type AppSetup } from "./app";
 
+const TRACKING_STARTUP_MS = 1000;
+
 /** Opens the app with both permissions granted, a phone that stands still, and time sped up. */
 export function openAppInRoom(
   page: Page,
@@ -21,7 +23,27 @@ export function setSimulator(page: Page, settings: Partial<SimulatorSettings>): 
   return page.evaluate((changes) => void roomSimulator.settings.setState(changes), settings);
 }
 
+export function advanceClock(page: Page, durationMs: number): Promise<void> {
+  return page.evaluate((duration) => roomSimulator.phone.advanceClock(duration), durationMs);
+}
+
+/** Waits for a screen that uses the sensors to mount, then runs the clock until tracking starts. */
+export async function startTracking(page: Page): Promise<void> {
+  await page.waitForFunction(() => roomSimulator.isSessionReady());
+  // The app drops frames until `onLayout`, which react-native-web calls in a timer after a frame.
+  await page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+    await new Promise((resolve) => setTimeout(resolve));
+  });
+  await advanceClock(page, TRACKING_STARTUP_MS);
+}
+
+/** At a `speed` of 0, it runs the clock for exactly as long as the move takes. */
 export async function waitForArrival(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    if (roomSimulator.settings.getState().speed === 0) roomSimulator.phone.advanceToTarget();
+  });
   await page.waitForFunction(() => roomSimulator.phone.hasArrived());
 }
 

@@ -58,6 +58,10 @@ export class SimulatedArSession implements ArCameraHandle {
     return this.phone.watchSteps("camera", (step) => this.sendEvents(step));
   }
 
+  isLoadingWorld(): boolean {
+    return Boolean(this.options.worldMapUri) && !this.hasLoadedWorld;
+  }
+
   /** Rotates the world clockwise about the user, with no real motion. */
   jumpTracking(rotationDeg: number): void {
     const pivot = convertPlanToFloor(this.phone.stance.body, this.anchor);

@@ -65,6 +65,21 @@ export class SimulatedPhone {
     return this.stance === this.target;
   }
 
+  hasSensorListener(): boolean {
+    return this.listeners.sensors.size > 0;
+  }
+
+  /** Runs `durationMs` of simulated time synchronously. */
+  advanceClock(durationMs: number): void {
+    const stepCount = Math.round(durationMs / STEP_MS);
+    for (let stepIndex = 0; stepIndex < stepCount; stepIndex++) this.runStep();
+  }
+
+  /** Runs synchronously until the phone reaches the target of `steer`. */
+  advanceToTarget(): void {
+    while (!this.hasArrived()) this.runStep();
+  }
+
   private startClock(): ReturnType<typeof setInterval> {
     let lastTickMs = performance.now();
     let pendingMs = 0;
