@@ -1,4 +1,5 @@
-import { getDistance, interpolatePoints, type Point } from "./point";
+import { clampNumber } from "../math/scalar";
+import { addPoints, getDistance, interpolatePoints, subtractPoints, type Point } from "./point";
 
 export interface Bounds {
   readonly min: Point;
@@ -33,6 +34,15 @@ export function expandBounds({ min, max }: Bounds, margin: number): Bounds {
     min: { x: min.x - margin, y: min.y - margin },
     max: { x: max.x + margin, y: max.y + margin },
   };
+}
+
+/** Like `expandBounds`, with a separate margin on each axis. */
+export function padBounds({ min, max }: Bounds, padding: Point): Bounds {
+  return { min: subtractPoints(min, padding), max: addPoints(max, padding) };
+}
+
+export function clampToBounds({ x, y }: Point, { min, max }: Bounds): Point {
+  return { x: clampNumber(x, min.x, max.x), y: clampNumber(y, min.y, max.y) };
 }
 
 export function isPointInBounds({ x, y }: Point, { min, max }: Bounds): boolean {

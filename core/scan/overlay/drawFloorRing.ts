@@ -4,9 +4,12 @@ import { USABLE_FENJIN_CENTRES_DEG } from "../../drawing/drawRing";
 import type { Band } from "../../drawing/ringGeometry";
 import { createPathShape, type Shape } from "../../drawing/shapes";
 import { getUnitVector } from "../../geometry/angle";
+import { getBounds, type Bounds } from "../../geometry/bounds";
 import { ORIGIN, scalePoint, type Point } from "../../geometry/point";
 import type { Segment } from "../../geometry/segment";
 import type { CameraView } from "../camera";
+import { toWorldPoint } from "../floor";
+import { projectPolygon } from "../projection";
 import { createFloorDiscPath, createFloorLinePath, createFloorPolygonPath } from "./floorPaths";
 
 export const DIRECTION_BAND: Band = [0.55, 0.69];
@@ -40,6 +43,7 @@ const CIRCLES = [...DIRECTION_BAND, ...FENJIN_BAND].map((radius, circleIndex) =>
     getFloorRingPoint(radius, (-1) ** circleIndex * index * CIRCLE_STEP_DEG),
   ),
 );
+const RIM = CIRCLES[CIRCLES.length - 1].map((point) => toWorldPoint(point, 0));
 const USABLE_FENJIN = USABLE_FENJIN_CENTRES_DEG.map((centreDeg) =>
   createSector(FENJIN_BAND, centreDeg, FENJIN_SPAN_DEG),
 );
@@ -58,6 +62,12 @@ function createPointer(baseY: number, tipY: number, halfWidth: number): Point[] 
 
 const NORTH_POINTERS = [createPointer(0, 0.5, 0.06), createPointer(1.015, 1.2, 0.085)];
 const SOUTH_POINTER = createPointer(0, -0.5, 0.06);
+
+/** The screen bounds of the bands, or null when they are behind the camera. */
+export function getFloorRingBounds(ringView: CameraView): Bounds | null {
+  const rim = projectPolygon(ringView, RIM);
+  return rim.length > 0 ? getBounds(rim) : null;
+}
 
 /** The bands, needle and north marker, without labels. `ringView` comes from `toRingView`. */
 export function drawFloorRing(

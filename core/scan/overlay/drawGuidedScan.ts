@@ -1,27 +1,14 @@
 import { createPathShape, type Shape } from "../../drawing/shapes";
 import type { Point } from "../../geometry/point";
-import { getSegmentLength, getSegmentMidpoint, type Segment } from "../../geometry/segment";
 import type { OpeningType } from "../../plan/openings";
-import type { LengthUnit } from "../../settings/settingsSchema";
-import { formatLength } from "../../units/length";
-import { getViewCentre, getViewRay, intersectFloor } from "../camera";
-import { toWorldPoint } from "../floor";
-import { getGuidedSurfaces, getGuidedWalls, isClosingPoint, type GuidedScan } from "../guidedScan";
-import { projectPoint } from "../projection";
-import { createSurface, findSurfaceHit, type Surface } from "../surfaces";
+import { getGuidedSurfaces, type GuidedScan } from "../guidedScan";
+import { createSurface } from "../surfaces";
 import type { TrackedView } from "../trackedView";
-import { drawOutlinedLine, drawSelectedSurface, drawSurfaces, drawTag } from "./drawSurfaces";
+import { drawOutlinedLine, drawSelectedSurface, drawSurfaces } from "./drawSurfaces";
 import { createFloorDiscPath, createFloorLinePath } from "./floorPaths";
-
-interface GuidedOverlayOptions {
-  /** The kind of opening that is being marked, if any. */
-  readonly openingType: OpeningType | null;
-  readonly unit: LengthUnit;
-}
+import { getNextCorner, getNextOpening } from "./nextMark";
 
 const CORNER_RADIUS_M = 0.06;
-/** How far above the centre of the view the live length is shown, clear of the reticle. */
-const LIVE_LENGTH_OFFSET = 46;
 
 function drawCornerMarkers(view: TrackedView, corners: readonly Point[]): Shape {
   return createPathShape(
@@ -30,23 +17,10 @@ function drawCornerMarkers(view: TrackedView, corners: readonly Point[]): Shape 
   );
 }
 
-function drawLiveLength(view: TrackedView, segment: Segment, unit: LengthUnit): Shape[] {
-  const { x, y } = getViewCentre(view);
-  return drawTag(formatLength(getSegmentLength(segment), unit), { x, y: y - LIVE_LENGTH_OFFSET });
-}
-
-function drawWallLengths(view: TrackedView, scan: GuidedScan, unit: LengthUnit): Shape[] {
-  return getGuidedWalls(scan).flatMap((wall) => {
-    const position = projectPoint(view, toWorldPoint(getSegmentMidpoint(wall), view.floorHeight));
-    return position ? drawTag(formatLength(getSegmentLength(wall), unit), position) : [];
-  });
-}
-
 /** The wall that marking would add. Its upright edge helps to find a corner behind furniture. */
-function drawNextWall(view: TrackedView, scan: GuidedScan, unit: LengthUnit): Shape[] {
-  const aimedPoint = intersectFloor(getViewRay(view, getViewCentre(view)), view.floorHeight);
-  if (!aimedPoint || view.isFloorPending) return [];
-  const end = isClosingPoint(scan, aimedPoint) ? scan.corners[0] : aimedPoint;
+function drawNextWall(view: TrackedView, scan: GuidedScan): Shape[] {
+  const end = getNextCorner(view, scan);
+  if (!end) return [];
   const uprightEdge = drawSelectedSurface(
     view,
     createSurface("wall", [end, end], view.floorHeight),
@@ -56,36 +30,24 @@ function drawNextWall(view: TrackedView, scan: GuidedScan, unit: LengthUnit): Sh
   return [
     ...uprightEdge,
     ...drawOutlinedLine(createFloorLinePath(view, [start, end], view.floorHeight), "selection", 4),
-    ...drawLiveLength(view, [start, end], unit),
   ];
 }
 
-function drawNextOpening(
-  view: TrackedView,
-  firstSide: Point,
-  walls: readonly Surface[],
-  { openingType, unit }: GuidedOverlayOptions,
-): Shape[] {
-  const hit = findSurfaceHit(getViewRay(view, getViewCentre(view)), walls);
-  if (!hit || !openingType) return [];
-  const segment: Segment = [firstSide, hit.floorPoint];
-  return [
-    ...drawSelectedSurface(view, createSurface(openingType, segment, view.floorHeight)),
-    ...drawLiveLength(view, segment, unit),
-  ];
+function drawNextOpening(view: TrackedView, scan: GuidedScan, type: OpeningType): Shape[] {
+  const segment = getNextOpening(view, scan);
+  return segment ? drawSelectedSurface(view, createSurface(type, segment, view.floorHeight)) : [];
 }
 
+/** `openingType` is the kind of opening that is being marked, if any. */
 export function drawGuidedScan(
   view: TrackedView,
   scan: GuidedScan,
-  options: GuidedOverlayOptions,
+  openingType: OpeningType | null,
 ): Shape[] {
-  const surfaces = getGuidedSurfaces(scan, view.floorHeight);
   return [
-    ...drawSurfaces(view, surfaces),
+    ...drawSurfaces(view, getGuidedSurfaces(scan, view.floorHeight)),
     drawCornerMarkers(view, scan.corners),
-    ...drawWallLengths(view, scan, options.unit),
-    ...(scan.isClosed ? [] : drawNextWall(view, scan, options.unit)),
-    ...(scan.pendingSide ? drawNextOpening(view, scan.pendingSide, surfaces, options) : []),
+    ...drawNextWall(view, scan),
+    ...(openingType ? drawNextOpening(view, scan, openingType) : []),
   ];
 }

@@ -2,6 +2,7 @@ import { createLinePath, createPolygonPath } from "../../drawing/paths";
 import { createPathShape, type DrawingColor, type Shape } from "../../drawing/shapes";
 import { estimateTextWidth } from "../../drawing/textWidth";
 import type { Point } from "../../geometry/point";
+import type { Size } from "../../geometry/size";
 import type { CameraView } from "../camera";
 import { projectPolygon } from "../projection";
 import { getSurfaceVertices, type Surface } from "../surfaces";
@@ -16,6 +17,7 @@ export const SURFACE_COLORS: readonly (readonly [Surface["kind"], DrawingColor])
 
 const TAG_TEXT_SIZE = 13;
 const TAG_HEIGHT = 24;
+const TAG_PADDING = 8;
 
 function createSurfacePath(view: CameraView, surface: Surface): string {
   return createPolygonPath(projectPolygon(view, getSurfaceVertices(surface)));
@@ -57,9 +59,14 @@ export function drawSelectedSurface(view: CameraView, surface: Surface): Shape[]
   ];
 }
 
+export function getTagSize(text: string): Size {
+  return { width: estimateTextWidth(text, TAG_TEXT_SIZE) + 2 * TAG_PADDING, height: TAG_HEIGHT };
+}
+
 /** Text on a dark pill, centred on the screen point `position`. */
 export function drawTag(text: string, position: Point): Shape[] {
-  const halfWidth = estimateTextWidth(text, TAG_TEXT_SIZE) / 2 - TAG_HEIGHT / 6;
+  // The round caps add half the height at each end.
+  const halfWidth = (getTagSize(text).width - TAG_HEIGHT) / 2;
   const ends = [-halfWidth, halfWidth].map((offset) => ({ ...position, x: position.x + offset }));
   return [
     createPathShape(createLinePath(ends), {

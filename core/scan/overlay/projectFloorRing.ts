@@ -1,14 +1,16 @@
 import { getDirection } from "../../compass/bearing";
 import type { Shape } from "../../drawing/shapes";
+import type { Bounds } from "../../geometry/bounds";
 import type { Settings } from "../../settings/settingsSchema";
 import type { TrackedView } from "../trackedView";
-import { drawFloorRing } from "./drawFloorRing";
+import { drawFloorRing, getFloorRingBounds } from "./drawFloorRing";
 import { toRingView, type FloorRing } from "./floorRing";
 import { getFloorRingLabels, type FloorLabel } from "./floorRingLabels";
 
 interface ProjectedRing {
   readonly shapes: readonly Shape[];
   readonly labels: readonly FloorLabel[];
+  readonly bounds: Bounds | null;
 }
 
 /** `ring` on the screen, with the mountain that the camera faces highlighted. */
@@ -23,5 +25,6 @@ export function projectFloorRing(
   return {
     shapes: drawFloorRing(ringView, mountainIndex, showFenjin),
     labels: getFloorRingLabels(ringView, bearingDeg, labelLanguage),
+    bounds: getFloorRingBounds(ringView),
   };
 }

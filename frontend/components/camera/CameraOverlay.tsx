@@ -2,12 +2,14 @@ import { useIsFocused } from "@react-navigation/native";
 import type { Shape } from "@roomrose/core/drawing/shapes";
 import type { NorthEstimate } from "@roomrose/core/north/northEstimate";
 import type { FloorRing } from "@roomrose/core/scan/overlay/floorRing";
+import type { OverlayArea } from "@roomrose/core/scan/overlay/lengthTags";
 import { projectFloorRing } from "@roomrose/core/scan/overlay/projectFloorRing";
 import type { TrackedView } from "@roomrose/core/scan/trackedView";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSettings } from "../../hooks/useSettings";
 import type { CameraSession } from "../../lib/scanner/cameraSession";
+import { useCanvasScreenLayout } from "../shared/CanvasScreen";
 import { FloorLabelView } from "./FloorLabelView";
 import { OverlayDrawing } from "./OverlayDrawing";
 import { useFrameState } from "./useFrameState";
@@ -18,7 +20,7 @@ interface Props {
   /** Drawn under the ring. */
   drawShapes?: (view: TrackedView) => Shape[];
   /** Drawn over the ring, and under its labels. */
-  drawForeground?: (view: TrackedView) => Shape[];
+  drawForeground?: (view: TrackedView, area: OverlayArea) => Shape[];
 }
 
 /** The drawing over the camera's picture. It renders on every frame; its parents must not. */
@@ -31,13 +33,18 @@ export function CameraOverlay({
   const { view, estimate } = useFrameState(session);
   const settings = useSettings();
   const isFocused = useIsFocused();
+  const { top, right, bottom, left } = useCanvasScreenLayout().coveredEdges;
   if (!view || !isFocused) return null;
   const ring = getRing?.(view, estimate);
   const projectedRing = ring && projectFloorRing(view, ring, settings);
+  const visibleBounds = {
+    min: { x: left, y: top },
+    max: { x: view.width - right, y: view.height - bottom },
+  };
   const shapes = [
     ...(drawShapes?.(view) ?? []),
     ...(projectedRing?.shapes ?? []),
-    ...(drawForeground?.(view) ?? []),
+    ...(drawForeground?.(view, { visibleBounds, ringBounds: projectedRing?.bounds ?? null }) ?? []),
   ];
   return (
     <View aria-hidden testID="camera-overlay" style={[StyleSheet.absoluteFill, styles.overlay]}>

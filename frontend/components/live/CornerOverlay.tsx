@@ -1,6 +1,7 @@
 import type { Point } from "@roomrose/core/geometry/point";
 import { EMPTY_GUIDED_SCAN } from "@roomrose/core/scan/guidedScan";
 import { drawGuidedScan } from "@roomrose/core/scan/overlay/drawGuidedScan";
+import { drawLengthTags, placeLengthTags } from "@roomrose/core/scan/overlay/lengthTags";
 import type { ReactNode } from "react";
 import { useSettings } from "../../hooks/useSettings";
 import type { CameraSession } from "../../lib/scanner/cameraSession";
@@ -18,7 +19,10 @@ export function CornerOverlay({ session, leftCorner }: Readonly<Props>): ReactNo
   return (
     <CameraOverlay
       session={session}
-      drawShapes={(view) => drawGuidedScan(view, scan, { openingType: null, unit })}
+      drawShapes={(view) => drawGuidedScan(view, scan, null)}
+      drawForeground={(view, area) =>
+        drawLengthTags(placeLengthTags(view, scan, { ...area, hasReticle: true, unit }))
+      }
     />
   );
 }

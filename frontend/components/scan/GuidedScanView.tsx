@@ -1,6 +1,7 @@
 import type { Point } from "@roomrose/core/geometry/point";
 import { getGuidedSurfaces } from "@roomrose/core/scan/guidedScan";
 import { drawGuidedScan } from "@roomrose/core/scan/overlay/drawGuidedScan";
+import { drawLengthTags, placeLengthTags } from "@roomrose/core/scan/overlay/lengthTags";
 import { useState, type ReactNode } from "react";
 import { useStore } from "zustand";
 import { useSettings } from "../../hooks/useSettings";
@@ -79,7 +80,10 @@ export function GuidedScanView({
         <CompassOverlay
           session={session}
           declination={declination}
-          drawShapes={(view) => drawGuidedScan(view, scan, { openingType, unit })}
+          drawShapes={(view) => drawGuidedScan(view, scan, openingType)}
+          drawForeground={(view, area) =>
+            drawLengthTags(placeLengthTags(view, scan, { ...area, hasReticle: isMarking, unit }))
+          }
         />
       )}
       {isMarking && <Reticle />}
