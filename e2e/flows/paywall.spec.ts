@@ -7,6 +7,7 @@ import {
   setDevOption,
   tapButton,
 } from "../support/app";
+import { emulateFontScale } from "../support/fontScale";
 import { expect, test } from "../support/test";
 
 const documents = [createTestDocument()];
@@ -27,6 +28,17 @@ test("subscribing leads to the export that the user asked for", async ({ page })
   await tapButton(page, "Export");
   await tapButton(page, "Subscribe");
   await expect(getButton(page, "Export PDF")).toBeVisible();
+});
+
+test("a declined purchase is reported in view at 200% text, however far the page is scrolled", async ({
+  page,
+}) => {
+  await emulateFontScale(page, 2);
+  await openApp(page, { documents, dev: { billing: { purchaseStatus: "refused" } } });
+  await tapButton(page, "Scan room");
+  await getButton(page, "Subscribe").evaluate((button) => button.scrollIntoView());
+  await tapButton(page, "Subscribe");
+  await expect(getVisibleText(page, "The store declined")).toBeInViewport({ ratio: 1 });
 });
 
 test("the last known entitlement holds while the store is unreachable", async ({ page }) => {

@@ -2,7 +2,9 @@ import { StackActions } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { Benefits } from "../../components/paywall/Benefits";
 import { PaywallLayout } from "../../components/paywall/PaywallLayout";
+import { PurchaseProblemBanner } from "../../components/paywall/PurchaseProblemBanner";
 import { SubscriptionOffer } from "../../components/paywall/SubscriptionOffer";
+import { usePurchase } from "../../components/paywall/usePurchase";
 import type { ScreenProps } from "../navigation/routes";
 
 export function PaywallScreen({
@@ -18,10 +20,12 @@ export function PaywallScreen({
     } else navigation.goBack();
   }
 
+  const purchase = usePurchase(resumeTask);
+  const banner = purchase.problem && <PurchaseProblemBanner problem={purchase.problem} />;
   return (
-    <PaywallLayout onClose={navigation.goBack}>
+    <PaywallLayout banner={banner} onClose={navigation.goBack}>
       <Benefits requestedFeature={params?.feature ?? null}>
-        <SubscriptionOffer onSubscribed={resumeTask} />
+        <SubscriptionOffer purchase={purchase} onSubscribed={resumeTask} />
       </Benefits>
     </PaywallLayout>
   );

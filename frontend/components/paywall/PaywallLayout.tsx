@@ -1,6 +1,6 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { StatusBar } from "expo-status-bar";
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useIsWideLayout } from "../../hooks/useIsWideLayout";
@@ -28,12 +28,14 @@ const HERO_THEME: Theme = {
 };
 
 interface Props {
+  /** Stays in view below the scrolling content. */
+  banner: ReactElement | null;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** The ring on lacquer, above `children` or, in a wide window, beside them. */
-export function PaywallLayout({ onClose, children }: Readonly<Props>): ReactNode {
+export function PaywallLayout({ banner, onClose, children }: Readonly<Props>): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const padding = useScreenPadding();
@@ -43,6 +45,7 @@ export function PaywallLayout({ onClose, children }: Readonly<Props>): ReactNode
   const ringSize = isWide
     ? Math.min(width * 0.4, height * 0.75)
     : Math.min(width * 0.58, Math.max(MIN_RING_SIZE, height - CONTENT_HEIGHT * fontScale));
+  const columnStyle = [padding, styles.content, isWide && styles.besideHero];
 
   const hero = (
     <LinearGradient
@@ -63,10 +66,13 @@ export function PaywallLayout({ onClose, children }: Readonly<Props>): ReactNode
     <View style={styles.screen}>
       {!isWide && <StatusBar style="light" />}
       {isWide && hero}
-      <ScrollView bounces={false} style={styles.half} contentContainerStyle={styles.scrollContent}>
-        {!isWide && hero}
-        <View style={[padding, styles.content, isWide && styles.besideHero]}>{children}</View>
-      </ScrollView>
+      <View style={styles.half}>
+        <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
+          {!isWide && hero}
+          <View style={columnStyle}>{children}</View>
+        </ScrollView>
+        {banner && <View style={[columnStyle, styles.banner]}>{banner}</View>}
+      </View>
       {/* Keeps the light status bar legible when the page scrolls under it. */}
       {!isWide && <View style={[styles.statusBarBackdrop, { height: statusBarHeight }]} />}
     </View>
@@ -85,6 +91,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.md,
     paddingTop: SPACING.xl,
   },
+  banner: { paddingTop: SPACING.sm },
   besideHero: { paddingLeft: SPACING.xl },
   statusBarBackdrop: { position: "absolute", width: "100%", backgroundColor: colors.lacquerDeep },
   closeButton: { position: "absolute" },

@@ -1,12 +1,13 @@
 import { getTier, type Entitlement } from "@roomrose/core/space/tiers";
 import { useState } from "react";
 import { useRuntime } from "../../hooks/useRuntime";
+import { useTier } from "../../hooks/useTier";
 import { showToast } from "../../hooks/useToast";
 import type { Billing } from "../../lib/billing/billing";
 
 export type PurchaseProblem = "cancelled" | "refused" | "nothingToRestore" | "unavailable";
 
-interface Purchase {
+export interface Purchase {
   readonly problem: PurchaseProblem | null;
   readonly purchasePlan: (productId: string) => Promise<void>;
   readonly restorePurchases: () => Promise<void>;
@@ -18,6 +19,7 @@ export function usePurchase(onSubscribed: () => void): Purchase {
     services: { billing },
     entitlement,
   } = useRuntime();
+  const tier = useTier();
   const [problem, setProblem] = useState<PurchaseProblem | null>(null);
 
   async function runStoreRequest(
@@ -38,7 +40,7 @@ export function usePurchase(onSubscribed: () => void): Purchase {
   }
 
   return {
-    problem,
+    problem: tier === "subscriber" ? null : problem,
     purchasePlan: (productId) =>
       runStoreRequest(async (store) => {
         const result = await store.purchase(productId);
