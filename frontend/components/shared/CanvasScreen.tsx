@@ -2,9 +2,10 @@ import { createContext, use, useMemo, useState, type ReactNode } from "react";
 import { View, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets, type EdgeInsets } from "react-native-safe-area-context";
 import { useIsWideLayout } from "../../hooks/useIsWideLayout";
-import { createThemedStyles, SIZES } from "../../styles/theme";
+import { createThemedStyles, SIZES, SPACING } from "../../styles/theme";
 import { createSizeListener } from "./createSizeListener";
 import { FontScaleLimit } from "./FontScaleLimit";
+import { Toast } from "./Toast";
 
 interface CanvasScreenLayout {
   /** The edges of the screen that the header, the panel and the safe area cover. */
@@ -16,6 +17,8 @@ interface CanvasScreenLayout {
   readonly isStatusRowHidden: boolean;
   readonly setBottomPanelHeight: (height: number) => void;
   readonly setIsSheetOpen: (isSheetOpen: boolean) => void;
+  /** An expanded sheet covers the canvas, so it shows the toast itself. */
+  readonly setIsSheetExpanded: (isSheetExpanded: boolean) => void;
   /** The part of `headerHeight` that a `HeaderStatusRow` can give up. */
   readonly setStatusRowHeight: (height: number) => void;
 }
@@ -47,6 +50,7 @@ export function CanvasScreen({ header, children }: Readonly<Props>): ReactNode {
   const [headerHeight, setHeaderHeight] = useState(0);
   const [bottomPanelHeight, setBottomPanelHeight] = useState(0);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isSheetExpanded, setIsSheetExpanded] = useState(false);
   const [statusRowHeight, setStatusRowHeight] = useState(0);
   const hiddenHeight =
     isSheetOpen && !isWide && windowHeight <= MAX_PHONE_HEIGHT ? statusRowHeight : 0;
@@ -68,20 +72,27 @@ export function CanvasScreen({ header, children }: Readonly<Props>): ReactNode {
       isStatusRowHidden: hiddenHeight > 0,
       setBottomPanelHeight,
       setIsSheetOpen,
+      setIsSheetExpanded,
       setStatusRowHeight,
     };
   }, [headerHeight, hiddenHeight, bottomPanelHeight, isWide, safeArea, width]);
 
+  const { top, left, right } = layout.coveredEdges;
   return (
     <CanvasScreenContext value={layout}>
       <View style={styles.screen}>
         <View
-          style={[styles.header, { right: layout.coveredEdges.right - safeArea.right }]}
+          style={[styles.header, { right: right - safeArea.right }]}
           onLayout={createSizeListener(({ height }) => setHeaderHeight(height))}
         >
           <FontScaleLimit>{header}</FontScaleLimit>
         </View>
         {children}
+        {!isSheetExpanded && (
+          <FontScaleLimit>
+            <Toast style={[styles.toast, { top, left, right }]} />
+          </FontScaleLimit>
+        )}
       </View>
     </CanvasScreenContext>
   );
@@ -90,4 +101,6 @@ export function CanvasScreen({ header, children }: Readonly<Props>): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, overflow: "hidden", backgroundColor: colors.page },
   header: { position: "absolute", top: 0, left: 0, zIndex: 1, pointerEvents: "box-none" },
+  // The margins clear a column of floating buttons on either side.
+  toast: { position: "absolute", marginHorizontal: SIZES.touchTarget + SPACING.xs },
 }));

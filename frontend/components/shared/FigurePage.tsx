@@ -7,6 +7,7 @@ import { SIZES, SPACING } from "../../styles/theme";
 import { createSizeListener } from "./createSizeListener";
 import { DoubleTapGuard } from "./DoubleTapGuard";
 import { FadingScrollView } from "./FadingScrollView";
+import { Toast } from "./Toast";
 
 /** A smaller figure is illegible, so it is left out. */
 const MIN_FIGURE_SIZE = 140;
@@ -76,6 +77,7 @@ export function FigurePage({
               {children}
             </View>
           </FadingScrollView>
+          <Toast style={[gutters, footer === undefined && { paddingBottom }]} />
           {footer !== undefined && (
             <View style={[styles.scrollContent, gutters, { paddingBottom }]}>
               <View style={columnStyle}>{footer}</View>

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, View } from "react-native";
 import { useScreenPadding } from "../../hooks/useScreenPadding";
 import { createThemedStyles, SIZES, SPACING } from "../../styles/theme";
 import { FadingScrollView } from "./FadingScrollView";
+import { Toast } from "./Toast";
 
 interface Props {
   header?: ReactNode;
@@ -26,6 +27,7 @@ export function Page({ header, children }: Readonly<Props>): ReactNode {
       >
         <View style={styles.column}>{children}</View>
       </FadingScrollView>
+      <Toast style={{ paddingBottom: padding.paddingBottom }} />
     </KeyboardAvoidingView>
   );
 }

@@ -20,6 +20,7 @@ import { Deferred } from "./Deferred";
 import { FadingScrollView } from "./FadingScrollView";
 import { PanelFocusScope } from "./PanelFocusScope";
 import { SidePanel } from "./SidePanel";
+import { Toast } from "./Toast";
 import { Touchable } from "./Touchable";
 
 interface Props {
@@ -97,7 +98,11 @@ function DraggableSheet({
         onClose={onClose}
         style={{ marginHorizontal: Math.max(0, (window.width - SIZES.readableWidth) / 2) }}
       >
-        <SheetContent extraHeight={expandedHeight - height} contentKey={contentKey}>
+        <SheetContent
+          isExpanded={isExpanded}
+          extraHeight={expandedHeight - height}
+          contentKey={contentKey}
+        >
           {children}
           <CoveredHeight height={height} />
         </SheetContent>
@@ -109,9 +114,15 @@ function DraggableSheet({
 interface ContentProps extends Pick<Props, "contentKey" | "children"> {
   /** The part of the sheet that is below the screen while it is collapsed. */
   extraHeight: number;
+  isExpanded: boolean;
 }
 
-function SheetContent({ extraHeight, contentKey, children }: Readonly<ContentProps>): ReactNode {
+function SheetContent({
+  extraHeight,
+  isExpanded,
+  contentKey,
+  children,
+}: Readonly<ContentProps>): ReactNode {
   const styles = useStyles();
   const { paddingBottom } = useScreenPadding();
   const { animatedIndex, close } = useBottomSheet();
@@ -131,8 +142,20 @@ function SheetContent({ extraHeight, contentKey, children }: Readonly<ContentPro
         {/* The sheet starts below the screen, and its header rises into view first. */}
         <Deferred>{children}</Deferred>
       </FadingScrollView>
+      {isExpanded && <ExpandedSheetToast />}
     </Animated.View>
   );
+}
+
+/** Takes the toast over from the canvas while mounted. */
+function ExpandedSheetToast(): ReactNode {
+  const { paddingBottom } = useScreenPadding();
+  const { setIsSheetExpanded } = useCanvasScreenLayout();
+  useEffect(() => {
+    setIsSheetExpanded(true);
+    return () => setIsSheetExpanded(false);
+  }, [setIsSheetExpanded]);
+  return <Toast style={{ paddingBottom }} />;
 }
 
 /** Refits the plan above the sheet. It mounts with the content, so the redraw cannot delay that. */

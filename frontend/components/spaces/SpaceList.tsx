@@ -12,6 +12,7 @@ import { AppText } from "../shared/AppText";
 import { IconButton } from "../shared/IconButton";
 import { MenuDialog } from "../shared/MenuDialog";
 import { Row } from "../shared/Row";
+import { Toast } from "../shared/Toast";
 import { DeleteSpaceDialog } from "./DeleteSpaceDialog";
 import { EmptySpaceList } from "./EmptySpaceList";
 import { NewSpaceButtons } from "./NewSpaceButtons";
@@ -31,6 +32,7 @@ export function SpaceList({ onOpenMenu }: Readonly<{ onOpenMenu: () => void }>):
   const [dialog, setDialog] = useState<{ action: SpaceAction; space: SpaceSummary } | null>(null);
   const isEmpty = summaries.length === 0;
   const hasHeaderButtons = useIsWideLayout() && width / fontScale >= MIN_HEADER_BUTTONS_WIDTH;
+  const hasFooter = !isEmpty && !hasHeaderButtons;
   const closeDialog = (): void => setDialog(null);
 
   function handleAction(action: SpaceAction, space: SpaceSummary): void {
@@ -55,7 +57,8 @@ export function SpaceList({ onOpenMenu }: Readonly<{ onOpenMenu: () => void }>):
         />
       </Row>
       {isEmpty ? <EmptySpaceList /> : <SpaceGrid summaries={summaries} onAction={handleAction} />}
-      {!isEmpty && !hasHeaderButtons && (
+      <Toast style={!hasFooter && { paddingBottom: padding.paddingBottom }} />
+      {hasFooter && (
         <View style={styles.footerBar}>
           <Row
             canWrap
