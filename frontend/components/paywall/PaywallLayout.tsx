@@ -20,6 +20,7 @@ import { IconButton } from "../shared/IconButton";
 const MIN_RING_SIZE = 104;
 /** The height of everything but the ring, on a phone. */
 const CONTENT_HEIGHT = 615;
+const BANNER_HEIGHT = 80;
 
 /** The usual north marker is lacquer red, which the hero's background would hide. */
 const HERO_THEME: Theme = {
@@ -42,9 +43,10 @@ export function PaywallLayout({ banner, onClose, children }: Readonly<Props>): R
   const { width, height, fontScale } = useWindowDimensions();
   const statusBarHeight = useSafeAreaInsets().top;
   const isWide = useIsWideLayout();
+  const contentHeight = (CONTENT_HEIGHT + (banner ? BANNER_HEIGHT : 0)) * fontScale;
   const ringSize = isWide
     ? Math.min(width * 0.4, height * 0.75)
-    : Math.min(width * 0.58, Math.max(MIN_RING_SIZE, height - CONTENT_HEIGHT * fontScale));
+    : Math.min(width * 0.58, Math.max(MIN_RING_SIZE, height - contentHeight));
   const columnStyle = [padding, styles.content, isWide && styles.besideHero];
 
   const hero = (
