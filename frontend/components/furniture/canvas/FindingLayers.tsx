@@ -6,10 +6,10 @@ import type { FurnitureItem } from "@roomrose/core/furniture/furnitureSchema";
 import type { Finding } from "@roomrose/core/furniture/rules/finding";
 import type { PlanLayout } from "@roomrose/core/plan/layout";
 import { useMemo, type ReactNode } from "react";
-import { useStore } from "zustand";
 import { SIZES } from "../../../styles/theme";
 import { DrawingLayer } from "../../canvas/DrawingLayer";
 import { LiveDrawingLayer } from "../../canvas/LiveDrawingLayer";
+import { useDraggedItem } from "../useDraggedItem";
 import { useFindingFilter } from "../useFindingFilter";
 import type { ItemProps } from "../useFurnitureEditor";
 
@@ -24,7 +24,7 @@ export function ItemFindingsLayer({
   places,
 }: Readonly<ItemFindingsProps>): ReactNode {
   const { document, drag, tab } = editor;
-  const draggedItem = useStore(drag.sampleStore);
+  const draggedItem = useDraggedItem(drag);
   const findings = getItemFindings(document, draggedItem ?? item).filter(useFindingFilter());
 
   function isDrawn(finding: Finding): boolean {

@@ -1,7 +1,6 @@
 import { getItemReading } from "@roomrose/core/furniture/itemReading";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useStore } from "zustand";
 import { useIsShortWindow } from "../../../hooks/useIsShortWindow";
 import { useCanUseFeature } from "../../../hooks/useTier";
 import { SIZES, SPACING } from "../../../styles/theme";
@@ -9,11 +8,12 @@ import { AppText } from "../../shared/AppText";
 import { Icon } from "../../shared/Icon";
 import { usePanelFocusRef } from "../../shared/PanelFocusScope";
 import { Touchable } from "../../shared/Touchable";
+import { useDraggedItem } from "../useDraggedItem";
 import type { ItemProps } from "../useFurnitureEditor";
 
 function LiveReading({ editor, item }: Readonly<ItemProps>): ReactNode {
   const { document, roomId, drag } = editor;
-  const reading = getItemReading(document, useStore(drag.sampleStore) ?? item, roomId);
+  const reading = getItemReading(document, useDraggedItem(drag) ?? item, roomId);
   const isUnlocked = useCanUseFeature("fullReading");
   const isShort = useIsShortWindow();
   const [title, subtitle] =

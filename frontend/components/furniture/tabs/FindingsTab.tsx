@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import { useStore } from "zustand";
 import { ReadingFooter } from "../../reading/ReadingFooter";
 import { FindingList } from "../FindingList";
 import { FurnitureUnlockCard } from "../FurnitureUnlockCard";
+import { useDraggedItem } from "../useDraggedItem";
 import { useFindingTexts } from "../useFindingTexts";
 import type { ItemProps } from "../useFurnitureEditor";
 import { PlaceCard } from "./PlaceCard";
@@ -10,7 +10,7 @@ import { PlaceCard } from "./PlaceCard";
 /** The drawbacks, then the best place when that is an improvement, then what is favourable. */
 function LiveFindings({ editor, item }: Readonly<ItemProps>): ReactNode {
   const { document, suggestions, drag } = editor;
-  const draggedItem = useStore(drag.sampleStore);
+  const draggedItem = useDraggedItem(drag);
   const lines = useFindingTexts(document, draggedItem ?? item);
   const betterPlace = suggestions?.currentBest ? undefined : suggestions?.places.at(0);
   if (!betterPlace || draggedItem) return <FindingList lines={lines} />;
