@@ -55,7 +55,7 @@ test("Acceptance check 7: with location refused, a wall asks for manual north", 
   await captureWholeRoom(page);
   await faceWall(page, 6);
   await getCameraView(page).tap({ position: { x: 195, y: 300 } });
-  await expect(page.getByText("Finish, then set north manually")).toBeVisible();
+  await expect(getVisibleText(page, "Finish, then set north manually")).toBeVisible();
 
   await tapButton(page, "Finish");
   await saveScan(page, "Main bedroom");
