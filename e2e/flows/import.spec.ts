@@ -3,7 +3,14 @@ import { getPolarPoint } from "@roomrose/core/drawing/paths";
 import { getDistance, interpolatePoints } from "@roomrose/core/geometry/point";
 import { createTestLayout, toPoints } from "@roomrose/core/testing/planFixtures";
 import sharp from "sharp";
-import { getButton, getVisibleText, openSpace, setDevOption, tapButton } from "../support/app";
+import {
+  expectHeading,
+  getButton,
+  getVisibleText,
+  openSpace,
+  setDevOption,
+  tapButton,
+} from "../support/app";
 import { getRingLabelPosition, tapPlanPoint } from "../support/canvas";
 import { createPdf, createSlantedPhoto, TWO_ROOM_DRAWING } from "../support/importFixtures";
 import {
@@ -134,4 +141,35 @@ test("a failed save is shown and keeps the work", async ({ page }) => {
   await setDevOption(page, "Disk", "writable");
   await tapButton(page, "Save");
   await expect(page.getByRole("heading", { name: "Our flat" })).toBeVisible();
+});
+
+test.describe("a turn that fails", () => {
+  test.beforeEach(async ({ page }) => {
+    await openImport(page);
+    await pickFile(page, createPdf([TWO_ROOM_DRAWING]));
+    await tapButton(page, "Crop or straighten");
+    await dragOnPicture(page, { x: 0, y: 0 }, { x: 0.5, y: 0 });
+    await setDevOption(page, "Disk", "full");
+    await tapButton(page, "Turn");
+    await expectHeading(page, "Couldn't adjust the picture");
+    await setDevOption(page, "Disk", "writable");
+  });
+
+  test("gives its cause and can't be applied", async ({ page }) => {
+    await expect(page.getByText("free storage")).toBeVisible();
+    await expect(getButton(page, "Done")).toBeHidden();
+  });
+
+  for (const { buttonName, expectedAspectRatio } of [
+    { buttonName: "Try again", expectedAspectRatio: 595 / 421 },
+    { buttonName: "Undo this change", expectedAspectRatio: 421 / 595 },
+  ]) {
+    test(`keeps the crop after ${buttonName}`, async ({ page }) => {
+      await tapButton(page, buttonName);
+      await tapButton(page, "Done");
+
+      const { width, height } = await sharp(await readPlanImage(page)).metadata();
+      expect(width / height).toBeCloseTo(expectedAspectRatio, 1);
+    });
+  }
 });

@@ -1,4 +1,4 @@
-import { getButton, setDevOption, tapButton } from "../support/app";
+import { setDevOption, tapButton } from "../support/app";
 import { confirmNorthIsUp, measureSample, openSampleNorthStep } from "../support/editing";
 import { createPdf } from "../support/importFixtures";
 import { openImport, pickFile } from "../support/importing";
@@ -23,8 +23,7 @@ defineScreenshots("import: problems", async (page, capture) => {
   await capture("import-save-failed", "Couldn't save");
 
   for (const name of ["Back", "Back", "Crop or straighten", "Turn"]) await tapButton(page, name);
-  await getButton(page, "Try again").waitFor();
-  await capture("import-crop-failed");
+  await capture("import-crop-failed", "Couldn't adjust the picture");
   await setDevOption(page, "Disk", "writable");
   // The picture is hashed before it is stored.
   await page.evaluate(() => {

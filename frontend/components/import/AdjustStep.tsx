@@ -11,9 +11,7 @@ import { StyleSheet, View } from "react-native";
 import { useUncroppedPicture } from "../../hooks/queries/importQueries";
 import { useIsShortWindow } from "../../hooks/useIsShortWindow";
 import type { ImportDraft } from "../../lib/import/importDraft";
-import { describeImportError } from "../../lib/import/importErrors";
 import { ActionButton } from "../shared/ActionButton";
-import { Banner } from "../shared/Banner";
 import { Button } from "../shared/Button";
 import { CanvasScreen, useCanvasScreenLayout } from "../shared/CanvasScreen";
 import { LoadingView } from "../shared/LoadingView";
@@ -22,6 +20,7 @@ import { PanelTitle } from "../shared/PanelTitle";
 import { Row } from "../shared/Row";
 import { CornerCanvas } from "./CornerCanvas";
 import { CornerControls, type CornerEditing } from "./CornerControls";
+import { PictureErrorPage } from "./PictureErrorPage";
 import { StraightenStep } from "./StraightenStep";
 
 interface Props {
@@ -29,6 +28,7 @@ interface Props {
   draft: ImportDraft;
   initialAdjustment: Adjustment;
   onApply: (adjustment: Adjustment) => void;
+  onCancel: () => void;
 }
 
 export function AdjustStep({
@@ -36,16 +36,23 @@ export function AdjustStep({
   draft,
   initialAdjustment,
   onApply,
+  onCancel,
 }: Readonly<Props>): ReactNode {
   const [adjustment, setAdjustment] = useState(initialAdjustment);
+  const [lastRenderedAdjustment, setLastRenderedAdjustment] = useState<Adjustment | null>(null);
   const [selectedIndex, setSelectedIndex] = useState(0);
   const [isStraightening, setIsStraightening] = useState(false);
   const isShortWindow = useIsShortWindow();
   const picture = useUncroppedPicture(draft, adjustment);
 
+  function changePicture(nextAdjustment: Adjustment): void {
+    if (picture.isSuccess) setLastRenderedAdjustment(adjustment);
+    setAdjustment(nextAdjustment);
+  }
+
   function finishStraightening(corners: Quad | null): void {
     if (corners !== adjustment.corners) {
-      setAdjustment({ ...adjustment, corners, crop: UNIT_BOUNDS });
+      changePicture({ ...adjustment, corners, crop: UNIT_BOUNDS });
     }
     setIsStraightening(false);
   }
@@ -57,6 +64,18 @@ export function AdjustStep({
         draft={draft}
         initialCorners={adjustment.corners}
         onDone={finishStraightening}
+      />
+    );
+  }
+
+  if (picture.isError) {
+    return (
+      <PictureErrorPage
+        header={header}
+        error={picture.error}
+        onRetry={() => picture.refetch()}
+        onUndo={lastRenderedAdjustment && (() => setAdjustment(lastRenderedAdjustment))}
+        onCancel={onCancel}
       />
     );
   }
@@ -73,26 +92,16 @@ export function AdjustStep({
       {picture.isFetching && <PicturePlaceholder />}
       {picture.isSuccess && <CornerCanvas picture={picture.data} {...editing} />}
       <Panel footer={<Button label="Done" onPress={() => onApply(adjustment)} />}>
-        {picture.isError ? (
-          <Banner
-            tone="error"
-            title="Couldn't prepare the picture"
-            message={describeImportError(picture.error)}
-          >
-            <Button label="Try again" variant="text" onPress={() => picture.refetch()} />
-          </Banner>
-        ) : (
-          <PanelTitle
-            title="Crop to your home"
-            subtitle={isShortWindow ? undefined : "Drag the corners, or move them with the arrows."}
-          />
-        )}
+        <PanelTitle
+          title="Crop to your home"
+          subtitle={isShortWindow ? undefined : "Drag the corners, or move them with the arrows."}
+        />
         <CornerControls stepRatio={0.01} {...editing} />
         <Row canWrap>
           <ActionButton
             icon="rotate-right"
             label="Turn"
-            onPress={() => setAdjustment(turnAdjustment)}
+            onPress={() => changePicture(turnAdjustment(adjustment))}
           />
           <ActionButton
             icon="perspective-less"

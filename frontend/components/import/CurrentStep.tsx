@@ -74,6 +74,7 @@ export function CurrentStep({
           draft={state.draft}
           initialAdjustment={state.adjustment}
           onApply={(adjustment) => applyAdjustment("adjust", state.draft, adjustment)}
+          onCancel={() => setState({ step: "north", draft: state.draft })}
         />
       );
     case "north": {

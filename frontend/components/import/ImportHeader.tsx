@@ -30,6 +30,8 @@ interface Props extends HeaderControls {
 export function ImportHeader({ step, failureCause, actions, onBack }: Readonly<Props>): ReactNode {
   const styles = useStyles();
   const { title, stepNumber } = STEPS[step];
+  const isAdjusting = step === "straighten" || step === "adjust";
+  const failureTitle = isAdjusting ? "Couldn't adjust the picture" : "Couldn't open this file";
   return (
     <ScreenHeader
       title={title}
@@ -44,7 +46,7 @@ export function ImportHeader({ step, failureCause, actions, onBack }: Readonly<P
       </View>
       {failureCause !== null && (
         <View style={styles.failure}>
-          <Banner tone="error" title="Couldn't open this file" message={failureCause} />
+          <Banner tone="error" title={failureTitle} message={failureCause} />
         </View>
       )}
     </ScreenHeader>
