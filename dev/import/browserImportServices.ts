@@ -40,8 +40,8 @@ async function openFile(uri: string): Promise<Blob> {
 }
 
 /** expo-image-manipulator's browser build resamples in JavaScript, which blocks for seconds. */
-async function convertPhoto(uri: string, header: PhotoHeader): Promise<FileBytes> {
-  const file = await openFile(uri);
+async function convertPhoto(bytes: FileBytes, header: PhotoHeader): Promise<FileBytes> {
+  const file = new Blob([bytes]);
   const type = canBeTransparent(header) ? "image/png" : "image/jpeg";
   const scriptUrl = URL.createObjectURL(new Blob([CONVERTER_SCRIPT], { type: "text/javascript" }));
   const worker = new Worker(scriptUrl);

@@ -56,7 +56,7 @@ export function rasterizeSample(widthPx: number): sharp.Sharp {
 
 export async function toPhotoFile(
   picture: sharp.Sharp,
-  format: "jpeg" | "png" | "tiff" = "jpeg",
+  format: "jpeg" | "png" | "webp" | "tiff" = "jpeg",
 ): Promise<TestFile> {
   const flattened = format === "jpeg" ? picture.flatten({ background: "white" }) : picture;
   const buffer = await flattened.toFormat(format).toBuffer();

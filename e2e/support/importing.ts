@@ -52,6 +52,25 @@ export async function readPlanImage(page: Page): Promise<Buffer> {
   return Buffer.from(base64, "base64");
 }
 
+/** Opens `file`, returns its plan image, and goes back to the choice of a file. */
+export async function importPlanImage(page: Page, file: TestFile): Promise<Buffer> {
+  await pickFile(page, file);
+  const image = await readPlanImage(page);
+  await tapButton(page, "Back");
+  return image;
+}
+
+/** Like `importPlanImage`, with an off-centre crop and a quarter turn. */
+export async function importCroppedImage(page: Page, file: TestFile): Promise<Buffer> {
+  await pickFile(page, file);
+  await tapButton(page, "Crop or straighten");
+  await dragOnPicture(page, { x: 0, y: 0 }, { x: 0.4, y: 0.2 });
+  for (const name of ["Turn", "Done"]) await tapButton(page, name);
+  const image = await readPlanImage(page);
+  for (const name of ["Back", "Discard"]) await tapButton(page, name);
+  return image;
+}
+
 export async function typeNorthAngle(page: Page, angleDeg: number): Promise<void> {
   await tapButton(page, /^North angle/);
   await page.getByRole("textbox", { name: "North angle" }).fill(String(angleDeg));

@@ -1,6 +1,7 @@
 import { detectSlant } from "@roomrose/core/imaging/detectSlant";
 import { frameWholeSource } from "@roomrose/core/imaging/framing";
 import { SLANT_DETECTION_SIDE_PX } from "@roomrose/core/imaging/limits";
+import { UPRIGHT_ORIENTATION } from "@roomrose/core/imaging/orientation";
 import { UNIT_QUAD } from "@roomrose/core/imaging/quad";
 import {
   analyzePicture,
@@ -31,16 +32,17 @@ const THUMBNAIL_SIDE_PX = 480;
 
 const uploads: Record<FileSlot, BlobPart[]> = { source: [], plan: [] };
 let source: Source | null = null;
+let sourceOrientation = UPRIGHT_ORIENTATION;
 let analysis: PlanAnalysis | null = null;
 let outputBase64 = "";
 
 function getSource(): Source {
-  return (source ??= new Source(new Blob(uploads.source.splice(0))));
+  return (source ??= new Source(new Blob(uploads.source.splice(0)), sourceOrientation));
 }
 
 async function getAnalysis(): Promise<PlanAnalysis> {
   if (analysis) return analysis;
-  const { canvas } = await renderPhoto(new Blob(uploads.plan), (size) => ({
+  const { canvas } = await renderPhoto(new Blob(uploads.plan), UPRIGHT_ORIENTATION, (size) => ({
     quad: UNIT_QUAD,
     size,
   }));
@@ -49,7 +51,7 @@ async function getAnalysis(): Promise<PlanAnalysis> {
 }
 
 const handlers: Handlers = {
-  async writeChunk({ slot, offset, base64 }) {
+  async writeChunk({ slot, offset, base64, orientation = UPRIGHT_ORIENTATION }) {
     if (offset === 0) uploads[slot] = [];
     uploads[slot].push(toByteArray(base64) as Uint8Array<ArrayBuffer>);
     if (slot === "plan") {
@@ -57,6 +59,7 @@ const handlers: Handlers = {
     } else {
       await source?.dispose();
       source = null;
+      sourceOrientation = orientation;
     }
     return null;
   },

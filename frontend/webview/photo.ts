@@ -1,5 +1,10 @@
 import type { Size } from "@roomrose/core/geometry/size";
 import type { Framing } from "@roomrose/core/imaging/framing";
+import {
+  getStoredFraming,
+  getUprightSize,
+  type Orientation,
+} from "@roomrose/core/imaging/orientation";
 import { isWhiteOnTransparent } from "@roomrose/core/imaging/transparency";
 import { WorkerError } from "../lib/imageWorker/workerError";
 import { drawFraming, releaseRaster, samplePixels } from "./canvas";
@@ -13,21 +18,24 @@ export interface Rendering {
 }
 
 /**
- * Decodes `file` with its EXIF orientation and colour profile, and draws the axis-aligned framing
- * that `chooseFraming` returns. The full-size bitmap is not kept, since it can take 64 MB.
+ * Decodes `file` with its own EXIF orientation and colour profile, applies `orientation`, and draws
+ * the axis-aligned framing that `chooseFraming` returns. The full-size bitmap is not kept, since it
+ * can take 64 MB.
  */
 export async function renderPhoto(
   file: Blob,
+  orientation: Orientation,
   chooseFraming: (sourceSize: Size) => Framing,
 ): Promise<Rendering> {
   const bitmap = await createImageBitmap(file).catch((error: Error) => {
     throw new WorkerError("unparseable", error.message);
   });
-  const sourceSize = { width: bitmap.width, height: bitmap.height };
+  const sourceSize = getUprightSize(bitmap, orientation);
   // White lines would vanish on the white canvas, and their difference from it is black.
   const needsInversion = isWhiteOnTransparent(samplePixels(bitmap, SAMPLE_GRID_SIZE));
   const blendMode = needsInversion ? "difference" : "source-over";
-  const canvas = drawFraming(bitmap, chooseFraming(sourceSize), blendMode);
+  const framing = getStoredFraming(chooseFraming(sourceSize), orientation);
+  const canvas = drawFraming(bitmap, framing, blendMode);
   releaseRaster(bitmap);
   return { canvas, sourceSize };
 }

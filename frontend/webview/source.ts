@@ -8,6 +8,7 @@ import {
   type Framing,
 } from "@roomrose/core/imaging/framing";
 import { MAX_PLAN_SIDE_PX } from "@roomrose/core/imaging/limits";
+import type { Orientation } from "@roomrose/core/imaging/orientation";
 import { isAxisAligned } from "@roomrose/core/imaging/quad";
 import { drawFraming, releaseRaster, warpCanvas } from "./canvas";
 import { PdfFile } from "./pdf/pdfFile";
@@ -23,7 +24,10 @@ export class Source {
   private pdf: PdfFile | null = null;
   private overview: Overview | null = null;
 
-  constructor(private readonly file: Blob) {}
+  constructor(
+    private readonly file: Blob,
+    private readonly orientation: Orientation,
+  ) {}
 
   async countPages(): Promise<number> {
     return (await this.getPdf()).pageCount;
@@ -65,7 +69,7 @@ export class Source {
     if (this.overview?.pageNumber === pageNumber) return this.overview;
     this.releaseOverview();
     const rendering = await (pageNumber === null
-      ? renderPhoto(this.file, (size) =>
+      ? renderPhoto(this.file, this.orientation, (size) =>
           getFraming({ size, isScalable: false }, NO_ADJUSTMENT, MAX_PLAN_SIDE_PX),
         )
       : this.renderWholePage(pageNumber));
@@ -89,7 +93,7 @@ export class Source {
     pageNumber: number | null,
     framing: Framing,
   ): Promise<HTMLCanvasElement> {
-    if (pageNumber === null) return (await renderPhoto(this.file, () => framing)).canvas;
-    return (await this.getPdf()).renderPage(pageNumber, framing);
+    if (pageNumber !== null) return (await this.getPdf()).renderPage(pageNumber, framing);
+    return (await renderPhoto(this.file, this.orientation, () => framing)).canvas;
   }
 }

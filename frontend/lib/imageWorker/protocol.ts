@@ -3,6 +3,7 @@ import type { Polygon } from "@roomrose/core/geometry/polygon";
 import type { Segment } from "@roomrose/core/geometry/segment";
 import type { Size } from "@roomrose/core/geometry/size";
 import type { Framing } from "@roomrose/core/imaging/framing";
+import type { Orientation } from "@roomrose/core/imaging/orientation";
 import type { Quad } from "@roomrose/core/imaging/quad";
 import type { SuggestedOpening, TracedOutline } from "@roomrose/core/tracing/types";
 import type { WorkerErrorCode } from "./workerError";
@@ -26,7 +27,10 @@ interface PageParams {
 
 /** The methods of the worker page. Parameters and results are JSON. */
 interface WorkerMethods {
-  writeChunk: { params: { slot: FileSlot; offset: number; base64: string }; result: null };
+  writeChunk: {
+    params: { slot: FileSlot; offset: number; base64: string; orientation?: Orientation };
+    result: null;
+  };
   countPages: { params: null; result: number };
   measureSource: { params: PageParams; result: Size };
   /** Returns a data URI. */

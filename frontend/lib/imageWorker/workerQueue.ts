@@ -1,3 +1,4 @@
+import type { Orientation } from "@roomrose/core/imaging/orientation";
 import { Mutex } from "async-mutex";
 import { fromByteArray } from "base64-js";
 import { createStore } from "zustand";
@@ -9,6 +10,8 @@ import { WorkerSession } from "./workerSession";
 export interface WorkerFile {
   /** Files with equal ids have equal content. */
   readonly id: string;
+  /** Applied to a photo after it is decoded. The default is upright. */
+  readonly orientation?: Orientation;
   /** Called only when the page does not hold the file, as after a restart. */
   readBytes(): Promise<FileBytes>;
 }
@@ -81,7 +84,8 @@ export class WorkerQueue {
     this.uploadedFileIds[slot] = undefined;
     for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
       const chunk = bytes.subarray(offset, offset + CHUNK_BYTES);
-      await session.request("writeChunk", { slot, offset, base64: fromByteArray(chunk) });
+      const base64 = fromByteArray(chunk);
+      await session.request("writeChunk", { slot, offset, base64, orientation: file.orientation });
       onUploadProgress?.((offset + chunk.length) / bytes.length);
     }
     this.uploadedFileIds[slot] = file.id;

@@ -1,3 +1,5 @@
+import { hasTextAt } from "./bytes";
+
 const SOLIDUS = "/".charCodeAt(0);
 
 /**
@@ -5,13 +7,6 @@ const SOLIDUS = "/".charCodeAt(0);
  * because a stream's dictionary is never compressed and names are never encrypted.
  */
 const PHOTO_STREAM_NAMES = ["/DCTDecode", "/JPXDecode", "/EmbeddedFile"];
-
-function hasTextAt(bytes: Uint8Array, offset: number, text: string): boolean {
-  for (let index = 0; index < text.length; index++) {
-    if (bytes[offset + index] !== text.charCodeAt(index)) return false;
-  }
-  return true;
-}
 
 /** True when `pdf` embeds a photo or a file, which it holds verbatim, with any GPS tag. */
 export function canPdfHoldLocation(pdf: Uint8Array): boolean {

@@ -20,5 +20,5 @@ export interface ImportServices {
    * Decodes a photo with the platform's decoder, and returns it as an upright JPEG or PNG of at
    * most `getMaxSourceSidePx(header)` a side. Rejects when the platform cannot decode it.
    */
-  convertPhoto(uri: string, header: PhotoHeader): Promise<FileBytes>;
+  convertPhoto(bytes: FileBytes, header: PhotoHeader): Promise<FileBytes>;
 }

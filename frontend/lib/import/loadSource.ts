@@ -3,10 +3,12 @@ import { createId } from "@roomrose/core/space/createId";
 import { MAX_FILE_BYTES } from "@roomrose/core/space/fileName";
 import type { WorkerFile } from "../imageWorker/workerQueue";
 import type { FileBytes } from "../storage/fileStore";
+import { extractOrientation } from "./extractOrientation";
 import { hasPdfSignature, readPhotoHeader, type PhotoHeader } from "./fileHeader";
 import { DAMAGED_FILE_CAUSE, ImportError } from "./importErrors";
 import { createTaskClient, type ImportTask } from "./importTask";
 import type { PickedFile } from "./pickFile";
+import { restoreJpegEnd } from "./restoreJpegEnd";
 
 /** A picked file that is within the limits, in a format that the worker page reads. */
 export interface PlanSource {
@@ -34,12 +36,12 @@ async function readPickedFile({ importer }: ImportTask, uri: string): Promise<Fi
   return new Uint8Array(await file.arrayBuffer());
 }
 
-/** Returns null when the worker page can take the photo as it is. */
-async function convertPhotoIfNeeded(
+/** Repairs, converts and scales down `photo` as far as the worker page needs. */
+async function preparePhoto(
   { importer }: ImportTask,
-  uri: string,
+  photo: FileBytes,
   header: PhotoHeader,
-): Promise<FileBytes | null> {
+): Promise<FileBytes> {
   const { format, width, height } = header;
   if (width * height > MAX_PHOTO_PIXELS) {
     throw new ImportError(
@@ -47,9 +49,12 @@ async function convertPhotoIfNeeded(
     );
   }
   const isWebFormat = WEB_FORMATS.includes(format);
-  if (isWebFormat && Math.max(width, height) <= getMaxSourceSidePx(header)) return null;
+  const needsConversion = !isWebFormat || Math.max(width, height) > getMaxSourceSidePx(header);
+  const convertPhoto = (bytes: FileBytes): Promise<FileBytes> =>
+    importer.convertPhoto(bytes, header);
   try {
-    return await importer.convertPhoto(uri, header);
+    const completePhoto = format === "JPEG" ? await restoreJpegEnd(photo, convertPhoto) : photo;
+    return needsConversion ? await convertPhoto(completePhoto) : completePhoto;
   } catch (cause) {
     const formatCause = `This device can't read this ${format} picture. Save it as a JPEG or PNG first.`;
     throw new ImportError(isWebFormat ? DAMAGED_FILE_CAUSE : formatCause, { cause });
@@ -60,8 +65,9 @@ export async function loadSource(task: ImportTask, { uri, name }: PickedFile): P
   const bytes = await readPickedFile(task, uri);
   const header = readPhotoHeader(bytes);
   if (header) {
-    const converted = await convertPhotoIfNeeded(task, uri, header);
-    return { file: createWorkerFile(converted ?? bytes), fileName: name, pageCount: null };
+    const { bytes: photo, orientation } = extractOrientation(bytes, header.format);
+    const file = { ...createWorkerFile(await preparePhoto(task, photo, header)), orientation };
+    return { file, fileName: name, pageCount: null };
   }
   if (!hasPdfSignature(bytes)) {
     throw new ImportError("It isn't a picture or a PDF. Export the plan as a PDF, JPEG or PNG.");

@@ -1,5 +1,6 @@
 import { getMaxSourceSidePx } from "@roomrose/core/imaging/limits";
-import { File } from "expo-file-system";
+import { createId } from "@roomrose/core/space/createId";
+import { File, Paths } from "expo-file-system";
 import { Image } from "expo-image";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import type { FileBytes } from "../storage/fileStore";
@@ -7,7 +8,7 @@ import { canBeTransparent, type PhotoHeader } from "./fileHeader";
 import type { ImportServices } from "./importServices";
 import { WebViewWorkerPage } from "./WebViewWorkerPage";
 
-async function convertPhoto(uri: string, header: PhotoHeader): Promise<FileBytes> {
+async function convertPhotoFile(uri: string, header: PhotoHeader): Promise<FileBytes> {
   const maxSidePx = getMaxSourceSidePx(header);
   // expo-image scales while it decodes. The manipulator alone would first hold the whole bitmap,
   // which is 800 MB for a 200-megapixel photo.
@@ -24,6 +25,18 @@ async function convertPhoto(uri: string, header: PhotoHeader): Promise<FileBytes
   const bytes = await file.bytes();
   file.delete();
   return bytes;
+}
+
+async function convertPhoto(bytes: FileBytes, header: PhotoHeader): Promise<FileBytes> {
+  // expo-image caches by URI, so each input gets a name of its own.
+  const file = new File(Paths.cache, `${createId()}.${header.format.toLowerCase()}`);
+  file.create();
+  try {
+    file.write(bytes);
+    return await convertPhotoFile(file.uri, header);
+  } finally {
+    file.delete();
+  }
 }
 
 export const phoneImportServices: ImportServices = {
