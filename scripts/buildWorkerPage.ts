@@ -1,6 +1,7 @@
 import { build } from "esbuild";
 import { mkdir, readdir, readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
+import { gzipSync } from "node:zlib";
 
 const FRONTEND_DIRECTORY = path.join(__dirname, "../frontend");
 const OUTPUT_PATH = path.join(FRONTEND_DIRECTORY, "assets/generated/workerPage.html");
@@ -53,19 +54,24 @@ async function inlineResources(): Promise<string[]> {
 
 /** Builds frontend/webview into one self-contained HTML asset. */
 export async function buildWorkerPage(): Promise<void> {
-  const [pageScript, parserScript, compactorScript, resourceBlocks] = await Promise.all([
-    bundleScript(path.join(FRONTEND_DIRECTORY, "webview/index.ts")),
-    bundleScript(path.join(PDFJS_DIRECTORY, "legacy/build/pdf.worker.mjs")),
-    bundleScript(path.join(FRONTEND_DIRECTORY, "webview/pdf/compactPage.worker.ts")),
-    inlineResources(),
-  ]);
+  const [pageScript, parserScript, pdfLibScript, pdfiumScript, pdfiumWasm, resourceBlocks] =
+    await Promise.all([
+      bundleScript(path.join(FRONTEND_DIRECTORY, "webview/index.ts")),
+      bundleScript(path.join(PDFJS_DIRECTORY, "legacy/build/pdf.worker.mjs")),
+      bundleScript(path.join(FRONTEND_DIRECTORY, "webview/pdf/pdfLib.worker.ts")),
+      bundleScript(path.join(FRONTEND_DIRECTORY, "webview/pdf/pdfium.worker.ts")),
+      readFile(require.resolve("@embedpdf/pdfium/pdfium.wasm")),
+      inlineResources(),
+    ]);
   const html = [
     "<!doctype html>",
     '<meta charset="utf-8">',
     `<meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">`,
     ...resourceBlocks,
     createDataBlock("pdf.worker.js", parserScript),
-    createDataBlock("compactPage.worker.js", compactorScript),
+    createDataBlock("pdfLib.worker.js", pdfLibScript),
+    createDataBlock("pdfium.worker.js", pdfiumScript),
+    createDataBlock("pdfium.wasm.gz", gzipSync(pdfiumWasm).toString("base64")),
     `<script>${pageScript}</script>`,
   ].join("\n");
   await mkdir(path.dirname(OUTPUT_PATH), { recursive: true });

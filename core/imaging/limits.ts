@@ -8,6 +8,19 @@ export const MAX_PDF_PAGES = 500;
 /** A PDF page with this much stored drawing, some 25,000 lines, is compacted before it is rendered. */
 export const MIN_DENSE_PAGE_BYTES = 400 * 1024;
 
+/** A PDF page with this many image pixels would take PDF.js over 200 MB, so PDFium renders it. */
+export const MIN_LARGE_SCAN_PIXELS = 13_000_000;
+
+/** For one image in a PDF. */
+export const MAX_SCAN_PIXELS = {
+  /** A0, or 36 by 48 inches, at 600 dots per inch. */
+  bilevel: 650_000_000,
+  /** A decoder holds all of its coefficients, at 3 to 6 bytes a pixel. */
+  progressiveJpeg: 50_000_000,
+  /** A0 at 400 dots per inch, or A1 at 600. */
+  other: 300_000_000,
+};
+
 const MAX_SOURCE_SIZE_PX: Size = { width: 4096, height: 3072 };
 
 /** The long side of a stored plan image, at most. An A4 page gets 219 dots per inch. */

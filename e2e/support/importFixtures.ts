@@ -1,3 +1,4 @@
+import { degrees, PDFDocument } from "@cantoo/pdf-lib";
 import { getMean } from "@roomrose/core/math/statistics";
 import { createPhoto, projectSheet } from "@roomrose/core/testing/photoFixtures";
 import { readFileSync } from "node:fs";
@@ -61,6 +62,24 @@ export async function toPhotoFile(
   const flattened = format === "jpeg" ? picture.flatten({ background: "white" }) : picture;
   const buffer = await flattened.toFormat(format).toBuffer();
   return { name: `IMG_0412.${format}`, mimeType: `image/${format}`, buffer };
+}
+
+/** The sample flat as a scanner saves it: a JPEG on tinted paper, on a cropped and rotated page. */
+export async function createScannedPdf(
+  widthPx: number,
+  { progressive = false } = {},
+): Promise<TestFile> {
+  const scan = rasterizeSample(widthPx)
+    .flatten({ background: "white" })
+    .linear([1, 0.95, 0.8], [0, 0, 0]);
+  const pdf = await PDFDocument.create();
+  const image = await pdf.embedJpg(await scan.jpeg({ progressive }).toBuffer());
+  const { width, height } = image.scaleToFit(2400, 2400);
+  const page = pdf.addPage([width, height]);
+  page.drawImage(image, { width, height });
+  page.setCropBox(100, 50, width - 100, height - 50);
+  page.setRotation(degrees(90));
+  return toPdfFile(Buffer.from(await pdf.save()));
 }
 
 /** The sample flat, photographed with the camera tilted by 25°. */

@@ -66,12 +66,15 @@ export function samplePixels(raster: Raster, gridSize: Size): ImageData {
   return convertToPixels(context.canvas);
 }
 
+export function drawPixels(pixels: ImageDataArray, size: Size): HTMLCanvasElement {
+  const context = createContext(size);
+  context.putImageData(new ImageData(pixels, size.width), 0, 0);
+  return context.canvas;
+}
+
 /** Applies the perspective of `framing`, and releases `canvas`. */
 export function warpCanvas(canvas: HTMLCanvasElement, framing: Framing): HTMLCanvasElement {
-  const pixels = warpPicture(convertToPixels(canvas), framing);
-  const context = createContext(framing.size);
-  context.putImageData(new ImageData(pixels, framing.size.width), 0, 0);
-  return context.canvas;
+  return drawPixels(warpPicture(convertToPixels(canvas), framing), framing.size);
 }
 
 /**

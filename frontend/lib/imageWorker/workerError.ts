@@ -3,6 +3,8 @@ export type WorkerErrorCode =
   | "encrypted"
   /** The PDF or the picture is corrupt. */
   | "unparseable"
+  /** An image in the PDF page has too many pixels. */
+  | "oversized"
   /** The page sent no message within the timeout. */
   | "timeout"
   /** The page failed to load, its process ended, or it threw an unexpected error. */

@@ -1,34 +1,20 @@
+import {
+  END_OF_IMAGE,
+  FIRST_RESTART_MARKER,
+  hasJpegMarker,
+  MARKER_PREFIX,
+} from "@roomrose/core/imaging/jpegMarkers";
 import type { FileBytes } from "../storage/fileStore";
 import { areBytesEqual, concatBytes } from "./bytes";
 
-const MARKER_PREFIX = 0xff;
-const FIRST_RESTART_MARKER = 0xd0;
-const RESTART_MARKER_COUNT = 8;
-const START_OF_IMAGE = 0xd8;
-const END_OF_IMAGE = 0xd9;
 const END_MARKER = [MARKER_PREFIX, END_OF_IMAGE];
-
+const RESTART_MARKER_COUNT = 8;
 const FILLER_RUN_BYTES = 256;
 
-/** False for a stuffed zero, a fill byte, and the markers that have no length field. */
-function isSegmentMarker(marker: number): boolean {
-  const isStandalone = marker >= FIRST_RESTART_MARKER && marker <= START_OF_IMAGE;
-  return marker > 0x01 && marker !== MARKER_PREFIX && !isStandalone;
-}
-
-/** Segments are skipped, since an EXIF thumbnail has its own end marker. Any data may follow. */
+/** Most files end with the marker and need no search, but a motion photo has its video after it. */
 function hasEndMarker(jpeg: Uint8Array): boolean {
-  // Most files end with the marker, and need no scan.
-  if (jpeg.at(-2) === MARKER_PREFIX && jpeg.at(-1) === END_OF_IMAGE) return true;
-  for (let offset = 0; offset !== -1;) {
-    const marker = jpeg[offset + 1];
-    if (marker === END_OF_IMAGE) return true;
-    const byteCount = isSegmentMarker(marker)
-      ? 2 + ((jpeg[offset + 2] << 8) | jpeg[offset + 3])
-      : 1;
-    offset = jpeg.indexOf(MARKER_PREFIX, offset + byteCount);
-  }
-  return false;
+  const endsWithMarker = jpeg.at(-2) === MARKER_PREFIX && jpeg.at(-1) === END_OF_IMAGE;
+  return endsWithMarker || hasJpegMarker(jpeg, END_OF_IMAGE);
 }
 
 /** Scan data made of `fillByte`, with each restart marker that a decoder may be waiting for. */

@@ -2,51 +2,51 @@ import type { Size } from "@roomrose/core/geometry/size";
 import type { Framing } from "@roomrose/core/imaging/framing";
 import { MIN_DENSE_PAGE_BYTES } from "@roomrose/core/imaging/limits";
 import type { PDFDocumentProxy } from "pdfjs-dist/legacy/build/pdf.mjs";
+import { WorkerError } from "../../lib/imageWorker/workerError";
 import { sendHeartbeat } from "../bridge";
 import { createScriptUrl } from "../dataBlocks";
-import type { CompactionRequest, CompactionResult } from "./compactPage";
+import type { PageKind } from "./classifyPages";
 import { measurePage, openPdf, renderPage } from "./pdfjs";
+import type { PdfLibRequest } from "./pdfLib.worker";
+import { renderLargeScan } from "./renderLargeScan";
+import { requestFromWorker, runWithWorker } from "./workers";
 
 const PARSER_URL = createScriptUrl("pdf.worker.js");
-const COMPACTOR_URL = createScriptUrl("compactPage.worker.js");
+const PDF_LIB_URL = createScriptUrl("pdfLib.worker.js");
 
 // Started with the page, so that it is ready by the time that the user has picked a file.
 const sharedParser = new Worker(PARSER_URL);
 
-/** Terminating a worker frees its memory at once, where garbage collection would take seconds. */
-async function runWithWorker<Result>(
-  scriptUrl: string,
-  run: (worker: Worker) => Promise<Result>,
-): Promise<Result> {
-  const worker = new Worker(scriptUrl);
-  try {
-    return await run(worker);
-  } finally {
-    worker.terminate();
-  }
+function requestFromPdfLib<Result>(request: PdfLibRequest): Promise<Result> {
+  return requestFromWorker(PDF_LIB_URL, request);
 }
 
-function requestCompaction(worker: Worker, request: CompactionRequest): Promise<CompactionResult> {
-  return new Promise((resolve, reject) => {
-    worker.onmessage = ({ data }: MessageEvent<CompactionResult | Error>) =>
-      data instanceof Error ? reject(data) : resolve(data);
-    worker.onerror = ({ message }) => reject(new Error(message));
-    worker.postMessage(request);
-  });
+/** Empty when pdf-lib refuses `file`, which PDF.js may still repair. */
+async function readPageKinds(file: Blob): Promise<PageKind[]> {
+  try {
+    return await requestFromPdfLib({ method: "classifyPages", file });
+  } catch (error) {
+    console.warn("Failed to classify the pages", error);
+    return [];
+  }
 }
 
 /** An open PDF. Page numbers are one-based. */
 export class PdfFile {
-  /** Null until the first compaction has reported them. */
-  private densePageNumbers: readonly number[] | null = null;
+  private canCompact = true;
 
   private constructor(
     private readonly file: Blob,
     private readonly pdf: PDFDocumentProxy,
+    private readonly pageKinds: readonly PageKind[],
   ) {}
 
   static async open(file: Blob): Promise<PdfFile> {
-    return new PdfFile(file, await openPdf(await file.arrayBuffer(), sharedParser));
+    const [pageKinds, pdf] = await Promise.all([
+      readPageKinds(file),
+      openPdf(await file.arrayBuffer(), sharedParser),
+    ]);
+    return new PdfFile(file, pdf, pageKinds);
   }
 
   get pageCount(): number {
@@ -59,13 +59,18 @@ export class PdfFile {
 
   /** `framing.quad` must be axis-aligned. */
   async renderPage(pageNumber: number, framing: Framing): Promise<HTMLCanvasElement> {
+    const kind = this.getPageKind(pageNumber);
+    if (kind === "oversizedScan") {
+      throw new WorkerError("oversized", `an image on page ${pageNumber} exceeds MAX_SCAN_PIXELS`);
+    }
+    if (kind === "largeScan") return renderLargeScan(this.file, pageNumber, framing);
     if (this.file.size >= MIN_DENSE_PAGE_BYTES) {
       try {
         return await this.renderWithOwnParser(pageNumber, framing);
       } catch (error) {
         // PDF.js repairs files that pdf-lib refuses.
         console.warn(`Rendering page ${pageNumber} without compaction`, error);
-        this.densePageNumbers = [];
+        this.canCompact = false;
       }
     }
     return renderPage(this.pdf, pageNumber, framing);
@@ -73,18 +78,22 @@ export class PdfFile {
 
   /** Like `renderPage`, but without the cost of opening a large file again for each plain page. */
   renderThumbnail(pageNumber: number, framing: Framing): Promise<HTMLCanvasElement> {
-    if (this.canBeDense(pageNumber)) return this.renderPage(pageNumber, framing);
-    return renderPage(this.pdf, pageNumber, framing);
+    if (this.getPageKind(pageNumber) === "plain") return renderPage(this.pdf, pageNumber, framing);
+    return this.renderPage(pageNumber, framing);
   }
 
   dispose(): Promise<void> {
     return this.pdf.destroy();
   }
 
+  private getPageKind(pageNumber: number): PageKind {
+    return this.pageKinds[pageNumber - 1] ?? "plain";
+  }
+
   /** Decoding a page of a large file can leave hundreds of megabytes of garbage in the parser. */
   private renderWithOwnParser(pageNumber: number, framing: Framing): Promise<HTMLCanvasElement> {
     return runWithWorker(PARSER_URL, async (parser) => {
-      const data = (await this.compactIfDense(pageNumber)) ?? (await this.file.arrayBuffer());
+      const data = await this.readRenderableData(pageNumber);
       sendHeartbeat();
       const pdf = await openPdf(data, parser);
       if (pdf.numPages !== this.pageCount) {
@@ -94,16 +103,12 @@ export class PdfFile {
     });
   }
 
-  private canBeDense(pageNumber: number): boolean {
-    return this.densePageNumbers?.includes(pageNumber) ?? true;
-  }
-
-  private async compactIfDense(pageNumber: number): Promise<Uint8Array | null> {
-    if (!this.canBeDense(pageNumber)) return null;
-    const { densePageNumbers, bytes } = await runWithWorker(COMPACTOR_URL, (worker) =>
-      requestCompaction(worker, { file: this.file, pageNumber }),
-    );
-    this.densePageNumbers = densePageNumbers;
-    return bytes;
+  /** The whole file, with the page compacted when it is dense. */
+  private readRenderableData(pageNumber: number): Promise<ArrayBuffer | Uint8Array> {
+    const { file } = this;
+    const needsCompaction = this.canCompact && this.getPageKind(pageNumber) === "dense";
+    return needsCompaction
+      ? requestFromPdfLib({ method: "compactPage", file, pageNumber })
+      : file.arrayBuffer();
   }
 }

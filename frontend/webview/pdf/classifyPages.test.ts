@@ -1,0 +1,71 @@
+import { PDFDocument, PDFName, type PDFContext, type PDFRef } from "@cantoo/pdf-lib";
+import { MIN_DENSE_PAGE_BYTES } from "@roomrose/core/imaging/limits";
+import sharp from "sharp";
+import { classifyPages } from "./classifyPages";
+
+/** The image's data need not match its size, since none is decoded. */
+function addImage(context: PDFContext, megapixels: number, entries = {}, data = new Uint8Array()) {
+  const size = { Width: 1000 * megapixels, Height: 1000 };
+  return context.register(context.stream(data, { Subtype: "Image", ...size, ...entries }));
+}
+
+async function classifyPageWith(addObjects: (context: PDFContext) => PDFRef[]) {
+  const pdf = await PDFDocument.create();
+  const { node } = pdf.addPage();
+  addObjects(pdf.context).forEach((ref, index) => node.setXObject(PDFName.of(`X${index}`), ref));
+  return (await classifyPages(await pdf.save()))[0];
+}
+
+test("a page with much drawing is dense, and its neighbour is not", async () => {
+  const pdf = await PDFDocument.create();
+  const content = pdf.context.stream(new Uint8Array(MIN_DENSE_PAGE_BYTES));
+  pdf.addPage();
+  pdf.addPage().node.set(PDFName.Contents, pdf.context.register(content));
+  expect(await classifyPages(await pdf.save())).toEqual(["plain", "dense"]);
+});
+
+test.each([
+  [12, { BitsPerComponent: 8 }, "plain"],
+  [13, { BitsPerComponent: 8 }, "largeScan"],
+  [300, { BitsPerComponent: 8 }, "largeScan"],
+  [301, { BitsPerComponent: 8 }, "oversizedScan"],
+  [650, { BitsPerComponent: 1 }, "largeScan"],
+  [650, { ImageMask: true }, "largeScan"],
+  [651, { BitsPerComponent: 1 }, "oversizedScan"],
+])("an image of %i megapixels with %j makes a page %s", async (megapixels, entries, expected) => {
+  expect(await classifyPageWith((context) => [addImage(context, megapixels, entries)])).toBe(
+    expected,
+  );
+});
+
+test.each([
+  { progressive: false, expected: "largeScan" },
+  { progressive: true, expected: "oversizedScan" },
+])(
+  "a JPEG of 51 megapixels is $expected when progressive is $progressive",
+  async ({ progressive, expected }) => {
+    const picture = sharp({ create: { width: 8, height: 8, channels: 3, background: "white" } });
+    const jpeg = new Uint8Array(await picture.jpeg({ progressive }).toBuffer());
+    expect(await classifyPageWith((context) => [addImage(context, 51, {}, jpeg)])).toBe(expected);
+  },
+);
+
+test("strips count together", async () => {
+  const kind = await classifyPageWith((context) => [addImage(context, 7), addImage(context, 7)]);
+  expect(kind).toBe("largeScan");
+});
+
+test("the large mask of a small image counts", async () => {
+  const kind = await classifyPageWith((context) => [
+    addImage(context, 1, { Mask: addImage(context, 70, { ImageMask: true }) }),
+  ]);
+  expect(kind).toBe("largeScan");
+});
+
+test("an image inside a form counts", async () => {
+  const kind = await classifyPageWith((context) => {
+    const Resources = { XObject: { Scan: addImage(context, 70) } };
+    return [context.register(context.stream("/Scan Do", { Subtype: "Form", Resources }))];
+  });
+  expect(kind).toBe("largeScan");
+});

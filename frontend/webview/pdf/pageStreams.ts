@@ -1,0 +1,38 @@
+import { PDFArray, PDFDict, PDFName, PDFRawStream, type PDFPage } from "@cantoo/pdf-lib";
+
+function isStream(object: unknown): object is PDFRawStream {
+  return object instanceof PDFRawStream;
+}
+
+function listXObjects(resources: PDFDict | undefined): PDFRawStream[] {
+  const objects = resources?.lookupMaybe(PDFName.XObject, PDFDict);
+  return (objects?.keys() ?? []).map((name) => objects?.lookup(name)).filter(isStream);
+}
+
+/** The objects of `subtype` that `page` can draw, however deeply they are nested in forms. */
+function getXObjects({ node }: PDFPage, subtype: "Form" | "Image"): PDFRawStream[] {
+  const objects = new Set(listXObjects(node.Resources()));
+  for (const { dict } of objects) {
+    const resources = dict.lookupMaybe(PDFName.Resources, PDFDict);
+    for (const nestedObject of listXObjects(resources)) objects.add(nestedObject);
+  }
+  return [...objects].filter(
+    ({ dict }) => dict.lookup(PDFName.of("Subtype")) === PDFName.of(subtype),
+  );
+}
+
+/** The content streams of `page` and of the forms that it can draw. */
+export function getContentStreams(page: PDFPage): PDFRawStream[] {
+  const contents = page.node.Contents();
+  const parts = contents instanceof PDFArray ? contents.asArray() : [contents];
+  const ownStreams = parts.map((part) => page.node.context.lookup(part)).filter(isStream);
+  return [...new Set([...ownStreams, ...getXObjects(page, "Form")])];
+}
+
+/** The images that `page` can draw, and their masks, which can be the larger of the two. */
+export function getImageStreams(page: PDFPage): PDFRawStream[] {
+  return getXObjects(page, "Image").flatMap((image) => {
+    const masks = ["Mask", "SMask"].map((key) => image.dict.lookup(PDFName.of(key)));
+    return [image, ...masks.filter(isStream)];
+  });
+}
