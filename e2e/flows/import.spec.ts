@@ -126,6 +126,29 @@ test("going back from unsaved work asks first", async ({ page }) => {
   await expect(getButton(page, "Try the sample flat")).toBeVisible();
 });
 
+test("going back from straightening returns to the crop, and keeps it", async ({ page }) => {
+  await openImport(page);
+  await pickFile(page, createPdf([TWO_ROOM_DRAWING]));
+  await tapButton(page, "Crop or straighten");
+  await dragOnPicture(page, { x: 0, y: 0 }, { x: 0.5, y: 0 });
+
+  for (const name of ["Straighten", "Back", "Done"]) await tapButton(page, name);
+
+  const { width, height } = await sharp(await readPlanImage(page)).metadata();
+  expect(width / height).toBeCloseTo(421 / 595, 1);
+});
+
+test("going back after keeping a slanted original does not ask", async ({ page }) => {
+  await openImport(page);
+  await pickFile(page, await createSlantedPhoto());
+  await tapButton(page, "Keep original");
+  await expectHeading(page, "Set north");
+
+  await tapButton(page, "Back");
+
+  await expect(getButton(page, "Try the sample flat")).toBeVisible();
+});
+
 test("a failed save is shown and keeps the work", async ({ page }) => {
   await openImport(page);
   await tapButton(page, "Try the sample flat");

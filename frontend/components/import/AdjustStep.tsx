@@ -27,6 +27,8 @@ interface Props {
   header: ReactNode;
   draft: ImportDraft;
   initialAdjustment: Adjustment;
+  isStraightening: boolean;
+  onStraighteningChange: (isStraightening: boolean) => void;
   onApply: (adjustment: Adjustment) => void;
   onCancel: () => void;
 }
@@ -35,13 +37,14 @@ export function AdjustStep({
   header,
   draft,
   initialAdjustment,
+  isStraightening,
+  onStraighteningChange,
   onApply,
   onCancel,
 }: Readonly<Props>): ReactNode {
   const [adjustment, setAdjustment] = useState(initialAdjustment);
   const [lastRenderedAdjustment, setLastRenderedAdjustment] = useState<Adjustment | null>(null);
   const [selectedIndex, setSelectedIndex] = useState(0);
-  const [isStraightening, setIsStraightening] = useState(false);
   const isShortWindow = useIsShortWindow();
   const picture = useUncroppedPicture(draft, adjustment);
 
@@ -54,7 +57,7 @@ export function AdjustStep({
     if (corners !== adjustment.corners) {
       changePicture({ ...adjustment, corners, crop: UNIT_BOUNDS });
     }
-    setIsStraightening(false);
+    onStraighteningChange(false);
   }
 
   if (isStraightening) {
@@ -106,7 +109,7 @@ export function AdjustStep({
           <ActionButton
             icon="perspective-less"
             label="Straighten"
-            onPress={() => setIsStraightening(true)}
+            onPress={() => onStraighteningChange(true)}
           />
           <ActionButton
             icon="restore"

@@ -1,4 +1,4 @@
-import type { Adjustment } from "@roomrose/core/imaging/adjustment";
+import { NO_ADJUSTMENT, type Adjustment } from "@roomrose/core/imaging/adjustment";
 import type { ReactNode } from "react";
 import { adjustDraft, setDraftLayout, type ImportDraft } from "../../lib/import/importDraft";
 import { openPage, openPickedFile, type ImportState } from "../../lib/import/importSteps";
@@ -63,16 +63,25 @@ export function CurrentStep({
           draft={state.draft}
           initialCorners={state.adjustment.corners}
           onDone={(corners) =>
-            applyAdjustment("straighten", state.draft, { ...state.adjustment, corners })
+            applyAdjustment(
+              "straighten",
+              state.draft,
+              corners ? { ...NO_ADJUSTMENT, corners } : NO_ADJUSTMENT,
+            )
           }
         />
       );
     case "adjust":
+    case "adjustCorners":
       return (
         <AdjustStep
           header={renderHeader()}
           draft={state.draft}
           initialAdjustment={state.adjustment}
+          isStraightening={state.step === "adjustCorners"}
+          onStraighteningChange={(isStraightening) =>
+            setState({ ...state, step: isStraightening ? "adjustCorners" : "adjust" })
+          }
           onApply={(adjustment) => applyAdjustment("adjust", state.draft, adjustment)}
           onCancel={() => setState({ step: "north", draft: state.draft })}
         />

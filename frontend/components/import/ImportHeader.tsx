@@ -11,6 +11,7 @@ const STEPS: Record<ImportState["step"], { title: string; stepNumber: number }> 
   page: { title: "Choose a page", stepNumber: 1 },
   straighten: { title: "Straighten", stepNumber: 1 },
   adjust: { title: "Adjust picture", stepNumber: 1 },
+  adjustCorners: { title: "Straighten", stepNumber: 1 },
   north: { title: "Set north", stepNumber: 2 },
   trace: { title: "Trace", stepNumber: 3 },
   name: { title: "Name and save", stepNumber: 4 },
@@ -30,8 +31,8 @@ interface Props extends HeaderControls {
 export function ImportHeader({ step, failureCause, actions, onBack }: Readonly<Props>): ReactNode {
   const styles = useStyles();
   const { title, stepNumber } = STEPS[step];
-  const isAdjusting = step === "straighten" || step === "adjust";
-  const failureTitle = isAdjusting ? "Couldn't adjust the picture" : "Couldn't open this file";
+  const isOpening = step === "source" || step === "page";
+  const failureTitle = isOpening ? "Couldn't open this file" : "Couldn't adjust the picture";
   return (
     <ScreenHeader
       title={title}

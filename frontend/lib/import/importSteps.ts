@@ -7,9 +7,9 @@ import type { PickedFile } from "./pickFile";
 export type ImportState =
   | { readonly step: "source" }
   | { readonly step: "page"; readonly source: PlanSource }
-  /** `adjustment` has not been applied to `draft` yet. */
+  /** `adjustment` has not been applied to `draft` yet. "adjustCorners" straightens within "adjust". */
   | {
-      readonly step: "straighten" | "adjust";
+      readonly step: "straighten" | "adjust" | "adjustCorners";
       readonly draft: ImportDraft;
       readonly adjustment: Adjustment;
     }
@@ -53,6 +53,8 @@ export function getPreviousState(state: ImportState): ImportState | null {
       const { source } = state.draft.page;
       return hasSeveralPages(source) ? { step: "page", source } : INITIAL_IMPORT_STATE;
     }
+    case "adjustCorners":
+      return { ...state, step: "adjust" };
     case "adjust":
     case "trace":
       return { step: "north", draft: state.draft };
