@@ -11,9 +11,13 @@ function isSegmentMarker(marker: number): boolean {
   return marker > 0x01 && marker !== MARKER_PREFIX && !isStandalone;
 }
 
+export function hasJpegSignature(bytes: Uint8Array): boolean {
+  return bytes[0] === MARKER_PREFIX && bytes[1] === START_OF_IMAGE;
+}
+
 /** Skips the contents of segments, since an EXIF thumbnail has markers of its own. */
 export function hasJpegMarker(jpeg: Uint8Array, expectedMarker: number): boolean {
-  if (jpeg[0] !== MARKER_PREFIX || jpeg[1] !== START_OF_IMAGE) return false;
+  if (!hasJpegSignature(jpeg)) return false;
   for (let offset = 0; offset !== -1;) {
     const marker = jpeg[offset + 1];
     if (marker === expectedMarker) return true;

@@ -50,6 +50,14 @@ for (const widthPx of WIDTHS_PX) {
   });
 }
 
+test("a JPEG that is cut within its header is refused as incomplete", async ({ page }) => {
+  const photo = await toPhotoFile(rasterizeSample(800));
+
+  await pickFile(page, { ...photo, buffer: photo.buffer.subarray(0, 50) });
+
+  await expectRefusal(page, "damaged or incomplete");
+});
+
 test("a JPEG with no end marker is stored without its GPS tag", async ({ page }) => {
   const photo = await toPhotoFile(rasterizeSample(800).withExif(GPS_TAGS));
 

@@ -1,3 +1,4 @@
+import { hasJpegSignature } from "@roomrose/core/imaging/jpegMarkers";
 import { getMaxSourceSidePx, MAX_PDF_PAGES, MAX_PHOTO_PIXELS } from "@roomrose/core/imaging/limits";
 import { createId } from "@roomrose/core/space/createId";
 import { MAX_FILE_BYTES } from "@roomrose/core/space/fileName";
@@ -69,6 +70,7 @@ export async function loadSource(task: ImportTask, { uri, name }: PickedFile): P
     const file = { ...createWorkerFile(await preparePhoto(task, photo, header)), orientation };
     return { file, fileName: name, pageCount: null };
   }
+  if (hasJpegSignature(bytes)) throw new ImportError(DAMAGED_FILE_CAUSE);
   if (!hasPdfSignature(bytes)) {
     throw new ImportError("It isn't a picture or a PDF. Export the plan as a PDF, JPEG or PNG.");
   }

@@ -35,6 +35,28 @@ describe.each([
   });
 });
 
+test("a JPEG with zeros in place of its second half is rejected", async () => {
+  const jpeg = await createJpeg();
+  jpeg.fill(0, jpeg.length / 2);
+  await expect(restoreJpegEnd(jpeg, decodeLeniently)).rejects.toThrow("truncated");
+});
+
+test("a JPEG with zeros in place of its end marker is restored", async () => {
+  const jpeg = await createJpeg();
+  const restored = await restoreJpegEnd(
+    concatBytes([jpeg.slice(0, -2), new Uint8Array(512)]),
+    decodeLeniently,
+  );
+  expect((await decodeLeniently(restored)).equals(await decodeLeniently(jpeg))).toBe(true);
+});
+
+test("a JPEG whose own scan data ends in zeros is restored", async () => {
+  const picture = sharp({ create: { width: 64, height: 64, channels: 3, background: "#808080" } });
+  const jpeg = new Uint8Array(await picture.jpeg().toBuffer());
+  expect([...jpeg.slice(-5, -2)]).toEqual([0, 0, 0]);
+  expect(await restoreJpegEnd(jpeg.slice(0, -2), decodeLeniently)).toEqual(jpeg);
+});
+
 test("a JPEG with data after its end marker is not decoded", async () => {
   const motionPhoto = concatBytes([await createJpeg(), Buffer.from("ftypmp42")]);
   const decode = jest.fn();

@@ -7,6 +7,8 @@ import {
 import type { FileBytes } from "../storage/fileStore";
 import { areBytesEqual, concatBytes } from "./bytes";
 
+type Decode = (jpeg: FileBytes) => Promise<Uint8Array>;
+
 const END_MARKER = [MARKER_PREFIX, END_OF_IMAGE];
 const RESTART_MARKER_COUNT = 8;
 const FILLER_RUN_BYTES = 256;
@@ -27,22 +29,35 @@ function createFiller(fillByte: number): FileBytes {
 }
 
 /**
- * Returns `jpeg` with an end marker, and rejects when scan data is missing too.
- *
- * Given the marker, a decoder accepts a truncated file and paints the rest grey. To tell the cases
- * apart, `decode` runs with two different fillers before the marker. It reads a filler only in
- * place of missing data, so equal results mean that the picture is complete.
+ * Given an end marker, a decoder accepts a truncated `body` and paints the rest grey. So it is decoded
+ * with two different fillers before the marker. A filler is read only in place of missing data, and
+ * equal results therefore mean that none is missing.
  */
-export async function restoreJpegEnd(
-  jpeg: FileBytes,
-  decode: (jpeg: FileBytes) => Promise<Uint8Array>,
-): Promise<FileBytes> {
-  if (hasEndMarker(jpeg)) return jpeg;
-  const body = jpeg.at(-1) === MARKER_PREFIX ? jpeg.subarray(0, -1) : jpeg;
+async function hasAllScanData(body: Uint8Array, decode: Decode): Promise<boolean> {
   const decodeWithFiller = (fillByte: number): Promise<Uint8Array> =>
     decode(concatBytes([body, createFiller(fillByte), END_MARKER]));
-  if (!areBytesEqual(await decodeWithFiller(0x00), await decodeWithFiller(0xa5))) {
-    throw new Error(`JPEG scan data is truncated at byte ${jpeg.length}`);
+  return areBytesEqual(await decodeWithFiller(0x00), await decodeWithFiller(0xa5));
+}
+
+/**
+ * An interrupted copy can leave zeros in place of its tail, and they are valid scan data. The decoder
+ * then reads some of the trailing zeros, whereas it reads all of real data and none of padding.
+ */
+async function hasZeroedTail(body: Uint8Array, decode: Decode): Promise<boolean> {
+  let zerosOffset = body.length;
+  while (body[zerosOffset - 1] === 0) zerosOffset--;
+  if (zerosOffset === body.length) return false;
+  // The first zero may be the stuffing after a data byte of 0xff.
+  const isPadding = await hasAllScanData(body.subarray(0, zerosOffset + 1), decode);
+  return !isPadding && hasAllScanData(body.subarray(0, -1), decode);
+}
+
+/** Returns `jpeg` with an end marker, and rejects when scan data is missing too. */
+export async function restoreJpegEnd(jpeg: FileBytes, decode: Decode): Promise<FileBytes> {
+  if (hasEndMarker(jpeg)) return jpeg;
+  const body = jpeg.at(-1) === MARKER_PREFIX ? jpeg.subarray(0, -1) : jpeg;
+  if (!(await hasAllScanData(body, decode)) || (await hasZeroedTail(body, decode))) {
+    throw new Error(`the scan data of a JPEG of ${jpeg.length} bytes is truncated`);
   }
   return concatBytes([body, END_MARKER]);
 }
