@@ -13,8 +13,8 @@ import { expect, test } from "../support/test";
 /** A little above the sample's aspect ratio, so that the scan has more than `pixelCount`. */
 const getWidthPx = (pixelCount: number) => Math.ceil(Math.sqrt(1.2 * pixelCount));
 
-const SMALL_WIDTH_PX = getWidthPx(MIN_LARGE_SCAN_PIXELS / 2);
-const LARGE_WIDTH_PX = getWidthPx(MIN_LARGE_SCAN_PIXELS);
+const SMALL_WIDTH_PX = getWidthPx(MIN_LARGE_SCAN_PIXELS.default / 2);
+const LARGE_WIDTH_PX = getWidthPx(MIN_LARGE_SCAN_PIXELS.default);
 
 test.beforeEach(({ page }) => openImport(page));
 

@@ -69,3 +69,20 @@ test("an image inside a form counts", async () => {
   });
   expect(kind).toBe("largeScan");
 });
+
+test.each([
+  { megapixels: 24, isEmbedded: true, expected: "largeScan" },
+  { megapixels: 24, isEmbedded: false, expected: "plain" },
+  { megapixels: 25, isEmbedded: false, expected: "largeScan" },
+])(
+  "$megapixels megapixels and a Chinese font, embedded: $isEmbedded, make a page $expected",
+  async ({ megapixels, isEmbedded, expected }) => {
+    const kind = await classifyPageWith((context) => {
+      const FontDescriptor = isEmbedded ? { FontFile2: context.register(context.stream("")) } : {};
+      const Font = { Song: { Subtype: "Type0", DescendantFonts: [{ FontDescriptor }] } };
+      const form = context.stream("", { Subtype: "Form", Resources: { Font } });
+      return [addImage(context, megapixels), context.register(form)];
+    });
+    expect(kind).toBe(expected);
+  },
+);

@@ -1,6 +1,8 @@
 import {
   ParseSpeeds,
+  PDFArray,
   PDFBool,
+  PDFDict,
   PDFDocument,
   PDFName,
   PDFNumber,
@@ -14,10 +16,12 @@ import {
   MIN_LARGE_SCAN_PIXELS,
 } from "@roomrose/core/imaging/limits";
 import { getSum } from "@roomrose/core/math/statistics";
-import { getContentStreams, getImageStreams } from "./pageStreams";
+import { getContentStreams, getFonts, getImageStreams } from "./pageObjects";
 
 /** What dominates the memory that it takes to render a page. */
 export type PageKind = "plain" | "dense" | "largeScan" | "oversizedScan";
+
+const FONT_FILE_KEYS = ["FontFile", "FontFile2", "FontFile3"];
 
 function getNumber({ dict }: PDFRawStream, key: string): number {
   const value = dict.lookup(PDFName.of(key));
@@ -35,11 +39,24 @@ function getPixelLimit(image: PDFRawStream): number {
   return isProgressive ? MAX_SCAN_PIXELS.progressiveJpeg : MAX_SCAN_PIXELS.other;
 }
 
+/** True for a composite font, as Chinese text has, whose glyphs are not in the file. */
+function isDeviceFont(font: PDFDict): boolean {
+  const descriptor = font
+    .lookupMaybe(PDFName.of("DescendantFonts"), PDFArray)
+    ?.lookupMaybe(0, PDFDict)
+    ?.lookupMaybe(PDFName.of("FontDescriptor"), PDFDict);
+  return descriptor !== undefined && !FONT_FILE_KEYS.some((key) => descriptor.has(PDFName.of(key)));
+}
+
 function classifyPage(page: PDFPage): PageKind {
   const images = getImageStreams(page);
   if (images.some((image) => countPixels(image) > getPixelLimit(image))) return "oversizedScan";
+  const needsDeviceFonts = getFonts(page).some(isDeviceFont);
+  const minPixels = needsDeviceFonts
+    ? MIN_LARGE_SCAN_PIXELS.withDeviceFonts
+    : MIN_LARGE_SCAN_PIXELS.default;
   // Some scanners store a page as many strips.
-  if (getSum(images.map(countPixels)) >= MIN_LARGE_SCAN_PIXELS) return "largeScan";
+  if (getSum(images.map(countPixels)) >= minPixels) return "largeScan";
   const byteCounts = getContentStreams(page).map((stream) => stream.getContentsSize());
   return getSum(byteCounts) >= MIN_DENSE_PAGE_BYTES ? "dense" : "plain";
 }

@@ -6,7 +6,7 @@ import {
   type PDFRawStream,
 } from "@cantoo/pdf-lib";
 import { joinStrokes } from "@roomrose/core/imaging/joinStrokes";
-import { getContentStreams } from "./pageStreams";
+import { getContentStreams } from "./pageObjects";
 
 /** pdf-lib inflates a stream without reversing its predictor. A value of 1 means none. */
 function hasPredictor({ dict }: PDFRawStream): boolean {

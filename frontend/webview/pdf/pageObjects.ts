@@ -4,9 +4,13 @@ function isStream(object: unknown): object is PDFRawStream {
   return object instanceof PDFRawStream;
 }
 
+function listResources(resources: PDFDict | undefined, category: PDFName): unknown[] {
+  const objects = resources?.lookupMaybe(category, PDFDict);
+  return objects?.keys().map((name) => objects.lookup(name)) ?? [];
+}
+
 function listXObjects(resources: PDFDict | undefined): PDFRawStream[] {
-  const objects = resources?.lookupMaybe(PDFName.XObject, PDFDict);
-  return (objects?.keys() ?? []).map((name) => objects?.lookup(name)).filter(isStream);
+  return listResources(resources, PDFName.XObject).filter(isStream);
 }
 
 /** The objects of `subtype` that `page` can draw, however deeply they are nested in forms. */
@@ -35,4 +39,14 @@ export function getImageStreams(page: PDFPage): PDFRawStream[] {
     const masks = ["Mask", "SMask"].map((key) => image.dict.lookup(PDFName.of(key)));
     return [image, ...masks.filter(isStream)];
   });
+}
+
+/** The font dictionaries of `page` and of the forms that it can draw. */
+export function getFonts(page: PDFPage): PDFDict[] {
+  const formResources = getXObjects(page, "Form").map(({ dict }) =>
+    dict.lookupMaybe(PDFName.Resources, PDFDict),
+  );
+  return [page.node.Resources(), ...formResources]
+    .flatMap((resources) => listResources(resources, PDFName.Font))
+    .filter((font) => font instanceof PDFDict);
 }
