@@ -21,8 +21,15 @@ function requestFromPdfLib<Result>(request: PdfLibRequest): Promise<Result> {
   return requestFromWorker(PDF_LIB_URL, request);
 }
 
-/** Empty when pdf-lib refuses `file`, which PDF.js may still repair. */
+/** Every image has a Height, and a stream's dictionary is never compressed. */
+async function canHaveCostlyPage(file: Blob): Promise<boolean> {
+  return file.size >= MIN_DENSE_PAGE_BYTES || (await file.text()).includes("/Height");
+}
+
+/** Empty when all pages must be plain, and when pdf-lib refuses a file that PDF.js may repair. */
 async function readPageKinds(file: Blob): Promise<PageKind[]> {
+  // Starting pdf-lib takes about 100 ms.
+  if (!(await canHaveCostlyPage(file))) return [];
   try {
     return await requestFromPdfLib({ method: "classifyPages", file });
   } catch (error) {
