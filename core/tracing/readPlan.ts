@@ -1,11 +1,12 @@
 import { findBuilding } from "./outline/findBuilding";
 import { refineBuilding, type Home } from "./outline/home";
 import { findBoldStrokes } from "./outline/thinWings";
-import { createFrame, resampleInk, scaleFrame, toPicturePoint, type Frame } from "./picture/frame";
+import { createFrame, scaleFrame, toPicturePoint, type Frame } from "./picture/frame";
 import { toGreyscale } from "./picture/greyscale";
 import { extractInk } from "./picture/ink";
 import { locateDrawing } from "./picture/locateDrawing";
 import { invertRaster, isLightOnDark } from "./picture/polarity";
+import { resampleInk } from "./picture/resampleInk";
 import { findComponents, getExtent, type Component } from "./raster/components";
 import type { Raster } from "./raster/raster";
 import type { RgbaPicture } from "./types";
@@ -31,9 +32,11 @@ function readFrame(ink: Raster, frame: Frame): FramedPlan | null {
   return building && { frame, drawing, building: refineBuilding(building, drawing.ink) };
 }
 
-/** Reads the plan again if a much smaller frame holds its outline, its long walls and `strokes`. */
-function zoomIn(ink: Raster, plan: FramedPlan, strokes: readonly Component[]): FramedPlan {
-  const { frame, building } = plan;
+/** A frame around the outline, the long walls and `strokes`, or null unless it is much smaller. */
+function findCloserFrame(
+  { frame, building }: FramedPlan,
+  strokes: readonly Component[] = [],
+): Frame | null {
   const longWalls = findComponents(building.layers.mainWalls).filter(
     (wall) => getExtent(wall) >= LONG_WALL_EXTENT,
   );
@@ -44,22 +47,28 @@ function zoomIn(ink: Raster, plan: FramedPlan, strokes: readonly Component[]): F
   const outline = building.balconyOutlines?.included ?? building.outline;
   const points = [...outline, ...corners].map((point) => toPicturePoint(frame, point));
   const closeFrame = createFrame(points, frame.angleDeg);
-  const isSmall = closeFrame.pixelSize < MIN_BUILDING_SHARE * frame.pixelSize;
-  return (isSmall ? readFrame(ink, closeFrame) : null) ?? plan;
+  return closeFrame.pixelSize < MIN_BUILDING_SHARE * frame.pixelSize ? closeFrame : null;
+}
+
+/** In a wide frame, some of a small building's walls are no more than bold strokes. */
+function findThinWalls({ building }: FramedPlan): Component[] {
+  return findComponents(findBoldStrokes(building)).filter(
+    (stroke) => getExtent(stroke) >= MIN_STROKE_EXTENT,
+  );
 }
 
 function readDarkOnLight(grey: Raster): FramedPlan | null {
   const ink = extractInk(grey);
   const wideFrame = locateDrawing(ink);
   const widePlan = wideFrame && readFrame(ink, wideFrame);
-  if (!widePlan) return null;
-  // In the wide frame, some of a small building's walls are no more than bold strokes.
-  const strokes = findComponents(findBoldStrokes(widePlan.building)).filter(
-    (stroke) => getExtent(stroke) >= MIN_STROKE_EXTENT,
-  );
-  const plan = zoomIn(ink, widePlan, strokes);
+  if (!widePlan || !findCloserFrame(widePlan)) return widePlan;
+  const zoomIn = (plan: FramedPlan, strokes?: readonly Component[]): FramedPlan => {
+    const frame = findCloserFrame(plan, strokes);
+    return (frame && readFrame(ink, frame)) ?? plan;
+  };
+  const plan = zoomIn(widePlan, findThinWalls(widePlan));
   // Beside walls that are not solid, dimension lines are bold too.
-  return plan.building.layers.style === "solid" ? plan : zoomIn(ink, plan, []);
+  return plan.building.layers.style === "solid" ? plan : zoomIn(plan);
 }
 
 /** Finds the building in a picture, or returns null when it shows none. */

@@ -1,6 +1,7 @@
 import type { Point } from "../geometry/point";
 import type { Polygon } from "../geometry/polygon";
 import { getSegmentLength, type Segment } from "../geometry/segment";
+import { memoize } from "./memoize";
 import { findOpenings } from "./openings/findOpenings";
 import { createOpeningLayers, type OpeningLayers } from "./openings/openingLayers";
 import { toFramePoint, toPicturePoint, type Frame } from "./picture/frame";
@@ -24,11 +25,6 @@ interface AnalyzedPlan extends FramedPlan {
 /** What the tracer knows of one picture. It holds rasters, so keep it where it was made. */
 export interface PlanAnalysis {
   readonly plan: AnalyzedPlan | null;
-}
-
-function memoize<Value>(compute: () => Value): () => Value {
-  let value: Value | undefined;
-  return () => (value ??= compute());
 }
 
 function toPictureSegment(frame: Frame, [start, end]: Segment): Segment {

@@ -1,6 +1,6 @@
 import type { Point } from "../../geometry/point";
-import { containsPoint, getFlagRuns, type Run } from "../raster/mask";
-import { getValueAt } from "../raster/raster";
+import { containsPoint, getFlagRuns } from "../raster/mask";
+import { getValueAt, type Run } from "../raster/raster";
 import { movePoint } from "../vectors";
 import { listDepths, type DepthRange, type SampledFace } from "./faces";
 import type { FilledWalls } from "./slits";

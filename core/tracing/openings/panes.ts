@@ -1,7 +1,13 @@
 import type { Point } from "../../geometry/point";
 import { containsPoint, intersectMasks, subtractMasks, type Mask } from "../raster/mask";
 import { erodeMask } from "../raster/morphology";
-import { findFaceRuns, listDepths, type DepthRange, type SampledFace } from "./faces";
+import {
+  CORNER_CLEARANCE_PER_THICKNESS,
+  findFaceRuns,
+  listDepths,
+  type DepthRange,
+  type SampledFace,
+} from "./faces";
 
 /** Keeps the lines of a wall's own faces from passing as panes. */
 const FACE_CLEARANCE = 3;
@@ -9,9 +15,8 @@ const PANE_DEPTH: DepthRange = { minShare: 0.3, maxShare: 0.7 };
 const CAVITY_DEPTH: DepthRange = { minShare: 0.25, maxShare: 0.45 };
 /** Hatching has no stroke and no blank this long in the direction of its wall. */
 const MIN_RUN_LENGTH = 24;
-/** A line along more of the walls, or into a corner, is a layer of their construction. */
+/** A line along more of the walls is a layer of their construction. */
 const MAX_GLAZED_SHARE = 0.5;
-const CORNER_CLEARANCE_PER_THICKNESS = 0.5;
 
 /** The lines and the blank paper between the faces of hollow walls. */
 export interface WallInteriors {

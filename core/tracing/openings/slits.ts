@@ -4,7 +4,14 @@ import { getMean, getMedian, getSum } from "../../math/statistics";
 import { containsPoint, type Mask } from "../raster/mask";
 import { getValueAt, type Raster } from "../raster/raster";
 import { getPerpendicular, movePoint } from "../vectors";
-import { findFaceRuns, listDepths, type DepthRange, type FaceRun, type SampledFace } from "./faces";
+import {
+  CORNER_CLEARANCE_PER_THICKNESS,
+  findFaceRuns,
+  listDepths,
+  type DepthRange,
+  type FaceRun,
+  type SampledFace,
+} from "./faces";
 
 const SLIT_DEPTH: DepthRange = { minShare: 0.25, maxShare: 0.55 };
 /** The shares of those depths at which the walls must be filled, and a slit blank. */
@@ -14,9 +21,8 @@ const MIN_FILL_TONE = 30;
 const MAX_TONE_SHARE = { slit: 0.45, variation: 0.4 };
 /** A slit is longer than the blanks between the strokes of hatching. */
 const MIN_SLIT_LENGTH = { perMedianBlank: 3, min: 10, max: 30 };
-/** A blank along more of the walls, or into a corner, is a cavity. */
+/** A blank along more of the walls is a cavity. */
 const MAX_SLIT_SHARE = 0.4;
-const CORNER_CLEARANCE_PER_THICKNESS = 0.5;
 
 export interface FilledWalls {
   readonly ink: Raster;

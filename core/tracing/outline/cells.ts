@@ -1,4 +1,5 @@
-import { createMask, fillRun, getRuns, isPixelSet, type Mask } from "../raster/mask";
+import { drawBlocks, getGridSize } from "../raster/blocks";
+import { createMask, fillRun, getRuns, type Mask } from "../raster/mask";
 import type { Size } from "../../geometry/size";
 
 /** The footprint is decided on square cells with this many pixels a side. */
@@ -6,18 +7,7 @@ export const CELL_SIZE = 5;
 
 /** The cells that hold any set pixel. */
 export function toCells(mask: Mask): Mask {
-  const cells = createMask({
-    width: Math.ceil(mask.width / CELL_SIZE),
-    height: Math.ceil(mask.height / CELL_SIZE),
-  });
-  for (const { y, start, end } of getRuns(mask)) {
-    fillRun(cells, {
-      y: Math.floor(y / CELL_SIZE),
-      start: Math.floor(start / CELL_SIZE),
-      end: Math.ceil(end / CELL_SIZE),
-    });
-  }
-  return cells;
+  return drawBlocks(getRuns(mask), CELL_SIZE, getGridSize(mask, CELL_SIZE));
 }
 
 export function toPixels(cells: Mask, size: Size): Mask {
@@ -25,7 +15,7 @@ export function toPixels(cells: Mask, size: Size): Mask {
   for (const run of getRuns(cells)) {
     const end = Math.min(size.width, run.end * CELL_SIZE);
     for (let y = run.y * CELL_SIZE; y < Math.min(size.height, (run.y + 1) * CELL_SIZE); y++) {
-      fillRun(mask, { y, start: run.start * CELL_SIZE, end });
+      fillRun(mask, y, run.start * CELL_SIZE, end);
     }
   }
   return mask;
@@ -35,6 +25,9 @@ export function toPixels(cells: Mask, size: Size): Mask {
 export function countWalledDirections(walls: Mask): Uint8Array {
   const { width, height } = walls;
   const counts = new Uint8Array(width * height);
+  const wallFlags = new Uint8Array(counts.length);
+  for (const { y, start, end } of getRuns(walls))
+    wallFlags.fill(1, y * width + start, y * width + end);
   const steps = [1, width - 1, width, width + 1].flatMap((step) => [step, -step]);
   for (const step of steps) {
     const isBehindWall = new Uint8Array(counts.length);
@@ -44,7 +37,7 @@ export function countWalledDirections(walls: Mask): Uint8Array {
         const x = step > 0 ? column : width - 1 - column;
         const y = step > 0 ? row : height - 1 - row;
         const cell = y * width + x;
-        isBehindWall[cell] = isPixelSet(walls, x, y) ? 1 : isBehindWall[cell - step];
+        isBehindWall[cell] = wallFlags[cell] | isBehindWall[cell - step];
         counts[cell] += isBehindWall[cell];
       }
     }

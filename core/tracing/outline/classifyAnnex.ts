@@ -8,7 +8,6 @@ import {
 } from "../raster/mask";
 import { dilateMask, getBorder, openMask } from "../raster/morphology";
 import type { Raster } from "../raster/raster";
-import { findLineBands } from "../walls/wallLayers";
 import type { Building } from "./building";
 
 /** In door widths. A deeper area is a terrace, a carport or a garden. */
@@ -42,7 +41,7 @@ export function classifyAnnex(area: Component, building: Building, ink: Raster):
   const floor = drawComponents([area], footprint);
   const getOuterBorder = (distance: number): Mask =>
     subtractMasks(getBorder(dilateMask(floor, distance)), dilateMask(footprint, 2 * distance + 1));
-  const bands = findLineBands(layers);
+  const bands = layers.getLineBands();
   const bandShare = getOverlapShare(getOuterBorder(0), dilateMask(bands, 1));
   const overshoots = findComponents(
     intersectMasks(getOuterBorder(DIMENSION.overshoot), layers.lines),

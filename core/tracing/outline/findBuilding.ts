@@ -1,6 +1,6 @@
 import { getPolygonArea } from "../../geometry/polygon";
 import { findMinimum } from "../../math/scalar";
-import { estimateWallTone, type Drawing } from "../walls/strokes";
+import type { Drawing } from "../walls/strokes";
 import {
   findBrokenHollowWalls,
   findHollowWalls,
@@ -21,8 +21,8 @@ const HOLLOW_WALL = { maxFaceThickness: 13, minThicknessRatio: 1.6 };
 /** Each later reading fills in more, which alone raises its score. */
 const RANK_PENALTY = 0.12;
 
-function isBlack({ tone }: WallLayers, { ink }: Drawing): boolean {
-  return tone >= MIN_SOLID_TONE_SHARE * estimateWallTone(ink, 2);
+function isBlack({ tone }: WallLayers, { getFaceTone }: Drawing): boolean {
+  return tone >= MIN_SOLID_TONE_SHARE * getFaceTone();
 }
 
 /** Solid walls also pass as hollow ones, with their windows and the furniture filled in. */

@@ -1,12 +1,14 @@
 import { fillHoles, keepLargestComponent, keepLongComponents } from "../raster/components";
-import { intersectMasks, isPixelSet, subtractMasks, uniteMasks, type Mask } from "../raster/mask";
-import { closeMask, dilateMask, erodeMask, getBorder, openMask } from "../raster/morphology";
 import {
-  findLineBands,
-  LONG_WALL_EXTENT,
-  MIN_WALL_EXTENT,
-  type WallLayers,
-} from "../walls/wallLayers";
+  countPixels,
+  intersectMasks,
+  isPixelSet,
+  subtractMasks,
+  uniteMasks,
+  type Mask,
+} from "../raster/mask";
+import { closeMask, dilateMask, erodeMask, getBorder, openMask } from "../raster/morphology";
+import { LONG_WALL_EXTENT, MIN_WALL_EXTENT, type WallLayers } from "../walls/wallLayers";
 import { CELL_SIZE, countWalledDirections, toCells, toPixels } from "./cells";
 import { findBestRegion, type CutProblem } from "./minCut";
 
@@ -64,10 +66,15 @@ function createProblem(layers: WallLayers, closedWalls: Mask, minBorderCost: num
   return { width, height, gains, borderCosts };
 }
 
-function findGlassWalls(layers: WallLayers): Mask {
-  const bands = findLineBands(layers);
+/** The bands of lines along `openBorder`, which follows only the innermost line of a glass wall. */
+function findGlassWalls(openBorder: Mask, layers: WallLayers): Mask {
+  if (countPixels(openBorder) === 0) return openBorder;
+  const bands = layers.getLineBands();
   const textures = openMask(bands, MIN_TEXTURE_WIDTH_PER_THICKNESS * layers.thickness);
-  return subtractMasks(bands, dilateMask(textures, layers.thickness));
+  return intersectMasks(
+    dilateMask(openBorder, layers.thickness),
+    subtractMasks(bands, dilateMask(textures, layers.thickness)),
+  );
 }
 
 /** Moves the region's edge from the cell grid onto the outer edge of the ink. */
@@ -80,8 +87,7 @@ function snapToInk(region: Mask, layers: WallLayers, closedWalls: Mask): Mask {
   const inks = [
     intersectMasks(layers.lines, region),
     intersectMasks(closedWalls, dilateMask(region, layers.thickness)),
-    // The cheapest border follows the inner line of a glass wall.
-    intersectMasks(findGlassWalls(layers), dilateMask(openBorder, layers.thickness)),
+    findGlassWalls(openBorder, layers),
   ];
   return closeMask(inks.reduce(uniteMasks, core), CELL_SIZE);
 }

@@ -13,7 +13,7 @@ import {
   type Mask,
 } from "../raster/mask";
 import { dilateMask, getBorder } from "../raster/morphology";
-import { cropLayers, findLineBands, type WallLayers } from "../walls/wallLayers";
+import { cropLayers, type WallLayers } from "../walls/wallLayers";
 import { findFootprint } from "./footprint";
 
 /** A smaller separate part is furniture or a label. */
@@ -47,11 +47,11 @@ export function isolateFootprint(layers: WallLayers, closedWalls: Mask, strokes:
   const storey = findLargestStorey(footprint, strokes);
   if (storey) return findFootprintIn(storey);
 
-  const supports = dilateMask(uniteMasks(closedWalls, findLineBands(layers)), CONTACT_DISTANCE);
-  const support = getOverlapShare(getBorder(footprint), supports);
-  if (support > 1 - MIN_SUPPORT_GAIN) return footprint;
   const [largest, ...others] = findParts(closedWalls, footprint);
   if (others.length === 0) return footprint;
+  const supports = dilateMask(uniteMasks(closedWalls, layers.getLineBands()), CONTACT_DISTANCE);
+  const support = getOverlapShare(getBorder(footprint), supports);
+  if (support > 1 - MIN_SUPPORT_GAIN) return footprint;
   const mainFootprint = findFootprintIn(drawBounds([largest], footprint));
   const mainSupport = getOverlapShare(getBorder(mainFootprint), supports);
   return mainSupport >= support + MIN_SUPPORT_GAIN ? mainFootprint : footprint;

@@ -102,6 +102,8 @@ export function findBestRegion(problem: CutProblem): Mask {
     activeCells = relabelAll(network, queue);
   }
   const region = createRaster(problem);
-  network.labels.forEach((label, cell) => (region.data[cell] = Number(label === UNREACHABLE)));
+  for (let cell = 0; cell < region.data.length; cell++) {
+    if (network.labels[cell] === UNREACHABLE) region.data[cell] = 1;
+  }
   return thresholdRaster(region, 1);
 }

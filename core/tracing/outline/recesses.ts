@@ -1,6 +1,7 @@
+import type { Point } from "../../geometry/point";
 import { getPolygonEdges } from "../../geometry/polygon";
 import { getSegmentMidpoint, getTotalLength } from "../../geometry/segment";
-import { sampleFace } from "../openings/faces";
+import { sampleFace, type SampledFace } from "../openings/faces";
 import { drawComponents, findComponents, type Component } from "../raster/components";
 import {
   containsPoint,
@@ -45,20 +46,19 @@ export interface Recess {
 }
 
 /** The stretches of the outline that have no wall between them and `floor`. */
-function findMouths(floor: Mask, { layers, footprint, outline }: Building): WallSpan[] {
+function findMouths(floor: Mask, faces: readonly SampledFace[], { layers }: Building): WallSpan[] {
   const { thickness, walls } = layers;
-  return getPolygonEdges(outline).flatMap((edge) => {
-    const { points, normal } = sampleFace(edge, footprint);
-    const centres = points.map((point) => movePoint(point, normal, thickness / 2));
+  return faces.flatMap(({ points, normal }) => {
+    const getCentre = (index: number): Point => movePoint(points[index], normal, thickness / 2);
     const flags = points.map(
       (point) =>
-        castRay(walls, point, normal, true, thickness) === Infinity &&
-        containsPoint(floor, movePoint(point, normal, FLOOR_DEPTH_PER_THICKNESS * thickness)),
+        containsPoint(floor, movePoint(point, normal, FLOOR_DEPTH_PER_THICKNESS * thickness)) &&
+        castRay(walls, point, normal, true, thickness) === Infinity,
     );
     return getFlagRuns(flags)
       .filter(({ start, end }) => end - start >= MIN_SPAN_LENGTH)
       .map(({ start, end }): WallSpan => ({
-        segment: [centres[start], centres[end - 1]],
+        segment: [getCentre(start), getCentre(end - 1)],
         thickness: thickness + 2 * CONTACT_DISTANCE,
       }));
   });
@@ -91,10 +91,14 @@ function hasPartitions(floor: Mask, { layers }: Building): boolean {
   return getOverlapShare(surroundings, partitions) > CARPORT.maxPartitionShare;
 }
 
-function readRecess(area: Component, building: Building): Recess | null {
+function readRecess(
+  area: Component,
+  faces: readonly SampledFace[],
+  building: Building,
+): Recess | null {
   const { layers, footprint, doorWidth } = building;
   const floor = drawComponents([area], footprint);
-  const mouths = findMouths(floor, building);
+  const mouths = findMouths(floor, faces, building);
   const minWidth = Math.max(
     MIN_MOUTH_WIDTH.perDoorWidth * doorWidth,
     MIN_MOUTH_WIDTH.perSide * Math.sqrt(area.area),
@@ -123,11 +127,12 @@ function readRecess(area: Component, building: Building): Recess | null {
 
 /** The floor areas behind outer walls that have at most a step's line across their open sides. */
 export function findRecesses(building: Building): Recess[] {
-  const { footprint, closedWalls } = building;
+  const { footprint, outline, closedWalls } = building;
   if (getInnerWallShare(building) > MAX_INNER_WALL_SHARE) return [];
+  const faces = getPolygonEdges(outline).map((edge) => sampleFace(edge, footprint));
   const maxArea = MAX_FOOTPRINT_SHARE * countPixels(footprint);
   return findComponents(openMask(subtractMasks(footprint, closedWalls), MIN_FLOOR_WIDTH))
     .filter(({ area }) => area <= maxArea)
-    .map((area) => readRecess(area, building))
+    .map((area) => readRecess(area, faces, building))
     .filter((recess) => recess !== null);
 }

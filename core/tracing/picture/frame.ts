@@ -3,8 +3,6 @@ import { getBounds, type Bounds } from "../../geometry/bounds";
 import { addPoints, scalePoint, subtractPoints, type Point } from "../../geometry/point";
 import type { Size } from "../../geometry/size";
 import { clampNumber } from "../../math/scalar";
-import { createRaster, type Raster } from "../raster/raster";
-import { shrinkRaster } from "./greyscale";
 
 /**
  * The drawing's longer side in frame pixels. Every length in the tracer is in these pixels, so it
@@ -66,32 +64,4 @@ export function scaleFrame(frame: Frame, factor: number): Frame {
     origin: scalePoint(frame.origin, factor),
     pixelSize: frame.pixelSize * factor,
   };
-}
-
-/** The part of `ink` inside `frame`, sampled bilinearly. Beyond the picture there is no ink. */
-export function resampleInk(ink: Raster, frame: Frame): Raster {
-  // Bilinear sampling skips thin lines once its step passes two pixels.
-  const factor = Math.max(1, Math.floor(frame.pixelSize + 0.2));
-  const { data, width, height } = shrinkRaster(ink, factor);
-  const { origin, pixelSize, angleDeg } = scaleFrame(frame, 1 / factor);
-  const step = rotatePoint({ x: pixelSize, y: 0 }, angleDeg);
-  const result = createRaster(frame);
-  for (let row = 0; row < frame.height; row++) {
-    let x = origin.x + 0.5 * step.x - (row + 0.5) * step.y - 0.5;
-    let y = origin.y + 0.5 * step.y + (row + 0.5) * step.x - 0.5;
-    for (let column = 0; column < frame.width; column++, x += step.x, y += step.y) {
-      if (x < 0 || y < 0 || x >= width - 1 || y >= height - 1) continue;
-      const left = x | 0;
-      const top = y | 0;
-      const index = top * width + left;
-      // Most of a plan is blank paper.
-      if ((data[index] | data[index + 1] | data[index + width] | data[index + width + 1]) === 0)
-        continue;
-      const upper = data[index] + (data[index + 1] - data[index]) * (x - left);
-      const lower =
-        data[index + width] + (data[index + width + 1] - data[index + width]) * (x - left);
-      result.data[row * frame.width + column] = upper + (lower - upper) * (y - top);
-    }
-  }
-  return result;
 }

@@ -1,7 +1,8 @@
+import { getGridSize } from "../raster/blocks";
 import { countOverlap, filterComponents, isTouchingBorder } from "../raster/components";
 import { getRuns, thresholdRaster, type Mask } from "../raster/mask";
 import { dilateMask, openMask } from "../raster/morphology";
-import { createRaster, type Raster } from "../raster/raster";
+import { createRaster, findMarkedRuns, type Raster } from "../raster/raster";
 
 /** The paper's brightness is estimated on a grid with this many blocks along the longer side. */
 const BLOCK_COUNT = 96;
@@ -12,11 +13,9 @@ const BACKDROP_TONE = { nearby: 0.7, brightest: 0.5 };
 /** Walls that reach the picture's edge differ from a backdrop in having few broad parts. */
 const BROAD_PART = { minBlockCount: 5, minPictureShare: 0.1 };
 
-function getBlockMaxima({ data, width, height }: Raster, blockSize: number): Raster {
-  const blocks = createRaster({
-    width: Math.ceil(width / blockSize),
-    height: Math.ceil(height / blockSize),
-  });
+function getBlockMaxima(grey: Raster, blockSize: number): Raster {
+  const { data, width, height } = grey;
+  const blocks = createRaster(getGridSize(grey, blockSize));
   // Paper is never a single pixel wide, so a sparse sample finds it.
   const stride = Math.ceil(blockSize / 4);
   for (let y = 0; y < height; y += stride) {
@@ -80,13 +79,13 @@ export function extractInk(grey: Raster): Raster {
   const blockSize = Math.ceil(Math.max(width, height) / BLOCK_COUNT);
   const paper = estimatePaper(getBlockMaxima(grey, blockSize));
   const ink = createRaster(grey);
-  for (let y = 0; y < height; y++) {
+  for (const { y, start, end } of findMarkedRuns(grey, 255)) {
     const rowStart = Math.floor(y / blockSize) * paper.width;
-    for (let block = 0; block < paper.width; block++) {
+    for (let block = Math.floor(start / blockSize); block * blockSize < end; block++) {
       const brightness = paper.data[rowStart + block];
       const gain = 255 / brightness;
-      const end = y * width + Math.min(width, (block + 1) * blockSize);
-      for (let index = y * width + block * blockSize; index < end; index++) {
+      const endIndex = y * width + Math.min(end, (block + 1) * blockSize);
+      for (let index = y * width + Math.max(start, block * blockSize); index < endIndex; index++) {
         if (data[index] < brightness) ink.data[index] = (brightness - data[index]) * gain;
       }
     }

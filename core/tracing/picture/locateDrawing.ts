@@ -55,17 +55,19 @@ function isOutlier(part: Component, longest: Component): boolean {
 /** The connected parts with much ink, other than a sheet's border and logos. */
 function findDrawingParts(preview: Raster): Component[] {
   const heaviest = findComponents(thresholdRaster(preview, MIN_INK.heavy))
-    .map((component) => ({ ...component, weight: getSum(getValues(component, preview)) }))
+    .map((part) => ({ part, weight: getSum(getValues(part, preview)) }))
     .sort((a, b) => b.weight - a.weight)
     .slice(0, MAX_PART_COUNT);
   const parts = heaviest.filter(
-    (part) =>
+    ({ part, weight }) =>
       !heaviest.some(
         (other) =>
-          isInsideBounds(other, part) && other.weight >= BORDER_CONTENT_SHARE * part.weight,
+          isInsideBounds(other.part, part) && other.weight >= BORDER_CONTENT_SHARE * weight,
       ),
   );
-  const heavyParts = parts.filter(({ weight }) => weight >= MIN_INK_SHARE * parts[0].weight);
+  const heavyParts = parts
+    .filter(({ weight }) => weight >= MIN_INK_SHARE * parts[0].weight)
+    .map(({ part }) => part);
   const longest = findMinimum(heavyParts, (part) => -getExtent(part));
   return longest ? heavyParts.filter((part) => !isOutlier(part, longest)) : [];
 }

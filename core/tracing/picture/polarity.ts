@@ -1,4 +1,3 @@
-import { getMedian } from "../../math/statistics";
 import type { Raster } from "../raster/raster";
 
 /** Tiles are wide enough that the background, not a wall, is the median of each. */
@@ -8,13 +7,13 @@ const MIN_CONTRAST = 50;
 /** Light marks must clearly prevail, because the edge of a sheet on a dark table counts as one. */
 const MIN_LIGHT_TO_DARK_RATIO = 3;
 
-function sampleTile({ data, width, height }: Raster, tileX: number, tileY: number): number[] {
-  const tones: number[] = [];
+function sampleTile({ data, width, height }: Raster, tileX: number, tileY: number): Uint8Array {
+  const tones = new Uint8Array(SAMPLES_PER_TILE_SIDE ** 2);
   for (let row = 0; row < SAMPLES_PER_TILE_SIDE; row++) {
     const y = Math.floor(((tileY + row / SAMPLES_PER_TILE_SIDE) * height) / TILES_PER_SIDE);
     for (let column = 0; column < SAMPLES_PER_TILE_SIDE; column++) {
       const x = Math.floor(((tileX + column / SAMPLES_PER_TILE_SIDE) * width) / TILES_PER_SIDE);
-      tones.push(data[y * width + x]);
+      tones[row * SAMPLES_PER_TILE_SIDE + column] = data[y * width + x];
     }
   }
   return tones;
@@ -26,10 +25,10 @@ export function isLightOnDark(grey: Raster): boolean {
   let darkTileCount = 0;
   for (let tileY = 0; tileY < TILES_PER_SIDE; tileY++) {
     for (let tileX = 0; tileX < TILES_PER_SIDE; tileX++) {
-      const tones = sampleTile(grey, tileX, tileY);
-      const background = getMedian(tones);
-      if (tones.some((tone) => tone > background + MIN_CONTRAST)) lightTileCount++;
-      if (tones.some((tone) => tone < background - MIN_CONTRAST)) darkTileCount++;
+      const tones = sampleTile(grey, tileX, tileY).sort();
+      const background = tones[tones.length / 2];
+      if (tones[tones.length - 1] > background + MIN_CONTRAST) lightTileCount++;
+      if (tones[0] < background - MIN_CONTRAST) darkTileCount++;
     }
   }
   return lightTileCount > MIN_LIGHT_TO_DARK_RATIO * darkTileCount;

@@ -1,6 +1,8 @@
 import { getUnitVector } from "../../geometry/angle";
 import type { Point } from "../../geometry/point";
 import { findMinimum } from "../../math/scalar";
+import { getRuns, thresholdRaster } from "../raster/mask";
+import { dilateMask } from "../raster/morphology";
 import type { Raster } from "../raster/raster";
 
 /** An edge counts once for each step of its contrast, so walls outvote hatching and tiles. */
@@ -10,10 +12,18 @@ const ROUGH_SAMPLE_COUNT = 2000;
 /** Its multiples spread evenly over [0, 1) without a period that could alias with the pixel grid. */
 const GOLDEN_RATIO = (Math.sqrt(5) - 1) / 2;
 
-function sampleEdgePoints({ data, width, height }: Raster): Point[] {
+function getFraction(value: number): number {
+  return value - Math.floor(value);
+}
+
+function listEdgeIndexes(ink: Raster): number[] {
+  const { data, width, height } = ink;
   const indexes: number[] = [];
-  for (let y = 1; y < height - 1; y++) {
-    for (let index = y * width + 1; index < (y + 1) * width - 1; index++) {
+  const nearInk = dilateMask(thresholdRaster(ink, CONTRAST_STEP / 2), 1);
+  for (const { y, start, end } of getRuns(nearInk)) {
+    if (y === 0 || y === height - 1) continue;
+    const endIndex = y * width + Math.min(end, width - 1);
+    for (let index = y * width + Math.max(start, 1); index < endIndex; index++) {
       const contrast =
         Math.abs(data[index + 1] - data[index - 1]) +
         Math.abs(data[index + width] - data[index - width]);
@@ -22,12 +32,18 @@ function sampleEdgePoints({ data, width, height }: Raster): Point[] {
       }
     }
   }
+  return indexes;
+}
+
+function sampleEdgePoints(ink: Raster): Point[] {
+  const { width } = ink;
+  const indexes = listEdgeIndexes(ink);
   return Array.from({ length: Math.min(indexes.length, MAX_SAMPLE_COUNT) }, (_, sample) => {
-    const index = indexes[Math.floor(((sample * GOLDEN_RATIO) % 1) * indexes.length)];
+    const index = indexes[Math.floor(getFraction(sample * GOLDEN_RATIO) * indexes.length)];
     // Without the sub-pixel offsets, the pixel grid itself would score as lines at 0° and 45°.
     return {
-      x: (index % width) + ((sample * Math.SQRT2) % 1),
-      y: Math.floor(index / width) + ((sample * Math.E) % 1),
+      x: (index % width) + getFraction(sample * Math.SQRT2),
+      y: Math.floor(index / width) + getFraction(sample * Math.E),
     };
   });
 }
@@ -39,8 +55,8 @@ function countAlignedPairs(points: readonly Point[], angleDeg: number, radius: n
   const rows = new Uint16Array(2 * radius);
   let pairCount = 0;
   for (const { x, y } of points) {
-    pairCount += columns[Math.floor(x * cos - y * sin + radius)]++;
-    pairCount += rows[Math.floor(x * sin + y * cos + radius)]++;
+    pairCount += columns[(x * cos - y * sin + radius) | 0]++;
+    pairCount += rows[(x * sin + y * cos + radius) | 0]++;
   }
   return pairCount;
 }

@@ -1,7 +1,6 @@
-import simplify from "simplify-js";
 import { getDistance, type Point } from "../../geometry/point";
 import { isSimplePolygon, type Polygon } from "../../geometry/polygon";
-import { traceContours } from "../raster/contours";
+import { simplifyContour, traceContours } from "../raster/contours";
 import type { Mask } from "../raster/mask";
 import { dilateMask } from "../raster/morphology";
 import { fitSide, intersectSides, projectOntoLine, type Side } from "./side";
@@ -39,7 +38,7 @@ export function fitPolygon(region: Mask, walls: Mask, tolerance: Tolerance): Pol
   const nearWalls = dilateMask(walls, CONTACT_DISTANCE);
   const contour = straightenOpenings(border, nearWalls, recessDepth);
   // From the most detailed to the simplest. The first is for when all fitted sides cross.
-  const candidates = [simplify(contour, ROUGH_TOLERANCE_PER_DETAIL * detail, true).slice(0, -1)];
+  const candidates = [simplifyContour(contour, ROUGH_TOLERANCE_PER_DETAIL * detail).slice(0, -1)];
   let sides: Side[] | null = splitContour(contour, SIDE_COST_PER_SQUARED_DETAIL * detail ** 2).map(
     fitSide,
   );

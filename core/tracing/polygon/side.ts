@@ -32,12 +32,20 @@ export function getDistanceToSide({ x, y }: Point, { origin, direction }: Line):
   return Math.abs((x - origin.x) * direction.y - (y - origin.y) * direction.x);
 }
 
+function isInlier(point: Point, line: Line): boolean {
+  return getDistanceToSide(point, line) <= INLIER_DISTANCE;
+}
+
+function countInliers(points: readonly Point[], line: Line): number {
+  let count = 0;
+  for (const point of points) if (isInlier(point, line)) count++;
+  return count;
+}
+
 /** The most points that any one of `lines` passes close to. */
 function findInliers(points: readonly Point[], lines: readonly Line[]): Point[] {
-  const candidates = lines.map((line) =>
-    points.filter((point) => getDistanceToSide(point, line) <= INLIER_DISTANCE),
-  );
-  return findMinimum(candidates, (inliers) => -inliers.length) ?? [];
+  const bestLine = findMinimum(lines, (line) => -countInliers(points, line));
+  return bestLine ? points.filter((point) => isInlier(point, bestLine)) : [];
 }
 
 function getMeanPoint(points: readonly Point[]): Point {

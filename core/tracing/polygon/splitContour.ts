@@ -1,6 +1,6 @@
-import simplify from "simplify-js";
 import type { Point } from "../../geometry/point";
 import { findMinimum } from "../../math/scalar";
+import { simplifyContour } from "../raster/contours";
 
 /** A slanted side has one more free parameter than a square one, so it costs more. */
 const SLANT_COST_FACTOR = 1.8;
@@ -18,7 +18,7 @@ interface Moments {
 }
 
 function getBreakpointMoments(path: Point[]): Moments[] {
-  const breakpoints = new Set(simplify(path, BREAKPOINT_TOLERANCE, true));
+  const breakpoints = new Set(simplifyContour(path, BREAKPOINT_TOLERANCE));
   const sums: Moments = { index: 0, x: 0, y: 0, xx: 0, xy: 0, yy: 0 };
   const moments: Moments[] = [];
   for (const point of path) {

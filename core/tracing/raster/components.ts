@@ -1,8 +1,8 @@
 import type { Point } from "../../geometry/point";
 import { findMinimum } from "../../math/scalar";
-import { createMask, fillRun, getRuns, invertMask, isPixelSet, type Mask, type Run } from "./mask";
+import { countPixelsInRun, createMask, fillRun, getRuns, invertMask, type Mask } from "./mask";
 import type { Size } from "../../geometry/size";
-import type { Raster } from "./raster";
+import type { Raster, Run } from "./raster";
 
 /** A 4-connected set of pixels. `right` and `bottom` are exclusive. */
 export interface Component {
@@ -14,7 +14,7 @@ export interface Component {
   bottom: number;
 }
 
-function findRoot(parents: number[], index: number): number {
+function findRoot(parents: Int32Array, index: number): number {
   while (parents[index] !== index) {
     parents[index] = parents[parents[index]];
     index = parents[index];
@@ -25,33 +25,37 @@ function findRoot(parents: number[], index: number): number {
 /** Union-find over runs: plans have far fewer runs than pixels. */
 export function findComponents(mask: Mask): Component[] {
   const runs = getRuns(mask);
-  const parents = runs.map((_, index) => index);
+  const parents = new Int32Array(runs.length);
   let above = 0;
-  runs.forEach(({ y, start, end }, index) => {
+  for (let index = 0; index < runs.length; index++) {
+    const { y, start, end } = runs[index];
+    parents[index] = index;
     while (runs[above].y < y - 1 || (runs[above].y < y && runs[above].end <= start)) above++;
     for (let other = above; runs[other].y < y && runs[other].start < end; other++) {
       parents[findRoot(parents, index)] = findRoot(parents, other);
     }
-  });
+  }
   return groupRuns(runs, parents);
 }
 
-function groupRuns(runs: readonly Run[], parents: number[]): Component[] {
-  const components = new Map<number, Component>();
-  runs.forEach((run, index) => {
+function groupRuns(runs: readonly Run[], parents: Int32Array): Component[] {
+  const components: Component[] = [];
+  const componentIndexes = new Int32Array(runs.length).fill(-1);
+  for (let index = 0; index < runs.length; index++) {
+    const run = runs[index];
     const root = findRoot(parents, index);
-    let component = components.get(root);
-    if (!component) {
-      component = { runs: [], area: 0, left: run.start, top: run.y, right: run.end, bottom: 0 };
-      components.set(root, component);
+    if (componentIndexes[root] === -1) {
+      componentIndexes[root] = components.length;
+      components.push({ runs: [], area: 0, left: run.start, top: run.y, right: 0, bottom: 0 });
     }
+    const component = components[componentIndexes[root]];
     component.runs.push(run);
     component.area += run.end - run.start;
     component.left = Math.min(component.left, run.start);
     component.right = Math.max(component.right, run.end);
     component.bottom = run.y + 1;
-  });
-  return [...components.values()];
+  }
+  return components;
 }
 
 export function findComponentAt(
@@ -66,7 +70,7 @@ export function findComponentAt(
 export function drawComponents(components: readonly Component[], size: Size): Mask {
   const mask = createMask(size);
   for (const { runs } of components) {
-    for (const run of runs) fillRun(mask, run);
+    for (const { y, start, end } of runs) fillRun(mask, y, start, end);
   }
   return mask;
 }
@@ -78,7 +82,7 @@ export function drawBounds(components: readonly Component[], size: Size): Mask {
   const end = Math.max(...components.map(({ right }) => right));
   const bottom = Math.max(...components.map((component) => component.bottom));
   for (let y = Math.min(...components.map(({ top }) => top)); y < bottom; y++) {
-    fillRun(mask, { y, start, end });
+    fillRun(mask, y, start, end);
   }
   return mask;
 }
@@ -101,7 +105,7 @@ export function keepLongComponents(mask: Mask, minExtent: number): Mask {
   return filterComponents(mask, (component) => getExtent(component) >= minExtent);
 }
 
-export function getValues({ runs }: Component, { data, width }: Raster): number[] {
+export function getValues({ runs }: Pick<Component, "runs">, { data, width }: Raster): number[] {
   const values: number[] = [];
   for (const { y, start, end } of runs) {
     for (let x = start; x < end; x++) values.push(data[y * width + x]);
@@ -111,11 +115,7 @@ export function getValues({ runs }: Component, { data, width }: Raster): number[
 
 /** The number of the component's pixels that are set in `mask`. */
 export function countOverlap({ runs }: Component, mask: Mask): number {
-  let count = 0;
-  for (const { y, start, end } of runs) {
-    for (let x = start; x < end; x++) if (isPixelSet(mask, x, y)) count++;
-  }
-  return count;
+  return runs.reduce((count, run) => count + countPixelsInRun(mask, run), 0);
 }
 
 export function isTouchingBorder(component: Component, { width, height }: Size): boolean {
@@ -124,6 +124,5 @@ export function isTouchingBorder(component: Component, { width, height }: Size):
 }
 
 export function fillHoles(mask: Mask): Mask {
-  const exterior = findComponents(invertMask(mask)).filter((gap) => isTouchingBorder(gap, mask));
-  return invertMask(drawComponents(exterior, mask));
+  return invertMask(filterComponents(invertMask(mask), (gap) => isTouchingBorder(gap, mask)));
 }

@@ -1,6 +1,6 @@
 import type { Point } from "../../geometry/point";
 import type { Size } from "../../geometry/size";
-import type { Raster } from "./raster";
+import { findMarkedRuns, type Raster, type Run } from "./raster";
 
 /**
  * One bit a pixel, so that set operations and morphology handle 32 pixels a step. Pixel `x` of a
@@ -11,17 +11,20 @@ export interface Mask extends Size {
   readonly wordsPerRow: number;
 }
 
-/** Pixels `start` to `end` (exclusive) of row `y`. */
-export interface Run {
-  readonly y: number;
-  readonly start: number;
-  readonly end: number;
-}
-
 export function createMask({ width, height }: Size): Mask {
   // At least one spare bit, so that every run ends inside its row.
   const wordsPerRow = (width >> 5) + 1;
-  return { words: new Int32Array(wordsPerRow * height), wordsPerRow, width, height };
+  return {
+    words: new Int32Array(wordsPerRow * height),
+    wordsPerRow,
+    width: width | 0,
+    height: height | 0,
+  };
+}
+
+/** The bits of a row's last word that are pixels. */
+export function getUsedBits({ width }: Mask): number {
+  return ~(-1 << (width & 31));
 }
 
 /** Whether the pixel that contains (x, y) is set; false outside the mask. */
@@ -34,15 +37,19 @@ export function containsPoint(mask: Mask, { x, y }: Point): boolean {
   return isPixelSet(mask, x, y);
 }
 
-export function fillRun({ words, wordsPerRow }: Mask, { y, start, end }: Run): void {
+/** The bits from `x` up to `end` of the word that holds `x`. */
+function getRunBits(x: number, end: number): number {
+  return (-1 >>> (32 - Math.min(end - x, 32))) << (x & 31);
+}
+
+export function fillRun({ words, wordsPerRow }: Mask, y: number, start: number, end: number): void {
   for (let x = start; x < end; x = (x | 31) + 1) {
-    const count = Math.min(end - x, 32);
-    words[y * wordsPerRow + (x >> 5)] |= (-1 >>> (32 - count)) << (x & 31);
+    words[y * wordsPerRow + (x >> 5)] |= getRunBits(x, end);
   }
 }
 
 export function setPixel(mask: Mask, { x, y }: Point): void {
-  fillRun(mask, { y, start: x, end: x + 1 });
+  mask.words[y * mask.wordsPerRow + (x >> 5)] |= 1 << (x & 31);
 }
 
 /** The runs of set pixels, from the top row down and from left to right. */
@@ -67,17 +74,42 @@ export function getRuns({ words, wordsPerRow, height }: Mask): Run[] {
   return runs;
 }
 
-export function countPixels(mask: Mask): number {
-  return getRuns(mask).reduce((count, { start, end }) => count + end - start, 0);
+/** The population count, by summing ever wider fields of the word in parallel. */
+function countBits(word: number): number {
+  const pairs = word - ((word >>> 1) & 0x55555555);
+  const nibbles = (pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333);
+  return Math.imul((nibbles + (nibbles >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
 }
 
+export function countPixels({ words }: Mask): number {
+  let count = 0;
+  for (let index = 0; index < words.length; index++) {
+    if (words[index] !== 0) count += countBits(words[index]);
+  }
+  return count;
+}
+
+export function countPixelsInRun({ words, wordsPerRow }: Mask, { y, start, end }: Run): number {
+  let count = 0;
+  for (let x = start; x < end; x = (x | 31) + 1) {
+    count += countBits(words[y * wordsPerRow + (x >> 5)] & getRunBits(x, end));
+  }
+  return count;
+}
+
+/** The pixels whose value is at least `minValue`, which must be above 0. */
 export function thresholdRaster(raster: Raster, minValue: number): Mask {
-  const { data, width, height } = raster;
+  const { data, width } = raster;
+  const threshold = Math.ceil(minValue);
   const mask = createMask(raster);
   const { words, wordsPerRow } = mask;
-  for (let y = 0; y < height; y++) {
-    for (let x = 0, index = y * width; x < width; x++, index++) {
-      if (data[index] >= minValue) words[y * wordsPerRow + (x >> 5)] |= 1 << (x & 31);
+  for (const { y, start, end } of findMarkedRuns(raster)) {
+    for (let first = start; first < end; first = (first | 31) + 1) {
+      const last = Math.min(end - 1, first | 31);
+      let bits = 0;
+      for (let x = first; x <= last; x++)
+        if (data[y * width + x] >= threshold) bits |= 1 << (x & 31);
+      words[y * wordsPerRow + (first >> 5)] |= bits;
     }
   }
   return mask;
@@ -85,8 +117,13 @@ export function thresholdRaster(raster: Raster, minValue: number): Mask {
 
 /** The runs of true values in `flags`. */
 export function getFlagRuns(flags: readonly boolean[]): Run[] {
-  const data = Uint8Array.from(flags, Number);
-  return getRuns(thresholdRaster({ data, width: flags.length, height: 1 }, 1));
+  const runs: Run[] = [];
+  let start = 0;
+  flags.forEach((flag, index) => {
+    if (!flag) start = index + 1;
+    else if (!flags.at(index + 1)) runs.push({ y: 0, start, end: index + 1 });
+  });
+  return runs;
 }
 
 export function copyMask(mask: Mask): Mask {
@@ -94,21 +131,27 @@ export function copyMask(mask: Mask): Mask {
   return { words: words.slice(), wordsPerRow, width, height };
 }
 
-export function uniteMasks(a: Mask, b: Mask): Mask {
-  const result = copyMask(a);
-  for (let index = 0; index < b.words.length; index++) result.words[index] |= b.words[index];
+export function uniteMasks(mask: Mask, { words }: Mask): Mask {
+  const result = copyMask(mask);
+  for (let index = 0; index < words.length; index++) {
+    if (words[index] !== 0) result.words[index] |= words[index];
+  }
   return result;
 }
 
-export function subtractMasks(a: Mask, b: Mask): Mask {
-  const result = copyMask(a);
-  for (let index = 0; index < b.words.length; index++) result.words[index] &= ~b.words[index];
+export function subtractMasks(mask: Mask, { words }: Mask): Mask {
+  const result = copyMask(mask);
+  for (let index = 0; index < words.length; index++) {
+    if (words[index] !== 0) result.words[index] &= ~words[index];
+  }
   return result;
 }
 
-export function intersectMasks(a: Mask, b: Mask): Mask {
-  const result = copyMask(a);
-  for (let index = 0; index < b.words.length; index++) result.words[index] &= b.words[index];
+export function intersectMasks({ words }: Mask, other: Mask): Mask {
+  const result = createMask(other);
+  for (let index = 0; index < words.length; index++) {
+    if (words[index] !== 0) result.words[index] = words[index] & other.words[index];
+  }
   return result;
 }
 
@@ -116,7 +159,7 @@ export function invertMask(mask: Mask): Mask {
   const result = createMask(mask);
   const { words, wordsPerRow } = result;
   for (let index = 0; index < words.length; index++) words[index] = ~mask.words[index];
-  const usedBits = ~(-1 << (mask.width & 31));
+  const usedBits = getUsedBits(mask);
   for (let last = wordsPerRow - 1; last < words.length; last += wordsPerRow)
     words[last] &= usedBits;
   return result;

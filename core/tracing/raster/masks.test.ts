@@ -11,10 +11,11 @@ import {
   isPixelSet,
   thresholdRaster,
 } from "./mask";
-import { closeMask, dilateMask, openMask } from "./morphology";
+import { closeMask, dilateMask, erodeMask, openMask } from "./morphology";
+import { createRaster, findMarkedRuns } from "./raster";
 
 /** Widths lie on and around the 32-pixel word boundaries. */
-const anyMask = fc
+const noisyMask = fc
   .record({ width: fc.constantFrom(1, 31, 32, 33, 64, 70), height: fc.integer({ min: 1, max: 6 }) })
   .chain((size) => {
     const length = size.width * size.height;
@@ -22,6 +23,21 @@ const anyMask = fc
       .tuple(fc.uint8Array({ minLength: length, maxLength: length }), fc.constantFrom(40, 128, 250))
       .map(([data, threshold]) => thresholdRaster({ ...size, data }, threshold));
   });
+
+/** Long runs give whole words of set pixels, which morphology skips. */
+const blockyMask = fc
+  .array(fc.tuple(fc.nat(5), fc.nat(5), fc.nat(140), fc.nat(140)), { maxLength: 3 })
+  .map((blocks) => {
+    const mask = createMask({ width: 140, height: 6 });
+    for (const [top, bottom, start, end] of blocks) {
+      for (let y = Math.min(top, bottom); y <= Math.max(top, bottom); y++) {
+        fillRun(mask, y, Math.min(start, end), Math.max(start, end));
+      }
+    }
+    return mask;
+  });
+
+const anyMask = fc.oneof(noisyMask, blockyMask, blockyMask.map(invertMask));
 
 function parseMask(...rows: string[]) {
   const data = Uint8Array.from(rows.join(""), (character) => Number(character === "#"));
@@ -33,7 +49,7 @@ describe("masks", () => {
     fc.assert(
       fc.property(anyMask, (mask) => {
         const copy = createMask(mask);
-        for (const run of getRuns(mask)) fillRun(copy, run);
+        for (const { y, start, end } of getRuns(mask)) fillRun(copy, y, start, end);
         expect(copy).toEqual(mask);
       }),
     );
@@ -49,6 +65,27 @@ describe("masks", () => {
   });
 });
 
+describe("findMarkedRuns", () => {
+  test("covers a marked pixel anywhere in the raster", () => {
+    fc.assert(
+      fc.property(fc.integer({ min: 1, max: 40 }), fc.nat(), (width, position) => {
+        const raster = createRaster({ width, height: 3 });
+        const index = position % raster.data.length;
+        raster.data[index] = 1;
+        return findMarkedRuns(raster).some(
+          ({ y, start, end }) => y * width + start <= index && index < y * width + end,
+        );
+      }),
+    );
+  });
+
+  test("skips blank blocks", () => {
+    const raster = createRaster({ width: 32, height: 1 });
+    raster.data.fill(255).fill(0, 10, 12);
+    expect(findMarkedRuns(raster, 255)).toEqual([{ y: 0, start: 8, end: 16 }]);
+  });
+});
+
 describe("morphology", () => {
   test("dilates to exactly the pixels within the radius of a set pixel", () => {
     fc.assert(
@@ -58,10 +95,18 @@ describe("morphology", () => {
           const start = Math.max(0, run.start - radius);
           const end = Math.min(mask.width, run.end + radius);
           for (let y = 0; y < mask.height; y++) {
-            if (Math.abs(y - run.y) <= radius) fillRun(expected, { y, start, end });
+            if (Math.abs(y - run.y) <= radius) fillRun(expected, y, start, end);
           }
         }
         expect(dilateMask(mask, radius)).toEqual(expected);
+      }),
+    );
+  });
+
+  test("erodes a mask as it dilates its inverse", () => {
+    fc.assert(
+      fc.property(anyMask, fc.oneof(fc.nat(4), fc.nat(70)), (mask, radius) => {
+        expect(erodeMask(mask, radius)).toEqual(invertMask(dilateMask(invertMask(mask), radius)));
       }),
     );
   });

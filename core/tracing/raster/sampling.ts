@@ -55,6 +55,6 @@ export function drawSegment(mask: Mask, segment: Segment, thickness: number): vo
       .map(([a, b]) => Math.round(interpolatePoints(a, b, (rowCentre - a.y) / (b.y - a.y)).x));
     const start = Math.max(0, Math.min(...crossings));
     const end = Math.min(mask.width, Math.max(...crossings));
-    if (start < end) fillRun(mask, { y, start, end });
+    if (start < end) fillRun(mask, y | 0, start | 0, end | 0);
   }
 }

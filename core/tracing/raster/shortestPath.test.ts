@@ -25,7 +25,7 @@ describe("findShortestPath", () => {
 
   test("goes around an obstacle", () => {
     const obstacle = createMask(SIZE);
-    fillRun(obstacle, { y: 1, start: 0, end: 10 });
+    fillRun(obstacle, 1, 0, 10);
     const path = findShortestPath(
       invertMask(obstacle),
       { x: 0, y: 0 },

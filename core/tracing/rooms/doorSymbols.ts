@@ -71,7 +71,7 @@ function isArcDrawn(swing: Swing, radius: number, symbols: Mask): boolean {
   const measureArc = (offset: number): number =>
     getArcCoverage(symbols, swing, radius + offset, QUARTER_ARC);
   return (
-    measureArc(0) >= ARC.minCoverage &&
+    getArcCoverage(symbols, swing, radius, QUARTER_ARC, ARC.minCoverage) > 0 &&
     getMean(ARC.flankOffsets.map(measureArc)) < ARC.maxFlankCoverage
   );
 }

@@ -1,9 +1,8 @@
-import simplify from "simplify-js";
 import { getCrossProduct, type Point } from "../../geometry/point";
 import { getPolygonEdges } from "../../geometry/polygon";
 import { getSegmentDirection, getSegmentLength, type Segment } from "../../geometry/segment";
 import { countOverlap, drawComponents, findComponents, type Component } from "../raster/components";
-import { traceContours } from "../raster/contours";
+import { simplifyContour, traceContours } from "../raster/contours";
 import { containsPoint, createMask, subtractMasks, type Mask } from "../raster/mask";
 import { erodeMask } from "../raster/morphology";
 import type { Size } from "../../geometry/size";
@@ -20,7 +19,7 @@ const CUT = { thickness: 2, overlap: 2 };
 /** The corners of walls that project into the floor. */
 function findReflexCorners(floor: Mask): Point[] {
   const [contour] = traceContours(floor);
-  const edges = getPolygonEdges(simplify(contour, CORNER_TOLERANCE, true).slice(0, -1));
+  const edges = getPolygonEdges(simplifyContour(contour, CORNER_TOLERANCE).slice(0, -1));
   const directions = edges.map(getSegmentDirection);
   return edges
     .filter(

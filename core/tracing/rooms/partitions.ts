@@ -13,6 +13,7 @@ import {
 import {
   countPixels,
   getOverlapShare,
+  getRuns,
   intersectMasks,
   subtractMasks,
   thresholdRaster,
@@ -77,12 +78,10 @@ function findEvenStrokes(weightMaps: readonly Raster[], minWeight: number): Stro
 function estimateLineWeight(weightMaps: readonly Raster[]): number {
   const histogram = new Float64Array(256);
   let total = 0;
-  for (const { data } of weightMaps) {
-    for (let index = 0; index < data.length; index++) {
-      if (data[index] === 0) continue;
-      histogram[data[index]]++;
-      total++;
-    }
+  for (const weights of weightMaps) {
+    const values = getValues({ runs: getRuns(thresholdRaster(weights, 1)) }, weights);
+    for (const value of values) histogram[value]++;
+    total += values.length;
   }
   return findHistogramLevel(histogram, HEAVIER_THAN_LINE_SHARE * total) / WEIGHT_UNIT;
 }

@@ -1,4 +1,4 @@
-import { createRaster, type Raster } from "../raster/raster";
+import { createRaster, findMarkedRuns, type Raster } from "../raster/raster";
 import type { Drawing } from "../walls/strokes";
 
 /** Weights are stored in bytes, in this many steps to a pixel. */
@@ -16,6 +16,22 @@ const MAX_SPREAD = { min: 1.5, perBlur: 1.5 };
 interface Scan {
   readonly across: number;
   readonly along: number;
+}
+
+/** The indexes at which the ink stops rising along the scan. */
+function findPeaks(ink: Raster, { across }: Scan): number[] {
+  const { data, width, height } = ink;
+  const margin = MAX_FLANK_LENGTH + 2;
+  const indexes: number[] = [];
+  for (const { y, start, end } of findMarkedRuns(ink)) {
+    if (y < margin || y >= height - margin) continue;
+    for (let index = y * width + start; index < y * width + end; index++) {
+      const tone = data[index];
+      if (tone < MIN_CONTRAST.absolute) continue;
+      if (data[index - across] < tone && data[index + across] <= tone) indexes.push(index);
+    }
+  }
+  return indexes;
 }
 
 /** The index at which the ink stops falling, going from a peak by `step`. */
@@ -45,11 +61,8 @@ function scanStrokes({ ink, blur }: Drawing, wallTone: number, scan: Scan): Rast
   const { across } = scan;
   const weights = createRaster(ink);
   const maxSpread = MAX_SPREAD.min + MAX_SPREAD.perBlur * blur;
-  const margin = (MAX_FLANK_LENGTH + 2) * ink.width;
-  for (let peakIndex = margin; peakIndex < data.length - margin; peakIndex++) {
+  for (const peakIndex of findPeaks(ink, scan)) {
     const peak = data[peakIndex];
-    if (peak < MIN_CONTRAST.absolute) continue;
-    if (data[peakIndex - across] >= peak || data[peakIndex + across] > peak) continue;
     let start = findFoot(data, peakIndex, -across);
     let end = findFoot(data, peakIndex, across);
     const contrast = peak - Math.max(data[start], data[end]);

@@ -1,3 +1,4 @@
+import { memoize } from "../memoize";
 import { PLAN_SIZE } from "../picture/frame";
 import { keepLongComponents } from "../raster/components";
 import {
@@ -8,12 +9,13 @@ import {
   uniteMasks,
   type Mask,
 } from "../raster/mask";
-import { createRaster, type Raster } from "../raster/raster";
+import { createRaster, findMarkedRuns, type Raster } from "../raster/raster";
 
 /** Outer walls are at least this long in total, even where half of them is glass. */
 const MIN_WALL_LENGTH = { forTone: 1.5 * PLAN_SIZE, forThickness: 1.2 * PLAN_SIZE };
 /** Thicker strokes are columns, chimneys and fills. */
 const MAX_WALL_THICKNESS = 48;
+const MIN_FACE_THICKNESS = 2;
 const MIN_LINE_CONTRAST = 18;
 /** Fainter lines differ from compression noise only by their length. */
 const FAINT_LINE = { minContrast: 5, minLength: 30 };
@@ -28,25 +30,36 @@ export interface Drawing {
   /** The size of the finest detail that the picture resolves; at least 1. */
   readonly blur: number;
   readonly thinLines: Mask;
+  /** The tone of the lines that are bold enough to be the faces of hollow walls. */
+  readonly getFaceTone: () => number;
 }
 
-/** Pixels that are darker than both of their neighbours at `radius`, along either axis. */
-function findThinLines(ink: Raster, radius: number): Mask {
-  const { data } = ink;
+/** How much darker each pixel is than both of its neighbours at `radius`, along either axis. */
+function measureContrasts(ink: Raster, radius: number): Raster {
+  const { data, width, height } = ink;
   const contrasts = createRaster(ink);
-  const rowOffset = radius * ink.width;
-  for (let index = rowOffset; index < data.length - rowOffset; index++) {
-    if (data[index] < FAINT_LINE.minContrast) continue;
-    const background = Math.min(
-      Math.max(data[index - radius], data[index + radius]),
-      Math.max(data[index - rowOffset], data[index + rowOffset]),
-    );
-    contrasts.data[index] = Math.max(0, data[index] - background);
+  const rowOffset = radius * width;
+  for (const { y, start, end } of findMarkedRuns(ink)) {
+    if (y < radius || y >= height - radius) continue;
+    for (let index = y * width + start; index < y * width + end; index++) {
+      const tone = data[index];
+      if (tone < FAINT_LINE.minContrast) continue;
+      const background = Math.min(
+        Math.max(data[index - radius], data[index + radius]),
+        Math.max(data[index - rowOffset], data[index + rowOffset]),
+      );
+      if (tone > background) contrasts.data[index] = tone - background;
+    }
   }
+  return contrasts;
+}
+
+function findThinLines(ink: Raster, radius: number): Mask {
+  const contrasts = measureContrasts(ink, radius);
   const faintLines = thresholdRaster(contrasts, FAINT_LINE.minContrast);
   const clearLines = thresholdRaster(contrasts, MIN_LINE_CONTRAST);
   const isGrainy =
-    countPixels(faintLines) - countPixels(clearLines) > MAX_FAINT_SHARE * data.length;
+    countPixels(faintLines) - countPixels(clearLines) > MAX_FAINT_SHARE * ink.data.length;
   return isGrainy
     ? clearLines
     : uniteMasks(clearLines, keepLongComponents(faintLines, FAINT_LINE.minLength));
@@ -54,7 +67,12 @@ function findThinLines(ink: Raster, radius: number): Mask {
 
 export function createDrawing(ink: Raster, blur: number): Drawing {
   const radius = Math.max(LINE_RADIUS.min, Math.round(LINE_RADIUS.perBlur * blur));
-  return { ink, blur, thinLines: findThinLines(ink, radius) };
+  return {
+    ink,
+    blur,
+    thinLines: findThinLines(ink, radius),
+    getFaceTone: memoize(() => estimateWallTone(ink, MIN_FACE_THICKNESS)),
+  };
 }
 
 /** The highest bin such that it and the bins above it add up to `minTotal`, or 0. */

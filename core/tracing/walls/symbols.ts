@@ -54,10 +54,11 @@ function getLineProfile(symbols: Mask, { segment, thickness }: WallSpan): number
   const points = sampleSegment(segment, 2).slice(1, -1);
   const coverages: number[] = [];
   for (let offset = -thickness / 2; offset <= thickness / 2; offset++) {
-    const hits = points.filter(({ x, y }) =>
-      isPixelSet(symbols, x + normal.x * offset, y + normal.y * offset),
-    );
-    coverages.push(hits.length / Math.max(1, points.length));
+    let hitCount = 0;
+    for (const { x, y } of points) {
+      if (isPixelSet(symbols, x + normal.x * offset, y + normal.y * offset)) hitCount++;
+    }
+    coverages.push(hitCount / Math.max(1, points.length));
   }
   return coverages;
 }
@@ -78,18 +79,24 @@ export function hasLine(symbols: Mask, span: WallSpan): boolean {
   return getLineCoverage(symbols, withSills) >= MIN_COVERAGE.symbol;
 }
 
-/** The share of `samples`, which are unit vectors along an arc, that are drawn at `radius`. */
+/**
+ * The share of `samples`, which are unit vectors along an arc, that are drawn at `radius`, or 0 if
+ * that is under `minCoverage`.
+ */
 export function getArcCoverage(
   symbols: Mask,
   { hinge, shut, open }: Swing,
   radius: number,
   samples: readonly Point[],
+  minCoverage = 0,
 ): number {
-  let hitCount = 0;
+  let hitCount = samples.length;
   for (const { x: sin, y: cos } of samples) {
     const x = hinge.x + radius * (shut.x * cos + open.x * sin);
     const y = hinge.y + radius * (shut.y * cos + open.y * sin);
-    if (isPixelSet(symbols, x, y)) hitCount++;
+    if (isPixelSet(symbols, x, y)) continue;
+    hitCount--;
+    if (hitCount < minCoverage * samples.length) return 0;
   }
   return hitCount / samples.length;
 }
@@ -102,31 +109,28 @@ function getLeafCoverage(
   thickness: number,
   samples: readonly Point[],
 ): number {
+  const { minShare, maxShare, step } = LEAF_RADIUS;
   let bestCoverage = 0;
   for (const offset of [-thickness / 2, 0, thickness / 2]) {
     const swing = { hinge: movePoint(hinge, open, offset), shut, open };
+    let coverage = 0;
+    for (let radius = minShare * width; radius <= maxShare * width; radius += step) {
+      const arcCoverage = getArcCoverage(symbols, swing, radius, samples, MIN_COVERAGE.symbol);
+      coverage = Math.max(coverage, arcCoverage);
+    }
+    if (coverage === 0) continue;
     const clutter = Math.min(
       ...CLUTTER.radiusShares.map((share) =>
         getArcCoverage(symbols, swing, share * width, samples),
       ),
     );
     const penalty = Math.max(0, clutter - CLUTTER.allowedCoverage);
-    const maxRadius = LEAF_RADIUS.maxShare * width;
-    for (
-      let radius = LEAF_RADIUS.minShare * width;
-      radius <= maxRadius;
-      radius += LEAF_RADIUS.step
-    ) {
-      bestCoverage = Math.max(
-        bestCoverage,
-        getArcCoverage(symbols, swing, radius, samples) - penalty,
-      );
-    }
+    bestCoverage = Math.max(bestCoverage, coverage - penalty);
   }
   return bestCoverage;
 }
 
-/** How much of the arcs of a door with `leaves` is drawn at the span, from 0 to 1. */
+/** How much of the arcs of a door with `leaves` is drawn at the span: up to 1, or 0 if little. */
 export function getSwingCoverage(
   symbols: Mask,
   { segment, thickness }: WallSpan,

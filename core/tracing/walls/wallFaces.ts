@@ -1,9 +1,8 @@
-import simplify from "simplify-js";
 import { getPolygonEdges } from "../../geometry/polygon";
 import type { Segment } from "../../geometry/segment";
 import { fitSide, getSideSegment } from "../polygon/side";
 import { splitContour } from "../polygon/splitContour";
-import { traceContours } from "../raster/contours";
+import { simplifyContour, traceContours } from "../raster/contours";
 import type { Mask } from "../raster/mask";
 
 /** Above the staircase error of a digitised line, and below the width of the thinnest wall. */
@@ -14,7 +13,7 @@ const FACE_COST = 50;
 /** The edges of every wall, down to its smallest stub. With +y down, the wall is on the right. */
 export function findRoughFaces(walls: Mask): Segment[] {
   return traceContours(walls).flatMap((contour) =>
-    getPolygonEdges(simplify(contour, ROUGH_TOLERANCE, true)),
+    getPolygonEdges(simplifyContour(contour, ROUGH_TOLERANCE)),
   );
 }
 

@@ -1,4 +1,5 @@
 import { getMean } from "../../math/statistics";
+import { memoize } from "../memoize";
 import {
   countOverlap,
   filterComponents,
@@ -53,6 +54,8 @@ export interface WallLayers {
   readonly strokes: Mask;
   /** `strokes` and all thin lines, however faint. */
   readonly lines: Mask;
+  /** Where lines lie closer together than a wall is thick, as they do in glazing and hatching. */
+  readonly getLineBands: () => Mask;
 }
 
 interface HollowWallSize {
@@ -61,7 +64,7 @@ interface HollowWallSize {
 }
 
 /** The marker at an entrance stands free. Unlike a column it tapers, and unlike a corner it is full. */
-function isArrow(part: Component, thickness: number, longLines: Mask): boolean {
+function isArrow(part: Component, thickness: number, getLongLines: () => Mask): boolean {
   const [width, height] = [part.right - part.left, part.bottom - part.top];
   const centre = { x: part.left + width / 2, y: part.top + height / 2 };
   const wallCornerArea = thickness * (width + height - thickness);
@@ -70,7 +73,7 @@ function isArrow(part: Component, thickness: number, longLines: Mask): boolean {
     part.area > wallCornerArea &&
     findComponentAt([part], centre) !== undefined &&
     part.area <= ARROW.maxFillShare * width * height &&
-    countOverlap(part, longLines) === 0
+    countOverlap(part, getLongLines()) === 0
   );
 }
 
@@ -83,12 +86,12 @@ function separateWalls(
   const thick = openMask(strokes, Math.max(minThickness, MAIN_WALL_THICKNESS_SHARE * thickness));
   const minPierArea = PIER.minAreaPerSquaredThickness * thickness ** 2;
   const lines = uniteMasks(drawing.thinLines, strokes);
-  const longLines = keepLongComponents(lines, LONG_WALL_EXTENT);
+  const getLongLines = memoize(() => keepLongComponents(lines, LONG_WALL_EXTENT));
   const walls = filterComponents(openMask(strokes, minThickness), (part) => {
     if (getExtent(part) >= LONG_WALL_EXTENT) return true;
     if (style === "solid" && getMean(getValues(part, drawing.ink)) < MIN_TONE_SHARE * tone)
       return false;
-    if (isArrow(part, thickness, longLines)) return false;
+    if (isArrow(part, thickness, getLongLines)) return false;
     if (getExtent(part) >= MIN_WALL_EXTENT) return true;
     return (
       thickness > MIN_WALL_THICKNESS &&
@@ -96,7 +99,8 @@ function separateWalls(
     );
   });
   const mainWalls = intersectMasks(thick, walls);
-  return { style, tone, thickness, walls, mainWalls, strokes, lines };
+  const getLineBands = memoize(() => openMask(closeMask(lines, thickness), MIN_WALL_THICKNESS + 1));
+  return { style, tone, thickness, walls, mainWalls, strokes, lines, getLineBands };
 }
 
 function rejectThinWalls(layers: WallLayers): WallLayers | null {
@@ -115,7 +119,7 @@ export function findSolidWalls(
 
 /** Fills the narrow cavities that lines enclose, which turns hollow and hatched walls solid. */
 export function findHollowWalls(drawing: Drawing, size: HollowWallSize): WallLayers | null {
-  const tone = estimateWallTone(drawing.ink, 2);
+  const tone = drawing.getFaceTone();
   if (tone < MIN_TONE.line) return null;
   // A high threshold drops the lighter lines of windows, but blur dims the walls' lines too.
   const share = Math.max(
@@ -141,7 +145,7 @@ export function findHollowWalls(drawing: Drawing, size: HollowWallSize): WallLay
 
 /** Fills every narrow space between long lines, so a break in a face does not empty its wall. */
 export function findBrokenHollowWalls(drawing: Drawing): WallLayers | null {
-  const tone = estimateWallTone(drawing.ink, 2);
+  const tone = drawing.getFaceTone();
   if (tone < MIN_TONE.line) return null;
   const faces = keepLongComponents(
     thresholdRaster(drawing.ink, STROKE_THRESHOLD.blurredHollow * tone),
@@ -168,9 +172,4 @@ export function cropLayers(layers: WallLayers, region: Mask): WallLayers {
     walls: intersectMasks(layers.walls, region),
     mainWalls: intersectMasks(layers.mainWalls, region),
   };
-}
-
-/** Where lines lie closer together than a wall is thick, as they do in glazing and hatching. */
-export function findLineBands({ lines, thickness }: WallLayers): Mask {
-  return openMask(closeMask(lines, thickness), MIN_WALL_THICKNESS + 1);
 }
