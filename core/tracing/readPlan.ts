@@ -1,24 +1,21 @@
 import { findBuilding } from "./outline/findBuilding";
-import { refineBuilding, type Home } from "./outline/home";
-import { findBoldStrokes } from "./outline/thinWings";
-import { createFrame, scaleFrame, toPicturePoint, type Frame } from "./picture/frame";
+import { findCloserFrame, findThinWalls, isCutOff } from "./outline/framing";
+import type { Home } from "./outline/home";
+import { scaleFrame, type Frame } from "./picture/frame";
 import { toGreyscale } from "./picture/greyscale";
 import { extractInk } from "./picture/ink";
 import { locateDrawing } from "./picture/locateDrawing";
 import { invertRaster, isLightOnDark } from "./picture/polarity";
 import { resampleInk } from "./picture/resampleInk";
-import { findComponents, getExtent, type Component } from "./raster/components";
+import type { Component } from "./raster/components";
 import type { Raster } from "./raster/raster";
 import type { RgbaPicture } from "./types";
 import { createDrawing, type Drawing } from "./walls/strokes";
-import { LONG_WALL_EXTENT } from "./walls/wallLayers";
 
 /** Larger pictures are averaged down first; a plan on half of one still fills its frame. */
 const MAX_PICTURE_SIDE = 2100;
-/** A building that spans less of its frame is traced again in a frame of its own. */
-const MIN_BUILDING_SHARE = 0.75;
-/** Shorter strokes are letters. */
-const MIN_STROKE_EXTENT = 20;
+/** A frame's margins hold all of a drawing that is less than this much longer than its heavy parts. */
+const MIN_WHOLE_FRAME_RATIO = 1.2;
 
 export interface FramedPlan {
   readonly frame: Frame;
@@ -29,46 +26,31 @@ export interface FramedPlan {
 function readFrame(ink: Raster, frame: Frame): FramedPlan | null {
   const drawing = createDrawing(resampleInk(ink, frame), Math.max(1, 1 / frame.pixelSize));
   const building = findBuilding(drawing);
-  return building && { frame, drawing, building: refineBuilding(building, drawing.ink) };
+  return building && { frame, drawing, building };
 }
 
-/** A frame around the outline, the long walls and `strokes`, or null unless it is much smaller. */
-function findCloserFrame(
-  { frame, building }: FramedPlan,
-  strokes: readonly Component[] = [],
-): Frame | null {
-  const longWalls = findComponents(building.layers.mainWalls).filter(
-    (wall) => getExtent(wall) >= LONG_WALL_EXTENT,
-  );
-  const corners = [...longWalls, ...strokes].flatMap(({ left, top, right, bottom }) => [
-    { x: left, y: top },
-    { x: right, y: bottom },
-  ]);
-  const outline = building.balconyOutlines?.included ?? building.outline;
-  const points = [...outline, ...corners].map((point) => toPicturePoint(frame, point));
-  const closeFrame = createFrame(points, frame.angleDeg);
-  return closeFrame.pixelSize < MIN_BUILDING_SHARE * frame.pixelSize ? closeFrame : null;
+/** A wing that is drawn in faint lines can reach beyond the frame of the heavy parts. */
+function readWideFrame(ink: Raster): FramedPlan | null {
+  const frames = locateDrawing(ink);
+  const plan = frames && readFrame(ink, frames.heavy);
+  if (!plan || plan.building.isConfident) return plan;
+  const isLarger = frames.whole.pixelSize >= MIN_WHOLE_FRAME_RATIO * frames.heavy.pixelSize;
+  const wholePlan = isLarger && isCutOff(plan.building) ? readFrame(ink, frames.whole) : null;
+  return wholePlan?.building.isConfident ? wholePlan : plan;
 }
 
-/** In a wide frame, some of a small building's walls are no more than bold strokes. */
-function findThinWalls({ building }: FramedPlan): Component[] {
-  return findComponents(findBoldStrokes(building)).filter(
-    (stroke) => getExtent(stroke) >= MIN_STROKE_EXTENT,
-  );
+function zoomIn(ink: Raster, plan: FramedPlan, strokes?: readonly Component[]): FramedPlan {
+  const frame = findCloserFrame(plan.frame, plan.building, strokes);
+  return (frame && readFrame(ink, frame)) ?? plan;
 }
 
 function readDarkOnLight(grey: Raster): FramedPlan | null {
   const ink = extractInk(grey);
-  const wideFrame = locateDrawing(ink);
-  const widePlan = wideFrame && readFrame(ink, wideFrame);
-  if (!widePlan || !findCloserFrame(widePlan)) return widePlan;
-  const zoomIn = (plan: FramedPlan, strokes?: readonly Component[]): FramedPlan => {
-    const frame = findCloserFrame(plan, strokes);
-    return (frame && readFrame(ink, frame)) ?? plan;
-  };
-  const plan = zoomIn(widePlan, findThinWalls(widePlan));
+  const widePlan = readWideFrame(ink);
+  if (!widePlan || !findCloserFrame(widePlan.frame, widePlan.building)) return widePlan;
+  const plan = zoomIn(ink, widePlan, findThinWalls(widePlan.building));
   // Beside walls that are not solid, dimension lines are bold too.
-  return plan.building.layers.style === "solid" ? plan : zoomIn(plan);
+  return plan.building.layers.style === "solid" ? plan : zoomIn(ink, plan);
 }
 
 /** Finds the building in a picture, or returns null when it shows none. */

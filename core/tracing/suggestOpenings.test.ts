@@ -1,20 +1,29 @@
-import { getDistance, scalePoint, type Point } from "../geometry/point";
+import { getDistance } from "../geometry/point";
 import { getPolygonEdges } from "../geometry/polygon";
-import type { Segment } from "../geometry/segment";
+import { getSegmentMidpoint, type Segment } from "../geometry/segment";
 import { sampleSegment } from "./raster/sampling";
-import { drawPicture, type Stroke } from "./testing/drawPicture";
-import { analyzeStrokes, createFlat, createFlatWalls, FLAT, WALL_THICKNESS } from "./testing/flat";
+import type { Stroke } from "./testing/drawPicture";
+import {
+  analyzeEnlargedStrokes,
+  analyzeStrokes,
+  createFlat,
+  createFlatWalls,
+  enlargePoint,
+  FLAT,
+  WALL_THICKNESS,
+} from "./testing/flat";
 import {
   createDoor,
   createDoubleLeaves,
   createGap,
+  createLine,
+  createWalls,
   createWindow,
   fillWalls,
   parsePoints,
   parseSegment,
-  transformStrokes,
 } from "./testing/planStrokes";
-import { analyzePicture, suggestOpenings } from "./tracer";
+import { suggestOpenings } from "./tracer";
 import type { SuggestedOpening } from "./types";
 
 const WINDOW_JAMBS = ["400,170 400,182", "520,170 520,182"].map((line) => ({
@@ -46,14 +55,8 @@ function createNorthPane([start, end]: Segment, width: number): Stroke {
   };
 }
 
-function enlargePoint(point: Point) {
-  return scalePoint(point, 2);
-}
-
-/** Draws the flat at twice its size, at which panes are resolved. */
-function suggestHollowWallOpenings(line: Stroke) {
-  const strokes = transformStrokes([...fillWalls(createFlatWalls(), 255), line], enlargePoint, 2);
-  const analysis = analyzePicture(drawPicture({ width: 1300, height: 1200 }, strokes));
+function suggestHollowWallOpenings(...lines: Stroke[]) {
+  const analysis = analyzeEnlargedStrokes([...fillWalls(createFlatWalls(), 255), ...lines]);
   return suggestOpenings(analysis, FLAT.outline.map(enlargePoint));
 }
 
@@ -123,6 +126,17 @@ describe("suggestOpenings", () => {
       ...WINDOW_JAMBS,
     ]);
     expectOpenings(suggestOpenings(analysis, FLAT.outline), [["window", FLAT.window]]);
+  });
+
+  test("finds the windows, and not the piers between them, in a wall that has layers", () => {
+    const windows = ["180,170 240,170", "400,170 520,170"].map(parseSegment);
+    const layer = createWalls(parsePoints("125,175 595,175 595,395 395,395 395,545 125,545"), 1.5);
+    const frames = windows.flatMap(([start, end]) =>
+      fillWalls([createLine(`${start.x},176 ${end.x},176`, WALL_THICKNESS)], 255),
+    );
+    const openings = suggestHollowWallOpenings(...layer, ...frames);
+    const centres = openings.map(({ segment }) => Math.round(getSegmentMidpoint(segment).x / 2));
+    expect(centres).toEqual([210, 460]);
   });
 
   test("finds a window that is only two jambs across a hollow wall", () => {

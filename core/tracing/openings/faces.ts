@@ -1,14 +1,19 @@
 import { scalePoint, type Point } from "../../geometry/point";
 import { getRightNormal, type Segment } from "../../geometry/segment";
 import { containsPoint, getFlagRuns, type Mask } from "../raster/mask";
-import type { Run } from "../raster/raster";
+import type { Raster, Run } from "../raster/raster";
 import { sampleSegment } from "../raster/sampling";
 import { movePoint } from "../vectors";
 
 /** The side that has the wall is judged this far from an edge. */
 const PROBE_DISTANCE = 2;
-/** A pane or a blank that comes nearer to a corner is a layer of the wall. */
-export const CORNER_CLEARANCE_PER_THICKNESS = 0.5;
+
+export interface FilledWalls {
+  readonly ink: Raster;
+  /** The walls with whatever lies between their faces. */
+  readonly filledWalls: Mask;
+  readonly thickness: number;
+}
 
 /** One face of a wall. `points` are a pixel apart, and `normal` points into the wall. */
 export interface SampledFace {

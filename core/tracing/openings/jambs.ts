@@ -2,8 +2,7 @@ import type { Point } from "../../geometry/point";
 import { containsPoint, getFlagRuns } from "../raster/mask";
 import { getValueAt, type Run } from "../raster/raster";
 import { movePoint } from "../vectors";
-import { listDepths, type DepthRange, type SampledFace } from "./faces";
-import type { FilledWalls } from "./slits";
+import { listDepths, type DepthRange, type FilledWalls, type SampledFace } from "./faces";
 
 const CORE_DEPTH: DepthRange = { minShare: 0.35, maxShare: 0.6 };
 const MAX_BLANK_TONE = 45;

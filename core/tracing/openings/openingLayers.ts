@@ -4,13 +4,14 @@ import { closeMask, dilateMask, erodeMask, openMask } from "../raster/morphology
 import type { Drawing } from "../walls/strokes";
 import { findSymbols } from "../walls/symbols";
 import type { WallLayers } from "../walls/wallLayers";
-import { findWallInteriors, type WallInteriors } from "./panes";
-import type { FilledWalls } from "./slits";
+import type { FilledWalls } from "./faces";
 
 /** Walls are looked for at least this far to either side of an edge. */
 export const MIN_REACH = 6;
 /** A wall that thins to this share of its thickness has an opening. */
 export const MAX_OPENING_DEPTH_SHARE = 0.4;
+/** Keeps the lines of a wall's own faces from passing as panes. */
+const FACE_WIDTH = 3;
 
 /** What the search for openings needs to know of a drawing. */
 export interface OpeningLayers extends FilledWalls {
@@ -24,7 +25,8 @@ export interface OpeningLayers extends FilledWalls {
   /** The open sides of balconies. */
   readonly railings: Mask;
   readonly symbols: Mask;
-  readonly interiors: WallInteriors;
+  /** False where the picture had to be enlarged to fill the frame. */
+  readonly isSharp: boolean;
 }
 
 export function createOpeningLayers(
@@ -41,11 +43,11 @@ export function createOpeningLayers(
     openMask(layers.strokes, MAX_OPENING_DEPTH_SHARE * thickness),
   );
   const walls = uniteMasks(uniteMasks(layers.walls, thinnedWalls), innerWalls);
+  const isSharp = blur === 1;
   // Filling a hollow wall also fills its windows, so there the panes lie inside `walls`.
-  // In an enlarged picture, hatching and a wall's layers blur into what look like panes.
-  const canResolvePanes = style === "hollow" && blur === 1;
-  const interiors = findWallInteriors(canResolvePanes ? walls : createMask(walls), thinLines);
-  const symbols = uniteMasks(findSymbols(lines, walls), interiors.lines);
+  const glazedWalls =
+    style === "hollow" && isSharp ? erodeMask(walls, FACE_WIDTH) : createMask(walls);
+  const symbols = uniteMasks(findSymbols(lines, walls), intersectMasks(glazedWalls, thinLines));
   const filledWalls = closeMask(walls, thickness);
   const railings = subtractMasks(
     dilateMask(balconies, MIN_REACH),
@@ -62,6 +64,6 @@ export function createOpeningLayers(
     thickness,
     innerWalls,
     symbols,
-    interiors,
+    isSharp,
   };
 }

@@ -1,15 +1,15 @@
 import type { Point } from "../../geometry/point";
 import { clampNumber } from "../../math/scalar";
 import { getMean, getMedian, getSum } from "../../math/statistics";
-import { containsPoint, type Mask } from "../raster/mask";
-import { getValueAt, type Raster } from "../raster/raster";
+import { containsPoint } from "../raster/mask";
+import { getValueAt } from "../raster/raster";
 import { getPerpendicular, movePoint } from "../vectors";
 import {
-  CORNER_CLEARANCE_PER_THICKNESS,
   findFaceRuns,
   listDepths,
   type DepthRange,
   type FaceRun,
+  type FilledWalls,
   type SampledFace,
 } from "./faces";
 
@@ -21,15 +21,9 @@ const MIN_FILL_TONE = 30;
 const MAX_TONE_SHARE = { slit: 0.45, variation: 0.4 };
 /** A slit is longer than the blanks between the strokes of hatching. */
 const MIN_SLIT_LENGTH = { perMedianBlank: 3, min: 10, max: 30 };
-/** A blank along more of the walls is a cavity. */
+/** A blank along more of the walls, or into a corner, is a cavity. */
 const MAX_SLIT_SHARE = 0.4;
-
-export interface FilledWalls {
-  readonly ink: Raster;
-  /** The walls with whatever lies between their faces. */
-  readonly filledWalls: Mask;
-  readonly thickness: number;
-}
+const CORNER_CLEARANCE_PER_THICKNESS = 0.5;
 
 /** Judges three neighbouring tones along a wall, given the mean tone of the walls at that depth. */
 type SlitTest = (tones: readonly number[], fillTone: number) => boolean;

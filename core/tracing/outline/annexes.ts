@@ -6,7 +6,14 @@ import {
   isTouchingBorder,
   type Component,
 } from "../raster/components";
-import { countPixels, getOverlapShare, subtractMasks, uniteMasks, type Mask } from "../raster/mask";
+import {
+  countPixels,
+  getOverlapShare,
+  subtractMasks,
+  thresholdRaster,
+  uniteMasks,
+  type Mask,
+} from "../raster/mask";
 import { closeMask, dilateMask, erodeMask, getBorder, openMask } from "../raster/morphology";
 import type { Raster } from "../raster/raster";
 import type { Building } from "./building";
@@ -15,6 +22,8 @@ import { classifyAnnex, type AnnexKind } from "./classifyAnnex";
 const MAX_LINE_BREAK = 4;
 /** A faint line is lost in the blurred edge of the wall that it meets. */
 const MAX_WALL_BREAK = 12;
+/** A railing can be a pale band that is too broad to be a line. */
+const MIN_RAILING_TONE = 30;
 /** Narrower enclosures are sills, leader lines and lettering. */
 const MIN_PART_WIDTH = 20;
 /** A line that encloses this much of the building, this far out, is its roof. */
@@ -77,7 +86,12 @@ export function findAnnexes(building: Building, ink: Raster): Annex[] {
   const areas =
     closedAreas.length > 0
       ? closedAreas
-      : findAccessibleAreas(encloseLines(layers.lines, dilateMask(footprint, MAX_WALL_BREAK)));
+      : findAccessibleAreas(
+          encloseLines(
+            uniteMasks(layers.lines, thresholdRaster(ink, MIN_RAILING_TONE)),
+            dilateMask(footprint, MAX_WALL_BREAK),
+          ),
+        );
   return areas.flatMap((area) => {
     const kind = classifyAnnex(area, building, ink);
     return kind ? [{ kind, mask: drawComponents([area], footprint) }] : [];

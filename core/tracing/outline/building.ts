@@ -40,13 +40,17 @@ function getSupport(outline: Polygon, walls: Mask): number {
   return points.filter((point) => containsPoint(nearWalls, point)).length / points.length;
 }
 
+export function getClosedSupport(footprint: Mask, closedWalls: Mask): number {
+  return getOverlapShare(getBorder(footprint), dilateMask(closedWalls, CONTACT_DISTANCE));
+}
+
 function getStrayWallShare({ walls }: WallLayers, footprint: Mask): number {
   const longWalls = keepLongComponents(walls, LONG_WALL_EXTENT);
   return getOverlapShare(longWalls, invertMask(dilateMask(footprint, CONTACT_DISTANCE)));
 }
 
 /** The parts of `closedWalls` that are near `footprint`, or are large enough to hold a room. */
-function findStructures(closedWalls: Mask, footprint: Mask): Mask {
+export function findStructures(closedWalls: Mask, footprint: Mask): Mask {
   const surroundings = dilateMask(footprint, MIN_STRUCTURE_WIDTH);
   return filterComponents(
     closedWalls,
@@ -89,7 +93,7 @@ export function traceBuilding(layers: WallLayers): Building | null {
     footprint,
     outline,
     wallSupport: getSupport(outline, layers.walls),
-    closedSupport: getOverlapShare(getBorder(footprint), dilateMask(closedWalls, CONTACT_DISTANCE)),
+    closedSupport: getClosedSupport(footprint, closedWalls),
     strayWallShare: getStrayWallShare(structures, tightFootprint),
   };
 }

@@ -1,4 +1,10 @@
-import { countOverlap, drawComponents, findComponents, type Component } from "../raster/components";
+import {
+  countOverlap,
+  drawComponents,
+  filterComponents,
+  findComponents,
+  type Component,
+} from "../raster/components";
 import {
   getOverlapShare,
   intersectMasks,
@@ -26,7 +32,10 @@ export type AnnexKind = "balcony" | "glazedRoom";
 function hasPost(area: Component, { layers, footprint }: Building, ink: Raster): boolean {
   const size = Math.max(POST.minSize, POST.sizePerThickness * layers.thickness);
   const blocks = openMask(thresholdRaster(ink, POST.minToneShare * layers.tone), size);
-  return countOverlap(area, subtractMasks(blocks, dilateMask(footprint, POST.minWallDistance))) > 0;
+  const surroundings = dilateMask(footprint, POST.minWallDistance);
+  // A block that reaches the building is a wall beside the balcony.
+  const posts = filterComponents(blocks, (block) => countOverlap(block, surroundings) === 0);
+  return countOverlap(area, posts) > 0;
 }
 
 function isBehindOuterWall(floor: Mask, { layers, footprint, closedWalls }: Building): boolean {

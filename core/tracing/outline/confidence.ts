@@ -1,11 +1,9 @@
-import { getDistance } from "../../geometry/point";
 import { getPolygonArea } from "../../geometry/polygon";
-import { getSegmentMidpoint } from "../../geometry/segment";
 import { PLAN_SIZE } from "../picture/frame";
-import { containsPoint, countPixels, type Mask } from "../raster/mask";
+import { countPixels, type Mask } from "../raster/mask";
 import { erodeMask } from "../raster/morphology";
-import { countLines } from "../walls/symbols";
 import type { Building } from "./building";
+import { countWindows } from "./windows";
 
 const PLAUSIBLE = { minWallSupport: 0.4, minArea: 0.03 * PLAN_SIZE ** 2 };
 const CONFIDENT = {
@@ -14,7 +12,6 @@ const CONFIDENT = {
   maxCornerCount: 32,
   maxWallAreaShare: 0.4,
 };
-const INNER_WINDOW = { minThicknessShare: 0.7, sillWidth: 4 };
 const SCORE_WEIGHTS = { wallSupport: 0.5, area: 0.5, strayWalls: -1, corner: -0.015 };
 /** A slightly larger rival has probably only taken in dimension lines. */
 const MAX_SCORED_AREA_SHARE = 0.75;
@@ -49,22 +46,6 @@ export function scoreBuilding(building: Building, maxArea: number): number {
 }
 
 /** Windows face outdoors, so a footprint with several inside it has taken in a yard or a terrace. */
-export function hasInnerWindows(
-  { layers, bridges, doorWidth }: Building,
-  footprint: Mask,
-): boolean {
-  const interior = erodeMask(footprint, 2 * layers.thickness);
-  const centres = bridges
-    .filter(
-      ({ evidence, isClear, length }) => evidence === "line" && isClear && length >= doorWidth,
-    )
-    .filter(({ thickness }) => thickness >= INNER_WINDOW.minThicknessShare * layers.thickness)
-    .filter(
-      ({ segment, thickness }) =>
-        countLines(layers.lines, { segment, thickness: thickness + INNER_WINDOW.sillWidth }) >= 2,
-    )
-    .map(({ segment }) => getSegmentMidpoint(segment))
-    .filter((centre) => containsPoint(interior, centre));
-  // One window is bridged from each of its jambs.
-  return centres.some((centre) => getDistance(centre, centres[0]) >= doorWidth);
+export function hasInnerWindows(building: Building, footprint: Mask): boolean {
+  return countWindows(building, erodeMask(footprint, 2 * building.layers.thickness)) > 1;
 }

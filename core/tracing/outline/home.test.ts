@@ -1,9 +1,11 @@
+import { getBounds } from "../../geometry/bounds";
 import { scalePoint, type Point } from "../../geometry/point";
 import { getIntersectionOverUnion } from "../../testing/overlap";
 import { getCornerError } from "../testing/cornerError";
 import { analyzeStrokes, createFlat, FLAT, WALL_THICKNESS } from "../testing/flat";
 import {
   createDoor,
+  createLine,
   createWalls,
   createWindow,
   parsePoints,
@@ -62,6 +64,18 @@ describe("a balcony", () => {
     );
     expect(polygon).toHaveLength(4);
     expect(getIntersectionOverUnion(balconyOutlines!.excluded, walls)).toBeGreaterThan(0.99);
+  });
+
+  test("is found beside a wall that projects along it", () => {
+    const fin = createLine("540,130 540,171", 10);
+    const { balconyOutlines } = traceOutline(analyzeStrokes([...railing, fin, ...createFlat()]));
+    expect(Math.abs(getBounds(balconyOutlines!.included).min.y - 110)).toBeLessThan(2);
+  });
+
+  test("is found inside a broad, pale railing", () => {
+    const paleRailing = createWalls(parsePoints("380,110 540,110 540,178 380,178"), 7, 205);
+    const { balconyOutlines } = traceOutline(analyzeStrokes([...paleRailing, ...createFlat()]));
+    expect(Math.abs(getBounds(balconyOutlines!.included).min.y - 110)).toBeLessThan(2);
   });
 
   test("has no window suggested along its railing", () => {

@@ -5,12 +5,13 @@ import type { Raster } from "../raster/raster";
 import type { BalconyOutlines } from "../types";
 import { getNearestAxis } from "../vectors";
 import { findAnnexes, type Annex } from "./annexes";
-import type { Building } from "./building";
+import { getClosedSupport, type Building } from "./building";
 import { findColumnProjections } from "./columns";
 import { hasInnerWindows, isConfident } from "./confidence";
 import { fitOutline } from "./fitOutline";
 import { cleanFootprint } from "./footprint";
 import { findRecesses, type Recess } from "./recesses";
+import { removeYard } from "./yards";
 
 /** A building as a person would trace it. Its `footprint` never includes `balconies`. */
 export interface Home extends Building {
@@ -19,7 +20,9 @@ export interface Home extends Building {
   readonly balconyOutlines: BalconyOutlines | null;
 }
 
-function hasOpeningsAllRound(outline: Polygon, { bridges, layers }: Building): boolean {
+/** True when the walls have openings on all four sides. Those of hollow walls may not show. */
+function isDetached(outline: Polygon, { bridges, layers }: Building): boolean {
+  if (layers.style === "hollow") return true;
   const openings = bridges.filter(({ evidence }) => evidence !== "crack");
   const directions = getPolygonEdges(outline)
     .filter((edge) =>
@@ -31,18 +34,19 @@ function hasOpeningsAllRound(outline: Polygon, { bridges, layers }: Building): b
   return new Set(directions.map(({ x, y }) => `${x},${y}`)).size === 4;
 }
 
-/** Adds glazed rooms and balconies to the building, and takes off porches and projecting columns. */
-export function refineBuilding(building: Building, ink: Raster): Home {
+/** Adds glazed rooms and balconies to the building, and takes off yards, porches and columns. */
+export function refineBuilding(plot: Building, ink: Raster): Home {
+  const building = removeYard(plot);
   const { layers } = building;
   const annexes = findAnnexes(building, ink);
   const recesses = findRecesses(building);
-  const getMasks = (kind: (Annex | Recess)["kind"]): Mask[] =>
-    [...annexes, ...recesses].filter((area) => area.kind === kind).map(({ mask }) => mask);
-  const covered = getMasks("porch").reduce(
+  const getMasks = (...kinds: (Annex | Recess)["kind"][]): Mask[] =>
+    [...annexes, ...recesses].filter(({ kind }) => kinds.includes(kind)).map(({ mask }) => mask);
+  const covered = getMasks("doorstep", "porch").reduce(
     subtractMasks,
     getMasks("glazedRoom").reduce(uniteMasks, building.footprint),
   );
-  const footprint = getMasks("loggia").reduce(subtractMasks, covered);
+  const footprint = getMasks("loggia", "court").reduce(subtractMasks, covered);
   const withBalconies = getMasks("balcony").reduce(uniteMasks, covered);
   const traceRegion = (region: Mask): Polygon => {
     const trimmed = findColumnProjections(region, layers).reduce(subtractMasks, region);
@@ -51,13 +55,19 @@ export function refineBuilding(building: Building, ink: Raster): Home {
   };
   const excluded = traceRegion(footprint);
   const included = withBalconies === footprint ? null : traceRegion(withBalconies);
+  const closedSupport =
+    recesses.length > 0
+      ? getClosedSupport(footprint, building.closedWalls)
+      : building.closedSupport;
   return {
     ...building,
-    isConfident: isConfident(building) && !hasInnerWindows(building, footprint),
+    isConfident:
+      isConfident({ ...building, closedSupport }) && !hasInnerWindows(building, footprint),
+    closedSupport,
     footprint,
     balconies: subtractMasks(withBalconies, footprint),
     // Beside a detached house, what looks like a balcony is likelier a terrace.
-    outline: included && !hasOpeningsAllRound(excluded, building) ? included : excluded,
+    outline: included && !isDetached(excluded, building) ? included : excluded,
     balconyOutlines: included && { included, excluded },
   };
 }

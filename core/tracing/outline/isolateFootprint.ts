@@ -20,6 +20,8 @@ import { findFootprint } from "./footprint";
 const MIN_STOREY_SHARE = 0.1;
 /** Outlying walls are dropped if this much more of the border then follows walls and glazing. */
 const MIN_SUPPORT_GAIN = 0.08;
+/** A part with less of the walls is only the best enclosed of several rooms. */
+const MIN_KEPT_WALL_SHARE = 0.5;
 const CONTACT_DISTANCE = 4;
 
 /** The separate parts of `mask` inside `footprint`, filled in, largest first. */
@@ -54,5 +56,8 @@ export function isolateFootprint(layers: WallLayers, closedWalls: Mask, strokes:
   if (support > 1 - MIN_SUPPORT_GAIN) return footprint;
   const mainFootprint = findFootprintIn(drawBounds([largest], footprint));
   const mainSupport = getOverlapShare(getBorder(mainFootprint), supports);
-  return mainSupport >= support + MIN_SUPPORT_GAIN ? mainFootprint : footprint;
+  const wallShare = getOverlapShare(intersectMasks(layers.walls, footprint), mainFootprint);
+  return mainSupport >= support + MIN_SUPPORT_GAIN && wallShare >= MIN_KEPT_WALL_SHARE
+    ? mainFootprint
+    : footprint;
 }

@@ -10,16 +10,28 @@ const MAX_LINE_BREAK = 4;
 const MIN_TOTAL_LENGTH = 200;
 /** The larger outline may follow walls and openings for this much less of its length. */
 const MAX_SUPPORT_LOSS = 0.05;
+/** In door widths. A narrower strip lies behind a dimension line. */
+const MIN_WING_WIDTH = 1.2;
 
-/** The strokes that are joined to the building and bold enough to be its thinnest walls. */
-export function findBoldStrokes({ layers, footprint }: Building): Mask {
-  const attachedLines = filterComponents(
+/** The lines that are joined to the building, slightly thickened. */
+export function findAttachedLines({ layers, footprint }: Building): Mask {
+  return filterComponents(
     dilateMask(layers.lines, MAX_LINE_BREAK / 2),
     (part) => countOverlap(part, footprint) > 0,
   );
+}
+
+/** The strokes that are joined to the building and bold enough to be its thinnest walls. */
+export function findBoldStrokes(building: Building): Mask {
+  const { layers } = building;
   const { absolute, perWallThickness } = MIN_THICKNESS;
   const minThickness = Math.max(absolute, perWallThickness * layers.thickness);
-  return intersectMasks(attachedLines, openMask(layers.strokes, minThickness));
+  return intersectMasks(findAttachedLines(building), openMask(layers.strokes, minThickness));
+}
+
+function addsRoom(larger: Building, { footprint, doorWidth }: Building): boolean {
+  const wing = subtractMasks(larger.footprint, footprint);
+  return countPixels(openMask(wing, MIN_WING_WIDTH * doorWidth)) > 0;
 }
 
 /** Adds a garage or a lean-to whose solid walls are too thin to have been read as walls. */
@@ -35,7 +47,9 @@ export function addThinWings(building: Building): Building {
     ...layers,
     walls: uniteMasks(layers.walls, dilateMask(thinWalls, 1)),
   });
-  if (larger && larger.closedSupport >= closedSupport - MAX_SUPPORT_LOSS) return larger;
+  if (larger && larger.closedSupport >= closedSupport - MAX_SUPPORT_LOSS) {
+    return addsRoom(larger, building) ? larger : building;
+  }
   const thinWallShare = countPixels(thinWalls) / countPixels(layers.walls);
   return { ...building, strayWallShare: Math.max(building.strayWallShare, thinWallShare) };
 }

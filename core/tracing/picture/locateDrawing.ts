@@ -29,6 +29,13 @@ const BORDER_CONTENT_SHARE = 0.6;
 const OUTLIER = { minFillShare: 0.25, maxExtentShare: 0.5, minDistanceShare: 0.75 };
 const MAX_PART_COUNT = 100;
 
+interface DrawingFrames {
+  /** Scaled to the connected parts that have much ink. */
+  readonly heavy: Frame;
+  /** Scaled to those and every faint line that touches them. */
+  readonly whole: Frame;
+}
+
 function isInsideBounds(inner: Component, outer: Component): boolean {
   return (
     inner.left > outer.left &&
@@ -95,16 +102,16 @@ function addFaintLines(parts: readonly Component[], preview: Raster): Component[
   );
 }
 
-/** A frame around the heavy connected parts of the drawing, or null for a blank picture. */
-export function locateDrawing(ink: Raster): Frame | null {
+/** Where the drawing lies, or null for a blank picture. */
+export function locateDrawing(ink: Raster): DrawingFrames | null {
   const factor = Math.ceil(Math.max(ink.width, ink.height) / PREVIEW_SIZE);
   const preview = shrinkRaster(ink, factor);
   const parts = findDrawingParts(preview);
   if (parts.length === 0) return null;
   const surroundings = getRowEnds(addFaintLines(parts, preview));
-  const frame = scaleFrame(
-    createFrame(getRowEnds(parts), estimateSkew(preview), surroundings),
-    factor,
+  const angleDeg = estimateSkew(preview);
+  const [heavy, whole] = [getRowEnds(parts), surroundings].map((points) =>
+    scaleFrame(createFrame(points, angleDeg, surroundings), factor),
   );
-  return frame.pixelSize * PLAN_SIZE >= MIN_DRAWING_SIZE ? frame : null;
+  return heavy.pixelSize * PLAN_SIZE >= MIN_DRAWING_SIZE ? { heavy, whole } : null;
 }

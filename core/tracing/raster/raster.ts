@@ -21,8 +21,9 @@ export function createRaster({ width, height }: Size): Raster {
   return { data: new Uint8Array(width * height), width: width | 0, height: height | 0 };
 }
 
-/** The value of the pixel that contains `point`, which must lie inside the raster. */
-export function getValueAt({ data, width }: Raster, { x, y }: Point): number {
+/** The value of the pixel that contains `point`; 0 outside the raster. */
+export function getValueAt({ data, width, height }: Raster, { x, y }: Point): number {
+  if (!(x >= 0 && y >= 0 && x < width && y < height)) return 0;
   return data[Math.floor(y) * width + Math.floor(x)];
 }
 

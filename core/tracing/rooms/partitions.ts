@@ -22,8 +22,9 @@ import {
 } from "../raster/mask";
 import { closeMask, dilateMask, erodeMask } from "../raster/morphology";
 import type { Raster } from "../raster/raster";
+import { findFaceLines, findHollowWalls } from "../walls/hollowWalls";
+import { findSolidWalls } from "../walls/solidWalls";
 import { estimateWallTone, findHistogramLevel, type Drawing } from "../walls/strokes";
-import { findHollowWalls, findSolidWalls } from "../walls/wallLayers";
 import { weighStrokes, WEIGHT_UNIT } from "./strokeWeights";
 
 /** Sized by the outer walls, but narrower, so that stair treads and worktops are not filled. */
@@ -141,7 +142,7 @@ function addStrokes(walls: Mask, strokes: readonly Stroke[]): Mask {
 
 function addHollowPartitions(drawing: Drawing, { layers, footprint }: Building): Mask {
   const { minThickness, thicknessShare, cavityShare } = HOLLOW_PARTITION;
-  const partitions = findHollowWalls(drawing, {
+  const partitions = findHollowWalls(drawing, findFaceLines(drawing), {
     minThickness: Math.max(minThickness, thicknessShare * layers.thickness),
     maxCavityWidth: cavityShare * layers.thickness,
   });

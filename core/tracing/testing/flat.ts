@@ -1,6 +1,14 @@
+import { scalePoint, type Point } from "../../geometry/point";
 import { analyzePicture, type PlanAnalysis } from "../tracer";
 import { drawPicture, type Stroke } from "./drawPicture";
-import { createDoor, createWalls, createWindow, parsePoints, parseSegment } from "./planStrokes";
+import {
+  createDoor,
+  createWalls,
+  createWindow,
+  parsePoints,
+  parseSegment,
+  transformStrokes,
+} from "./planStrokes";
 
 export const SHEET_SIZE = { width: 720, height: 720 };
 export const WALL_THICKNESS = 12;
@@ -31,4 +39,15 @@ export function createFlat(walls = createFlatWalls()): Stroke[] {
 
 export function analyzeStrokes(strokes: readonly Stroke[]): PlanAnalysis {
   return analyzePicture(drawPicture(SHEET_SIZE, strokes));
+}
+
+export function enlargePoint(point: Point): Point {
+  return scalePoint(point, 2);
+}
+
+/** Draws the strokes at twice their size, at which panes and the weights of lines are resolved. */
+export function analyzeEnlargedStrokes(strokes: readonly Stroke[]): PlanAnalysis {
+  return analyzePicture(
+    drawPicture({ width: 1300, height: 1200 }, transformStrokes(strokes, enlargePoint, 2)),
+  );
 }

@@ -93,3 +93,17 @@ export function transformStrokes(
     tone,
   }));
 }
+
+export function createLine(ends: string, width = 0.6, tone = 0): Stroke {
+  return { segment: parseSegment(ends), width, tone };
+}
+
+/** Horizontal boards that fill the rectangle with the given opposite corners. */
+export function createDeck(corners: string, lineWidth = 0.6): Stroke[] {
+  const [min, max] = parseSegment(corners);
+  const boardWidth = 6;
+  return Array.from({ length: Math.ceil((max.y - min.y) / boardWidth) }, (_, index) => {
+    const y = max.y - 0.5 - index * boardWidth;
+    return createLine(`${min.x},${y} ${max.x},${y}`, lineWidth);
+  });
+}

@@ -1,3 +1,5 @@
+import { clampNumber } from "../../math/scalar";
+import { getSum } from "../../math/statistics";
 import { memoize } from "../memoize";
 import { PLAN_SIZE } from "../picture/frame";
 import { keepLongComponents } from "../raster/components";
@@ -13,6 +15,11 @@ import { createRaster, findMarkedRuns, type Raster } from "../raster/raster";
 
 /** Outer walls are at least this long in total, even where half of them is glass. */
 const MIN_WALL_LENGTH = { forTone: 1.5 * PLAN_SIZE, forThickness: 1.2 * PLAN_SIZE };
+/** Those of a narrow or a small building are shorter, but make up most of its thick strokes. */
+const SHORT_WALLS = { minLength: 0.4 * PLAN_SIZE, strokeShare: 0.6 };
+export const MIN_TONE = { solid: 50, line: 30 };
+/** Thinner strokes are lines, lettering or partitions. */
+export const MIN_WALL_THICKNESS = 5;
 /** Thicker strokes are columns, chimneys and fills. */
 const MAX_WALL_THICKNESS = 48;
 const MIN_FACE_THICKNESS = 2;
@@ -85,6 +92,16 @@ export function findHistogramLevel(histogram: Float64Array, minTotal: number): n
   return 0;
 }
 
+/** The highest level of `lengths` that the outer walls reach. They are at `minLevel` or above. */
+function findWallLevel(lengths: Float64Array, minLevel: number, usualLength: number): number {
+  const strokeLength = getSum([...lengths.subarray(minLevel)]);
+  const { minLength, strokeShare } = SHORT_WALLS;
+  return findHistogramLevel(
+    lengths,
+    clampNumber(strokeShare * strokeLength, minLength, usualLength),
+  );
+}
+
 /** The darkest tone in which strokes at least `minThickness` wide are long enough to be walls. */
 export function estimateWallTone({ data, width, height }: Raster, minThickness: number): number {
   const lengths = new Float64Array(256);
@@ -97,7 +114,7 @@ export function estimateWallTone({ data, width, height }: Raster, minThickness: 
       lengths[tone] += minThickness;
     }
   }
-  return findHistogramLevel(lengths, MIN_WALL_LENGTH.forTone);
+  return findWallLevel(lengths, MIN_TONE.solid, MIN_WALL_LENGTH.forTone);
 }
 
 /** The greatest thickness at which strokes are long enough to be the outer walls. */
@@ -117,5 +134,5 @@ export function estimateWallThickness(strokes: Mask): number {
       if (thickness <= MAX_WALL_THICKNESS) lengths[thickness] += 1 / thickness;
     }
   }
-  return findHistogramLevel(lengths, MIN_WALL_LENGTH.forThickness);
+  return findWallLevel(lengths, MIN_WALL_THICKNESS, MIN_WALL_LENGTH.forThickness);
 }

@@ -27,6 +27,10 @@ const LEAF_SHARES = {
     [1, 0],
     [0, 1],
   ],
+  besideFixedPanel: [
+    [3 / 4, 0],
+    [0, 3 / 4],
+  ],
   double: [[1 / 2, 1 / 2]],
   unequal: [
     [2 / 3, 1 / 3],
@@ -74,9 +78,16 @@ export function countLines(symbols: Mask, span: WallSpan): number {
   return getFlagRuns(flags).length;
 }
 
+function addSills({ segment, thickness }: WallSpan): WallSpan {
+  return { segment, thickness: thickness + 2 * SILL_MARGIN };
+}
+
 export function hasLine(symbols: Mask, span: WallSpan): boolean {
-  const withSills = { ...span, thickness: span.thickness + 2 * SILL_MARGIN };
-  return getLineCoverage(symbols, withSills) >= MIN_COVERAGE.symbol;
+  return getLineCoverage(symbols, addSills(span)) >= MIN_COVERAGE.symbol;
+}
+
+export function hasGlazing(lines: Mask, span: WallSpan): boolean {
+  return countLines(lines, addSills(span)) >= 2;
 }
 
 /**

@@ -1,0 +1,48 @@
+import { countOverlap, drawComponents, findComponents } from "../raster/components";
+import { countPixels, intersectMasks, subtractMasks, type Mask } from "../raster/mask";
+import { dilateMask, erodeMask, getBorder, openMask } from "../raster/morphology";
+import { fillGaps } from "../walls/closeOpenings";
+import type { Building } from "./building";
+import { fitOutline } from "./fitOutline";
+import { cleanFootprint } from "./footprint";
+import { countWindows } from "./windows";
+
+/** A yard runs along most of the outline, and the house's windows look onto it. */
+const MIN_OUTLINE_SHARE = 0.5;
+const MIN_WINDOW_COUNT = 3;
+const MIN_HOUSE_WIDTH_PER_THICKNESS = 3;
+
+function findOutermostFloor({ layers, footprint, bridges }: Building, interior: Mask): Mask | null {
+  const border = getBorder(interior);
+  const minOverlap = MIN_OUTLINE_SHARE * countPixels(border);
+  const barriers = fillGaps(
+    layers.walls,
+    bridges.filter(({ isClear }) => isClear),
+  );
+  const area = findComponents(subtractMasks(footprint, barriers)).find(
+    (part) => countOverlap(part, border) >= minOverlap,
+  );
+  return area ? drawComponents([area], footprint) : null;
+}
+
+/** Takes off the ground between a house and the wall around its plot, if the footprint has any. */
+export function removeYard(building: Building): Building {
+  const { layers } = building;
+  const interior = erodeMask(building.footprint, 2 * layers.thickness);
+  if (countWindows(building, interior) < MIN_WINDOW_COUNT) return building;
+  const yard = findOutermostFloor(building, interior);
+  if (!yard) return building;
+  const houses = openMask(
+    subtractMasks(building.footprint, yard),
+    MIN_HOUSE_WIDTH_PER_THICKNESS * layers.thickness,
+  );
+  const surroundings = dilateMask(yard, layers.thickness);
+  // Rooms around a patio have windows on their outer side too.
+  const isYard =
+    countWindows(building, intersectMasks(surroundings, houses)) >= MIN_WINDOW_COUNT &&
+    countWindows(building, subtractMasks(surroundings, houses)) === 0;
+  if (!isYard) return building;
+  const footprint = cleanFootprint(houses, layers);
+  const outline = fitOutline(footprint, layers);
+  return outline ? { ...building, footprint, outline } : building;
+}
