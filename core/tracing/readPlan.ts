@@ -1,6 +1,7 @@
 import { findBuilding } from "./outline/findBuilding";
 import { findCloserFrame, findThinWalls, isCutOff } from "./outline/framing";
-import type { Home } from "./outline/home";
+import { refineBuilding, type Home } from "./outline/home";
+import { removeLightLines } from "./outline/lightLines";
 import { scaleFrame, type Frame } from "./picture/frame";
 import { toGreyscale } from "./picture/greyscale";
 import { extractInk } from "./picture/ink";
@@ -26,7 +27,9 @@ export interface FramedPlan {
 function readFrame(ink: Raster, frame: Frame): FramedPlan | null {
   const drawing = createDrawing(resampleInk(ink, frame), Math.max(1, 1 / frame.pixelSize));
   const building = findBuilding(drawing);
-  return building && { frame, drawing, building };
+  if (!building) return null;
+  const home = removeLightLines(refineBuilding(building, drawing.ink), drawing);
+  return { frame, drawing, building: home };
 }
 
 /** A wing that is drawn in faint lines can reach beyond the frame of the heavy parts. */

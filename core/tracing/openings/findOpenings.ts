@@ -23,8 +23,6 @@ const MAX_RECESS_DEPTH_SHARE = 0.6;
 const MIN_LENGTH = { betweenJambs: 16, atCorner: 30 };
 /** A dimension line or a glazing bar does not divide an opening in two. */
 const MAX_INTERRUPTION_LENGTH = 5;
-/** In a thinner or a blurred wall, hatching is only a grey fill. */
-const MIN_LEGIBLE_THICKNESS = 10;
 
 interface WallOpening {
   readonly run: Run;
@@ -120,21 +118,14 @@ function findFaceOpenings(
   return [...gaps, ...recesses].sort((a, b) => a.run.start - b.run.start);
 }
 
-/** The points of `faces` at which an opening is drawn inside the wall, and leaves no gap in it. */
-function findGlazedPoints(faces: readonly SampledFace[], layers: OpeningLayers): Point[] {
-  const isHollow = layers.style === "hollow";
-  const isLegible = isHollow && layers.isSharp && layers.thickness >= MIN_LEGIBLE_THICKNESS;
-  return [
-    ...(isHollow ? findOddSectionPoints(faces, layers) : []),
-    ...(isLegible ? [] : findSlitPoints(faces, layers)),
-    ...findJambedPoints(faces, layers),
-  ];
-}
-
 /** The stretches of the polygon's edges at which the wall is missing, thin or glazed. */
 export function findOpenings(layers: OpeningLayers, polygon: Polygon): SuggestedOpening[] {
   const faces = getPolygonEdges(polygon).map((edge) => sampleFace(edge, layers.walls));
-  const glazedPoints = new Set(findGlazedPoints(faces, layers));
+  const glazedPoints = new Set([
+    ...(layers.style === "hollow" ? findOddSectionPoints(faces, layers) : []),
+    ...findSlitPoints(faces, layers),
+    ...findJambedPoints(faces, layers),
+  ]);
   const openings = faces.flatMap((face) => findFaceOpenings(layers, face, glazedPoints));
   const kinds = guessKinds(
     openings.map(({ span }) => span),

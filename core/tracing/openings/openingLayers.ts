@@ -25,8 +25,6 @@ export interface OpeningLayers extends FilledWalls {
   /** The open sides of balconies. */
   readonly railings: Mask;
   readonly symbols: Mask;
-  /** False where the picture had to be enlarged to fill the frame. */
-  readonly isSharp: boolean;
 }
 
 export function createOpeningLayers(
@@ -43,10 +41,10 @@ export function createOpeningLayers(
     openMask(layers.strokes, MAX_OPENING_DEPTH_SHARE * thickness),
   );
   const walls = uniteMasks(uniteMasks(layers.walls, thinnedWalls), innerWalls);
-  const isSharp = blur === 1;
   // Filling a hollow wall also fills its windows, so there the panes lie inside `walls`.
+  // In an enlarged picture, hatching and a wall's layers blur into what look like panes.
   const glazedWalls =
-    style === "hollow" && isSharp ? erodeMask(walls, FACE_WIDTH) : createMask(walls);
+    style === "hollow" && blur === 1 ? erodeMask(walls, FACE_WIDTH) : createMask(walls);
   const symbols = uniteMasks(findSymbols(lines, walls), intersectMasks(glazedWalls, thinLines));
   const filledWalls = closeMask(walls, thickness);
   const railings = subtractMasks(
@@ -64,6 +62,5 @@ export function createOpeningLayers(
     thickness,
     innerWalls,
     symbols,
-    isSharp,
   };
 }

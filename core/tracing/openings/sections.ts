@@ -7,7 +7,7 @@ import { listDepths, type DepthRange, type FilledWalls, type SampledFace } from 
 
 /** A jamb has at least `MIN_JAMB_TONE` at all of these depths. */
 const JAMB_DEPTH: DepthRange = { minShare: 0.15, maxShare: 0.8 };
-const MIN_JAMB_TONE = 50;
+const MIN_JAMB_TONE = 70;
 const MIN_STRETCH_LENGTH = 14;
 /** A section is measured clear of its jambs, and if it is long enough, clear of a corner too. */
 const SAMPLE = { jambClearance: 2, minLength: 8 };
@@ -16,7 +16,7 @@ const MAX_CORNER_DISTANCE_PER_THICKNESS = 1.1;
 const DEPTH_SHIFTS = [-2, -1, 0, 1, 2];
 /** Keeps noise from making two blank sections differ. */
 const NOISE_TONE = 5;
-const MAX_WALL_DIFFERENCE = 0.25;
+const MAX_WALL_DIFFERENCE = 0.3;
 /** A window can reach a corner too, so a wall's section must be that of several corners. */
 const CORNER_VOTE = { minShare: 0.3, maxLength: 100 };
 
