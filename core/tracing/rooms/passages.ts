@@ -4,26 +4,18 @@ import { erodeMask } from "../raster/morphology";
 import { isSlanted } from "../vectors";
 import { fillGaps, type ClosedWalls } from "../walls/closeOpenings";
 import type { Bridge } from "../walls/gapEvidence";
-import { hasGlazing } from "../walls/symbols";
 import { findSeparatedAreas, splitFloor } from "./floor";
 
 /** In door widths. A corridor or a lobby is narrower. */
 const MIN_ROOM_WIDTH = 2;
 /** In squared door widths, which makes it about 3 m². */
 const MAX_NOOK_AREA = 5;
-/** In door widths. A longer line is a ridge or a dimension, and no sliding door. */
-const MAX_SINGLE_LINE_LENGTH = 4;
 
 /**
- * Takes out the bridges that have no door and only cut a corridor or a room in two, or a nook off its
- * room. Whether they do shows only once all the bridges have divided the floor.
+ * Takes out the bridges that have no symbol and only cut a corridor in two or a nook off its room.
+ * Whether they do shows only once all the bridges have divided the floor.
  */
-export function reopenPassages(
-  interior: Mask,
-  walls: Mask,
-  lines: Mask,
-  closedWalls: ClosedWalls,
-): ClosedWalls {
+export function reopenPassages(interior: Mask, walls: Mask, closedWalls: ClosedWalls): ClosedWalls {
   const { mask, doorWidth } = closedWalls;
   const areas = splitFloor(interior, mask);
   const roomCentres = erodeMask(subtractMasks(interior, mask), (MIN_ROOM_WIDTH * doorWidth) / 2);
@@ -33,11 +25,8 @@ export function reopenPassages(
     .filter((pair) => pair !== null);
   const hasDoor = (area: Component): boolean => doorPairs.flat().includes(area);
   const isPassage = (bridge: Bridge): boolean => {
-    const pair = findSeparatedAreas(areas, bridge);
+    const pair = bridge.evidence === "jambs" && findSeparatedAreas(areas, bridge);
     if (!pair) return false;
-    if (bridge.evidence === "line")
-      return bridge.length > MAX_SINGLE_LINE_LENGTH * doorWidth && !hasGlazing(lines, bridge);
-    if (bridge.evidence !== "jambs") return false;
     const [smaller, larger] = pair;
     if (doorPairs.some(([a, b]) => a === smaller && b === larger)) return false;
     const isInCorridor = pair.every((area) => countOverlap(area, roomCentres) === 0);

@@ -39,7 +39,6 @@ export function findFloorAreas({ layers, footprint }: Building, allWalls: Mask):
   const closedWalls = reopenPassages(
     interior,
     allWalls,
-    lines,
     closeOpenings({ walls: allWalls, thickness }, lines),
   );
   const linePartitions = findLinePartitions(interior, lines, allWalls, closedWalls);
