@@ -43,17 +43,14 @@ function measureDepth(walls: Mask, point: Point, normal: Point, reach: number): 
   return depth;
 }
 
-function joinRuns(runs: readonly Run[]): Run[] {
-  const joinedRuns: Run[] = [];
-  for (const run of runs) {
-    const previous = joinedRuns.at(-1);
-    if (previous && run.start - previous.end <= MAX_INTERRUPTION_LENGTH) {
-      joinedRuns[joinedRuns.length - 1] = { ...previous, end: run.end };
-    } else {
-      joinedRuns.push(run);
-    }
+/** For each point of the face, whether it is in `marked` or in a short break between two that are. */
+function flagPoints({ points }: SampledFace, marked: ReadonlySet<Point>): boolean[] {
+  const flags = points.map((point) => marked.has(point));
+  for (const { start, end } of getFlagRuns(flags.map((flag) => !flag))) {
+    const isBreak = start > 0 && end < flags.length && end - start <= MAX_INTERRUPTION_LENGTH;
+    if (isBreak) flags.fill(true, start, end);
   }
-  return joinedRuns;
+  return flags;
 }
 
 /** The runs of `flags` that are long enough to be openings in a wall of `thickness`. */
@@ -76,6 +73,21 @@ function toOpenings(
   });
 }
 
+function hasSymbol(symbols: Mask, span: WallSpan): boolean {
+  return hasLine(symbols, span) || hasSwing(symbols, span, "single");
+}
+
+/** In hollow walls a slit needs a symbol, because a party wall can lack the others' hatching. */
+function findOpenSlitPoints(faces: readonly SampledFace[], layers: OpeningLayers): Point[] {
+  const slitPoints = new Set(findSlitPoints(faces, layers));
+  if (layers.style !== "hollow") return [...slitPoints];
+  return faces.flatMap((face) =>
+    toOpenings(face, layers.thickness, flagPoints(face, slitPoints))
+      .filter(({ span }) => hasSymbol(layers.symbols, span))
+      .flatMap(({ run }) => face.points.slice(run.start, run.end)),
+  );
+}
+
 function isOpening({ jambCount, span }: WallOpening, { style, symbols }: OpeningLayers): boolean {
   // A hollow wall that went unfilled, or a break line, looks like glazing that runs into a corner.
   if (style === "hollow") return jambCount === 2 || hasSwing(symbols, span, "single");
@@ -94,16 +106,14 @@ function findFaceOpenings(
   const depths = points.map((point) => measureDepth(walls, point, normal, reach));
   // An edge that is all opening has no depth of its own.
   const thickness = Math.min(maxThickness, getQuantile(depths, WALL_DEPTH_QUANTILE) || Infinity);
-  const glazedRuns = joinRuns(getFlagRuns(points.map((point) => glazedPoints.has(point))));
-  const isGlazed = (index: number): boolean =>
-    glazedRuns.some(({ start, end }) => index >= start && index < end);
+  const glazedFlags = flagPoints(face, glazedPoints);
   const findThinStretches = (maxDepthShare: number): WallOpening[] =>
     toOpenings(
       face,
       thickness,
       points.map(
         (point, index) =>
-          (depths[index] <= maxDepthShare * thickness || isGlazed(index)) &&
+          (depths[index] <= maxDepthShare * thickness || glazedFlags[index]) &&
           !containsPoint(railings, point) &&
           measureDepth(innerWalls, point, normal, MIN_REACH) === 0,
       ),
@@ -113,7 +123,7 @@ function findFaceOpenings(
     ({ run, jambCount, span }) =>
       jambCount === 2 &&
       !gaps.some((gap) => gap.run.start >= run.start && gap.run.end <= run.end) &&
-      (hasLine(symbols, span) || hasSwing(symbols, span, "single")),
+      hasSymbol(symbols, span),
   );
   return [...gaps, ...recesses].sort((a, b) => a.run.start - b.run.start);
 }
@@ -123,7 +133,7 @@ export function findOpenings(layers: OpeningLayers, polygon: Polygon): Suggested
   const faces = getPolygonEdges(polygon).map((edge) => sampleFace(edge, layers.walls));
   const glazedPoints = new Set([
     ...(layers.style === "hollow" ? findOddSectionPoints(faces, layers) : []),
-    ...findSlitPoints(faces, layers),
+    ...findOpenSlitPoints(faces, layers),
     ...findJambedPoints(faces, layers),
   ]);
   const openings = faces.flatMap((face) => findFaceOpenings(layers, face, glazedPoints));

@@ -16,6 +16,8 @@ const MAX_BLUR = 1.3;
 const MAX_KEPT_WALL_SHARE = 0.75;
 /** Eaves and decks are filled in, whereas a room whose walls have faded is mostly floor. */
 const DROPPED_AREA = { minFootprintShare: 0.03, minWallShare: 0.45 };
+/** Thinner walls are only the densest layer of the real ones. */
+const MIN_THICKNESS = 10;
 const COMPLETE = { minClosedSupport: 0.8, maxStrayWallShare: 0.05 };
 
 /** Traces hollow walls again from their bold lines, if light ones added eaves, decks or dimensions. */
@@ -23,7 +25,11 @@ export function removeLightLines(home: Home, drawing: Drawing): Home {
   if (home.layers.style !== "hollow" || drawing.blur >= MAX_BLUR) return home;
   const boldLines = keepBoldLines(findFaceLines(drawing), drawing);
   const layers = findHollowWalls(drawing, boldLines, OUTER_HOLLOW_WALLS.usual);
-  if (!layers || countPixels(layers.walls) > MAX_KEPT_WALL_SHARE * countPixels(home.layers.walls))
+  if (
+    !layers ||
+    layers.thickness < MIN_THICKNESS ||
+    countPixels(layers.walls) > MAX_KEPT_WALL_SHARE * countPixels(home.layers.walls)
+  )
     return home;
   const building = traceBuilding(layers);
   if (!building) return home;
