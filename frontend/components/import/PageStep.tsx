@@ -6,6 +6,7 @@ import { useScreenPadding } from "../../hooks/useScreenPadding";
 import type { PlanSource } from "../../lib/import/loadSource";
 import { SIZES, SPACING } from "../../styles/theme";
 import { Button } from "../shared/Button";
+import { Toast } from "../shared/Toast";
 import { PageCard } from "./PageCard";
 
 const MAX_CARD_WIDTH = 280;
@@ -42,6 +43,7 @@ export function PageStep({ header, source, onSelect }: Readonly<Props>): ReactNo
           <PageCard source={source} pageNumber={item} onPress={() => onSelect(item)} />
         )}
       />
+      <Toast />
       <View style={[padding, styles.footer]}>
         <Button label="Use the first page" onPress={() => onSelect(1)} />
       </View>
