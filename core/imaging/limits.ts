@@ -8,13 +8,8 @@ export const MAX_PDF_PAGES = 500;
 /** A PDF page with this much stored drawing, some 25,000 lines, is compacted before it is rendered. */
 export const MIN_DENSE_PAGE_BYTES = 400 * 1024;
 
-/** PDFium renders a PDF page whose images total this many pixels. */
-export const MIN_LARGE_SCAN_PIXELS = {
-  /** PDF.js would take about 200 MB. */
-  default: 13_000_000,
-  /** PDFium omits text that needs a device font, so PDF.js is allowed about 400 MB. */
-  withDeviceFonts: 25_000_000,
-};
+/** PDFium renders a PDF page whose images total this many pixels. PDF.js would take about 200 MB. */
+export const MIN_LARGE_SCAN_PIXELS = 13_000_000;
 
 /** For one image in a PDF. */
 export const MAX_SCAN_PIXELS = {

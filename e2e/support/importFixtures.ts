@@ -1,4 +1,4 @@
-import { degrees, PDFDocument } from "@cantoo/pdf-lib";
+import { degrees, drawObject, PDFDocument, PDFString } from "@cantoo/pdf-lib";
 import { getMean } from "@roomrose/core/math/statistics";
 import { createPhoto, projectSheet } from "@roomrose/core/testing/photoFixtures";
 import { readFileSync } from "node:fs";
@@ -107,4 +107,48 @@ export async function measureImageDifference(
   const actual = await readGreyLevels(sharp(image));
   const expected = await readGreyLevels(sharp(reference));
   return getMean(actual.map((level, index) => Math.abs(level - expected[index])));
+}
+
+/** Writes "客厅AB" on the first page in a Chinese font that is not embedded. */
+export async function addChineseNote(
+  { buffer }: TestFile,
+  placement: "markup" | "content",
+): Promise<TestFile> {
+  const pdf = await PDFDocument.load(buffer);
+  const { context } = pdf;
+  const BaseFont = "STSong-Light";
+  const descendant = {
+    Subtype: "CIDFontType0",
+    BaseFont,
+    CIDSystemInfo: {
+      Registry: PDFString.of("Adobe"),
+      Ordering: PDFString.of("GB1"),
+      Supplement: 2,
+    },
+    FontDescriptor: { FontName: BaseFont, Flags: 6 },
+  };
+  const Song = {
+    Type: "Font",
+    Subtype: "Type0",
+    BaseFont,
+    Encoding: "UniGB-UCS2-H",
+    DescendantFonts: [descendant],
+  };
+  const bounds = [0, 0, 2400, 1200];
+  const appearance = context.stream("BT /Song 500 Tf 300 600 Td <5BA2538500410042> Tj ET", {
+    Subtype: "Form",
+    BBox: bounds,
+    Resources: { Font: { Song } },
+  });
+  const printFlag = 4;
+  const note = context.obj({
+    Subtype: "FreeText",
+    Rect: bounds,
+    F: printFlag,
+    AP: { N: context.register(appearance) },
+  });
+  const page = pdf.getPage(0);
+  if (placement === "markup") page.node.addAnnot(context.register(note));
+  else page.pushOperators(drawObject(page.node.newXObject("Note", context.register(appearance))));
+  return toPdfFile(Buffer.from(await pdf.save()));
 }

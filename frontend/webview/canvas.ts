@@ -72,6 +72,18 @@ export function drawPixels(pixels: ImageDataArray, size: Size): HTMLCanvasElemen
   return context.canvas;
 }
 
+/** Gives each pixel of `canvas` the darker of its own colour and `overlay`'s, which is released. */
+export function darkenCanvas(
+  canvas: HTMLCanvasElement,
+  overlay: HTMLCanvasElement,
+): HTMLCanvasElement {
+  const context = getContext(canvas);
+  context.globalCompositeOperation = "darken";
+  context.drawImage(overlay, 0, 0);
+  releaseRaster(overlay);
+  return canvas;
+}
+
 /** Applies the perspective of `framing`, and releases `canvas`. */
 export function warpCanvas(canvas: HTMLCanvasElement, framing: Framing): HTMLCanvasElement {
   return drawPixels(warpPicture(convertToPixels(canvas), framing), framing.size);

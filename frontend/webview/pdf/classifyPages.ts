@@ -19,7 +19,8 @@ import { getSum } from "@roomrose/core/math/statistics";
 import { getContentStreams, getFonts, getImageStreams } from "./pageObjects";
 
 /** What dominates the memory that it takes to render a page. */
-export type PageKind = "plain" | "dense" | "largeScan" | "oversizedScan";
+export type PageKind =
+  "plain" | "dense" | "largeScan" | "largeScanWithDeviceFonts" | "oversizedScan";
 
 const FONT_FILE_KEYS = ["FontFile", "FontFile2", "FontFile3"];
 
@@ -51,12 +52,10 @@ function isDeviceFont(font: PDFDict): boolean {
 function classifyPage(page: PDFPage): PageKind {
   const images = getImageStreams(page);
   if (images.some((image) => countPixels(image) > getPixelLimit(image))) return "oversizedScan";
-  const needsDeviceFonts = getFonts(page).some(isDeviceFont);
-  const minPixels = needsDeviceFonts
-    ? MIN_LARGE_SCAN_PIXELS.withDeviceFonts
-    : MIN_LARGE_SCAN_PIXELS.default;
   // Some scanners store a page as many strips.
-  if (getSum(images.map(countPixels)) >= minPixels) return "largeScan";
+  if (getSum(images.map(countPixels)) >= MIN_LARGE_SCAN_PIXELS) {
+    return getFonts(page).some(isDeviceFont) ? "largeScanWithDeviceFonts" : "largeScan";
+  }
   const byteCounts = getContentStreams(page).map((stream) => stream.getContentsSize());
   return getSum(byteCounts) >= MIN_DENSE_PAGE_BYTES ? "dense" : "plain";
 }

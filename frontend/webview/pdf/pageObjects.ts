@@ -13,9 +13,18 @@ function listXObjects(resources: PDFDict | undefined): PDFRawStream[] {
   return listResources(resources, PDFName.XObject).filter(isStream);
 }
 
+/** The forms that draw the page's markup. */
+function listAppearances({ node }: PDFPage): PDFRawStream[] {
+  return (node.Annots()?.asArray() ?? [])
+    .map((annotation) => node.context.lookup(annotation))
+    .filter((annotation) => annotation instanceof PDFDict)
+    .map((annotation) => annotation.lookupMaybe(PDFName.of("AP"), PDFDict)?.lookup(PDFName.of("N")))
+    .filter(isStream);
+}
+
 /** The objects of `subtype` that `page` can draw, however deeply they are nested in forms. */
-function getXObjects({ node }: PDFPage, subtype: "Form" | "Image"): PDFRawStream[] {
-  const objects = new Set(listXObjects(node.Resources()));
+function getXObjects(page: PDFPage, subtype: "Form" | "Image"): PDFRawStream[] {
+  const objects = new Set([...listXObjects(page.node.Resources()), ...listAppearances(page)]);
   for (const { dict } of objects) {
     const resources = dict.lookupMaybe(PDFName.Resources, PDFDict);
     for (const nestedObject of listXObjects(resources)) objects.add(nestedObject);

@@ -4,6 +4,7 @@ import { MIN_DENSE_PAGE_BYTES } from "@roomrose/core/imaging/limits";
 import type { PDFDocumentProxy } from "pdfjs-dist/legacy/build/pdf.mjs";
 import { WorkerError } from "../../lib/imageWorker/workerError";
 import { sendHeartbeat } from "../bridge";
+import { darkenCanvas } from "../canvas";
 import { createScriptUrl } from "../dataBlocks";
 import type { PageKind } from "./classifyPages";
 import { measurePage, openPdf, renderPage } from "./pdfjs";
@@ -13,6 +14,8 @@ import { requestFromWorker, runWithWorker } from "./workers";
 
 const PARSER_URL = createScriptUrl("pdf.worker.js");
 const PDF_LIB_URL = createScriptUrl("pdfLib.worker.js");
+/** An image up to this size may be a stamp or a signature on a scan. */
+const MAX_STAMP_PIXELS = 4_000_000;
 
 // Started with the page, so that it is ready by the time that the user has picked a file.
 const sharedParser = new Worker(PARSER_URL);
@@ -71,6 +74,11 @@ export class PdfFile {
       throw new WorkerError("oversized", `an image on page ${pageNumber} exceeds MAX_SCAN_PIXELS`);
     }
     if (kind === "largeScan") return renderLargeScan(this.file, pageNumber, framing);
+    if (kind === "largeScanWithDeviceFonts") {
+      // PDFium has no device fonts, so PDF.js draws the text.
+      const scan = await renderLargeScan(this.file, pageNumber, framing, { omitText: true });
+      return darkenCanvas(scan, await this.renderWithoutScan(pageNumber, framing));
+    }
     if (this.file.size >= MIN_DENSE_PAGE_BYTES) {
       try {
         return await this.renderWithOwnParser(pageNumber, framing);
@@ -106,6 +114,14 @@ export class PdfFile {
       if (pdf.numPages !== this.pageCount) {
         throw new Error(`compaction left ${pdf.numPages} of ${this.pageCount} pages`);
       }
+      return renderPage(pdf, pageNumber, framing).finally(() => pdf.destroy());
+    });
+  }
+
+  private renderWithoutScan(pageNumber: number, framing: Framing): Promise<HTMLCanvasElement> {
+    return runWithWorker(PARSER_URL, async (parser) => {
+      sendHeartbeat();
+      const pdf = await openPdf(await this.file.arrayBuffer(), parser, MAX_STAMP_PIXELS);
       return renderPage(pdf, pageNumber, framing).finally(() => pdf.destroy());
     });
   }

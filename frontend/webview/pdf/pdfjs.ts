@@ -24,12 +24,20 @@ function rethrowPdfError(error: Error): never {
   throw new WorkerError(code, error.message);
 }
 
-/** `parser` runs PDF.js's worker script, and takes ownership of `data`. */
-export function openPdf(data: ArrayBuffer | Uint8Array, parser: Worker): Promise<PDFDocumentProxy> {
+/**
+ * `parser` runs PDF.js's worker script, and takes ownership of `data`. Images with more pixels than
+ * `maxImageSize` are not drawn.
+ */
+export function openPdf(
+  data: ArrayBuffer | Uint8Array,
+  parser: Worker,
+  maxImageSize = -1,
+): Promise<PDFDocumentProxy> {
   return getDocument({
     data,
     worker: PDFWorker.create({ port: parser, verbosity: VerbosityLevel.ERRORS }),
     BinaryDataFactory: InlineDataFactory,
+    maxImageSize,
     useWorkerFetch: false,
     isEvalSupported: false,
     verbosity: VerbosityLevel.ERRORS,

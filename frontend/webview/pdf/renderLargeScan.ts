@@ -18,6 +18,7 @@ export async function renderLargeScan(
   file: Blob,
   pageNumber: number,
   framing: Framing,
+  { omitText = false } = {},
 ): Promise<HTMLCanvasElement> {
   gzippedWasm ??= new Blob([
     toByteArray(readDataBlock("pdfium.wasm.gz")) as Uint8Array<ArrayBuffer>,
@@ -28,6 +29,7 @@ export async function renderLargeScan(
     file,
     pageNumber,
     framing,
+    omitText,
   });
   return drawPixels(pixels, framing.size);
 }
