@@ -64,7 +64,7 @@ test("a balcony can be left out of the automatic outline, which uncovers its ope
   await openBalconyTraceStep(page);
   await expectText(page, "8 walls");
   await tapButton(page, "Outline");
-  await tapButton(page, "Leave out the balcony");
+  await tapButton(page, "Leave out the balcony or terrace");
   await tapButton(page, "Add all");
   await expectText(page, "1 window");
 });

@@ -13,7 +13,7 @@ import { Touchable } from "../shared/Touchable";
 import { LiveReadout } from "./LiveReadout";
 import { getNorthReadout, type NorthReadout, type RingRotation } from "./useRingRotation";
 
-const UNSET_READOUT: NorthReadout = { figure: "Not set", caption: "turn the ring, or type" };
+const UNSET_READOUT: NorthReadout = { figure: "Not set", caption: "tap to type" };
 
 interface Props {
   angleDeg: number | null;

@@ -12,8 +12,8 @@ function createTracedItems({ state, planTrace, commitEdit }: Editor): MenuItem[]
   if (!polygon) return [];
   const choices = balconyOutlines
     ? [
-        { label: "Include the balcony", outline: balconyOutlines.included },
-        { label: "Leave out the balcony", outline: balconyOutlines.excluded },
+        { label: "Include the balcony or terrace", outline: balconyOutlines.included },
+        { label: "Leave out the balcony or terrace", outline: balconyOutlines.excluded },
       ]
     : [{ label: "Use the automatic outline", outline: polygon }];
   return choices

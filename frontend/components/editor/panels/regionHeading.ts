@@ -33,9 +33,9 @@ function getTracedHint(
 ): string | null {
   if (!balconyOutlines) return polygon && isSameOutline(outline, polygon) ? ADJUST_HINT : null;
   if (isSameOutline(outline, balconyOutlines.included))
-    return "Tap Outline to leave out the balcony.";
+    return "Tap Outline to leave out the balcony or terrace.";
   if (isSameOutline(outline, balconyOutlines.excluded))
-    return "Tap Outline to include the balcony.";
+    return "Tap Outline to include the balcony or terrace.";
   return null;
 }
 
