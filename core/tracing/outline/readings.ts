@@ -20,7 +20,7 @@ const FACE_PAIRS = { maxDistance: 24, minFilledAreaRatio: 1.25 };
 
 interface Reading {
   readonly layers: WallLayers | null;
-  /** True when the reading is to be used only if its outline is confident. */
+  /** True when the reading is to be used only if its walls close all round. */
   readonly isTentative?: boolean;
 }
 
