@@ -29,11 +29,8 @@ export function getBoundsDiagonal({ min, max }: Bounds): number {
 }
 
 /** A negative `margin` shrinks `bounds`. */
-export function expandBounds({ min, max }: Bounds, margin: number): Bounds {
-  return {
-    min: { x: min.x - margin, y: min.y - margin },
-    max: { x: max.x + margin, y: max.y + margin },
-  };
+export function expandBounds(bounds: Bounds, margin: number): Bounds {
+  return padBounds(bounds, { x: margin, y: margin });
 }
 
 /** Like `expandBounds`, with a separate margin on each axis. */

@@ -1,5 +1,5 @@
 import { findBuilding } from "./outline/findBuilding";
-import { findCloserFrame, findThinWalls, isCutOff } from "./outline/framing";
+import { findCloserFrame, findThinWalls, hasSmallOutline, isCutOff } from "./outline/framing";
 import { refineBuilding, type Home } from "./outline/home";
 import { removeLightLines } from "./outline/lightLines";
 import { scaleFrame, type Frame } from "./picture/frame";
@@ -50,7 +50,7 @@ function zoomIn(ink: Raster, plan: FramedPlan, strokes?: readonly Component[]): 
 function readDarkOnLight(grey: Raster): FramedPlan | null {
   const ink = extractInk(grey);
   const widePlan = readWideFrame(ink);
-  if (!widePlan || !findCloserFrame(widePlan.frame, widePlan.building)) return widePlan;
+  if (!widePlan || !hasSmallOutline(widePlan.building)) return widePlan;
   const plan = zoomIn(ink, widePlan, findThinWalls(widePlan.building));
   // Beside walls that are not solid, dimension lines are bold too.
   return plan.building.layers.style === "solid" ? plan : zoomIn(ink, plan);

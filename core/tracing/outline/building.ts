@@ -60,9 +60,14 @@ export function findStructures(closedWalls: Mask, footprint: Mask): Mask {
   );
 }
 
+/** The part of the footprint that is well clear of its outer walls. */
+export function findInterior({ layers, footprint }: Building): Mask {
+  return erodeMask(footprint, 2 * layers.thickness);
+}
+
 /** The share of the main walls that are partitions. It is low where only outer walls are thick. */
-export function getInnerWallShare({ layers, footprint }: Building): number {
-  return getOverlapShare(layers.mainWalls, erodeMask(footprint, 2 * layers.thickness));
+export function getInnerWallShare(building: Building): number {
+  return getOverlapShare(building.layers.mainWalls, findInterior(building));
 }
 
 export function traceBuilding(layers: WallLayers): Building | null {

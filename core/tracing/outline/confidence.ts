@@ -1,8 +1,7 @@
 import { getPolygonArea } from "../../geometry/polygon";
 import { PLAN_SIZE } from "../picture/frame";
-import { countPixels, type Mask } from "../raster/mask";
-import { erodeMask } from "../raster/morphology";
-import type { Building } from "./building";
+import { countPixels } from "../raster/mask";
+import { findInterior, type Building } from "./building";
 import { countWindows } from "./windows";
 
 const PLAUSIBLE = { minWallSupport: 0.4, minArea: 0.03 * PLAN_SIZE ** 2 };
@@ -46,6 +45,6 @@ export function scoreBuilding(building: Building, maxArea: number): number {
 }
 
 /** Windows face outdoors, so a footprint with several inside it has taken in a yard or a terrace. */
-export function hasInnerWindows(building: Building, footprint: Mask): boolean {
-  return countWindows(building, erodeMask(footprint, 2 * building.layers.thickness)) > 1;
+export function hasInnerWindows(building: Building): boolean {
+  return countWindows(building, findInterior(building)) > 1;
 }

@@ -1,5 +1,6 @@
 import { getBounds } from "../../geometry/bounds";
 import type { Point } from "../../geometry/point";
+import type { Polygon } from "../../geometry/polygon";
 import { createFrame, PLAN_SIZE, toPicturePoint, type Frame } from "../picture/frame";
 import {
   countOverlap,
@@ -31,6 +32,14 @@ function isSmall(framePoints: readonly Point[]): boolean {
   return Math.max(max.x - min.x, max.y - min.y) < MIN_BUILDING_SHARE * PLAN_SIZE;
 }
 
+function getWholeOutline({ balconyOutlines, outline }: Home): Polygon {
+  return balconyOutlines?.included ?? outline;
+}
+
+export function hasSmallOutline(building: Home): boolean {
+  return isSmall(getWholeOutline(building));
+}
+
 /** A frame around the outline, the long walls and `strokes`, or null unless it is much smaller. */
 export function findCloserFrame(
   frame: Frame,
@@ -38,12 +47,11 @@ export function findCloserFrame(
   strokes: readonly Component[] = [],
 ): Frame | null {
   const { layers, closedWalls, footprint } = building;
-  const outline = building.balconyOutlines?.included ?? building.outline;
-  if (!isSmall(outline)) return null;
+  if (!hasSmallOutline(building)) return null;
   const longWalls = findComponents(
     intersectMasks(layers.mainWalls, findStructures(closedWalls, footprint)),
   ).filter((wall) => getExtent(wall) >= LONG_WALL_EXTENT);
-  const corners = [...outline, ...[...longWalls, ...strokes].flatMap(getCorners)];
+  const corners = [...getWholeOutline(building), ...[...longWalls, ...strokes].flatMap(getCorners)];
   if (!isSmall(corners)) return null;
   const surroundings = [
     ...corners,

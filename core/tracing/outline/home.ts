@@ -59,12 +59,10 @@ export function refineBuilding(plot: Building, ink: Raster): Home {
     recesses.length > 0
       ? getClosedSupport(footprint, building.closedWalls)
       : building.closedSupport;
+  const refined = { ...building, footprint, closedSupport };
   return {
-    ...building,
-    isConfident:
-      isConfident({ ...building, closedSupport }) && !hasInnerWindows(building, footprint),
-    closedSupport,
-    footprint,
+    ...refined,
+    isConfident: isConfident(refined) && !hasInnerWindows(refined),
     balconies: subtractMasks(withBalconies, footprint),
     // Beside a detached house, what looks like a balcony is likelier a terrace.
     outline: included && !isDetached(excluded, building) ? included : excluded,

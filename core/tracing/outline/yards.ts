@@ -1,8 +1,8 @@
 import { countOverlap, drawComponents, findComponents } from "../raster/components";
 import { countPixels, intersectMasks, subtractMasks, type Mask } from "../raster/mask";
-import { dilateMask, erodeMask, getBorder, openMask } from "../raster/morphology";
+import { dilateMask, getBorder, openMask } from "../raster/morphology";
 import { fillGaps } from "../walls/closeOpenings";
-import type { Building } from "./building";
+import { findInterior, type Building } from "./building";
 import { fitOutline } from "./fitOutline";
 import { cleanFootprint } from "./footprint";
 import { countWindows } from "./windows";
@@ -25,10 +25,10 @@ function findOutermostFloor({ layers, footprint, bridges }: Building, interior: 
   return area ? drawComponents([area], footprint) : null;
 }
 
-/** Takes off the ground between a house and the wall around its plot, if the footprint has any. */
+/** Takes off the ground between a house and the wall around its plot. */
 export function removeYard(building: Building): Building {
   const { layers } = building;
-  const interior = erodeMask(building.footprint, 2 * layers.thickness);
+  const interior = findInterior(building);
   if (countWindows(building, interior) < MIN_WINDOW_COUNT) return building;
   const yard = findOutermostFloor(building, interior);
   if (!yard) return building;

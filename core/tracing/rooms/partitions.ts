@@ -1,6 +1,6 @@
 import { clampNumber } from "../../math/scalar";
 import { getMedian, getSum } from "../../math/statistics";
-import { getInnerWallShare, type Building } from "../outline/building";
+import { findInterior, getInnerWallShare, type Building } from "../outline/building";
 import {
   countOverlap,
   drawComponents,
@@ -88,8 +88,8 @@ function estimateLineWeight(weightMaps: readonly Raster[]): number {
 }
 
 /** The total length of the solid walls inside the building: half of their perimeter. */
-function measureInnerWalls({ layers, footprint }: Building): number {
-  const innerWalls = intersectMasks(layers.walls, erodeMask(footprint, 2 * layers.thickness));
+function measureInnerWalls(building: Building): number {
+  const innerWalls = intersectMasks(building.layers.walls, findInterior(building));
   return countPixels(subtractMasks(innerWalls, erodeMask(innerWalls, 1))) / 2;
 }
 
