@@ -1,7 +1,7 @@
-import { AppText } from "@roomrose/frontend/components/shared/AppText";
-import { Button } from "@roomrose/frontend/components/shared/Button";
-import { Section } from "@roomrose/frontend/components/shared/Section";
-import { useRuntime } from "@roomrose/frontend/hooks/useRuntime";
+import { Button } from "@roomrose/frontend/components/shared/controls/Button";
+import { Section } from "@roomrose/frontend/components/shared/lists/Section";
+import { AppText } from "@roomrose/frontend/components/shared/text/AppText";
+import { useRuntime } from "@roomrose/frontend/hooks/runtime/useRuntime";
 import { useState, type ReactNode } from "react";
 import { OUTBOX_PATH, type OutboxEntry } from "../server/devApi";
 import { DEV_API_URL } from "./devApiUrl";

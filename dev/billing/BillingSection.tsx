@@ -1,5 +1,5 @@
-import { Section } from "@roomrose/frontend/components/shared/Section";
-import { useRuntime } from "@roomrose/frontend/hooks/useRuntime";
+import { Section } from "@roomrose/frontend/components/shared/lists/Section";
+import { useRuntime } from "@roomrose/frontend/hooks/runtime/useRuntime";
 import type { ReactNode } from "react";
 import { DevChoice } from "../panel/DevChoice";
 import {

@@ -1,6 +1,6 @@
-import { AppText } from "@roomrose/frontend/components/shared/AppText";
-import { Chip } from "@roomrose/frontend/components/shared/Chip";
-import { Row } from "@roomrose/frontend/components/shared/Row";
+import { Chip } from "@roomrose/frontend/components/shared/controls/Chip";
+import { Row } from "@roomrose/frontend/components/shared/layout/Row";
+import { AppText } from "@roomrose/frontend/components/shared/text/AppText";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 

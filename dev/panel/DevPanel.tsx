@@ -1,6 +1,6 @@
-import { Dialog } from "@roomrose/frontend/components/shared/Dialog";
-import { Icon } from "@roomrose/frontend/components/shared/Icon";
-import { Touchable } from "@roomrose/frontend/components/shared/Touchable";
+import { Touchable } from "@roomrose/frontend/components/shared/controls/Touchable";
+import { Dialog } from "@roomrose/frontend/components/shared/dialogs/Dialog";
+import { Icon } from "@roomrose/frontend/components/shared/text/Icon";
 import { createThemedStyles, RADII } from "@roomrose/frontend/styles/theme";
 import { useState, type ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";

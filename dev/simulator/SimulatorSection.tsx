@@ -1,9 +1,9 @@
 import { getSunPosition } from "@roomrose/core/north/sunSighting";
-import { AppText } from "@roomrose/frontend/components/shared/AppText";
-import { Chip } from "@roomrose/frontend/components/shared/Chip";
-import { Row } from "@roomrose/frontend/components/shared/Row";
-import { Section } from "@roomrose/frontend/components/shared/Section";
-import { SwitchRow } from "@roomrose/frontend/components/shared/SwitchRow";
+import { Chip } from "@roomrose/frontend/components/shared/controls/Chip";
+import { Row } from "@roomrose/frontend/components/shared/layout/Row";
+import { Section } from "@roomrose/frontend/components/shared/lists/Section";
+import { SwitchRow } from "@roomrose/frontend/components/shared/lists/SwitchRow";
+import { AppText } from "@roomrose/frontend/components/shared/text/AppText";
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
 import { DevChoice } from "../panel/DevChoice";

@@ -1,4 +1,4 @@
-import { Section } from "@roomrose/frontend/components/shared/Section";
+import { Section } from "@roomrose/frontend/components/shared/lists/Section";
 import type { ReactNode } from "react";
 import { DevChoice } from "../panel/DevChoice";
 import { useStorageFaults } from "./storageFaults";

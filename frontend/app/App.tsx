@@ -6,7 +6,7 @@ import { ErrorBoundary } from "react-error-boundary";
 import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { ToastController } from "../components/shared/ToastController";
+import { ToastController } from "../components/shared/feedback/ToastController";
 import type { Services } from "../lib/services";
 import { DARK_THEME, LIGHT_THEME, ThemeContext } from "../styles/theme";
 import { RootNavigator } from "./navigation/RootNavigator";

@@ -4,7 +4,7 @@ import { DEFAULT_SETTINGS, type Settings } from "@roomrose/core/settings/setting
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { render } from "@testing-library/react-native";
 import type { ReactNode } from "react";
-import { RuntimeContext } from "../hooks/useRuntime";
+import { RuntimeContext } from "../hooks/runtime/useRuntime";
 import { phoneServices } from "../lib/phoneServices";
 import { createRuntime } from "../lib/runtime";
 import type { Services } from "../lib/services";

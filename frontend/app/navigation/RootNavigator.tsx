@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useMemo, type ReactNode } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { useEntitlementRefresh } from "../../hooks/queries/billingQueries";
-import { useSyncSchedule } from "../../hooks/useSyncSchedule";
+import { useSyncSchedule } from "../../hooks/runtime/useSyncSchedule";
 import { useTheme } from "../../styles/theme";
 import { AccountScreen } from "../screens/AccountScreen";
 import { EditorScreen } from "../screens/EditorScreen";

@@ -3,9 +3,9 @@ import { AccountActions } from "../../components/account/AccountActions";
 import { AccountHeader } from "../../components/account/AccountHeader";
 import { BackupSection } from "../../components/account/BackupSection";
 import { PrivacySection } from "../../components/account/PrivacySection";
-import { Page } from "../../components/shared/Page";
-import { ScreenHeader } from "../../components/shared/ScreenHeader";
-import { useSession } from "../../hooks/useSession";
+import { Page } from "../../components/shared/pages/Page";
+import { ScreenHeader } from "../../components/shared/pages/ScreenHeader";
+import { useSession } from "../../hooks/stores/useSession";
 import { RADII } from "../../styles/theme";
 import type { ScreenProps } from "../navigation/routes";
 

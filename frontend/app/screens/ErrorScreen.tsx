@@ -3,11 +3,11 @@ import type { ReactNode } from "react";
 import type { FallbackProps } from "react-error-boundary";
 import { StyleSheet } from "react-native";
 import logo from "../../assets/splash-icon.png";
-import { AppText } from "../../components/shared/AppText";
-import { Button } from "../../components/shared/Button";
-import { Page } from "../../components/shared/Page";
-import { StatusView } from "../../components/shared/StatusView";
-import { useIsShortWindow } from "../../hooks/useIsShortWindow";
+import { Button } from "../../components/shared/controls/Button";
+import { StatusView } from "../../components/shared/feedback/StatusView";
+import { Page } from "../../components/shared/pages/Page";
+import { AppText } from "../../components/shared/text/AppText";
+import { useIsShortWindow } from "../../hooks/layout/useIsShortWindow";
 import { SPACING } from "../../styles/theme";
 
 export function ErrorScreen({ resetErrorBoundary }: Readonly<FallbackProps>): ReactNode {

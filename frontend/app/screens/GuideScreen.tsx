@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { RingIllustration } from "../../components/canvas/RingIllustration";
 import { GuideArticle } from "../../components/guide/GuideArticle";
 import { GuideIndex } from "../../components/guide/GuideIndex";
-import { FigurePage } from "../../components/shared/FigurePage";
-import { ScreenHeader } from "../../components/shared/ScreenHeader";
+import { FigurePage } from "../../components/shared/pages/FigurePage";
+import { ScreenHeader } from "../../components/shared/pages/ScreenHeader";
 import type { ScreenProps } from "../navigation/routes";
 
 /** The header, the title and every topic. */

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { MemberList } from "../../components/household/MemberList";
-import { Page } from "../../components/shared/Page";
-import { ScreenHeader } from "../../components/shared/ScreenHeader";
+import { Page } from "../../components/shared/pages/Page";
+import { ScreenHeader } from "../../components/shared/pages/ScreenHeader";
 
 export function HouseholdScreen(): ReactNode {
   return (

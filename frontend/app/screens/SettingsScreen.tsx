@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { RingIllustration } from "../../components/canvas/RingIllustration";
 import { AboutSection } from "../../components/settings/AboutSection";
 import { SettingsForm } from "../../components/settings/SettingsForm";
-import { FigurePage } from "../../components/shared/FigurePage";
-import { ScreenHeader } from "../../components/shared/ScreenHeader";
+import { FigurePage } from "../../components/shared/pages/FigurePage";
+import { ScreenHeader } from "../../components/shared/pages/ScreenHeader";
 
 /** The header and the controls that the ring previews. */
 const RESERVED_HEIGHT = 280;

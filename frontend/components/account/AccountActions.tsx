@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
-import { useRuntime } from "../../hooks/useRuntime";
-import { usePendingCount } from "../../hooks/useSyncStatus";
-import { showToast } from "../../hooks/useToast";
-import { ConfirmDialog } from "../shared/ConfirmDialog";
-import { ListRow } from "../shared/ListRow";
-import { Section } from "../shared/Section";
+import { useRuntime } from "../../hooks/runtime/useRuntime";
+import { showToast } from "../../hooks/stores/useToast";
+import { ConfirmDialog } from "../shared/dialogs/ConfirmDialog";
+import { ListRow } from "../shared/lists/ListRow";
+import { Section } from "../shared/lists/Section";
+import { usePendingCount } from "./useSyncStatus";
 
 const SIGN_OUT_MESSAGE = "Your spaces will be hidden on this device until you sign in again.";
 const UNSENT_MESSAGE = "Some changes aren't backed up yet. They will wait here for you.";

@@ -3,12 +3,12 @@ import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { View, type StyleProp, type ViewStyle } from "react-native";
 import logo from "../../assets/splash-icon.png";
-import { useIsShortWindow } from "../../hooks/useIsShortWindow";
-import { useSession } from "../../hooks/useSession";
-import { useTier } from "../../hooks/useTier";
+import { useIsShortWindow } from "../../hooks/layout/useIsShortWindow";
+import { useSession } from "../../hooks/stores/useSession";
+import { useTier } from "../../hooks/stores/useTier";
 import { createThemedStyles, RADII, SPACING, useTheme } from "../../styles/theme";
-import { AppText } from "../shared/AppText";
-import { Icon } from "../shared/Icon";
+import { AppText } from "../shared/text/AppText";
+import { Icon } from "../shared/text/Icon";
 
 const TIER_NAMES = { free: "Free version", subscriber: "Plus subscriber" } as const;
 

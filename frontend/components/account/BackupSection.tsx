@@ -1,16 +1,16 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useAccountStatus } from "../../hooks/queries/accountQueries";
-import { useRuntime } from "../../hooks/useRuntime";
-import { useLastSyncedAt, usePendingCount, useSyncStatus } from "../../hooks/useSyncStatus";
-import { showToast } from "../../hooks/useToast";
+import { useRuntime } from "../../hooks/runtime/useRuntime";
+import { showToast } from "../../hooks/stores/useToast";
 import { formatRelativeTime } from "../../lib/formatRelativeTime";
-import { AppText } from "../shared/AppText";
-import { Banner } from "../shared/Banner";
-import { Button } from "../shared/Button";
-import { Row } from "../shared/Row";
-import { Section } from "../shared/Section";
+import { Button } from "../shared/controls/Button";
+import { Banner } from "../shared/feedback/Banner";
+import { Row } from "../shared/layout/Row";
+import { Section } from "../shared/lists/Section";
+import { AppText } from "../shared/text/AppText";
 import { SYNC_STATUS_TEXT } from "./syncStatusText";
+import { useLastSyncedAt, usePendingCount, useSyncStatus } from "./useSyncStatus";
 
 function formatSize(byteCount: number): string {
   const megabytes = byteCount / 1024 ** 2;

@@ -3,15 +3,15 @@ import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { ZodError } from "zod";
-import { useRuntime } from "../../hooks/useRuntime";
+import { useRuntime } from "../../hooks/runtime/useRuntime";
 import type { PendingSignIn } from "../../lib/account/accountManager";
 import { FONT_FAMILIES } from "../../styles/typography";
-import { AppText } from "../shared/AppText";
-import { Banner } from "../shared/Banner";
-import { Button } from "../shared/Button";
-import { PageTitle } from "../shared/PageTitle";
-import { Row } from "../shared/Row";
-import { TextField } from "../shared/TextField";
+import { Button } from "../shared/controls/Button";
+import { Banner } from "../shared/feedback/Banner";
+import { TextField } from "../shared/forms/TextField";
+import { Row } from "../shared/layout/Row";
+import { PageTitle } from "../shared/pages/PageTitle";
+import { AppText } from "../shared/text/AppText";
 import { describeCodeError, describeSignInError } from "./describeSignInError";
 
 interface Props {

@@ -3,9 +3,9 @@ import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import { isConflictCopy } from "@roomrose/core/sync/conflict";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
-import { useRuntime } from "../../hooks/useRuntime";
-import { Button } from "../shared/Button";
-import { Dialog } from "../shared/Dialog";
+import { useRuntime } from "../../hooks/runtime/useRuntime";
+import { Button } from "../shared/controls/Button";
+import { Dialog } from "../shared/dialogs/Dialog";
 
 const WINNER_TEXT = {
   title: "Both versions are kept",

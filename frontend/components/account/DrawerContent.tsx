@@ -1,6 +1,6 @@
 import { useDrawerStatus } from "@react-navigation/drawer";
 import { useState, type ReactNode } from "react";
-import { useDelayedFlag } from "../../hooks/useDelayedFlag";
+import { useDelayedFlag } from "../../hooks/interaction/useDelayedFlag";
 import { DrawerMenu } from "./DrawerMenu";
 
 const CLOSE_ANIMATION_MS = 400;

@@ -3,17 +3,17 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { AppNavigation } from "../../app/navigation/routes";
-import { useAutoFocus } from "../../hooks/useAutoFocus";
-import { useIsShortWindow } from "../../hooks/useIsShortWindow";
-import { useSyncStatus } from "../../hooks/useSyncStatus";
-import { useTier } from "../../hooks/useTier";
+import { useAutoFocus } from "../../hooks/interaction/useAutoFocus";
+import { useIsShortWindow } from "../../hooks/layout/useIsShortWindow";
+import { useTier } from "../../hooks/stores/useTier";
 import { createThemedStyles, RADII, SPACING } from "../../styles/theme";
-import { AppText } from "../shared/AppText";
-import { Button } from "../shared/Button";
-import { FadingScrollView } from "../shared/FadingScrollView";
-import { ListRow } from "../shared/ListRow";
+import { Button } from "../shared/controls/Button";
+import { FadingScrollView } from "../shared/layout/FadingScrollView";
+import { ListRow } from "../shared/lists/ListRow";
+import { AppText } from "../shared/text/AppText";
 import { AccountHeader } from "./AccountHeader";
 import { SYNC_STATUS_TEXT } from "./syncStatusText";
+import { useSyncStatus } from "./useSyncStatus";
 
 type Destination = "SignIn" | "Account" | "Paywall" | "Household" | "Settings" | "Guide";
 

@@ -2,14 +2,14 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { codeRequestSchema } from "@roomrose/core/sync/authSchema";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
-import { useAsyncAction } from "../../hooks/useAsyncAction";
-import { useRuntime } from "../../hooks/useRuntime";
-import { useSession } from "../../hooks/useSession";
+import { useAsyncAction } from "../../hooks/interaction/useAsyncAction";
+import { useRuntime } from "../../hooks/runtime/useRuntime";
+import { useSession } from "../../hooks/stores/useSession";
 import type { PendingSignIn } from "../../lib/account/accountManager";
-import { Banner } from "../shared/Banner";
-import { Button } from "../shared/Button";
-import { FormTextField } from "../shared/FormTextField";
-import { PageTitle } from "../shared/PageTitle";
+import { Button } from "../shared/controls/Button";
+import { Banner } from "../shared/feedback/Banner";
+import { FormTextField } from "../shared/forms/FormTextField";
+import { PageTitle } from "../shared/pages/PageTitle";
 import { describeSignInError } from "./describeSignInError";
 
 interface Props {

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
+import { useDelayedFlag } from "../../hooks/interaction/useDelayedFlag";
 import { useFileUriQuery } from "../../hooks/queries/fileQueries";
-import { useDelayedFlag } from "../../hooks/useDelayedFlag";
-import { Badge } from "../shared/Badge";
+import { Badge } from "../shared/feedback/Badge";
 
 /** A picture that is already on the device loads well within this time. */
 const LOCAL_LOAD_MS = 400;

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../styles/theme";
-import { AppText } from "../shared/AppText";
-import { Icon } from "../shared/Icon";
-import { Section } from "../shared/Section";
+import { Section } from "../shared/lists/Section";
+import { AppText } from "../shared/text/AppText";
+import { Icon } from "../shared/text/Icon";
 
 const ITEMS = [
   {

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { createThemedStyles, RADII } from "../../styles/theme";
-import { DialogWindow } from "../shared/DialogWindow";
+import { DialogWindow } from "../shared/dialogs/DialogWindow";
 import { DrawerMenu } from "./DrawerMenu";
 
 // Material Design's sizes, which the sliding drawer also has.

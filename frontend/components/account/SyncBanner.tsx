@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import type { AppNavigation } from "../../app/navigation/routes";
-import { useSyncStatus, type SyncStatus } from "../../hooks/useSyncStatus";
-import { Banner } from "../shared/Banner";
-import { Button } from "../shared/Button";
+import { Button } from "../shared/controls/Button";
+import { Banner } from "../shared/feedback/Banner";
 import { SYNC_STATUS_TEXT } from "./syncStatusText";
+import { useSyncStatus, type SyncStatus } from "./useSyncStatus";
 
 /** The badges on the cards already say enough about the other statuses. */
 const ANNOUNCED_STATUSES: readonly SyncStatus[] = [

@@ -1,6 +1,6 @@
-import type { SyncStatus } from "../../hooks/useSyncStatus";
-import type { IconName } from "../shared/Icon";
-import type { Tone } from "../shared/tones";
+import type { Tone } from "../shared/feedback/tones";
+import type { IconName } from "../shared/text/Icon";
+import type { SyncStatus } from "./useSyncStatus";
 
 interface StatusText {
   readonly icon: IconName;

@@ -6,8 +6,8 @@ import type { NorthMeasurement } from "@roomrose/core/space/document";
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
 import type { CameraSession, CameraState } from "../../lib/scanner/cameraSession";
-import { Badge } from "../shared/Badge";
-import type { Tone } from "../shared/tones";
+import { Badge } from "../shared/feedback/Badge";
+import type { Tone } from "../shared/feedback/tones";
 
 interface Props {
   session: CameraSession;

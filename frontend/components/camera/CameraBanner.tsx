@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 import { useStore } from "zustand";
 import type { CameraSession, CameraState } from "../../lib/scanner/cameraSession";
 import type { ScannerErrorCode } from "../../lib/scanner/scanner";
-import { Banner } from "../shared/Banner";
-import { Button } from "../shared/Button";
-import type { Tone } from "../shared/tones";
+import { Button } from "../shared/controls/Button";
+import { Banner } from "../shared/feedback/Banner";
+import type { Tone } from "../shared/feedback/tones";
 
 interface Props {
   session: CameraSession;

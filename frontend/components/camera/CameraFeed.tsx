@@ -4,11 +4,11 @@ import { useCallback, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useStore } from "zustand";
-import { useServices } from "../../hooks/useRuntime";
+import { useServices } from "../../hooks/runtime/useRuntime";
 import type { CameraSession } from "../../lib/scanner/cameraSession";
 import type { ArCameraHandle, ArCameraProps } from "../../lib/scanner/scanner";
 import { DARK_COLORS } from "../../styles/colors";
-import { createSizeListener } from "../shared/createSizeListener";
+import { createSizeListener } from "../shared/layout/createSizeListener";
 
 export interface CameraFeedProps extends Pick<ArCameraProps, "worldMapUri"> {
   session: CameraSession;

@@ -5,14 +5,14 @@ import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
-import { useAnnouncement } from "../../hooks/useAnnouncement";
-import { useAutoFocus } from "../../hooks/useAutoFocus";
-import { useBackButton } from "../../hooks/useBackButton";
-import { useScreenPadding } from "../../hooks/useScreenPadding";
+import { useAnnouncement } from "../../hooks/interaction/useAnnouncement";
+import { useAutoFocus } from "../../hooks/interaction/useAutoFocus";
+import { useBackButton } from "../../hooks/interaction/useBackButton";
+import { useScreenPadding } from "../../hooks/layout/useScreenPadding";
 import type { CameraSession } from "../../lib/scanner/cameraSession";
 import { createThemedStyles, SIZES, SPACING, useTheme } from "../../styles/theme";
-import { AppText } from "../shared/AppText";
-import { IconButton } from "../shared/IconButton";
+import { IconButton } from "../shared/controls/IconButton";
+import { AppText } from "../shared/text/AppText";
 
 interface Props {
   session: CameraSession;

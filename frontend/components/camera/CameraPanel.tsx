@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from "react";
-import { FontScaleLimit } from "../shared/FontScaleLimit";
-import { Panel } from "../shared/Panel";
+import { Panel } from "../shared/panels/Panel";
+import { FontScaleLimit } from "../shared/text/FontScaleLimit";
 
 /** A `Panel` that stays below the reticle at large text sizes. */
 export function CameraPanel(props: ComponentProps<typeof Panel>): ReactNode {

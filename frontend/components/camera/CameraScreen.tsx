@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useKeepAwake } from "expo-keep-awake";
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
-import { CanvasScreen } from "../shared/CanvasScreen";
+import { CanvasScreen } from "../shared/pages/CanvasScreen";
 import { CameraFeed, type CameraFeedProps } from "./CameraFeed";
 import { CameraHeader } from "./CameraHeader";
 

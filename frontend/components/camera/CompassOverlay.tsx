@@ -3,7 +3,7 @@ import { resolveNorth, type Declination } from "@roomrose/core/north/declination
 import { placeRingAhead } from "@roomrose/core/scan/overlay/floorRing";
 import type { ComponentProps, ReactNode } from "react";
 import { RETICLE_RADIUS } from "../../lib/scanner/aiming";
-import { useCanvasScreenLayout } from "../shared/CanvasScreen";
+import { useCanvasScreenLayout } from "../shared/pages/CanvasScreen";
 import { CameraOverlay } from "./CameraOverlay";
 
 interface Props extends Omit<ComponentProps<typeof CameraOverlay>, "getRing"> {

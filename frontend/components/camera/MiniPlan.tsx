@@ -2,10 +2,10 @@ import { drawMiniPlan, type MiniPlanContent } from "@roomrose/core/scan/overlay/
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import Svg from "react-native-svg";
-import { useHasTallSidePanel } from "../../hooks/useHasTallSidePanel";
+import { useHasTallSidePanel } from "../../hooks/layout/useHasTallSidePanel";
 import { createThemedStyles, RADII, useTheme } from "../../styles/theme";
 import { ShapeList } from "../canvas/ShapeList";
-import { Icon } from "../shared/Icon";
+import { Icon } from "../shared/text/Icon";
 
 const INLINE_SIZE = 72;
 const TALL_PANEL_SIZE = 240;

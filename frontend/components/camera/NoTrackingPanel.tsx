@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { Button } from "../shared/Button";
-import { PanelTitle } from "../shared/PanelTitle";
+import { Button } from "../shared/controls/Button";
+import { PanelTitle } from "../shared/panels/PanelTitle";
 import { CameraPanel } from "./CameraPanel";
 
 interface Props {

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useChangeAnnouncement } from "../../hooks/useAnnouncement";
-import { useHasTallSidePanel } from "../../hooks/useHasTallSidePanel";
+import { useChangeAnnouncement } from "../../hooks/interaction/useAnnouncement";
+import { useHasTallSidePanel } from "../../hooks/layout/useHasTallSidePanel";
 import { SPACING } from "../../styles/theme";
-import { AppText } from "../shared/AppText";
-import { usePanelFocusRef } from "../shared/PanelFocusScope";
-import { Row } from "../shared/Row";
+import { Row } from "../shared/layout/Row";
+import { usePanelFocusRef } from "../shared/panels/PanelFocusScope";
+import { AppText } from "../shared/text/AppText";
 
 interface Props {
   picture: ReactNode;

@@ -1,11 +1,11 @@
 import { useEffect, useState, type ReactNode } from "react";
-import { useServices } from "../../hooks/useRuntime";
+import { useServices } from "../../hooks/runtime/useRuntime";
 import { SENSORS_ONLY, type ScannerCapabilities } from "../../lib/scanner/scanner";
-import { Button } from "../shared/Button";
-import { LoadingView } from "../shared/LoadingView";
-import { Page } from "../shared/Page";
-import { ScreenHeader } from "../shared/ScreenHeader";
-import { StatusView } from "../shared/StatusView";
+import { Button } from "../shared/controls/Button";
+import { LoadingView } from "../shared/feedback/LoadingView";
+import { StatusView } from "../shared/feedback/StatusView";
+import { Page } from "../shared/pages/Page";
+import { ScreenHeader } from "../shared/pages/ScreenHeader";
 
 interface Props {
   /** Defaults to navigating back. */

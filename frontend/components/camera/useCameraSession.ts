@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
-import { useServices } from "../../hooks/useRuntime";
-import { useSettings } from "../../hooks/useSettings";
+import { useServices } from "../../hooks/runtime/useRuntime";
+import { useSettings } from "../../hooks/stores/useSettings";
 import { CameraSession, type PoseSource } from "../../lib/scanner/cameraSession";
 
 /** One session, with one world frame, for the life of the component. Remount it for a new one. */

@@ -14,10 +14,10 @@ import {
 } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
-import { useIsWideLayout } from "../../hooks/useIsWideLayout";
+import { useIsWideLayout } from "../../hooks/layout/useIsWideLayout";
 import { SPACING } from "../../styles/theme";
-import { useCanvasScreenLayout } from "../shared/CanvasScreen";
-import { createSizeListener } from "../shared/createSizeListener";
+import { createSizeListener } from "../shared/layout/createSizeListener";
+import { useCanvasScreenLayout } from "../shared/pages/CanvasScreen";
 import { CanvasContext } from "./canvasContext";
 import { CanvasInputContext } from "./canvasInputContext";
 import { useCanvasGesture, type CanvasHandlers } from "./useCanvasGesture";

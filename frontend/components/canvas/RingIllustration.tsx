@@ -1,6 +1,6 @@
 import { createExampleRoom } from "@roomrose/core/plan/exampleRoom";
 import { useState, type ReactNode } from "react";
-import { useSettings } from "../../hooks/useSettings";
+import { useSettings } from "../../hooks/stores/useSettings";
 import { ScenePreview } from "./ScenePreview";
 
 const NORTH_ANGLE_DEG = 24;

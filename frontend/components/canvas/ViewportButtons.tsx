@@ -4,8 +4,8 @@ import type { Point } from "@roomrose/core/geometry/point";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SIZES, SPACING } from "../../styles/theme";
-import { useCanvasScreenLayout } from "../shared/CanvasScreen";
-import { IconButton } from "../shared/IconButton";
+import { IconButton } from "../shared/controls/IconButton";
+import { useCanvasScreenLayout } from "../shared/pages/CanvasScreen";
 import type { ViewportController } from "./useViewport";
 
 /** A fitted plan cannot pan. While `panning`, four arrows replace the zoom buttons. */

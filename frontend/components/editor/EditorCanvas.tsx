@@ -10,7 +10,7 @@ import { getElementPosition } from "@roomrose/core/plan/elementGeometry";
 import { getCloseUpBounds, getPlanBounds } from "@roomrose/core/plan/planBounds";
 import { selectionAsync } from "expo-haptics";
 import { useRef, useState, type ReactNode } from "react";
-import { useSettings } from "../../hooks/useSettings";
+import { useSettings } from "../../hooks/stores/useSettings";
 import { DragLayer } from "../canvas/DragLayer";
 import { DrawingLayer } from "../canvas/DrawingLayer";
 import type { DragDisplay } from "../canvas/Magnifier";

@@ -16,7 +16,7 @@ import type { PlanLayout } from "@roomrose/core/plan/layout";
 import { getCloseUpBounds, getPlanBounds } from "@roomrose/core/plan/planBounds";
 import { selectionAsync } from "expo-haptics";
 import { useEffect, useRef, useState, type ReactNode } from "react";
-import { hideToast, showToast } from "../../hooks/useToast";
+import { hideToast, showToast } from "../../hooks/stores/useToast";
 import { DragLayer } from "../canvas/DragLayer";
 import { DrawingLayer } from "../canvas/DrawingLayer";
 import type { DragDisplay } from "../canvas/Magnifier";

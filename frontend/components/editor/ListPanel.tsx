@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactNode } from "react";
-import { useHasTallSidePanel } from "../../hooks/useHasTallSidePanel";
-import { Panel } from "../shared/Panel";
-import { PanelFocusScope } from "../shared/PanelFocusScope";
-import { SidePanel } from "../shared/SidePanel";
+import { useHasTallSidePanel } from "../../hooks/layout/useHasTallSidePanel";
+import { Panel } from "../shared/panels/Panel";
+import { PanelFocusScope } from "../shared/panels/PanelFocusScope";
+import { SidePanel } from "../shared/panels/SidePanel";
 import { PanelList, type PanelListItem } from "./PanelList";
 
 interface Props extends ComponentProps<typeof Panel> {

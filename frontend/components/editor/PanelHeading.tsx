@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { useChangeAnnouncement } from "../../hooks/useAnnouncement";
-import { useIsLargeText } from "../../hooks/useIsLargeText";
+import { useChangeAnnouncement } from "../../hooks/interaction/useAnnouncement";
+import { useIsLargeText } from "../../hooks/layout/useIsLargeText";
 import { getMaxFontScale, TEXT_STYLES } from "../../styles/typography";
-import { AppText } from "../shared/AppText";
-import { Icon } from "../shared/Icon";
-import { usePanelFocusRef } from "../shared/PanelFocusScope";
-import { Row } from "../shared/Row";
-import { RowHeading } from "../shared/RowHeading";
+import { Row } from "../shared/layout/Row";
+import { usePanelFocusRef } from "../shared/panels/PanelFocusScope";
+import { AppText } from "../shared/text/AppText";
+import { Icon } from "../shared/text/Icon";
+import { RowHeading } from "../shared/text/RowHeading";
 
 interface Props {
   title: string;

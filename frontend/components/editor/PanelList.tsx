@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { createThemedStyles, SIZES, SPACING } from "../../styles/theme";
-import { AppText } from "../shared/AppText";
-import { Icon, type IconName } from "../shared/Icon";
-import { Row } from "../shared/Row";
-import { Touchable } from "../shared/Touchable";
+import { Touchable } from "../shared/controls/Touchable";
+import { Row } from "../shared/layout/Row";
+import { AppText } from "../shared/text/AppText";
+import { Icon, type IconName } from "../shared/text/Icon";
 
 export interface PanelListItem {
   readonly icon: IconName;

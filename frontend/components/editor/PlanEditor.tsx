@@ -1,9 +1,9 @@
 import { OVERVIEW_MODE } from "@roomrose/core/plan/editor/editorState";
 import type { PlanLayout } from "@roomrose/core/plan/layout";
 import { useState, type ReactNode } from "react";
-import { CanvasScreen } from "../shared/CanvasScreen";
-import { ScreenHeader } from "../shared/ScreenHeader";
-import { UndoButtons } from "../shared/UndoButtons";
+import { UndoButtons } from "../shared/controls/UndoButtons";
+import { CanvasScreen } from "../shared/pages/CanvasScreen";
+import { ScreenHeader } from "../shared/pages/ScreenHeader";
 import { EditorCanvas } from "./EditorCanvas";
 import { ModePanel } from "./panels/ModePanel";
 import { ScaleEditor } from "./ScaleEditor";

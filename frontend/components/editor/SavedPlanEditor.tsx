@@ -2,11 +2,11 @@ import type { PlanLayout } from "@roomrose/core/plan/layout";
 import { applyLayout } from "@roomrose/core/space/document";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import { useState, type ReactNode } from "react";
-import { useRuntime } from "../../hooks/useRuntime";
-import { useSave } from "../../hooks/useSave";
-import { DiscardGuard } from "../shared/DiscardGuard";
-import { SaveFailedBanner } from "../shared/SaveFailedBanner";
-import { ScreenHeader } from "../shared/ScreenHeader";
+import { useSave } from "../../hooks/interaction/useSave";
+import { useRuntime } from "../../hooks/runtime/useRuntime";
+import { DiscardGuard } from "../shared/dialogs/DiscardGuard";
+import { SaveFailedBanner } from "../shared/feedback/SaveFailedBanner";
+import { ScreenHeader } from "../shared/pages/ScreenHeader";
 import { PlanEditor } from "./PlanEditor";
 
 interface Props {

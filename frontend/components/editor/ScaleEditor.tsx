@@ -6,12 +6,12 @@ import type { PlanLayout } from "@roomrose/core/plan/layout";
 import { formatLength } from "@roomrose/core/units/length";
 import { createLengthField } from "@roomrose/core/units/lengthField";
 import { useMemo, useState, type ReactNode } from "react";
-import { useSettings } from "../../hooks/useSettings";
-import { Button } from "../shared/Button";
-import { CanvasScreen } from "../shared/CanvasScreen";
-import { InputDialog } from "../shared/InputDialog";
-import { ScreenHeader } from "../shared/ScreenHeader";
-import { MEASUREMENT_INPUT_PROPS } from "../shared/TextField";
+import { useSettings } from "../../hooks/stores/useSettings";
+import { Button } from "../shared/controls/Button";
+import { InputDialog } from "../shared/dialogs/InputDialog";
+import { MEASUREMENT_INPUT_PROPS } from "../shared/forms/TextField";
+import { CanvasScreen } from "../shared/pages/CanvasScreen";
+import { ScreenHeader } from "../shared/pages/ScreenHeader";
 import { LineCanvas } from "./LineCanvas";
 import { WallChoicePanel } from "./WallChoicePanel";
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { IconButton } from "../shared/IconButton";
+import { IconButton } from "../shared/controls/IconButton";
 
 interface Props<Item> {
   /** Completes the accessible names "Previous …" and "Next …". */

@@ -4,7 +4,7 @@ import { hasRealScale } from "@roomrose/core/plan/imagePlacement";
 import type { FloorPlan } from "@roomrose/core/plan/planSchema";
 import { formatLength } from "@roomrose/core/units/length";
 import type { ReactNode } from "react";
-import { useSettings } from "../../hooks/useSettings";
+import { useSettings } from "../../hooks/stores/useSettings";
 import { ELEMENT_ICONS } from "../plan/elementIcons";
 import { ListPanel } from "./ListPanel";
 import { PanelHeading } from "./PanelHeading";

@@ -14,12 +14,12 @@ import { getRegion } from "@roomrose/core/plan/regions";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { useState } from "react";
+import { useEditHistory, type UndoControls } from "../../hooks/interaction/useEditHistory";
 import {
   usePlanTrace,
   useRoomTrace,
   useSuggestedOpenings,
 } from "../../hooks/queries/tracingQueries";
-import { useEditHistory, type UndoControls } from "../../hooks/useEditHistory";
 import type { PlanTrace } from "../../lib/imageWorker/protocol";
 
 export interface Editor extends EditorScene {

@@ -1,14 +1,14 @@
 import type { ExportableLayer } from "@roomrose/core/report/exportLayers";
 import type { ExportFormat } from "@roomrose/core/report/exportRequest";
 import { useState, type ReactNode } from "react";
-import { useHasTallSidePanel } from "../../hooks/useHasTallSidePanel";
-import { AppText } from "../shared/AppText";
-import { Button } from "../shared/Button";
-import { Dialog } from "../shared/Dialog";
-import { Icon } from "../shared/Icon";
-import { ListRow } from "../shared/ListRow";
-import { Section } from "../shared/Section";
-import { SwitchRow } from "../shared/SwitchRow";
+import { useHasTallSidePanel } from "../../hooks/layout/useHasTallSidePanel";
+import { Button } from "../shared/controls/Button";
+import { Dialog } from "../shared/dialogs/Dialog";
+import { ListRow } from "../shared/lists/ListRow";
+import { Section } from "../shared/lists/Section";
+import { SwitchRow } from "../shared/lists/SwitchRow";
+import { AppText } from "../shared/text/AppText";
+import { Icon } from "../shared/text/Icon";
 
 const FORMAT_MESSAGES: Record<ExportFormat, string> = {
   pdf: "Each layer adds a page to the report.",

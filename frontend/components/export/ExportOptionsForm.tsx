@@ -2,10 +2,10 @@ import type { ExportableLayer } from "@roomrose/core/report/exportLayers";
 import type { ExportFormat } from "@roomrose/core/report/exportRequest";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useIsShortWindow } from "../../hooks/useIsShortWindow";
-import { AppText } from "../shared/AppText";
-import { SegmentedControl, type SegmentOption } from "../shared/SegmentedControl";
-import { SwitchRow } from "../shared/SwitchRow";
+import { useIsShortWindow } from "../../hooks/layout/useIsShortWindow";
+import { SegmentedControl, type SegmentOption } from "../shared/controls/SegmentedControl";
+import { SwitchRow } from "../shared/lists/SwitchRow";
+import { AppText } from "../shared/text/AppText";
 import { ExportLayerPicker } from "./ExportLayerPicker";
 import type { ExportOptions } from "./exportOptions";
 

@@ -7,8 +7,8 @@ import { PNG_WIDTH_PX } from "../../lib/export/exporter";
 import { LIGHT_PALETTE } from "../../styles/colors";
 import { createThemedStyles, SHADOWS, SPACING } from "../../styles/theme";
 import { ShapeList } from "../canvas/ShapeList";
-import { useCanvasScreenLayout } from "../shared/CanvasScreen";
-import { createSizeListener } from "../shared/createSizeListener";
+import { createSizeListener } from "../shared/layout/createSizeListener";
+import { useCanvasScreenLayout } from "../shared/pages/CanvasScreen";
 
 interface Props {
   figure: Figure;

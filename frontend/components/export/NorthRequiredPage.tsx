@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import { Button } from "../shared/Button";
-import { Page } from "../shared/Page";
-import { ScreenHeader } from "../shared/ScreenHeader";
-import { StatusView } from "../shared/StatusView";
+import { Button } from "../shared/controls/Button";
+import { StatusView } from "../shared/feedback/StatusView";
+import { Page } from "../shared/pages/Page";
+import { ScreenHeader } from "../shared/pages/ScreenHeader";
 
 export function NorthRequiredPage({ onSetNorth }: Readonly<{ onSetNorth: () => void }>): ReactNode {
   return (

@@ -1,7 +1,7 @@
 import { describeCornerAim } from "@roomrose/core/furniture/cornerWarnings";
 import type { PlanLayout } from "@roomrose/core/plan/layout";
 import type { ReactNode } from "react";
-import { useSettings } from "../../hooks/useSettings";
+import { useSettings } from "../../hooks/stores/useSettings";
 import { FindingList } from "./FindingList";
 
 interface Props {

@@ -1,8 +1,8 @@
 import type { FindingText } from "@roomrose/core/furniture/describeFinding";
 import { memo, type ReactNode } from "react";
 import { TONE_ICONS } from "../reading/toneStyles";
-import { IconLine } from "../shared/IconLine";
-import { Section } from "../shared/Section";
+import { Section } from "../shared/lists/Section";
+import { IconLine } from "../shared/text/IconLine";
 
 /** Memoized, because a drag keeps recreating the findings and rarely changes their text. */
 const FindingLine = memo(function FindingLine({ text, remedy }: FindingText): ReactNode {

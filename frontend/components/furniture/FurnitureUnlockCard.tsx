@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { useCanUseFeature } from "../../hooks/useTier";
+import { useCanUseFeature } from "../../hooks/stores/useTier";
 import { UnlockCard } from "../reading/UnlockCard";
 
 const BENEFITS = [

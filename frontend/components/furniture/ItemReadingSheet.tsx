@@ -7,10 +7,10 @@ import { StyleSheet, View } from "react-native";
 import { ReadingBody } from "../reading/ReadingBody";
 import { ReadingCaption } from "../reading/ReadingCaption";
 import { ReadingHeadline } from "../reading/ReadingHeadline";
-import { Chip } from "../shared/Chip";
-import { IconButton } from "../shared/IconButton";
-import { Row } from "../shared/Row";
-import { Sheet } from "../shared/Sheet";
+import { Chip } from "../shared/controls/Chip";
+import { IconButton } from "../shared/controls/IconButton";
+import { Row } from "../shared/layout/Row";
+import { Sheet } from "../shared/panels/Sheet";
 import { ItemFindings } from "./ItemFindings";
 
 interface Props {

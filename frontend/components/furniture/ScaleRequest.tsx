@@ -1,12 +1,12 @@
 import { applyLayout } from "@roomrose/core/space/document";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import { useState, type ReactNode } from "react";
-import { useRuntime } from "../../hooks/useRuntime";
+import { useRuntime } from "../../hooks/runtime/useRuntime";
 import { ScaleEditor } from "../editor/ScaleEditor";
-import { Button } from "../shared/Button";
-import { Page } from "../shared/Page";
-import { ScreenHeader } from "../shared/ScreenHeader";
-import { StatusView } from "../shared/StatusView";
+import { Button } from "../shared/controls/Button";
+import { StatusView } from "../shared/feedback/StatusView";
+import { Page } from "../shared/pages/Page";
+import { ScreenHeader } from "../shared/pages/ScreenHeader";
 
 /** Asks for one known length of a plan that has no scale, and saves the rescaled plan. */
 export function ScaleRequest({ document }: Readonly<{ document: SpaceDocument }>): ReactNode {

@@ -1,5 +1,5 @@
 import type { FurnitureKind } from "@roomrose/core/furniture/furnitureSchema";
-import type { IconName } from "../shared/Icon";
+import type { IconName } from "../shared/text/Icon";
 
 export const KIND_ICONS: Record<FurnitureKind, IconName> = {
   bed: "bed-outline",

@@ -12,11 +12,11 @@ import type { PlanLayout } from "@roomrose/core/plan/layout";
 import { applyCompassMark, applyLayout } from "@roomrose/core/space/document";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import { useMemo, useState } from "react";
-import { useEditHistory, type UndoControls } from "../../hooks/useEditHistory";
-import { useFixedObjects } from "../../hooks/useFixedObjects";
-import { useSelectedMember } from "../../hooks/useHousehold";
-import { useCanUseFeature } from "../../hooks/useTier";
-import { showToast } from "../../hooks/useToast";
+import { useEditHistory, type UndoControls } from "../../hooks/interaction/useEditHistory";
+import { useFixedObjects } from "../../hooks/plan/useFixedObjects";
+import { useSelectedMember } from "../../hooks/stores/useHousehold";
+import { useCanUseFeature } from "../../hooks/stores/useTier";
+import { showToast } from "../../hooks/stores/useToast";
 import { createDragTracker, type DragTracker } from "./dragTracker";
 
 export type ItemTab = "findings" | "places" | "adjust";

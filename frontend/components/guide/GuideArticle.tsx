@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../styles/theme";
-import { AppText } from "../shared/AppText";
-import { Button } from "../shared/Button";
-import { FigurePage } from "../shared/FigurePage";
-import { ScreenHeader } from "../shared/ScreenHeader";
+import { Button } from "../shared/controls/Button";
+import { FigurePage } from "../shared/pages/FigurePage";
+import { ScreenHeader } from "../shared/pages/ScreenHeader";
+import { AppText } from "../shared/text/AppText";
 import { GUIDE_TOPIC_IDS, GUIDE_TOPICS, type GuideTopicId } from "./guideTopics";
 import { MountainBrowser } from "./MountainBrowser";
 import { MountainRing } from "./MountainRing";

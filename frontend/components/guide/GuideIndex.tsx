@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { createThemedStyles, RADII, SPACING } from "../../styles/theme";
-import { AppText } from "../shared/AppText";
-import { Icon } from "../shared/Icon";
-import { RowText } from "../shared/RowText";
-import { Touchable } from "../shared/Touchable";
+import { Touchable } from "../shared/controls/Touchable";
+import { RowText } from "../shared/lists/RowText";
+import { AppText } from "../shared/text/AppText";
+import { Icon } from "../shared/text/Icon";
 import { GUIDE_TOPIC_IDS, GUIDE_TOPICS, type GuideTopicId } from "./guideTopics";
 
 interface Props {

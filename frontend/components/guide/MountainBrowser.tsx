@@ -2,15 +2,15 @@ import { getOffsetMountain } from "@roomrose/core/compass/mountains";
 import { getSectorReading } from "@roomrose/core/reading/sectorReading";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useChangeAnnouncement } from "../../hooks/useAnnouncement";
-import { useIsLargeText } from "../../hooks/useIsLargeText";
+import { useChangeAnnouncement } from "../../hooks/interaction/useAnnouncement";
+import { useIsLargeText } from "../../hooks/layout/useIsLargeText";
 import { PointsCard } from "../reading/PointsCard";
 import { ReadingFooter } from "../reading/ReadingFooter";
 import { useIsUnlocked } from "../reading/useIsUnlocked";
-import { AppText } from "../shared/AppText";
-import { IconButton } from "../shared/IconButton";
-import { Row } from "../shared/Row";
-import { Section } from "../shared/Section";
+import { IconButton } from "../shared/controls/IconButton";
+import { Row } from "../shared/layout/Row";
+import { Section } from "../shared/lists/Section";
+import { AppText } from "../shared/text/AppText";
 
 interface Props {
   mountainIndex: number;

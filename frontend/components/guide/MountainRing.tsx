@@ -2,7 +2,7 @@ import { getVectorDirection } from "@roomrose/core/compass/bearing";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import { useSettings } from "../../hooks/useSettings";
+import { useSettings } from "../../hooks/stores/useSettings";
 import { ShapeFigure } from "../canvas/ShapeFigure";
 import { drawMountainFigure } from "./figureShapes";
 

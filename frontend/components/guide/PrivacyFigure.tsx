@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useSettings } from "../../hooks/useSettings";
+import { useSettings } from "../../hooks/stores/useSettings";
 import { SPACING } from "../../styles/theme";
 import { FIGURE_SIZE, ShapeFigure } from "../canvas/ShapeFigure";
-import { Badge } from "../shared/Badge";
-import { FontScaleLimit } from "../shared/FontScaleLimit";
-import { Icon } from "../shared/Icon";
+import { Badge } from "../shared/feedback/Badge";
+import { FontScaleLimit } from "../shared/text/FontScaleLimit";
+import { Icon } from "../shared/text/Icon";
 import { drawEmptyRing } from "./figureShapes";
 
 /** The things that never leave the device, enclosed by the ring. */

@@ -4,7 +4,7 @@ import { createEmptyLayout, type PlanLayout } from "@roomrose/core/plan/layout";
 import { addOpening } from "@roomrose/core/plan/openings";
 import { setRegionOutline } from "@roomrose/core/plan/outline";
 import type { ReactNode } from "react";
-import { useSettings } from "../../hooks/useSettings";
+import { useSettings } from "../../hooks/stores/useSettings";
 import { ScenePreview } from "../canvas/ScenePreview";
 import { ShapeFigure } from "../canvas/ShapeFigure";
 import { DIVISIONS_FIGURE_HEIGHT, drawDivisionsFigure, drawNorthFigure } from "./figureShapes";

@@ -1,4 +1,4 @@
-import type { IconName } from "../shared/Icon";
+import type { IconName } from "../shared/text/Icon";
 
 export const GUIDE_TOPIC_IDS = [
   "mountains",

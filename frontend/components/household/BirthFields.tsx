@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../styles/theme";
-import { Banner } from "../shared/Banner";
-import { FormTextField } from "../shared/FormTextField";
-import { MEASUREMENT_INPUT_PROPS } from "../shared/TextField";
+import { Banner } from "../shared/feedback/Banner";
+import { FormTextField } from "../shared/forms/FormTextField";
+import { MEASUREMENT_INPUT_PROPS } from "../shared/forms/TextField";
 import { ChoiceField, type MemberFormControl } from "./ChoiceField";
 
 // Separate fields, because a typed date such as 04/02/1990 is ambiguous.

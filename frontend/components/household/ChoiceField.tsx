@@ -2,10 +2,10 @@ import type { MemberDetails, MemberFormValues } from "@roomrose/core/layers/hous
 import type { ReactNode } from "react";
 import { useController, type Control } from "react-hook-form";
 import { View } from "react-native";
-import { AppText } from "../shared/AppText";
-import { Chip } from "../shared/Chip";
-import { FieldError } from "../shared/FieldError";
-import { Row } from "../shared/Row";
+import { Chip } from "../shared/controls/Chip";
+import { FieldError } from "../shared/forms/FieldError";
+import { Row } from "../shared/layout/Row";
+import { AppText } from "../shared/text/AppText";
 
 export type MemberFormControl = Control<MemberFormValues, unknown, MemberDetails>;
 

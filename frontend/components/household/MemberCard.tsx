@@ -5,13 +5,13 @@ import { createPersonalLayer } from "@roomrose/core/layers/personalLayer";
 import { capitalizeText } from "@roomrose/core/text/format";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useSettings } from "../../hooks/useSettings";
+import { useSettings } from "../../hooks/stores/useSettings";
 import { SPACING } from "../../styles/theme";
 import { HighlightBadges } from "../layers/HighlightBadges";
 import { CharacterTile } from "../reading/CharacterTile";
-import { AppText } from "../shared/AppText";
-import { IconButton } from "../shared/IconButton";
-import { Section } from "../shared/Section";
+import { IconButton } from "../shared/controls/IconButton";
+import { Section } from "../shared/lists/Section";
+import { AppText } from "../shared/text/AppText";
 
 interface Props {
   member: HouseholdMember;

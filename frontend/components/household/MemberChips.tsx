@@ -1,9 +1,13 @@
 import type { ReactNode } from "react";
-import { useHousehold, useSelectedMember, useUpdateHousehold } from "../../hooks/useHousehold";
-import { showToast } from "../../hooks/useToast";
-import { Chip } from "../shared/Chip";
-import { FadingScrollView } from "../shared/FadingScrollView";
-import { Row } from "../shared/Row";
+import {
+  useHousehold,
+  useSelectedMember,
+  useUpdateHousehold,
+} from "../../hooks/stores/useHousehold";
+import { showToast } from "../../hooks/stores/useToast";
+import { Chip } from "../shared/controls/Chip";
+import { FadingScrollView } from "../shared/layout/FadingScrollView";
+import { Row } from "../shared/layout/Row";
 
 export function MemberChips(): ReactNode {
   const { members } = useHousehold();

@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { EMPTY_HOUSEHOLD } from "@roomrose/core/layers/household/household";
 import { householdSchema } from "@roomrose/core/layers/household/householdSchema";
 import { fireEvent, render, screen } from "@testing-library/react-native";
-import { RuntimeContext } from "../../hooks/useRuntime";
+import { RuntimeContext } from "../../hooks/runtime/useRuntime";
 import { loadPersistedValue } from "../../lib/storage/persistedValue";
 import { MemberDialog } from "./MemberDialog";
 

@@ -11,12 +11,12 @@ import {
 import { createId } from "@roomrose/core/space/createId";
 import { useState, type ReactNode } from "react";
 import { useForm, useWatch } from "react-hook-form";
-import { useUpdateHousehold } from "../../hooks/useHousehold";
-import { useSave } from "../../hooks/useSave";
-import { Button } from "../shared/Button";
-import { Dialog } from "../shared/Dialog";
-import { FormTextField } from "../shared/FormTextField";
-import { SaveFailedBanner } from "../shared/SaveFailedBanner";
+import { useSave } from "../../hooks/interaction/useSave";
+import { useUpdateHousehold } from "../../hooks/stores/useHousehold";
+import { Button } from "../shared/controls/Button";
+import { Dialog } from "../shared/dialogs/Dialog";
+import { SaveFailedBanner } from "../shared/feedback/SaveFailedBanner";
+import { FormTextField } from "../shared/forms/FormTextField";
 import { BirthFields } from "./BirthFields";
 import { ChoiceField } from "./ChoiceField";
 

@@ -1,11 +1,11 @@
 import { removeMember } from "@roomrose/core/layers/household/household";
 import type { HouseholdMember } from "@roomrose/core/layers/household/householdSchema";
 import { useState, type ReactNode } from "react";
-import { useHousehold, useUpdateHousehold } from "../../hooks/useHousehold";
-import { AppText } from "../shared/AppText";
-import { Button } from "../shared/Button";
-import { ConfirmDialog } from "../shared/ConfirmDialog";
-import { StatusView } from "../shared/StatusView";
+import { useHousehold, useUpdateHousehold } from "../../hooks/stores/useHousehold";
+import { Button } from "../shared/controls/Button";
+import { ConfirmDialog } from "../shared/dialogs/ConfirmDialog";
+import { StatusView } from "../shared/feedback/StatusView";
+import { AppText } from "../shared/text/AppText";
 import { MemberCard } from "./MemberCard";
 import { MemberDialog } from "./MemberDialog";
 

@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import type { AppNavigation } from "../../app/navigation/routes";
-import { useHousehold } from "../../hooks/useHousehold";
-import { AppText } from "../shared/AppText";
-import { Button } from "../shared/Button";
-import { IconButton } from "../shared/IconButton";
-import { Row } from "../shared/Row";
+import { useHousehold } from "../../hooks/stores/useHousehold";
+import { Button } from "../shared/controls/Button";
+import { IconButton } from "../shared/controls/IconButton";
+import { Row } from "../shared/layout/Row";
+import { AppText } from "../shared/text/AppText";
 import { MemberChips } from "./MemberChips";
 import { MemberDialog } from "./MemberDialog";
 

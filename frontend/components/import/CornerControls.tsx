@@ -2,10 +2,10 @@ import { addPoints, scalePoint, type Point } from "@roomrose/core/geometry/point
 import type { Quad } from "@roomrose/core/imaging/quad";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { Chip } from "../shared/Chip";
-import { FontScaleLimit } from "../shared/FontScaleLimit";
-import { IconButton } from "../shared/IconButton";
-import { Row } from "../shared/Row";
+import { Chip } from "../shared/controls/Chip";
+import { IconButton } from "../shared/controls/IconButton";
+import { Row } from "../shared/layout/Row";
+import { FontScaleLimit } from "../shared/text/FontScaleLimit";
 
 const CORNER_NAMES = ["Top left", "Top right", "Bottom right", "Bottom left"];
 

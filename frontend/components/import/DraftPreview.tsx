@@ -1,6 +1,6 @@
 import type { PlanLayout } from "@roomrose/core/plan/layout";
 import { memo, type ReactNode } from "react";
-import { useSettings } from "../../hooks/useSettings";
+import { useSettings } from "../../hooks/stores/useSettings";
 import { ScenePreview } from "../canvas/ScenePreview";
 
 interface Props {

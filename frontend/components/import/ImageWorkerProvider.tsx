@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
-import { useServices } from "../../hooks/useRuntime";
-import { WorkerQueueContext } from "../../hooks/useWorkerQueue";
+import { useServices } from "../../hooks/runtime/useRuntime";
+import { WorkerQueueContext } from "../../hooks/runtime/useWorkerQueue";
 import { WorkerQueue } from "../../lib/imageWorker/workerQueue";
 
 /** Hosts the worker page for a screen. The page loads on first use and unloads with the screen. */

@@ -1,14 +1,14 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import type { AppNavigation } from "../../app/navigation/routes";
-import { showToast } from "../../hooks/useToast";
+import { showToast } from "../../hooks/stores/useToast";
 import {
   doesBackDiscardWork,
   getPreviousState,
   INITIAL_IMPORT_STATE,
   type ImportState,
 } from "../../lib/import/importSteps";
-import { ConfirmDialog } from "../shared/ConfirmDialog";
+import { ConfirmDialog } from "../shared/dialogs/ConfirmDialog";
 import { CurrentStep } from "./CurrentStep";
 import { ImportHeader, type HeaderControls } from "./ImportHeader";
 import { ProgressStep } from "./ProgressStep";

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { ImportState } from "../../lib/import/importSteps";
 import { createThemedStyles, RADII, SIZES, SPACING } from "../../styles/theme";
-import { Banner } from "../shared/Banner";
-import { ScreenHeader } from "../shared/ScreenHeader";
+import { Banner } from "../shared/feedback/Banner";
+import { ScreenHeader } from "../shared/pages/ScreenHeader";
 
 /** Choosing and preparing the picture all count as the first step. */
 const STEPS: Record<ImportState["step"], { title: string; stepNumber: number }> = {

@@ -7,16 +7,16 @@ import { useEffect, type ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { View } from "react-native";
 import { z } from "zod";
-import { useAsyncAction } from "../../hooks/useAsyncAction";
-import { useRuntime } from "../../hooks/useRuntime";
-import { useSave } from "../../hooks/useSave";
-import { useSettings } from "../../hooks/useSettings";
+import { useAsyncAction } from "../../hooks/interaction/useAsyncAction";
+import { useSave } from "../../hooks/interaction/useSave";
+import { useRuntime } from "../../hooks/runtime/useRuntime";
+import { useSettings } from "../../hooks/stores/useSettings";
 import { attachSourcePdf, type ImportDraft } from "../../lib/import/importDraft";
-import { AppText } from "../shared/AppText";
-import { Button } from "../shared/Button";
-import { FigurePage } from "../shared/FigurePage";
-import { FormTextField } from "../shared/FormTextField";
-import { SaveFailedBanner } from "../shared/SaveFailedBanner";
+import { Button } from "../shared/controls/Button";
+import { SaveFailedBanner } from "../shared/feedback/SaveFailedBanner";
+import { FormTextField } from "../shared/forms/FormTextField";
+import { FigurePage } from "../shared/pages/FigurePage";
+import { AppText } from "../shared/text/AppText";
 import { DraftPreview } from "./DraftPreview";
 
 /** The header, the summary and the form. */

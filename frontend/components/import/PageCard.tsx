@@ -4,8 +4,8 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { usePageThumbnail } from "../../hooks/queries/importQueries";
 import type { PlanSource } from "../../lib/import/loadSource";
 import { createThemedStyles, RADII, SPACING, useTheme } from "../../styles/theme";
-import { AppText } from "../shared/AppText";
-import { Touchable } from "../shared/Touchable";
+import { Touchable } from "../shared/controls/Touchable";
+import { AppText } from "../shared/text/AppText";
 
 interface Props {
   source: PlanSource;

@@ -1,12 +1,12 @@
 import { FlashList } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { useIsShortWindow } from "../../hooks/useIsShortWindow";
-import { useScreenPadding } from "../../hooks/useScreenPadding";
+import { useIsShortWindow } from "../../hooks/layout/useIsShortWindow";
+import { useScreenPadding } from "../../hooks/layout/useScreenPadding";
 import type { PlanSource } from "../../lib/import/loadSource";
 import { SIZES, SPACING } from "../../styles/theme";
-import { Button } from "../shared/Button";
-import { Toast } from "../shared/Toast";
+import { Button } from "../shared/controls/Button";
+import { Toast } from "../shared/feedback/Toast";
 import { PageCard } from "./PageCard";
 
 const MAX_CARD_WIDTH = 280;

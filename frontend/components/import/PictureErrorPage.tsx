@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { describeImportError } from "../../lib/import/importErrors";
-import { Button } from "../shared/Button";
-import { Page } from "../shared/Page";
-import { StatusView } from "../shared/StatusView";
+import { Button } from "../shared/controls/Button";
+import { StatusView } from "../shared/feedback/StatusView";
+import { Page } from "../shared/pages/Page";
 
 interface Props {
   header: ReactNode;

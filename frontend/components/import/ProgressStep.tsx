@@ -2,12 +2,12 @@ import type { ReactNode } from "react";
 import { ActivityIndicator, View } from "react-native";
 import { Bar } from "react-native-progress";
 import { useReducedMotion } from "react-native-reanimated";
-import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useAnnouncement } from "../../hooks/interaction/useAnnouncement";
 import type { ImportProgress } from "../../lib/import/importTask";
 import { useTheme } from "../../styles/theme";
-import { Button } from "../shared/Button";
-import { Page } from "../shared/Page";
-import { StatusView } from "../shared/StatusView";
+import { Button } from "../shared/controls/Button";
+import { StatusView } from "../shared/feedback/StatusView";
+import { Page } from "../shared/pages/Page";
 
 const STAGE_LABELS: Record<ImportProgress["stage"], string> = {
   reading: "Reading the file…",

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { useAsyncAction } from "../../hooks/useAsyncAction";
-import type { IconName } from "../shared/Icon";
-import { IconCard } from "../shared/IconCard";
+import { useAsyncAction } from "../../hooks/interaction/useAsyncAction";
+import { IconCard } from "../shared/controls/IconCard";
+import type { IconName } from "../shared/text/Icon";
 
 interface Props {
   icon: IconName;

@@ -1,7 +1,7 @@
 import { MAX_FILE_BYTES } from "@roomrose/core/space/fileName";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useServices } from "../../hooks/useRuntime";
+import { useServices } from "../../hooks/runtime/useRuntime";
 import {
   loadSampleFile,
   pickDocument,
@@ -10,10 +10,10 @@ import {
   type PickedFile,
 } from "../../lib/import/pickFile";
 import { SPACING } from "../../styles/theme";
-import { AppText } from "../shared/AppText";
-import { ConfirmDialog } from "../shared/ConfirmDialog";
-import { FigurePage } from "../shared/FigurePage";
-import { PageTitle } from "../shared/PageTitle";
+import { ConfirmDialog } from "../shared/dialogs/ConfirmDialog";
+import { FigurePage } from "../shared/pages/FigurePage";
+import { PageTitle } from "../shared/pages/PageTitle";
+import { AppText } from "../shared/text/AppText";
 import { SourceCard } from "./SourceCard";
 import { TracedSheetFigure } from "./TracedSheetFigure";
 

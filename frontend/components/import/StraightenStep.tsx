@@ -3,9 +3,9 @@ import { convertBoundsToQuad, type Quad } from "@roomrose/core/imaging/quad";
 import { useState, type ReactNode } from "react";
 import type { ImportDraft } from "../../lib/import/importDraft";
 import { PanelHeading } from "../editor/PanelHeading";
-import { ButtonRow } from "../shared/ButtonRow";
-import { CanvasScreen } from "../shared/CanvasScreen";
-import { Panel } from "../shared/Panel";
+import { ButtonRow } from "../shared/controls/ButtonRow";
+import { CanvasScreen } from "../shared/pages/CanvasScreen";
+import { Panel } from "../shared/panels/Panel";
 import { CornerCanvas } from "./CornerCanvas";
 import { CornerControls, type CornerEditing } from "./CornerControls";
 

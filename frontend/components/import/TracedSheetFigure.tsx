@@ -9,7 +9,7 @@ import { getPlanBounds } from "@roomrose/core/plan/planBounds";
 import type { LengthUnit } from "@roomrose/core/settings/settingsSchema";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useSettings } from "../../hooks/useSettings";
+import { useSettings } from "../../hooks/stores/useSettings";
 import { createThemedStyles, RADII, SHADOWS } from "../../styles/theme";
 import { FIGURE_SIZE, ShapeFigure } from "../canvas/ShapeFigure";
 

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from "react";
-import { useServices } from "../../hooks/useRuntime";
-import { useWorkerQueue } from "../../hooks/useWorkerQueue";
+import { useServices } from "../../hooks/runtime/useRuntime";
+import { useWorkerQueue } from "../../hooks/runtime/useWorkerQueue";
 import { describeImportError } from "../../lib/import/importErrors";
 import type { ImportProgress, ImportTask } from "../../lib/import/importTask";
 

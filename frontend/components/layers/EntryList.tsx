@@ -1,8 +1,8 @@
 import type { LayerEntry } from "@roomrose/core/layers/layerTypes";
 import type { ReactNode } from "react";
 import { TONE_ICONS } from "../reading/toneStyles";
-import { IconLine } from "../shared/IconLine";
-import { Section } from "../shared/Section";
+import { Section } from "../shared/lists/Section";
+import { IconLine } from "../shared/text/IconLine";
 
 interface Props {
   title?: string;

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../styles/theme";
 import { STATUS_TONES, TONE_ICONS } from "../reading/toneStyles";
-import { Badge } from "../shared/Badge";
+import { Badge } from "../shared/feedback/Badge";
 
 interface Props {
   highlights: readonly LayerEntry[];

@@ -3,10 +3,10 @@ import { getFacingCandidates } from "@roomrose/core/layers/homeFacing";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import { useState, type ReactNode } from "react";
 import type { AppNavigation } from "../../app/navigation/routes";
-import { AppText } from "../shared/AppText";
-import { Button } from "../shared/Button";
-import { Chip } from "../shared/Chip";
-import { Row } from "../shared/Row";
+import { Button } from "../shared/controls/Button";
+import { Chip } from "../shared/controls/Chip";
+import { Row } from "../shared/layout/Row";
+import { AppText } from "../shared/text/AppText";
 import { HomeDialog } from "./HomeDialog";
 
 interface Props {

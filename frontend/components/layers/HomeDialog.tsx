@@ -8,14 +8,14 @@ import { formatMountain } from "@roomrose/core/reading/wording";
 import type { SpaceDocument, SpaceElement } from "@roomrose/core/space/documentSchema";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useChangeAnnouncement } from "../../hooks/useAnnouncement";
-import { useRuntime } from "../../hooks/useRuntime";
+import { useChangeAnnouncement } from "../../hooks/interaction/useAnnouncement";
+import { useRuntime } from "../../hooks/runtime/useRuntime";
 import { ScenePreview } from "../canvas/ScenePreview";
-import { AppText } from "../shared/AppText";
-import { IconButton } from "../shared/IconButton";
-import { InputDialog } from "../shared/InputDialog";
-import { Row } from "../shared/Row";
-import { Section } from "../shared/Section";
+import { IconButton } from "../shared/controls/IconButton";
+import { InputDialog } from "../shared/dialogs/InputDialog";
+import { Row } from "../shared/layout/Row";
+import { Section } from "../shared/lists/Section";
+import { AppText } from "../shared/text/AppText";
 
 const PREVIEW_SIZE = 190;
 

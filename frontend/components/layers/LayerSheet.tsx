@@ -1,10 +1,10 @@
 import type { Layer } from "@roomrose/core/layers/layerTypes";
 import type { ReactNode } from "react";
-import { useIsLargeText } from "../../hooks/useIsLargeText";
-import { AppText } from "../shared/AppText";
-import { IconButton } from "../shared/IconButton";
-import { PanelTitle } from "../shared/PanelTitle";
-import { Sheet } from "../shared/Sheet";
+import { useIsLargeText } from "../../hooks/layout/useIsLargeText";
+import { IconButton } from "../shared/controls/IconButton";
+import { PanelTitle } from "../shared/panels/PanelTitle";
+import { Sheet } from "../shared/panels/Sheet";
+import { AppText } from "../shared/text/AppText";
 import { LayerDetails } from "./LayerDetails";
 
 interface Props {

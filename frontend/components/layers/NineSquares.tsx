@@ -8,9 +8,9 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { RADII, SPACING, useTheme } from "../../styles/theme";
 import { STATUS_TONES, TONE_ICONS } from "../reading/toneStyles";
-import { AppText } from "../shared/AppText";
-import { Icon } from "../shared/Icon";
-import { TONE_COLORS } from "../shared/tones";
+import { TONE_COLORS } from "../shared/feedback/tones";
+import { AppText } from "../shared/text/AppText";
+import { Icon } from "../shared/text/Icon";
 
 /** Three squares share one row. The entries below the chart repeat their content at full size. */
 const MAX_SQUARE_FONT_SCALE = 1.2;

@@ -1,7 +1,7 @@
 import { TERMS, type TermId } from "@roomrose/core/reading/terms";
 import type { ReactNode } from "react";
-import { IconLine } from "../shared/IconLine";
-import { Section } from "../shared/Section";
+import { Section } from "../shared/lists/Section";
+import { IconLine } from "../shared/text/IconLine";
 
 export function TermDefinitions({ termIds }: Readonly<{ termIds: readonly TermId[] }>): ReactNode {
   return (

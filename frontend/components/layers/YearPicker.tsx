@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { Chip } from "../shared/Chip";
-import { Row } from "../shared/Row";
+import { Chip } from "../shared/controls/Chip";
+import { Row } from "../shared/layout/Row";
 
 /** Indexed by year offset. */
 const YEAR_LABELS = ["Current year", "Next year"];

@@ -2,8 +2,8 @@ import { createLayer } from "@roomrose/core/layers/createLayer";
 import type { Layer, LayerKind } from "@roomrose/core/layers/layerTypes";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import { useMemo, useState } from "react";
-import { useSelectedMember } from "../../hooks/useHousehold";
-import { useCanUseFeature } from "../../hooks/useTier";
+import { useSelectedMember } from "../../hooks/stores/useHousehold";
+import { useCanUseFeature } from "../../hooks/stores/useTier";
 
 export interface LayerChoice {
   /** Null for the default view of the 24 mountains. */

@@ -4,8 +4,8 @@ import type { ReactNode } from "react";
 import { CameraPanel } from "../camera/CameraPanel";
 import { MiniPlan } from "../camera/MiniPlan";
 import { PanelSummary } from "../camera/PanelSummary";
-import { Button } from "../shared/Button";
-import { ButtonRow } from "../shared/ButtonRow";
+import { Button } from "../shared/controls/Button";
+import { ButtonRow } from "../shared/controls/ButtonRow";
 import type { LiveAnchor } from "./useLiveAnchor";
 
 interface Props {

@@ -3,7 +3,7 @@ import { EMPTY_GUIDED_SCAN } from "@roomrose/core/scan/guidedScan";
 import { drawGuidedScan } from "@roomrose/core/scan/overlay/drawGuidedScan";
 import { drawLengthTags, placeLengthTags } from "@roomrose/core/scan/overlay/lengthTags";
 import type { ReactNode } from "react";
-import { useSettings } from "../../hooks/useSettings";
+import { useSettings } from "../../hooks/stores/useSettings";
 import type { CameraSession } from "../../lib/scanner/cameraSession";
 import { CameraOverlay } from "../camera/CameraOverlay";
 

@@ -3,10 +3,10 @@ import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import { useState, type ReactNode } from "react";
 import type { ScannerCapabilities } from "../../lib/scanner/scanner";
 import { useWorldMapUri } from "../camera/useWorldMapUri";
-import { Button } from "../shared/Button";
-import { Page } from "../shared/Page";
-import { ScreenHeader } from "../shared/ScreenHeader";
-import { StatusView } from "../shared/StatusView";
+import { Button } from "../shared/controls/Button";
+import { StatusView } from "../shared/feedback/StatusView";
+import { Page } from "../shared/pages/Page";
+import { ScreenHeader } from "../shared/pages/ScreenHeader";
 import { LiveView } from "./LiveView";
 
 interface Props {

@@ -8,7 +8,7 @@ import {
   type LiveScene,
 } from "@roomrose/core/scan/overlay/liveScene";
 import type { ReactNode } from "react";
-import { useSettings } from "../../hooks/useSettings";
+import { useSettings } from "../../hooks/stores/useSettings";
 import type { CameraSession } from "../../lib/scanner/cameraSession";
 import { CameraOverlay } from "../camera/CameraOverlay";
 

@@ -4,7 +4,7 @@ import type { CameraSession } from "../../lib/scanner/cameraSession";
 import { CameraPanel } from "../camera/CameraPanel";
 import { PanelSummary } from "../camera/PanelSummary";
 import { TrackedMiniPlan } from "../camera/TrackedMiniPlan";
-import { ButtonRow, type ButtonSpec } from "../shared/ButtonRow";
+import { ButtonRow, type ButtonSpec } from "../shared/controls/ButtonRow";
 
 interface Props {
   session: CameraSession;

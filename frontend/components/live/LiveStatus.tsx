@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { useStore } from "zustand";
 import type { CameraSession } from "../../lib/scanner/cameraSession";
 import { BearingBadge } from "../camera/BearingBadge";
-import { Banner } from "../shared/Banner";
+import { Banner } from "../shared/feedback/Banner";
 
 interface Props {
   session: CameraSession;

@@ -4,7 +4,7 @@ import { createLiveScene, type LiveScene } from "@roomrose/core/scan/overlay/liv
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import { useMemo } from "react";
 import { useStore } from "zustand";
-import { useSettings } from "../../hooks/useSettings";
+import { useSettings } from "../../hooks/stores/useSettings";
 import type { CameraSession } from "../../lib/scanner/cameraSession";
 
 /** The scene of the room that the user stands in, or else of the whole plan. */

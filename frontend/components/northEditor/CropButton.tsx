@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { SPACING } from "../../styles/theme";
-import { useCanvasScreenLayout } from "../shared/CanvasScreen";
-import { Chip } from "../shared/Chip";
-import { IconButton } from "../shared/IconButton";
+import { Chip } from "../shared/controls/Chip";
+import { IconButton } from "../shared/controls/IconButton";
+import { useCanvasScreenLayout } from "../shared/pages/CanvasScreen";
 
 /** In a shorter window the ring reaches into the corner that the label would need. */
 const MIN_LABEL_WINDOW_HEIGHT = 700;

@@ -1,7 +1,7 @@
 import type { Segment } from "@roomrose/core/geometry/segment";
 import { getNorthFromWall } from "@roomrose/core/north/manualNorth";
 import { useState, type ReactNode } from "react";
-import { ScreenHeader } from "../shared/ScreenHeader";
+import { ScreenHeader } from "../shared/pages/ScreenHeader";
 import type { NorthMethodProps } from "./northMethod";
 import { WallBearingDialog } from "./WallBearingDialog";
 import { WallPicker } from "./WallPicker";

@@ -7,7 +7,7 @@ import Animated, {
 } from "react-native-reanimated";
 import { createThemedStyles } from "../../styles/theme";
 import { getMaxFontScale, TEXT_STYLES } from "../../styles/typography";
-import { useFontScaleLimit } from "../shared/FontScaleLimit";
+import { useFontScaleLimit } from "../shared/text/FontScaleLimit";
 import type { NorthReadout } from "./useRingRotation";
 
 // The content of a `Text` is a child node, so only a `TextInput` can change without a render.

@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { useHasTallSidePanel } from "../../hooks/useHasTallSidePanel";
-import { useIsWideLayout } from "../../hooks/useIsWideLayout";
+import { useHasTallSidePanel } from "../../hooks/layout/useHasTallSidePanel";
+import { useIsWideLayout } from "../../hooks/layout/useIsWideLayout";
 import { SPACING } from "../../styles/theme";
-import { AppText } from "../shared/AppText";
-import { Chip } from "../shared/Chip";
-import { FontScaleLimit } from "../shared/FontScaleLimit";
-import { IconCard } from "../shared/IconCard";
-import { Row } from "../shared/Row";
+import { Chip } from "../shared/controls/Chip";
+import { IconCard } from "../shared/controls/IconCard";
+import { Row } from "../shared/layout/Row";
+import { AppText } from "../shared/text/AppText";
+import { FontScaleLimit } from "../shared/text/FontScaleLimit";
 import type { NorthMethod } from "./northMethod";
 
 /** In a narrower window the icons would make the chips wrap. */

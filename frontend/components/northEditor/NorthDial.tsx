@@ -6,7 +6,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated";
 import Svg, { Circle } from "react-native-svg";
-import { useSettings } from "../../hooks/useSettings";
+import { useSettings } from "../../hooks/stores/useSettings";
 import { useTheme } from "../../styles/theme";
 import { useCanvas } from "../canvas/canvasContext";
 import { ShapeList } from "../canvas/ShapeList";

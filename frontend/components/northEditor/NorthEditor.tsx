@@ -1,9 +1,9 @@
 import type { PlanLayout } from "@roomrose/core/plan/layout";
 import type { NorthMeasurement } from "@roomrose/core/space/document";
 import { useState, type ReactNode } from "react";
-import { useEditHistory } from "../../hooks/useEditHistory";
+import { useEditHistory } from "../../hooks/interaction/useEditHistory";
 import { OnSiteNorth } from "../recalibrate/OnSiteNorth";
-import { UndoButtons } from "../shared/UndoButtons";
+import { UndoButtons } from "../shared/controls/UndoButtons";
 import { KnownWallNorth } from "./KnownWallNorth";
 import type { NorthMethod } from "./northMethod";
 import { PrintedArrowNorth } from "./PrintedArrowNorth";

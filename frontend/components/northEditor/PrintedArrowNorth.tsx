@@ -7,10 +7,10 @@ import { getNorthFromArrow } from "@roomrose/core/north/manualNorth";
 import { useState, type ReactNode } from "react";
 import { LineCanvas } from "../editor/LineCanvas";
 import { PanelHeading } from "../editor/PanelHeading";
-import { Button } from "../shared/Button";
-import { CanvasScreen } from "../shared/CanvasScreen";
-import { Panel } from "../shared/Panel";
-import { ScreenHeader } from "../shared/ScreenHeader";
+import { Button } from "../shared/controls/Button";
+import { CanvasScreen } from "../shared/pages/CanvasScreen";
+import { ScreenHeader } from "../shared/pages/ScreenHeader";
+import { Panel } from "../shared/panels/Panel";
 import type { NorthMethodProps } from "./northMethod";
 
 function drawArrowTip(arrow: Segment, viewport: Viewport): Shape[] {

@@ -4,13 +4,13 @@ import { bearingField, declinationField, formatDeclination } from "@roomrose/cor
 import type { ReactNode } from "react";
 import { useController, useForm } from "react-hook-form";
 import { z } from "zod";
-import { useSettings } from "../../hooks/useSettings";
-import { AppText } from "../shared/AppText";
-import { Button } from "../shared/Button";
-import { Dialog } from "../shared/Dialog";
-import { FormTextField } from "../shared/FormTextField";
-import { SegmentedControl } from "../shared/SegmentedControl";
-import { MEASUREMENT_INPUT_PROPS } from "../shared/TextField";
+import { useSettings } from "../../hooks/stores/useSettings";
+import { Button } from "../shared/controls/Button";
+import { SegmentedControl } from "../shared/controls/SegmentedControl";
+import { Dialog } from "../shared/dialogs/Dialog";
+import { FormTextField } from "../shared/forms/FormTextField";
+import { MEASUREMENT_INPUT_PROPS } from "../shared/forms/TextField";
+import { AppText } from "../shared/text/AppText";
 
 const formSchema = z.discriminatedUnion("reference", [
   z.object({

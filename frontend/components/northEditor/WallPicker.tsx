@@ -18,8 +18,8 @@ import type { PlanLayout } from "@roomrose/core/plan/layout";
 import { useMemo, useState, type ReactNode } from "react";
 import { LineCanvas } from "../editor/LineCanvas";
 import { WallChoicePanel } from "../editor/WallChoicePanel";
-import { ButtonRow } from "../shared/ButtonRow";
-import { CanvasScreen } from "../shared/CanvasScreen";
+import { ButtonRow } from "../shared/controls/ButtonRow";
+import { CanvasScreen } from "../shared/pages/CanvasScreen";
 
 interface Props {
   header: ReactNode;

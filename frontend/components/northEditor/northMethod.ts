@@ -1,7 +1,7 @@
 import type { PlanLayout } from "@roomrose/core/plan/layout";
 import type { NorthMeasurement } from "@roomrose/core/space/document";
 import type { ComponentType } from "react";
-import type { IconName } from "../shared/Icon";
+import type { IconName } from "../shared/text/Icon";
 
 export interface NorthMethodProps {
   layout: PlanLayout;

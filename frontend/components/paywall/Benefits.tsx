@@ -1,13 +1,13 @@
 import type { PaidFeature } from "@roomrose/core/space/tiers";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useAutoFocus } from "../../hooks/useAutoFocus";
-import { useIsLargeText } from "../../hooks/useIsLargeText";
-import { useIsShortWindow } from "../../hooks/useIsShortWindow";
+import { useAutoFocus } from "../../hooks/interaction/useAutoFocus";
+import { useIsLargeText } from "../../hooks/layout/useIsLargeText";
+import { useIsShortWindow } from "../../hooks/layout/useIsShortWindow";
 import { SPACING } from "../../styles/theme";
-import { AppText } from "../shared/AppText";
-import { Icon } from "../shared/Icon";
-import { Row } from "../shared/Row";
+import { Row } from "../shared/layout/Row";
+import { AppText } from "../shared/text/AppText";
+import { Icon } from "../shared/text/Icon";
 
 interface Benefit {
   readonly feature?: PaidFeature;

@@ -3,8 +3,8 @@ import { StatusBar } from "expo-status-bar";
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useIsWideLayout } from "../../hooks/useIsWideLayout";
-import { useScreenPadding } from "../../hooks/useScreenPadding";
+import { useIsWideLayout } from "../../hooks/layout/useIsWideLayout";
+import { useScreenPadding } from "../../hooks/layout/useScreenPadding";
 import {
   createThemedStyles,
   LIGHT_THEME,
@@ -15,7 +15,7 @@ import {
   type Theme,
 } from "../../styles/theme";
 import { RingIllustration } from "../canvas/RingIllustration";
-import { IconButton } from "../shared/IconButton";
+import { IconButton } from "../shared/controls/IconButton";
 
 const MIN_RING_SIZE = 104;
 /** The height of everything but the ring, on a phone. */

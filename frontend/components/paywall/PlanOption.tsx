@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
-import { useIsLargeText } from "../../hooks/useIsLargeText";
-import { useIsShortWindow } from "../../hooks/useIsShortWindow";
+import { useIsLargeText } from "../../hooks/layout/useIsLargeText";
+import { useIsShortWindow } from "../../hooks/layout/useIsShortWindow";
 import type { SubscriptionPlan } from "../../lib/billing/billing";
 import { createThemedStyles, RADII, SPACING } from "../../styles/theme";
-import { AppText } from "../shared/AppText";
-import { Icon } from "../shared/Icon";
-import { Touchable } from "../shared/Touchable";
+import { Touchable } from "../shared/controls/Touchable";
+import { AppText } from "../shared/text/AppText";
+import { Icon } from "../shared/text/Icon";
 
 interface Props {
   plan: SubscriptionPlan;

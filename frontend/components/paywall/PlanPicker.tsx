@@ -2,11 +2,11 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { usePlansQuery } from "../../hooks/queries/billingQueries";
 import { SPACING } from "../../styles/theme";
-import { AppText } from "../shared/AppText";
-import { Banner } from "../shared/Banner";
-import { Button } from "../shared/Button";
-import { DoubleTapGuard } from "../shared/DoubleTapGuard";
-import { LoadingView } from "../shared/LoadingView";
+import { Button } from "../shared/controls/Button";
+import { DoubleTapGuard } from "../shared/controls/DoubleTapGuard";
+import { Banner } from "../shared/feedback/Banner";
+import { LoadingView } from "../shared/feedback/LoadingView";
+import { AppText } from "../shared/text/AppText";
 import { PlanOption } from "./PlanOption";
 
 interface Props {

@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode } from "react";
-import { Banner } from "../shared/Banner";
+import { Banner } from "../shared/feedback/Banner";
 import type { PurchaseProblem } from "./usePurchase";
 
 const PROBLEM_BANNERS: Record<PurchaseProblem, ComponentProps<typeof Banner>> = {

@@ -1,9 +1,9 @@
 import { isLapsed } from "@roomrose/core/space/tiers";
 import { format } from "date-fns/format";
 import type { ReactNode } from "react";
-import { useEntitlement, useTier } from "../../hooks/useTier";
-import { Banner } from "../shared/Banner";
-import { Button } from "../shared/Button";
+import { useEntitlement, useTier } from "../../hooks/stores/useTier";
+import { Button } from "../shared/controls/Button";
+import { Banner } from "../shared/feedback/Banner";
 import { PlanPicker } from "./PlanPicker";
 import type { Purchase } from "./usePurchase";
 

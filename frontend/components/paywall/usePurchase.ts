@@ -1,8 +1,8 @@
 import { getTier, type Entitlement } from "@roomrose/core/space/tiers";
 import { useState } from "react";
-import { useRuntime } from "../../hooks/useRuntime";
-import { useTier } from "../../hooks/useTier";
-import { showToast } from "../../hooks/useToast";
+import { useRuntime } from "../../hooks/runtime/useRuntime";
+import { useTier } from "../../hooks/stores/useTier";
+import { showToast } from "../../hooks/stores/useToast";
 import type { Billing } from "../../lib/billing/billing";
 
 export type PurchaseProblem = "cancelled" | "refused" | "nothingToRestore" | "unavailable";

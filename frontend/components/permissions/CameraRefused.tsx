@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { useServices } from "../../hooks/useRuntime";
-import { Button } from "../shared/Button";
-import { StatusView } from "../shared/StatusView";
+import { useServices } from "../../hooks/runtime/useRuntime";
+import { Button } from "../shared/controls/Button";
+import { StatusView } from "../shared/feedback/StatusView";
 
 interface Props {
   canAskAgain: boolean;

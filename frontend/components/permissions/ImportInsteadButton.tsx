@@ -3,9 +3,9 @@ import { canCreateSpace } from "@roomrose/core/space/tiers";
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
 import type { AppNavigation } from "../../app/navigation/routes";
-import { useRuntime } from "../../hooks/useRuntime";
-import { useTier } from "../../hooks/useTier";
-import { Button } from "../shared/Button";
+import { useRuntime } from "../../hooks/runtime/useRuntime";
+import { useTier } from "../../hooks/stores/useTier";
+import { Button } from "../shared/controls/Button";
 
 /** Renders nothing when the user's tier allows no further space. */
 export function ImportInsteadButton(): ReactNode {

@@ -1,7 +1,7 @@
 import { formatDeclination } from "@roomrose/core/units/angleField";
 import type { ReactNode } from "react";
-import { Button } from "../shared/Button";
-import { StatusView } from "../shared/StatusView";
+import { Button } from "../shared/controls/Button";
+import { StatusView } from "../shared/feedback/StatusView";
 
 interface Props {
   overrideDeg: number;

@@ -1,11 +1,11 @@
 import { act, screen } from "@testing-library/react-native";
 import { Text } from "react-native";
 import { usePermissionsQuery } from "../../hooks/queries/compassQueries";
-import { useDeclination } from "../../hooks/useDeclination";
 import { createFakePermissions } from "../../testing/fakePermissions";
 import { pressButton } from "../../testing/renderApp";
 import { renderComponent } from "../../testing/renderComponent";
 import { PermissionGate } from "./PermissionGate";
+import { useDeclination } from "./useDeclination";
 
 const UNDETERMINED = { camera: "undetermined", location: "undetermined" };
 const GRANTED = { camera: "granted", location: "granted" };

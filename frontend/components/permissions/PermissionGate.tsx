@@ -1,15 +1,15 @@
 import type { Declination } from "@roomrose/core/north/declination";
 import { useMemo, useState, type ReactNode } from "react";
 import { usePermissionsQuery } from "../../hooks/queries/compassQueries";
-import { DeclinationContext } from "../../hooks/useDeclination";
-import { useSettings } from "../../hooks/useSettings";
-import { LoadingView } from "../shared/LoadingView";
-import { Page } from "../shared/Page";
-import { ScreenHeader } from "../shared/ScreenHeader";
+import { useSettings } from "../../hooks/stores/useSettings";
+import { LoadingView } from "../shared/feedback/LoadingView";
+import { Page } from "../shared/pages/Page";
+import { ScreenHeader } from "../shared/pages/ScreenHeader";
 import { CameraRefused } from "./CameraRefused";
 import { ImportInsteadButton } from "./ImportInsteadButton";
 import { OverrideConfirmation } from "./OverrideConfirmation";
 import { PermissionRequest } from "./PermissionRequest";
+import { DeclinationContext } from "./useDeclination";
 import { useDeviceDeclination } from "./useDeviceDeclination";
 
 interface Props {

@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
+import { useIsShortWindow } from "../../hooks/layout/useIsShortWindow";
+import { useIsWideLayout } from "../../hooks/layout/useIsWideLayout";
 import type { PermissionStatuses } from "../../hooks/queries/compassQueries";
-import { useIsShortWindow } from "../../hooks/useIsShortWindow";
-import { useIsWideLayout } from "../../hooks/useIsWideLayout";
-import { useServices } from "../../hooks/useRuntime";
+import { useServices } from "../../hooks/runtime/useRuntime";
 import { RingIllustration } from "../canvas/RingIllustration";
-import { Badge } from "../shared/Badge";
-import { Button } from "../shared/Button";
-import { FigurePage } from "../shared/FigurePage";
-import { IconCard } from "../shared/IconCard";
-import { PageTitle } from "../shared/PageTitle";
+import { Button } from "../shared/controls/Button";
+import { IconCard } from "../shared/controls/IconCard";
+import { Badge } from "../shared/feedback/Badge";
+import { FigurePage } from "../shared/pages/FigurePage";
+import { PageTitle } from "../shared/pages/PageTitle";
 
 /** The header, the title, two cards and the button. */
 const RESERVED_HEIGHT = 560;

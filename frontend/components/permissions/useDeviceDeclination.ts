@@ -2,7 +2,7 @@ import type { Declination } from "@roomrose/core/north/declination";
 import { useEffect, useMemo, useState } from "react";
 import { AppState } from "react-native";
 import { usePositionQuery } from "../../hooks/queries/compassQueries";
-import { useServices } from "../../hooks/useRuntime";
+import { useServices } from "../../hooks/runtime/useRuntime";
 import type { Unsubscribe } from "../../lib/compass/compass";
 
 /** After this long in the background, the device may be where the declination differs. */

@@ -1,7 +1,7 @@
 import { describeNorthSource } from "@roomrose/core/north/describeNorthSource";
 import type { NorthMeasurement } from "@roomrose/core/space/document";
 import type { ReactNode } from "react";
-import { Badge } from "../shared/Badge";
+import { Badge } from "../shared/feedback/Badge";
 
 const SOURCE_APPEARANCE = {
   true: { icon: "compass", tone: "success" },

@@ -3,12 +3,12 @@ import { getRegion, isCentreOutside } from "@roomrose/core/plan/regions";
 import type { PlanSelection } from "@roomrose/core/reading/planSelection";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import type { ReactNode } from "react";
-import { useIsShortWindow } from "../../hooks/useIsShortWindow";
-import { useIsWideLayout } from "../../hooks/useIsWideLayout";
-import { useSettings } from "../../hooks/useSettings";
-import { Banner } from "../shared/Banner";
-import { IconButton } from "../shared/IconButton";
-import { PanelTitle } from "../shared/PanelTitle";
+import { useIsShortWindow } from "../../hooks/layout/useIsShortWindow";
+import { useIsWideLayout } from "../../hooks/layout/useIsWideLayout";
+import { useSettings } from "../../hooks/stores/useSettings";
+import { IconButton } from "../shared/controls/IconButton";
+import { Banner } from "../shared/feedback/Banner";
+import { PanelTitle } from "../shared/panels/PanelTitle";
 import { ElementList } from "./ElementList";
 import { ViewerActions } from "./ViewerActions";
 

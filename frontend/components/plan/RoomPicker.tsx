@@ -2,9 +2,9 @@ import { describeRegion, getRegionName } from "@roomrose/core/plan/describeRegio
 import type { PlanLayout } from "@roomrose/core/plan/layout";
 import { getRegionIds } from "@roomrose/core/plan/regions";
 import { useState, type ReactNode } from "react";
-import { useSettings } from "../../hooks/useSettings";
-import { Chip } from "../shared/Chip";
-import { MenuDialog, type MenuItem } from "../shared/MenuDialog";
+import { useSettings } from "../../hooks/stores/useSettings";
+import { Chip } from "../shared/controls/Chip";
+import { MenuDialog, type MenuItem } from "../shared/dialogs/MenuDialog";
 
 interface Props {
   layout: PlanLayout;

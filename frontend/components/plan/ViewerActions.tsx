@@ -3,10 +3,10 @@ import type { Space } from "@roomrose/core/space/documentSchema";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import type { AppNavigation } from "../../app/navigation/routes";
-import { useCanUseFeature } from "../../hooks/useTier";
+import { useCanUseFeature } from "../../hooks/stores/useTier";
 import { SPACING } from "../../styles/theme";
-import { ActionButton } from "../shared/ActionButton";
-import { Row } from "../shared/Row";
+import { ActionButton } from "../shared/controls/ActionButton";
+import { Row } from "../shared/layout/Row";
 
 interface Props {
   space: Space;

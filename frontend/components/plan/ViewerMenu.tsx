@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import type { Space } from "@roomrose/core/space/documentSchema";
 import { useState, type ReactNode } from "react";
 import type { AppNavigation } from "../../app/navigation/routes";
-import { IconButton } from "../shared/IconButton";
-import { MenuDialog, type MenuItem } from "../shared/MenuDialog";
+import { IconButton } from "../shared/controls/IconButton";
+import { MenuDialog, type MenuItem } from "../shared/dialogs/MenuDialog";
 import { DeleteSpaceDialog } from "../spaces/DeleteSpaceDialog";
 import { RenameSpaceDialog } from "../spaces/RenameSpaceDialog";
 

@@ -1,5 +1,5 @@
 import type { ElementType } from "@roomrose/core/plan/planSchema";
-import type { IconName } from "../shared/Icon";
+import type { IconName } from "../shared/text/Icon";
 
 export const ELEMENT_ICONS: Record<ElementType, IconName> = {
   wall: "wall",

@@ -2,10 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import type { BlockedReading } from "@roomrose/core/reading/readingTypes";
 import type { ReactNode } from "react";
 import type { AppNavigation } from "../../app/navigation/routes";
-import { useIsLargeText } from "../../hooks/useIsLargeText";
-import { AppText } from "../shared/AppText";
-import { Banner } from "../shared/Banner";
-import { Button } from "../shared/Button";
+import { useIsLargeText } from "../../hooks/layout/useIsLargeText";
+import { Button } from "../shared/controls/Button";
+import { Banner } from "../shared/feedback/Banner";
+import { AppText } from "../shared/text/AppText";
 
 interface Props {
   reading: BlockedReading;

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { createThemedStyles, RADII } from "../../styles/theme";
-import { AppText } from "../shared/AppText";
+import { AppText } from "../shared/text/AppText";
 
 interface Props {
   character: string;

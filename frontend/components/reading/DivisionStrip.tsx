@@ -1,12 +1,12 @@
 import type { FenjinReading } from "@roomrose/core/reading/readingTypes";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
-import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useAnnouncement } from "../../hooks/interaction/useAnnouncement";
 import { createThemedStyles, RADII, SIZES, SPACING } from "../../styles/theme";
 import { FONT_FAMILIES } from "../../styles/typography";
-import { AppText } from "../shared/AppText";
-import { Row } from "../shared/Row";
-import { Touchable } from "../shared/Touchable";
+import { Touchable } from "../shared/controls/Touchable";
+import { Row } from "../shared/layout/Row";
+import { AppText } from "../shared/text/AppText";
 
 /** Five cells share one row, so their text cannot grow as far as body text. */
 const MAX_CELL_FONT_SCALE = 1.3;

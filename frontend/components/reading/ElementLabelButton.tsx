@@ -10,13 +10,13 @@ import { nameSchema } from "@roomrose/core/space/name";
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { z } from "zod";
-import { useRuntime } from "../../hooks/useRuntime";
+import { useRuntime } from "../../hooks/runtime/useRuntime";
 import { SIZES, SPACING } from "../../styles/theme";
-import { AppText } from "../shared/AppText";
-import { Icon } from "../shared/Icon";
-import { InputDialog } from "../shared/InputDialog";
-import { usePanelFocusRef } from "../shared/PanelFocusScope";
-import { Touchable } from "../shared/Touchable";
+import { Touchable } from "../shared/controls/Touchable";
+import { InputDialog } from "../shared/dialogs/InputDialog";
+import { usePanelFocusRef } from "../shared/panels/PanelFocusScope";
+import { AppText } from "../shared/text/AppText";
+import { Icon } from "../shared/text/Icon";
 
 /** Blank text clears the label. */
 const labelSchema = z

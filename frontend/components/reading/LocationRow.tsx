@@ -1,9 +1,9 @@
 import type { MountainReference } from "@roomrose/core/reading/readingTypes";
 import type { ReactNode } from "react";
 import { createThemedStyles, RADII, SIZES, SPACING } from "../../styles/theme";
-import { AppText } from "../shared/AppText";
-import { Icon } from "../shared/Icon";
-import { Touchable } from "../shared/Touchable";
+import { Touchable } from "../shared/controls/Touchable";
+import { AppText } from "../shared/text/AppText";
+import { Icon } from "../shared/text/Icon";
 
 interface Props {
   location: MountainReference;

@@ -3,9 +3,9 @@ import { capitalizeText } from "@roomrose/core/text/format";
 import type { ComponentProps, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../styles/theme";
-import { AppText } from "../shared/AppText";
-import { IconLine } from "../shared/IconLine";
-import { Section } from "../shared/Section";
+import { Section } from "../shared/lists/Section";
+import { AppText } from "../shared/text/AppText";
+import { IconLine } from "../shared/text/IconLine";
 import { TONE_ICONS } from "./toneStyles";
 
 const TONES = ["favourable", "unfavourable"] as const;

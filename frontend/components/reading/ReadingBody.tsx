@@ -1,7 +1,7 @@
 import type { Layer } from "@roomrose/core/layers/layerTypes";
 import type { Reading } from "@roomrose/core/reading/readingTypes";
 import type { ReactNode } from "react";
-import { Banner } from "../shared/Banner";
+import { Banner } from "../shared/feedback/Banner";
 import { BlockedNotice } from "./BlockedNotice";
 import { ReadingDetails } from "./ReadingDetails";
 import { ReadingFooter } from "./ReadingFooter";

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { AppText } from "../shared/AppText";
-import { usePanelFocusRef } from "../shared/PanelFocusScope";
+import { usePanelFocusRef } from "../shared/panels/PanelFocusScope";
+import { AppText } from "../shared/text/AppText";
 
 /** Names the subject of a reading that has no editable label. */
 export function ReadingCaption({ caption }: Readonly<{ caption: string }>): ReactNode {

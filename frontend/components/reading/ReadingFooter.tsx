@@ -1,6 +1,6 @@
 import { READING_FOOTER } from "@roomrose/core/reading/wording";
 import type { ReactNode } from "react";
-import { AppText } from "../shared/AppText";
+import { AppText } from "../shared/text/AppText";
 
 export function ReadingFooter(): ReactNode {
   return (

@@ -1,9 +1,9 @@
 import type { ReadyReading } from "@roomrose/core/reading/readingTypes";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useAnnouncement } from "../../hooks/interaction/useAnnouncement";
 import { SPACING } from "../../styles/theme";
-import { AppText } from "../shared/AppText";
+import { AppText } from "../shared/text/AppText";
 import { CharacterTile } from "./CharacterTile";
 import { useIsUnlocked } from "./useIsUnlocked";
 

@@ -1,8 +1,8 @@
 import type { ReadingDetails, ReadingNote } from "@roomrose/core/reading/readingTypes";
 import type { ReactNode } from "react";
-import type { IconName } from "../shared/Icon";
-import { IconLine } from "../shared/IconLine";
-import { Section } from "../shared/Section";
+import { Section } from "../shared/lists/Section";
+import type { IconName } from "../shared/text/Icon";
+import { IconLine } from "../shared/text/IconLine";
 
 const NOTE_ICONS: Record<ReadingNote["kind"], IconName> = {
   voidLine: "vector-line",

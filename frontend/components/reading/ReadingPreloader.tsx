@@ -1,7 +1,7 @@
 import type { ReadingSubject } from "@roomrose/core/reading/readingTypes";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import { Activity, useState, type ReactNode } from "react";
-import { useDelayedFlag } from "../../hooks/useDelayedFlag";
+import { useDelayedFlag } from "../../hooks/interaction/useDelayedFlag";
 import { ReadingSheet } from "./ReadingSheet";
 
 /** Lets the plan be drawn first. */

@@ -3,10 +3,10 @@ import { TERMS, type TermId } from "@roomrose/core/reading/terms";
 import { memo, useState, type ReactNode } from "react";
 import type { AppNavigation } from "../../app/navigation/routes";
 import type { GuideTopicId } from "../guide/guideTopics";
-import { Button } from "../shared/Button";
-import { Chip } from "../shared/Chip";
-import { Dialog } from "../shared/Dialog";
-import { Row } from "../shared/Row";
+import { Button } from "../shared/controls/Button";
+import { Chip } from "../shared/controls/Chip";
+import { Dialog } from "../shared/dialogs/Dialog";
+import { Row } from "../shared/layout/Row";
 
 const TERM_TOPICS: Record<TermId, GuideTopicId> = {
   mountain: "mountains",

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import type { AppNavigation } from "../../app/navigation/routes";
-import { useIsShortWindow } from "../../hooks/useIsShortWindow";
-import { Button } from "../shared/Button";
-import { IconLine } from "../shared/IconLine";
-import { Section } from "../shared/Section";
+import { useIsShortWindow } from "../../hooks/layout/useIsShortWindow";
+import { Button } from "../shared/controls/Button";
+import { Section } from "../shared/lists/Section";
+import { IconLine } from "../shared/text/IconLine";
 
 interface Props {
   benefits: readonly string[];

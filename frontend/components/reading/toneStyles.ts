@@ -1,7 +1,7 @@
 import type { LayerTone } from "@roomrose/core/layers/layerTypes";
 import type { ColorName } from "../../styles/colors";
-import type { IconName } from "../shared/Icon";
-import type { Tone } from "../shared/tones";
+import type { Tone } from "../shared/feedback/tones";
+import type { IconName } from "../shared/text/Icon";
 
 export const TONE_ICONS: Record<
   LayerTone,

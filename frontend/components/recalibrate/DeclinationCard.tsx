@@ -1,8 +1,8 @@
 import { formatDeclination } from "@roomrose/core/units/angleField";
 import { useState, type ReactNode } from "react";
-import { useSettings } from "../../hooks/useSettings";
+import { useSettings } from "../../hooks/stores/useSettings";
 import { DeclinationDialog } from "../settings/DeclinationDialog";
-import { IconCard } from "../shared/IconCard";
+import { IconCard } from "../shared/controls/IconCard";
 
 interface Props {
   onSubmit: (declinationDeg: number) => void;

@@ -4,9 +4,9 @@ import type { NorthMeasurement } from "@roomrose/core/space/document";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { createThemedStyles, RADII, SPACING } from "../../styles/theme";
-import { AppText } from "../shared/AppText";
-import { Icon } from "../shared/Icon";
-import { Row } from "../shared/Row";
+import { Row } from "../shared/layout/Row";
+import { AppText } from "../shared/text/AppText";
+import { Icon } from "../shared/text/Icon";
 
 /** The icons are the key to the dashed and solid lines on the plan. */
 const APPEARANCES = {

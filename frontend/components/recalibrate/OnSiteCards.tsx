@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { IconCard } from "../shared/IconCard";
+import { IconCard } from "../shared/controls/IconCard";
 
 export type OnSiteMethod = "compass" | "sun";
 

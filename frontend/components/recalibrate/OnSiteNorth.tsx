@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from "react";
 import { TopicFigure } from "../guide/TopicFigure";
 import type { NorthMethodProps } from "../northEditor/northMethod";
-import { FigurePage } from "../shared/FigurePage";
-import { PageTitle } from "../shared/PageTitle";
-import { ScreenHeader } from "../shared/ScreenHeader";
+import { FigurePage } from "../shared/pages/FigurePage";
+import { PageTitle } from "../shared/pages/PageTitle";
+import { ScreenHeader } from "../shared/pages/ScreenHeader";
 import { CompassNorth } from "./compass/CompassNorth";
 import { OnSiteCards, type OnSiteMethod } from "./OnSiteCards";
 import { SunNorth } from "./sun/SunNorth";

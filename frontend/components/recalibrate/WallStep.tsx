@@ -2,7 +2,7 @@ import type { Segment } from "@roomrose/core/geometry/segment";
 import { useState, type ReactNode } from "react";
 import type { NorthMethodProps } from "../northEditor/northMethod";
 import { WallPicker } from "../northEditor/WallPicker";
-import { ScreenHeader } from "../shared/ScreenHeader";
+import { ScreenHeader } from "../shared/pages/ScreenHeader";
 
 interface Props extends Omit<NorthMethodProps, "onMeasured"> {
   children: (wall: Segment, clearWall: () => void) => ReactNode;

@@ -7,7 +7,7 @@ import { correctForHeight } from "@roomrose/core/scan/standingPose";
 import { useState, type ReactNode } from "react";
 import type { CameraSession } from "../../lib/scanner/cameraSession";
 import type { SessionSnapshot } from "../../lib/scanner/saveScan";
-import { SwitchRow } from "../shared/SwitchRow";
+import { SwitchRow } from "../shared/lists/SwitchRow";
 import { SaveScanDialog, type ScanDestination } from "./SaveScanDialog";
 import { WallLengthDialog } from "./WallLengthDialog";
 

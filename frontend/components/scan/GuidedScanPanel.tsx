@@ -5,13 +5,13 @@ import { getGuidedSurfaces, getGuidedWalls } from "@roomrose/core/scan/guidedSca
 import { formatCount } from "@roomrose/core/text/format";
 import { formatArea, formatLength } from "@roomrose/core/units/length";
 import type { ReactNode } from "react";
-import { useSettings } from "../../hooks/useSettings";
+import { useSettings } from "../../hooks/stores/useSettings";
 import type { CameraSession } from "../../lib/scanner/cameraSession";
 import { CameraPanel } from "../camera/CameraPanel";
 import { PanelSummary } from "../camera/PanelSummary";
 import { TrackedMiniPlan } from "../camera/TrackedMiniPlan";
-import { ButtonRow, type ButtonSpec } from "../shared/ButtonRow";
-import { IconButton } from "../shared/IconButton";
+import { ButtonRow, type ButtonSpec } from "../shared/controls/ButtonRow";
+import { IconButton } from "../shared/controls/IconButton";
 import { describeSurfaces } from "./describeSurfaces";
 import type { GuidedScanControls } from "./useGuidedScan";
 

@@ -2,7 +2,7 @@ import type { Declination } from "@roomrose/core/north/declination";
 import { isHeadingUnstable, type NorthEstimate } from "@roomrose/core/north/northEstimate";
 import { formatAccuracy } from "@roomrose/core/reading/accuracyNote";
 import type { ReactNode } from "react";
-import { Banner } from "../shared/Banner";
+import { Banner } from "../shared/feedback/Banner";
 
 interface Props {
   estimate: NorthEstimate | null;

@@ -3,11 +3,11 @@ import type { Declination } from "@roomrose/core/north/declination";
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import type { ReactNode } from "react";
 import type { AppNavigation } from "../../app/navigation/routes";
-import { useRuntime } from "../../hooks/useRuntime";
+import { useRuntime } from "../../hooks/runtime/useRuntime";
 import { createScannedSpace, replaceWithScan, type FinishedScan } from "../../lib/scanner/saveScan";
-import { Button } from "../shared/Button";
-import { Dialog } from "../shared/Dialog";
-import { NameDialog } from "../shared/NameDialog";
+import { Button } from "../shared/controls/Button";
+import { Dialog } from "../shared/dialogs/Dialog";
+import { NameDialog } from "../shared/dialogs/NameDialog";
 import { NorthWarning } from "./NorthWarning";
 
 export interface ScanDestination {

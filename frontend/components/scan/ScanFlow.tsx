@@ -1,7 +1,7 @@
 import type { SpaceDocument } from "@roomrose/core/space/documentSchema";
 import { useState, type ReactNode } from "react";
-import { useDeclination } from "../../hooks/useDeclination";
 import type { ScannerCapabilities } from "../../lib/scanner/scanner";
+import { useDeclination } from "../permissions/useDeclination";
 import { DepthScanView } from "./DepthScanView";
 import { GuidedScanView } from "./GuidedScanView";
 

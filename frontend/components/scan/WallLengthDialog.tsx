@@ -6,17 +6,17 @@ import { createLengthField } from "@roomrose/core/units/lengthField";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { z } from "zod";
-import { useIsLargeText } from "../../hooks/useIsLargeText";
-import { useIsWideLayout } from "../../hooks/useIsWideLayout";
-import { useSettings } from "../../hooks/useSettings";
+import { useIsLargeText } from "../../hooks/layout/useIsLargeText";
+import { useIsWideLayout } from "../../hooks/layout/useIsWideLayout";
+import { useSettings } from "../../hooks/stores/useSettings";
 import type { CameraSession } from "../../lib/scanner/cameraSession";
 import { SPACING } from "../../styles/theme";
 import { TrackedMiniPlan } from "../camera/TrackedMiniPlan";
-import { AppText } from "../shared/AppText";
-import { Chip } from "../shared/Chip";
-import { InputDialog } from "../shared/InputDialog";
-import { Row } from "../shared/Row";
-import { MEASUREMENT_INPUT_PROPS } from "../shared/TextField";
+import { Chip } from "../shared/controls/Chip";
+import { InputDialog } from "../shared/dialogs/InputDialog";
+import { MEASUREMENT_INPUT_PROPS } from "../shared/forms/TextField";
+import { Row } from "../shared/layout/Row";
+import { AppText } from "../shared/text/AppText";
 
 interface Props {
   session: CameraSession;

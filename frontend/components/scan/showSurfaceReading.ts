@@ -8,7 +8,7 @@ import { getViewRay } from "@roomrose/core/scan/camera";
 import { toFloorPoint } from "@roomrose/core/scan/floor";
 import { findSurfaceHit, type Surface } from "@roomrose/core/scan/surfaces";
 import { selectionAsync } from "expo-haptics";
-import { showToast } from "../../hooks/useToast";
+import { showToast } from "../../hooks/stores/useToast";
 import type { CameraSession, CameraState } from "../../lib/scanner/cameraSession";
 
 /** A one-line reading of the surface under `screenPoint`, or null when there is none. */

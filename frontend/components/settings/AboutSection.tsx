@@ -1,8 +1,8 @@
 import Constants from "expo-constants";
 import type { ReactNode } from "react";
 import { Platform } from "react-native";
-import { AppText } from "../shared/AppText";
-import { Section } from "../shared/Section";
+import { Section } from "../shared/lists/Section";
+import { AppText } from "../shared/text/AppText";
 
 export function AboutSection(): ReactNode {
   return (

@@ -1,7 +1,7 @@
 import { declinationField } from "@roomrose/core/units/angleField";
 import type { ComponentProps, ReactNode } from "react";
-import { InputDialog } from "../shared/InputDialog";
-import { MEASUREMENT_INPUT_PROPS } from "../shared/TextField";
+import { InputDialog } from "../shared/dialogs/InputDialog";
+import { MEASUREMENT_INPUT_PROPS } from "../shared/forms/TextField";
 
 const FIELD_PROPS = {
   ...MEASUREMENT_INPUT_PROPS,

@@ -1,8 +1,8 @@
 import { formatDeclination } from "@roomrose/core/units/angleField";
 import { useState, type ReactNode } from "react";
-import { AppText } from "../shared/AppText";
-import { Button } from "../shared/Button";
-import { ListRow } from "../shared/ListRow";
+import { Button } from "../shared/controls/Button";
+import { ListRow } from "../shared/lists/ListRow";
+import { AppText } from "../shared/text/AppText";
 import { DeclinationDialog } from "./DeclinationDialog";
 
 interface Props {

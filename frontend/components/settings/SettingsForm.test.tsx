@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { DEFAULT_SETTINGS } from "@roomrose/core/settings/settingsSchema";
 import { screen, userEvent } from "@testing-library/react-native";
-import { useToast } from "../../hooks/useToast";
+import { useToast } from "../../hooks/stores/useToast";
 import { renderComponent } from "../../testing/renderComponent";
 import { SettingsForm } from "./SettingsForm";
 

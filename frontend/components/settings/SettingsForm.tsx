@@ -1,9 +1,9 @@
 import type { LabelLanguage, LengthUnit } from "@roomrose/core/settings/settingsSchema";
 import type { ReactNode } from "react";
-import { AppText } from "../shared/AppText";
-import { Section } from "../shared/Section";
-import { SegmentedControl, type SegmentOption } from "../shared/SegmentedControl";
-import { SwitchRow } from "../shared/SwitchRow";
+import { SegmentedControl, type SegmentOption } from "../shared/controls/SegmentedControl";
+import { Section } from "../shared/lists/Section";
+import { SwitchRow } from "../shared/lists/SwitchRow";
+import { AppText } from "../shared/text/AppText";
 import { DeclinationSetting } from "./DeclinationSetting";
 import { useSettingsFields } from "./useSettingsFields";
 

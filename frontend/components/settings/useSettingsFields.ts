@@ -1,9 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { settingsSchema, type Settings } from "@roomrose/core/settings/settingsSchema";
 import { useController, useForm, type Control, type PathValue } from "react-hook-form";
-import { useRuntime } from "../../hooks/useRuntime";
-import { useSettings } from "../../hooks/useSettings";
-import { showToast } from "../../hooks/useToast";
+import { useRuntime } from "../../hooks/runtime/useRuntime";
+import { useSettings } from "../../hooks/stores/useSettings";
+import { showToast } from "../../hooks/stores/useToast";
 
 interface SettingField<Name extends keyof Settings> {
   readonly value: PathValue<Settings, Name>;

@@ -1,8 +1,8 @@
 import type { Space } from "@roomrose/core/space/documentSchema";
 import type { ReactNode } from "react";
-import { useRuntime } from "../../hooks/useRuntime";
-import { useSession } from "../../hooks/useSession";
-import { ConfirmDialog } from "../shared/ConfirmDialog";
+import { useRuntime } from "../../hooks/runtime/useRuntime";
+import { useSession } from "../../hooks/stores/useSession";
+import { ConfirmDialog } from "../shared/dialogs/ConfirmDialog";
 
 interface Props {
   space: Pick<Space, "id" | "name">;

@@ -1,12 +1,12 @@
 import { clampNumber } from "@roomrose/core/math/scalar";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
-import { useIsWideLayout } from "../../hooks/useIsWideLayout";
-import { useScreenPadding } from "../../hooks/useScreenPadding";
+import { useIsWideLayout } from "../../hooks/layout/useIsWideLayout";
+import { useScreenPadding } from "../../hooks/layout/useScreenPadding";
 import { SPACING } from "../../styles/theme";
 import { SyncBanner } from "../account/SyncBanner";
 import { RingIllustration } from "../canvas/RingIllustration";
-import { StatusView } from "../shared/StatusView";
+import { StatusView } from "../shared/feedback/StatusView";
 import { NewSpaceButtons } from "./NewSpaceButtons";
 
 /** The height of the header, and of the text and buttons when they are below the illustration. */

@@ -3,8 +3,8 @@ import { canCreateSpace } from "@roomrose/core/space/tiers";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import type { AppNavigation } from "../../app/navigation/routes";
-import { useTier } from "../../hooks/useTier";
-import { Button } from "../shared/Button";
+import { useTier } from "../../hooks/stores/useTier";
+import { Button } from "../shared/controls/Button";
 
 export function NewSpaceButtons({ spaceCount }: Readonly<{ spaceCount: number }>): ReactNode {
   const navigation = useNavigation<AppNavigation>();

@@ -1,8 +1,8 @@
 import { renameSpace } from "@roomrose/core/space/document";
 import type { Space } from "@roomrose/core/space/documentSchema";
 import type { ReactNode } from "react";
-import { useRuntime } from "../../hooks/useRuntime";
-import { NameDialog } from "../shared/NameDialog";
+import { useRuntime } from "../../hooks/runtime/useRuntime";
+import { NameDialog } from "../shared/dialogs/NameDialog";
 
 interface Props {
   space: Pick<Space, "id" | "name">;

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { TextInput, View } from "react-native";
 import { createThemedStyles, RADII, SIZES, SPACING, useTheme } from "../../styles/theme";
 import { getMaxFontScale, TEXT_STYLES } from "../../styles/typography";
-import { Icon } from "../shared/Icon";
-import { IconButton } from "../shared/IconButton";
+import { IconButton } from "../shared/controls/IconButton";
+import { Icon } from "../shared/text/Icon";
 
 interface Props {
   query: string;

@@ -5,12 +5,12 @@ import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/R
 import { formatRelativeTime } from "../../lib/formatRelativeTime";
 import type { SpaceSummary } from "../../lib/storage/spaceRepository";
 import { createThemedStyles, RADII, SPACING } from "../../styles/theme";
-import { ActionButton } from "../shared/ActionButton";
-import { AppText } from "../shared/AppText";
-import { Badge } from "../shared/Badge";
-import { IconButton } from "../shared/IconButton";
-import { Row } from "../shared/Row";
-import { Touchable } from "../shared/Touchable";
+import { ActionButton } from "../shared/controls/ActionButton";
+import { IconButton } from "../shared/controls/IconButton";
+import { Touchable } from "../shared/controls/Touchable";
+import { Badge } from "../shared/feedback/Badge";
+import { Row } from "../shared/layout/Row";
+import { AppText } from "../shared/text/AppText";
 import { SpaceThumbnail } from "./SpaceThumbnail";
 import { useSyncBadge } from "./useSyncBadge";
 

@@ -1,13 +1,13 @@
 import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { useScreenPadding } from "../../hooks/useScreenPadding";
+import { useScreenPadding } from "../../hooks/layout/useScreenPadding";
 import type { SpaceSummary } from "../../lib/storage/spaceRepository";
 import { SPACING } from "../../styles/theme";
 import { SyncBanner } from "../account/SyncBanner";
-import { AppText } from "../shared/AppText";
-import { Button } from "../shared/Button";
-import { StatusView } from "../shared/StatusView";
+import { Button } from "../shared/controls/Button";
+import { StatusView } from "../shared/feedback/StatusView";
+import { AppText } from "../shared/text/AppText";
 import { filterSummaries } from "./filterSummaries";
 import { SearchField } from "./SearchField";
 import { SpaceCard, type SpaceAction } from "./SpaceCard";

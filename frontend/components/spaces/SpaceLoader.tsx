@@ -4,12 +4,12 @@ import { UnreadableDocumentError } from "@roomrose/core/space/parseDocument";
 import { useEffect, useState, type ReactNode } from "react";
 import { useStore } from "zustand";
 import type { AppNavigation } from "../../app/navigation/routes";
-import { useRuntime } from "../../hooks/useRuntime";
-import { Button } from "../shared/Button";
-import { LoadingView } from "../shared/LoadingView";
-import { Page } from "../shared/Page";
-import { ScreenHeader } from "../shared/ScreenHeader";
-import { StatusView } from "../shared/StatusView";
+import { useRuntime } from "../../hooks/runtime/useRuntime";
+import { Button } from "../shared/controls/Button";
+import { LoadingView } from "../shared/feedback/LoadingView";
+import { StatusView } from "../shared/feedback/StatusView";
+import { Page } from "../shared/pages/Page";
+import { ScreenHeader } from "../shared/pages/ScreenHeader";
 
 const PROBLEMS = {
   missing: {

@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from "react-native";
 import { useFileUri } from "../../hooks/queries/fileQueries";
 import type { SpaceSummary } from "../../lib/storage/spaceRepository";
 import { createThemedStyles, RADII } from "../../styles/theme";
-import { Icon } from "../shared/Icon";
+import { Icon } from "../shared/text/Icon";
 
 /** In a narrower window the thumbnail shrinks, so that the text beside it does not wrap. */
 const MIN_FULL_SIZE_WINDOW_WIDTH = 360;

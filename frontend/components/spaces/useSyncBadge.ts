@@ -1,4 +1,4 @@
-import { useSession } from "../../hooks/useSession";
+import { useSession } from "../../hooks/stores/useSession";
 import type { SpaceSummary } from "../../lib/storage/spaceRepository";
 
 const BADGES = {

@@ -1,7 +1,7 @@
 import type { AccountStatus } from "@roomrose/core/sync/apiSchema";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useStore } from "zustand";
-import { useRuntime } from "../useRuntime";
+import { useRuntime } from "../runtime/useRuntime";
 
 /** Undefined until the server has answered. Refetched whenever the account's spaces change. */
 export function useAccountStatus(email: string): AccountStatus | undefined {

@@ -1,6 +1,6 @@
 import { skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import type { Billing, SubscriptionPlan } from "../../lib/billing/billing";
-import { useRuntime, useServices } from "../useRuntime";
+import { useRuntime, useServices } from "../runtime/useRuntime";
 
 export function usePlansQuery(): UseQueryResult<SubscriptionPlan[]> {
   const { billing } = useServices();

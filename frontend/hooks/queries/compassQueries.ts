@@ -2,7 +2,7 @@ import type { GeoPosition } from "@roomrose/core/north/geoPosition";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useEffect } from "react";
 import type { PermissionName, PermissionStatus } from "../../lib/compass/permissions";
-import { useServices } from "../useRuntime";
+import { useServices } from "../runtime/useRuntime";
 
 export type PermissionStatuses = Readonly<Record<PermissionName, PermissionStatus>>;
 

@@ -1,5 +1,5 @@
 import { skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { useServices } from "../useRuntime";
+import { useServices } from "../runtime/useRuntime";
 
 const RETRY_DELAY_MS = 5000;
 /** Every mount and every return to the foreground also doubles the delay, so it needs a limit. */

@@ -4,8 +4,8 @@ import { createSourceClient } from "../../lib/imageWorker/sourceClient";
 import type { ImportDraft } from "../../lib/import/importDraft";
 import type { PlanSource } from "../../lib/import/loadSource";
 import { renderPicture, type PlanPicture } from "../../lib/import/planPicture";
-import { useServices } from "../useRuntime";
-import { useWorkerQueue } from "../useWorkerQueue";
+import { useServices } from "../runtime/useRuntime";
+import { useWorkerQueue } from "../runtime/useWorkerQueue";
 
 /** A data URI. A page that scrolls out of view before its turn is not rendered. */
 export function usePageThumbnail({ file }: PlanSource, pageNumber: number): UseQueryResult<string> {

@@ -1,6 +1,6 @@
 import { parseStoredScan, type StoredScan } from "@roomrose/core/scan/roomplan/storedScan";
 import { skipToken, useQuery } from "@tanstack/react-query";
-import { useServices } from "../useRuntime";
+import { useServices } from "../runtime/useRuntime";
 import { useFileUri } from "./fileQueries";
 
 /** Null while loading, and when `fileName` is null, not available or not a usable scan. */

@@ -4,7 +4,7 @@ import type { FloorPlan } from "@roomrose/core/plan/planSchema";
 import type { SuggestedOpening } from "@roomrose/core/tracing/types";
 import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import type { PlanTrace } from "../../lib/imageWorker/protocol";
-import { usePlanTracer } from "../usePlanTracer";
+import { usePlanTracer } from "../plan/usePlanTracer";
 
 /** An image never changes, and the worker page keeps its analysis, so a repeat is cheap. */
 const CACHE_OPTIONS = { staleTime: Infinity, gcTime: 0 };

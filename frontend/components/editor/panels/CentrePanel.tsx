@@ -2,7 +2,7 @@ import { addPoints } from "@roomrose/core/geometry/point";
 import { moveCentre, resetCentre } from "@roomrose/core/plan/edits/centre";
 import { getRegion, isCentreOutside } from "@roomrose/core/plan/regions";
 import type { ReactNode } from "react";
-import { useSettings } from "../../../hooks/useSettings";
+import { useSettings } from "../../../hooks/stores/useSettings";
 import type { Editor } from "../usePlanEditor";
 import { createExitButton } from "./commonTools";
 import { createNudgeTools, NUDGE_DISTANCES_M } from "./nudgeTools";

@@ -3,7 +3,7 @@ import { replaceOutline } from "@roomrose/core/plan/editor/regionActions";
 import { isSameOutline } from "@roomrose/core/plan/editor/suggestions";
 import { getRegionElements } from "@roomrose/core/plan/elements";
 import type { ReactNode } from "react";
-import { MenuDialog, type MenuItem } from "../../shared/MenuDialog";
+import { MenuDialog, type MenuItem } from "../../shared/dialogs/MenuDialog";
 import type { Editor } from "../usePlanEditor";
 
 /** The automatic outlines other than the one in use. */

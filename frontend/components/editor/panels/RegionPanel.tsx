@@ -3,8 +3,8 @@ import { acceptSuggestions, getPendingSuggestions } from "@roomrose/core/plan/ed
 import { getRegion } from "@roomrose/core/plan/regions";
 import { useState, type ReactNode } from "react";
 import { useSuggestedOpenings } from "../../../hooks/queries/tracingQueries";
-import { useSettings } from "../../../hooks/useSettings";
-import type { ButtonSpec } from "../../shared/ButtonRow";
+import { useSettings } from "../../../hooks/stores/useSettings";
+import type { ButtonSpec } from "../../shared/controls/ButtonRow";
 import type { Editor } from "../usePlanEditor";
 import { createOpeningTools } from "./commonTools";
 import { createElementItems, createSuggestionItems } from "./listItems";

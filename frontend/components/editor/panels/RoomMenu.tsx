@@ -3,10 +3,10 @@ import { applyEdit, OVERVIEW_MODE } from "@roomrose/core/plan/editor/editorState
 import { deleteRoom, renameRoom } from "@roomrose/core/plan/outline";
 import { getRegionIds } from "@roomrose/core/plan/regions";
 import { useState, type ReactNode } from "react";
-import { useSettings } from "../../../hooks/useSettings";
-import { IconButton } from "../../shared/IconButton";
-import { MenuDialog, type MenuItem } from "../../shared/MenuDialog";
-import { NameDialog } from "../../shared/NameDialog";
+import { useSettings } from "../../../hooks/stores/useSettings";
+import { IconButton } from "../../shared/controls/IconButton";
+import { MenuDialog, type MenuItem } from "../../shared/dialogs/MenuDialog";
+import { NameDialog } from "../../shared/dialogs/NameDialog";
 import type { Editor } from "../usePlanEditor";
 
 /** Renames or deletes the active room, or switches to another region. */

@@ -2,9 +2,9 @@ import { getUnusedRoomName } from "@roomrose/core/plan/editor/descriptions";
 import type { Room } from "@roomrose/core/plan/planSchema";
 import { nameSchema } from "@roomrose/core/space/name";
 import type { ReactNode } from "react";
-import { Chip } from "../../shared/Chip";
-import { InputDialog } from "../../shared/InputDialog";
-import { Row } from "../../shared/Row";
+import { Chip } from "../../shared/controls/Chip";
+import { InputDialog } from "../../shared/dialogs/InputDialog";
+import { Row } from "../../shared/layout/Row";
 
 const COMMON_ROOM_NAMES = ["Bedroom", "Living room", "Kitchen", "Study", "Bathroom"];
 

@@ -1,9 +1,9 @@
 import type { ComponentProps, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useIsShortWindow } from "../../../hooks/useIsShortWindow";
+import { useIsShortWindow } from "../../../hooks/layout/useIsShortWindow";
 import { SPACING } from "../../../styles/theme";
-import { ActionButton } from "../../shared/ActionButton";
-import { ButtonRow, type ButtonSpec } from "../../shared/ButtonRow";
+import { ActionButton } from "../../shared/controls/ActionButton";
+import { ButtonRow, type ButtonSpec } from "../../shared/controls/ButtonRow";
 import { ListPanel } from "../ListPanel";
 import { PanelHeading } from "../PanelHeading";
 import type { PanelListItem } from "../PanelList";

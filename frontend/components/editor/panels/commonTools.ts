@@ -2,7 +2,7 @@ import { OVERVIEW_MODE } from "@roomrose/core/plan/editor/editorState";
 import { ELEMENT_TYPE_NAMES } from "@roomrose/core/plan/elements";
 import type { OpeningType } from "@roomrose/core/plan/openings";
 import { ELEMENT_ICONS } from "../../plan/elementIcons";
-import type { ButtonSpec } from "../../shared/ButtonRow";
+import type { ButtonSpec } from "../../shared/controls/ButtonRow";
 import type { Editor } from "../usePlanEditor";
 import type { Tool } from "./ToolPanel";
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import type { UndoControls } from "../../../hooks/useEditHistory";
+import type { UndoControls } from "../../../hooks/interaction/useEditHistory";
 import { SPACING } from "../../../styles/theme";
-import { useCanvasScreenLayout } from "../../shared/CanvasScreen";
-import { UndoButtons } from "../../shared/UndoButtons";
+import { UndoButtons } from "../../shared/controls/UndoButtons";
+import { useCanvasScreenLayout } from "../../shared/pages/CanvasScreen";
 
 /** Opposite the zoom button, because the header of a small phone has no room beside Save. */
 export function FloatingUndo({ history }: Readonly<{ history: UndoControls }>): ReactNode {

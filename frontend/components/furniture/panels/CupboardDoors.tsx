@@ -1,9 +1,9 @@
 import { setCupboardDoor } from "@roomrose/core/furniture/editing/layoutEdits";
 import { getElementName, getRegionElements } from "@roomrose/core/plan/elements";
 import type { ReactNode } from "react";
-import { AppText } from "../../shared/AppText";
-import { Section } from "../../shared/Section";
-import { SwitchRow } from "../../shared/SwitchRow";
+import { Section } from "../../shared/lists/Section";
+import { SwitchRow } from "../../shared/lists/SwitchRow";
+import { AppText } from "../../shared/text/AppText";
 import type { FurnitureEditorState } from "../useFurnitureEditor";
 
 /** Marks the doors that lead only into a cupboard. Renders nothing for a room with one door. */

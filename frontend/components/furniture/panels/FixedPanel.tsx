@@ -1,15 +1,15 @@
 import { clampNumber } from "@roomrose/core/math/scalar";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { useIsLargeText } from "../../../hooks/useIsLargeText";
-import { useIsWideLayout } from "../../../hooks/useIsWideLayout";
-import { useScreenPadding } from "../../../hooks/useScreenPadding";
-import { useScrollReset } from "../../../hooks/useScrollReset";
+import { useScrollReset } from "../../../hooks/interaction/useScrollReset";
+import { useIsLargeText } from "../../../hooks/layout/useIsLargeText";
+import { useIsWideLayout } from "../../../hooks/layout/useIsWideLayout";
+import { useScreenPadding } from "../../../hooks/layout/useScreenPadding";
 import { SPACING } from "../../../styles/theme";
-import { FadingScrollView } from "../../shared/FadingScrollView";
-import { Panel } from "../../shared/Panel";
-import { PanelFocusScope } from "../../shared/PanelFocusScope";
-import { SidePanel } from "../../shared/SidePanel";
+import { FadingScrollView } from "../../shared/layout/FadingScrollView";
+import { Panel } from "../../shared/panels/Panel";
+import { PanelFocusScope } from "../../shared/panels/PanelFocusScope";
+import { SidePanel } from "../../shared/panels/SidePanel";
 
 const HEIGHT_RATIO = 0.44;
 const MIN_HEIGHT = 272;

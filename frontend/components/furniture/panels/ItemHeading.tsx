@@ -1,13 +1,13 @@
 import { getItemReading } from "@roomrose/core/furniture/itemReading";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useIsShortWindow } from "../../../hooks/useIsShortWindow";
-import { useCanUseFeature } from "../../../hooks/useTier";
+import { useIsShortWindow } from "../../../hooks/layout/useIsShortWindow";
+import { useCanUseFeature } from "../../../hooks/stores/useTier";
 import { SIZES, SPACING } from "../../../styles/theme";
-import { AppText } from "../../shared/AppText";
-import { Icon } from "../../shared/Icon";
-import { usePanelFocusRef } from "../../shared/PanelFocusScope";
-import { Touchable } from "../../shared/Touchable";
+import { Touchable } from "../../shared/controls/Touchable";
+import { usePanelFocusRef } from "../../shared/panels/PanelFocusScope";
+import { AppText } from "../../shared/text/AppText";
+import { Icon } from "../../shared/text/Icon";
 import { useDraggedItem } from "../useDraggedItem";
 import type { ItemProps } from "../useFurnitureEditor";
 

@@ -6,8 +6,8 @@ import { View } from "react-native";
 import Svg from "react-native-svg";
 import { createThemedStyles, RADII, SPACING, useTheme } from "../../../styles/theme";
 import { ShapeList } from "../../canvas/ShapeList";
-import { AppText } from "../../shared/AppText";
-import { Touchable } from "../../shared/Touchable";
+import { Touchable } from "../../shared/controls/Touchable";
+import { AppText } from "../../shared/text/AppText";
 
 const SYMBOL_SIZE = 72;
 

@@ -5,12 +5,12 @@ import { backOntoWall, keepInsideWalls } from "@roomrose/core/furniture/editing/
 import { getSurroundings } from "@roomrose/core/furniture/room/roomModel";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useSettings } from "../../../hooks/useSettings";
+import { useSettings } from "../../../hooks/stores/useSettings";
 import { SPACING } from "../../../styles/theme";
 import { createNudgeTools, NUDGE_DISTANCES_M } from "../../editor/panels/nudgeTools";
 import type { Tool } from "../../editor/panels/ToolPanel";
-import { ActionButton } from "../../shared/ActionButton";
-import { NameDialog } from "../../shared/NameDialog";
+import { ActionButton } from "../../shared/controls/ActionButton";
+import { NameDialog } from "../../shared/dialogs/NameDialog";
 import type { ItemProps } from "../useFurnitureEditor";
 import { FacingStepper } from "./FacingStepper";
 import { SizeControls } from "./SizeControls";

@@ -2,17 +2,17 @@ import { describePlace } from "@roomrose/core/furniture/suggestions/describeSugg
 import type { RatedCandidate } from "@roomrose/core/furniture/suggestions/rateCandidate";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useSelectedMember } from "../../../hooks/useHousehold";
-import { useIsLargeText } from "../../../hooks/useIsLargeText";
-import { useSettings } from "../../../hooks/useSettings";
+import { useIsLargeText } from "../../../hooks/layout/useIsLargeText";
+import { useSelectedMember } from "../../../hooks/stores/useHousehold";
+import { useSettings } from "../../../hooks/stores/useSettings";
 import { createThemedStyles, RADII, SIZES, SPACING } from "../../../styles/theme";
 import { TONE_ICONS } from "../../reading/toneStyles";
-import { AppText } from "../../shared/AppText";
-import { Button } from "../../shared/Button";
-import { IconLine } from "../../shared/IconLine";
-import { Row } from "../../shared/Row";
-import { Section } from "../../shared/Section";
-import { Touchable } from "../../shared/Touchable";
+import { Button } from "../../shared/controls/Button";
+import { Touchable } from "../../shared/controls/Touchable";
+import { Row } from "../../shared/layout/Row";
+import { Section } from "../../shared/lists/Section";
+import { AppText } from "../../shared/text/AppText";
+import { IconLine } from "../../shared/text/IconLine";
 import type { ItemProps } from "../useFurnitureEditor";
 
 interface Props extends ItemProps {

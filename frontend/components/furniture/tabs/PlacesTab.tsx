@@ -2,9 +2,9 @@ import { summarizeSuggestions } from "@roomrose/core/furniture/suggestions/descr
 import type { ReactNode } from "react";
 import { MemberChips } from "../../household/MemberChips";
 import { ReadingFooter } from "../../reading/ReadingFooter";
-import { AppText } from "../../shared/AppText";
-import { Banner } from "../../shared/Banner";
-import { Section } from "../../shared/Section";
+import { Banner } from "../../shared/feedback/Banner";
+import { Section } from "../../shared/lists/Section";
+import { AppText } from "../../shared/text/AppText";
 import { FurnitureUnlockCard } from "../FurnitureUnlockCard";
 import type { ItemProps } from "../useFurnitureEditor";
 import { PlaceCard } from "./PlaceCard";

@@ -5,11 +5,11 @@ import type { FurnitureItem } from "@roomrose/core/furniture/furnitureSchema";
 import { capitalizeText } from "@roomrose/core/text/format";
 import { formatLength } from "@roomrose/core/units/length";
 import type { ReactNode } from "react";
-import { useSettings } from "../../../hooks/useSettings";
+import { useSettings } from "../../../hooks/stores/useSettings";
 import { NUDGE_DISTANCES_M } from "../../editor/panels/nudgeTools";
-import { Chip } from "../../shared/Chip";
-import { Row } from "../../shared/Row";
-import { SwitchRow } from "../../shared/SwitchRow";
+import { Chip } from "../../shared/controls/Chip";
+import { Row } from "../../shared/layout/Row";
+import { SwitchRow } from "../../shared/lists/SwitchRow";
 import { Stepper } from "./Stepper";
 
 interface Props {

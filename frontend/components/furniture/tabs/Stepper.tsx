@@ -1,15 +1,15 @@
 import type { NumberFieldSchema } from "@roomrose/core/units/textInput";
 import { useState, type ReactNode } from "react";
-import { useChangeAnnouncement } from "../../../hooks/useAnnouncement";
-import { useIsLargeText } from "../../../hooks/useIsLargeText";
+import { useChangeAnnouncement } from "../../../hooks/interaction/useAnnouncement";
+import { useIsLargeText } from "../../../hooks/layout/useIsLargeText";
 import { createThemedStyles, RADII, SIZES, SPACING } from "../../../styles/theme";
-import { AppText } from "../../shared/AppText";
-import type { IconName } from "../../shared/Icon";
-import { IconButton } from "../../shared/IconButton";
-import { InputDialog } from "../../shared/InputDialog";
-import { Row } from "../../shared/Row";
-import { MEASUREMENT_INPUT_PROPS } from "../../shared/TextField";
-import { Touchable } from "../../shared/Touchable";
+import { IconButton } from "../../shared/controls/IconButton";
+import { Touchable } from "../../shared/controls/Touchable";
+import { InputDialog } from "../../shared/dialogs/InputDialog";
+import { MEASUREMENT_INPUT_PROPS } from "../../shared/forms/TextField";
+import { Row } from "../../shared/layout/Row";
+import { AppText } from "../../shared/text/AppText";
+import type { IconName } from "../../shared/text/Icon";
 
 interface StepButton {
   readonly icon: IconName;

@@ -3,7 +3,7 @@ import type { ScannerCapabilities } from "../../../lib/scanner/scanner";
 import { ScannerLoader } from "../../camera/ScannerLoader";
 import type { NorthMethodProps } from "../../northEditor/northMethod";
 import { PermissionGate } from "../../permissions/PermissionGate";
-import { Button } from "../../shared/Button";
+import { Button } from "../../shared/controls/Button";
 import { WallStep } from "../WallStep";
 import { CompassView } from "./CompassView";
 import type { SavedWorld } from "./usePlanAlignment";

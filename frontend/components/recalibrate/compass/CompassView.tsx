@@ -7,7 +7,6 @@ import { isOpening } from "@roomrose/core/plan/elementGeometry";
 import { getPlanSurfaces } from "@roomrose/core/scan/elementSurfaces";
 import { useEffect, type ReactNode } from "react";
 import { useStore } from "zustand";
-import { useDeclination } from "../../../hooks/useDeclination";
 import type { PoseSource } from "../../../lib/scanner/cameraSession";
 import { BearingBadge } from "../../camera/BearingBadge";
 import { CameraBanner } from "../../camera/CameraBanner";
@@ -20,7 +19,8 @@ import { NoTrackingPanel } from "../../camera/NoTrackingPanel";
 import { PanelSummary } from "../../camera/PanelSummary";
 import { useCameraSession } from "../../camera/useCameraSession";
 import type { NorthMethodProps } from "../../northEditor/northMethod";
-import { ButtonRow, type ButtonSpec } from "../../shared/ButtonRow";
+import { useDeclination } from "../../permissions/useDeclination";
+import { ButtonRow, type ButtonSpec } from "../../shared/controls/ButtonRow";
 import { DeclinationBanner } from "./DeclinationBanner";
 import { usePlanAlignment, type SavedWorld } from "./usePlanAlignment";
 

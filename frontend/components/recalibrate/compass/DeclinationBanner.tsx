@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { usePermissionsQuery, usePositionQuery } from "../../../hooks/queries/compassQueries";
-import { useServices } from "../../../hooks/useRuntime";
-import { Banner } from "../../shared/Banner";
-import { Button } from "../../shared/Button";
+import { useServices } from "../../../hooks/runtime/useRuntime";
+import { Button } from "../../shared/controls/Button";
+import { Banner } from "../../shared/feedback/Banner";
 
 /** Says why there is no declination, unless location is still expected to provide one. */
 export function DeclinationBanner(): ReactNode {

@@ -8,7 +8,7 @@ import { StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
 import { SIZES, SPACING, useTheme } from "../../../styles/theme";
 import { ShapeList } from "../../canvas/ShapeList";
-import { useCanvasScreenLayout } from "../../shared/CanvasScreen";
+import { useCanvasScreenLayout } from "../../shared/pages/CanvasScreen";
 
 interface Props {
   subject: DialSubject;

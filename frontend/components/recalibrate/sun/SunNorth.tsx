@@ -1,13 +1,13 @@
 import { getSunPosition, getSunVisibility } from "@roomrose/core/north/sunSighting";
 import { useState, type ReactNode } from "react";
 import { usePermissionsQuery, usePositionQuery } from "../../../hooks/queries/compassQueries";
-import { useServices } from "../../../hooks/useRuntime";
+import { useServices } from "../../../hooks/runtime/useRuntime";
 import type { NorthMethodProps } from "../../northEditor/northMethod";
-import { Button } from "../../shared/Button";
-import { LoadingView } from "../../shared/LoadingView";
-import { Page } from "../../shared/Page";
-import { ScreenHeader } from "../../shared/ScreenHeader";
-import { StatusView } from "../../shared/StatusView";
+import { Button } from "../../shared/controls/Button";
+import { LoadingView } from "../../shared/feedback/LoadingView";
+import { StatusView } from "../../shared/feedback/StatusView";
+import { Page } from "../../shared/pages/Page";
+import { ScreenHeader } from "../../shared/pages/ScreenHeader";
 import { WallStep } from "../WallStep";
 import { SightingView } from "./SightingView";
 

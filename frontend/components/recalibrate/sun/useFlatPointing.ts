@@ -2,7 +2,7 @@ import { getPointingAngle, isLyingFlat } from "@roomrose/core/north/orientation"
 import { createSensorStep, type SensorSample } from "@roomrose/core/north/sensorSample";
 import { AttitudeFilter } from "@roomrose/core/north/tracking/attitudeFilter";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
-import { useServices } from "../../../hooks/useRuntime";
+import { useServices } from "../../../hooks/runtime/useRuntime";
 
 export type Posture = "unknown" | "noGyroscope" | "tilted" | "flat";
 

@@ -1,7 +1,0 @@
-import { useStore } from "zustand";
-import type { Session } from "../lib/account/sessionManager";
-import { useRuntime } from "./useRuntime";
-
-export function useSession(): Session {
-  return useStore(useRuntime().session.store);
-}

@@ -1,7 +1,0 @@
-import type { Settings } from "@roomrose/core/settings/settingsSchema";
-import { useStore } from "zustand";
-import { useRuntime } from "./useRuntime";
-
-export function useSettings(): Settings {
-  return useStore(useRuntime().settings.store);
-}
