@@ -2,6 +2,7 @@ import fc from "fast-check";
 import { analyzeStrokes, createFlat, createFlatWalls, FLAT, WALL_THICKNESS } from "./testing/flat";
 import { getIntersectionOverUnion } from "../testing/overlap";
 import {
+  createCaption,
   createDoor,
   createGap,
   createWalls,
@@ -13,10 +14,8 @@ import { traceRoom } from "./tracer";
 
 const WEST_TAP = { x: 220, y: 400 };
 
-/** A row of bold letters L that spans the west room. */
-const BOLD_LABEL = Array.from({ length: 10 }, (_, index) => 142 + 17 * index)
-  .flatMap((x) => [`${x},340 ${x},356`, `${x},355 ${x + 10},355`])
-  .map((line) => ({ segment: parseSegment(line), width: 3 }));
+/** It spans the west room. */
+const BOLD_LABEL = createCaption("142,340", 10, 16);
 
 describe("traceRoom", () => {
   const flat = analyzeStrokes(createFlat());

@@ -39,7 +39,7 @@ export function analyzePicture(picture: RgbaPicture): PlanAnalysis {
   const plan = readPlan(picture);
   if (!plan) return { plan: null };
   const getAllWalls = memoize(() => findAllWalls(plan.drawing, plan.building));
-  const getFloorAreas = memoize(() => findFloorAreas(plan.building, getAllWalls()));
+  const getFloorAreas = memoize(() => findFloorAreas(plan.drawing, plan.building, getAllWalls()));
   const getOpeningLayers = memoize(() =>
     createOpeningLayers(plan.drawing, plan.building, getAllWalls()),
   );
@@ -70,12 +70,7 @@ export function getWallLines({ plan }: PlanAnalysis): Segment[] {
 /** The room around `tap`, along the inner faces of its walls, or null when there is none. */
 export function traceRoom({ plan }: PlanAnalysis, tap: Point): Polygon | null {
   if (!plan) return null;
-  const room = findRoom(
-    plan.building,
-    plan.getAllWalls(),
-    plan.getFloorAreas(),
-    toFramePoint(plan.frame, tap),
-  );
+  const room = findRoom(plan.getAllWalls(), plan.getFloorAreas(), toFramePoint(plan.frame, tap));
   return room && toPicturePolygon(plan.frame, room);
 }
 

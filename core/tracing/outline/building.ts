@@ -1,5 +1,10 @@
 import { getPolygonEdges, type Polygon } from "../../geometry/polygon";
-import { countOverlap, filterComponents, keepLongComponents } from "../raster/components";
+import {
+  countOverlap,
+  filterComponents,
+  getBreadth,
+  keepLongComponents,
+} from "../raster/components";
 import { containsPoint, getOverlapShare, invertMask, uniteMasks, type Mask } from "../raster/mask";
 import { dilateMask, erodeMask, getBorder } from "../raster/morphology";
 import { sampleSegment } from "../raster/sampling";
@@ -54,9 +59,7 @@ export function findStructures(closedWalls: Mask, footprint: Mask): Mask {
   const surroundings = dilateMask(footprint, MIN_STRUCTURE_WIDTH);
   return filterComponents(
     closedWalls,
-    (part) =>
-      Math.min(part.right - part.left, part.bottom - part.top) >= MIN_STRUCTURE_WIDTH ||
-      countOverlap(part, surroundings) > 0,
+    (part) => getBreadth(part) >= MIN_STRUCTURE_WIDTH || countOverlap(part, surroundings) > 0,
   );
 }
 

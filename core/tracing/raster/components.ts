@@ -101,6 +101,16 @@ export function getExtent({ left, top, right, bottom }: Component): number {
   return Math.max(right - left, bottom - top);
 }
 
+/** The shorter side of the component's bounding box. */
+export function getBreadth({ left, top, right, bottom }: Component): number {
+  return Math.min(right - left, bottom - top);
+}
+
+/** The share of its bounding box that the component covers. */
+export function getFillShare({ area, left, top, right, bottom }: Component): number {
+  return area / ((right - left) * (bottom - top));
+}
+
 export function keepLongComponents(mask: Mask, minExtent: number): Mask {
   return filterComponents(mask, (component) => getExtent(component) >= minExtent);
 }

@@ -7,17 +7,22 @@ import {
   countOverlap,
   drawComponents,
   fillHoles,
+  findComponentAt,
   keepLargestComponent,
   type Component,
 } from "../raster/components";
 import { countPixels, uniteMasks, type Mask } from "../raster/mask";
 import { closeMask, dilateMask, erodeMask } from "../raster/morphology";
 import { closeOpenings } from "../walls/closeOpenings";
+import type { Drawing } from "../walls/strokes";
 import { attachAlcoves, type FloorArea } from "./alcoves";
+import { findCaptions } from "./captions";
+import { findCupboards } from "./cupboards";
 import { splitFloor } from "./floor";
 import { findLinePartitions } from "./linePartitions";
 import { splitAtNecks } from "./necks";
 import { reopenPassages } from "./passages";
+import { splitIntoZones } from "./zones";
 
 /** Where an outer opening stayed unclosed, the room ends this far inside the outline. */
 const OUTLINE_INSET_PER_THICKNESS = 0.4;
@@ -29,11 +34,17 @@ const MAX_INTRUSION_WIDTH = 20;
 /** Small rooms keep finer detail. */
 const ROOM_DETAIL = { max: 14, perSideLength: 1 / 6 };
 
-/** Areas of floor in groups. A tap is looked up in one group after another. */
-export type FloorAreas = readonly (readonly FloorArea[])[];
+export interface FloorAreas {
+  readonly cupboards: readonly Component[];
+  /** The building's rooms, then any other walled rooms, then balconies, which only lines enclose. */
+  readonly roomGroups: readonly (readonly FloorArea[])[];
+}
 
-/** The building's rooms, then any other walled rooms, then balconies, which only lines enclose. */
-export function findFloorAreas({ layers, footprint }: Building, allWalls: Mask): FloorAreas {
+export function findFloorAreas(
+  drawing: Drawing,
+  { layers, footprint }: Building,
+  allWalls: Mask,
+): FloorAreas {
   const { thickness, lines } = layers;
   const interior = erodeMask(footprint, OUTLINE_INSET_PER_THICKNESS * thickness);
   const closedWalls = reopenPassages(
@@ -42,19 +53,21 @@ export function findFloorAreas({ layers, footprint }: Building, allWalls: Mask):
     closeOpenings({ walls: allWalls, thickness }, lines),
   );
   const linePartitions = findLinePartitions(interior, lines, allWalls, closedWalls);
-  const rooms = splitFloor(interior, uniteMasks(closedWalls.mask, linePartitions)).flatMap((area) =>
-    splitAtNecks(area, interior, closedWalls.doorWidth),
-  );
+  const captions = findCaptions(drawing, allWalls);
+  const rooms = splitFloor(interior, uniteMasks(closedWalls.mask, linePartitions))
+    .flatMap((area) => splitAtNecks(area, interior, closedWalls.doorWidth))
+    .flatMap((area) => splitIntoZones(area, interior, closedWalls.doorWidth, captions));
   const insideLines = fillHoles(closeMask(uniteMasks(lines, closedWalls.mask), MAX_LINE_BREAK));
   const outdoorAreas = splitFloor(insideLines, uniteMasks(footprint, closedWalls.mask), "outdoors");
   const besideBuilding = dilateMask(footprint, MAX_LINE_BREAK);
   // A larger area is the paper inside a sheet's border.
   const maxArea = countPixels(footprint);
-  return [
+  const roomGroups = [
     attachAlcoves(rooms, closedWalls),
     splitFloor(fillHoles(closedWalls.mask), closedWalls.mask),
     outdoorAreas.filter((area) => countOverlap(area, besideBuilding) > 0),
   ].map((areas) => areas.filter(({ area }) => area <= maxArea));
+  return { cupboards: findCupboards(drawing, rooms, allWalls, closedWalls, captions), roomGroups };
 }
 
 function getDistanceToArea(point: Point, { runs }: Component): number {
@@ -65,19 +78,20 @@ function getDistanceToArea(point: Point, { runs }: Component): number {
   );
 }
 
-export function findRoom(
-  { footprint }: Building,
-  allWalls: Mask,
-  floorAreas: FloorAreas,
-  tap: Point,
-): Polygon | null {
-  for (const areas of floorAreas) {
-    const nearest = findMinimum(areas, (area) => getDistanceToArea(tap, area));
-    if (!nearest || getDistanceToArea(tap, nearest) > MAX_TAP_DISTANCE) continue;
-    const floor = drawComponents([nearest, ...(nearest.alcoves ?? [])], footprint);
-    const room = keepLargestComponent(closeMask(floor, MAX_INTRUSION_WIDTH));
-    const detail = Math.min(ROOM_DETAIL.max, ROOM_DETAIL.perSideLength * Math.sqrt(nearest.area));
-    return fitPolygon(room, allWalls, { detail, recessDepth: detail });
-  }
-  return null;
+function findTappedArea({ cupboards, roomGroups }: FloorAreas, tap: Point): FloorArea | undefined {
+  return (
+    findComponentAt(cupboards, tap) ??
+    roomGroups
+      .map((areas) => findMinimum(areas, (area) => getDistanceToArea(tap, area)))
+      .find((area) => area && getDistanceToArea(tap, area) <= MAX_TAP_DISTANCE)
+  );
+}
+
+export function findRoom(allWalls: Mask, floorAreas: FloorAreas, tap: Point): Polygon | null {
+  const tapped = findTappedArea(floorAreas, tap);
+  if (!tapped) return null;
+  const floor = drawComponents([tapped, ...(tapped.alcoves ?? [])], allWalls);
+  const room = keepLargestComponent(closeMask(floor, MAX_INTRUSION_WIDTH));
+  const detail = Math.min(ROOM_DETAIL.max, ROOM_DETAIL.perSideLength * Math.sqrt(tapped.area));
+  return fitPolygon(room, allWalls, { detail, recessDepth: detail });
 }

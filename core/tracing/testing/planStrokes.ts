@@ -98,6 +98,22 @@ export function createLine(ends: string, width = 0.6, tone = 0): Stroke {
   return { segment: parseSegment(ends), width, tone };
 }
 
+/** A row of bold letters L whose top left corner is `origin`. */
+export function createCaption(origin: string, letterCount = 7, letterHeight = 6): Stroke[] {
+  const [{ x, y }] = parsePoints(origin);
+  const lineWidth = letterHeight / 5.3;
+  const baseline = y + letterHeight;
+  return Array.from({ length: letterCount }, (_, index) => x + 1.06 * letterHeight * index).flatMap(
+    (left) => [
+      createLine(`${left},${y} ${left},${baseline}`, lineWidth),
+      createLine(
+        `${left},${baseline - 1} ${left + 0.625 * letterHeight},${baseline - 1}`,
+        lineWidth,
+      ),
+    ],
+  );
+}
+
 /** Horizontal boards that fill the rectangle with the given opposite corners. */
 export function createDeck(corners: string, lineWidth = 0.6): Stroke[] {
   const [min, max] = parseSegment(corners);

@@ -7,7 +7,13 @@ import {
 } from "../raster/components";
 import { intersectMasks, invertMask, thresholdRaster, uniteMasks, type Mask } from "../raster/mask";
 import { closeMask, dilateMask, erodeMask } from "../raster/morphology";
-import { estimateWallTone, MIN_TONE, MIN_WALL_THICKNESS, type Drawing } from "./strokes";
+import {
+  estimateWallTone,
+  findDarkStrokes,
+  MIN_TONE,
+  MIN_WALL_THICKNESS,
+  type Drawing,
+} from "./strokes";
 import { LONG_WALL_EXTENT, rejectThinWalls, separateWalls, type WallLayers } from "./wallLayers";
 
 /** Shares of the faces' tone. The high one drops the lighter lines of windows, but blur dims all. */
@@ -30,14 +36,10 @@ interface HollowWallSize {
   readonly maxCavityWidth: number;
 }
 
-function findDarkLines({ ink, getFaceTone }: Drawing, toneShare: number): Mask {
-  return thresholdRaster(ink, toneShare * Math.max(MIN_TONE.line, getFaceTone()));
-}
-
 /** The lines that are as dark as the faces of the walls. */
 export function findFaceLines(drawing: Drawing): Mask {
   const { sharp, blurred } = FACE_THRESHOLD;
-  return findDarkLines(drawing, Math.max(blurred, sharp / drawing.blur));
+  return findDarkStrokes(drawing, Math.max(blurred, sharp / drawing.blur));
 }
 
 /** The part of `lines` that is as wide as the faces, too. Blurring turns a line's width into tone. */
@@ -73,7 +75,7 @@ export function findHollowWalls(
 /** Fills every narrow space between long lines, so a break in a face does not empty its wall. */
 export function findBrokenHollowWalls(drawing: Drawing): WallLayers | null {
   const faces = keepLongComponents(
-    findDarkLines(drawing, FACE_THRESHOLD.blurred),
+    findDarkStrokes(drawing, FACE_THRESHOLD.blurred),
     LONG_WALL_EXTENT,
   );
   return toLayers(drawing, closeMask(faces, MAX_OPEN_CAVITY_WIDTH), MIN_WALL_THICKNESS);

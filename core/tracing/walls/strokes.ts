@@ -82,6 +82,11 @@ export function createDrawing(ink: Raster, blur: number): Drawing {
   };
 }
 
+/** The pixels with at least `toneShare` of the tone of the drawing's bold lines. */
+export function findDarkStrokes({ ink, getFaceTone }: Drawing, toneShare: number): Mask {
+  return thresholdRaster(ink, toneShare * Math.max(MIN_TONE.line, getFaceTone()));
+}
+
 /** The highest bin such that it and the bins above it add up to `minTotal`, or 0. */
 export function findHistogramLevel(histogram: Float64Array, minTotal: number): number {
   let total = 0;

@@ -4,7 +4,9 @@ import {
   countOverlap,
   filterComponents,
   findComponentAt,
+  getBreadth,
   getExtent,
+  getFillShare,
   getValues,
   keepLongComponents,
   type Component,
@@ -49,10 +51,10 @@ function isArrow(part: Component, thickness: number, getLongLines: () => Mask): 
   const centre = { x: part.left + width / 2, y: part.top + height / 2 };
   const wallCornerArea = thickness * (width + height - thickness);
   return (
-    getExtent(part) <= ARROW.maxAspectRatio * Math.min(width, height) &&
+    getExtent(part) <= ARROW.maxAspectRatio * getBreadth(part) &&
     part.area > wallCornerArea &&
     findComponentAt([part], centre) !== undefined &&
-    part.area <= ARROW.maxFillShare * width * height &&
+    getFillShare(part) <= ARROW.maxFillShare &&
     countOverlap(part, getLongLines()) === 0
   );
 }
