@@ -1,4 +1,5 @@
 import { scalePoint, type Point } from "../../geometry/point";
+import { getPolygonEdges, type Polygon } from "../../geometry/polygon";
 import { getRightNormal, type Segment } from "../../geometry/segment";
 import { containsPoint, getFlagRuns, type Mask } from "../raster/mask";
 import type { Raster, Run } from "../raster/raster";
@@ -34,14 +35,19 @@ export interface FaceRun {
   readonly clearance: number;
 }
 
-/** The wall is inside an outline and outside a room. */
-export function sampleFace(segment: Segment, walls: Mask): SampledFace {
-  const normal = getRightNormal(segment);
-  const points = sampleSegment(segment);
+/** The walls are inside an outline and outside a room. */
+export function sampleFaces(polygon: Polygon, walls: Mask): SampledFace[] {
+  const faces = getPolygonEdges(polygon).map((segment) => ({
+    segment,
+    points: sampleSegment(segment),
+    normal: getRightNormal(segment),
+  }));
   const countHits = (offset: number): number =>
-    points.filter((point) => containsPoint(walls, movePoint(point, normal, offset))).length;
+    faces.flatMap(({ points, normal }) =>
+      points.filter((point) => containsPoint(walls, movePoint(point, normal, offset))),
+    ).length;
   const side = countHits(PROBE_DISTANCE) >= countHits(-PROBE_DISTANCE) ? 1 : -1;
-  return { segment, points, normal: scalePoint(normal, side) };
+  return faces.map((face) => ({ ...face, normal: scalePoint(face.normal, side) }));
 }
 
 export function listDepths({ minShare, maxShare }: DepthRange, thickness: number): number[] {

@@ -1,4 +1,5 @@
 import type { Home } from "../outline/home";
+import { isBlack } from "../outline/readings";
 import { createMask, intersectMasks, subtractMasks, uniteMasks, type Mask } from "../raster/mask";
 import { closeMask, dilateMask, erodeMask, openMask } from "../raster/morphology";
 import type { Drawing } from "../walls/strokes";
@@ -16,6 +17,8 @@ const FACE_WIDTH = 3;
 /** What the search for openings needs to know of a drawing. */
 export interface OpeningLayers extends FilledWalls {
   readonly style: WallLayers["style"];
+  /** False where the walls are hollow, or filled more lightly than their faces are drawn. */
+  readonly hasBlackWalls: boolean;
   readonly walls: Mask;
   readonly lines: Mask;
   /** The footprint without its outer walls. */
@@ -28,10 +31,11 @@ export interface OpeningLayers extends FilledWalls {
 }
 
 export function createOpeningLayers(
-  { ink, thinLines, blur }: Drawing,
+  drawing: Drawing,
   { layers, footprint, balconies }: Home,
   allWalls: Mask,
 ): OpeningLayers {
+  const { ink, thinLines, blur } = drawing;
   const { style, thickness, lines } = layers;
   const interior = erodeMask(footprint, thickness + MIN_REACH);
   const innerWalls = intersectMasks(allWalls, interior);
@@ -53,6 +57,7 @@ export function createOpeningLayers(
   );
   return {
     style,
+    hasBlackWalls: style !== "hollow" && isBlack(layers, drawing),
     ink,
     lines,
     interior,

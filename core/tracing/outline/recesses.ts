@@ -1,6 +1,5 @@
-import { getPolygonEdges } from "../../geometry/polygon";
 import { memoize } from "../memoize";
-import { sampleFace } from "../openings/faces";
+import { sampleFaces } from "../openings/faces";
 import { drawComponents, findComponents } from "../raster/components";
 import { countPixels, subtractMasks, type Mask } from "../raster/mask";
 import { openMask } from "../raster/morphology";
@@ -34,7 +33,7 @@ function hasThinPartitions(building: Building, recesses: readonly Recess[]): boo
 /** The floor areas behind outer walls that have no wall and no glass across their open sides. */
 export function findRecesses(building: Building): Recess[] {
   const { layers, footprint, outline, closedWalls } = building;
-  const faces = getPolygonEdges(outline).map((edge) => sampleFace(edge, footprint));
+  const faces = sampleFaces(outline, footprint);
   const getSymbols = memoize(() => findSymbols(layers.lines, layers.walls));
   const maxArea = MAX_FOOTPRINT_SHARE * countPixels(footprint);
   const recesses = findComponents(openMask(subtractMasks(footprint, closedWalls), MIN_FLOOR_WIDTH))
