@@ -164,6 +164,19 @@ describe("suggestOpenings", () => {
     expect(suggestOpenings(analysis, FLAT.outline).at(-1)?.kind).toBe(expectedKind);
   });
 
+  test("tells a door from the fixed pane beside it", () => {
+    const sidelight = parseSegment("270,550 240,550");
+    const analysis = analyzeStrokes([
+      ...createFlatWalls(),
+      ...createWindow(sidelight, WALL_THICKNESS),
+      ...createDoor(FLAT.frontDoor, WALL_THICKNESS),
+    ]);
+    expectOpenings(suggestOpenings(analysis, FLAT.outline), [
+      ["window", sidelight],
+      ["door", FLAT.frontDoor],
+    ]);
+  });
+
   test("tolerates an outline traced by hand a little off the walls", () => {
     const outline = parsePoints("123,173 597,174 602,397 397,402 402,547 118,546");
     expect(suggestOpenings(flat, outline).map(({ kind }) => kind)).toEqual(["window", "door"]);

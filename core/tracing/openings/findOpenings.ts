@@ -5,6 +5,7 @@ import { sampleFaces, type SampledFace } from "./faces";
 import { guessKinds } from "./guessKinds";
 import type { OpeningLayers } from "./openingLayers";
 import { classifyWalls } from "./sections/classifyWalls";
+import { splitOffSidelights } from "./sidelights";
 import { findSlitPoints } from "./slits";
 import { findWallGaps } from "./wallGaps";
 import { toOpenings, type WallOpening } from "./wallOpening";
@@ -42,13 +43,10 @@ function findOutlinedWallOpenings(
 /** The doors and windows along the polygon's edges, in the order of the edges. */
 export function findOpenings(layers: OpeningLayers, polygon: Polygon): SuggestedOpening[] {
   const faces = sampleFaces(polygon, layers.walls);
-  const openings = layers.hasBlackWalls
-    ? findBlackWallOpenings(faces, layers)
-    : findOutlinedWallOpenings(faces, layers);
-  openings.sort((a, b) => faces.indexOf(a.face) - faces.indexOf(b.face) || a.start - b.start);
-  const kinds = guessKinds(
-    openings.map(({ span }) => span),
-    layers,
-  );
+  const findWallOpenings = layers.hasBlackWalls ? findBlackWallOpenings : findOutlinedWallOpenings;
+  const openings = findWallOpenings(faces, layers)
+    .sort((a, b) => faces.indexOf(a.face) - faces.indexOf(b.face) || a.start - b.start)
+    .flatMap((opening) => splitOffSidelights(opening, layers.thinLines));
+  const kinds = guessKinds(openings, layers);
   return openings.map(({ segment }, index) => ({ segment, kind: kinds[index] }));
 }

@@ -21,6 +21,8 @@ export interface OpeningLayers extends FilledWalls {
   readonly hasBlackWalls: boolean;
   readonly walls: Mask;
   readonly lines: Mask;
+  /** Thickened like `symbols`, but with the lines that the mask of the walls covers. */
+  readonly thinLines: Mask;
   /** The footprint without its outer walls. */
   readonly interior: Mask;
   /** Walls away from the outline, where a thin stroke is a partition and not a window. */
@@ -60,6 +62,7 @@ export function createOpeningLayers(
     hasBlackWalls: style !== "hollow" && isBlack(layers, drawing),
     ink,
     lines,
+    thinLines: dilateMask(thinLines, 1),
     interior,
     railings,
     walls,

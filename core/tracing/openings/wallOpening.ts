@@ -20,6 +20,8 @@ export interface WallOpening extends PointRange {
   /** On the polygon's edge. */
   readonly segment: Segment;
   readonly span: WallSpan;
+  /** True when a door's leaf is known to fill the opening. */
+  readonly hasLeaf?: boolean;
 }
 
 /** The `ranges` that are long enough to be openings in a wall of `thickness`. */
