@@ -1,7 +1,6 @@
 import { findBuilding } from "./outline/findBuilding";
 import { findCloserFrame, findThinWalls, hasSmallOutline, isCutOff } from "./outline/framing";
 import { refineBuilding, type Home } from "./outline/home";
-import { removeLightLines } from "./outline/lightLines";
 import { scaleFrame, type Frame } from "./picture/frame";
 import { toGreyscale } from "./picture/greyscale";
 import { extractInk } from "./picture/ink";
@@ -28,8 +27,7 @@ function readFrame(ink: Raster, frame: Frame): FramedPlan | null {
   const drawing = createDrawing(resampleInk(ink, frame), Math.max(1, 1 / frame.pixelSize));
   const building = findBuilding(drawing);
   if (!building) return null;
-  const home = removeLightLines(refineBuilding(building, drawing.ink), drawing);
-  return { frame, drawing, building: home };
+  return { frame, drawing, building: refineBuilding(building, drawing.ink) };
 }
 
 /** A wing that is drawn in faint lines can reach beyond the frame of the heavy parts. */

@@ -39,7 +39,7 @@ export interface Building extends RankedBridges {
   readonly strayWallShare: number;
 }
 
-function getSupport(outline: Polygon, walls: Mask): number {
+function getWallSupport(outline: Polygon, walls: Mask): number {
   const nearWalls = dilateMask(walls, CONTACT_DISTANCE);
   const points = getPolygonEdges(outline).flatMap((edge) => sampleSegment(edge, 2));
   return points.filter((point) => containsPoint(nearWalls, point)).length / points.length;
@@ -49,7 +49,7 @@ export function getClosedSupport(footprint: Mask, closedWalls: Mask): number {
   return getOverlapShare(getBorder(footprint), dilateMask(closedWalls, CONTACT_DISTANCE));
 }
 
-function getStrayWallShare({ walls }: WallLayers, footprint: Mask): number {
+export function getStrayWallShare({ walls }: WallLayers, footprint: Mask): number {
   const longWalls = keepLongComponents(walls, LONG_WALL_EXTENT);
   return getOverlapShare(longWalls, invertMask(dilateMask(footprint, CONTACT_DISTANCE)));
 }
@@ -73,13 +73,24 @@ export function getInnerWallShare(building: Building): number {
   return getOverlapShare(building.layers.mainWalls, findInterior(building));
 }
 
+/** Completes `building` with the outline of its footprint, or returns null if no polygon fits. */
+export function outlineBuilding(
+  building: Omit<Building, "outline" | "wallSupport" | "closedSupport">,
+): Building | null {
+  const { layers, footprint, closedWalls } = building;
+  const outline = fitOutline(footprint, layers);
+  if (!outline) return null;
+  return {
+    ...building,
+    outline,
+    wallSupport: getWallSupport(outline, layers.walls),
+    closedSupport: getClosedSupport(footprint, closedWalls),
+  };
+}
+
 export function traceBuilding(layers: WallLayers): Building | null {
   const { mask, doorWidth, bridges } = closeOpenings(layers, layers.lines);
-  const closedWalls = closeFacades(
-    { walls: mask, thickness: layers.thickness },
-    layers.lines,
-    doorWidth,
-  );
+  const closedWalls = closeFacades({ ...layers, walls: mask }, layers.lines, doorWidth);
   const strokes = dilateMask(uniteMasks(layers.lines, mask), 1);
   const tightFootprint = isolateFootprint(layers, closedWalls, strokes);
   const structures = cropLayers(layers, findStructures(closedWalls, tightFootprint));
@@ -91,17 +102,6 @@ export function traceBuilding(layers: WallLayers): Building | null {
     getStrayWallShare(attachedWalls, tightFootprint) <= MAX_STRAY_WALL_SHARE
       ? tightFootprint
       : findFootprint(attachedWalls, closedWalls, COMPACT_BORDER_COST);
-  const outline = fitOutline(footprint, layers);
-  if (!outline) return null;
-  return {
-    layers,
-    closedWalls,
-    bridges,
-    doorWidth,
-    footprint,
-    outline,
-    wallSupport: getSupport(outline, layers.walls),
-    closedSupport: getClosedSupport(footprint, closedWalls),
-    strayWallShare: getStrayWallShare(structures, tightFootprint),
-  };
+  const strayWallShare = getStrayWallShare(structures, tightFootprint);
+  return outlineBuilding({ layers, closedWalls, bridges, doorWidth, footprint, strayWallShare });
 }

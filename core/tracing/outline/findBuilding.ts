@@ -1,61 +1,82 @@
 import { getPolygonArea } from "../../geometry/polygon";
 import { findMinimum } from "../../math/scalar";
-import { getOverlapShare, intersectMasks } from "../raster/mask";
-import { findLineWalls } from "../walls/solidWalls";
+import { keepLongComponents } from "../raster/components";
+import { countPixels, getOverlapShare, intersectMasks, uniteMasks } from "../raster/mask";
+import { closeMask, openMask } from "../raster/morphology";
+import { findLineWalls, findSolidWalls } from "../walls/solidWalls";
 import type { Drawing } from "../walls/strokes";
+import { MIN_WALL_EXTENT, type WallLayers } from "../walls/wallLayers";
 import { traceBuilding, type Building } from "./building";
-import { isConfident, isPlausible, scoreBuilding } from "./confidence";
-import { isBlack, proposeReadings } from "./readings";
+import { isPlausible, scoreBuilding } from "./confidence";
+import { traceHollowBuilding } from "./hollowBuilding";
 import { addThinWings, findAttachedLines } from "./thinWings";
 
-const MIN_GREY_WALL_SUPPORT = 0.6;
-const MIN_TENTATIVE_SUPPORT = 0.9;
-/** Each later reading fills in more, which alone raises its score. */
-const RANK_PENALTY = 0.12;
-/** With more of its walls outside it, a footprint is one room of a building with mixed walls. */
-const MAX_OMITTED_WALL_SHARE = 0.35;
+/** Paler solid strokes may be a grey fill, but also a shadow, lettering or one layer of a wall. */
+const DARK_WALLS = { minTone: 160, minFaceToneShare: 0.9 };
+/** Thin strokes may be the faces of hollow walls if filling in between them adds much to their area. */
+const FACE_PAIRS = { maxThickness: 13, maxDistance: 24, minFilledAreaRatio: 1.25 };
+/** With less of its walls inside it, a footprint is one room of a building with mixed walls. */
+const MIN_ENCLOSED_WALL_SHARE = 0.65;
+/** Solid strokes are the whole of the walls if they match the hollow reading this well. */
+const AGREEMENT = { minIou: 0.93, minThicknessShare: 0.7, minWallSupport: 0.55 };
 
-function isFragment(building: Building): boolean {
-  if (building.strayWallShare <= MAX_OMITTED_WALL_SHARE) return false;
-  // Other storeys on the sheet are stray too, but no line joins them to this one.
-  const ownWalls = intersectMasks(building.layers.walls, findAttachedLines(building));
-  return getOverlapShare(ownWalls, building.footprint) < 1 - MAX_OMITTED_WALL_SHARE;
+function isDark({ tone }: WallLayers, { getFaceTone }: Drawing): boolean {
+  return tone >= DARK_WALLS.minTone || tone >= DARK_WALLS.minFaceToneShare * getFaceTone();
 }
 
-/** Solid walls also pass as hollow ones, with their windows and the furniture filled in. */
-function hasSolidWalls(building: Building, drawing: Drawing): boolean {
-  const { layers, wallSupport } = building;
+function hasPairedStrokes({ strokes, thickness }: WallLayers): boolean {
+  if (thickness > FACE_PAIRS.maxThickness) return false;
+  const faces = keepLongComponents(openMask(strokes, thickness / 2), MIN_WALL_EXTENT);
+  const filledArea = countPixels(closeMask(faces, FACE_PAIRS.maxDistance));
+  return filledArea >= FACE_PAIRS.minFilledAreaRatio * countPixels(faces);
+}
+
+function isFragment(building: Building): boolean {
+  const { layers, footprint } = building;
+  if (getOverlapShare(layers.walls, footprint) >= MIN_ENCLOSED_WALL_SHARE) return false;
+  // Other storeys on the sheet lie outside too, but no line joins them to this one.
+  const ownWalls = intersectMasks(layers.walls, findAttachedLines(building));
+  return getOverlapShare(ownWalls, footprint) < MIN_ENCLOSED_WALL_SHARE;
+}
+
+function isClearlySolid(building: Building, drawing: Drawing): boolean {
   return (
-    layers.style === "solid" &&
     isPlausible(building) &&
-    (wallSupport >= MIN_GREY_WALL_SUPPORT || isBlack(layers, drawing)) &&
+    isDark(building.layers, drawing) &&
+    !hasPairedStrokes(building.layers) &&
     !isFragment(building)
   );
 }
 
-/** The likeliest reading, unless a later one is clearly better supported. */
-function selectBuilding(buildings: readonly Building[]): Building | undefined {
-  const maxArea = Math.max(...buildings.map(({ outline }) => getPolygonArea(outline)));
-  return findMinimum(
-    buildings,
-    (building) => RANK_PENALTY * buildings.indexOf(building) - scoreBuilding(building, maxArea),
+function isConfirmedBy(solid: Building, { footprint, layers }: Building): boolean {
+  const union = uniteMasks(solid.footprint, footprint);
+  return (
+    solid.wallSupport >= AGREEMENT.minWallSupport &&
+    solid.layers.thickness >= AGREEMENT.minThicknessShare * layers.thickness &&
+    getOverlapShare(union, intersectMasks(solid.footprint, footprint)) >= AGREEMENT.minIou
   );
 }
 
-/** The first confident building, or else the best doubtful one, or null when there is none. */
+function selectBuilding(buildings: readonly Building[]): Building | undefined {
+  const maxArea = Math.max(...buildings.map(({ outline }) => getPolygonArea(outline)));
+  return findMinimum(buildings, (building) => -scoreBuilding(building, maxArea));
+}
+
+function traceLayers(layers: WallLayers | null): Building | null {
+  return layers && traceBuilding(layers);
+}
+
+/** The building by the likeliest reading of the drawing's walls, or null when there is none. */
 export function findBuilding(drawing: Drawing): Building | null {
-  const buildings: Building[] = [];
-  for (const { layers, isTentative } of proposeReadings(drawing)) {
-    const building = layers && traceBuilding(layers);
-    if (!building || (isTentative && building.closedSupport < MIN_TENTATIVE_SUPPORT)) continue;
-    if (hasSolidWalls(building, drawing)) return addThinWings(building);
-    if (isConfident(building)) return building;
-    if (!isTentative) buildings.push(building);
+  const solid = traceLayers(findSolidWalls(drawing));
+  if (solid && isClearlySolid(solid, drawing)) return addThinWings(solid);
+  const hollow = traceHollowBuilding(drawing);
+  if (hollow && isPlausible(hollow)) {
+    return solid && isConfirmedBy(solid, hollow) ? solid : hollow;
   }
-  if (!buildings.some(isPlausible)) {
-    const layers = findLineWalls(drawing);
-    const building = layers && traceBuilding(layers);
-    if (building) buildings.push(building);
-  }
-  return selectBuilding(buildings.filter(isPlausible)) ?? selectBuilding(buildings) ?? null;
+  if (solid && isPlausible(solid)) return addThinWings(solid);
+  const buildings = [solid, hollow, traceLayers(findLineWalls(drawing))].filter(
+    (building) => building !== null,
+  );
+  return buildings.find(isPlausible) ?? selectBuilding(buildings) ?? null;
 }

@@ -2,8 +2,7 @@ import { countOverlap, drawComponents, findComponents } from "../raster/componen
 import { countPixels, intersectMasks, subtractMasks, type Mask } from "../raster/mask";
 import { dilateMask, getBorder, openMask } from "../raster/morphology";
 import { fillGaps } from "../walls/closeOpenings";
-import { findInterior, type Building } from "./building";
-import { fitOutline } from "./fitOutline";
+import { findInterior, outlineBuilding, type Building } from "./building";
 import { cleanFootprint } from "./footprint";
 import { countWindows } from "./windows";
 
@@ -42,7 +41,5 @@ export function removeYard(building: Building): Building {
     countWindows(building, intersectMasks(surroundings, houses)) >= MIN_WINDOW_COUNT &&
     countWindows(building, subtractMasks(surroundings, houses)) === 0;
   if (!isYard) return building;
-  const footprint = cleanFootprint(houses, layers);
-  const outline = fitOutline(footprint, layers);
-  return outline ? { ...building, footprint, outline } : building;
+  return outlineBuilding({ ...building, footprint: cleanFootprint(houses, layers) }) ?? building;
 }

@@ -59,6 +59,10 @@ function isArrow(part: Component, thickness: number, getLongLines: () => Mask): 
   );
 }
 
+function findLineBands(lines: Mask, thickness: number): Mask {
+  return openMask(closeMask(lines, thickness), MIN_WALL_THICKNESS + 1);
+}
+
 export function separateWalls(
   drawing: Drawing,
   { style, tone, strokes }: Pick<WallLayers, "style" | "tone" | "strokes">,
@@ -81,8 +85,23 @@ export function separateWalls(
     );
   });
   const mainWalls = intersectMasks(thick, walls);
-  const getLineBands = memoize(() => openMask(closeMask(lines, thickness), MIN_WALL_THICKNESS + 1));
+  const getLineBands = memoize(() => findLineBands(lines, thickness));
   return { style, tone, thickness, walls, mainWalls, strokes, lines, getLineBands };
+}
+
+/** The layers of hollow walls that are already filled in and free of lettering. */
+export function createLayers(drawing: Drawing, walls: Mask, thickness: number): WallLayers {
+  const lines = uniteMasks(drawing.thinLines, walls);
+  return {
+    style: "hollow",
+    tone: drawing.getFaceTone(),
+    thickness,
+    walls,
+    mainWalls: openMask(walls, MAIN_WALL_THICKNESS_SHARE * thickness),
+    strokes: walls,
+    lines,
+    getLineBands: memoize(() => findLineBands(lines, thickness)),
+  };
 }
 
 export function rejectThinWalls(layers: WallLayers): WallLayers | null {

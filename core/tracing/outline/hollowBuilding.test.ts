@@ -1,0 +1,71 @@
+import { getCornerError } from "../testing/cornerError";
+import type { Stroke } from "../testing/drawPicture";
+import { analyzeEnlargedStrokes, createFlatWalls, enlargePoint, FLAT } from "../testing/flat";
+import {
+  createDeck,
+  createLine,
+  createWalls,
+  fillWalls,
+  parsePoints,
+} from "../testing/planStrokes";
+
+const FACE_WIDTH = 1.5;
+const HOLLOW_WALLS = fillWalls(createFlatWalls(), 255);
+
+function createFaceLines(...ends: string[]): Stroke[] {
+  return ends.map((line) => createLine(line, FACE_WIDTH));
+}
+
+function measureError(strokes: readonly Stroke[], outline = FLAT.outline): number {
+  return getCornerError(analyzeEnlargedStrokes(strokes), outline.map(enlargePoint));
+}
+
+describe("the outline of walls that are drawn by their faces", () => {
+  test.each([
+    [
+      "two rows of dimensions",
+      createFaceLines("112,120 608,120", "112,135 608,135", "121,112 121,170", "599,112 599,170"),
+    ],
+    ["a canopy", createFaceLines("200,156 320,156", "200,156 200,170", "320,156 320,170")],
+    [
+      "a flight of steps",
+      [
+        ...createDeck("440,400 520,460", FACE_WIDTH),
+        ...createFaceLines("440,400 440,460", "520,400 520,460"),
+      ],
+    ],
+  ])("leaves out %s in lines as bold as the faces", (_, lines) => {
+    expect(measureError([...lines, ...HOLLOW_WALLS])).toBeLessThan(4);
+  });
+
+  test("follows an outer face that has breaks in it", () => {
+    const breaks = ["200,168 200,174", "300,546 300,552", "596,300 602,300"];
+    const erasures = breaks.map((ends) => createLine(ends, 3, 255));
+    expect(measureError([...HOLLOW_WALLS, ...erasures])).toBeLessThan(4);
+  });
+
+  test("follows the outer faces of thick masonry", () => {
+    expect(measureError(fillWalls(createWalls(FLAT.outline, 28), 255))).toBeLessThan(4);
+  });
+
+  test("follows the outer face of a slanted wall", () => {
+    const outline = parsePoints("120,170 600,170 600,350 400,550 120,550");
+    expect(measureError(fillWalls(createWalls(outline, 12), 255), outline)).toBeLessThan(4);
+  });
+
+  test("follows faint walls between black columns and a black lift shaft", () => {
+    const faintWalls = fillWalls(createWalls(FLAT.outline, 12, 170), 255);
+    const shaft = createWalls(parsePoints("500,300 600,300 600,400 500,400"), 10);
+    const columns = parsePoints("120,178 340,178 560,178 120,360 120,542 360,542").map(({ x, y }) =>
+      createLine(`${x},${y} ${x + 40},${y}`, 16),
+    );
+    expect(measureError([...faintWalls, ...shaft, ...columns])).toBeLessThan(4);
+  });
+
+  test("does not take the shadow of a fold for a wall", () => {
+    const shadow = Array.from({ length: 20 }, (_, step) =>
+      createLine("260,100 260,600", 50 - 2 * step, 252 - 4 * step),
+    );
+    expect(measureError([...shadow, ...HOLLOW_WALLS])).toBeLessThan(4);
+  });
+});
