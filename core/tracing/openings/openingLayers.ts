@@ -1,7 +1,7 @@
 import type { Home } from "../outline/home";
-import { isBlack } from "../outline/readings";
 import { createMask, intersectMasks, subtractMasks, uniteMasks, type Mask } from "../raster/mask";
 import { closeMask, dilateMask, erodeMask, openMask } from "../raster/morphology";
+import { isBlack } from "../walls/solidWalls";
 import type { Drawing } from "../walls/strokes";
 import { findSymbols } from "../walls/symbols";
 import type { WallLayers } from "../walls/wallLayers";

@@ -3,7 +3,7 @@ import { findMinimum } from "../../math/scalar";
 import { keepLongComponents } from "../raster/components";
 import { countPixels, getOverlapShare, intersectMasks, uniteMasks } from "../raster/mask";
 import { closeMask, openMask } from "../raster/morphology";
-import { findLineWalls, findSolidWalls } from "../walls/solidWalls";
+import { findLineWalls, findSolidWalls, isBlack } from "../walls/solidWalls";
 import type { Drawing } from "../walls/strokes";
 import { MIN_WALL_EXTENT, type WallLayers } from "../walls/wallLayers";
 import { traceBuilding, type Building } from "./building";
@@ -11,18 +11,14 @@ import { isPlausible, scoreBuilding } from "./confidence";
 import { traceHollowBuilding } from "./hollowBuilding";
 import { addThinWings, findAttachedLines } from "./thinWings";
 
-/** Paler solid strokes may be a grey fill, but also a shadow, lettering or one layer of a wall. */
-const DARK_WALLS = { minTone: 160, minFaceToneShare: 0.9 };
+/** No shadow or blurred hatching is this dark, although thin walls can be paler than the lettering. */
+const MIN_DARK_TONE = 160;
 /** Thin strokes may be the faces of hollow walls if filling in between them adds much to their area. */
 const FACE_PAIRS = { maxThickness: 13, maxDistance: 24, minFilledAreaRatio: 1.25 };
 /** With less of its walls inside it, a footprint is one room of a building with mixed walls. */
 const MIN_ENCLOSED_WALL_SHARE = 0.65;
 /** Solid strokes are the whole of the walls if they match the hollow reading this well. */
 const AGREEMENT = { minIou: 0.93, minThicknessShare: 0.7, minWallSupport: 0.55 };
-
-function isDark({ tone }: WallLayers, { getFaceTone }: Drawing): boolean {
-  return tone >= DARK_WALLS.minTone || tone >= DARK_WALLS.minFaceToneShare * getFaceTone();
-}
 
 function hasPairedStrokes({ strokes, thickness }: WallLayers): boolean {
   if (thickness > FACE_PAIRS.maxThickness) return false;
@@ -42,7 +38,7 @@ function isFragment(building: Building): boolean {
 function isClearlySolid(building: Building, drawing: Drawing): boolean {
   return (
     isPlausible(building) &&
-    isDark(building.layers, drawing) &&
+    (building.layers.tone >= MIN_DARK_TONE || isBlack(building.layers, drawing)) &&
     !hasPairedStrokes(building.layers) &&
     !isFragment(building)
   );

@@ -10,6 +10,12 @@ import { rejectThinWalls, separateWalls, type WallLayers } from "./wallLayers";
 const STROKE_THRESHOLD = { solid: 0.62, line: 0.5 };
 /** The tone of thin walls comes from their blurred edges, so it is raised towards their middle's. */
 const CORE_TONE = { quantile: 0.25, minShare: 0.7 };
+/** Paler solid strokes may be a grey fill, but also a shadow, lettering or one layer of a wall. */
+const MIN_BLACK_TONE_SHARE = 0.9;
+
+export function isBlack({ tone }: WallLayers, { getFaceTone }: Drawing): boolean {
+  return tone >= MIN_BLACK_TONE_SHARE * getFaceTone();
+}
 
 function correctTone(tone: number, ink: Raster): number {
   if (tone >= CORE_TONE.minShare * 255) return tone;
