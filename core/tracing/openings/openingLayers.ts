@@ -4,7 +4,6 @@ import { closeMask, dilateMask, erodeMask, openMask } from "../raster/morphology
 import { isBlack } from "../walls/solidWalls";
 import type { Drawing } from "../walls/strokes";
 import { findSymbols } from "../walls/symbols";
-import type { WallLayers } from "../walls/wallLayers";
 import type { FilledWalls } from "./faces";
 
 /** Walls are looked for at least this far to either side of an edge. */
@@ -16,7 +15,6 @@ const FACE_WIDTH = 3;
 
 /** What the search for openings needs to know of a drawing. */
 export interface OpeningLayers extends FilledWalls {
-  readonly style: WallLayers["style"];
   /** False where the walls are hollow, or filled more lightly than their faces are drawn. */
   readonly hasBlackWalls: boolean;
   readonly walls: Mask;
@@ -58,7 +56,6 @@ export function createOpeningLayers(
     dilateMask(footprint, MIN_REACH),
   );
   return {
-    style,
     hasBlackWalls: style !== "hollow" && isBlack(layers, drawing),
     ink,
     lines,

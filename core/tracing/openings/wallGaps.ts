@@ -40,9 +40,12 @@ function hasSymbol(symbols: Mask, span: WallSpan): boolean {
   return hasLine(symbols, span) || hasSwing(symbols, span, "single");
 }
 
-function isOpening({ jambCount, span }: WallOpening, { style, symbols }: OpeningLayers): boolean {
+function isOpening(
+  { jambCount, span }: WallOpening,
+  { hasBlackWalls, symbols }: OpeningLayers,
+): boolean {
   // A hollow wall that went unfilled, or a break line, looks like glazing that runs into a corner.
-  if (style === "hollow") return jambCount === 2 || hasSwing(symbols, span, "single");
+  if (!hasBlackWalls) return jambCount === 2 || hasSwing(symbols, span, "single");
   // An edge drawn across open floor has neither a jamb nor a line along it.
   return jambCount > 0 || hasLine(symbols, span);
 }
