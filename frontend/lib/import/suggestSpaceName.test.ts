@@ -6,6 +6,10 @@ test.each([
   ["Scandinavian house.pdf", "Scandinavian house"],
   ["12B.pdf", "12B"],
   ["Signal Hill (2).pdf", "Signal Hill"],
+  ["Flat%203B%20%E6%88%B7%E5%9E%8B.pdf", "Flat 3B 户型"],
+  ["Plan at 100%.pdf", "Plan at 100%"],
+  ["Ground floor.dwg (1).pdf", "Ground floor"],
+  ["12 Park Rd.West.pdf", "12 Park Rd.West"],
 ])("names %s as %s", (fileName, expected) => {
   expect(suggestSpaceName(fileName)).toBe(expected);
 });

@@ -15,11 +15,20 @@ const GENERATED_NAME_PATTERN = new RegExp(
   `^(${GENERATED_PREFIXES.join("|")})( ?\\d|$)|^[\\da-f ]{10,}$`,
   "i",
 );
-/** The extension, and the counter that a second download gets. */
-const FILE_SUFFIX_PATTERN = /( ?\(\d+\))?\.[a-z]{3,4}$/i;
+/** The extension, that of the file it was exported from, and the counter of a second download. */
+const FILE_SUFFIX_PATTERN = /(\.(pdf|jpe?g|png|dwg|dxf))?( ?\(\d+\))?\.[a-z]{3,4}$/i;
+
+/** A download can keep the percent-encoding of its address. */
+function decodeFileName(fileName: string): string {
+  try {
+    return decodeURIComponent(fileName);
+  } catch {
+    return fileName;
+  }
+}
 
 export function suggestSpaceName(fileName: string): string {
-  const name = fileName
+  const name = decodeFileName(fileName)
     .replace(FILE_SUFFIX_PATTERN, "")
     .replace(/[\s_-]+/g, " ")
     .trim();
