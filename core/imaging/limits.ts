@@ -17,9 +17,14 @@ export const MAX_SCAN_PIXELS = {
   bilevel: 650_000_000,
   /** A decoder holds all of its coefficients, at 3 to 6 bytes a pixel. */
   progressiveJpeg: 50_000_000,
+  /** A4 at 600 dots per inch. Every renderer holds the whole of an image in a content stream. */
+  inline: 40_000_000,
   /** A0 at 400 dots per inch, or A1 at 600. */
   other: 300_000_000,
 };
+
+/** Some scanners end an image a few rows early, and a received fax can have bad rows. */
+export const MIN_INTACT_ROW_SHARE = 0.98;
 
 const MAX_SOURCE_SIZE_PX: Size = { width: 4096, height: 3072 };
 
