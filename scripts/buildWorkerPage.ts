@@ -57,7 +57,7 @@ export async function buildWorkerPage(): Promise<void> {
   const [pageScript, parserScript, pdfLibScript, pdfiumScript, pdfiumWasm, resourceBlocks] =
     await Promise.all([
       bundleScript(path.join(FRONTEND_DIRECTORY, "webview/index.ts")),
-      bundleScript(path.join(PDFJS_DIRECTORY, "legacy/build/pdf.worker.mjs")),
+      bundleScript(path.join(FRONTEND_DIRECTORY, "webview/pdf/pdfjs.worker.ts")),
       bundleScript(path.join(FRONTEND_DIRECTORY, "webview/pdf/pdfLib.worker.ts")),
       bundleScript(path.join(FRONTEND_DIRECTORY, "webview/pdf/pdfium.worker.ts")),
       readFile(require.resolve("@embedpdf/pdfium/pdfium.wasm")),
@@ -68,7 +68,7 @@ export async function buildWorkerPage(): Promise<void> {
     '<meta charset="utf-8">',
     `<meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">`,
     ...resourceBlocks,
-    createDataBlock("pdf.worker.js", parserScript),
+    createDataBlock("pdfjs.worker.js", parserScript),
     createDataBlock("pdfLib.worker.js", pdfLibScript),
     createDataBlock("pdfium.worker.js", pdfiumScript),
     createDataBlock("pdfium.wasm.gz", gzipSync(pdfiumWasm).toString("base64")),

@@ -6,6 +6,7 @@ import sharp from "sharp";
 import { expectHeading, getButton, tapButton } from "../support/app";
 import {
   createPdf,
+  createPortfolio,
   measureImageDifference,
   rasterizeSample,
   readSamplePdf,
@@ -17,6 +18,7 @@ import {
 import {
   expectRefusal,
   hangWorkerPage,
+  importPlanImage,
   openImport,
   pickFile,
   readPlanImage,
@@ -51,6 +53,8 @@ test("a file that can't be opened is refused with its cause", async ({ page }, t
     [await createOversizedPng(), "more than 250 megapixels"],
     [await toPhotoFile(rasterizeSample(100), "tiff"), "can't read this TIFF picture"],
     [toPdfFile(Buffer.from("<html>Sign in to download</html>")), "isn't a picture or a PDF"],
+    [await createPortfolio(), "is a portfolio"],
+    [createPdf([""]), "only page is blank"],
     [toPdfFile(Buffer.alloc(0)), "empty"],
   ];
   await openImport(page);
@@ -59,6 +63,28 @@ test("a file that can't be opened is refused with its cause", async ({ page }, t
     await pickFile(page, file);
     await expectRefusal(page, cause);
   }
+});
+
+test("a blank page is refused, and another page of the PDF opens", async ({ page }) => {
+  await openImport(page);
+  await pickFile(page, createPdf(["", TWO_ROOM_DRAWING]));
+
+  await tapButton(page, "Use the first page");
+  await expectRefusal(page, "Page 1 is blank. Choose another page.");
+  await expect(getButton(page, "Use the first page")).toBeHidden();
+
+  await tapButton(page, "Page 2");
+  await expectHeading(page, "Set north");
+});
+
+test("a PDF is the same after a web server's warnings", async ({ page }) => {
+  const warnings = Buffer.from("<b>Warning</b>: headers already sent\n".repeat(100));
+  await openImport(page);
+
+  const expected = await importPlanImage(page, toPdfFile(readSamplePdf()));
+  const actual = await importPlanImage(page, toPdfFile(Buffer.concat([warnings, readSamplePdf()])));
+
+  expect(actual.equals(expected)).toBe(true);
 });
 
 test("a large turned photo is stored upright, scaled down and without its GPS tag", async ({

@@ -1,5 +1,10 @@
 import sharp from "sharp";
-import { measureImageDifference, rasterizeSample, toPhotoFile } from "../support/importFixtures";
+import {
+  createBlankPhoto,
+  measureImageDifference,
+  rasterizeSample,
+  toPhotoFile,
+} from "../support/importFixtures";
 import {
   expectRefusal,
   importCroppedImage,
@@ -32,22 +37,29 @@ for (const widthPx of WIDTHS_PX) {
     });
   }
 
-  test(`a JPEG of ${widthPx} pixels is the same without its end marker`, async ({ page }) => {
-    const photo = await toPhotoFile(rasterizeSample(widthPx));
+  for (const format of ["jpeg", "png"] as const) {
+    test(`a ${format} of ${widthPx} pixels is the same without its end marker`, async ({
+      page,
+    }) => {
+      const photo = await toPhotoFile(rasterizeSample(widthPx), format);
 
-    const expected = await importPlanImage(page, photo);
-    const actual = await importPlanImage(page, { ...photo, buffer: photo.buffer.subarray(0, -2) });
+      const expected = await importPlanImage(page, photo);
+      const actual = await importPlanImage(page, {
+        ...photo,
+        buffer: photo.buffer.subarray(0, -2),
+      });
 
-    expect(actual.equals(expected)).toBe(true);
-  });
+      expect(actual.equals(expected)).toBe(true);
+    });
 
-  test(`a JPEG of ${widthPx} pixels that lacks 100 bytes is refused`, async ({ page }) => {
-    const photo = await toPhotoFile(rasterizeSample(widthPx));
+    test(`a ${format} of ${widthPx} pixels that lacks 100 bytes is refused`, async ({ page }) => {
+      const photo = await toPhotoFile(rasterizeSample(widthPx), format);
 
-    await pickFile(page, { ...photo, buffer: photo.buffer.subarray(0, -100) });
+      await pickFile(page, { ...photo, buffer: photo.buffer.subarray(0, -100) });
 
-    await expectRefusal(page, "damaged or incomplete");
-  });
+      await expectRefusal(page, "damaged or incomplete");
+    });
+  }
 }
 
 test("a JPEG that is cut within its header is refused as incomplete", async ({ page }) => {
@@ -74,4 +86,10 @@ test("a crop of a turned WebP equals the crop of an upright one", async ({ page 
   const actual = await importCroppedImage(page, turnedFile);
 
   expect(await measureImageDifference(actual, expected)).toBeLessThan(1);
+});
+
+test("a blank picture is refused", async ({ page }) => {
+  await pickFile(page, await createBlankPhoto());
+
+  await expectRefusal(page, "The picture is blank");
 });

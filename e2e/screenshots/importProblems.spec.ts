@@ -1,6 +1,13 @@
 import { setDevOption, tapButton } from "../support/app";
 import { confirmNorthIsUp, measureSample, openSampleNorthStep } from "../support/editing";
-import { createPdf } from "../support/importFixtures";
+import {
+  createBlankPhoto,
+  createPdf,
+  createPortfolio,
+  createScannedPdf,
+  truncateScan,
+  TWO_ROOM_DRAWING,
+} from "../support/importFixtures";
 import { openImport, pickFile } from "../support/importing";
 import { defineScreenshots } from "../support/screenshots";
 import { tapPoints } from "../support/touch";
@@ -34,6 +41,21 @@ defineScreenshots("import: problems", async (page, capture) => {
   await tapButton(page, "Back");
   await tapButton(page, "Back");
   await capture("import-discard", "Discard this plan?");
+});
+
+defineScreenshots("import: refusals", async (page, capture) => {
+  await openImport(page);
+  await pickFile(page, await truncateScan(await createScannedPdf(1000)));
+  await capture("import-damaged-scan", "The scan in this PDF is damaged");
+  await pickFile(page, await createPortfolio());
+  await capture("import-portfolio", "This PDF is a portfolio");
+  await pickFile(page, await createBlankPhoto());
+  await capture("import-blank-picture", "The picture is blank");
+  await pickFile(page, createPdf([""]));
+  await capture("import-blank-pdf", "only page is blank");
+  await pickFile(page, createPdf(["", TWO_ROOM_DRAWING]));
+  await tapButton(page, "Page 1");
+  await capture("import-blank-page", "Page 1 is blank");
 });
 
 defineScreenshots("import: adding a room", async (page, capture) => {

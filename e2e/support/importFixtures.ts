@@ -1,6 +1,7 @@
-import { degrees, drawObject, PDFDocument, PDFString } from "@cantoo/pdf-lib";
+import { degrees, drawObject, PDFDocument, PDFName, PDFString } from "@cantoo/pdf-lib";
 import { getMean } from "@roomrose/core/math/statistics";
 import { createPhoto, projectSheet } from "@roomrose/core/testing/photoFixtures";
+import { getImageStreams } from "@roomrose/frontend/webview/pdf/pageObjects";
 import { readFileSync } from "node:fs";
 import path from "node:path";
 import sharp from "sharp";
@@ -80,6 +81,27 @@ export async function createScannedPdf(
   page.setCropBox(100, 50, width - 100, height - 50);
   page.setRotation(degrees(90));
   return toPdfFile(Buffer.from(await pdf.save()));
+}
+
+/** A valid PDF in which the scan on the first page lacks the second half of its data. */
+export async function truncateScan({ buffer }: TestFile): Promise<TestFile> {
+  const pdf = await PDFDocument.load(buffer);
+  const [scan] = getImageStreams(pdf.getPage(0));
+  scan.updateContents(scan.contents.subarray(0, scan.contents.length / 2));
+  return toPdfFile(Buffer.from(await pdf.save()));
+}
+
+export async function createPortfolio(): Promise<TestFile> {
+  const pdf = await PDFDocument.load(createPdf([TWO_ROOM_DRAWING]).buffer);
+  await pdf.attach(readSamplePdf(), "plan.pdf");
+  pdf.catalog.set(PDFName.of("Collection"), pdf.context.obj({ Type: "Collection" }));
+  return toPdfFile(Buffer.from(await pdf.save()));
+}
+
+export function createBlankPhoto(): Promise<TestFile> {
+  return toPhotoFile(
+    sharp({ create: { width: 800, height: 600, channels: 3, background: "white" } }),
+  );
 }
 
 /** The sample flat, photographed with the camera tilted by 25°. */

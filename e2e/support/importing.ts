@@ -21,7 +21,7 @@ export async function pickFile(page: Page, file: TestFile | string): Promise<voi
 }
 
 export async function expectRefusal(page: Page, cause: string): Promise<void> {
-  const banner = page.getByRole("alert").filter({ hasText: "Couldn't open this file" });
+  const banner = page.getByRole("alert").filter({ hasText: /Couldn't open this (file|page)/ });
   await expect(banner).toContainText(cause);
 }
 

@@ -1,5 +1,6 @@
 import { detectSlant } from "@roomrose/core/imaging/detectSlant";
 import { frameWholeSource } from "@roomrose/core/imaging/framing";
+import { isBlankPicture } from "@roomrose/core/imaging/isBlankPicture";
 import { SLANT_DETECTION_SIDE_PX } from "@roomrose/core/imaging/limits";
 import { UPRIGHT_ORIENTATION } from "@roomrose/core/imaging/orientation";
 import { UNIT_QUAD } from "@roomrose/core/imaging/quad";
@@ -21,6 +22,7 @@ import {
   type WorkerRequest,
 } from "../lib/imageWorker/protocol";
 import { convertToJpeg, convertToPixels } from "./canvas";
+import { measureInflation } from "./measureInflation";
 import { renderPhoto } from "./photo";
 import { Source } from "./source";
 
@@ -63,6 +65,10 @@ const handlers: Handlers = {
     }
     return null;
   },
+  async canInflate() {
+    const data = await new Blob(uploads.source).arrayBuffer();
+    return measureInflation(new Uint8Array(data)).isComplete;
+  },
   countPages: () => getSource().countPages(),
   measureSource: ({ pageNumber }) => getSource().measure(pageNumber),
   renderThumbnail: async ({ pageNumber }) =>
@@ -75,12 +81,13 @@ const handlers: Handlers = {
   // CHUNK_BYTES is a multiple of 3, and base64 encodes each 3 bytes as 4 characters.
   readChunk: async ({ offset }) =>
     outputBase64.slice((offset / 3) * 4, ((offset + CHUNK_BYTES) / 3) * 4),
-  async detectSlant({ pageNumber }) {
+  async inspectSource({ pageNumber }) {
     const framing = frameWholeSource(
       await getSource().measure(pageNumber),
       SLANT_DETECTION_SIDE_PX,
     );
-    return detectSlant(convertToPixels(await getSource().renderFraming(pageNumber, framing)));
+    const pixels = convertToPixels(await getSource().renderFraming(pageNumber, framing));
+    return { isBlank: isBlankPicture(pixels), slantCorners: detectSlant(pixels) };
   },
   traceOutline: async () => traceOutline(await getAnalysis()).polygon,
   async tracePlan() {

@@ -14,6 +14,7 @@ import { StraightenStep } from "./StraightenStep";
 
 interface Props {
   state: ImportState;
+  hasTaskFailed: boolean;
   renderHeader: (controls?: HeaderControls) => ReactNode;
   setState: (state: ImportState) => void;
   /** Shows progress while `work` runs, then moves to the state that it returns. */
@@ -24,6 +25,7 @@ interface Props {
 
 export function CurrentStep({
   state,
+  hasTaskFailed,
   renderHeader,
   setState,
   runTask,
@@ -53,6 +55,7 @@ export function CurrentStep({
         <PageStep
           header={renderHeader()}
           source={state.source}
+          isFirstPageOffered={!hasTaskFailed}
           onSelect={(pageNumber) => runTask((task) => openPage(task, state.source, pageNumber))}
         />
       );

@@ -58,6 +58,7 @@ export function ImportFlow(): ReactNode {
     <>
       <CurrentStep
         state={state}
+        hasTaskFailed={failureCause !== null}
         renderHeader={renderHeader}
         setState={setState}
         runTask={runTask}

@@ -17,6 +17,10 @@ const STEPS: Record<ImportState["step"], { title: string; stepNumber: number }> 
   name: { title: "Name and save", stepNumber: 4 },
 };
 const STEP_NUMBERS = [1, 2, 3, 4];
+const OPENING_FAILURE_TITLES: Partial<Record<ImportState["step"], string>> = {
+  source: "Couldn't open this file",
+  page: "Couldn't open this page",
+};
 
 export interface HeaderControls {
   actions?: ReactNode;
@@ -31,8 +35,7 @@ interface Props extends HeaderControls {
 export function ImportHeader({ step, failureCause, actions, onBack }: Readonly<Props>): ReactNode {
   const styles = useStyles();
   const { title, stepNumber } = STEPS[step];
-  const isOpening = step === "source" || step === "page";
-  const failureTitle = isOpening ? "Couldn't open this file" : "Couldn't adjust the picture";
+  const failureTitle = OPENING_FAILURE_TITLES[step] ?? "Couldn't adjust the picture";
   return (
     <ScreenHeader
       title={title}

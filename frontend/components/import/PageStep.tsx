@@ -16,10 +16,17 @@ const MIN_ENLARGED_COLUMN_COUNT = 3;
 interface Props {
   header: ReactNode;
   source: PlanSource;
+  /** False beside a refusal, which may be of the first page. */
+  isFirstPageOffered: boolean;
   onSelect: (pageNumber: number) => void;
 }
 
-export function PageStep({ header, source, onSelect }: Readonly<Props>): ReactNode {
+export function PageStep({
+  header,
+  source,
+  isFirstPageOffered,
+  onSelect,
+}: Readonly<Props>): ReactNode {
   const { width } = useWindowDimensions();
   const padding = useScreenPadding();
   const pageNumbers = Array.from({ length: source.pageCount ?? 0 }, (_, index) => index + 1);
@@ -45,7 +52,7 @@ export function PageStep({ header, source, onSelect }: Readonly<Props>): ReactNo
       />
       <Toast />
       <View style={[padding, styles.footer]}>
-        <Button label="Use the first page" onPress={() => onSelect(1)} />
+        {isFirstPageOffered && <Button label="Use the first page" onPress={() => onSelect(1)} />}
       </View>
     </View>
   );

@@ -20,6 +20,12 @@ export interface PlanTrace {
   readonly wallLines: readonly Segment[];
 }
 
+export interface SourceInspection {
+  readonly isBlank: boolean;
+  /** The suggested straightening corners, or null when the picture is not slanted. */
+  readonly slantCorners: Quad | null;
+}
+
 interface PageParams {
   /** One-based for a PDF, and null for a photo. */
   readonly pageNumber: number | null;
@@ -31,6 +37,8 @@ interface WorkerMethods {
     params: { slot: FileSlot; offset: number; base64: string; orientation?: Orientation };
     result: null;
   };
+  /** True when the source slot holds a complete zlib stream. */
+  canInflate: { params: null; result: boolean };
   countPages: { params: null; result: number };
   measureSource: { params: PageParams; result: Size };
   /** Returns a data URI. */
@@ -39,7 +47,7 @@ interface WorkerMethods {
   renderPlan: { params: PageParams & { framing: Framing }; result: number };
   /** Returns base64. */
   readChunk: { params: { offset: number }; result: string };
-  detectSlant: { params: PageParams; result: Quad | null };
+  inspectSource: { params: PageParams; result: SourceInspection };
   traceOutline: { params: null; result: Polygon | null };
   tracePlan: { params: null; result: PlanTrace };
   traceRoom: { params: Point; result: Polygon | null };

@@ -1,17 +1,17 @@
 import type { Size } from "@roomrose/core/geometry/size";
 import type { Framing } from "@roomrose/core/imaging/framing";
-import type { Quad } from "@roomrose/core/imaging/quad";
 import { toByteArray } from "base64-js";
 import type { FileBytes } from "../storage/fileStore";
-import { CHUNK_BYTES } from "./protocol";
+import { CHUNK_BYTES, type SourceInspection } from "./protocol";
 import type { JobOptions, WorkerFile, WorkerQueue } from "./workerQueue";
 import type { WorkerSession } from "./workerSession";
 
 /** The worker page's operations on a picked file. `pageNumber` is one-based, or null for a photo. */
 export interface SourceClient {
+  canInflate(): Promise<boolean>;
   countPages(): Promise<number>;
   measure(pageNumber: number | null): Promise<Size>;
-  detectSlant(pageNumber: number | null): Promise<Quad | null>;
+  inspect(pageNumber: number | null): Promise<SourceInspection>;
   /** Returns a data URI. */
   renderThumbnail(pageNumber: number): Promise<string>;
   /** Returns a JPEG that is upright, on white, and has none of the source's metadata. */
@@ -35,11 +35,12 @@ export function createSourceClient(
     queue.enqueue({ ...options, slot: "source", file, run });
 
   return {
+    canInflate: () => enqueueJob((session) => session.request("canInflate", null)),
     countPages: () => enqueueJob((session) => session.request("countPages", null)),
     measure: (pageNumber) =>
       enqueueJob((session) => session.request("measureSource", { pageNumber })),
-    detectSlant: (pageNumber) =>
-      enqueueJob((session) => session.request("detectSlant", { pageNumber })),
+    inspect: (pageNumber) =>
+      enqueueJob((session) => session.request("inspectSource", { pageNumber })),
     renderThumbnail: (pageNumber) =>
       enqueueJob((session) => session.request("renderThumbnail", { pageNumber })),
     renderPlan: (pageNumber, framing) =>

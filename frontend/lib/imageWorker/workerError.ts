@@ -3,6 +3,10 @@ export type WorkerErrorCode =
   | "encrypted"
   /** The PDF or the picture is corrupt. */
   | "unparseable"
+  /** The PDF is a portfolio of other files. */
+  | "portfolio"
+  /** The data of an image in the PDF page is truncated or corrupt. */
+  | "damagedImage"
   /** An image in the PDF page has too many pixels. */
   | "oversized"
   /** The page sent no message within the timeout. */

@@ -1,5 +1,6 @@
 import type { Size } from "@roomrose/core/geometry/size";
 import { imageMeta } from "image-meta";
+import { hasTextAt } from "./bytes";
 
 /** The size is as stored, before any rotation that the metadata asks for. */
 export interface PhotoHeader extends Size {
@@ -7,11 +8,14 @@ export interface PhotoHeader extends Size {
   readonly format: string;
 }
 
-/** PDF readers accept other data before the signature, within this many bytes. */
-const PDF_SIGNATURE_RANGE = 1024;
+/** A web server can send its own headers or warnings before a PDF. */
+const MAX_PDF_PREFIX_BYTES = 32 * 1024;
 
-export function hasPdfSignature(bytes: Uint8Array): boolean {
-  return String.fromCharCode(...bytes.subarray(0, PDF_SIGNATURE_RANGE)).includes("%PDF-");
+/** The offset of the PDF signature, or -1 when `bytes` is not a PDF. */
+export function findPdfStart(bytes: Uint8Array): number {
+  return bytes
+    .subarray(0, MAX_PDF_PREFIX_BYTES)
+    .findIndex((_, offset) => hasTextAt(bytes, offset, "%PDF-"));
 }
 
 /** Identifies a picture by its content, since file names are often wrong. Null for anything else. */

@@ -8,6 +8,7 @@ import type { NorthMeasurement } from "@roomrose/core/space/document";
 import { createPlanTracer } from "../imageWorker/planTracer";
 import type { FileStore } from "../storage/fileStore";
 import { canPdfHoldLocation } from "./canPdfHoldLocation";
+import { ImportError } from "./importErrors";
 import { createTaskClient, type ImportTask } from "./importTask";
 import type { PlanSource } from "./loadSource";
 import {
@@ -49,6 +50,14 @@ async function tracePicture(task: ImportTask, picture: PlanPicture): Promise<Pla
   }
 }
 
+function describeBlankPage({ source, pageNumber }: SourcePage): string {
+  if (pageNumber === null) return "The picture is blank. Choose one that shows the plan.";
+  if (source.pageCount === 1) {
+    return "This PDF's only page is blank. Export the plan again, or import a screenshot of it.";
+  }
+  return `Page ${pageNumber} is blank. Choose another page.`;
+}
+
 /** A slanted page is left untraced, because `adjustDraft` follows once the user has seen the offer. */
 export async function createDraft(
   task: ImportTask,
@@ -59,7 +68,8 @@ export async function createDraft(
   const size = await client.measure(pageNumber);
   const page: SourcePage = { source, pageNumber, size, isScalable: pageNumber !== null };
   const original = await renderPicture(task, page, NO_ADJUSTMENT);
-  const slantCorners = await client.detectSlant(pageNumber);
+  const { isBlank, slantCorners } = await client.inspect(pageNumber);
+  if (isBlank) throw new ImportError(describeBlankPage(page));
   return {
     page,
     original,

@@ -5,11 +5,12 @@ import { MAX_FILE_BYTES } from "@roomrose/core/space/fileName";
 import type { WorkerFile } from "../imageWorker/workerQueue";
 import type { FileBytes } from "../storage/fileStore";
 import { extractOrientation } from "./extractOrientation";
-import { hasPdfSignature, readPhotoHeader, type PhotoHeader } from "./fileHeader";
+import { findPdfStart, readPhotoHeader, type PhotoHeader } from "./fileHeader";
 import { DAMAGED_FILE_CAUSE, ImportError } from "./importErrors";
 import { createTaskClient, type ImportTask } from "./importTask";
 import type { PickedFile } from "./pickFile";
 import { restoreJpegEnd } from "./restoreJpegEnd";
+import { restorePngEnd } from "./restorePngEnd";
 
 /** A picked file that is within the limits, in a format that the worker page reads. */
 export interface PlanSource {
@@ -39,7 +40,7 @@ async function readPickedFile({ importer }: ImportTask, uri: string): Promise<Fi
 
 /** Repairs, converts and scales down `photo` as far as the worker page needs. */
 async function preparePhoto(
-  { importer }: ImportTask,
+  task: ImportTask,
   photo: FileBytes,
   header: PhotoHeader,
 ): Promise<FileBytes> {
@@ -52,9 +53,13 @@ async function preparePhoto(
   const isWebFormat = WEB_FORMATS.includes(format);
   const needsConversion = !isWebFormat || Math.max(width, height) > getMaxSourceSidePx(header);
   const convertPhoto = (bytes: FileBytes): Promise<FileBytes> =>
-    importer.convertPhoto(bytes, header);
+    task.importer.convertPhoto(bytes, header);
+  const canInflate = (bytes: FileBytes): Promise<boolean> =>
+    createTaskClient(task, createWorkerFile(bytes)).canInflate();
   try {
-    const completePhoto = format === "JPEG" ? await restoreJpegEnd(photo, convertPhoto) : photo;
+    let completePhoto = photo;
+    if (format === "JPEG") completePhoto = await restoreJpegEnd(photo, convertPhoto);
+    if (format === "PNG") completePhoto = await restorePngEnd(photo, canInflate);
     return needsConversion ? await convertPhoto(completePhoto) : completePhoto;
   } catch (cause) {
     const formatCause = `This device can't read this ${format} picture. Save it as a JPEG or PNG first.`;
@@ -71,11 +76,12 @@ export async function loadSource(task: ImportTask, { uri, name }: PickedFile): P
     return { file, fileName: name, pageCount: null };
   }
   if (hasJpegSignature(bytes)) throw new ImportError(DAMAGED_FILE_CAUSE);
-  if (!hasPdfSignature(bytes)) {
+  const pdfOffset = findPdfStart(bytes);
+  if (pdfOffset === -1) {
     throw new ImportError("It isn't a picture or a PDF. Export the plan as a PDF, JPEG or PNG.");
   }
 
-  const file = createWorkerFile(bytes);
+  const file = createWorkerFile(pdfOffset === 0 ? bytes : bytes.slice(pdfOffset));
   const pageCount = await createTaskClient(task, file).countPages();
   if (pageCount > MAX_PDF_PAGES) {
     throw new ImportError(

@@ -30,7 +30,7 @@ function readType(file: Uint8Array, offset: number): string {
   return String.fromCharCode(...file.subarray(offset, offset + 4));
 }
 
-const PNG_FORMAT: ChunkFormat = {
+export const PNG_FORMAT: ChunkFormat = {
   exifType: "eXIf",
   metadataTypes: ["eXIf", "iTXt", "tEXt", "zTXt"],
   readChunks(file) {

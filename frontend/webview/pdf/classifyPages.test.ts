@@ -9,6 +9,11 @@ function addImage(context: PDFContext, megapixels: number, entries = {}, data = 
   return context.register(context.stream(data, { Subtype: "Image", ...size, ...entries }));
 }
 
+function addOversizedScanOwner(context: PDFContext) {
+  const Resources = { XObject: { Scan: addImage(context, 301) } };
+  return context.register(context.stream("/Scan Do", { Resources }));
+}
+
 async function classifyPageWith(addObjects: (context: PDFContext) => PDFRef[]) {
   const pdf = await PDFDocument.create();
   const { node } = pdf.addPage();
@@ -68,6 +73,36 @@ test("an image inside a form counts", async () => {
     return [context.register(context.stream("/Scan Do", { Subtype: "Form", Resources }))];
   });
   expect(kind).toBe("largeScan");
+});
+
+test.each([
+  { owner: "a pattern", createResources: (form: PDFRef) => ({ Pattern: { Tile: form } }) },
+  {
+    owner: "a soft mask",
+    createResources: (form: PDFRef) => ({ ExtGState: { Fade: { SMask: { G: form } } } }),
+  },
+  { owner: "a Type 3 font", createResources: (font: PDFRef) => ({ Font: { Glyphs: font } }) },
+])("an image in the resources of $owner counts", async ({ createResources }) => {
+  const pdf = await PDFDocument.create();
+  const resources = createResources(addOversizedScanOwner(pdf.context));
+  pdf.addPage().node.set(PDFName.Resources, pdf.context.obj(resources));
+  expect(await classifyPages(await pdf.save())).toEqual(["oversizedScan"]);
+});
+
+test("an inline image above its limit counts beside a large scan", async () => {
+  const kind = await classifyPageWith((context) => {
+    const form = context.stream("BI /W 7000 /H 7000 ID 0 EI", { Subtype: "Form" });
+    return [addImage(context, 70), context.register(form)];
+  });
+  expect(kind).toBe("oversizedScan");
+});
+
+test("an image in one state of an annotation counts", async () => {
+  const pdf = await PDFDocument.create();
+  const { context } = pdf;
+  const stamp = context.obj({ AS: "On", AP: { N: { On: addOversizedScanOwner(context) } } });
+  pdf.addPage().node.addAnnot(context.register(stamp));
+  expect(await classifyPages(await pdf.save())).toEqual(["oversizedScan"]);
 });
 
 test.each([

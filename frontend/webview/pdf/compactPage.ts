@@ -1,12 +1,7 @@
-import {
-  decodePDFRawStream,
-  ParseSpeeds,
-  PDFDocument,
-  PDFName,
-  type PDFRawStream,
-} from "@cantoo/pdf-lib";
+import { decodePDFRawStream, PDFName, type PDFRawStream } from "@cantoo/pdf-lib";
 import { joinStrokes } from "@roomrose/core/imaging/joinStrokes";
 import { getContentStreams } from "./pageObjects";
+import { loadPdf } from "./pdfObjects";
 
 /** pdf-lib inflates a stream without reversing its predictor. A value of 1 means none. */
 function hasPredictor({ dict }: PDFRawStream): boolean {
@@ -29,12 +24,7 @@ export async function compactPage(
   file: ArrayBuffer | Uint8Array,
   pageNumber: number,
 ): Promise<Uint8Array> {
-  const pdf = await PDFDocument.load(file, {
-    password: "",
-    parseSpeed: ParseSpeeds.Fastest,
-    throwOnInvalidObject: true,
-    updateMetadata: false,
-  });
+  const pdf = await loadPdf(file, { throwOnInvalidObject: true });
   getContentStreams(pdf.getPage(pageNumber - 1)).forEach(compactStream);
   return pdf.save({
     useObjectStreams: false,

@@ -1,61 +1,67 @@
-import { PDFArray, PDFDict, PDFName, PDFRawStream, type PDFPage } from "@cantoo/pdf-lib";
+import { PDFName, type PDFPage, type PDFRawStream } from "@cantoo/pdf-lib";
+import { MIN_DENSE_PAGE_BYTES } from "@roomrose/core/imaging/limits";
+import { getSum } from "@roomrose/core/math/statistics";
+import { getEntry, isStream, listItems, listValues } from "./pdfObjects";
 
-function isStream(object: unknown): object is PDFRawStream {
-  return object instanceof PDFRawStream;
+/** Images, forms, patterns, fonts and the forms of soft masks. */
+function listDrawables(resources: unknown): unknown[] {
+  const listCategory = (category: string): unknown[] => listValues(getEntry(resources, category));
+  return [
+    ...["XObject", "Pattern", "Font"].flatMap(listCategory),
+    ...listCategory("ExtGState").map((state) => getEntry(state, "SMask", "G")),
+  ];
 }
 
-function listResources(resources: PDFDict | undefined, category: PDFName): unknown[] {
-  const objects = resources?.lookupMaybe(category, PDFDict);
-  return objects?.keys().map((name) => objects.lookup(name)) ?? [];
+/** The forms that draw the page's markup. An annotation has one, or one for each of its states. */
+function listAppearances({ node }: PDFPage): unknown[] {
+  return listItems(getEntry(node, "Annots"))
+    .map((annotation) => getEntry(annotation, "AP", "N"))
+    .flatMap((appearance) => (isStream(appearance) ? [appearance] : listValues(appearance)));
 }
 
-function listXObjects(resources: PDFDict | undefined): PDFRawStream[] {
-  return listResources(resources, PDFName.XObject).filter(isStream);
-}
-
-/** The forms that draw the page's markup. */
-function listAppearances({ node }: PDFPage): PDFRawStream[] {
-  return (node.Annots()?.asArray() ?? [])
-    .map((annotation) => node.context.lookup(annotation))
-    .filter((annotation) => annotation instanceof PDFDict)
-    .map((annotation) => annotation.lookupMaybe(PDFName.of("AP"), PDFDict)?.lookup(PDFName.of("N")))
-    .filter(isStream);
-}
-
-/** The objects of `subtype` that `page` can draw, however deeply they are nested in forms. */
-function getXObjects(page: PDFPage, subtype: "Form" | "Image"): PDFRawStream[] {
-  const objects = new Set([...listXObjects(page.node.Resources()), ...listAppearances(page)]);
-  for (const { dict } of objects) {
-    const resources = dict.lookupMaybe(PDFName.Resources, PDFDict);
-    for (const nestedObject of listXObjects(resources)) objects.add(nestedObject);
+/** The objects of `subtype` that `page` can draw, however deeply they are nested. */
+function getDrawables(page: PDFPage, subtype: "Form" | "Image" | "Type0" | "Type3"): unknown[] {
+  const resources = page.node.context.lookup(page.node.getInheritableAttribute(PDFName.Resources));
+  const objects = new Set([...listDrawables(resources), ...listAppearances(page)]);
+  const visitedResources = new Set<unknown>([resources]);
+  for (const object of objects) {
+    const ownResources = getEntry(object, "Resources");
+    // Thousands of forms can share one dictionary.
+    if (visitedResources.has(ownResources)) continue;
+    visitedResources.add(ownResources);
+    for (const nestedObject of listDrawables(ownResources)) objects.add(nestedObject);
   }
-  return [...objects].filter(
-    ({ dict }) => dict.lookup(PDFName.of("Subtype")) === PDFName.of(subtype),
-  );
+  return [...objects].filter((object) => getEntry(object, "Subtype") === PDFName.of(subtype));
 }
 
 /** The content streams of `page` and of the forms that it can draw. */
 export function getContentStreams(page: PDFPage): PDFRawStream[] {
-  const contents = page.node.Contents();
-  const parts = contents instanceof PDFArray ? contents.asArray() : [contents];
-  const ownStreams = parts.map((part) => page.node.context.lookup(part)).filter(isStream);
-  return [...new Set([...ownStreams, ...getXObjects(page, "Form")])];
+  const ownStreams = listItems(getEntry(page.node, "Contents"));
+  return [...new Set([...ownStreams, ...getDrawables(page, "Form")])].filter(isStream);
+}
+
+export function isDensePage(page: PDFPage): boolean {
+  const byteCounts = getContentStreams(page).map((stream) => stream.getContentsSize());
+  return getSum(byteCounts) >= MIN_DENSE_PAGE_BYTES;
 }
 
 /** The images that `page` can draw, and their masks, which can be the larger of the two. */
 export function getImageStreams(page: PDFPage): PDFRawStream[] {
-  return getXObjects(page, "Image").flatMap((image) => {
-    const masks = ["Mask", "SMask"].map((key) => image.dict.lookup(PDFName.of(key)));
-    return [image, ...masks.filter(isStream)];
-  });
+  return getDrawables(page, "Image")
+    .flatMap((image) => [image, getEntry(image, "Mask"), getEntry(image, "SMask")])
+    .filter(isStream);
 }
 
-/** The font dictionaries of `page` and of the forms that it can draw. */
-export function getFonts(page: PDFPage): PDFDict[] {
-  const formResources = getXObjects(page, "Form").map(({ dict }) =>
-    dict.lookupMaybe(PDFName.Resources, PDFDict),
-  );
-  return [page.node.Resources(), ...formResources]
-    .flatMap((resources) => listResources(resources, PDFName.Font))
-    .filter((font) => font instanceof PDFDict);
+/** The content streams of the glyphs of Type 3 fonts. */
+export function getGlyphStreams(page: PDFPage): PDFRawStream[] {
+  return getDrawables(page, "Type3")
+    .flatMap((font) => listValues(getEntry(font, "CharProcs")))
+    .filter(isStream);
+}
+
+/** The descriptors of the composite fonts that `page` can draw with. */
+export function getCompositeFontDescriptors(page: PDFPage): unknown[] {
+  return getDrawables(page, "Type0")
+    .flatMap((font) => listItems(getEntry(font, "DescendantFonts")))
+    .flatMap((font) => getEntry(font, "FontDescriptor") ?? []);
 }

@@ -4,15 +4,17 @@ import { MIN_DENSE_PAGE_BYTES } from "@roomrose/core/imaging/limits";
 import type { PDFDocumentProxy } from "pdfjs-dist/legacy/build/pdf.mjs";
 import { WorkerError } from "../../lib/imageWorker/workerError";
 import { sendHeartbeat } from "../bridge";
-import { darkenCanvas } from "../canvas";
+import { darkenCanvas, releaseRaster } from "../canvas";
 import { createScriptUrl } from "../dataBlocks";
 import type { PageKind } from "./classifyPages";
-import { measurePage, openPdf, renderPage } from "./pdfjs";
+import { classifyUnparsedFile } from "./declaredSize";
+import type { PageFault } from "./findPageFault";
+import { isPortfolio, measurePage, openPdf, renderPage, renderPageWithAllImages } from "./pdfjs";
 import type { PdfLibRequest } from "./pdfLib.worker";
 import { renderLargeScan } from "./renderLargeScan";
 import { requestFromWorker, runWithWorker } from "./workers";
 
-const PARSER_URL = createScriptUrl("pdf.worker.js");
+const PARSER_URL = createScriptUrl("pdfjs.worker.js");
 const PDF_LIB_URL = createScriptUrl("pdfLib.worker.js");
 /** An image up to this size may be a stamp or a signature on a scan. */
 const MAX_STAMP_PIXELS = 4_000_000;
@@ -29,15 +31,27 @@ async function canHaveCostlyPage(file: Blob): Promise<boolean> {
   return file.size >= MIN_DENSE_PAGE_BYTES || (await file.text()).includes("/Height");
 }
 
-/** Empty when all pages must be plain, and when pdf-lib refuses a file that PDF.js may repair. */
-async function readPageKinds(file: Blob): Promise<PageKind[]> {
+/** The kind of each page, or one kind for all of them. */
+type PageKinds = readonly PageKind[] | PageKind;
+
+async function readPageKinds(file: Blob): Promise<PageKinds> {
   // Starting pdf-lib takes about 100 ms.
-  if (!(await canHaveCostlyPage(file))) return [];
+  if (!(await canHaveCostlyPage(file))) return "plain";
   try {
-    return await requestFromPdfLib({ method: "classifyPages", file });
+    return await requestFromPdfLib<PageKind[]>({ method: "classifyPages", file });
   } catch (error) {
+    // The renderers repair files that pdf-lib refuses.
     console.warn("Failed to classify the pages", error);
-    return [];
+    return classifyUnparsedFile(await file.text());
+  }
+}
+
+async function readPageFault(file: Blob, pageNumber: number): Promise<PageFault | null> {
+  try {
+    return await requestFromPdfLib({ method: "findPageFault", file, pageNumber });
+  } catch (error) {
+    console.warn(`Failed to check page ${pageNumber}`, error);
+    return null;
   }
 }
 
@@ -48,7 +62,7 @@ export class PdfFile {
   private constructor(
     private readonly file: Blob,
     private readonly pdf: PDFDocumentProxy,
-    private readonly pageKinds: readonly PageKind[],
+    private readonly pageKinds: PageKinds,
   ) {}
 
   static async open(file: Blob): Promise<PdfFile> {
@@ -56,6 +70,10 @@ export class PdfFile {
       readPageKinds(file),
       openPdf(await file.arrayBuffer(), sharedParser),
     ]);
+    if (await isPortfolio(pdf)) {
+      await pdf.destroy();
+      throw new WorkerError("portfolio", "the PDF's catalog has a Collection");
+    }
     return new PdfFile(file, pdf, pageKinds);
   }
 
@@ -65,6 +83,18 @@ export class PdfFile {
 
   measurePage(pageNumber: number): Promise<Size> {
     return measurePage(this.pdf, pageNumber);
+  }
+
+  /** Like `renderPage`, and rejects when the page's data, which is checked meanwhile, is damaged. */
+  async renderCheckedPage(pageNumber: number, framing: Framing): Promise<HTMLCanvasElement> {
+    const isOversized = this.getPageKind(pageNumber) === "oversizedScan";
+    const [fault, canvas] = await Promise.all([
+      isOversized ? null : readPageFault(this.file, pageNumber),
+      this.renderPage(pageNumber, framing),
+    ]);
+    if (!fault) return canvas;
+    releaseRaster(canvas);
+    throw new WorkerError(fault, `page ${pageNumber} can't be rendered in full`);
   }
 
   /** `framing.quad` must be axis-aligned. */
@@ -83,18 +113,19 @@ export class PdfFile {
       try {
         return await this.renderWithOwnParser(pageNumber, framing);
       } catch (error) {
+        if (error instanceof WorkerError && error.code === "oversized") throw error;
         // PDF.js repairs files that pdf-lib refuses.
         console.warn(`Rendering page ${pageNumber} without compaction`, error);
         this.canCompact = false;
       }
     }
-    return renderPage(this.pdf, pageNumber, framing);
+    return renderPageWithAllImages(this.pdf, sharedParser, pageNumber, framing);
   }
 
   /** Like `renderPage`, but without the cost of opening a large file again for each plain page. */
   renderThumbnail(pageNumber: number, framing: Framing): Promise<HTMLCanvasElement> {
-    if (this.getPageKind(pageNumber) === "plain") return renderPage(this.pdf, pageNumber, framing);
-    return this.renderPage(pageNumber, framing);
+    if (this.getPageKind(pageNumber) !== "plain") return this.renderPage(pageNumber, framing);
+    return renderPageWithAllImages(this.pdf, sharedParser, pageNumber, framing);
   }
 
   dispose(): Promise<void> {
@@ -102,7 +133,8 @@ export class PdfFile {
   }
 
   private getPageKind(pageNumber: number): PageKind {
-    return this.pageKinds[pageNumber - 1] ?? "plain";
+    const { pageKinds } = this;
+    return typeof pageKinds === "string" ? pageKinds : (pageKinds[pageNumber - 1] ?? "plain");
   }
 
   /** Decoding a page of a large file can leave hundreds of megabytes of garbage in the parser. */
@@ -114,7 +146,7 @@ export class PdfFile {
       if (pdf.numPages !== this.pageCount) {
         throw new Error(`compaction left ${pdf.numPages} of ${this.pageCount} pages`);
       }
-      return renderPage(pdf, pageNumber, framing).finally(() => pdf.destroy());
+      return renderPageWithAllImages(pdf, parser, pageNumber, framing).finally(() => pdf.destroy());
     });
   }
 

@@ -1,5 +1,6 @@
 import type { Size } from "@roomrose/core/geometry/size";
 import type { Framing } from "@roomrose/core/imaging/framing";
+import { MAX_SCAN_PIXELS } from "@roomrose/core/imaging/limits";
 import { toByteArray } from "base64-js";
 import {
   getDocument,
@@ -9,8 +10,9 @@ import {
 } from "pdfjs-dist/legacy/build/pdf.mjs";
 import { WorkerError } from "../../lib/imageWorker/workerError";
 import { sendHeartbeat } from "../bridge";
-import { createContext, getAffineTransform } from "../canvas";
+import { createContext, getAffineTransform, releaseRaster } from "../canvas";
 import { readDataBlock } from "../dataBlocks";
+import type { ParserMessage } from "./pdfjs.worker";
 
 /** Serves the CMaps, fonts and decoders that PDF.js would otherwise fetch. */
 class InlineDataFactory {
@@ -31,17 +33,23 @@ function rethrowPdfError(error: Error): never {
 export function openPdf(
   data: ArrayBuffer | Uint8Array,
   parser: Worker,
-  maxImageSize = -1,
+  maxImageSize = MAX_SCAN_PIXELS.inline,
 ): Promise<PDFDocumentProxy> {
   return getDocument({
     data,
-    worker: PDFWorker.create({ port: parser, verbosity: VerbosityLevel.ERRORS }),
+    worker: PDFWorker.create({ port: parser, verbosity: VerbosityLevel.WARNINGS }),
     BinaryDataFactory: InlineDataFactory,
     maxImageSize,
     useWorkerFetch: false,
     isEvalSupported: false,
     verbosity: VerbosityLevel.ERRORS,
   }).promise.catch(rethrowPdfError);
+}
+
+/** A portfolio holds other files, behind a cover page that asks for another PDF reader. */
+export async function isPortfolio(pdf: PDFDocumentProxy): Promise<boolean> {
+  const { info } = await pdf.getMetadata().catch(rethrowPdfError);
+  return "IsCollectionPresent" in info && info.IsCollectionPresent === true;
 }
 
 /** In points, after the page's own rotation. */
@@ -74,4 +82,24 @@ export async function renderPage(
   await task.promise.catch(rethrowPdfError);
   page.cleanup();
   return canvas;
+}
+
+/** Like `renderPage`, but rejects when `parser` leaves out an image for its size. */
+export async function renderPageWithAllImages(
+  pdf: PDFDocumentProxy,
+  parser: Worker,
+  pageNumber: number,
+  framing: Framing,
+): Promise<HTMLCanvasElement> {
+  let isImageDropped = false;
+  const handleMessage = ({ data }: MessageEvent<ParserMessage>): void => {
+    if (data.isImageDropped) isImageDropped = true;
+  };
+  parser.addEventListener("message", handleMessage);
+  const canvas = await renderPage(pdf, pageNumber, framing).finally(() =>
+    parser.removeEventListener("message", handleMessage),
+  );
+  if (!isImageDropped) return canvas;
+  releaseRaster(canvas);
+  throw new WorkerError("oversized", `an image on page ${pageNumber} exceeds maxImageSize`);
 }
