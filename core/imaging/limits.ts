@@ -23,9 +23,6 @@ export const MAX_SCAN_PIXELS = {
   other: 300_000_000,
 };
 
-/** Some scanners end an image a few rows early, and a received fax can have bad rows. */
-export const MIN_INTACT_ROW_SHARE = 0.98;
-
 const MAX_SOURCE_SIZE_PX: Size = { width: 4096, height: 3072 };
 
 /** The long side of a stored plan image, at most. An A4 page gets 219 dots per inch. */

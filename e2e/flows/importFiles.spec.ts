@@ -70,7 +70,7 @@ test("a blank page is refused, and another page of the PDF opens", async ({ page
   await pickFile(page, createPdf(["", TWO_ROOM_DRAWING]));
 
   await tapButton(page, "Use the first page");
-  await expectRefusal(page, "Page 1 is blank. Choose another page.");
+  await expectRefusal(page, "Page 1 is blank or damaged. Choose another page.");
   await expect(getButton(page, "Use the first page")).toBeHidden();
 
   await tapButton(page, "Page 2");

@@ -8,11 +8,11 @@ import sharp from "sharp";
 import { tapButton } from "../support/app";
 import {
   addChineseNote,
+  corruptScan,
   createPdf,
   createScannedPdf,
   measureImageDifference,
   toPdfFile,
-  truncateScan,
   TWO_ROOM_DRAWING,
   type TestFile,
 } from "../support/importFixtures";
@@ -89,10 +89,10 @@ test("a scan above its pixel limit is refused", async ({ page }) => {
 });
 
 for (const widthPx of [SMALL_WIDTH_PX, LARGE_WIDTH_PX]) {
-  test(`a truncated scan of ${widthPx} pixels is refused`, async ({ page }) => {
-    await pickFile(page, await truncateScan(await createScannedPdf(widthPx)));
+  test(`a scan of ${widthPx} pixels that can't be decoded is refused`, async ({ page }) => {
+    await pickFile(page, await corruptScan(await createScannedPdf(widthPx)));
 
-    await expectRefusal(page, "scan in this PDF is damaged");
+    await expectRefusal(page, "blank or damaged");
   });
 }
 

@@ -83,11 +83,11 @@ export async function createScannedPdf(
   return toPdfFile(Buffer.from(await pdf.save()));
 }
 
-/** A valid PDF in which the scan on the first page lacks the second half of its data. */
-export async function truncateScan({ buffer }: TestFile): Promise<TestFile> {
+/** A valid PDF in which the scan on the first page has zeros in place of its data. */
+export async function corruptScan({ buffer }: TestFile): Promise<TestFile> {
   const pdf = await PDFDocument.load(buffer);
   const [scan] = getImageStreams(pdf.getPage(0));
-  scan.updateContents(scan.contents.subarray(0, scan.contents.length / 2));
+  scan.updateContents(new Uint8Array(scan.contents.length));
   return toPdfFile(Buffer.from(await pdf.save()));
 }
 

@@ -21,8 +21,8 @@ import {
   type MethodResult,
   type WorkerRequest,
 } from "../lib/imageWorker/protocol";
+import { canInflate } from "./canInflate";
 import { convertToJpeg, convertToPixels } from "./canvas";
-import { measureInflation } from "./measureInflation";
 import { renderPhoto } from "./photo";
 import { Source } from "./source";
 
@@ -67,7 +67,7 @@ const handlers: Handlers = {
   },
   async canInflate() {
     const data = await new Blob(uploads.source).arrayBuffer();
-    return measureInflation(new Uint8Array(data)).isComplete;
+    return canInflate(new Uint8Array(data));
   },
   countPages: () => getSource().countPages(),
   measureSource: ({ pageNumber }) => getSource().measure(pageNumber),

@@ -85,10 +85,7 @@ export class Source {
   private async renderWholePage(pageNumber: number): Promise<Rendering> {
     const sourceSize = await this.measure(pageNumber);
     const framing = frameWholeSource(sourceSize, MAX_PLAN_SIDE_PX);
-    return {
-      canvas: await (await this.getPdf()).renderCheckedPage(pageNumber, framing),
-      sourceSize,
-    };
+    return { canvas: await this.renderRegion(pageNumber, framing), sourceSize };
   }
 
   /** `framing.quad` must be axis-aligned. */

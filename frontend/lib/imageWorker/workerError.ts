@@ -5,8 +5,6 @@ export type WorkerErrorCode =
   | "unparseable"
   /** The PDF is a portfolio of other files. */
   | "portfolio"
-  /** The data of an image in the PDF page is truncated or corrupt. */
-  | "damagedImage"
   /** An image in the PDF page has too many pixels. */
   | "oversized"
   /** The page sent no message within the timeout. */

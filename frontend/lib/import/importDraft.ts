@@ -53,9 +53,9 @@ async function tracePicture(task: ImportTask, picture: PlanPicture): Promise<Pla
 function describeBlankPage({ source, pageNumber }: SourcePage): string {
   if (pageNumber === null) return "The picture is blank. Choose one that shows the plan.";
   if (source.pageCount === 1) {
-    return "This PDF's only page is blank. Export the plan again, or import a screenshot of it.";
+    return "This PDF's only page is blank or damaged. Export the plan again, or import a screenshot of it.";
   }
-  return `Page ${pageNumber} is blank. Choose another page.`;
+  return `Page ${pageNumber} is blank or damaged. Choose another page.`;
 }
 
 /** A slanted page is left untraced, because `adjustDraft` follows once the user has seen the offer. */

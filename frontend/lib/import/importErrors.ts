@@ -14,8 +14,6 @@ const WORKER_CAUSES: Record<WorkerErrorCode, string> = {
   unparseable: DAMAGED_FILE_CAUSE,
   portfolio:
     "This PDF is a portfolio that holds other files. Save the plan from it as a PDF of its own.",
-  damagedImage:
-    "The scan in this PDF is damaged or incomplete. Get a new copy, or import a screenshot.",
   oversized:
     "The scan in this PDF is too large. Import a copy at a lower resolution, or a screenshot of the plan.",
   timeout: "It took too long to open. Try again, or import a screenshot of the plan.",

@@ -20,7 +20,7 @@ function listAppearances({ node }: PDFPage): unknown[] {
 }
 
 /** The objects of `subtype` that `page` can draw, however deeply they are nested. */
-function getDrawables(page: PDFPage, subtype: "Form" | "Image" | "Type0" | "Type3"): unknown[] {
+function getDrawables(page: PDFPage, subtype: "Form" | "Image" | "Type0"): unknown[] {
   const resources = page.node.context.lookup(page.node.getInheritableAttribute(PDFName.Resources));
   const objects = new Set([...listDrawables(resources), ...listAppearances(page)]);
   const visitedResources = new Set<unknown>([resources]);
@@ -49,13 +49,6 @@ export function isDensePage(page: PDFPage): boolean {
 export function getImageStreams(page: PDFPage): PDFRawStream[] {
   return getDrawables(page, "Image")
     .flatMap((image) => [image, getEntry(image, "Mask"), getEntry(image, "SMask")])
-    .filter(isStream);
-}
-
-/** The content streams of the glyphs of Type 3 fonts. */
-export function getGlyphStreams(page: PDFPage): PDFRawStream[] {
-  return getDrawables(page, "Type3")
-    .flatMap((font) => listValues(getEntry(font, "CharProcs")))
     .filter(isStream);
 }
 

@@ -4,11 +4,10 @@ import { MIN_DENSE_PAGE_BYTES } from "@roomrose/core/imaging/limits";
 import type { PDFDocumentProxy } from "pdfjs-dist/legacy/build/pdf.mjs";
 import { WorkerError } from "../../lib/imageWorker/workerError";
 import { sendHeartbeat } from "../bridge";
-import { darkenCanvas, releaseRaster } from "../canvas";
+import { darkenCanvas } from "../canvas";
 import { createScriptUrl } from "../dataBlocks";
 import type { PageKind } from "./classifyPages";
 import { classifyUnparsedFile } from "./declaredSize";
-import type { PageFault } from "./findPageFault";
 import { isPortfolio, measurePage, openPdf, renderPage, renderPageWithAllImages } from "./pdfjs";
 import type { PdfLibRequest } from "./pdfLib.worker";
 import { renderLargeScan } from "./renderLargeScan";
@@ -46,15 +45,6 @@ async function readPageKinds(file: Blob): Promise<PageKinds> {
   }
 }
 
-async function readPageFault(file: Blob, pageNumber: number): Promise<PageFault | null> {
-  try {
-    return await requestFromPdfLib({ method: "findPageFault", file, pageNumber });
-  } catch (error) {
-    console.warn(`Failed to check page ${pageNumber}`, error);
-    return null;
-  }
-}
-
 /** An open PDF. Page numbers are one-based. */
 export class PdfFile {
   private canCompact = true;
@@ -83,18 +73,6 @@ export class PdfFile {
 
   measurePage(pageNumber: number): Promise<Size> {
     return measurePage(this.pdf, pageNumber);
-  }
-
-  /** Like `renderPage`, and rejects when the page's data, which is checked meanwhile, is damaged. */
-  async renderCheckedPage(pageNumber: number, framing: Framing): Promise<HTMLCanvasElement> {
-    const isOversized = this.getPageKind(pageNumber) === "oversizedScan";
-    const [fault, canvas] = await Promise.all([
-      isOversized ? null : readPageFault(this.file, pageNumber),
-      this.renderPage(pageNumber, framing),
-    ]);
-    if (!fault) return canvas;
-    releaseRaster(canvas);
-    throw new WorkerError(fault, `page ${pageNumber} can't be rendered in full`);
   }
 
   /** `framing.quad` must be axis-aligned. */

@@ -1,24 +1,16 @@
 import { Unzlib } from "fflate";
 
-export interface Inflation {
-  readonly byteCount: number;
-  /** False when the data is invalid, or ends before its last block does. */
-  readonly isComplete: boolean;
-}
-
 /** Deflate expands data about 1,000 times at most, so this bounds the memory for the output. */
 const CHUNK_BYTES = 4096;
 /** Twice the largest stored block, which gives no output until all of it has been read. */
 const MAX_BYTES_WITHOUT_OUTPUT = 128 * 1024;
 const CHECKSUM_BYTES = 4;
 
-/** Inflates a zlib stream without keeping its output. The checksum is ignored, as decoders do. */
-export function measureInflation(data: Uint8Array): Inflation {
-  let byteCount = 0;
+/** Whether a zlib stream inflates to its end. The checksum is ignored, as decoders do. */
+export function canInflate(data: Uint8Array): boolean {
   let offset = 0;
   let lastOutputOffset = 0;
   const inflater = new Unzlib(({ length }) => {
-    byteCount += length;
     if (length > 0) lastOutputOffset = offset;
   });
   try {
@@ -29,8 +21,8 @@ export function measureInflation(data: Uint8Array): Inflation {
     }
     // fflate drops the last bytes as the checksum, which some writers omit.
     inflater.push(new Uint8Array(CHECKSUM_BYTES), true);
-    return { byteCount, isComplete: true };
+    return true;
   } catch {
-    return { byteCount, isComplete: false };
+    return false;
   }
 }
