@@ -43,6 +43,14 @@ export interface OpenFloor {
   readonly mouths: readonly WallSpan[];
 }
 
+/** The openings behind a floor. `doors` and `windows` are those in outer walls, with and without a swing. */
+interface InnerOpenings {
+  readonly all: readonly Bridge[];
+  readonly doors: readonly Bridge[];
+  readonly windows: readonly Bridge[];
+  readonly symbols: Mask;
+}
+
 /** The openings between `floor` and the rest of the building. */
 function findInnerOpenings(floor: Mask, { layers, bridges, footprint }: Building): Bridge[] {
   const interior = erodeMask(footprint, layers.thickness);
@@ -70,51 +78,90 @@ function isPaved(floor: Mask, { layers, doorWidth }: Building): boolean {
   return getOverlapShare(floor, paving) >= PAVING.minFloorShare;
 }
 
+function getMouthWidth({ mouths }: OpenFloor): number {
+  return getTotalLength(mouths.map(({ segment }) => segment));
+}
+
+function isShallow(floor: OpenFloor, { doorWidth }: Building): boolean {
+  const width = getMouthWidth(floor);
+  return (
+    width >= DOORSTEP.minWidth * doorWidth &&
+    floor.area.area <= DOORSTEP.maxDepth * doorWidth * width
+  );
+}
+
+function isWide(floor: OpenFloor, { doorWidth }: Building): boolean {
+  const { perDoorWidth, perSide } = MIN_MOUTH_WIDTH;
+  return (
+    getMouthWidth(floor) >= Math.max(perDoorWidth * doorWidth, perSide * Math.sqrt(floor.area.area))
+  );
+}
+
+function groupInnerOpenings(floor: Mask, building: Building, symbols: Mask): InnerOpenings {
+  const all = findInnerOpenings(floor, building);
+  const minThickness = MIN_OUTER_THICKNESS_SHARE * building.layers.thickness;
+  const inOuterWalls = all.filter(({ thickness }) => thickness >= minThickness);
+  const doors = inOuterWalls.filter((opening) => hasSwing(symbols, opening, "single"));
+  return {
+    all,
+    doors,
+    windows: inOuterWalls.filter((opening) => !doors.includes(opening)),
+    symbols,
+  };
+}
+
+function isDoorstep(
+  floor: OpenFloor,
+  building: Building,
+  { all, symbols }: InnerOpenings,
+): boolean {
+  return isShallow(floor, building) && all.some((opening) => isFrontDoor(opening, symbols));
+}
+
+function isPorch({ area }: OpenFloor, { doorWidth }: Building, { doors }: InnerOpenings): boolean {
+  return doors.length > 0 && area.area <= MAX_PORCH_AREA * doorWidth ** 2;
+}
+
+function isCourt({ mask }: OpenFloor, building: Building, { windows }: InnerOpenings): boolean {
+  const { style, lines } = building.layers;
+  // The windows of a hollow wall are filled in with it.
+  const isOverlooked = style === "hollow" || windows.some((opening) => hasGlazing(lines, opening));
+  return isOverlooked && !hasPartitions(mask, building);
+}
+
+function isLoggia(
+  floor: OpenFloor,
+  building: Building,
+  { windows, symbols }: InnerOpenings,
+): boolean {
+  const { layers, footprint, doorWidth } = building;
+  const { area } = floor.area;
+  if (area > MAX_FOOTPRINT_SHARE * countPixels(footprint)) return false;
+  const hasPane = layers.style === "hollow" ? hasGlazing : hasLine;
+  const hasWideWindow = windows.some(
+    (opening) =>
+      opening.length >= MIN_MOUTH_WIDTH.perDoorWidth * doorWidth && hasPane(symbols, opening),
+  );
+  const hasTwoOpenSides = getMouthWidth(floor) >= MIN_CARPORT_OPEN_SIDE_COUNT * Math.sqrt(area);
+  return hasWideWindow || (hasTwoOpenSides && !hasPartitions(floor.mask, building));
+}
+
 /** What kind of outdoor area the floor is, or null if it is a room. */
 export function classifyRecess(
-  { area, mask, mouths }: OpenFloor,
+  floor: OpenFloor,
   building: Building,
   getSymbols: () => Mask,
 ): RecessKind | null {
-  const { layers, footprint, doorWidth } = building;
-  const mouthWidth = getTotalLength(mouths.map(({ segment }) => segment));
-  const side = Math.sqrt(area.area);
-  const isShallow =
-    mouthWidth >= DOORSTEP.minWidth * doorWidth &&
-    area.area <= DOORSTEP.maxDepth * doorWidth * mouthWidth;
-  const isWide =
-    mouthWidth >=
-    Math.max(MIN_MOUTH_WIDTH.perDoorWidth * doorWidth, MIN_MOUTH_WIDTH.perSide * side);
-  if (!isWide && !isShallow) return null;
-
-  const symbols = getSymbols();
-  const isOpen = mouths.every((mouth) => isOpenAir(mouth, layers.lines, symbols));
+  if (!isWide(floor, building) && !isShallow(floor, building)) return null;
+  const { area, mask, mouths } = floor;
+  const isOpen = mouths.every((mouth) => isOpenAir(mouth, building.layers.lines, getSymbols()));
   const isFullWidth = mouths.some((mouth) => hasFullWidth(mouth, area));
   if (!isOpen && !(isFullWidth && isPaved(mask, building))) return null;
 
-  const innerOpenings = findInnerOpenings(mask, building);
-  if (isOpen && isShallow && innerOpenings.some((opening) => isFrontDoor(opening, symbols)))
-    return "doorstep";
-  const openings = innerOpenings.filter(
-    ({ thickness }) => thickness >= MIN_OUTER_THICKNESS_SHARE * layers.thickness,
-  );
-  const doors = openings.filter((opening) => hasSwing(symbols, opening, "single"));
-  if (isOpen && doors.length > 0 && area.area <= MAX_PORCH_AREA * doorWidth ** 2) return "porch";
-  if (!isWide) return null;
-  // The windows of a hollow wall are filled in with it.
-  const isOverlooked =
-    layers.style === "hollow" ||
-    openings.some((opening) => !doors.includes(opening) && hasGlazing(layers.lines, opening));
-  if (isFullWidth && isOverlooked && !hasPartitions(mask, building)) return "court";
-  if (!isOpen || area.area > MAX_FOOTPRINT_SHARE * countPixels(footprint)) return null;
-  const hasPane = layers.style === "hollow" ? hasGlazing : hasLine;
-  const hasWideWindow = openings.some(
-    (opening) =>
-      !doors.includes(opening) &&
-      opening.length >= MIN_MOUTH_WIDTH.perDoorWidth * doorWidth &&
-      hasPane(symbols, opening),
-  );
-  const isCarport =
-    mouthWidth >= MIN_CARPORT_OPEN_SIDE_COUNT * side && !hasPartitions(mask, building);
-  return hasWideWindow || isCarport ? "loggia" : null;
+  const openings = groupInnerOpenings(mask, building, getSymbols());
+  if (isOpen && isDoorstep(floor, building, openings)) return "doorstep";
+  if (isOpen && isPorch(floor, building, openings)) return "porch";
+  if (!isWide(floor, building)) return null;
+  if (isFullWidth && isCourt(floor, building, openings)) return "court";
+  return isOpen && isLoggia(floor, building, openings) ? "loggia" : null;
 }

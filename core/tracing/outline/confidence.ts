@@ -6,7 +6,7 @@ import { countWindows } from "./windows";
 
 const PLAUSIBLE = { minWallSupport: 0.4, minArea: 0.03 * PLAN_SIZE ** 2 };
 const CONFIDENT = {
-  maxStrayWallShare: 0.015,
+  maxStrayWallShare: { solid: 0.015, hollow: 0.03 },
   minClosedSupport: { solid: 0.9, hollow: 0.95 },
   maxCornerCount: 32,
   maxWallAreaShare: 0.4,
@@ -25,7 +25,7 @@ export function isConfident(building: Building): boolean {
     // A single line may as well be a plot boundary or a sheet's border.
     layers.style !== "line" &&
     isPlausible(building) &&
-    strayWallShare <= CONFIDENT.maxStrayWallShare &&
+    strayWallShare <= CONFIDENT.maxStrayWallShare[layers.style] &&
     closedSupport >= CONFIDENT.minClosedSupport[layers.style] &&
     outline.length <= CONFIDENT.maxCornerCount &&
     countPixels(layers.walls) <= CONFIDENT.maxWallAreaShare * getPolygonArea(outline)

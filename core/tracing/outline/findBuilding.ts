@@ -1,5 +1,6 @@
 import { getPolygonArea } from "../../geometry/polygon";
 import { findMinimum } from "../../math/scalar";
+import { memoize } from "../memoize";
 import { keepLongComponents } from "../raster/components";
 import { countPixels, getOverlapShare, intersectMasks, uniteMasks } from "../raster/mask";
 import { closeMask, openMask } from "../raster/morphology";
@@ -7,12 +8,14 @@ import { findLineWalls, findSolidWalls, isBlack } from "../walls/solidWalls";
 import type { Drawing } from "../walls/strokes";
 import { MIN_WALL_EXTENT, type WallLayers } from "../walls/wallLayers";
 import { traceBuilding, type Building } from "./building";
-import { isPlausible, scoreBuilding } from "./confidence";
+import { isConfident, isPlausible, scoreBuilding } from "./confidence";
 import { traceHollowBuilding } from "./hollowBuilding";
 import { addThinWings, findAttachedLines } from "./thinWings";
 
 /** No shadow or blurred hatching is this dark, although thin walls can be paler than the lettering. */
 const MIN_DARK_TONE = 160;
+/** Paler strokes are taken unchecked only if they are thick and run along most of the outline. */
+const GREY_WALLS = { minThickness: 11, minWallSupport: 0.6 };
 /** Thin strokes may be the faces of hollow walls if filling in between them adds much to their area. */
 const FACE_PAIRS = { maxThickness: 13, maxDistance: 24, minFilledAreaRatio: 1.25 };
 /** With less of its walls inside it, a footprint is one room of a building with mixed walls. */
@@ -35,44 +38,54 @@ function isFragment(building: Building): boolean {
   return getOverlapShare(ownWalls, footprint) < MIN_ENCLOSED_WALL_SHARE;
 }
 
-function isClearlySolid(building: Building, drawing: Drawing): boolean {
-  return (
-    isPlausible(building) &&
-    (building.layers.tone >= MIN_DARK_TONE || isBlack(building.layers, drawing)) &&
-    !hasPairedStrokes(building.layers) &&
-    !isFragment(building)
-  );
+/** The building that `traceSolid` finds in `layers`, unless a second reading should check it. */
+function findClearlySolid(
+  layers: WallLayers,
+  drawing: Drawing,
+  traceSolid: () => Building | null,
+): Building | null {
+  const isDark = layers.tone >= MIN_DARK_TONE || isBlack(layers, drawing);
+  if ((!isDark && layers.thickness < GREY_WALLS.minThickness) || hasPairedStrokes(layers))
+    return null;
+  const building = traceSolid();
+  if (!building || !isPlausible(building) || isFragment(building)) return null;
+  if (isDark) return addThinWings(building);
+  return building.wallSupport >= GREY_WALLS.minWallSupport && isConfident(building)
+    ? addThinWings(building)
+    : null;
 }
 
-function isConfirmedBy(solid: Building, { footprint, layers }: Building): boolean {
+function isConfirmedBy(solid: Building, { footprint }: Building): boolean {
   const union = uniteMasks(solid.footprint, footprint);
   return (
     solid.wallSupport >= AGREEMENT.minWallSupport &&
-    solid.layers.thickness >= AGREEMENT.minThicknessShare * layers.thickness &&
     getOverlapShare(union, intersectMasks(solid.footprint, footprint)) >= AGREEMENT.minIou
   );
 }
 
-function selectBuilding(buildings: readonly Building[]): Building | undefined {
+/** The first plausible one of `rivals` and the drawing's single lines, or else the best of them. */
+function findFallback(drawing: Drawing, rivals: readonly (Building | null)[]): Building | null {
+  const lineLayers = findLineWalls(drawing);
+  const buildings = [...rivals, lineLayers && traceBuilding(lineLayers)].filter(
+    (building) => building !== null,
+  );
   const maxArea = Math.max(...buildings.map(({ outline }) => getPolygonArea(outline)));
-  return findMinimum(buildings, (building) => -scoreBuilding(building, maxArea));
-}
-
-function traceLayers(layers: WallLayers | null): Building | null {
-  return layers && traceBuilding(layers);
+  return (
+    buildings.find(isPlausible) ??
+    findMinimum(buildings, (building) => -scoreBuilding(building, maxArea)) ??
+    null
+  );
 }
 
 /** The building by the likeliest reading of the drawing's walls, or null when there is none. */
 export function findBuilding(drawing: Drawing): Building | null {
-  const solid = traceLayers(findSolidWalls(drawing));
-  if (solid && isClearlySolid(solid, drawing)) return addThinWings(solid);
+  const layers = findSolidWalls(drawing);
+  const traceSolid = memoize(() => layers && traceBuilding(layers));
+  const solid = layers && findClearlySolid(layers, drawing, traceSolid);
+  if (solid) return solid;
   const hollow = traceHollowBuilding(drawing);
-  if (hollow && isPlausible(hollow)) {
-    return solid && isConfirmedBy(solid, hollow) ? solid : hollow;
-  }
-  if (solid && isPlausible(solid)) return addThinWings(solid);
-  const buildings = [solid, hollow, traceLayers(findLineWalls(drawing))].filter(
-    (building) => building !== null,
-  );
-  return buildings.find(isPlausible) ?? selectBuilding(buildings) ?? null;
+  if (!hollow || !isPlausible(hollow)) return findFallback(drawing, [traceSolid(), hollow]);
+  const minThickness = AGREEMENT.minThicknessShare * hollow.layers.thickness;
+  const doubtful = layers && layers.thickness >= minThickness ? traceSolid() : null;
+  return doubtful && isConfirmedBy(doubtful, hollow) ? doubtful : hollow;
 }

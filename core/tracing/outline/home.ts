@@ -10,6 +10,7 @@ import { findColumnProjections } from "./columns";
 import { hasInnerWindows, isConfident } from "./confidence";
 import { fitOutline } from "./fitOutline";
 import { cleanFootprint } from "./footprint";
+import { addOuterLeaves } from "./outerLeaves";
 import { findRecesses, type Recess } from "./recesses";
 import { removeYard } from "./yards";
 
@@ -36,7 +37,7 @@ function isDetached(outline: Polygon, { bridges, layers }: Building): boolean {
 
 /** Adds glazed rooms and balconies to the building, and takes off yards, porches and columns. */
 export function refineBuilding(plot: Building, ink: Raster): Home {
-  const building = removeYard(plot);
+  const building = addOuterLeaves(removeYard(plot));
   const { layers } = building;
   const annexes = findAnnexes(building, ink);
   const recesses = findRecesses(building);

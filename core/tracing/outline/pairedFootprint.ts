@@ -1,27 +1,20 @@
 import { fillHoles } from "../raster/components";
-import {
-  getRuns,
-  intersectMasks,
-  isPixelSet,
-  subtractMasks,
-  uniteMasks,
-  type Mask,
-} from "../raster/mask";
+import { getRuns, intersectMasks, isPixelSet, uniteMasks, type Mask } from "../raster/mask";
 import { closeMask, dilateMask, erodeMask, getBorder } from "../raster/morphology";
 import { drawBands, getBandLength, type Band } from "../walls/bands";
 import type { PairedLayers } from "../walls/pairedLayers";
 import { CELL_SIZE, countWalledDirections, toCells, toPixels } from "./cells";
 import { cleanFootprint } from "./footprint";
 import { findBestRegion } from "./minCut";
-import { listCells, scoreCells, type WallScores } from "./wallScores";
+import { listCells, raiseScores, scoreCells, type WallScores } from "./wallScores";
 
 /** The cost of one cell's length of outline. Walls and openings lower it towards `wall`. */
 const EDGE_COST = { wall: 20, line: 700, paper: 1000, wallExponent: 1.5, openingDiscount: 0.8 };
 /** The share of `FLOOR_GAIN.enclosed` that a cell gets, by the number of directions that have a wall. */
 const ENCLOSURE_SHARES = [-1, -1, -1, -0.5, 0, 0.3, 0.6, 0.9, 1];
 /** The gain for a cell of floor that has walls all round, and for one in `KnownAreas`. */
-const FLOOR_GAIN = { enclosed: 15, indoors: 33, outdoors: -30 };
-/** Its faces are not weighed, so it ranks below the best bands. */
+const FLOOR_GAIN = { enclosed: 15, indoors: 45, outdoors: -30 };
+/** The faces of a slanted wall are not weighed, so it ranks below the best bands. */
 const SLANTED_WALL_SCORE = 0.7;
 /** The border follows a band if it lies in it for this share of the band's length. */
 const MIN_FOLLOWED_SHARE = 0.4;
@@ -47,7 +40,7 @@ function getGains(walls: Mask, known: KnownAreas | null): Int32Array {
   );
   if (!known) return gains;
   for (const key of ["indoors", "outdoors"] as const) {
-    for (const { y, start, end } of getRuns(subtractMasks(toCells(known[key]), walls))) {
+    for (const { y, start, end } of getRuns(toCells(known[key]))) {
       gains.fill(FLOOR_GAIN[key], y * walls.width + start, y * walls.width + end);
     }
   }
@@ -74,11 +67,7 @@ export function findPairedFootprint(
   const lines = toCells(layers.lines);
   const scores = scoreCells(bands, lines);
   const { width, height } = lines;
-  for (const { y, start, end } of getRuns(toCells(slantedWalls))) {
-    for (let cell = y * width + start; cell < y * width + end; cell++) {
-      scores.walls[cell] = Math.max(scores.walls[cell], SLANTED_WALL_SCORE);
-    }
-  }
+  raiseScores(scores, slantedWalls, SLANTED_WALL_SCORE);
   const gains = getGains(toCells(layers.walls), known);
   const borderCosts = getBorderCosts(scores, lines);
   const cells = fillHoles(findBestRegion({ width, height, gains, borderCosts }));

@@ -1,4 +1,11 @@
-import { countOverlap, filterComponents, keepLongComponents } from "../raster/components";
+import { memoizeByArgument } from "../memoize";
+import {
+  countOverlap,
+  drawComponents,
+  findComponents,
+  type Component,
+  keepLongComponents,
+} from "../raster/components";
 import { countPixels, intersectMasks, subtractMasks, uniteMasks, type Mask } from "../raster/mask";
 import { dilateMask, getBorder, openMask } from "../raster/morphology";
 import { MIN_WALL_EXTENT } from "../walls/wallLayers";
@@ -13,12 +20,14 @@ const MAX_SUPPORT_LOSS = 0.05;
 /** In door widths. A narrower strip lies behind a dimension line. */
 const MIN_WING_WIDTH = 1.2;
 
+const groupLines = memoizeByArgument((lines: Mask): Component[] =>
+  findComponents(dilateMask(lines, MAX_LINE_BREAK / 2)),
+);
+
 /** The lines that are joined to the building, slightly thickened. */
 export function findAttachedLines({ layers, footprint }: Building): Mask {
-  return filterComponents(
-    dilateMask(layers.lines, MAX_LINE_BREAK / 2),
-    (part) => countOverlap(part, footprint) > 0,
-  );
+  const groups = groupLines(layers.lines).filter((group) => countOverlap(group, footprint) > 0);
+  return drawComponents(groups, footprint);
 }
 
 /** The strokes that are joined to the building and bold enough to be its thinnest walls. */

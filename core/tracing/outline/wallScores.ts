@@ -1,11 +1,13 @@
 import type { Size } from "../../geometry/size";
-import { isPixelSet, type Mask } from "../raster/mask";
+import { getRuns, isPixelSet, type Mask } from "../raster/mask";
 import { forEachBox, type Band } from "../walls/bands";
 import { AXES, type Axis } from "../walls/straightEdges";
-import { CELL_SIZE } from "./cells";
+import { CELL_SIZE, toCells } from "./cells";
 
 /** The share of a wall's score that carries over one cell of a gap beyond its end. */
 const GAP_DECAY = { line: 0.985, paper: 0.93 };
+/** The share that is lost in each cell of a cross wall. A line from a corner is seldom a window. */
+const CROSS_WALL_LOSS = 0.5;
 
 /** Values from 0 to 1 for each cell. */
 export interface WallScores {
@@ -38,7 +40,12 @@ function drawScores(bands: readonly Band[], axis: Axis, grid: Size): Float32Arra
 }
 
 /** Carries each score on through the cells that follow it at index offset `step`. */
-function extendScores(scores: Float32Array, step: number, lines: Mask): Float32Array {
+function extendScores(
+  scores: Float32Array,
+  step: number,
+  lines: Mask,
+  crossWalls?: Float32Array,
+): Float32Array {
   const { width, height } = lines;
   const extended = scores.slice();
   for (let row = 1; row < height; row++) {
@@ -48,7 +55,8 @@ function extendScores(scores: Float32Array, step: number, lines: Mask): Float32A
       const cell = y * width + x;
       if (extended[cell - step] <= extended[cell]) continue;
       const decay = isPixelSet(lines, x, y) ? GAP_DECAY.line : GAP_DECAY.paper;
-      extended[cell] = Math.max(extended[cell], decay * extended[cell - step]);
+      const loss = crossWalls ? CROSS_WALL_LOSS * crossWalls[cell - step] : 0;
+      extended[cell] = Math.max(extended[cell], decay * (1 - loss) * extended[cell - step]);
     }
   }
   return extended;
@@ -61,7 +69,7 @@ export function scoreCells(bands: readonly Band[], lines: Mask): WallScores {
   const openings = new Float32Array(walls.length);
   [1, lines.width].forEach((stride, axisIndex) => {
     for (const step of [stride, -stride]) {
-      const fromEnds = extendScores(axisScores[axisIndex], step, lines);
+      const fromEnds = extendScores(axisScores[axisIndex], step, lines, axisScores[1 - axisIndex]);
       const fromWalls = extendScores(walls, -step, lines);
       for (let cell = 0; cell < openings.length; cell++) {
         openings[cell] = Math.max(openings[cell], fromEnds[cell] * fromWalls[cell]);
@@ -69,4 +77,14 @@ export function scoreCells(bands: readonly Band[], lines: Mask): WallScores {
     }
   });
   return { walls, openings };
+}
+
+/** Gives at least `minScore` to each cell that holds a pixel of `mask`. */
+export function raiseScores({ walls }: WallScores, mask: Mask, minScore: number): void {
+  const cells = toCells(mask);
+  for (const { y, start, end } of getRuns(cells)) {
+    for (let cell = y * cells.width + start; cell < y * cells.width + end; cell++) {
+      walls[cell] = Math.max(walls[cell], minScore);
+    }
+  }
 }

@@ -2,7 +2,6 @@ import type { Size } from "../../geometry/size";
 import { getMedian } from "../../math/statistics";
 import { createMask, fillRun, type Mask } from "../raster/mask";
 import { STRIP_WIDTH, type Axis, type EdgeCrossing } from "./straightEdges";
-import { MIN_WALL_THICKNESS } from "./strokes";
 
 /** The masonry of a small flat. */
 const MAX_THICKNESS = 60;
@@ -39,10 +38,15 @@ export interface Band {
 /** How likely a wall is to have `thickness`, from 0 to 1. */
 export type ThicknessPrior = (thickness: number) => number;
 
+interface PairingRule {
+  readonly minThickness: number;
+  readonly getPrior: ThicknessPrior;
+}
+
 function listPairs(
   crossings: readonly EdgeCrossing[],
   strip: number,
-  getPrior: ThicknessPrior,
+  { minThickness, getPrior }: PairingRule,
 ): Section[] {
   const pairs: Section[] = [];
   crossings.forEach((near, nearIndex) => {
@@ -51,7 +55,7 @@ function listPairs(
       const far = crossings[farIndex];
       const thickness = far.position - near.position;
       if (thickness > MAX_THICKNESS) break;
-      if (far.sign > 0 || thickness < MIN_WALL_THICKNESS) continue;
+      if (far.sign > 0 || thickness < minThickness) continue;
       const firstStrip = Math.max(near.edge.first, far.edge.first);
       const length = STRIP_WIDTH * (Math.min(near.edge.last, far.edge.last) - firstStrip + 1);
       const { absolute, perThickness } = HALF_SCORE_LENGTH;
@@ -100,14 +104,14 @@ function createBand(axis: Axis, sections: readonly Section[]): Band {
 export function findBands(
   strips: readonly EdgeCrossing[][],
   axis: Axis,
-  getPrior: ThicknessPrior,
+  rule: PairingRule,
 ): Band[] {
   const chains: Section[][] = [];
   let openChains: Section[][] = [];
   strips.forEach((crossings, strip) => {
     const minStrip = strip - CONTINUITY.maxStripDistance;
     openChains = openChains.filter((chain) => chain[chain.length - 1].strip >= minStrip);
-    for (const section of selectDisjointPairs(listPairs(crossings, strip, getPrior))) {
+    for (const section of selectDisjointPairs(listPairs(crossings, strip, rule))) {
       const chain = openChains.find((other) => isContinuedBy(other, section)) ?? [];
       if (chain.push(section) > 1) continue;
       chains.push(chain);

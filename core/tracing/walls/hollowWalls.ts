@@ -1,3 +1,4 @@
+import { memoizeByArgument } from "../memoize";
 import {
   countOverlap,
   filterComponents,
@@ -22,10 +23,10 @@ interface HollowWallSize {
 }
 
 /** The lines that are as dark as the faces of the walls. */
-export function findFaceLines(drawing: Drawing): Mask {
+export const findFaceLines = memoizeByArgument((drawing: Drawing): Mask => {
   const { sharp, blurred } = FACE_THRESHOLD;
   return findDarkStrokes(drawing, Math.max(blurred, sharp / drawing.blur));
-}
+});
 
 /** Fills the narrow cavities that `lines` enclose, which turns hollow and hatched walls solid. */
 export function findHollowWalls(

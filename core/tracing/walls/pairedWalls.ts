@@ -1,9 +1,9 @@
 import { getSum } from "../../math/statistics";
 import { PLAN_SIZE } from "../picture/frame";
-import type { Raster } from "../raster/raster";
 import { findNetworkBands, getBandMass, joinBands } from "./bandNetwork";
 import { findBands, getBandLength, type Band, type ThicknessPrior } from "./bands";
 import { AXES, findStraightEdges } from "./straightEdges";
+import { MIN_WALL_THICKNESS, type Drawing } from "./strokes";
 import { removeTreads } from "./treads";
 
 /** The best bands are walls for certain, up to this length and this share of all bands. */
@@ -14,6 +14,9 @@ const USUAL_THICKNESS = { min: 8, max: 24, falloff: 0.7 };
 const OWN_THICKNESS = { min: 1, max: 1.2, falloff: 1.5 };
 /** The outer walls are the thickest, and make up at least this share of all walls. */
 const OUTER_WALL_SHARE = 0.35;
+/** In an enlarged picture, the two edges of one line are up to this far apart. */
+const LINE_WIDTH_PER_BLUR = 2.7;
+/** The scores at which a band is kept, can link others, and counts towards the thickness. */
 const MIN_SCORE = { kept: 0.1, linked: 0.3, measured: 0.6 };
 const UNLINKED_SCORE_FACTOR = 0.5;
 
@@ -71,10 +74,13 @@ function demoteUnlinkedBands(bands: readonly Band[]): Band[] {
  * Reads walls as pairs of long parallel edges, whether they are hollow, hatched, layered or solid.
  * The edges are paired twice: to learn the walls' thickness, and then in favour of it.
  */
-export function findPairedWalls(ink: Raster): PairedWalls | null {
+export function findPairedWalls({ ink, blur }: Drawing): PairedWalls | null {
   const strips = AXES.map((axis) => findStraightEdges(ink, axis).map(removeTreads));
+  const minThickness = Math.max(MIN_WALL_THICKNESS, LINE_WIDTH_PER_BLUR * blur);
   const readBands = (getPrior: ThicknessPrior): Band[] =>
-    normalizeScores(AXES.flatMap((axis, index) => findBands(strips[index], axis, getPrior)));
+    normalizeScores(
+      AXES.flatMap((axis, index) => findBands(strips[index], axis, { minThickness, getPrior })),
+    );
   const thickness = estimateThickness(readBands(createPrior(USUAL_THICKNESS, 1)));
   if (thickness === 0) return null;
   const bands = readBands(createPrior(OWN_THICKNESS, thickness));
