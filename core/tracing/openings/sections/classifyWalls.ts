@@ -3,7 +3,7 @@ import type { Raster } from "../../raster/raster";
 import type { SampledFace } from "../faces";
 import { findThresholds, snapToJambs } from "./jambs";
 import { rankSections } from "./rankSections";
-import { compareLines, getDarkestTone, type Section } from "./sections";
+import { compareLines, type Section } from "./sections";
 import { findStretches, getSections, weighSections, type Stretch } from "./stretches";
 import { PROFILE_SPACING } from "./strips";
 import { readWalls, type Wall } from "./walls";
@@ -13,7 +13,7 @@ const OPENING_LENGTH = { min: 18, max: 320 };
 const CORNER = { minPierLength: 6, minJambDistance: 3, minJambShare: 0.75 };
 /** Clear of both the frame and a mullion. */
 const WINDOW_SAMPLE_RATIOS = [0.3, 0.7];
-const OPEN_SECTION = { maxWindowDifference: 0.22, maxToneShare: 0.2, minShareOfStretch: 0.5 };
+const OPEN_SECTION = { maxWindowDifference: 0.22, minShareOfStretch: 0.5 };
 const GLAZING = { minAddedLineCount: 2, maxTexture: 6 };
 /** With this texture in nearly all of it, a stretch is a hatched pier or lettering. */
 const CLUTTER = { quantile: 0.25, minTexture: 12 };
@@ -52,11 +52,10 @@ function sampleWindow(stretch: Stretch): Section[] {
   return WINDOW_SAMPLE_RATIOS.map((ratio) => sections[Math.floor(ratio * sections.length)]);
 }
 
-/** True for a section that is blank, has panes or is like one of the drawing's windows. */
+/** True for a section that has panes or is like one of the drawing's windows. */
 function isOpenSection(section: Section, style: DrawingStyle): boolean {
   const [usual] = style.rankedSections;
   return (
-    getDarkestTone(section) < OPEN_SECTION.maxToneShare * getDarkestTone(usual) ||
     (section.lineCount - usual.lineCount >= GLAZING.minAddedLineCount &&
       section.texture < GLAZING.maxTexture) ||
     style.windowSections.some(
@@ -67,7 +66,6 @@ function isOpenSection(section: Section, style: DrawingStyle): boolean {
 
 function isOpening(stretch: Stretch, style: DrawingStyle): boolean {
   if (isBounded(stretch)) return true;
-  if (stretch.end - stretch.start > OPENING_LENGTH.max) return false;
   const sections = getSections(stretch);
   const openSections = sections.filter((section) => isOpenSection(section, style));
   return openSections.length >= OPEN_SECTION.minShareOfStretch * sections.length;

@@ -69,10 +69,6 @@ export function createSections(strip: Strip, band: Band): Section[] {
   }));
 }
 
-export function getDarkestTone({ profile, faceRow, thickness }: Section): number {
-  return Math.max(...profile.subarray(faceRow - MAX_SHIFT, faceRow + thickness + MAX_SHIFT));
-}
-
 /** From 0 to nearly 1: the strongest line that one section has, within `wall`, and the other lacks. */
 export function compareLines(section: Section, wall: Section): number {
   const noise = NOISE.tone + wall.texture;
