@@ -5,6 +5,7 @@ import {
   createCaption,
   createDoor,
   createGap,
+  createLine,
   createWalls,
   fillWalls,
   parsePoints,
@@ -107,6 +108,36 @@ describe("traceRoom", () => {
     expect(getIntersectionOverUnion(traceRoom(analysis, WEST_TAP), FLAT.westRoom)).toBeGreaterThan(
       0.97,
     );
+  });
+
+  test("leaves out a small room behind a threshold", () => {
+    const walls = ["126,262 150,262", "190,262 214,262", "212,176 212,262"].map((ends) =>
+      createLine(ends, 4),
+    );
+    const analysis = analyzeStrokes([...createFlat(), ...walls, createLine("150,262 190,262")]);
+    const expected = parsePoints("214,182 318,182 318,538 132,538 132,264 214,264");
+    expect(getIntersectionOverUnion(traceRoom(analysis, WEST_TAP), expected)).toBeGreaterThan(0.97);
+  });
+
+  test("ends at a doorway with short jambs between two narrow rooms", () => {
+    const walls = ["188,176 188,544", "126,300 136,300", "174,300 188,300"].map((ends) =>
+      createLine(ends, 4),
+    );
+    const room = traceRoom(analyzeStrokes([...createFlat(), ...walls]), { x: 160, y: 240 });
+    const expected = parsePoints("132,182 186,182 186,298 132,298");
+    expect(getIntersectionOverUnion(room, expected)).toBeGreaterThan(0.95);
+  });
+
+  test("ends at a pair of folding doors", () => {
+    const walls = ["126,250 136,250", "236,250 242,250", "242,176 242,252"].map((ends) =>
+      createLine(ends, 4),
+    );
+    const leaves = ["136,252 154,270", "154,270 172,252", "236,252 218,270", "218,270 200,252"].map(
+      (ends) => createLine(ends),
+    );
+    const room = traceRoom(analyzeStrokes([...createFlat(), ...walls, ...leaves]), WEST_TAP);
+    const expected = parsePoints("244,182 318,182 318,538 132,538 132,252 244,252");
+    expect(getIntersectionOverUnion(room, expected)).toBeGreaterThan(0.97);
   });
 
   test("includes a nook behind a screen wall", () => {

@@ -1,10 +1,11 @@
 import type { Component } from "../raster/components";
 import type { ClosedWalls } from "../walls/closeOpenings";
-import type { Bridge } from "../walls/gapEvidence";
 import { findSeparatedAreas } from "./floor";
 
 /** In squared door widths, which makes it about 2.5 m². */
 const MAX_ALCOVE_AREA = 4;
+/** In squared lengths of the line. A deeper area is a room behind a threshold. */
+const MAX_AREA_BEHIND_LINE = 1.5;
 
 export interface FloorArea extends Component {
   readonly alcoves?: readonly Component[];
@@ -18,15 +19,19 @@ export function attachAlcoves(
   areas: readonly Component[],
   { bridges, doorWidth }: ClosedWalls,
 ): FloorArea[] {
-  const findAreaPairs = (evidence: Bridge["evidence"]): [Component, Component][] =>
+  const areasWithDoor = new Set(
     bridges
-      .filter((bridge) => bridge.evidence === evidence)
-      .map((bridge) => findSeparatedAreas(areas, bridge))
-      .filter((pair) => pair !== null);
-  const areasWithDoor = new Set(findAreaPairs("swing").flat());
-  const alcovePairs = findAreaPairs("line").filter(
-    ([alcove]) => !areasWithDoor.has(alcove) && alcove.area <= MAX_ALCOVE_AREA * doorWidth ** 2,
+      .filter(({ evidence }) => evidence === "swing")
+      .flatMap((door) => findSeparatedAreas(areas, door) ?? []),
   );
+  const alcovePairs = bridges.flatMap((bridge) => {
+    const pair = bridge.evidence === "line" && findSeparatedAreas(areas, bridge);
+    const maxArea = Math.min(
+      MAX_ALCOVE_AREA * doorWidth ** 2,
+      MAX_AREA_BEHIND_LINE * Math.max(bridge.length, doorWidth) ** 2,
+    );
+    return pair && !areasWithDoor.has(pair[0]) && pair[0].area <= maxArea ? [pair] : [];
+  });
   return areas.map((area) => ({
     ...area,
     alcoves: alcovePairs.filter(([, room]) => room === area).map(([alcove]) => alcove),

@@ -62,6 +62,8 @@ export function findCupboards(
   const isCupboard = (cell: Component): boolean => {
     if (getBreadth(cell) > DEPTH.max * doorWidth || getFillShare(cell) < MIN_FILL_SHARE)
       return false;
+    // This spares the masks below for most cells.
+    if (countOverlap(cell, nearWalls) < getExtent(cell)) return false;
     const mask = drawComponents([cell], walls);
     const border = getBorder(mask);
     const surroundings = dilateMask(mask, LEAF.maxDistance);

@@ -22,13 +22,11 @@ import {
 } from "../raster/mask";
 import { closeMask, dilateMask, erodeMask } from "../raster/morphology";
 import type { Raster } from "../raster/raster";
-import { findFaceLines, findHollowWalls } from "../walls/hollowWalls";
 import { findSolidWalls } from "../walls/solidWalls";
 import { estimateWallTone, findHistogramLevel, type Drawing } from "../walls/strokes";
+import { findHollowPartitions } from "./hollowPartitions";
 import { weighStrokes, WEIGHT_UNIT } from "./strokeWeights";
 
-/** Sized by the outer walls, but narrower, so that stair treads and worktops are not filled. */
-const HOLLOW_PARTITION = { minThickness: 3, thicknessShare: 0.2, cavityShare: 0.35 };
 /** This share of all strokes is at least as heavy as the lines of doors and furniture. */
 const HEAVIER_THAN_LINE_SHARE = 0.9;
 /** A partition outweighs the lines, within bounds, and is not vanishingly thin beside a wall. */
@@ -42,6 +40,8 @@ const PARTITION_CLASS = {
   minShareOfInnerWalls: 0.25,
   minWeightShare: 0.55,
 };
+/** In thicknesses of the hollow partitions. Beside those, a lighter stroke is furniture. */
+const MIN_WEIGHT_PER_PARTITION = { long: 0.3, short: 0.5 };
 /** Strokes from this weight up are found by their thickness, like the outer walls. */
 const SOLID_WEIGHT = { min: 4, max: 6 };
 /** A ruled stroke keeps its weight along its length; text and shading do not. */
@@ -140,15 +140,9 @@ function addStrokes(walls: Mask, strokes: readonly Stroke[]): Mask {
   );
 }
 
-function addHollowPartitions(drawing: Drawing, { layers, footprint }: Building): Mask {
-  const { minThickness, thicknessShare, cavityShare } = HOLLOW_PARTITION;
-  const partitions = findHollowWalls(drawing, findFaceLines(drawing), {
-    minThickness: Math.max(minThickness, thicknessShare * layers.thickness),
-    maxCavityWidth: cavityShare * layers.thickness,
-  });
-  if (!partitions) return layers.walls;
-  const outerWalls = subtractMasks(layers.walls, erodeMask(footprint, layers.thickness));
-  return uniteMasks(outerWalls, partitions.walls);
+function isHeavyBeside(stroke: Stroke, partitionThickness: number): boolean {
+  const isLong = getExtent(stroke) >= PARTITION_CLASS.minStrokeLength;
+  return stroke.weight >= MIN_WEIGHT_PER_PARTITION[isLong ? "long" : "short"] * partitionThickness;
 }
 
 function isIllustration({ thinLines }: Drawing, building: Building): boolean {
@@ -166,9 +160,14 @@ export function findAllWalls(drawing: Drawing, building: Building): Mask {
   // Where walls are grey between black faces, a partition is all face.
   const weightMaps = weighStrokes(drawing, estimateWallTone(drawing.ink, 1));
   const minWeight = estimateMinWeight(weightMaps, building);
-  const walls =
-    layers.style === "hollow"
-      ? addHollowPartitions(drawing, building)
-      : (findSolidWalls(drawing, Math.max(SOLID_WEIGHT.min, minWeight)) ?? layers).walls;
-  return addStrokes(walls, findEvenStrokes(weightMaps, minWeight));
+  const strokes = findEvenStrokes(weightMaps, minWeight);
+  if (layers.style === "solid") {
+    const { walls } = findSolidWalls(drawing, Math.max(SOLID_WEIGHT.min, minWeight)) ?? layers;
+    return addStrokes(walls, strokes);
+  }
+  const { walls, thickness } = findHollowPartitions(drawing, building);
+  return addStrokes(
+    walls,
+    strokes.filter((stroke) => isHeavyBeside(stroke, thickness)),
+  );
 }

@@ -10,6 +10,8 @@ import { findSeparatedAreas, splitFloor } from "./floor";
 const MIN_ROOM_WIDTH = 2;
 /** In squared door widths, which makes it about 3 m². */
 const MAX_NOOK_AREA = 5;
+/** In door widths. A gap this narrow between two jambs is a doorway, even with no door drawn. */
+const MAX_DOORWAY_WIDTH = 1.3;
 
 /**
  * Takes out the bridges that have no symbol and only cut a corridor in two or a nook off its room.
@@ -30,7 +32,10 @@ export function reopenPassages(interior: Mask, walls: Mask, closedWalls: ClosedW
     const [smaller, larger] = pair;
     if (doorPairs.some(([a, b]) => a === smaller && b === larger)) return false;
     const isInCorridor = pair.every((area) => countOverlap(area, roomCentres) === 0);
-    if (bridge.isClear) return isInCorridor && pair.every(hasDoor);
+    const isDoorway =
+      bridge.length <= MAX_DOORWAY_WIDTH * doorWidth &&
+      [bridge.near, bridge.far].every(({ shape }) => shape === "end" || shape === "stub");
+    if (bridge.isClear || isDoorway) return isInCorridor && pair.every(hasDoor);
     const isNook = bridge.far.shape === "face" && smaller.area <= MAX_NOOK_AREA * doorWidth ** 2;
     return isInCorridor || isNook || isSlanted(bridge.near.direction);
   };

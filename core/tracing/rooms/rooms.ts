@@ -14,6 +14,7 @@ import {
 import { countPixels, uniteMasks, type Mask } from "../raster/mask";
 import { closeMask, dilateMask, erodeMask } from "../raster/morphology";
 import { closeOpenings } from "../walls/closeOpenings";
+import { findFaceLines } from "../walls/hollowWalls";
 import type { Drawing } from "../walls/strokes";
 import { attachAlcoves, type FloorArea } from "./alcoves";
 import { findCaptions } from "./captions";
@@ -26,6 +27,8 @@ import { splitIntoZones } from "./zones";
 
 /** Where an outer opening stayed unclosed, the room ends this far inside the outline. */
 const OUTLINE_INSET_PER_THICKNESS = 0.4;
+/** With too few doors to measure, a home is taken to cover about 100 m². */
+const DEFAULT_DOOR_WIDTH = { min: 44, perHomeWidth: 0.097 };
 const MAX_LINE_BREAK = 5;
 /** A tap on a wall or a label counts for a room this near. */
 const MAX_TAP_DISTANCE = 12;
@@ -40,17 +43,27 @@ export interface FloorAreas {
   readonly roomGroups: readonly (readonly FloorArea[])[];
 }
 
+function guessDoorWidth(footprint: Mask): number {
+  const { min, perHomeWidth } = DEFAULT_DOOR_WIDTH;
+  return Math.max(min, perHomeWidth * Math.sqrt(countPixels(footprint)));
+}
+
 export function findFloorAreas(
   drawing: Drawing,
   { layers, footprint }: Building,
   allWalls: Mask,
 ): FloorAreas {
-  const { thickness, lines } = layers;
+  const { thickness } = layers;
+  // The lines of a hollow reading include its filled cavities, which hide symbols.
+  const lines =
+    layers.style === "hollow"
+      ? uniteMasks(drawing.thinLines, findFaceLines(drawing))
+      : layers.lines;
   const interior = erodeMask(footprint, OUTLINE_INSET_PER_THICKNESS * thickness);
   const closedWalls = reopenPassages(
     interior,
     allWalls,
-    closeOpenings({ walls: allWalls, thickness }, lines),
+    closeOpenings({ walls: allWalls, thickness }, lines, guessDoorWidth(footprint)),
   );
   const linePartitions = findLinePartitions(interior, lines, allWalls, closedWalls);
   const captions = findCaptions(drawing, allWalls);

@@ -16,7 +16,7 @@ function getInterval(band: Band, axis: Axis): Interval {
 }
 
 /** Negative where the intervals overlap. */
-function getGap(a: Interval, b: Interval): number {
+export function getGap(a: Interval, b: Interval): number {
   return Math.max(b.start - a.end, a.start - b.end);
 }
 

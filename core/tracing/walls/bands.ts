@@ -16,6 +16,7 @@ interface Section {
   readonly strip: number;
   readonly start: number;
   readonly end: number;
+  readonly weight: number;
   readonly score: number;
 }
 
@@ -31,6 +32,8 @@ export interface Band {
   readonly along: Interval;
   readonly across: Interval;
   readonly thickness: number;
+  /** The weight of the lighter face. */
+  readonly weight: number;
   /** Higher for long, bold faces at a likely distance. */
   readonly score: number;
 }
@@ -60,8 +63,9 @@ function listPairs(
       const length = STRIP_WIDTH * (Math.min(near.edge.last, far.edge.last) - firstStrip + 1);
       const { absolute, perThickness } = HALF_SCORE_LENGTH;
       const elongation = length / (length + absolute + perThickness * thickness);
-      const score = Math.min(near.weight, far.weight) * getPrior(thickness) * elongation;
-      pairs.push({ strip, start: near.position, end: far.position, score });
+      const weight = Math.min(near.weight, far.weight);
+      const score = weight * getPrior(thickness) * elongation;
+      if (score > 0) pairs.push({ strip, start: near.position, end: far.position, weight, score });
     }
   });
   return pairs;
@@ -96,6 +100,7 @@ function createBand(axis: Axis, sections: readonly Section[]): Band {
       end: Math.round(Math.max(...sections.map(({ end }) => end))),
     },
     thickness: getMedian(sections.map(({ start, end }) => end - start)),
+    weight: getMedian(sections.map(({ weight }) => weight)),
     score: getMedian(sections.map(({ score }) => score)),
   };
 }

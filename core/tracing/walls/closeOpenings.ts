@@ -65,11 +65,16 @@ export function fillGaps(walls: Mask, gaps: readonly Gap[]): Mask {
 /**
  * The walls with their doors and windows filled in. The clear openings are filled first, so that
  * the second pass no longer sees their jambs as loose ends, and can end a gap on one of them.
+ * `defaultDoorWidth` gives the scale of a drawing with too few doors to measure.
  */
-export function closeOpenings({ walls, thickness }: WallMask, lines: Mask): ClosedWalls {
+export function closeOpenings(
+  { walls, thickness }: WallMask,
+  lines: Mask,
+  defaultDoorWidth?: number,
+): ClosedWalls {
   const symbols = findSymbols(lines, walls);
   const findBridges = (mask: Mask): RankedBridges =>
-    rankBridges(findGaps({ walls: mask, thickness }), symbols);
+    rankBridges(findGaps({ walls: mask, thickness }), symbols, defaultDoorWidth);
   const { bridges, doorWidth } = findBridges(walls);
   const clearBridges = removeConflicts(bridges.filter((bridge) => bridge.isClear));
   const partlyClosed = fillGaps(walls, clearBridges);

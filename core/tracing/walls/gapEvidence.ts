@@ -1,6 +1,7 @@
 import { getMedian } from "../../math/statistics";
 import type { Mask } from "../raster/mask";
 import { isSlanted } from "../vectors";
+import { hasFoldingDoors } from "./foldingDoors";
 import type { Gap } from "./gaps";
 import { getLineCoverage, getSwingCoverage } from "./symbols";
 import type { WallTip } from "./tips";
@@ -36,6 +37,7 @@ const DOOR_WIDTH = { min: 22, minDouble: 36, minTypical: 34, default: 65, max: 1
 /** In door widths. */
 const SINGLE_DOOR = { min: 0.6, max: 1.5 };
 const DOUBLE_DOOR = { min: 1.2, max: 2.6 };
+const FOLDING_DOOR = { min: 1, max: 3, minJambScore: 3 };
 const MIN_COVERAGE = { swingAtJamb: 0.8, swingAtCorner: 0.95, line: 0.9 };
 const MIN_DOOR_COUNT = 3;
 /** Shorter projections that face each other across a room are dimension arrows or pilasters. */
@@ -79,11 +81,11 @@ function hasJambs({ near, far }: Gap): boolean {
 }
 
 /** Doors are much the same width in any home, so they give the drawing's scale. */
-function estimateDoorWidth(gaps: readonly MeasuredGap[]): number {
+function estimateDoorWidth(gaps: readonly MeasuredGap[]): number | null {
   const widths = gaps
     .filter((gap) => gap.near.shape !== "corner" && gap.singleSwing >= MIN_COVERAGE.swingAtCorner)
     .map((gap) => gap.length);
-  if (widths.length < MIN_DOOR_COUNT) return DOOR_WIDTH.default;
+  if (widths.length < MIN_DOOR_COUNT) return null;
   return Math.max(DOOR_WIDTH.minTypical, getMedian(widths));
 }
 
@@ -92,6 +94,20 @@ function getFittingSwing({ singleSwing, doubleSwing }: MeasuredGap, doorWidths: 
   const isWithin = ({ min, max }: typeof SINGLE_DOOR): boolean =>
     doorWidths >= min && doorWidths <= max;
   return Math.max(isWithin(SINGLE_DOOR) ? singleSwing : 0, isWithin(DOUBLE_DOOR) ? doubleSwing : 0);
+}
+
+function scoreJambs({ near, far }: Gap): number {
+  return JAMB_SCORES[near.shape] + JAMB_SCORES[far.shape];
+}
+
+function isFoldingDoor(gap: Gap, doorWidths: number, symbols: Mask): boolean {
+  return (
+    doorWidths >= FOLDING_DOOR.min &&
+    doorWidths <= FOLDING_DOOR.max &&
+    scoreJambs(gap) >= FOLDING_DOOR.minJambScore &&
+    !isSlanted(gap.near.direction) &&
+    hasFoldingDoors(symbols, gap)
+  );
 }
 
 function findEvidence(
@@ -103,6 +119,7 @@ function findEvidence(
   if (gap.length <= MAX_CRACK_LENGTH) return "crack";
   const minSwing = hasJambs(gap) ? MIN_COVERAGE.swingAtJamb : MIN_COVERAGE.swingAtCorner;
   if (getFittingSwing(gap, doorWidths) >= minSwing) return "swing";
+  if (isFoldingDoor(gap, doorWidths, symbols)) return "swing";
   // A slanted wall usually cuts off a corner, so its continuation would cross a room.
   if (isSlanted(near.direction) && (far.shape === "face" || far.shape === "corner")) return null;
   const isWithin = (limits: LimitTable): boolean =>
@@ -113,17 +130,24 @@ function findEvidence(
 }
 
 /** The gaps that look like openings, most convincing first. */
-export function rankBridges(gaps: readonly Gap[], symbols: Mask): RankedBridges {
+export function rankBridges(
+  gaps: readonly Gap[],
+  symbols: Mask,
+  defaultDoorWidth = DOOR_WIDTH.default,
+): RankedBridges {
   const measuredGaps = gaps.map((gap) => measureSwings(gap, symbols));
-  const doorWidth = estimateDoorWidth(measuredGaps);
+  const doorWidth = estimateDoorWidth(measuredGaps) ?? defaultDoorWidth;
   const bridges = measuredGaps.flatMap((gap): Bridge[] => {
     const doorWidths = gap.length / doorWidth;
     const evidence = findEvidence(gap, doorWidths, symbols);
     if (!evidence) return [];
-    const jambScore = JAMB_SCORES[gap.near.shape] + JAMB_SCORES[gap.far.shape];
+    const jambScore = scoreJambs(gap);
     const isWideAndEmpty = evidence === "jambs" && doorWidths > SINGLE_DOOR.max;
     const isClear = jambScore >= EVIDENCE[evidence].clearJambScore && !isWideAndEmpty;
-    const weight = evidence === "swing" ? getFittingSwing(gap, doorWidths) : 1;
+    const weight =
+      evidence === "swing"
+        ? Math.max(MIN_COVERAGE.swingAtJamb, getFittingSwing(gap, doorWidths))
+        : 1;
     return [
       {
         ...gap,

@@ -1,8 +1,9 @@
 import { getSum } from "../../math/statistics";
+import { memoizeByArgument } from "../memoize";
 import { PLAN_SIZE } from "../picture/frame";
 import { findNetworkBands, getBandMass, joinBands } from "./bandNetwork";
 import { findBands, getBandLength, type Band, type ThicknessPrior } from "./bands";
-import { AXES, findStraightEdges } from "./straightEdges";
+import { AXES, findStraightEdges, type EdgeCrossing } from "./straightEdges";
 import { MIN_WALL_THICKNESS, type Drawing } from "./strokes";
 import { removeTreads } from "./treads";
 
@@ -35,9 +36,9 @@ function createPrior({ min, max, falloff }: typeof USUAL_THICKNESS, unit: number
 }
 
 /** The highest value of `key` such that the bands that reach it add up to `minTotal`, or 0. */
-function findLevel(
+export function findLevel(
   bands: readonly Band[],
-  key: "score" | "thickness",
+  key: "score" | "thickness" | "weight",
   getSize: (band: Band) => number,
   minTotal: number,
 ): number {
@@ -70,13 +71,18 @@ function demoteUnlinkedBands(bands: readonly Band[]): Band[] {
   );
 }
 
+/** For each of `AXES`, the strips of the edges that may be the faces of walls. */
+export const findWallEdges = memoizeByArgument(({ ink }: Drawing): EdgeCrossing[][][] =>
+  AXES.map((axis) => findStraightEdges(ink, axis).map(removeTreads)),
+);
+
 /**
  * Reads walls as pairs of long parallel edges, whether they are hollow, hatched, layered or solid.
  * The edges are paired twice: to learn the walls' thickness, and then in favour of it.
  */
-export function findPairedWalls({ ink, blur }: Drawing): PairedWalls | null {
-  const strips = AXES.map((axis) => findStraightEdges(ink, axis).map(removeTreads));
-  const minThickness = Math.max(MIN_WALL_THICKNESS, LINE_WIDTH_PER_BLUR * blur);
+export function findPairedWalls(drawing: Drawing): PairedWalls | null {
+  const strips = findWallEdges(drawing);
+  const minThickness = Math.max(MIN_WALL_THICKNESS, LINE_WIDTH_PER_BLUR * drawing.blur);
   const readBands = (getPrior: ThicknessPrior): Band[] =>
     normalizeScores(
       AXES.flatMap((axis, index) => findBands(strips[index], axis, { minThickness, getPrior })),
