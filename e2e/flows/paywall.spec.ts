@@ -41,6 +41,18 @@ test("a declined purchase is reported in view at 200% text, however far the page
   await expect(getVisibleText(page, "The store declined")).toBeInViewport({ ratio: 1 });
 });
 
+test("the banner of a declined purchase leaves Subscribe in view at 200% text", async ({
+  page,
+}) => {
+  await emulateFontScale(page, 2);
+  await openApp(page, { documents, dev: { billing: { purchaseStatus: "refused" } } });
+  await tapButton(page, "Scan room");
+  await getButton(page, "Subscribe").evaluate((button) => button.scrollIntoView({ block: "end" }));
+  await tapButton(page, "Subscribe");
+  await expect(getVisibleText(page, "The store declined")).toBeVisible();
+  await expect(getButton(page, "Subscribe")).toBeInViewport({ ratio: 1 });
+});
+
 test("the last known entitlement holds while the store is unreachable", async ({ page }) => {
   await openApp(page, { documents, isSubscriber: true });
   await setDevOption(page, "Store", "unavailable");

@@ -1,5 +1,6 @@
 import { StackActions } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { useRef, type ReactNode } from "react";
+import type { View } from "react-native";
 import { Benefits } from "../../components/paywall/Benefits";
 import { PaywallLayout } from "../../components/paywall/PaywallLayout";
 import { PurchaseProblemBanner } from "../../components/paywall/PurchaseProblemBanner";
@@ -21,11 +22,16 @@ export function PaywallScreen({
   }
 
   const purchase = usePurchase(resumeTask);
+  const subscribeButtonRef = useRef<View>(null);
   const banner = purchase.problem && <PurchaseProblemBanner problem={purchase.problem} />;
   return (
-    <PaywallLayout banner={banner} onClose={navigation.goBack}>
+    <PaywallLayout banner={banner} actionRef={subscribeButtonRef} onClose={navigation.goBack}>
       <Benefits requestedFeature={params?.feature ?? null}>
-        <SubscriptionOffer purchase={purchase} onSubscribed={resumeTask} />
+        <SubscriptionOffer
+          purchase={purchase}
+          subscribeButtonRef={subscribeButtonRef}
+          onSubscribed={resumeTask}
+        />
       </Benefits>
     </PaywallLayout>
   );

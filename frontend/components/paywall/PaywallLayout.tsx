@@ -1,6 +1,6 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { StatusBar } from "expo-status-bar";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement, ReactNode, RefObject } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useIsWideLayout } from "../../hooks/layout/useIsWideLayout";
@@ -16,6 +16,7 @@ import {
 } from "../../styles/theme";
 import { RingIllustration } from "../canvas/RingIllustration";
 import { IconButton } from "../shared/controls/IconButton";
+import { useRevealedAction } from "./useRevealedAction";
 
 const MIN_RING_SIZE = 104;
 /** The height of everything but the ring, on a phone. */
@@ -31,18 +32,26 @@ const HERO_THEME: Theme = {
 interface Props {
   /** Stays in view below the scrolling content. */
   banner: ReactElement | null;
+  /** The control in `children` that `banner` must not cover. */
+  actionRef: RefObject<View | null>;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** The ring on lacquer, above `children` or, in a wide window, beside them. */
-export function PaywallLayout({ banner, onClose, children }: Readonly<Props>): ReactNode {
+export function PaywallLayout({
+  banner,
+  actionRef,
+  onClose,
+  children,
+}: Readonly<Props>): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const padding = useScreenPadding();
   const { width, height, fontScale } = useWindowDimensions();
   const statusBarHeight = useSafeAreaInsets().top;
   const isWide = useIsWideLayout();
+  const { contentRef, scrollViewProps } = useRevealedAction(actionRef, banner !== null);
   const contentHeight = (CONTENT_HEIGHT + (banner ? BANNER_HEIGHT : 0)) * fontScale;
   const ringSize = isWide
     ? Math.min(width * 0.4, height * 0.75)
@@ -69,9 +78,15 @@ export function PaywallLayout({ banner, onClose, children }: Readonly<Props>): R
       {!isWide && <StatusBar style="light" />}
       {isWide && hero}
       <View style={styles.half}>
-        <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
-          {!isWide && hero}
-          <View style={columnStyle}>{children}</View>
+        <ScrollView
+          bounces={false}
+          contentContainerStyle={styles.scrollContent}
+          {...scrollViewProps}
+        >
+          <View ref={contentRef} collapsable={false} style={styles.scrollContent}>
+            {!isWide && hero}
+            <View style={columnStyle}>{children}</View>
+          </View>
         </ScrollView>
         {banner && <View style={[columnStyle, styles.banner]}>{banner}</View>}
       </View>

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { useState, type ReactNode, type Ref } from "react";
 import { StyleSheet, View } from "react-native";
 import { usePlansQuery } from "../../hooks/queries/billingQueries";
 import { SPACING } from "../../styles/theme";
@@ -10,10 +10,11 @@ import { AppText } from "../shared/text/AppText";
 import { PlanOption } from "./PlanOption";
 
 interface Props {
+  subscribeButtonRef: Ref<View>;
   onSubscribe: (productId: string) => Promise<void>;
 }
 
-export function PlanPicker({ onSubscribe }: Readonly<Props>): ReactNode {
+export function PlanPicker({ subscribeButtonRef, onSubscribe }: Readonly<Props>): ReactNode {
   const { data: plans = [], isPending, refetch } = usePlansQuery();
   const [productId, setProductId] = useState<string | null>(null);
 
@@ -45,7 +46,11 @@ export function PlanPicker({ onSubscribe }: Readonly<Props>): ReactNode {
           />
         ))}
       </View>
-      <Button label="Subscribe" onPress={() => onSubscribe(selectedPlan.productId)} />
+      <Button
+        ref={subscribeButtonRef}
+        label="Subscribe"
+        onPress={() => onSubscribe(selectedPlan.productId)}
+      />
       <AppText variant="caption" color="secondary" isCentred>
         {`Renews every ${selectedPlan.period} until you cancel.\nYour spaces stay viewable if you do.`}
       </AppText>

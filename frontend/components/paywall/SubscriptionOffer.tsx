@@ -1,6 +1,7 @@
 import { isLapsed } from "@roomrose/core/space/tiers";
 import { format } from "date-fns/format";
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
+import type { View } from "react-native";
 import { useEntitlement, useTier } from "../../hooks/stores/useTier";
 import { Button } from "../shared/controls/Button";
 import { Banner } from "../shared/feedback/Banner";
@@ -9,10 +10,15 @@ import type { Purchase } from "./usePurchase";
 
 interface Props {
   purchase: Purchase;
+  subscribeButtonRef: Ref<View>;
   onSubscribed: () => void;
 }
 
-export function SubscriptionOffer({ purchase, onSubscribed }: Readonly<Props>): ReactNode {
+export function SubscriptionOffer({
+  purchase,
+  subscribeButtonRef,
+  onSubscribed,
+}: Readonly<Props>): ReactNode {
   const entitlement = useEntitlement();
   const tier = useTier();
 
@@ -39,7 +45,7 @@ export function SubscriptionOffer({ purchase, onSubscribed }: Readonly<Props>): 
           message="Your spaces are still here to view."
         />
       )}
-      <PlanPicker onSubscribe={purchase.purchasePlan} />
+      <PlanPicker subscribeButtonRef={subscribeButtonRef} onSubscribe={purchase.purchasePlan} />
       <Button label="Restore purchases" variant="text" onPress={purchase.restorePurchases} />
     </>
   );

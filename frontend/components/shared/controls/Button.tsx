@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { ActivityIndicator, type StyleProp, type ViewStyle } from "react-native";
+import type { ReactNode, Ref } from "react";
+import { ActivityIndicator, type StyleProp, type View, type ViewStyle } from "react-native";
 import { useAsyncAction } from "../../../hooks/interaction/useAsyncAction";
 import { createThemedStyles, RADII, SIZES, SPACING, useTheme } from "../../../styles/theme";
 import { AppText } from "../text/AppText";
@@ -15,6 +15,7 @@ interface Props {
   isDisabled?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
 }
 
 export function Button({
@@ -25,6 +26,7 @@ export function Button({
   isDisabled = false,
   accessibilityLabel,
   style,
+  ref,
 }: Readonly<Props>): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -32,6 +34,7 @@ export function Button({
   const contentColor = variant === "primary" ? "onAction" : "action";
   return (
     <Touchable
+      ref={ref}
       aria-label={accessibilityLabel ?? label}
       aria-busy={isPending}
       disabled={isDisabled}
