@@ -44,7 +44,7 @@ test("a conflict keeps both edits and is explained", async ({ page, secondPage }
   await expect(getCard(page, "Newer")).toContainText("conflict");
   await expect(getCard(secondPage, "Older (copy)")).toBeVisible();
   await getCard(page, "Newer").tap();
-  await expect(getVisibleText(page, "Two devices changed this space")).toBeVisible();
+  await expect(getVisibleText(page, "Two edits to this space")).toBeVisible();
   await tapButton(page, "OK");
   await tapButton(page, "Back");
   await expect(getCard(page, "Newer")).toContainText("synced");

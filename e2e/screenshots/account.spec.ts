@@ -61,5 +61,5 @@ defineScreenshots("account and sync", async (page, capture) => {
   await renameCard(page, "Study", "Library");
   await captureWith("Sign in again to sync", "badges");
   await getCard(page, "Main bedroom").tap();
-  await captureWith("Two devices changed", "conflict");
+  await captureWith("Two edits to this space", "conflict");
 });

@@ -10,12 +10,12 @@ import { Dialog } from "../shared/dialogs/Dialog";
 const WINNER_TEXT = {
   title: "Both versions are kept",
   message:
-    "Two devices changed this space. This is the newest version, and the other is in your list as a copy.",
+    "Two edits to this space couldn't be combined. This is the newest version, and the other is in your list as a copy.",
 };
 const COPY_TEXT = {
   title: "This is a copy",
   message:
-    "The space was edited on one device while another changed or deleted it, so that edit is kept here.",
+    "The original space was changed or deleted before this edit could reach it, so the edit is kept here.",
 };
 
 /** Mount it while `document` has a conflict. It closes even if the dismissal cannot be saved. */
