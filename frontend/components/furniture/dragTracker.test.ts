@@ -22,8 +22,20 @@ test("the sample catches up when the finger rests", () => {
   expect(sampleStore.getState()).toBe(POSES[2]);
 });
 
-test("the end of a drag clears the sample at once", () => {
-  const { sampleStore, setItem } = createDraggedTracker();
+test("the slow sample skips an interval that the sample follows", () => {
+  const { sampleStore, slowSampleStore } = createDraggedTracker();
+  jest.advanceTimersToNextTimer();
+  expect([sampleStore.getState(), slowSampleStore.getState()]).toEqual([POSES[2], POSES[0]]);
+});
+
+test("the slow sample catches up when the finger rests", () => {
+  const { slowSampleStore } = createDraggedTracker();
+  jest.runAllTimers();
+  expect(slowSampleStore.getState()).toBe(POSES[2]);
+});
+
+test("the end of a drag clears both samples at once", () => {
+  const { sampleStore, slowSampleStore, setItem } = createDraggedTracker();
   setItem(null);
-  expect(sampleStore.getState()).toBeNull();
+  expect([sampleStore.getState(), slowSampleStore.getState()]).toEqual([null, null]);
 });

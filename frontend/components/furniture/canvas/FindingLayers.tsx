@@ -24,7 +24,7 @@ export function ItemFindingsLayer({
   places,
 }: Readonly<ItemFindingsProps>): ReactNode {
   const { document, drag, tab } = editor;
-  const draggedItem = useDraggedItem(drag);
+  const draggedItem = useDraggedItem(drag.sampleStore);
   const findings = getItemFindings(document, draggedItem ?? item).filter(useFindingFilter());
 
   function isDrawn(finding: Finding): boolean {

@@ -13,7 +13,7 @@ import type { ItemProps } from "../useFurnitureEditor";
 
 function LiveReading({ editor, item }: Readonly<ItemProps>): ReactNode {
   const { document, roomId, drag } = editor;
-  const reading = getItemReading(document, useDraggedItem(drag) ?? item, roomId);
+  const reading = getItemReading(document, useDraggedItem(drag.sampleStore) ?? item, roomId);
   const isUnlocked = useCanUseFeature("fullReading");
   const isShort = useIsShortWindow();
   const [title, subtitle] =

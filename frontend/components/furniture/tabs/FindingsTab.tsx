@@ -10,7 +10,7 @@ import { PlaceCard } from "./PlaceCard";
 /** The drawbacks, then the best place when that is an improvement, then what is favourable. */
 function LiveFindings({ editor, item }: Readonly<ItemProps>): ReactNode {
   const { document, suggestions, drag } = editor;
-  const draggedItem = useDraggedItem(drag);
+  const draggedItem = useDraggedItem(drag.slowSampleStore);
   const lines = useFindingTexts(document, draggedItem ?? item);
   const betterPlace = suggestions?.currentBest ? undefined : suggestions?.places.at(0);
   if (!betterPlace || draggedItem) return <FindingList lines={lines} />;
