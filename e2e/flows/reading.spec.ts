@@ -9,6 +9,7 @@ import {
   openSpace,
   setDevOption,
   tapButton,
+  tapButtons,
 } from "../support/app";
 import {
   getRingCentre,
@@ -17,6 +18,7 @@ import {
   tapPlanPoint,
 } from "../support/canvas";
 import { expect, test } from "../support/test";
+import { dragFinger } from "../support/touch";
 
 const layout = createTestLayout();
 const PLAN_EAST_WALL = { x: 4, y: 1.5 };
@@ -84,6 +86,35 @@ test("next and previous step round the room", async ({ page }) => {
   await expect(getHeading(page, "135.0° · Xun")).toBeVisible();
   await tapButton(page, "Previous");
   await expect(getHeading(page, "90.0° · Mao")).toBeVisible();
+});
+
+test("a reading that was dragged away opens again", async ({ page }) => {
+  await readEastWall(page, 0);
+  await getHeading(page, "90.0° · Mao").tap({ trial: true });
+  const { x, y } = (await getHeading(page, "90.0° · Mao").boundingBox())!;
+  await dragFinger(page, { x, y }, { x, y: y + 350 });
+  await expect(getButton(page, "All readings")).toBeVisible();
+
+  await tapPlanPoint(page, layout.plan, PLAN_EAST_WALL);
+  await expect(getHeading(page, "90.0° · Mao")).toBeInViewport();
+});
+
+test("a reading that was closed while expanded opens again collapsed", async ({ page }) => {
+  await readEastWall(page, 0);
+  await tapButton(page, "Expand sheet");
+  await expect(getButton(page, "Collapse sheet")).toBeVisible();
+  await tapButton(page, "Close reading");
+
+  await tapPlanPoint(page, layout.plan, PLAN_EAST_WALL);
+  await expect(getButton(page, "Expand sheet")).toBeInViewport();
+});
+
+test("a reading opens after another screen has covered the plan", async ({ page }) => {
+  await readEastWall(page, 0);
+  await tapButtons(page, "Close reading", "Recalibrate", "Back");
+
+  await tapPlanPoint(page, layout.plan, PLAN_EAST_WALL);
+  await expect(getHeading(page, "90.0° · Mao")).toBeInViewport();
 });
 
 test("a piece of furniture opens its own reading", async ({ page }) => {

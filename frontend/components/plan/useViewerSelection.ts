@@ -5,7 +5,7 @@ import { isReadingBlocked } from "@roomrose/core/reading/directionReading";
 import type { PlanSelection } from "@roomrose/core/reading/planSelection";
 import type { ReadingSubject } from "@roomrose/core/reading/readingTypes";
 import type { SpaceDocument, SpaceElement } from "@roomrose/core/space/documentSchema";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 
 export interface ViewerSelection {
   readonly roomId: string | null;
@@ -43,15 +43,17 @@ export function useViewerSelection(document: SpaceDocument): ViewerSelection {
   const [roomId, setRoomId] = useState<string | null>(null);
   const [selection, setSelection] = useState<PlanSelection | null>(null);
   const resolved = selection ? resolveSelection(document, selection) : {};
+  // Stable, so that a selection does not render the memoized `ViewerHeader`.
+  const selectRoom = useCallback((nextRoomId: string | null) => {
+    setRoomId(nextRoomId);
+    setSelection(null);
+  }, []);
 
   return {
     ...resolved,
     mountainIndex: isReadingBlocked(document.compassMark) ? undefined : resolved.mountainIndex,
     roomId: resolveRoomId(document.plan, roomId),
-    selectRoom(nextRoomId) {
-      setRoomId(nextRoomId);
-      setSelection(null);
-    },
+    selectRoom,
     setSelection,
   };
 }

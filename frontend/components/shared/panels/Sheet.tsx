@@ -98,14 +98,17 @@ function DraggableSheet({
         onClose={onClose}
         style={{ marginHorizontal: Math.max(0, (window.width - SIZES.readableWidth) / 2) }}
       >
-        <SheetContent
-          isExpanded={isExpanded}
-          extraHeight={expandedHeight - height}
-          contentKey={contentKey}
-        >
-          {children}
-          <CoveredHeight height={height} />
-        </SheetContent>
+        {/* The sheet starts below the screen, and its header rises into view first. */}
+        <Deferred>
+          <SheetContent
+            isExpanded={isExpanded}
+            extraHeight={expandedHeight - height}
+            contentKey={contentKey}
+          >
+            {children}
+            <CoveredHeight height={height} />
+          </SheetContent>
+        </Deferred>
       </BottomSheet>
     </HandleContext>
   );
@@ -139,8 +142,7 @@ function SheetContent({
         ref={scrollViewRef}
         contentContainerStyle={[styles.content, { paddingBottom }]}
       >
-        {/* The sheet starts below the screen, and its header rises into view first. */}
-        <Deferred>{children}</Deferred>
+        {children}
       </FadingScrollView>
       {isExpanded && <ExpandedSheetToast />}
     </Animated.View>
