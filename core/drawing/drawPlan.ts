@@ -1,6 +1,6 @@
 import { getPlanAngle } from "../geometry/angle";
 import { getBounds } from "../geometry/bounds";
-import { addPoints, getDistance, scalePoint, type Point } from "../geometry/point";
+import { addPoints, getDistance, scalePoint, subtractPoints, type Point } from "../geometry/point";
 import { getSegmentDirection, getSegmentLength } from "../geometry/segment";
 import {
   getElementPosition,
@@ -101,8 +101,24 @@ export function drawPlan(layout: PlanLayout, viewport: Viewport): Shape[] {
   ];
 }
 
-/** Names each room that is wide enough on the screen to hold its name. */
-export function drawRoomNames(rooms: readonly Room[], viewport: Viewport): Shape[] {
+/** Moves a name up or down, just far enough to uncover the mark at `markCentre`. */
+function avoidCentreMark(position: Point, textWidth: number, markCentre: Point): Point {
+  const { x, y } = subtractPoints(position, markCentre);
+  const isClear =
+    Math.abs(x) >= textWidth / 2 + ROOM_NAME_OFFSET || Math.abs(y) >= ROOM_NAME_OFFSET;
+  if (isClear) return position;
+  return { x: position.x, y: markCentre.y + (y < 0 ? -ROOM_NAME_OFFSET : ROOM_NAME_OFFSET) };
+}
+
+/**
+ * Names each room that is wide enough on the screen to hold its name.
+ * No name covers `ringCentre`, which is a screen point.
+ */
+export function drawRoomNames(
+  rooms: readonly Room[],
+  viewport: Viewport,
+  ringCentre?: Point,
+): Shape[] {
   return rooms.flatMap(({ name, centre, outline }): Shape[] => {
     const textWidth = estimateTextWidth(name, ROOM_NAME_SIZE);
     if (textWidth > toScreenRect(getBounds(outline), viewport).width) return [];
@@ -110,7 +126,7 @@ export function drawRoomNames(rooms: readonly Room[], viewport: Viewport): Shape
     return drawBackedText({
       kind: "text",
       text: name,
-      position,
+      position: ringCentre ? avoidCentreMark(position, textWidth, ringCentre) : position,
       size: ROOM_NAME_SIZE,
       font: "sansBold",
       fill: "wall",

@@ -50,7 +50,7 @@ export function drawScene(scene: Scene, view: DrawingView): Shape[] {
   return [
     ...shapes,
     ...drawRingLabels(ring, labelLanguage),
-    ...drawRoomNames(layout.plan.rooms, viewport),
+    ...drawRoomNames(layout.plan.rooms, viewport, ring.centre),
     ...drawEdgeLabels(ring, view, labelLanguage, selectedMountainIndex),
   ];
 }
