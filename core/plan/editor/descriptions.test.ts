@@ -1,6 +1,11 @@
 import { createImageLayout, getElementNear } from "../../testing/editorFixtures";
-import { createBedroomLayout } from "../../testing/planFixtures";
-import { describeElementSize, describeSuggestions, getUnusedRoomName } from "./descriptions";
+import { createBedroomLayout, createTestLayout } from "../../testing/planFixtures";
+import {
+  describeElementSize,
+  describePosition,
+  describeSuggestions,
+  getUnusedRoomName,
+} from "./descriptions";
 
 test.each([
   ["corner", 0, 0, "90.0° inside"],
@@ -26,4 +31,14 @@ test("getUnusedRoomName numbers a repeated name", () => {
   expect(getUnusedRoomName([{ name: "Bedroom" }, { name: "Bedroom 2" }], "Bedroom")).toBe(
     "Bedroom 3",
   );
+});
+
+test.each([
+  [0, 3, "Top left"],
+  [2, 3, "Top"],
+  [4, 1.5, "Right"],
+  [2, 1.5, "Middle"],
+  [4, 0, "Bottom right"],
+])("the point (%d, %d) of a 4 by 3 m outline is described as %s", (x, y, expected) => {
+  expect(describePosition({ x, y }, createTestLayout().plan.outline)).toBe(expected);
 });

@@ -1,6 +1,9 @@
 import { getPlanAngle, normalizeAngle } from "../../geometry/angle";
-import { subtractPoints } from "../../geometry/point";
+import { getBounds } from "../../geometry/bounds";
+import { subtractPoints, type Point } from "../../geometry/point";
+import type { Polygon } from "../../geometry/polygon";
 import { getSegmentLength } from "../../geometry/segment";
+import { clampNumber } from "../../math/scalar";
 import type { LengthUnit } from "../../settings/settingsSchema";
 import { formatCounts, formatList } from "../../text/format";
 import type { SuggestedOpening } from "../../tracing/types";
@@ -8,6 +11,18 @@ import { formatLength } from "../../units/length";
 import { getElementSegment } from "../elementGeometry";
 import { hasRealScale } from "../imagePlacement";
 import type { FloorPlan, PlanElement, Room } from "../planSchema";
+
+const POSITION_NAMES = [
+  "Top left",
+  "Top",
+  "Top right",
+  "Left",
+  "Middle",
+  "Right",
+  "Bottom left",
+  "Bottom",
+  "Bottom right",
+];
 
 function getInteriorAngle({ geometry: [previous, vertex, next] }: PlanElement): number {
   return normalizeAngle(
@@ -25,6 +40,15 @@ export function describeElementSize(
   if (!hasRealScale(plan)) return null;
   const length = formatLength(getSegmentLength(getElementSegment(element)), unit);
   return `${length} ${element.type === "wall" ? "long" : "wide"}`;
+}
+
+/** The ninth of `outline`'s bounds that holds `point`, such as "Top left". */
+export function describePosition(point: Point, outline: Polygon): string {
+  const { min, max } = getBounds(outline);
+  const getThirdIndex = (ratio: number): number => clampNumber(Math.floor(ratio * 3), 0, 2);
+  const rowIndex = getThirdIndex((max.y - point.y) / (max.y - min.y));
+  const columnIndex = getThirdIndex((point.x - min.x) / (max.x - min.x));
+  return POSITION_NAMES[rowIndex * 3 + columnIndex];
 }
 
 /** Such as "1 door and 4 windows". */

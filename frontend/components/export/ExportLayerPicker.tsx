@@ -1,7 +1,9 @@
 import type { ExportableLayer } from "@roomrose/core/report/exportLayers";
 import type { ExportFormat } from "@roomrose/core/report/exportRequest";
 import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { useHasTallSidePanel } from "../../hooks/layout/useHasTallSidePanel";
+import { SPACING } from "../../styles/theme";
 import { Button } from "../shared/controls/Button";
 import { Dialog } from "../shared/dialogs/Dialog";
 import { ListRow } from "../shared/lists/ListRow";
@@ -56,10 +58,12 @@ export function ExportLayerPicker({
   );
   if (hasTallSidePanel) {
     return (
-      <Section title="Layers">
-        <AppText color="secondary">{FORMAT_MESSAGES[format]}</AppText>
-        {switches}
-      </Section>
+      <View style={styles.section}>
+        <Section title="Layers">
+          <AppText color="secondary">{FORMAT_MESSAGES[format]}</AppText>
+          {switches}
+        </Section>
+      </View>
     );
   }
   return (
@@ -83,3 +87,5 @@ export function ExportLayerPicker({
     </>
   );
 }
+
+const styles = StyleSheet.create({ section: { marginTop: SPACING.md } });

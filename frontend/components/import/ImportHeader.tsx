@@ -5,13 +5,13 @@ import { createThemedStyles, RADII, SIZES, SPACING } from "../../styles/theme";
 import { Banner } from "../shared/feedback/Banner";
 import { ScreenHeader } from "../shared/pages/ScreenHeader";
 
-/** Choosing and preparing the picture all count as the first step. */
+/** Adjusting opens from the north step and shares its number, so that progress does not go back. */
 const STEPS: Record<ImportState["step"], { title: string; stepNumber: number }> = {
   source: { title: "Import plan", stepNumber: 1 },
   page: { title: "Choose a page", stepNumber: 1 },
   straighten: { title: "Straighten", stepNumber: 1 },
-  adjust: { title: "Adjust picture", stepNumber: 1 },
-  adjustCorners: { title: "Straighten", stepNumber: 1 },
+  adjust: { title: "Adjust picture", stepNumber: 2 },
+  adjustCorners: { title: "Straighten", stepNumber: 2 },
   north: { title: "Set north", stepNumber: 2 },
   trace: { title: "Trace", stepNumber: 3 },
   name: { title: "Name and save", stepNumber: 4 },

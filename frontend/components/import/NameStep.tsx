@@ -5,13 +5,15 @@ import type { NorthMeasurement } from "@roomrose/core/space/document";
 import { nameSchema } from "@roomrose/core/space/name";
 import { useEffect, type ReactNode } from "react";
 import { useForm } from "react-hook-form";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { z } from "zod";
 import { useAsyncAction } from "../../hooks/interaction/useAsyncAction";
 import { useSave } from "../../hooks/interaction/useSave";
+import { useIsShortWindow } from "../../hooks/layout/useIsShortWindow";
 import { useRuntime } from "../../hooks/runtime/useRuntime";
 import { useSettings } from "../../hooks/stores/useSettings";
 import { attachSourcePdf, type ImportDraft } from "../../lib/import/importDraft";
+import { SPACING } from "../../styles/theme";
 import { Button } from "../shared/controls/Button";
 import { SaveFailedBanner } from "../shared/feedback/SaveFailedBanner";
 import { FormTextField } from "../shared/forms/FormTextField";
@@ -21,6 +23,7 @@ import { DraftPreview } from "./DraftPreview";
 
 /** The header, the summary and the form. */
 const RESERVED_HEIGHT = 340;
+const TITLE_HEIGHT = 44;
 
 const formSchema = z.object({ name: nameSchema });
 
@@ -41,6 +44,7 @@ export function NameStep({
 }: Readonly<Props>): ReactNode {
   const { library, services } = useRuntime();
   const { unit } = useSettings();
+  const hasTitle = !useIsShortWindow();
   const { runSave, hasSaveFailed } = useSave();
   const { control, handleSubmit, subscribe } = useForm({
     resolver: zodResolver(formSchema),
@@ -71,7 +75,7 @@ export function NameStep({
       renderFigure={(size) => (
         <DraftPreview layout={draft.layout} northAngleDeg={north.planNorthAngleDeg} size={size} />
       )}
-      reservedHeight={RESERVED_HEIGHT}
+      reservedHeight={RESERVED_HEIGHT + (hasTitle ? TITLE_HEIGHT : 0)}
       footer={
         <>
           {hasSaveFailed && <SaveFailedBanner />}
@@ -80,6 +84,11 @@ export function NameStep({
       }
     >
       <View>
+        {hasTitle && (
+          <AppText role="heading" variant="display" isCentred style={styles.title}>
+            Ready to read
+          </AppText>
+        )}
         <AppText variant="subtitle" isCentred>
           North at {formatBearing(north.planNorthAngleDeg)}
         </AppText>
@@ -98,3 +107,5 @@ export function NameStep({
     </FigurePage>
   );
 }
+
+const styles = StyleSheet.create({ title: { marginBottom: SPACING.sm } });

@@ -20,7 +20,7 @@ export function SuggestionPanel({ editor, suggestion }: Readonly<Props>): ReactN
   return (
     <ToolPanel
       title={`Is this a ${suggestion.kind}?`}
-      hint={`${pendingSuggestions.length} left to check.`}
+      hint={`Look in the blue frame.\n${pendingSuggestions.length} left to check.`}
       warning={editor.refusal}
       getItems={() => createSuggestionItems(editor)}
       tools={[
