@@ -57,7 +57,7 @@ export function countPixels(image: PDFRawStream): number {
   return getNumber(image, "Width") * getNumber(image, "Height");
 }
 
-export function readText(stream: PDFRawStream): string {
+function readText(stream: PDFRawStream): string {
   if (stream.getContentsSize() === 0) return "";
   return new TextDecoder().decode(decodePDFRawStream(stream).decode());
 }
