@@ -1,7 +1,7 @@
 import { scalePoint } from "../../geometry/point";
 import { getPolygonEdges } from "../../geometry/polygon";
 import { getSegmentDirection, getSegmentLength, type Segment } from "../../geometry/segment";
-import { getMedian } from "../../math/statistics";
+import { getMean, getMedian } from "../../math/statistics";
 import { createMask, getFlagRuns, isPixelSet, uniteMasks, type Mask } from "../raster/mask";
 import { castRay, drawSegment, sampleSegment } from "../raster/sampling";
 import { getPerpendicular, movePoint } from "../vectors";
@@ -10,6 +10,8 @@ import { outlineBuilding, type Building } from "./building";
 
 /** Deeper bands of lines are decking or steps. */
 const MAX_LEAF_DEPTH = 22;
+/** So are bands with more lines beyond them. */
+const MAX_OUTER_COVERAGE = 0.17;
 /** Eaves and dimension lines stand further off or are dashed, and a sill runs along part of a wall. */
 const LAYERS = {
   blank: { maxWidth: 9, minLineCoverage: 0.9, minFillCoverage: 0 },
@@ -19,6 +21,7 @@ const LAYERS = {
 const MIN_BACKING_LENGTH = 60;
 /** The wall may lie this far behind the outline. */
 const MAX_WALL_DISTANCE = 3;
+const SAMPLE_STEP = 2;
 
 /** One side of the outline with the insulation or cladding in front of it. */
 interface Leaf {
@@ -43,7 +46,8 @@ function measureDepth(coverages: readonly number[]): number {
     );
     if (isLayer) depth = end;
   }
-  return depth > MAX_WALL_DISTANCE && depth <= MAX_LEAF_DEPTH ? depth : 0;
+  if (depth <= MAX_WALL_DISTANCE || depth > MAX_LEAF_DEPTH) return 0;
+  return getMean(coverages.slice(depth)) <= MAX_OUTER_COVERAGE ? depth : 0;
 }
 
 function measureLeaf(edge: Segment, { style, walls, strokes, lines }: WallLayers): Leaf {
@@ -54,8 +58,8 @@ function measureLeaf(edge: Segment, { style, walls, strokes, lines }: WallLayers
   const wallFlags = points.map(
     (point) => castRay(walls, point, inward, true, MAX_WALL_DISTANCE) < Infinity,
   );
-  const wallPoints = points.filter((_, index) => wallFlags[index]);
-  if (wallPoints.length < MIN_BACKING_LENGTH) return { edge, wallFlags, depth: 0 };
+  const wallPoints = points.filter((_, index) => wallFlags[index] && index % SAMPLE_STEP === 0);
+  if (SAMPLE_STEP * wallPoints.length < MIN_BACKING_LENGTH) return { edge, wallFlags, depth: 0 };
   const coverages = Array.from(
     { length: MAX_LEAF_DEPTH + LAYERS.blank.maxWidth + 1 },
     (_, offset) => {

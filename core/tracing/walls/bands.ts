@@ -43,17 +43,19 @@ export type ThicknessPrior = (thickness: number) => number;
 
 interface PairingRule {
   readonly minThickness: number;
+  /** Pairs with a lower score are not worth sorting. */
+  readonly minScore?: number;
   readonly getPrior: ThicknessPrior;
 }
 
 function listPairs(
   crossings: readonly EdgeCrossing[],
   strip: number,
-  { minThickness, getPrior }: PairingRule,
+  { minThickness, minScore = 0, getPrior }: PairingRule,
 ): Section[] {
   const pairs: Section[] = [];
   crossings.forEach((near, nearIndex) => {
-    if (near.sign < 0) return;
+    if (near.sign < 0 || near.weight < minScore) return;
     for (let farIndex = nearIndex + 1; farIndex < crossings.length; farIndex++) {
       const far = crossings[farIndex];
       const thickness = far.position - near.position;
@@ -64,8 +66,10 @@ function listPairs(
       const { absolute, perThickness } = HALF_SCORE_LENGTH;
       const elongation = length / (length + absolute + perThickness * thickness);
       const weight = Math.min(near.weight, far.weight);
+      if (weight * elongation <= minScore) continue;
       const score = weight * getPrior(thickness) * elongation;
-      if (score > 0) pairs.push({ strip, start: near.position, end: far.position, weight, score });
+      if (score > minScore)
+        pairs.push({ strip, start: near.position, end: far.position, weight, score });
     }
   });
   return pairs;

@@ -4,12 +4,14 @@ import { closeMask, dilateMask, openMask } from "../raster/morphology";
 import { drawBands, type Band } from "./bands";
 import type { PairedWalls } from "./pairedWalls";
 import { MIN_WALL_THICKNESS, type Drawing } from "./strokes";
-import { createLayers, MIN_WALL_EXTENT, type WallLayers } from "./wallLayers";
+import { createLayers, type WallLayers } from "./wallLayers";
 
 /** The scores at which a band is a wall, and at which it accounts for the cavity that it lies in. */
 const MIN_BAND_SCORE = { wall: 0.45, cavity: 0.15 };
 /** In thicknesses of the outer walls. */
 const SLANTED_WALL_WIDTH = { min: 0.45, max: 1.6 };
+/** Shorter cavities are symbols and the corners between bands. */
+const MIN_SLANTED_WALL_EXTENT = 50;
 
 export interface PairedLayers {
   readonly layers: WallLayers;
@@ -30,7 +32,7 @@ function findSlantedWalls(cavities: Mask, { bands, thickness }: PairedWalls): Ma
     dilateMask(drawBandsAbove(bands, MIN_BAND_SCORE.cavity, cavities), 1),
   ].reduce(subtractMasks, cavities);
   const minWidth = Math.max(MIN_WALL_THICKNESS, SLANTED_WALL_WIDTH.min * thickness);
-  return keepLongComponents(openMask(unexplained, minWidth), MIN_WALL_EXTENT);
+  return keepLongComponents(openMask(unexplained, minWidth), MIN_SLANTED_WALL_EXTENT);
 }
 
 /** Draws the likely bands as walls, and takes slanted and curved walls from the filled `cavities`. */

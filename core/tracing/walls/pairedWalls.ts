@@ -3,7 +3,7 @@ import { memoizeByArgument } from "../memoize";
 import { PLAN_SIZE } from "../picture/frame";
 import { findNetworkBands, getBandMass, joinBands } from "./bandNetwork";
 import { findBands, getBandLength, type Band, type ThicknessPrior } from "./bands";
-import { AXES, findStraightEdges, type EdgeCrossing } from "./straightEdges";
+import { AXES, findStraightEdges, STRIP_WIDTH, type EdgeCrossing } from "./straightEdges";
 import { MIN_WALL_THICKNESS, type Drawing } from "./strokes";
 import { removeTreads } from "./treads";
 
@@ -17,6 +17,8 @@ const OWN_THICKNESS = { min: 1, max: 1.2, falloff: 1.5 };
 const OUTER_WALL_SHARE = 0.35;
 /** In an enlarged picture, the two edges of one line are up to this far apart. */
 const LINE_WIDTH_PER_BLUR = 2.7;
+/** Squared paper and the grain of a scan give thousands of pairs that score below this share. */
+const MIN_FACE_WEIGHT_SHARE = 0.05;
 /** The scores at which a band is kept, can link others, and counts towards the thickness. */
 const MIN_SCORE = { kept: 0.1, linked: 0.3, measured: 0.6 };
 const UNLINKED_SCORE_FACTOR = 0.5;
@@ -45,6 +47,14 @@ export function findLevel(
   let total = 0;
   const sortedBands = [...bands].sort((a, b) => b[key] - a[key]);
   return sortedBands.find((band) => (total += getSize(band)) >= minTotal)?.[key] ?? 0;
+}
+
+/** The weight that the faces of the certain walls reach. */
+function estimateFaceWeight(strips: readonly EdgeCrossing[][]): number {
+  const weights = Float32Array.from(strips.flat(), ({ weight }) => weight).sort();
+  const { maxLength, maxShare } = CERTAIN_WALLS;
+  const count = Math.min((2 * maxLength) / STRIP_WIDTH, maxShare * weights.length);
+  return weights.at(-Math.ceil(count)) ?? 0;
 }
 
 function normalizeScores(bands: readonly Band[]): Band[] {
@@ -83,9 +93,12 @@ export const findWallEdges = memoizeByArgument(({ ink }: Drawing): EdgeCrossing[
 export function findPairedWalls(drawing: Drawing): PairedWalls | null {
   const strips = findWallEdges(drawing);
   const minThickness = Math.max(MIN_WALL_THICKNESS, LINE_WIDTH_PER_BLUR * drawing.blur);
+  const minScore = MIN_FACE_WEIGHT_SHARE * estimateFaceWeight(strips.flat());
   const readBands = (getPrior: ThicknessPrior): Band[] =>
     normalizeScores(
-      AXES.flatMap((axis, index) => findBands(strips[index], axis, { minThickness, getPrior })),
+      AXES.flatMap((axis, index) =>
+        findBands(strips[index], axis, { minThickness, minScore, getPrior }),
+      ),
     );
   const thickness = estimateThickness(readBands(createPrior(USUAL_THICKNESS, 1)));
   if (thickness === 0) return null;

@@ -101,12 +101,21 @@ function findEdgeBefore(step: Step, strips: readonly EdgeCrossing[][]): Edge | u
   return undefined;
 }
 
+/** A median filter along the edge. */
 function smoothWeights({ crossings }: Edge): void {
-  const weights = Float32Array.from(crossings, ({ weight }) => weight);
+  const weights = crossings.map(({ weight }) => weight);
+  const nearby: number[] = [];
   crossings.forEach((crossing, index) => {
     const start = Math.max(0, index - SMOOTHING_RADIUS);
-    const nearby = weights.slice(start, index + SMOOTHING_RADIUS + 1).sort();
-    crossing.weight = nearby[nearby.length >> 1];
+    const count = Math.min(weights.length, index + SMOOTHING_RADIUS + 1) - start;
+    // An insertion sort into one buffer is several times faster than `sort` on so few values.
+    for (let sortedCount = 0; sortedCount < count; sortedCount++) {
+      const weight = weights[start + sortedCount];
+      let slot = sortedCount;
+      for (; slot > 0 && nearby[slot - 1] > weight; slot--) nearby[slot] = nearby[slot - 1];
+      nearby[slot] = weight;
+    }
+    crossing.weight = nearby[count >> 1];
   });
 }
 
