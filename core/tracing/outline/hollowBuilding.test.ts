@@ -5,8 +5,10 @@ import {
   createDeck,
   createLine,
   createWalls,
+  createWindow,
   fillWalls,
   parsePoints,
+  parseSegment,
 } from "../testing/planStrokes";
 
 const FACE_WIDTH = 1.5;
@@ -51,6 +53,20 @@ describe("the outline of walls that are drawn by their faces", () => {
   test("follows the outer face of a slanted wall", () => {
     const outline = parsePoints("120,170 600,170 600,350 400,550 120,550");
     expect(measureError(fillWalls(createWalls(outline, 12), 255), outline)).toBeLessThan(4);
+  });
+
+  test("takes in a slanted wing with thick walls and windows", () => {
+    const outline = parsePoints("40,100 340,100 610,200 545,385 310,300 40,300");
+    const walls = [...createWalls(outline, 20), createLine("338,104 310,296", 12)];
+    const window = createWindow(parseSegment("421,130 529,170"), 20);
+    expect(measureError([...fillWalls(walls, 255), ...window], outline)).toBeLessThan(6);
+  });
+
+  test("follows an outer face that no line joins to the inner face", () => {
+    const outline = parsePoints("80,170 600,170 600,500 80,500");
+    const faces = [outline, parsePoints("104,194 576,194 576,476 104,476")];
+    const lines = faces.flatMap((face) => createWalls(face, FACE_WIDTH));
+    expect(measureError(lines, outline)).toBeLessThan(4);
   });
 
   test("follows faint walls between black columns and a black lift shaft", () => {

@@ -10,7 +10,7 @@ import { createLayers, type WallLayers } from "./wallLayers";
 const MIN_BAND_SCORE = { wall: 0.45, cavity: 0.15 };
 /** In thicknesses of the outer walls. */
 const SLANTED_WALL_WIDTH = { min: 0.45, max: 1.6 };
-/** Shorter cavities are symbols and the corners between bands. */
+/** Shorter lines and cavities are symbols and the corners between bands. */
 const MIN_SLANTED_WALL_EXTENT = 50;
 
 export interface PairedLayers {
@@ -35,14 +35,24 @@ function findSlantedWalls(cavities: Mask, { bands, thickness }: PairedWalls): Ma
   return keepLongComponents(openMask(unexplained, minWidth), MIN_SLANTED_WALL_EXTENT);
 }
 
-/** Draws the likely bands as walls, and takes slanted and curved walls from the filled `cavities`. */
+/**
+ * Draws the likely bands as walls. Slanted and curved walls come from the filled `cavities`, and from
+ * the narrow spaces between long slanted lines.
+ */
 export function createPairedLayers(
   drawing: Drawing,
   paired: PairedWalls,
   cavities: Mask,
 ): PairedLayers {
-  const { bands, thickness } = paired;
-  const slantedWalls = findSlantedWalls(cavities, paired);
+  const { bands, thickness, squareLines } = paired;
+  const slantedLines = keepLongComponents(
+    subtractMasks(drawing.thinLines, squareLines),
+    MIN_SLANTED_WALL_EXTENT,
+  );
+  const slantedWalls = findSlantedWalls(
+    uniteMasks(cavities, closeMask(slantedLines, thickness)),
+    paired,
+  );
   const squareWalls = drawBandsAbove(bands, MIN_BAND_SCORE.wall, cavities);
   const walls = closeMask(uniteMasks(squareWalls, slantedWalls), MIN_WALL_THICKNESS);
   return { layers: createLayers(drawing, walls, thickness), bands, slantedWalls };

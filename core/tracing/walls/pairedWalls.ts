@@ -1,9 +1,17 @@
 import { getSum } from "../../math/statistics";
 import { memoizeByArgument } from "../memoize";
 import { PLAN_SIZE } from "../picture/frame";
+import { uniteMasks, type Mask } from "../raster/mask";
+import { dilateMask } from "../raster/morphology";
 import { findNetworkBands, getBandMass, joinBands } from "./bandNetwork";
 import { findBands, getBandLength, type Band, type ThicknessPrior } from "./bands";
-import { AXES, findStraightEdges, STRIP_WIDTH, type EdgeCrossing } from "./straightEdges";
+import {
+  AXES,
+  drawSquareEdges,
+  findStraightEdges,
+  STRIP_WIDTH,
+  type EdgeCrossing,
+} from "./straightEdges";
 import { MIN_WALL_THICKNESS, type Drawing } from "./strokes";
 import { removeTreads } from "./treads";
 
@@ -28,6 +36,8 @@ export interface PairedWalls {
   readonly bands: readonly Band[];
   /** The thickness of the outer walls. */
   readonly thickness: number;
+  /** Covers the lines that run along an axis, whether or not they are paired. */
+  readonly squareLines: Mask;
 }
 
 function createPrior({ min, max, falloff }: typeof USUAL_THICKNESS, unit: number): ThicknessPrior {
@@ -103,5 +113,7 @@ export function findPairedWalls(drawing: Drawing): PairedWalls | null {
   const thickness = estimateThickness(readBands(createPrior(USUAL_THICKNESS, 1)));
   if (thickness === 0) return null;
   const bands = readBands(createPrior(OWN_THICKNESS, thickness));
-  return { bands: joinBands(demoteUnlinkedBands(bands)), thickness };
+  const crossings = AXES.map((axis, index) => drawSquareEdges(strips[index], axis, ink));
+  const squareLines = dilateMask(crossings.reduce(uniteMasks), STRIP_WIDTH / 2);
+  return { bands: joinBands(demoteUnlinkedBands(bands)), thickness, squareLines };
 }

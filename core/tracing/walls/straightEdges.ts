@@ -1,3 +1,5 @@
+import type { Size } from "../../geometry/size";
+import { createMask, setPixel, type Mask } from "../raster/mask";
 import type { Raster } from "../raster/raster";
 
 /** Hatching, ticks and lines that cross a strip are narrower than it, and vanish from its profile. */
@@ -12,6 +14,8 @@ const LINK = { maxShift: 1, maxStripDistance: 2 };
 const MIN_STRIP_COUNT = 4;
 /** In strips. A wall's face can run on as a lighter extension line, so weights stay local. */
 const SMOOTHING_RADIUS = 3;
+/** About 6°. Steeper edges break up into short ones. */
+const MAX_SQUARE_SLOPE = 0.1;
 
 export const AXES = ["x", "y"] as const;
 
@@ -136,4 +140,23 @@ export function findStraightEdges(ink: Raster, axis: Axis): EdgeCrossing[][] {
   }
   longEdges.forEach(smoothWeights);
   return strips.map((crossings) => crossings.filter(({ edge }) => longEdges.has(edge)));
+}
+
+function isSquare({ first, last, crossings }: Edge): boolean {
+  const rise = crossings[crossings.length - 1].position - crossings[0].position;
+  return Math.abs(rise) <= MAX_SQUARE_SLOPE * STRIP_WIDTH * (last - first);
+}
+
+/** One pixel for each crossing of the edges that keep close to `axis`. */
+export function drawSquareEdges(strips: readonly EdgeCrossing[][], axis: Axis, size: Size): Mask {
+  const mask = createMask(size);
+  strips.forEach((crossings, strip) => {
+    const along = STRIP_WIDTH * (strip + 0.5);
+    for (const { position, edge } of crossings) {
+      if (!isSquare(edge)) continue;
+      const across = Math.floor(position);
+      setPixel(mask, axis === "x" ? { x: along, y: across } : { x: across, y: along });
+    }
+  });
+  return mask;
 }
