@@ -8,7 +8,7 @@ const PLAUSIBLE = { minWallSupport: 0.4, minArea: 0.03 * PLAN_SIZE ** 2 };
 const CONFIDENT = {
   maxStrayWallShare: { solid: 0.015, hollow: 0.03 },
   minClosedSupport: { solid: 0.9, hollow: 0.95 },
-  maxCornerCount: 32,
+  maxCornerCount: { solid: 32, hollow: 24 },
   maxWallAreaShare: 0.4,
 };
 const SCORE_WEIGHTS = { wallSupport: 0.5, area: 0.5, strayWalls: -1, corner: -0.015 };
@@ -27,7 +27,7 @@ export function isConfident(building: Building): boolean {
     isPlausible(building) &&
     strayWallShare <= CONFIDENT.maxStrayWallShare[layers.style] &&
     closedSupport >= CONFIDENT.minClosedSupport[layers.style] &&
-    outline.length <= CONFIDENT.maxCornerCount &&
+    outline.length <= CONFIDENT.maxCornerCount[layers.style] &&
     countPixels(layers.walls) <= CONFIDENT.maxWallAreaShare * getPolygonArea(outline)
   );
 }

@@ -50,9 +50,9 @@ function findClearlySolid(
   const building = traceSolid();
   if (!building || !isPlausible(building) || isFragment(building)) return null;
   if (isDark) return addThinWings(building);
-  return building.wallSupport >= GREY_WALLS.minWallSupport && isConfident(building)
-    ? addThinWings(building)
-    : null;
+  const isComplete = building.wallSupport >= GREY_WALLS.minWallSupport && isConfident(building);
+  // Beside grey walls, a black railing passes as a thin wing.
+  return isComplete && addThinWings(building) === building ? building : null;
 }
 
 function isConfirmedBy(solid: Building, { footprint }: Building): boolean {

@@ -15,7 +15,7 @@ const ENCLOSURE_SHARES = [-1, -1, -1, -0.5, 0, 0.3, 0.6, 0.9, 1];
 /** The gain for a cell of floor that has walls all round, and for one in `KnownAreas`. */
 const FLOOR_GAIN = { enclosed: 15, indoors: 45, outdoors: -30 };
 /** The faces of a slanted wall are not weighed, so it ranks below the best bands. */
-const SLANTED_WALL_SCORE = 0.8;
+const SLANTED_WALL_SCORE = 0.7;
 /** The border follows a band if it lies in it for this share of the band's length. */
 const MIN_FOLLOWED_SHARE = 0.4;
 

@@ -25,8 +25,6 @@ const MIN_DRAWING_SIZE = 64;
 const MIN_INK_SHARE = 0.08;
 /** A part that surrounds another with this share of its ink is a border: furniture weighs less. */
 const BORDER_CONTENT_SHARE = 0.6;
-/** One that is within this share of its extent of the other on every side is a hollow wall's outer face. */
-const MAX_WALL_SHARE = 0.06;
 /** A logo or a north arrow is compact, and is small and far off by the longest part's extent. */
 const OUTLIER = { minFillShare: 0.25, maxExtentShare: 0.5, minDistanceShare: 0.75 };
 const MAX_PART_COUNT = 100;
@@ -38,14 +36,13 @@ interface DrawingFrames {
   readonly whole: Frame;
 }
 
-function isWellInside(inner: Component, outer: Component): boolean {
-  const margins = [
-    inner.left - outer.left,
-    outer.right - inner.right,
-    inner.top - outer.top,
-    outer.bottom - inner.bottom,
-  ];
-  return Math.min(...margins) > 0 && Math.max(...margins) > MAX_WALL_SHARE * getExtent(outer);
+function isInsideBounds(inner: Component, outer: Component): boolean {
+  return (
+    inner.left > outer.left &&
+    inner.right < outer.right &&
+    inner.top > outer.top &&
+    inner.bottom < outer.bottom
+  );
 }
 
 function isOutlier(part: Component, longest: Component): boolean {
@@ -71,7 +68,8 @@ function findDrawingParts(preview: Raster): Component[] {
   const parts = heaviest.filter(
     ({ part, weight }) =>
       !heaviest.some(
-        (other) => isWellInside(other.part, part) && other.weight >= BORDER_CONTENT_SHARE * weight,
+        (other) =>
+          isInsideBounds(other.part, part) && other.weight >= BORDER_CONTENT_SHARE * weight,
       ),
   );
   const heavyParts = parts

@@ -8,8 +8,8 @@ import { createLayers, type WallLayers } from "./wallLayers";
 
 /** The scores at which a band is a wall, and at which it accounts for the cavity that it lies in. */
 const MIN_BAND_SCORE = { wall: 0.45, cavity: 0.15 };
-/** In thicknesses of the outer walls. */
-const SLANTED_WALL_WIDTH = { min: 0.45, max: 1.6 };
+/** In thicknesses of the outer walls. A railing is thinner, and paving is broader. */
+const SLANTED_WALL_WIDTH = { min: 0.58, max: 1.6 };
 /** Shorter lines and cavities are symbols and the corners between bands. */
 const MIN_SLANTED_WALL_EXTENT = 50;
 
