@@ -37,7 +37,7 @@ const PAVING = { maxSlabSize: 0.7, minFloorShare: 0.9 };
 export type RecessKind = "doorstep" | "porch" | "court" | "loggia";
 
 /** An area of floor with the stretches of the outline at which it has no wall. */
-export interface OpenFloor {
+interface OpenFloor {
   readonly area: Component;
   readonly mask: Mask;
   readonly mouths: readonly WallSpan[];

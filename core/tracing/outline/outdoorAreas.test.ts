@@ -55,14 +55,22 @@ describe("the outline", () => {
     expect(balconyOutlines).toBeNull();
   });
 
-  test("leaves out the yard inside a wall around the plot", () => {
+  describe("of a house inside a wall around its plot", () => {
     const house = parsePoints("220,100 500,100 500,460 220,460");
-    const analysis = analyzeStrokes([
+    const strokes = [
       ...createWalls(parsePoints("100,100 620,100 620,600 100,600"), 7),
       ...createWalls(house, WALL_THICKNESS),
       ...createWindows("500,240 500,320", "400,460 320,460", "220,320 220,240"),
-    ]);
-    expect(getCornerError(analysis, house)).toBeLessThan(2);
+    ];
+
+    test("leaves out the yard", () => {
+      expect(getCornerError(analyzeStrokes(strokes), house)).toBeLessThan(2);
+    });
+
+    test("has the support of the house's walls, not the plot's", () => {
+      const windowShare = (3 * 80) / (2 * (280 + 360));
+      expect(analyzeStrokes(strokes).plan?.building.wallSupport).toBeCloseTo(1 - windowShare, 1);
+    });
   });
 
   test("keeps the rooms around a patio", () => {

@@ -113,7 +113,7 @@ export function findPairedWalls(drawing: Drawing): PairedWalls | null {
   const thickness = estimateThickness(readBands(createPrior(USUAL_THICKNESS, 1)));
   if (thickness === 0) return null;
   const bands = readBands(createPrior(OWN_THICKNESS, thickness));
-  const crossings = AXES.map((axis, index) => drawSquareEdges(strips[index], axis, ink));
+  const crossings = AXES.map((axis, index) => drawSquareEdges(strips[index], axis, drawing.ink));
   const squareLines = dilateMask(crossings.reduce(uniteMasks), STRIP_WIDTH / 2);
   return { bands: joinBands(demoteUnlinkedBands(bands)), thickness, squareLines };
 }
