@@ -140,6 +140,17 @@ describe("traceRoom", () => {
     expect(getIntersectionOverUnion(room, expected)).toBeGreaterThan(0.97);
   });
 
+  test("crosses a long line that runs on from a short wall", () => {
+    const counter = [createLine("260,350 235,350", 4), createLine("235,350 132,350")];
+    const analysis = analyzeStrokes([
+      ...createFlat(),
+      createLine("260,176 260,544", 4),
+      ...counter,
+    ]);
+    const expected = parsePoints("132,182 258,182 258,538 132,538");
+    expect(getIntersectionOverUnion(traceRoom(analysis, WEST_TAP), expected)).toBeGreaterThan(0.97);
+  });
+
   test("includes a nook behind a screen wall", () => {
     const screen = { segment: parseSegment("126,222 275,222"), width: 4 };
     const room = traceRoom(analyzeStrokes([...createFlat(), screen]), WEST_TAP);

@@ -21,6 +21,14 @@ describe("a cupboard that is drawn in thin lines", () => {
     expect(getIntersectionOverUnion(room, FLAT.westRoom)).toBeGreaterThan(0.98);
   });
 
+  test("is taken for furniture when it is shorter than a door is wide", () => {
+    const cabinet = ["132,207 157,207", "157,182 157,207", "134,207 154,221"].map((ends) =>
+      createLine(ends),
+    );
+    const room = traceRoom(analyzeStrokes([...createFlat(), ...cabinet]), { x: 144, y: 194 });
+    expect(getIntersectionOverUnion(room, FLAT.westRoom)).toBeGreaterThan(0.98);
+  });
+
   test("is taken for furniture when it has no leaves", () => {
     const room = traceRoom(analyzeStrokes([...createFlat(), ...CARCASS]), CUPBOARD_TAP);
     expect(getIntersectionOverUnion(room, FLAT.westRoom)).toBeGreaterThan(0.98);

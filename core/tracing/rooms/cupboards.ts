@@ -27,6 +27,7 @@ const MIN_TONE_SHARE = 0.1;
 const CONTACT_DISTANCE = 3;
 /** Lengths are in door widths. The breaks between leaves are narrower than the least depth. */
 const DEPTH = { min: 0.4, max: 1.4 };
+const MIN_LENGTH = 0.8;
 const MAX_SYMBOL_SIZE = 0.7;
 const LEAF = { minLength: 0.28, maxLength: 1.3, maxDistance: 8 };
 const MIN_FILL_SHARE = 0.72;
@@ -62,6 +63,7 @@ export function findCupboards(
   const isCupboard = (cell: Component): boolean => {
     if (getBreadth(cell) > DEPTH.max * doorWidth || getFillShare(cell) < MIN_FILL_SHARE)
       return false;
+    if (getExtent(cell) < MIN_LENGTH * doorWidth) return false;
     // This spares the masks below for most cells.
     if (countOverlap(cell, nearWalls) < getExtent(cell)) return false;
     const mask = drawComponents([cell], walls);

@@ -21,7 +21,7 @@ import { drawSegment } from "../raster/sampling";
 import { getBandLength, type Band } from "../walls/bands";
 import { findFaceLines, findHollowWalls } from "../walls/hollowWalls";
 import { findLevel } from "../walls/pairedWalls";
-import { findDarkStrokes, type Drawing } from "../walls/strokes";
+import type { Drawing } from "../walls/strokes";
 import type { WallMask } from "../walls/tips";
 import { findPartitionBands, getBandLine, sumBandLengths } from "./partitionBands";
 
@@ -31,8 +31,6 @@ const FACE_WIDTH = 2;
 const CAVITY_SEED = { depth: 5, minBandLength: 35 };
 /** A cavity is little wider than the thickest partitions, which make up `thickestShare` of all. */
 const CAVITY_WIDTH = { thickestShare: 0.2, maxPerThickness: 1.3, max: 20 };
-/** A cavity does not leak through a thin line with this share of the faces' tone. */
-const MIN_LINE_TONE_SHARE = 0.35;
 /** Sized by the outer walls, but narrower, so that stair treads and worktops are not filled. */
 const NARROW_CAVITY = { thicknessShare: 0.2, widthShare: 0.35, minPerPartitionThickness: 0.75 };
 /** Filled lettering and fixtures are compact, whereas a wall is slender, bent or slanted. */
@@ -49,11 +47,7 @@ function drawRectangles(bands: readonly Band[], size: Size, endInset = 0, faceIn
 }
 
 /** The bands with the cavities that run on from their ends, into junctions, jambs and bends. */
-function drawWithCavities(bands: readonly Band[], drawing: Drawing, floor: Mask): Mask {
-  const lines = uniteMasks(
-    findFaceLines(drawing),
-    intersectMasks(drawing.thinLines, findDarkStrokes(drawing, MIN_LINE_TONE_SHARE)),
-  );
+function drawWithCavities(bands: readonly Band[], lines: Mask, floor: Mask): Mask {
   const { depth, minBandLength } = CAVITY_SEED;
   const longBands = bands.filter((band) => getBandLength(band) >= minBandLength);
   const seeds = drawRectangles(longBands, floor, depth - 1, FACE_WIDTH);
@@ -115,7 +109,11 @@ export function findHollowPartitions(drawing: Drawing, building: Building): Wall
   const { layers, footprint } = building;
   const outerWalls = subtractMasks(layers.walls, erodeMask(footprint, layers.thickness));
   const { bands, thickness } = findPartitionBands(drawing, building, outerWalls);
-  const partitions = drawWithCavities(bands, drawing, subtractMasks(footprint, outerWalls));
+  const partitions = drawWithCavities(
+    bands,
+    findFaceLines(drawing),
+    subtractMasks(footprint, outerWalls),
+  );
   const columns = intersectMasks(
     layers.walls,
     openMask(thresholdRaster(drawing.ink, COLUMN.minTone), COLUMN.minWidth),

@@ -2,8 +2,8 @@ import type { Segment } from "../../geometry/segment";
 import { clampNumber } from "../../math/scalar";
 import { getSum } from "../../math/statistics";
 import type { Building } from "../outline/building";
-import { subtractMasks, type Mask } from "../raster/mask";
-import { dilateMask, erodeMask } from "../raster/morphology";
+import type { Mask } from "../raster/mask";
+import { erodeMask } from "../raster/morphology";
 import { getSegmentCoverage } from "../raster/sampling";
 import { getGap } from "../walls/bandNetwork";
 import { findBands, getBandLength, type Band } from "../walls/bands";
@@ -35,7 +35,7 @@ const JUNCTION_GAP = { partition: 10, outerWall: 6, stub: 4 };
 const FREE_BAND = { minLength: 40, minGroupLength: 100, minThickness: 0.7 };
 /** A wall goes on beyond an opening, between the same two faces. */
 const CONTINUATION = { minWallLength: 24, maxOpening: 90, maxShift: 1.5 };
-const MIN_COVERAGE = { inside: 0.5, sharedFace: 0.7 };
+const MIN_INSIDE_SHARE = 0.5;
 
 export interface PartitionBands {
   readonly bands: readonly Band[];
@@ -62,13 +62,7 @@ export function sumBandLengths(bands: readonly Band[]): number {
 }
 
 function isInside(band: Band, region: Mask): boolean {
-  return getSegmentCoverage(region, getBandLine(band)) > MIN_COVERAGE.inside;
-}
-
-function hasFaceIn(band: Band, region: Mask): boolean {
-  return [-band.thickness / 2, band.thickness / 2].some(
-    (offset) => getSegmentCoverage(region, getBandLine(band, 0, offset)) > MIN_COVERAGE.sharedFace,
-  );
+  return getSegmentCoverage(region, getBandLine(band)) > MIN_INSIDE_SHARE;
 }
 
 function isLong(band: Band): boolean {
@@ -144,9 +138,8 @@ export function findPartitionBands(
   outerWalls: Mask,
 ): PartitionBands {
   const interior = erodeMask(footprint, layers.thickness);
-  const outerFaces = subtractMasks(dilateMask(outerWalls, 1), interior);
   const bands = findThinBands(drawing, layers.thickness).filter((band) =>
-    isInside(band, interior) ? !hasFaceIn(band, outerFaces) : isInside(band, footprint),
+    isInside(band, footprint),
   );
   const longBands = bands.filter((band) => isLong(band) && isInside(band, interior));
   const { maxLength, maxShare } = CERTAIN_PARTITIONS;

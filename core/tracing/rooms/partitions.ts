@@ -41,7 +41,7 @@ const PARTITION_CLASS = {
   minWeightShare: 0.55,
 };
 /** In thicknesses of the hollow partitions. Beside those, a lighter stroke is furniture. */
-const MIN_WEIGHT_PER_PARTITION = { long: 0.3, short: 0.5 };
+const MIN_WEIGHT_PER_PARTITION = 0.3;
 /** Strokes from this weight up are found by their thickness, like the outer walls. */
 const SOLID_WEIGHT = { min: 4, max: 6 };
 /** A ruled stroke keeps its weight along its length; text and shading do not. */
@@ -140,11 +140,6 @@ function addStrokes(walls: Mask, strokes: readonly Stroke[]): Mask {
   );
 }
 
-function isHeavyBeside(stroke: Stroke, partitionThickness: number): boolean {
-  const isLong = getExtent(stroke) >= PARTITION_CLASS.minStrokeLength;
-  return stroke.weight >= MIN_WEIGHT_PER_PARTITION[isLong ? "long" : "short"] * partitionThickness;
-}
-
 function isIllustration({ thinLines }: Drawing, building: Building): boolean {
   return (
     building.layers.style === "solid" &&
@@ -166,8 +161,8 @@ export function findAllWalls(drawing: Drawing, building: Building): Mask {
     return addStrokes(walls, strokes);
   }
   const { walls, thickness } = findHollowPartitions(drawing, building);
-  return addStrokes(
-    walls,
-    strokes.filter((stroke) => isHeavyBeside(stroke, thickness)),
+  const heavyStrokes = strokes.filter(
+    ({ weight }) => weight >= MIN_WEIGHT_PER_PARTITION * thickness,
   );
+  return addStrokes(walls, heavyStrokes);
 }

@@ -12,10 +12,22 @@ const MIN_ROOM_WIDTH = 2;
 const MAX_NOOK_AREA = 5;
 /** In door widths. A gap this narrow between two jambs is a doorway, even with no door drawn. */
 const MAX_DOORWAY_WIDTH = 1.3;
+/** A shorter wall can be the leaf of a door or the side of a cabinet. The gap is in door widths. */
+const FURNITURE_FRONT = { maxWallLength: 58, minGapLength: 1.5 };
+
+/** A long line from a short wall to the face of another is the edge of furniture or a dimension. */
+function isFurnitureFront({ evidence, near, far, length }: Bridge, doorWidth: number): boolean {
+  return (
+    evidence === "line" &&
+    far.shape === "face" &&
+    near.length < FURNITURE_FRONT.maxWallLength &&
+    length > FURNITURE_FRONT.minGapLength * doorWidth
+  );
+}
 
 /**
- * Takes out the bridges that have no symbol and only cut a corridor in two or a nook off its room.
- * Whether they do shows only once all the bridges have divided the floor.
+ * Takes out the bridges that follow furniture, or have no symbol and only cut a corridor in two or a
+ * nook off its room. That shows only once all the bridges have divided the floor.
  */
 export function reopenPassages(interior: Mask, walls: Mask, closedWalls: ClosedWalls): ClosedWalls {
   const { mask, doorWidth } = closedWalls;
@@ -27,6 +39,7 @@ export function reopenPassages(interior: Mask, walls: Mask, closedWalls: ClosedW
     .filter((pair) => pair !== null);
   const hasDoor = (area: Component): boolean => doorPairs.flat().includes(area);
   const isPassage = (bridge: Bridge): boolean => {
+    if (isFurnitureFront(bridge, doorWidth)) return true;
     const pair = bridge.evidence === "jambs" && findSeparatedAreas(areas, bridge);
     if (!pair) return false;
     const [smaller, larger] = pair;

@@ -26,32 +26,40 @@ function getLeafDirection({ shut, open }: Swing, angleDeg: number): Point {
   return movePoint(scalePoint(shut, cos), open, sin);
 }
 
-function hasAjarLeaf(symbols: Mask, swing: Swing, length: number): boolean {
+function hasLeaf(symbols: Mask, swing: Swing, length: number, angleDeg: number): boolean {
   const { hinge } = swing;
   const hiddenLength = LEAF_LENGTH.hiddenShare * length;
-  return LEAF_ANGLES_DEG.some((angleDeg) => {
-    const leaf = getLeafDirection(swing, angleDeg);
-    const start = movePoint(hinge, leaf, hiddenLength);
-    if (castRay(symbols, start, leaf, false, length - hiddenLength) < Infinity) return false;
-    const flank = getLeafDirection(swing, angleDeg + FLANK.angleDeg);
-    const flankCoverage = getSegmentCoverage(symbols, [
-      movePoint(hinge, flank, hiddenLength),
-      movePoint(hinge, flank, length),
-    ]);
-    return flankCoverage < FLANK.maxCoverage;
-  });
+  const leaf = getLeafDirection(swing, angleDeg);
+  const start = movePoint(hinge, leaf, hiddenLength);
+  if (castRay(symbols, start, leaf, false, length - hiddenLength) < Infinity) return false;
+  const flank = getLeafDirection(swing, angleDeg + FLANK.angleDeg);
+  const flankCoverage = getSegmentCoverage(symbols, [
+    movePoint(hinge, flank, hiddenLength),
+    movePoint(hinge, flank, length),
+  ]);
+  return flankCoverage < FLANK.maxCoverage;
 }
 
-/** Whether a leaf stands ajar at each end of the span, both on the same side of it. */
+/** The swings of a leaf that is hinged at the start of the span. */
+function listSwings({ segment, thickness }: WallSpan, open: Point): Swing[] {
+  const shut = getSegmentDirection(segment);
+  return [segment[0], movePoint(segment[0], open, thickness / 2)].flatMap((jamb) =>
+    HINGE_INSETS.map((inset) => ({ hinge: movePoint(jamb, shut, inset), shut, open })),
+  );
+}
+
+/** Whether a leaf stands ajar at each end of the span, each the mirror image of the other. */
 export function hasFoldingDoors(symbols: Mask, { segment, thickness }: WallSpan): boolean {
   const normal = getRightNormal(segment);
   const length = Math.max(LEAF_LENGTH.min, LEAF_LENGTH.minOpeningShare * getSegmentLength(segment));
-  return [normal, scalePoint(normal, -1)].some((open) =>
-    [segment, reverseSegment(segment)].every((threshold) => {
-      const shut = getSegmentDirection(threshold);
-      return [threshold[0], movePoint(threshold[0], open, thickness / 2)]
-        .flatMap((jamb) => HINGE_INSETS.map((inset) => movePoint(jamb, shut, inset)))
-        .some((hinge) => hasAjarLeaf(symbols, { hinge, shut, open }, length));
-    }),
-  );
+  return [normal, scalePoint(normal, -1)].some((open) => {
+    const swingsByJamb = [segment, reverseSegment(segment)].map((threshold) =>
+      listSwings({ segment: threshold, thickness }, open),
+    );
+    return LEAF_ANGLES_DEG.some((angleDeg) =>
+      swingsByJamb.every((swings) =>
+        swings.some((swing) => hasLeaf(symbols, swing, length, angleDeg)),
+      ),
+    );
+  });
 }

@@ -37,7 +37,7 @@ const DOOR_WIDTH = { min: 22, minDouble: 36, minTypical: 34, default: 65, max: 1
 /** In door widths. */
 const SINGLE_DOOR = { min: 0.6, max: 1.5 };
 const DOUBLE_DOOR = { min: 1.2, max: 2.6 };
-const FOLDING_DOOR = { min: 1, max: 3, minJambScore: 3 };
+const FOLDING_DOOR = { min: 1, max: 3, minJambScore: 4 };
 const MIN_COVERAGE = { swingAtJamb: 0.8, swingAtCorner: 0.95, line: 0.9 };
 const MIN_DOOR_COUNT = 3;
 /** Shorter projections that face each other across a room are dimension arrows or pilasters. */
@@ -119,12 +119,12 @@ function findEvidence(
   if (gap.length <= MAX_CRACK_LENGTH) return "crack";
   const minSwing = hasJambs(gap) ? MIN_COVERAGE.swingAtJamb : MIN_COVERAGE.swingAtCorner;
   if (getFittingSwing(gap, doorWidths) >= minSwing) return "swing";
-  if (isFoldingDoor(gap, doorWidths, symbols)) return "swing";
   // A slanted wall usually cuts off a corner, so its continuation would cross a room.
   if (isSlanted(near.direction) && (far.shape === "face" || far.shape === "corner")) return null;
   const isWithin = (limits: LimitTable): boolean =>
     doorWidths <= (limits[near.shape][far.shape] ?? 0);
   if (isWithin(MAX_LINED_GAP) && getLineCoverage(symbols, gap) >= MIN_COVERAGE.line) return "line";
+  if (isFoldingDoor(gap, doorWidths, symbols)) return "swing";
   const hasLongWall = Math.max(near.length, far.length) >= MIN_WALL_LENGTH_AT_WIDE_GAP;
   return isWithin(MAX_EMPTY_GAP) && (doorWidths <= SINGLE_DOOR.max || hasLongWall) ? "jambs" : null;
 }
