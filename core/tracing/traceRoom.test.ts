@@ -151,6 +151,14 @@ describe("traceRoom", () => {
     expect(getIntersectionOverUnion(traceRoom(analysis, WEST_TAP), expected)).toBeGreaterThan(0.97);
   });
 
+  test("judges the width of a gap by the home's area when no door is drawn", () => {
+    const walls = createWalls(parsePoints("120,300 600,300 600,414 120,414"), WALL_THICKNESS);
+    const analysis = analyzeStrokes([...walls, createLine("360,306 360,357", 4)]);
+    const room = traceRoom(analysis, { x: 220, y: 350 });
+    const expected = parsePoints("132,312 588,312 588,402 132,402");
+    expect(getIntersectionOverUnion(room, expected)).toBeGreaterThan(0.97);
+  });
+
   test("includes a nook behind a screen wall", () => {
     const screen = { segment: parseSegment("126,222 275,222"), width: 4 };
     const room = traceRoom(analyzeStrokes([...createFlat(), screen]), WEST_TAP);

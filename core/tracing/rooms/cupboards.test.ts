@@ -22,7 +22,7 @@ describe("a cupboard that is drawn in thin lines", () => {
   });
 
   test("is taken for furniture when it is shorter than a door is wide", () => {
-    const cabinet = ["132,207 157,207", "157,182 157,207", "134,207 154,221"].map((ends) =>
+    const cabinet = ["132,209 159,209", "159,182 159,209", "159,209 177,227"].map((ends) =>
       createLine(ends),
     );
     const room = traceRoom(analyzeStrokes([...createFlat(), ...cabinet]), { x: 144, y: 194 });

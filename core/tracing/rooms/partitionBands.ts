@@ -13,7 +13,7 @@ import type { Drawing } from "../walls/strokes";
 
 /** Closer edges belong to one line. */
 const THICKNESS = { min: 3.5, minPerBlur: 3, likely: 7 };
-/** Thicker bands are furniture or rows of dimensions. Only masonry has no partition as thick. */
+/** Thicker bands are furniture or rows of dimensions. Beside masonry, partitions are thinner. */
 const MAX_THICKNESS = { min: 20, perOuterWall: 1.15, masonry: 25, perMasonryWall: 0.8 };
 /** Few bands of furniture or lettering are this long. */
 const LONG_BAND = { minLength: 56, minAspectRatio: 4 };
@@ -21,7 +21,7 @@ const LONG_BAND = { minLength: 56, minAspectRatio: 4 };
 const CERTAIN_PARTITIONS = { maxLength: 600, maxShare: 0.5 };
 const MIN_WEIGHT_SHARE = 0.55;
 /** Fainter lines are graph paper or tiles. */
-const MIN_WEIGHT_PER_FACE_TONE = 0.15;
+const MIN_SCORE_PER_FACE_TONE = 0.08;
 /** This share of the long bands is at least as thick as the usual partition. */
 const THICKER_SHARE = 0.7;
 /** A drawing has few thicknesses of partition, so each makes up `minShare` of the long bands. */
@@ -39,7 +39,7 @@ const MIN_INSIDE_SHARE = 0.5;
 
 export interface PartitionBands {
   readonly bands: readonly Band[];
-  /** That of the usual partition, or 0 if there is none. */
+  /** The thickness of the usual partition, or 0 if there is none. */
   readonly thickness: number;
 }
 
@@ -84,11 +84,12 @@ function findThinBands(drawing: Drawing, outerThickness: number): Band[] {
   const maxThickness = getMaxThickness(outerThickness);
   const getPrior = (thickness: number): number =>
     thickness > maxThickness ? 0 : Math.min(1, thickness / likely);
+  const minScore = MIN_SCORE_PER_FACE_TONE * drawing.getFaceTone();
   const edges = findWallEdges(drawing);
   // Faces that lie close together add to each other's weight, which the prior takes off again.
-  return AXES.flatMap((axis, index) => findBands(edges[index], axis, { minThickness, getPrior }))
-    .map((band) => ({ ...band, weight: band.weight * getPrior(band.thickness) }))
-    .filter(({ weight }) => weight >= MIN_WEIGHT_PER_FACE_TONE * drawing.getFaceTone());
+  return AXES.flatMap((axis, index) =>
+    findBands(edges[index], axis, { minThickness, minScore, getPrior }),
+  ).map((band) => ({ ...band, weight: band.weight * getPrior(band.thickness) }));
 }
 
 function hasPartitionShape(
