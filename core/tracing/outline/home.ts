@@ -12,6 +12,7 @@ import { fitOutline } from "./fitOutline";
 import { cleanFootprint } from "./footprint";
 import { addOuterLeaves } from "./outerLeaves";
 import { findRecesses, type Recess } from "./recesses";
+import { findTerraces } from "./terraces";
 import { removeYard } from "./yards";
 
 /** A building as a person would trace it. Its `footprint` never includes `balconies`. */
@@ -40,7 +41,8 @@ export function refineBuilding(plot: Building, ink: Raster): Home {
   const building = addOuterLeaves(removeYard(plot));
   const { layers } = building;
   const annexes = findAnnexes(building, ink);
-  const recesses = findRecesses(building);
+  const terraces = findTerraces(building, ink).map((mask): Recess => ({ kind: "loggia", mask }));
+  const recesses = [...findRecesses(building), ...terraces];
   const getMasks = (...kinds: (Annex | Recess)["kind"][]): Mask[] =>
     [...annexes, ...recesses].filter(({ kind }) => kinds.includes(kind)).map(({ mask }) => mask);
   const covered = getMasks("doorstep", "porch").reduce(

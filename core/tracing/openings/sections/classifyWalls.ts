@@ -33,7 +33,7 @@ interface DrawingStyle {
 }
 
 /** True when the wall goes on past one end of the stretch, and the other does not run into a corner. */
-function isBounded({ wall, start, end }: Stretch): boolean {
+export function isBounded({ wall, start, end }: Stretch): boolean {
   const { minPierLength, minJambDistance, minJambShare } = CORNER;
   const hasJamb = (column: number): boolean =>
     Math.min(column, wall.face.points.length - column) > minJambDistance &&
@@ -46,7 +46,7 @@ function isBounded({ wall, start, end }: Stretch): boolean {
   );
 }
 
-function sampleWindow(stretch: Stretch): Section[] {
+export function sampleWindow(stretch: Stretch): Section[] {
   if (!isBounded(stretch) || stretch.end - stretch.start < OPENING_LENGTH.min) return [];
   const sections = getSections(stretch);
   return WINDOW_SAMPLE_RATIOS.map((ratio) => sections[Math.floor(ratio * sections.length)]);
@@ -86,7 +86,7 @@ function findPlainSections(wall: Wall, style: DrawingStyle): Section[] {
   return [usual, ...others];
 }
 
-function isCluttered(stretch: Stretch): boolean {
+export function isCluttered(stretch: Stretch): boolean {
   const textures = getSections(stretch).map(({ texture }) => texture);
   return getQuantile(textures, CLUTTER.quantile) > CLUTTER.minTexture;
 }

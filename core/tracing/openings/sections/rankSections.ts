@@ -1,5 +1,5 @@
 import { getSum } from "../../../math/statistics";
-import { compareWithWall, type Section } from "./sections";
+import { compareWithWall, countPanes, type Section } from "./sections";
 import type { Wall } from "./walls";
 
 /** Every sample is compared with every other, so their number is limited. */
@@ -7,8 +7,8 @@ const SAMPLES = { minStride: 3, maxCount: 400, cornerClearance: 3 };
 const ALIKE = { maxThicknessDifference: 4, maxDifference: 0.2, textureNoise: 4 };
 /** Few windows reach a corner. */
 const CORNER = { maxDistance: 22, weight: 3 };
-/** Hatched sections match each other less often than they should, and their lines are no panes. */
-const HATCHING = { bonusPerTexture: 0.04, maxBonus: 0.8, minTexture: 8 };
+/** Hatched sections match each other less often than they should. */
+const HATCHING = { bonusPerTexture: 0.04, maxBonus: 0.8 };
 const PENALTY_PER_PANE = 0.5;
 
 function areAlike(a: Section, b: Section): boolean {
@@ -19,12 +19,9 @@ function areAlike(a: Section, b: Section): boolean {
   );
 }
 
-function getPriorWeight({ texture, lineCount }: Section): number {
-  const paneCount = texture > HATCHING.minTexture ? 0 : lineCount;
-  return (
-    (1 + Math.min(HATCHING.maxBonus, HATCHING.bonusPerTexture * texture)) /
-    (1 + PENALTY_PER_PANE * paneCount)
-  );
+function getPriorWeight(section: Section): number {
+  const bonus = Math.min(HATCHING.maxBonus, HATCHING.bonusPerTexture * section.texture);
+  return (1 + bonus) / (1 + PENALTY_PER_PANE * countPanes(section));
 }
 
 /** A sample of the sections, from the likeliest to show a plain wall to the least likely. */

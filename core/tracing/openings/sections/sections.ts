@@ -9,6 +9,7 @@ const TEXTURE_WEIGHT = 0.8;
 /** In profiles. One line across the wall adds texture to those this near, unlike hatching to all. */
 const JAMB_REACH = 2;
 const MIN_LINE_CONTRAST = 12;
+const MIN_HATCHING_TEXTURE = 8;
 
 /** A cut across a wall. */
 export interface Section extends Band {
@@ -67,6 +68,11 @@ export function createSections(strip: Strip, band: Band): Section[] {
     texture: Math.min(...textures.slice(Math.max(0, index - JAMB_REACH), index + JAMB_REACH + 1)),
     lineCount: countInnerLines(profile, band),
   }));
+}
+
+/** The lines in a hatched section are the wall's layers. */
+export function countPanes({ texture, lineCount }: Section): number {
+  return texture > MIN_HATCHING_TEXTURE ? 0 : lineCount;
 }
 
 /** From 0 to nearly 1: the strongest line that one section has, within `wall`, and the other lacks. */
