@@ -1,4 +1,3 @@
-import { getDistance } from "../../geometry/point";
 import { sampleFaces } from "../openings/faces";
 import { findFramedOpenings, type FramedOpening } from "../openings/sections/framedOpenings";
 import { rankSections } from "../openings/sections/rankSections";
@@ -30,11 +29,10 @@ const FLOOR = { minWidth: 12, minShare: 0.02, maxShare: 0.5, minOutlineLength: 6
 /** Narrower parts of what is left of the house are the terrace's railings. */
 const MIN_HOUSE_WIDTH = { absolute: 40, perThickness: 2.5 };
 const MIN_OUTER_THICKNESS_SHARE = 0.7;
-/** The shares that are as thick as an outer wall: of the wall behind a terrace, and of an open side. */
-const OUTER_WALL_SHARE = { minFacade: 0.7, maxOpenSide: 0.3 };
-/** Windows onto a floor and an open side are signs of a terrace. Its own windows count against. */
-const MIN_SIGN_COUNT = 2;
-const MAX_OWN_OPENING_COUNT = 1;
+/** This share of the wall behind a terrace is as thick as the outer walls. */
+const MIN_OUTER_WALL_SHARE = 0.7;
+/** One may be a glazed door or a hatch. */
+const MIN_WINDOW_COUNT = 2;
 const CONTACT_DISTANCE = 2;
 
 interface TerraceSearch {
@@ -56,18 +54,14 @@ function findOuterFloors(building: Building, barriers: Mask): Mask[] {
     .map((floor) => drawComponents([floor], footprint));
 }
 
-/** The number of windows in `facade` that the building's outline does not have. */
 function countFacadeWindows(house: Mask, facade: Mask, search: TerraceSearch): number {
   const { layers } = search.building;
   const nearFacade = dilateMask(facade, layers.thickness / 2 + 2 * CONTACT_DISTANCE);
   const faces = sampleFaces(fitOutline(house, layers) ?? [], house).filter(({ points }) =>
     points.some((point) => containsPoint(nearFacade, point)),
   );
-  const isNew = ({ centre }: FramedOpening): boolean =>
-    containsPoint(nearFacade, centre) &&
-    search.outerOpenings.every((other) => getDistance(centre, other.centre) > 2 * layers.thickness);
   return findFramedOpenings(readWalls(faces, search.ink), search.usualSection).filter(
-    (opening) => opening.isGlazed && isNew(opening),
+    ({ isGlazed, centre }) => isGlazed && containsPoint(nearFacade, centre),
   ).length;
 }
 
@@ -75,10 +69,7 @@ function countFacadeWindows(house: Mask, facade: Mask, search: TerraceSearch): n
 function readTerrace(floor: Mask, search: TerraceSearch): Mask | null {
   const { layers, footprint } = search.building;
   const surroundings = dilateMask(floor, 2 * layers.thickness);
-  const ownOpenings = search.outerOpenings.filter(({ centre }) =>
-    containsPoint(surroundings, centre),
-  );
-  if (ownOpenings.length > MAX_OWN_OPENING_COUNT) return null;
+  if (search.outerOpenings.some(({ centre }) => containsPoint(surroundings, centre))) return null;
   const minWidth = Math.max(
     MIN_HOUSE_WIDTH.absolute,
     MIN_HOUSE_WIDTH.perThickness * layers.thickness,
@@ -86,12 +77,8 @@ function readTerrace(floor: Mask, search: TerraceSearch): Mask | null {
   const house = cleanFootprint(openMask(subtractMasks(footprint, floor), minWidth), layers);
   const terrace = keepLargestComponent(subtractMasks(footprint, house));
   const facade = intersectMasks(getBorder(house), dilateMask(terrace, CONTACT_DISTANCE));
-  if (getOverlapShare(facade, search.nearOuterWalls) < OUTER_WALL_SHARE.minFacade) return null;
-  const outerSides = intersectMasks(getBorder(footprint), terrace);
-  const isOpen = getOverlapShare(outerSides, search.nearOuterWalls) <= OUTER_WALL_SHARE.maxOpenSide;
-  if (ownOpenings.length > 0 && !isOpen) return null;
-  const signCount = countFacadeWindows(house, facade, search) + Number(isOpen) - ownOpenings.length;
-  return signCount >= MIN_SIGN_COUNT ? terrace : null;
+  if (getOverlapShare(facade, search.nearOuterWalls) < MIN_OUTER_WALL_SHARE) return null;
+  return countFacadeWindows(house, facade, search) >= MIN_WINDOW_COUNT ? terrace : null;
 }
 
 /** Beside hollow walls a railing is drawn much like a wall, but windows show which side is outdoors. */
