@@ -9,7 +9,7 @@ import type { Drawing } from "../walls/strokes";
 import { MIN_WALL_EXTENT, type WallLayers } from "../walls/wallLayers";
 import { traceBuilding, type Building } from "./building";
 import { isConfident, isPlausible, scoreBuilding } from "./confidence";
-import { traceHollowBuilding } from "./hollowBuilding";
+import { traceFilledBuilding, traceHollowBuilding } from "./hollowBuilding";
 import { addThinWings, findAttachedLines } from "./thinWings";
 
 /** No shadow or blurred hatching is this dark, although thin walls can be paler than the lettering. */
@@ -22,6 +22,8 @@ const FACE_PAIRS = { maxThickness: 13, maxDistance: 24, minFilledAreaRatio: 1.25
 const MIN_ENCLOSED_WALL_SHARE = 0.65;
 /** Solid strokes are the whole of the walls if they match the hollow reading this well. */
 const AGREEMENT = { minIou: 0.93, minThicknessShare: 0.7, minWallSupport: 0.55 };
+/** Single lines also enclose dimensions and plots, so they don't replace closed hollow walls. */
+const PART = { minAreaRatio: 1.5, maxClosedSupport: 0.85, minLineSupport: 0.7 };
 
 function hasPairedStrokes({ strokes, thickness }: WallLayers): boolean {
   if (thickness > FACE_PAIRS.maxThickness) return false;
@@ -63,12 +65,18 @@ function isConfirmedBy(solid: Building, { footprint }: Building): boolean {
   );
 }
 
+function traceLines(drawing: Drawing): Building | null {
+  const layers = findLineWalls(drawing);
+  return layers && traceBuilding(layers);
+}
+
+function isMuchLarger(rival: Building, { outline }: Building): boolean {
+  return getPolygonArea(rival.outline) >= PART.minAreaRatio * getPolygonArea(outline);
+}
+
 /** The first plausible one of `rivals` and the drawing's single lines, or else the best of them. */
 function findFallback(drawing: Drawing, rivals: readonly (Building | null)[]): Building | null {
-  const lineLayers = findLineWalls(drawing);
-  const buildings = [...rivals, lineLayers && traceBuilding(lineLayers)].filter(
-    (building) => building !== null,
-  );
+  const buildings = [...rivals, traceLines(drawing)].filter((building) => building !== null);
   const maxArea = Math.max(...buildings.map(({ outline }) => getPolygonArea(outline)));
   return (
     buildings.find(isPlausible) ??
@@ -83,9 +91,20 @@ export function findBuilding(drawing: Drawing): Building | null {
   const traceSolid = memoize(() => layers && traceBuilding(layers));
   const solid = layers && findClearlySolid(layers, drawing, traceSolid);
   if (solid) return solid;
-  const hollow = traceHollowBuilding(drawing);
+  const filled = traceFilledBuilding(drawing);
+  const hollow = traceHollowBuilding(drawing, filled);
   if (!hollow || !isPlausible(hollow)) return findFallback(drawing, [traceSolid(), hollow]);
   const minThickness = AGREEMENT.minThicknessShare * hollow.layers.thickness;
   const doubtful = layers && layers.thickness >= minThickness ? traceSolid() : null;
-  return doubtful && isConfirmedBy(doubtful, hollow) ? doubtful : hollow;
+  if (doubtful && isConfirmedBy(doubtful, hollow)) return doubtful;
+  if (isConfident(hollow)) return hollow;
+  const solidRival = traceSolid();
+  if (solidRival && isConfident(solidRival) && isMuchLarger(solidRival, hollow)) return solidRival;
+  if (filled && hollow.closedSupport >= PART.maxClosedSupport) return hollow;
+  const lineRival = traceLines(drawing);
+  return lineRival &&
+    lineRival.wallSupport >= PART.minLineSupport &&
+    isMuchLarger(lineRival, hollow)
+    ? lineRival
+    : hollow;
 }

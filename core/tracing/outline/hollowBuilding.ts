@@ -21,10 +21,17 @@ import { createPairedLayers } from "../walls/pairedLayers";
 import { findPairedWalls } from "../walls/pairedWalls";
 import { MIN_WALL_THICKNESS, type Drawing } from "../walls/strokes";
 import { createLayers, MIN_WALL_EXTENT, type WallLayers } from "../walls/wallLayers";
-import { getStrayWallShare, outlineBuilding, traceBuilding, type Building } from "./building";
+import {
+  getClosedSupport,
+  getStrayWallShare,
+  outlineBuilding,
+  traceBuilding,
+  type Building,
+} from "./building";
 import { isConfident } from "./confidence";
 import { closeFacades } from "./facades";
 import { findPairedFootprint, type KnownAreas } from "./pairedFootprint";
+import { findRecesses } from "./recesses";
 
 /** Wider cavities are as often cupboards and baths. */
 const CAVITY_SIZE = { minThickness: MIN_WALL_THICKNESS, maxCavityWidth: 18 };
@@ -43,11 +50,16 @@ function hasDimensionRow({ layers, footprint }: Building): boolean {
 }
 
 function isTrusted(building: Building, pairedWalls: Mask): boolean {
-  const { footprint, wallSupport, closedSupport } = building;
+  const { footprint, closedWalls, wallSupport } = building;
+  // The open side of a porch or a carport is no flaw in the reading.
+  const indoors = findRecesses(building)
+    .map(({ mask }) => mask)
+    .reduce(subtractMasks, footprint);
+  const closedSupport = getClosedSupport(indoors, closedWalls);
   const isSupported =
     (wallSupport + closedSupport) / 2 >= TRUSTED.minSupport &&
     getOverlapShare(pairedWalls, footprint) >= TRUSTED.minWallShare;
-  return (isSupported || isConfident(building)) && !hasDimensionRow(building);
+  return (isSupported || isConfident({ ...building, closedSupport })) && !hasDimensionRow(building);
 }
 
 function findKnownAreas(building: Building, { walls, thickness }: WallLayers): KnownAreas | null {
@@ -59,16 +71,17 @@ function findKnownAreas(building: Building, { walls, thickness }: WallLayers): K
   };
 }
 
-/**
- * Traces walls that are drawn by their faces. Filling the cavities between lines finds them at every
- * angle, but fails at a break and takes in lettering and steps, so paired edges decide the border.
- */
-export function traceHollowBuilding(drawing: Drawing): Building | null {
-  const filledLayers = findHollowWalls(drawing, findFaceLines(drawing), CAVITY_SIZE);
-  const filled = filledLayers && traceBuilding(filledLayers);
+/** Filling finds hollow walls at every angle, but fails at a break and takes in lettering and steps. */
+export function traceFilledBuilding(drawing: Drawing): Building | null {
+  const layers = findHollowWalls(drawing, findFaceLines(drawing), CAVITY_SIZE);
+  return layers && traceBuilding(layers);
+}
+
+/** Traces walls that are drawn by their faces. `filled` guides the border, and paired edges decide it. */
+export function traceHollowBuilding(drawing: Drawing, filled: Building | null): Building | null {
   const pairedWalls = findPairedWalls(drawing);
   if (!pairedWalls) return filled;
-  const cavities = filledLayers?.walls ?? createMask(drawing.ink);
+  const cavities = filled?.layers.walls ?? createMask(drawing.ink);
   const paired = createPairedLayers(drawing, pairedWalls, cavities);
   const footprint = findPairedFootprint(paired, filled && findKnownAreas(filled, paired.layers));
   const walls = uniteMasks(
