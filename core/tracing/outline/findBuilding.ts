@@ -23,7 +23,7 @@ const MIN_ENCLOSED_WALL_SHARE = 0.65;
 /** Solid strokes are the whole of the walls if they match the hollow reading this well. */
 const AGREEMENT = { minIou: 0.93, minThicknessShare: 0.7, minWallSupport: 0.55 };
 /** Single lines also enclose dimensions and plots, so they don't replace closed hollow walls. */
-const PART = { minAreaRatio: 1.5, maxClosedSupport: 0.85, minLineSupport: 0.7 };
+const PART = { minAreaRatio: 1.5, maxClosedSupport: 0.85 };
 
 function hasPairedStrokes({ strokes, thickness }: WallLayers): boolean {
   if (thickness > FACE_PAIRS.maxThickness) return false;
@@ -102,9 +102,7 @@ export function findBuilding(drawing: Drawing): Building | null {
   if (solidRival && isConfident(solidRival) && isMuchLarger(solidRival, hollow)) return solidRival;
   if (filled && hollow.closedSupport >= PART.maxClosedSupport) return hollow;
   const lineRival = traceLines(drawing);
-  return lineRival &&
-    lineRival.wallSupport >= PART.minLineSupport &&
-    isMuchLarger(lineRival, hollow)
+  return lineRival && isPlausible(lineRival) && isMuchLarger(lineRival, hollow)
     ? lineRival
     : hollow;
 }
