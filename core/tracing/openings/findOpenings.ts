@@ -27,17 +27,19 @@ function findOutlinedWallOpenings(
   faces: readonly SampledFace[],
   layers: OpeningLayers,
 ): WallOpening[] {
-  return classifyWalls(faces, layers.ink).flatMap(({ wall, openings, plainFlags }) => {
-    const gaps = findWallGaps(layers, wall.face, new Set()).filter(({ start, end, span }) => {
-      if (openings.some((opening) => opening.start < end && start < opening.end)) return false;
-      const plainCount = plainFlags.slice(start, end).filter(Boolean).length;
-      return (
-        plainCount <= MAX_PLAIN_SHARE * (end - start) ||
-        (end - start < MAX_DOOR_WIDTH && hasSwing(layers.symbols, span, "single"))
-      );
-    });
-    return [...toOpenings(wall.face, wall.thickness, openings), ...gaps];
-  });
+  return classifyWalls(faces, layers.ink, layers.walls).flatMap(
+    ({ wall, openings, plainFlags }) => {
+      const gaps = findWallGaps(layers, wall.face, new Set()).filter(({ start, end, span }) => {
+        if (openings.some((opening) => opening.start < end && start < opening.end)) return false;
+        const plainCount = plainFlags.slice(start, end).filter(Boolean).length;
+        return (
+          plainCount <= MAX_PLAIN_SHARE * (end - start) ||
+          (end - start < MAX_DOOR_WIDTH && hasSwing(layers.symbols, span, "single"))
+        );
+      });
+      return [...toOpenings(wall.face, wall.thickness, openings), ...gaps];
+    },
+  );
 }
 
 /** The doors and windows along the polygon's edges, in the order of the edges. */

@@ -86,7 +86,7 @@ export function findTerraces(building: Building, ink: Raster): Mask[] {
   const { layers, footprint, outline, bridges } = building;
   if (layers.style !== "hollow") return [];
   const walls = readWalls(sampleFaces(outline, footprint), ink);
-  const usualSection = rankSections(walls).at(0);
+  const usualSection = rankSections(walls, layers.walls).at(0);
   if (!usualSection) return [];
   const barriers = fillGaps(
     layers.walls,
