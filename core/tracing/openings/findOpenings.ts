@@ -1,10 +1,12 @@
 import type { Polygon } from "../../geometry/polygon";
+import type { Mask } from "../raster/mask";
 import type { SuggestedOpening } from "../types";
 import { hasSwing } from "../walls/symbols";
 import { sampleFaces, type SampledFace } from "./faces";
 import { guessKinds } from "./guessKinds";
 import type { OpeningLayers } from "./openingLayers";
-import { classifyWalls } from "./sections/classifyWalls";
+import { classifyWalls, type ClassifiedWall } from "./sections/classifyWalls";
+import { hasJambs } from "./sections/framedOpenings";
 import { splitOffSidelights } from "./sidelights";
 import { findSlitPoints } from "./slits";
 import { findWallGaps } from "./wallGaps";
@@ -22,24 +24,32 @@ function findBlackWallOpenings(
   return faces.flatMap((face) => findWallGaps(layers, face, slitPoints));
 }
 
+/** True for a gap in the mask of the walls that adds an opening to those that the sections show. */
+function isExtraOpening(
+  { start, end, span }: WallOpening,
+  { wall, openings, plainFlags }: ClassifiedWall,
+  symbols: Mask,
+): boolean {
+  if (openings.some((opening) => opening.start < end && start < opening.end)) return false;
+  const plainCount = plainFlags.slice(start, end).filter(Boolean).length;
+  return (
+    (plainCount <= MAX_PLAIN_SHARE * (end - start) && hasJambs({ wall, start, end })) ||
+    (end - start < MAX_DOOR_WIDTH && hasSwing(symbols, span, "single"))
+  );
+}
+
 /** The mask of such walls covers most windows and misses some wall, so their sections decide. */
 function findOutlinedWallOpenings(
   faces: readonly SampledFace[],
   layers: OpeningLayers,
 ): WallOpening[] {
-  return classifyWalls(faces, layers.ink, layers.walls).flatMap(
-    ({ wall, openings, plainFlags }) => {
-      const gaps = findWallGaps(layers, wall.face, new Set()).filter(({ start, end, span }) => {
-        if (openings.some((opening) => opening.start < end && start < opening.end)) return false;
-        const plainCount = plainFlags.slice(start, end).filter(Boolean).length;
-        return (
-          plainCount <= MAX_PLAIN_SHARE * (end - start) ||
-          (end - start < MAX_DOOR_WIDTH && hasSwing(layers.symbols, span, "single"))
-        );
-      });
-      return [...toOpenings(wall.face, wall.thickness, openings), ...gaps];
-    },
-  );
+  return classifyWalls(faces, layers.ink, layers.walls).flatMap((classified) => {
+    const { face, thickness } = classified.wall;
+    const gaps = findWallGaps(layers, face, new Set()).filter((gap) =>
+      isExtraOpening(gap, classified, layers.symbols),
+    );
+    return [...toOpenings(face, thickness, classified.openings), ...gaps];
+  });
 }
 
 /** The doors and windows along the polygon's edges, in the order of the edges. */

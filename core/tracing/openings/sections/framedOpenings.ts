@@ -64,13 +64,16 @@ export function isCluttered(stretch: Stretch): boolean {
   return getQuantile(textures, CLUTTER.quantile) > CLUTTER.minTexture;
 }
 
+export function hasJambs({ wall, start, end }: Stretch): boolean {
+  return [start, end].every((column) => wall.jambShares[column] > FRAME.minJambShare);
+}
+
 function isFramed(stretch: Stretch): boolean {
-  const { wall, start, end } = stretch;
   return (
-    end - start >= FRAME.minLength &&
+    stretch.end - stretch.start >= FRAME.minLength &&
+    hasJambs(stretch) &&
     isBounded(stretch) &&
-    !isCluttered(stretch) &&
-    [start, end].every((column) => wall.jambShares[column] > FRAME.minJambShare)
+    !isCluttered(stretch)
   );
 }
 
