@@ -7,7 +7,7 @@ import { countWindows } from "./windows";
 const PLAUSIBLE = { minWallSupport: 0.4, minArea: 0.03 * PLAN_SIZE ** 2 };
 const CONFIDENT = {
   maxStrayWallShare: { solid: 0.015, hollow: 0.03 },
-  minClosedSupport: { solid: 0.9, hollow: 0.95 },
+  minClosedSupport: { solid: 0.9, hollow: 0.97 },
   maxCornerCount: { solid: 32, hollow: 24 },
   maxWallAreaShare: 0.4,
 };

@@ -43,7 +43,7 @@ function sampleWindow(stretch: Stretch): Section[] {
 }
 
 export function isLikeWindow(section: Section, window: Section): boolean {
-  return compareLines(section, window) < MAX_WINDOW_DIFFERENCE;
+  return compareLines(section, window, MAX_WINDOW_DIFFERENCE) < MAX_WINDOW_DIFFERENCE;
 }
 
 /** Samples of how the drawing shows its windows, from the bounded stretches of its `usual` walls. */

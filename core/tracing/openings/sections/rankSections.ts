@@ -25,7 +25,7 @@ function areAlike(a: Section, b: Section): boolean {
   return (
     Math.abs(a.thickness - b.thickness) <= ALIKE.maxThicknessDifference &&
     Math.abs(a.texture - b.texture) < Math.max(a.texture, b.texture) / 2 + ALIKE.textureNoise &&
-    compareWithWall(a, b) < ALIKE.maxDifference
+    compareWithWall(a, b, ALIKE.maxDifference) < ALIKE.maxDifference
   );
 }
 

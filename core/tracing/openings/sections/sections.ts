@@ -1,8 +1,8 @@
 import { getCoreRows, type Band } from "./bands";
 import { getProfileColumn, getProfileWindow, type Profile, type Strip } from "./strips";
 
-/** In rows. An edge can run at a slight angle to its wall. */
-const MAX_SHIFT = 2;
+/** In rows, likeliest first. An edge can run at a slight angle to its wall. */
+const SHIFTS = [0, -1, 1, -2, 2];
 /** Keep noise from making two pale or two smooth sections differ. */
 const NOISE = { tone: 40, texture: 8 };
 const TEXTURE_WEIGHT = 0.8;
@@ -75,11 +75,11 @@ export function countPanes({ texture, lineCount }: Section): number {
   return texture > MIN_HATCHING_TEXTURE ? 0 : lineCount;
 }
 
-/** From 0 to nearly 1: the strongest line that one section has, within `wall`, and the other lacks. */
-export function compareLines(section: Section, wall: Section): number {
+/** From 0 to `limit`: the strongest line that one section has, within `wall`, and the other lacks. */
+export function compareLines(section: Section, wall: Section, limit = 1): number {
   const noise = NOISE.tone + wall.texture;
-  let minDifference = 1;
-  for (let shift = -MAX_SHIFT; shift <= MAX_SHIFT; shift++) {
+  let minDifference = limit;
+  for (const shift of SHIFTS) {
     let difference = 0;
     for (let depth = 0; depth <= wall.thickness && difference < minDifference; depth++) {
       const row = section.faceRow + shift + depth;
@@ -88,6 +88,7 @@ export function compareLines(section: Section, wall: Section): number {
         section.profile[row] - wall.envelope[wallRow],
         wall.profile[wallRow] - section.envelope[row],
       );
+      if (excess <= 0) continue;
       const tone = Math.max(section.profile[row], wall.profile[wallRow]);
       difference = Math.max(difference, excess / (tone + noise));
     }
@@ -97,7 +98,7 @@ export function compareLines(section: Section, wall: Section): number {
 }
 
 /** Lost hatching also makes a section unlike a wall. Added marks, such as dimensions, do not. */
-export function compareWithWall(section: Section, wall: Section): number {
+export function compareWithWall(section: Section, wall: Section, limit = 1): number {
   const textureLoss = (wall.texture - section.texture) / (wall.texture + NOISE.texture);
-  return Math.max(compareLines(section, wall), TEXTURE_WEIGHT * textureLoss);
+  return Math.max(compareLines(section, wall, limit), TEXTURE_WEIGHT * textureLoss);
 }

@@ -32,13 +32,18 @@ export function getProfileWindow(profileIndex: number, stripLength: number): [nu
   return [first, first + WINDOW.length - 1];
 }
 
-/** A binary search by tone, which is several times faster than sorting so short a window. */
+function reachesTone(row: Uint8Array, first: number, last: number, tone: number): boolean {
+  let palerCount = 0;
+  for (let column = first; column <= last; column++) if (row[column] < tone) palerCount++;
+  return palerCount <= WINDOW.rank;
+}
+
+/** A binary search by tone, which allocates nothing, unlike sorting the window. */
 function getLineTone(row: Uint8Array, first: number, last: number): number {
+  if (!reachesTone(row, first, last, 1)) return 0;
   let tone = 0;
-  for (let step = 128; step >= 1; step /= 2) {
-    let palerCount = 0;
-    for (let column = first; column <= last; column++) if (row[column] < tone + step) palerCount++;
-    if (palerCount <= WINDOW.rank) tone += step;
+  for (let step = 128; step > 0; step >>= 1) {
+    if (reachesTone(row, first, last, tone + step)) tone += step;
   }
   return tone;
 }
@@ -56,11 +61,12 @@ function createProfile(rows: readonly Uint8Array[], index: number): Profile {
 
 export function readStrip(face: SampledFace, ink: Raster): Strip {
   const { points, normal } = face;
-  const rows = Array.from({ length: ROW_COUNT }, (_, row) =>
-    new Uint8Array(points.length).map((_, column) =>
-      getValueAt(ink, movePoint(points[column], normal, row - EDGE_ROW + 0.5)),
-    ),
-  );
+  const rows = Array.from({ length: ROW_COUNT }, () => new Uint8Array(points.length));
+  points.forEach((point, column) => {
+    for (let row = 0; row < ROW_COUNT; row++) {
+      rows[row][column] = getValueAt(ink, movePoint(point, normal, row - EDGE_ROW + 0.5));
+    }
+  });
   const length = Math.round(points.length / PROFILE_SPACING);
   return { face, rows, profiles: Array.from({ length }, (_, index) => createProfile(rows, index)) };
 }
