@@ -65,18 +65,16 @@ function isConfirmedBy(solid: Building, { footprint }: Building): boolean {
   );
 }
 
-function traceLines(drawing: Drawing): Building | null {
-  const layers = findLineWalls(drawing);
-  return layers && traceBuilding(layers);
-}
-
 function isMuchLarger(rival: Building, { outline }: Building): boolean {
   return getPolygonArea(rival.outline) >= PART.minAreaRatio * getPolygonArea(outline);
 }
 
 /** The first plausible one of `rivals` and the drawing's single lines, or else the best of them. */
 function findFallback(drawing: Drawing, rivals: readonly (Building | null)[]): Building | null {
-  const buildings = [...rivals, traceLines(drawing)].filter((building) => building !== null);
+  const lineLayers = findLineWalls(drawing);
+  const buildings = [...rivals, lineLayers && traceBuilding(lineLayers)].filter(
+    (building) => building !== null,
+  );
   const maxArea = Math.max(...buildings.map(({ outline }) => getPolygonArea(outline)));
   return (
     buildings.find(isPlausible) ??
@@ -101,8 +99,6 @@ export function findBuilding(drawing: Drawing): Building | null {
   const solidRival = traceSolid();
   if (solidRival && isConfident(solidRival) && isMuchLarger(solidRival, hollow)) return solidRival;
   if (filled && hollow.closedSupport >= PART.maxClosedSupport) return hollow;
-  const lineRival = traceLines(drawing);
-  return lineRival && isPlausible(lineRival) && isMuchLarger(lineRival, hollow)
-    ? lineRival
-    : hollow;
+  const rival = findFallback(drawing, [solidRival]);
+  return rival && isPlausible(rival) && isMuchLarger(rival, hollow) ? rival : hollow;
 }
