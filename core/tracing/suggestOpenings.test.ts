@@ -100,6 +100,12 @@ describe("suggestOpenings", () => {
     expect(kinds).toEqual(["window", "window", "window", "door"]);
   });
 
+  test("finds a window that is only a slit in a black wall", () => {
+    const slit = { ...createNorthPane(FLAT.window, WALL_THICKNESS / 4), tone: 255 };
+    const analysis = analyzeStrokes([...createFlatWalls(), slit]);
+    expectOpenings(suggestOpenings(analysis, FLAT.outline), [["window", FLAT.window]]);
+  });
+
   test("finds a window that is only a pane inside a hollow wall", () => {
     const [start, end] = FLAT.window.map(enlargePoint);
     expectOpenings(suggestHollowWallOpenings(createNorthPane(FLAT.window, 1.5)), [

@@ -8,21 +8,12 @@ import type { OpeningLayers } from "./openingLayers";
 import { classifyWalls, type ClassifiedWall } from "./sections/classifyWalls";
 import { hasJambs } from "./sections/framedOpenings";
 import { splitOffSidelights } from "./sidelights";
-import { findSlitPoints } from "./slits";
 import { findWallGaps } from "./wallGaps";
 import { toOpenings, type WallOpening } from "./wallOpening";
 
 /** With more plain wall behind it, a gap is only a wall that the mask has missed. */
 const MAX_PLAIN_SHARE = 0.5;
 const MAX_DOOR_WIDTH = 110;
-
-function findBlackWallOpenings(
-  faces: readonly SampledFace[],
-  layers: OpeningLayers,
-): WallOpening[] {
-  const slitPoints = new Set(findSlitPoints(faces, layers));
-  return faces.flatMap((face) => findWallGaps(layers, face, slitPoints));
-}
 
 /** True for a gap in the mask of the walls that adds an opening to those that the sections show. */
 function isExtraOpening(
@@ -45,7 +36,7 @@ function findOutlinedWallOpenings(
 ): WallOpening[] {
   return classifyWalls(faces, layers.ink, layers.walls).flatMap((classified) => {
     const { face, thickness } = classified.wall;
-    const gaps = findWallGaps(layers, face, new Set()).filter((gap) =>
+    const gaps = findWallGaps(layers, face).filter((gap) =>
       isExtraOpening(gap, classified, layers.symbols),
     );
     return [...toOpenings(face, thickness, classified.openings), ...gaps];
@@ -55,8 +46,10 @@ function findOutlinedWallOpenings(
 /** The doors and windows along the polygon's edges, in the order of the edges. */
 export function findOpenings(layers: OpeningLayers, polygon: Polygon): SuggestedOpening[] {
   const faces = sampleFaces(polygon, layers.walls);
-  const findWallOpenings = layers.hasBlackWalls ? findBlackWallOpenings : findOutlinedWallOpenings;
-  const openings = findWallOpenings(faces, layers)
+  const wallOpenings = layers.hasBlackWalls
+    ? faces.flatMap((face) => findWallGaps(layers, face))
+    : findOutlinedWallOpenings(faces, layers);
+  const openings = wallOpenings
     .sort((a, b) => faces.indexOf(a.face) - faces.indexOf(b.face) || a.start - b.start)
     .flatMap((opening) => splitOffSidelights(opening, layers.thinLines));
   const kinds = guessKinds(openings, layers);

@@ -1,10 +1,10 @@
 import type { Home } from "../outline/home";
 import { createMask, intersectMasks, subtractMasks, uniteMasks, type Mask } from "../raster/mask";
-import { closeMask, dilateMask, erodeMask, openMask } from "../raster/morphology";
+import { dilateMask, erodeMask, openMask } from "../raster/morphology";
+import type { Raster } from "../raster/raster";
 import { isBlack } from "../walls/solidWalls";
 import type { Drawing } from "../walls/strokes";
 import { findSymbols } from "../walls/symbols";
-import type { FilledWalls } from "./faces";
 
 /** Walls are looked for at least this far to either side of an edge. */
 export const MIN_REACH = 6;
@@ -14,8 +14,10 @@ export const MAX_OPENING_DEPTH_SHARE = 0.4;
 const FACE_WIDTH = 3;
 
 /** What the search for openings needs to know of a drawing. */
-export interface OpeningLayers extends FilledWalls {
-  /** False where the walls are hollow, or filled more lightly than their faces are drawn. */
+export interface OpeningLayers {
+  readonly ink: Raster;
+  readonly thickness: number;
+  /** True for solid walls, unless they are filled more lightly than their faces are drawn. */
   readonly hasBlackWalls: boolean;
   readonly walls: Mask;
   readonly lines: Mask;
@@ -50,20 +52,18 @@ export function createOpeningLayers(
   const glazedWalls =
     style === "hollow" && blur === 1 ? erodeMask(walls, FACE_WIDTH) : createMask(walls);
   const symbols = uniteMasks(findSymbols(lines, walls), intersectMasks(glazedWalls, thinLines));
-  const filledWalls = closeMask(walls, thickness);
   const railings = subtractMasks(
     dilateMask(balconies, MIN_REACH),
     dilateMask(footprint, MIN_REACH),
   );
   return {
-    hasBlackWalls: style !== "hollow" && isBlack(layers, drawing),
+    hasBlackWalls: style === "solid" && isBlack(layers, drawing),
     ink,
     lines,
     thinLines: dilateMask(thinLines, 1),
     interior,
     railings,
     walls,
-    filledWalls,
     thickness,
     innerWalls,
     symbols,

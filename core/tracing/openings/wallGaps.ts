@@ -12,8 +12,6 @@ import { toOpenings, type WallOpening } from "./wallOpening";
 const WALL_DEPTH_QUANTILE = 0.85;
 /** A wall that thins only to this share needs a door's or a window's symbol in the recess. */
 const MAX_RECESS_DEPTH_SHARE = 0.6;
-/** A dimension line or a glazing bar does not divide an opening in two. */
-const MAX_INTERRUPTION_LENGTH = 5;
 
 /** The thickest stroke that a cut along `normal` meets within `reach` of `point`. */
 function measureDepth(walls: Mask, point: Point, normal: Point, reach: number): number {
@@ -24,16 +22,6 @@ function measureDepth(walls: Mask, point: Point, normal: Point, reach: number): 
     depth = Math.max(depth, runLength);
   }
   return depth;
-}
-
-/** For each point of the face, whether it is in `marked` or in a short break between two that are. */
-function flagPoints({ points }: SampledFace, marked: ReadonlySet<Point>): boolean[] {
-  const flags = points.map((point) => marked.has(point));
-  for (const { start, end } of getFlagRuns(flags.map((flag) => !flag))) {
-    const isBreak = start > 0 && end < flags.length && end - start <= MAX_INTERRUPTION_LENGTH;
-    if (isBreak) flags.fill(true, start, end);
-  }
-  return flags;
 }
 
 function hasSymbol(symbols: Mask, span: WallSpan): boolean {
@@ -50,19 +38,14 @@ function isOpening(
   return jambCount > 0 || hasLine(symbols, span);
 }
 
-/** The stretches of `face` at which the mask of the walls is missing or thin, or has a slit. */
-export function findWallGaps(
-  layers: OpeningLayers,
-  face: SampledFace,
-  slitPoints: ReadonlySet<Point>,
-): WallOpening[] {
+/** The stretches of `face` at which the mask of the walls is missing or thin. */
+export function findWallGaps(layers: OpeningLayers, face: SampledFace): WallOpening[] {
   const { walls, innerWalls, railings, symbols, thickness: maxThickness } = layers;
   const { points, normal } = face;
   const reach = Math.max(MIN_REACH, maxThickness);
   const depths = points.map((point) => measureDepth(walls, point, normal, reach));
   // An edge that is all opening has no depth of its own.
   const thickness = Math.min(maxThickness, getQuantile(depths, WALL_DEPTH_QUANTILE) || Infinity);
-  const slitFlags = flagPoints(face, slitPoints);
   const findThinStretches = (maxDepthShare: number): WallOpening[] =>
     toOpenings(
       face,
@@ -70,7 +53,7 @@ export function findWallGaps(
       getFlagRuns(
         points.map(
           (point, index) =>
-            (depths[index] <= maxDepthShare * thickness || slitFlags[index]) &&
+            depths[index] <= maxDepthShare * thickness &&
             !containsPoint(railings, point) &&
             measureDepth(innerWalls, point, normal, MIN_REACH) === 0,
         ),

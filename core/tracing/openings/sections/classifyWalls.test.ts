@@ -62,6 +62,21 @@ describe("openings in hollow walls", () => {
     expect(centres).toEqual(matchPoints("460,170"));
   });
 
+  test("are told from a layered wall by its partitions when they are most of the outline", () => {
+    const outline = parsePoints("120,170 600,170 600,400 120,400");
+    const layer = createWalls(parsePoints("125,175 595,175 595,395 125,395"), 1.5);
+    const partitions = [280, 440].map((x) => createLine(`${x},182 ${x},388`, 3));
+    const windows = [176, 394].flatMap((y) =>
+      [140, 300, 460].flatMap((left) =>
+        fillWalls([createLine(`${left},${y} ${left + 120},${y}`, WALL_THICKNESS)], 255),
+      ),
+    );
+    const walls = fillWalls(createWalls(outline, WALL_THICKNESS), 255);
+    expect(findCentres([...walls, ...layer, ...partitions, ...windows], outline)).toEqual(
+      matchPoints("200,170 360,170 520,170 520,400 360,400 200,400"),
+    );
+  });
+
   test("are found from inside a room", () => {
     const room = parsePoints("132,182 588,182 588,388 388,388 388,538 132,538");
     const centres = findCentres([...HOLLOW_WALLS, ...createNorthWindow(400, 520)], room);
