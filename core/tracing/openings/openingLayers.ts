@@ -17,7 +17,7 @@ const FACE_WIDTH = 3;
 export interface OpeningLayers {
   readonly ink: Raster;
   readonly thickness: number;
-  /** True for solid walls, unless they are filled more lightly than their faces are drawn. */
+  /** False where the walls are hollow, or filled more lightly than their faces are drawn. */
   readonly hasBlackWalls: boolean;
   readonly walls: Mask;
   readonly lines: Mask;
@@ -57,7 +57,7 @@ export function createOpeningLayers(
     dilateMask(footprint, MIN_REACH),
   );
   return {
-    hasBlackWalls: style === "solid" && isBlack(layers, drawing),
+    hasBlackWalls: style !== "hollow" && isBlack(layers, drawing),
     ink,
     lines,
     thinLines: dilateMask(thinLines, 1),

@@ -69,3 +69,13 @@ describe("the outline of solid walls", () => {
     expect(isConfident).toBe(true);
   });
 });
+
+describe("the outline of single-line walls", () => {
+  test("is not that of a bed whose frame is a pair of edges", () => {
+    const bed = ["180,250 340,250 340,380 180,380", "196,266 324,266 324,364 196,364"];
+    const strokes = [FLAT.outline, ...bed.map(parsePoints)].flatMap((polygon) =>
+      createWalls(polygon, 1.5),
+    );
+    expect(getCornerError(analyzeStrokes(strokes), FLAT.outline)).toBeLessThan(3);
+  });
+});
