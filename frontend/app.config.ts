@@ -10,7 +10,7 @@ const LOCATION_PERMISSION =
 const config: ExpoConfig = {
   name: "Roomrose",
   slug: "roomrose",
-  version: "1.2.0",
+  version: "1.3.0",
   platforms: ["ios", "android"],
   userInterfaceStyle: "automatic",
   icon: `${ASSETS}/icon.png`,
