@@ -1,7 +1,7 @@
-/** A getter that calls `compute` on first use. */
+/** A getter that calls `compute` on first use only, even if the result is null. */
 export function memoize<Value>(compute: () => Value): () => Value {
-  let value: Value | undefined;
-  return () => (value ??= compute());
+  let result: { value: Value } | undefined;
+  return () => (result ??= { value: compute() }).value;
 }
 
 /** A function that calls `compute` once for each argument, and lets the result go with the argument. */

@@ -8,7 +8,7 @@ import {
 import { containsPoint, getOverlapShare, invertMask, uniteMasks, type Mask } from "../raster/mask";
 import { dilateMask, erodeMask, getBorder } from "../raster/morphology";
 import { sampleSegment } from "../raster/sampling";
-import { closeOpenings } from "../walls/closeOpenings";
+import { closeOpenings, fillGaps } from "../walls/closeOpenings";
 import type { RankedBridges } from "../walls/gapEvidence";
 import { cropLayers, LONG_WALL_EXTENT, type WallLayers } from "../walls/wallLayers";
 import { closeFacades } from "./facades";
@@ -60,6 +60,14 @@ export function findStructures(closedWalls: Mask, footprint: Mask): Mask {
   return filterComponents(
     closedWalls,
     (part) => getBreadth(part) >= MIN_STRUCTURE_WIDTH || countOverlap(part, surroundings) > 0,
+  );
+}
+
+/** The walls with only the openings that are certain filled in. */
+export function fillClearGaps({ layers, bridges }: Building): Mask {
+  return fillGaps(
+    layers.walls,
+    bridges.filter(({ isClear }) => isClear),
   );
 }
 

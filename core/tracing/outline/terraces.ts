@@ -19,8 +19,7 @@ import {
 } from "../raster/mask";
 import { dilateMask, getBorder, openMask } from "../raster/morphology";
 import type { Raster } from "../raster/raster";
-import { fillGaps } from "../walls/closeOpenings";
-import { findInterior, type Building } from "./building";
+import { fillClearGaps, findInterior, type Building } from "./building";
 import { fitOutline } from "./fitOutline";
 import { cleanFootprint } from "./footprint";
 
@@ -83,15 +82,12 @@ function readTerrace(floor: Mask, search: TerraceSearch): Mask | null {
 
 /** Beside hollow walls a railing is drawn much like a wall, but windows show which side is outdoors. */
 export function findTerraces(building: Building, ink: Raster): Mask[] {
-  const { layers, footprint, outline, bridges } = building;
+  const { layers, footprint, outline } = building;
   if (layers.style !== "hollow") return [];
   const walls = readWalls(sampleFaces(outline, footprint), ink);
   const usualSection = rankSections(walls, layers.walls).at(0);
   if (!usualSection) return [];
-  const barriers = fillGaps(
-    layers.walls,
-    bridges.filter(({ isClear }) => isClear),
-  );
+  const barriers = fillClearGaps(building);
   const outerWalls = openMask(barriers, MIN_OUTER_THICKNESS_SHARE * layers.thickness);
   const search: TerraceSearch = {
     building,

@@ -1,8 +1,7 @@
 import { countOverlap, drawComponents, findComponents } from "../raster/components";
 import { countPixels, intersectMasks, subtractMasks, type Mask } from "../raster/mask";
 import { dilateMask, getBorder, openMask } from "../raster/morphology";
-import { fillGaps } from "../walls/closeOpenings";
-import { findInterior, outlineBuilding, type Building } from "./building";
+import { fillClearGaps, findInterior, outlineBuilding, type Building } from "./building";
 import { cleanFootprint } from "./footprint";
 import { countWindows } from "./windows";
 
@@ -11,13 +10,11 @@ const MIN_OUTLINE_SHARE = 0.5;
 const MIN_WINDOW_COUNT = 3;
 const MIN_HOUSE_WIDTH_PER_THICKNESS = 3;
 
-function findOutermostFloor({ layers, footprint, bridges }: Building, interior: Mask): Mask | null {
+function findOutermostFloor(building: Building, interior: Mask): Mask | null {
+  const { footprint } = building;
   const border = getBorder(interior);
   const minOverlap = MIN_OUTLINE_SHARE * countPixels(border);
-  const barriers = fillGaps(
-    layers.walls,
-    bridges.filter(({ isClear }) => isClear),
-  );
+  const barriers = fillClearGaps(building);
   const area = findComponents(subtractMasks(footprint, barriers)).find(
     (part) => countOverlap(part, border) >= minOverlap,
   );

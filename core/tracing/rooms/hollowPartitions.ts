@@ -18,12 +18,12 @@ import {
 } from "../raster/mask";
 import { dilateMask, erodeMask, openMask } from "../raster/morphology";
 import { drawSegment } from "../raster/sampling";
-import { getBandLength, type Band } from "../walls/bands";
+import { getBandLength, sumBandLengths, type Band } from "../walls/bands";
 import { findFaceLines, findHollowWalls } from "../walls/hollowWalls";
 import { findLevel } from "../walls/pairedWalls";
 import type { Drawing } from "../walls/strokes";
 import type { WallMask } from "../walls/tips";
-import { findPartitionBands, getBandLine, sumBandLengths } from "./partitionBands";
+import { findPartitionBands, getBandLine } from "./partitionBands";
 
 const MIN_THICKNESS = 3;
 const FACE_WIDTH = 2;

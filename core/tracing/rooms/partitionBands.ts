@@ -1,12 +1,11 @@
 import type { Segment } from "../../geometry/segment";
 import { clampNumber } from "../../math/scalar";
-import { getSum } from "../../math/statistics";
 import type { Building } from "../outline/building";
 import type { Mask } from "../raster/mask";
 import { erodeMask } from "../raster/morphology";
 import { getSegmentCoverage } from "../raster/sampling";
 import { getGap } from "../walls/bandNetwork";
-import { findBands, getBandLength, type Band } from "../walls/bands";
+import { findBands, getBandLength, sumBandLengths, type Band } from "../walls/bands";
 import { findLevel, findWallEdges } from "../walls/pairedWalls";
 import { AXES } from "../walls/straightEdges";
 import type { Drawing } from "../walls/strokes";
@@ -55,10 +54,6 @@ export function getBandLine({ axis, along, sections }: Band, extension = 0, offs
     return axis === "x" ? { x: position, y: across } : { x: across, y: position };
   });
   return [start, end];
-}
-
-export function sumBandLengths(bands: readonly Band[]): number {
-  return getSum(bands.map(getBandLength));
 }
 
 function isInside(band: Band, region: Mask): boolean {

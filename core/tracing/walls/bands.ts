@@ -1,5 +1,5 @@
 import type { Size } from "../../geometry/size";
-import { getMedian } from "../../math/statistics";
+import { getMedian, getSum } from "../../math/statistics";
 import { createMask, fillRun, type Mask } from "../raster/mask";
 import { STRIP_WIDTH, type Axis, type EdgeCrossing } from "./straightEdges";
 
@@ -134,6 +134,10 @@ export function findBands(
 
 export function getBandLength({ along }: Band): number {
   return along.end - along.start;
+}
+
+export function sumBandLengths(bands: readonly Band[]): number {
+  return getSum(bands.map(getBandLength));
 }
 
 /** Calls `visit` with the horizontal and vertical extent of each rectangle of the band. */

@@ -4,7 +4,7 @@ import { PLAN_SIZE } from "../picture/frame";
 import { uniteMasks, type Mask } from "../raster/mask";
 import { dilateMask } from "../raster/morphology";
 import { findNetworkBands, getBandMass, joinBands } from "./bandNetwork";
-import { findBands, getBandLength, type Band, type ThicknessPrior } from "./bands";
+import { findBands, getBandLength, sumBandLengths, type Band, type ThicknessPrior } from "./bands";
 import {
   AXES,
   drawSquareEdges,
@@ -69,7 +69,7 @@ function estimateFaceWeight(strips: readonly EdgeCrossing[][]): number {
 
 function normalizeScores(bands: readonly Band[]): Band[] {
   const { maxLength, maxShare } = CERTAIN_WALLS;
-  const length = Math.min(maxLength, maxShare * getSum(bands.map(getBandLength)));
+  const length = Math.min(maxLength, maxShare * sumBandLengths(bands));
   const fullScore = findLevel(bands, "score", getBandLength, length);
   return bands
     .filter(({ score }) => score >= MIN_SCORE.kept * fullScore)
